@@ -1,0 +1,90 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const APPLICATION_ID = "ng.kaadi.app";
+const BRAND_COLOR = "#0A412F";
+const CAMERA_PERMISSION_TEXT = "Kaadi uses the camera to scan the barcode on a scratch card.";
+const FACE_ID_PERMISSION_TEXT = "Kaadi uses Face ID to show your balance.";
+
+function validateReleaseEnvironment(): void {
+  const apiUrl = process.env.KAADI_API_URL;
+  if (!apiUrl?.startsWith("https://")) {
+    throw new Error(`KAADI_API_URL must start with https:// in a release build, got "${apiUrl}"`);
+  }
+  for (const name of ["KAADI_SUPPORT_PHONE", "KAADI_SUPPORT_EMAIL"]) {
+    // eslint-disable-next-line expo/no-dynamic-env-var -- This file runs in Node and is not bundled.
+    if (!process.env[name]) throw new Error(`${name} must be set in a release build`);
+  }
+}
+
+export default function createExpoConfig(): ExpoConfig {
+  // Expo CLI sets NODE_ENV to "production" whenever it bundles a release.
+  if (process.env.NODE_ENV === "production") validateReleaseEnvironment();
+
+  return {
+    name: "Kaadi",
+    slug: "kaadi",
+    scheme: "kaadi",
+    version,
+    platforms: ["android", "ios"],
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    primaryColor: "#0A6B4A",
+    icon: "./assets/icon.png",
+    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon-foreground.png",
+        monochromeImage: "./assets/adaptive-icon-foreground.png",
+        backgroundImage: "./assets/adaptive-icon-background.png",
+      },
+      // Libraries declare these, and the app uses none. DETECT_SCREEN_CAPTURE must stay:
+      // expo-screen-capture registers a callback that requires it on Android 14 and later.
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.READ_MEDIA_IMAGES",
+        "android.permission.RECORD_AUDIO",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+      ],
+    },
+    plugins: [
+      ["expo-router", { sitemap: false }],
+      [
+        "expo-splash-screen",
+        { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: BRAND_COLOR },
+      ],
+      [
+        "expo-camera",
+        {
+          cameraPermission: CAMERA_PERMISSION_TEXT,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      [
+        "expo-image-picker",
+        {
+          photosPermission: "Kaadi attaches the photo you choose to your support message.",
+          cameraPermission: CAMERA_PERMISSION_TEXT,
+          microphonePermission: false,
+        },
+      ],
+      ["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
+      ["expo-secure-store", { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
+      "@react-native-community/datetimepicker",
+      "expo-font",
+      "expo-image",
+      "expo-status-bar",
+    ],
+    experiments: { typedRoutes: true, reactCompiler: true },
+    extra: {
+      apiUrl: process.env.KAADI_API_URL,
+      supportPhone: process.env.KAADI_SUPPORT_PHONE,
+      supportEmail: process.env.KAADI_SUPPORT_EMAIL,
+    },
+  };
+}

@@ -1,0 +1,45 @@
+const ES_MODULE_PACKAGES = [
+  "@expo",
+  "@legendapp",
+  "@react-native",
+  "@shopify/react-native-skia",
+  "d3-",
+  "expo",
+  "internmap",
+  "its-fine",
+  "react-native",
+  "standard-navigation",
+  "victory-native",
+];
+
+function createProject(platform, testMatch) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testEnvironment: "@shopify/react-native-skia/jestEnv.js",
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+    setupFilesAfterEnv: ["@shopify/react-native-skia/jestSetup.js", "<rootDir>/test/setup.ts"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
+      "/node_modules/@react-native/babel-preset/",
+      "/node_modules/react-native-reanimated/plugin/",
+    ],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    clearMocks: true,
+  };
+}
+
+const SCREEN_TESTS = "<rootDir>/test/**/*.test.{ts,tsx}";
+
+module.exports = {
+  // The first screen test of a run also transforms every route.
+  testTimeout: 120_000,
+  projects: [
+    createProject("android", [SCREEN_TESTS, "<rootDir>/src/**/*.test.{ts,tsx}"]),
+    createProject("ios", [SCREEN_TESTS, "<rootDir>/src/device/**/*.test.{ts,tsx}"]),
+  ],
+};

@@ -1,0 +1,109 @@
+import { type ComponentType, createContext, use } from "react";
+
+import type { IconName } from "@/lib/icons";
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Biometrics {
+  /** Whether a fingerprint or face is enrolled. */
+  isAvailable(): Promise<boolean>;
+  authenticate(promptMessage: string): Promise<boolean>;
+}
+
+/** `requestable`: the system prompt can be shown. `blocked`: only Settings can grant access. */
+export type CameraPermission = "granted" | "requestable" | "blocked";
+
+export interface Camera {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+}
+
+export interface BarcodeScannerProps {
+  isTorchOn: boolean;
+  /** Called for every frame that contains a barcode, so one card fires it many times. */
+  onScan(barcode: string): void;
+}
+
+/** Dates are calendar dates in the format YYYY-MM-DD. */
+export interface DateFieldProps {
+  label: string;
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onChange(date: string): void;
+}
+
+export interface Photo {
+  uri: string;
+  width: number;
+  height: number;
+  sizeBytes: number;
+}
+
+export interface Photos {
+  /** Resolves to null if the user cancels. */
+  pickPhoto(): Promise<Photo | null>;
+  /** Returns a value for `FormData.append`, or null if the system has deleted the file. */
+  readPhoto(uri: string): Promise<Blob | null>;
+}
+
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  sharePdf(pdf: { html: string; fileName: string }): Promise<void>;
+  shareImage(image: { pngBytes: Uint8Array<ArrayBuffer>; fileName: string }): Promise<void>;
+}
+
+export interface Clipboard {
+  getText(): Promise<string>;
+  setText(text: string): Promise<unknown>;
+}
+
+/** Capture stays blocked until every key that blocked it has been allowed again. */
+export interface ScreenCapture {
+  block(key: string): Promise<void>;
+  allow(key: string): Promise<void>;
+}
+
+export type HapticKind = "selection" | "success" | "error";
+
+export interface TabItem {
+  routeName: string;
+  label: string;
+  icon: IconName;
+  badge?: string;
+}
+
+export interface TabsProps {
+  tabs: TabItem[];
+}
+
+/** Everything that needs a phone. The entry point passes an implementation to `Root`. */
+export interface DeviceServices {
+  secureStorage: SecureStorage;
+  biometrics: Biometrics;
+  camera: Camera;
+  photos: Photos;
+  sharing: Sharing;
+  clipboard: Clipboard;
+  screenCapture: ScreenCapture;
+  playHaptic(kind: HapticKind): void;
+  openSettings(): Promise<void>;
+  /** Rejects if no installed app handles `url`. */
+  openUrl(url: string): Promise<unknown>;
+  /** Fills its parent. Mount it only while the camera permission is granted. */
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
+  DateField: ComponentType<DateFieldProps>;
+  Tabs: ComponentType<TabsProps>;
+}
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+
+export function useDevice(): DeviceServices {
+  const device = use(DeviceContext);
+  if (!device) throw new Error("useDevice must be called inside DeviceContext");
+  return device;
+}

@@ -1,0 +1,38 @@
+export const common = {
+  appName: "Kaadi",
+  back: "Back",
+  cancel: "Cancel",
+  change: "Change",
+  clearSearch: "Clear search",
+  close: "Close",
+  continue: "Continue",
+  done: "Done",
+  loading: "Loading",
+  openSettings: "Open Settings",
+  save: "Save",
+  seeAll: "See all",
+  tryAgain: "Try again",
+  keypad: {
+    decimalPoint: "Decimal point",
+    delete: "Delete",
+    progress: "{{enteredCount}} of {{totalCount}} digits entered",
+  },
+  tabs: {
+    home: "Home",
+    transactions: "Transactions",
+    statistics: "Statistics",
+    sales: "Sales",
+    wallet: "Wallet",
+    support: "Support",
+    profile: "Profile",
+  },
+  crash: {
+    title: "Something went wrong",
+    message: "Your money is safe. If you were paying, check your transactions before paying again.",
+  },
+  notFound: {
+    title: "We can’t find that page",
+    message: "The link may be old or mistyped.",
+    action: "Go to Home",
+  },
+} as const;

@@ -1,0 +1,31 @@
+import { agents } from "./agents";
+import { auth } from "./auth";
+import { beneficiaries } from "./beneficiaries";
+import { cards } from "./cards";
+import { common } from "./common";
+import { errors } from "./errors";
+import { home } from "./home";
+import { payments } from "./payments";
+import { profile } from "./profile";
+import { purchases } from "./purchases";
+import { send } from "./send";
+import { statistics } from "./statistics";
+import { support } from "./support";
+import { transactions } from "./transactions";
+
+export const en = {
+  agents,
+  auth,
+  beneficiaries,
+  cards,
+  common,
+  errors,
+  home,
+  payments,
+  profile,
+  purchases,
+  send,
+  statistics,
+  support,
+  transactions,
+};

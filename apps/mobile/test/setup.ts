@@ -1,0 +1,36 @@
+import "@/lib/i18n";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// On Android, SymbolView sets state after an asynchronous font load, outside act().
+jest.mock("expo-symbols", () => ({ SymbolView: "SymbolView" }));
+
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+
+jest.mock("expo-constants", () => {
+  const actualModule = jest.requireActual("expo-constants");
+  const extra = {
+    apiUrl: "https://api.kaadi.test",
+    supportPhone: "+2348000000000",
+    supportEmail: "support@kaadi.test",
+  };
+  return {
+    ...actualModule,
+    __esModule: true,
+    default: { ...actualModule.default, expoConfig: { scheme: "kaadi", version: "1.0.0", extra } },
+  };
+});

@@ -1,0 +1,84 @@
+import { Tabs as JsTabs } from "expo-router/js-tabs";
+import { TextInput } from "react-native";
+
+import type {
+  BarcodeScannerProps,
+  CameraPermission,
+  DateFieldProps,
+  DeviceServices,
+  Photo,
+  TabsProps,
+} from "@/device/device-services";
+
+const PHOTO: Photo = { uri: "file:///photo.jpg", width: 800, height: 600, sizeBytes: 50_000 };
+
+function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
+  return (
+    <TextInput
+      aria-label="Simulated barcode"
+      testID={isTorchOn ? "scanner-torch-on" : "scanner-torch-off"}
+      onChangeText={onScan}
+    />
+  );
+}
+
+function DateField({ label, value, onChange }: DateFieldProps) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+function Tabs({ tabs }: TabsProps) {
+  return (
+    <JsTabs screenOptions={{ headerShown: false, tabBarShowLabel: false }}>
+      {tabs.map(({ routeName, label, badge }) => (
+        <JsTabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{ tabBarAccessibilityLabel: `${label} tab`, tabBarBadge: badge }}
+        />
+      ))}
+    </JsTabs>
+  );
+}
+
+function createAsyncMock() {
+  return jest.fn().mockResolvedValue(undefined);
+}
+
+/** In-memory device services. Every function is a Jest mock that a test can inspect or override. */
+export function createFakeDevice() {
+  const secureItems = new Map<string, string>();
+  return {
+    secureStorage: {
+      getItem: jest.fn(async (key: string) => secureItems.get(key) ?? null),
+      setItem: jest.fn(async (key: string, value: string) => void secureItems.set(key, value)),
+      removeItem: jest.fn(async (key: string) => void secureItems.delete(key)),
+    },
+    biometrics: {
+      isAvailable: jest.fn(async () => true),
+      authenticate: jest.fn(async (_promptMessage: string) => true),
+    },
+    camera: {
+      getPermission: jest.fn(async (): Promise<CameraPermission> => "granted"),
+      requestPermission: jest.fn(async (): Promise<CameraPermission> => "granted"),
+    },
+    photos: {
+      pickPhoto: jest.fn(async (): Promise<Photo | null> => PHOTO),
+      readPhoto: jest.fn(async (_uri: string): Promise<Blob | null> => new Blob(["photo"])),
+    },
+    sharing: {
+      shareText: createAsyncMock(),
+      sharePdf: createAsyncMock(),
+      shareImage: createAsyncMock(),
+    },
+    clipboard: { getText: jest.fn(async () => ""), setText: createAsyncMock() },
+    screenCapture: { block: createAsyncMock(), allow: createAsyncMock() },
+    playHaptic: jest.fn(),
+    openSettings: createAsyncMock(),
+    openUrl: createAsyncMock(),
+    BarcodeScanner,
+    DateField,
+    Tabs,
+  } satisfies DeviceServices;
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
