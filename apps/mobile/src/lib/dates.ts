@@ -1,5 +1,4 @@
-import { t } from "i18next";
-
+import { i18n } from "./i18n";
 import { getServerTime } from "./server-clock";
 
 // Africa/Lagos is UTC+1 all year, so shifted UTC arithmetic replaces Intl, whose output on Hermes
@@ -56,12 +55,12 @@ export function formatTime(timestamp: Timestamp): string {
 
 /** "Thu" */
 export function formatWeekday(date: LagosDate): string {
-  return t("dates:weekdays", { returnObjects: true })[new Date(date).getUTCDay()] ?? "";
+  return i18n.t("dates.weekdays", { returnObjects: true })[new Date(date).getUTCDay()];
 }
 
 /** "Jan" */
 export function formatMonth(date: LagosDate): string {
-  return t("dates:months", { returnObjects: true })[new Date(date).getUTCMonth()] ?? "";
+  return i18n.t("dates.months", { returnObjects: true })[new Date(date).getUTCMonth()];
 }
 
 /** "7 Jan" */
@@ -82,8 +81,8 @@ export function formatDateTime(timestamp: Timestamp): string {
 /** "Today", "Yesterday", "Tue, 5 Jan", or "30 Dec 2026" in another year. */
 export function formatRelativeDate(date: LagosDate): string {
   const today = getToday();
-  if (date === today) return t("dates:today");
-  if (date === addDays(today, -1)) return t("dates:yesterday");
+  if (date === today) return i18n.t("dates.today");
+  if (date === addDays(today, -1)) return i18n.t("dates.yesterday");
   if (date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date);
   return `${formatWeekday(date)}, ${formatDayAndMonth(date)}`;
 }

@@ -3,6 +3,7 @@ import { auth } from "./auth";
 import { beneficiaries } from "./beneficiaries";
 import { cards } from "./cards";
 import { common } from "./common";
+import { dates } from "./dates";
 import { errors } from "./errors";
 import { home } from "./home";
 import { payments } from "./payments";
@@ -19,6 +20,7 @@ export const en = {
   beneficiaries,
   cards,
   common,
+  dates,
   errors,
   home,
   payments,
