@@ -1,0 +1,1 @@
+"""The Kaadi wallet server."""

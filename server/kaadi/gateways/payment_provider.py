@@ -1,0 +1,152 @@
+"""The interface to the payment provider, in terms that name no vendor."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Protocol
+from uuid import UUID
+
+
+class ProviderUnavailableError(Exception):
+    """The provider gave no usable answer. After a payment call, the outcome is unknown."""
+
+
+class RecipientNotFoundError(Exception):
+    """The provider reports that the bank account or the biller's customer does not exist."""
+
+
+class Network(StrEnum):
+    MTN = "mtn"
+    AIRTEL = "airtel"
+    GLO = "glo"
+    NINE_MOBILE = "9mobile"
+
+
+class BillCategory(StrEnum):
+    TV = "tv"
+    ELECTRICITY = "electricity"
+    INTERNET = "internet"
+
+
+class MeterType(StrEnum):
+    PREPAID = "prepaid"
+    POSTPAID = "postpaid"
+
+
+@dataclass(frozen=True)
+class Biller:
+    code: str
+    name: str
+    category: BillCategory
+
+
+@dataclass(frozen=True)
+class Plan:
+    """A data bundle or a biller's product. The user enters the amount if `price_kobo` is None."""
+
+    code: str
+    name: str
+    price_kobo: int | None = None
+    minimum_kobo: int | None = None
+    maximum_kobo: int | None = None
+    validity_days: int | None = None
+    meter_type: MeterType | None = None
+
+
+@dataclass(frozen=True)
+class BillCustomer:
+    """A biller's customer. `minimum_kobo` is set when, for example, a meter has arrears."""
+
+    name: str
+    minimum_kobo: int | None = None
+
+
+@dataclass(frozen=True)
+class PayoutOrder:
+    transaction_id: UUID
+    amount_kobo: int
+    bank_code: str
+    account_number: str
+    account_name: str
+    narration: str | None
+
+
+@dataclass(frozen=True)
+class TopUpOrder:
+    """A data bundle, or airtime if `plan_code` is None. `phone` is in E.164 format."""
+
+    transaction_id: UUID
+    amount_kobo: int
+    network: Network
+    phone: str
+    plan_code: str | None
+
+
+@dataclass(frozen=True)
+class BillOrder:
+    transaction_id: UUID
+    amount_kobo: int
+    plan_code: str
+    customer_ref: str
+
+
+class PaymentKind(StrEnum):
+    PAYOUT = "payout"
+    TOP_UP = "top_up"
+    BILL = "bill"
+
+
+@dataclass(frozen=True)
+class StatusQuery:
+    transaction_id: UUID
+    kind: PaymentKind
+    amount_kobo: int
+    provider_ref: str | None
+
+
+class ProviderOutcome(StrEnum):
+    SUCCESSFUL = "successful"
+    FAILED = "failed"
+    PENDING = "pending"
+    NOT_FOUND = "not_found"
+
+
+@dataclass(frozen=True)
+class ProviderAlert:
+    """A condition that needs the operator, who is emailed once per `cause`."""
+
+    cause: str
+    message: str
+
+
+@dataclass(frozen=True)
+class ProviderResult:
+    """The state of one payment. FAILED means that the money definitely was not delivered."""
+
+    outcome: ProviderOutcome
+    provider_ref: str | None = None
+    token: str | None = None
+    response_body: str | None = None
+    alert: ProviderAlert | None = None
+
+
+class PaymentProvider(Protocol):
+    """Every method may raise ProviderUnavailableError. No method sends an order twice."""
+
+    def lookup_account(self, bank_code: str, account_number: str) -> str:
+        """Return the account name, or raise RecipientNotFoundError."""
+
+    def list_billers(self, category: BillCategory) -> list[Biller]: ...
+
+    def list_plans(self, seller: Network | Biller) -> list[Plan]:
+        """Return the data bundles of a network, or the products of a biller."""
+
+    def validate_customer(self, plan_code: str, customer_ref: str) -> BillCustomer:
+        """Return the biller's customer, or raise RecipientNotFoundError."""
+
+    def payout(self, order: PayoutOrder) -> ProviderResult: ...
+
+    def top_up(self, order: TopUpOrder) -> ProviderResult: ...
+
+    def pay_bill(self, order: BillOrder) -> ProviderResult: ...
+
+    def get_payment_status(self, query: StatusQuery) -> ProviderResult: ...

@@ -1,0 +1,22 @@
+"""Settings that every process needs, read from environment variables."""
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_KEY_LENGTH = 32
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+    redis_url: str = Field(repr=False)
+    jwt_secret_key: SecretStr = Field(min_length=MIN_KEY_LENGTH)
+    hmac_key: SecretStr = Field(min_length=MIN_KEY_LENGTH)
+    operator_email: str
+    support_email: str
+
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    database_pool_size: int = Field(default=5, ge=1)
+    database_statement_timeout_ms: int = Field(default=10_000, ge=1)
+    database_lock_timeout_ms: int = Field(default=5_000, ge=1)
