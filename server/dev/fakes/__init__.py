@@ -1,0 +1,1 @@
+"""Fake gateways for development and tests."""

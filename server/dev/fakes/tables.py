@@ -1,0 +1,56 @@
+"""The state of the fake gateways, in a schema of its own so that several processes share it."""
+
+from sqlalchemy import (
+    BigInteger,
+    Boolean,
+    Column,
+    Engine,
+    Identity,
+    Integer,
+    MetaData,
+    Table,
+    Text,
+    Uuid,
+    func,
+    select,
+)
+from sqlalchemy.schema import CreateSchema
+
+SCHEMA_NAME = "dev"
+
+metadata = MetaData(schema=SCHEMA_NAME)
+
+provider_modes = Table(
+    "provider_modes",
+    metadata,
+    Column("kind", Text, primary_key=True),
+    Column("mode", Text, nullable=False),
+)
+
+provider_payments = Table(
+    "provider_payments",
+    metadata,
+    Column("id", BigInteger, Identity(), primary_key=True),
+    Column("transaction_id", Uuid, nullable=False, unique=True),
+    Column("kind", Text, nullable=False),
+    Column("amount_kobo", BigInteger, nullable=False),
+    Column("token", Text),
+    Column("is_delivered", Boolean, nullable=False),
+    Column("call_count", Integer, nullable=False),
+)
+
+sms_messages = Table(
+    "sms_messages",
+    metadata,
+    Column("id", BigInteger, Identity(), primary_key=True),
+    Column("phone", Text, nullable=False, index=True),
+    Column("text", Text, nullable=False),
+)
+
+
+def create_fake_tables(engine: Engine) -> None:
+    with engine.begin() as connection:
+        # Serializes processes that start at the same time.
+        connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(SCHEMA_NAME))))
+        connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
+        metadata.create_all(connection)
