@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+
+import type { IconName } from "@/lib/icons";
+import { getInitials, getMonogramColor } from "@/lib/monogram";
+import { radii, sizes, type Tone, tones, useTheme } from "@/lib/theme";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+interface AvatarProps {
+  /** Shown as initials when there is no `icon`. */
+  name?: string;
+  icon?: IconName;
+  /** `monogram` derives a colour from `name`, for banks, networks and billers. */
+  tone?: Tone | "raised" | "monogram";
+  size?: number;
+}
+
+const avatarTones = {
+  ...tones,
+  raised: { foreground: "text", background: "raised" },
+  monogram: { foreground: "onBrand", background: null },
+} as const;
+
+export function Avatar({
+  name = "",
+  icon,
+  tone = "neutral",
+  size = sizes.touchTarget,
+}: AvatarProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = avatarTones[tone];
+  const backgroundColor = background ? colors[background] : getMonogramColor(name);
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      {icon ? (
+        <Icon name={icon} size={Math.round(size * 0.48)} color={foreground} />
+      ) : (
+        <Text
+          weight="semibold"
+          color={foreground}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.34, lineHeight: size * 0.5 }}
+        >
+          {getInitials(name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: radii.capsule },
+});

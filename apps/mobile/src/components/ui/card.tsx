@@ -1,0 +1,12 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { radii, spacing, useTheme } from "@/lib/theme";
+
+export function Card({ style, ...viewProps }: ViewProps) {
+  const { colors } = useTheme();
+  return <View {...viewProps} style={[styles.card, { backgroundColor: colors.surface }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, borderRadius: radii.card, borderCurve: "continuous" },
+});

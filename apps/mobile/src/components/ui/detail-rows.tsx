@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import { type ColorName, spacing } from "@/lib/theme";
+
+import { Card } from "./card";
+import { Text } from "./text";
+import { useIsLargeText } from "./use-is-large-text";
+
+export interface DetailRow {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+export function DetailRows({ rows }: { rows: readonly DetailRow[] }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card style={styles.card}>
+      {rows.map(({ label, value, color }) => (
+        <View key={label} accessible style={[styles.row, !isLargeText && styles.columns]}>
+          <Text variant="detail" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant="detail" weight="medium" color={color} style={!isLargeText && styles.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.sm },
+  columns: { flexDirection: "row", gap: spacing.lg },
+  value: { flex: 1, textAlign: "right" },
+});

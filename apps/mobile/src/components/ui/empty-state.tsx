@@ -1,0 +1,48 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { IconName } from "@/lib/icons";
+import { spacing, type Tone } from "@/lib/theme";
+
+import { Avatar } from "./avatar";
+import { Button, type ButtonAction } from "./button";
+import { Text } from "./text";
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  title?: string;
+  message: string;
+  action?: ButtonAction;
+}
+
+export function EmptyState({ icon, tone, title, message, action, children }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Avatar icon={icon} tone={tone} size={64} />
+      <View style={styles.text}>
+        {title ? (
+          <Text role="heading" variant="headline" align="center">
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="detail" color="textSecondary" align="center">
+          {message}
+        </Text>
+        {action && <Button variant="link" {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.xl,
+  },
+  text: { maxWidth: 288, gap: spacing.xs },
+});

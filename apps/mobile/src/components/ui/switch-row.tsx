@@ -1,0 +1,31 @@
+import { Switch } from "react-native";
+
+import { useTheme } from "@/lib/theme";
+
+import { ListRow, type ListRowProps } from "./list-row";
+
+interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "hasDivider"> {
+  value: boolean;
+  disabled?: boolean;
+  onValueChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={disabled}
+          onValueChange={onValueChange}
+          hitSlop={10}
+          trackColor={{ false: colors.textSecondary, true: colors.accent }}
+          thumbColor={colors.onBrand}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/lib/theme";
+
+import { Screen, type ScreenProps } from "./screen";
+import { Text } from "./text";
+
+// Android ends a tab's content above the tab bar. iOS extends it under the bar and includes the
+// bar's height in the bottom inset.
+const TAB_EDGES: ScreenProps["edges"] = Platform.OS === "ios" ? ["top", "bottom"] : ["top"];
+
+interface TabScreenProps extends Omit<ScreenProps, "edges"> {
+  title?: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+}
+
+export function TabScreen({ title, actions, header, ...screenProps }: TabScreenProps) {
+  return (
+    <Screen
+      {...screenProps}
+      edges={TAB_EDGES}
+      header={
+        <>
+          {title ? (
+            <View style={styles.titleBar}>
+              <Text role="heading" variant="largeTitle" style={styles.title}>
+                {title}
+              </Text>
+              {actions}
+            </View>
+          ) : null}
+          {header}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  titleBar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
+  title: { flex: 1 },
+});

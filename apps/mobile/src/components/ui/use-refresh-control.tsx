@@ -1,0 +1,23 @@
+import { useState } from "react";
+import { RefreshControl } from "react-native";
+
+import { useTheme } from "@/lib/theme";
+
+/** Returns a `refreshControl` that spins only for a pull, not for a background refetch. */
+export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+      tintColor={colors.textSecondary}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { formatWithMask, type Mask } from "react-native-mask-input";
+
+/** Formats `text` with `mask`, or returns it unchanged if masking would drop a character. */
+export function applyMask(text: string, mask: Mask): string {
+  const compactText = text.replace(/[\s-]/g, "");
+  const { masked, unmasked } = formatWithMask({ text: compactText, mask });
+  return unmasked === compactText ? masked : text;
+}
+
+/** Builds a mask from a pattern in which "#" is a digit, such as "#### ####". */
+export function createDigitMask(pattern: string): Mask {
+  return [...pattern].map((character) => (character === "#" ? /\d/ : character));
+}
