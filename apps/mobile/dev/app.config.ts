@@ -1,0 +1,17 @@
+import type { ExpoConfig } from "expo/config";
+
+const config: ExpoConfig = {
+  name: "Kaadi",
+  slug: "kaadi-preview",
+  platforms: ["web"],
+  userInterfaceStyle: "automatic",
+  web: { output: "single", favicon: "../assets/icon.png" },
+  experiments: { reactCompiler: true },
+  extra: {
+    apiUrl: process.env.KAADI_API_URL,
+    supportPhone: process.env.KAADI_SUPPORT_PHONE ?? "+2348000000000",
+    supportEmail: process.env.KAADI_SUPPORT_EMAIL ?? "support@kaadi.test",
+  },
+};
+
+export default config;

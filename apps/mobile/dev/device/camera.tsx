@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+
+import type { BarcodeScannerProps, Camera, CameraPermission } from "@/device/device-services";
+import { typography } from "@/lib/theme";
+
+/** Set the localStorage item `preview.cameraPermission` to `blocked` to preview that state. */
+async function getPermission(): Promise<CameraPermission> {
+  return localStorage.getItem("preview.cameraPermission") === "blocked" ? "blocked" : "granted";
+}
+
+export const camera: Camera = { getPermission, requestPermission: getPermission };
+
+/** Reports the typed text as a scanned barcode when Enter is pressed. */
+export function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
+  const [barcode, setBarcode] = useState("");
+  return (
+    <TextInput
+      aria-label="Simulated barcode"
+      placeholder="Type a barcode, press Enter"
+      placeholderTextColor="#C4CAC8"
+      value={barcode}
+      onChangeText={setBarcode}
+      onSubmitEditing={() => {
+        onScan(barcode);
+        setBarcode("");
+      }}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.input,
+        { backgroundImage: `radial-gradient(${isTorchOn ? "#5C635D" : "#393E3A"}, #161816)` },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...typography.detail, color: "#FFFFFF", textAlign: "center" },
+});

@@ -1,0 +1,30 @@
+import { Field } from "@/components/ui/field";
+import type { DateFieldProps } from "@/device/device-services";
+import { fonts, radii, sizes, typography, useTheme } from "@/lib/theme";
+
+export function DateField({ label, value, minimumDate, maximumDate, onChange }: DateFieldProps) {
+  const { colors, isDark } = useTheme();
+  return (
+    <Field label={label}>
+      <input
+        type="date"
+        aria-label={label}
+        value={value}
+        min={minimumDate}
+        max={maximumDate}
+        onChange={({ target }) => target.value && onChange(target.value)}
+        style={{
+          height: sizes.control,
+          padding: "0 20px",
+          border: "none",
+          borderRadius: radii.capsule,
+          background: colors.surface,
+          color: colors.text,
+          colorScheme: isDark ? "dark" : "light",
+          fontFamily: fonts.regular,
+          fontSize: typography.body.fontSize,
+        }}
+      />
+    </Field>
+  );
+}

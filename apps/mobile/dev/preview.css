@@ -1,0 +1,11 @@
+/* Phones draw neither an outline inside a focused field nor a permanent scroll bar. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}

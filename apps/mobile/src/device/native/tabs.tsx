@@ -1,0 +1,32 @@
+import { NativeTabs } from "expo-router/native-tabs";
+
+import type { TabsProps } from "@/device/device-services";
+import { icons } from "@/lib/icons";
+import { fonts, useTheme } from "@/lib/theme";
+
+/** Android's bottom navigation throws above five tabs. A route without a trigger is not shown. */
+export function Tabs({ tabs }: TabsProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeTabs
+      backgroundColor={colors.background}
+      tintColor={colors.accent}
+      iconColor={{ default: colors.textSecondary, selected: colors.accent }}
+      indicatorColor={colors.accentSurface}
+      rippleColor={colors.accentSurface}
+      labelVisibilityMode="labeled"
+      labelStyle={{
+        default: { fontFamily: fonts.medium, fontSize: 11, color: colors.textSecondary },
+        selected: { fontFamily: fonts.medium, fontSize: 11, color: colors.accent },
+      }}
+    >
+      {tabs.map(({ routeName, label, icon, badge }) => (
+        <NativeTabs.Trigger key={routeName} name={routeName}>
+          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon sf={icons[icon].ios} md={icons[icon].android} />
+          <NativeTabs.Trigger.Badge hidden={!badge}>{badge}</NativeTabs.Trigger.Badge>
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}
