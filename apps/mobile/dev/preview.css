@@ -9,3 +9,8 @@ textarea {
   -webkit-font-smoothing: antialiased;
   text-rendering: geometricPrecision;
 }
+
+/* A native header insets its buttons; the browser's header does not. */
+[data-testid="header-button"][data-testid] {
+  margin-inline: 16px;
+}

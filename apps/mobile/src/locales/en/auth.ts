@@ -1,1 +1,42 @@
-export const auth = {} as const;
+export const auth = {
+  welcome: {
+    title: "Turn cash into money in any bank",
+    description: "Buy a card from an agent, scratch it, and send its value wherever you need it.",
+    cardLabel: "Kaadi card",
+    phoneLabel: "Phone number",
+    phonePlaceholder: "803 000 0000",
+    footnote: "We’ll text you a 6-digit code.",
+  },
+  verify: {
+    title: "Enter the code",
+    description: "We sent a 6-digit code by SMS to {{phone}}.",
+    codeLabel: "SMS code",
+    codeTooLong: "The code has 6 digits. Check the SMS and enter it again.",
+    changeNumber: "Change number",
+    resend: "Resend code",
+    resendIn: "Resend code in {{countdown}}",
+    resent: "We sent you a new code.",
+    warning: "Kaadi will never call or text to ask for this code.",
+  },
+  locked: {
+    title: "Too many wrong codes",
+    description: "To keep your account safe, sign-in is paused for this number. Try again in",
+    message: "Too many wrong codes. Try again in {{countdown}}.",
+  },
+  name: {
+    step: "Step 1 of 2",
+    title: "What’s your name?",
+    description: "People see it when they send you money, so use the name on your ID.",
+    label: "Full name",
+    placeholder: "First name and surname",
+    useAnotherNumber: "Use another number",
+  },
+  pin: {
+    step: "Step 2 of 2",
+    createTitle: "Create a transaction PIN",
+    createDescription: "You’ll enter these 4 digits to approve payments. Never share them.",
+    confirmTitle: "Confirm your PIN",
+    confirmDescription: "Enter the same 4 digits again.",
+    mismatch: "The PINs didn’t match. Choose your PIN again.",
+  },
+} as const;

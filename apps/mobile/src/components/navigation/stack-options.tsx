@@ -1,0 +1,24 @@
+import { type NativeStackNavigationOptions, router } from "expo-router";
+import { Platform } from "react-native";
+
+import { typography } from "@/lib/theme";
+
+import { HeaderButton } from "./header-button";
+
+function renderBackButton({ canGoBack }: { canGoBack?: boolean }) {
+  return canGoBack ? <HeaderButton action="back" onPress={() => router.back()} /> : null;
+}
+
+export const stackOptions: NativeStackNavigationOptions = {
+  title: "",
+  headerTransparent: false,
+  headerShadowVisible: false,
+  headerTitleAlign: "center",
+  headerTitleStyle: {
+    fontFamily: typography.headline.fontFamily,
+    fontSize: typography.headline.fontSize,
+  },
+  headerBackButtonDisplayMode: "minimal",
+  // The system back button on iOS is already a round chevron.
+  headerLeft: Platform.OS === "ios" ? undefined : renderBackButton,
+};
