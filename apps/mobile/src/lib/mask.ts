@@ -1,4 +1,4 @@
-import { formatWithMask, type Mask } from "react-native-mask-input";
+import { formatWithMask, type Mask, type MaskArray } from "react-native-mask-input";
 
 /** Formats `text` with `mask`, or returns it unchanged if masking would drop a character. */
 export function applyMask(text: string, mask: Mask): string {
@@ -8,6 +8,6 @@ export function applyMask(text: string, mask: Mask): string {
 }
 
 /** Builds a mask from a pattern in which "#" is a digit, such as "#### ####". */
-export function createDigitMask(pattern: string): Mask {
+export function createDigitMask(pattern: string): MaskArray {
   return [...pattern].map((character) => (character === "#" ? /\d/ : character));
 }

@@ -12,6 +12,7 @@ export const auth = {
     description: "We sent a 6-digit code by SMS to {{phone}}.",
     codeLabel: "SMS code",
     codeTooLong: "The code has 6 digits. Check the SMS and enter it again.",
+    newCodeRequired: "Your last code no longer works. Ask for a new one.",
     changeNumber: "Change number",
     resend: "Resend code",
     resendIn: "Resend code in {{countdown}}",
@@ -20,8 +21,8 @@ export const auth = {
   },
   locked: {
     title: "Too many wrong codes",
-    description: "To keep your account safe, sign-in is paused for this number. Try again in",
-    message: "Too many wrong codes. Try again in {{countdown}}.",
+    description: "To keep your account safe, sign-in is paused for this number.",
+    retryIn: "Try again in {{countdown}}",
   },
   name: {
     step: "Step 1 of 2",
@@ -29,6 +30,8 @@ export const auth = {
     description: "People see it when they send you money, so use the name on your ID.",
     label: "Full name",
     placeholder: "First name and surname",
+    nameMissing: "Enter your full name.",
+    nameTooLong: "Keep your name to {{maxLength}} characters.",
     useAnotherNumber: "Use another number",
   },
   pin: {
@@ -37,6 +40,9 @@ export const auth = {
     createDescription: "You’ll enter these 4 digits to approve payments. Never share them.",
     confirmTitle: "Confirm your PIN",
     confirmDescription: "Enter the same 4 digits again.",
+    unconfirmedTitle: "We couldn’t finish setting up",
+    alreadySetTitle: "You’re already set up",
+    alreadySetMessage: "Your first try went through, so use the PIN you chose then.",
     mismatch: "The PINs didn’t match. Choose your PIN again.",
   },
 } as const;

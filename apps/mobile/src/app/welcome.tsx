@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CardIllustration } from "@/components/auth/card-illustration";
+import { PhoneForm } from "@/components/auth/phone-form";
+import { Logo } from "@/components/ui/logo";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { sizes, spacing } from "@/lib/theme";
+
+export default function WelcomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen edges={["top", "bottom"]} contentStyle={styles.content} footer={<PhoneForm />}>
+      <View style={styles.wordmark}>
+        <Logo />
+        <Text variant="title">{t("common.appName")}</Text>
+      </View>
+      <CardIllustration />
+      <Text role="heading" variant="largeTitle" style={styles.title}>
+        {t("auth.welcome.title")}
+      </Text>
+      <Text color="textSecondary" style={styles.description}>
+        {t("auth.welcome.description")}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  wordmark: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  title: { maxWidth: 336 },
+  description: { lineHeight: 24 },
+});

@@ -1,0 +1,113 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Heading } from "@/components/ui/heading";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useOtpForm } from "@/lib/auth/use-otp-form";
+import { formatCountdown } from "@/lib/countdown";
+import { formatPhone } from "@/lib/phone";
+import { spacing } from "@/lib/theme";
+
+import { CodeField } from "./code-field";
+
+function changeNumber() {
+  router.dismissTo("/welcome");
+}
+
+export function OtpForm({ phone }: { phone: string }) {
+  const { t } = useTranslation();
+  const form = useOtpForm(phone);
+  if (form.lockSeconds > 0) return <LockedScreen remainingSeconds={form.lockSeconds} />;
+
+  const unbreakablePhone = formatPhone(phone).replaceAll(" ", "\u00A0");
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t(form.canRetry ? "common.tryAgain" : "common.continue")}
+          isLoading={form.isVerifying}
+          disabled={!form.canRetry}
+          onPress={form.retryCode}
+        />
+      }
+    >
+      <Heading
+        title={t("auth.verify.title")}
+        description={t("auth.verify.description", { phone: unbreakablePhone })}
+      />
+      <View>
+        <CodeField
+          label={t("auth.verify.codeLabel")}
+          value={form.otpCode}
+          error={form.errorMessage}
+          onChangeText={form.changeCode}
+        />
+        <View style={styles.links}>
+          <ResendControl form={form} />
+          <Button variant="link" label={t("auth.verify.changeNumber")} onPress={changeNumber} />
+        </View>
+      </View>
+      {form.hasResent && <Banner tone="accent" message={t("auth.verify.resent")} />}
+      <Banner icon="lock" message={t("auth.verify.warning")} />
+    </Screen>
+  );
+}
+
+function ResendControl({ form }: { form: ReturnType<typeof useOtpForm> }) {
+  const { t } = useTranslation();
+  if (form.resendSeconds > 0) {
+    return (
+      <Text variant="detail" color="textSecondary" isTabular>
+        {t("auth.verify.resendIn", { countdown: formatCountdown(form.resendSeconds) })}
+      </Text>
+    );
+  }
+  return (
+    <Button
+      variant="link"
+      label={t("auth.verify.resend")}
+      isLoading={form.isResending}
+      disabled={form.isVerifying}
+      onPress={form.resendCode}
+    />
+  );
+}
+
+function LockedScreen({ remainingSeconds }: { remainingSeconds: number }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      footer={
+        <Button variant="secondary" label={t("auth.verify.changeNumber")} onPress={changeNumber} />
+      }
+    >
+      <EmptyState
+        icon="lock"
+        tone="warning"
+        title={t("auth.locked.title")}
+        message={t("auth.locked.description")}
+      >
+        <Text role="timer" variant="largeTitle" isTabular>
+          {formatCountdown(remainingSeconds)}
+        </Text>
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+});
