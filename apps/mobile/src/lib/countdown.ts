@@ -10,16 +10,19 @@ function getRemainingSeconds(deadline: Deadline): number {
   return Math.max(0, Math.ceil((new Date(deadline).getTime() - getServerTime()) / 1000));
 }
 
-function subscribeToTicks(deadline: Deadline, onTick: () => void): () => void {
-  const interval = deadline ? setInterval(onTick, 250) : undefined;
+function subscribeToTicks(onTick: () => void): () => void {
+  const interval = setInterval(onTick, 250);
   return () => clearInterval(interval);
+}
+
+function skipSubscription(): () => void {
+  return () => undefined;
 }
 
 /** Returns the whole seconds until `deadline`, updated live; 0 once it has passed or if absent. */
 export function useCountdown(deadline: Deadline): number {
-  return useSyncExternalStore(
-    (onTick) => subscribeToTicks(deadline, onTick),
-    () => getRemainingSeconds(deadline),
+  return useSyncExternalStore(deadline ? subscribeToTicks : skipSubscription, () =>
+    getRemainingSeconds(deadline),
   );
 }
 

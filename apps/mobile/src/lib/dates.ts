@@ -91,3 +91,10 @@ export function formatRelativeDate(date: LagosDate): string {
 export function formatRelativeDateTime(timestamp: Timestamp): string {
   return `${formatRelativeDate(toLagosDate(timestamp))}, ${formatTime(timestamp)}`;
 }
+
+/** "09:14" today, and "09:14, 7 Jan" on any other day. */
+export function formatLastUpdate(timestamp: Timestamp): string {
+  const date = toLagosDate(timestamp);
+  const time = formatTime(timestamp);
+  return date === getToday() ? time : `${time}, ${formatDayAndMonth(date)}`;
+}

@@ -1,1 +1,31 @@
-export const home = {} as const;
+export const home = {
+  greetings: {
+    morning: "Good morning",
+    afternoon: "Good afternoon",
+    evening: "Good evening",
+    newUser: "Welcome",
+  },
+  balance: "Wallet balance",
+  balanceHidden: "hidden",
+  balanceUnavailable: "Not available",
+  hideBalance: "Hide balance",
+  showBalance: "Show balance",
+  unlockBalance: "Unlock to see your balance",
+  confirmIdentity: "Confirm it’s you",
+  enterCardPin: "Enter a scratch card PIN",
+  actions: {
+    deposit: "Deposit",
+    fund: "Fund wallet",
+    send: "Send",
+    airtime: "Airtime",
+    data: "Data",
+    bills: "Bills",
+  },
+  recent: "Recent",
+  empty: "No transactions yet — fund your wallet with a scratch card",
+  findCards: "Can’t find scratch cards?",
+  loadFailed: "We couldn’t load your wallet",
+  offlineWithoutCache: "Your balance and transactions will show when you’re back online.",
+  frozen: "Your wallet is frozen. Your money is safe, but you can’t use it for now.",
+  getHelp: "Get help",
+} as const;

@@ -1,0 +1,29 @@
+import type { ErrorBody } from "./types";
+
+/** A server error code, or one of the two failures that carry no answer from the server. */
+export type ApiErrorCode = ErrorBody["code"] | "NETWORK_FAILED" | "UNEXPECTED_RESPONSE";
+
+export type ApiErrorDetails = Partial<Omit<ErrorBody, "code">>;
+
+export class ApiError extends Error {
+  override readonly name = "ApiError";
+  readonly code: ApiErrorCode;
+  readonly details: ApiErrorDetails;
+  /** True only for a coded 4xx response. After any other error a write may have been applied. */
+  readonly isRefusal: boolean;
+
+  constructor(code: ApiErrorCode, details: ApiErrorDetails = {}, isRefusal = false) {
+    super(details.message ?? code);
+    this.code = code;
+    this.details = details;
+    this.isRefusal = isRefusal;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.isRefusal;
+}

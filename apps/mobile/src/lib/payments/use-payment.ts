@@ -1,0 +1,100 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { type ApiError, hasErrorCode, isRefusal } from "@/lib/api/api-error";
+import type { Transaction } from "@/lib/api/types";
+import { queryKeys } from "@/lib/queries/keys";
+
+import { usePaymentStore } from "./payment-provider";
+import { getPaymentStep, type PaymentStep } from "./payment-step";
+import { getResolutionDeadline } from "./payment-store";
+import type { PaymentAttempt } from "./unresolved-payment-storage";
+
+export interface PaymentRequest extends PaymentAttempt {
+  /** Empty for a payment that is confirmed without a PIN. */
+  transactionPin: string;
+}
+
+interface PaymentOptions {
+  send: (request: PaymentRequest) => Promise<Transaction>;
+  /** Called when the server has refused the payment and no money has moved. */
+  onRefused?: (error: ApiError) => void;
+}
+
+export interface Payment {
+  isOpen: boolean;
+  step: PaymentStep;
+  /** Why the last request failed, or null. */
+  error: unknown;
+  /** The server time by which an unknown outcome will be known. */
+  resolutionDeadline: number | null;
+  open: () => void;
+  close: () => void;
+  confirm: (transactionPin?: string) => Promise<void>;
+  /** Returns to the confirm step with the same reference. */
+  retry: () => void;
+}
+
+/** Connects a form to `ConfirmationSheet`. An accepted payment replaces the form with its receipt. */
+export function usePayment({ send, onRefused }: PaymentOptions): Payment {
+  const queryClient = useQueryClient();
+  const { store, state } = usePaymentStore();
+  const [reference, setReference] = useState(randomUUID);
+  const [isOpen, setIsOpen] = useState(false);
+  const [isRetrying, setIsRetrying] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  const step = getPaymentStep({ state, reference, isRetrying, error });
+
+  function open(): void {
+    // An unresolved reference is kept even if the form has changed: at most one request can use it.
+    const isUnresolved = state.status === "unknown" && state.attempt.reference === reference;
+    if (!isUnresolved) setReference(randomUUID());
+    Keyboard.dismiss();
+    setError(null);
+    setIsRetrying(false);
+    setIsOpen(true);
+  }
+
+  function close(): void {
+    if (store.getState().status === "sending") return;
+    if (step === "notSent") store.acknowledgeNotSent();
+    setIsOpen(false);
+  }
+
+  function retry(): void {
+    store.acknowledgeNotSent();
+    setError(null);
+    setIsRetrying(true);
+  }
+
+  function handleFailure(failure: unknown): void {
+    setError(failure);
+    setIsRetrying(hasErrorCode(failure, "PIN_INVALID"));
+    if (!isRefusal(failure) || store.getState().status === "unknown") return;
+    if (hasErrorCode(failure, "INSUFFICIENT_BALANCE", "DAILY_LIMIT_EXCEEDED", "WALLET_FROZEN")) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.home });
+    }
+    onRefused?.(failure);
+  }
+
+  function confirm(transactionPin = ""): Promise<void> {
+    setError(null);
+    setIsRetrying(false);
+    return store
+      .submit(reference, (attempt) => send({ ...attempt, transactionPin }))
+      .catch(handleFailure);
+  }
+
+  return {
+    isOpen: isOpen && step !== "accepted",
+    step,
+    error,
+    resolutionDeadline: state.status === "unknown" ? getResolutionDeadline(state.attempt) : null,
+    open,
+    close,
+    confirm,
+    retry,
+  };
+}

@@ -1,0 +1,15 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { apiClient, callApi } from "@/lib/api/client";
+import type { Config } from "@/lib/api/types";
+
+import { queryKeys } from "./keys";
+
+/** Reads the server's fees and limits. */
+export function useConfig(): UseQueryResult<Config> {
+  return useQuery({
+    queryKey: queryKeys.config,
+    queryFn: ({ signal }) => callApi(apiClient.GET("/config", { signal })),
+    staleTime: 3_600_000,
+  });
+}

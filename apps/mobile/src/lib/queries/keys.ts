@@ -1,0 +1,22 @@
+export const queryKeys = {
+  home: ["home"],
+  config: ["config"],
+  transactionDetails: ["transaction"],
+  transaction: (transactionId: string) => ["transaction", transactionId] as const,
+  /** Infinite queries with `{ items, nextCursor }` pages. Without filters it matches every list. */
+  transactionList: (filters: object = {}) => ["transactionList", filters] as const,
+  statistics: (parameters: object = {}) => ["statistics", parameters] as const,
+  beneficiaries: ["beneficiaries"],
+  lookup: (kind: string, parameters: object) => ["lookup", kind, parameters] as const,
+  paymentOutcome: (attempt: object | undefined) => ["paymentOutcome", attempt] as const,
+} as const;
+
+/** First elements of the keys that are saved for offline use. No such query may hold a secret. */
+export const PERSISTED_QUERY_ROOTS: readonly unknown[] = [
+  "beneficiaries",
+  "config",
+  "home",
+  "statistics",
+  "transaction",
+  "transactionList",
+];

@@ -1,0 +1,101 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+import type { SecureStorage } from "@/device/device-services";
+import type { ApiError } from "@/lib/api/api-error";
+import { apiClient, setApiSession } from "@/lib/api/client";
+import type { User } from "@/lib/api/types";
+import { appConfig } from "@/lib/app-config";
+import { createStore, type Store } from "@/lib/store";
+
+import { clearUserStorage } from "./user-storage";
+
+// SecureStore keys may contain only letters, digits, ".", "-" and "_".
+export const SESSION_KEY = `kaadi.session.${appConfig.apiUrl.replace(/[^\w.-]/g, "_")}`;
+
+export interface BalancePrivacy {
+  isBalanceHidden?: boolean;
+  isBiometricUnlockEnabled?: boolean;
+}
+
+export interface Session extends BalancePrivacy {
+  accessToken: string;
+  /** Stored with the token so that the role and the lock deadlines are known offline at launch. */
+  user: User;
+}
+
+/** The state is undefined until `restore` finishes, and null when signed out. */
+export interface SessionStore extends Store<Session | null | undefined> {
+  restore: () => Promise<void>;
+  signIn: (credentials: Pick<Session, "accessToken" | "user">) => Promise<void>;
+  signOut: () => Promise<void>;
+  updateUser: (user: User) => void;
+  updateBalancePrivacy: (changes: BalancePrivacy) => void;
+}
+
+async function readSession(secureStorage: SecureStorage): Promise<Session | null> {
+  try {
+    const session: Session | null = JSON.parse(
+      (await secureStorage.getItem(SESSION_KEY)) ?? "null",
+    );
+    return session?.isBiometricUnlockEnabled ? { ...session, isBalanceHidden: true } : session;
+  } catch {
+    // After a backup restore, the key that encrypted the stored session no longer exists.
+    return null;
+  }
+}
+
+function writeSession(secureStorage: SecureStorage, session: Session | null): Promise<unknown> {
+  return session
+    ? secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
+    : Promise.all([secureStorage.removeItem(SESSION_KEY), clearUserStorage()]);
+}
+
+export function createSessionStore(secureStorage: SecureStorage): SessionStore {
+  const { getState, setState, subscribe } = createStore<Session | null | undefined>(undefined);
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  async function setSession(session: Session | null): Promise<void> {
+    if (!session || session.accessToken !== getState()?.accessToken) {
+      setApiSession(session && { accessToken: session.accessToken, onRefusal: handleRefusal });
+    }
+    setState(session);
+    // Writes are chained so that a slow update cannot recreate a deleted session.
+    lastWrite = lastWrite.then(() => writeSession(secureStorage, session)).catch(console.warn);
+    await lastWrite;
+  }
+
+  function updateSession(changes: Partial<Session>): void {
+    const session = getState();
+    if (!session) return;
+    const updatedSession = replaceEqualDeep(session, { ...session, ...changes });
+    if (updatedSession !== session) void setSession(updatedSession);
+  }
+
+  function updateUser(user: User): void {
+    if (user.id === getState()?.user.id) updateSession({ user });
+  }
+
+  function handleRefusal({ code, details: { lockedUntil = null } }: ApiError): void {
+    const user = getState()?.user;
+    if (!user) return;
+    if (code === "UNAUTHENTICATED") void setSession(null);
+    if (code === "PIN_LOCKED") updateUser({ ...user, pinLockedUntil: lockedUntil });
+    if (code === "CARD_ENTRY_LOCKED") updateUser({ ...user, cardEntryLockedUntil: lockedUntil });
+  }
+
+  function signOut(): Promise<void> {
+    // Not awaited, so that signing out works offline. The next sign-in also revokes the token.
+    apiClient.POST("/auth/sign-out").catch(() => undefined);
+    return setSession(null);
+  }
+
+  return {
+    getState,
+    subscribe,
+    restore: async () => setSession(await readSession(secureStorage)),
+    signIn: ({ accessToken, user }) => setSession({ accessToken, user }),
+    signOut,
+    updateUser,
+    updateBalancePrivacy: updateSession,
+  };
+}
