@@ -1,0 +1,1 @@
+"""Emails to the operator about conditions that need a person."""

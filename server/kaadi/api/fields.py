@@ -1,0 +1,65 @@
+"""Field types that normalize input as people type or paste it."""
+
+import re
+import unicodedata
+from typing import Annotated
+
+import phonenumbers
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+
+# The largest integer that JavaScript represents exactly.
+MAX_JSON_INTEGER = 2**53 - 1
+NIGERIA_CALLING_CODE = 234
+
+_DIGIT_SEPARATORS = re.compile(r"[\s\-\u2010-\u2015]")
+_CONTROL_OR_SURROGATE = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
+_INVALID_PHONE_MESSAGE = "phone must be a Nigerian mobile number, such as 0803 000 0001"
+
+
+def normalize_phone(text: str) -> str:
+    """Return `text` in E.164 format, or raise ValueError unless it is a Nigerian mobile number."""
+    # phonenumbers would convert letters to keypad digits, turning a typo into another number.
+    if any(character.isalpha() for character in text):
+        raise ValueError(_INVALID_PHONE_MESSAGE)
+    try:
+        number = phonenumbers.parse(text, "NG")
+    except phonenumbers.NumberParseException:
+        raise ValueError(_INVALID_PHONE_MESSAGE) from None
+    is_mobile = phonenumbers.number_type(number) == phonenumbers.PhoneNumberType.MOBILE
+    if number.country_code != NIGERIA_CALLING_CODE or not is_mobile:
+        raise ValueError(_INVALID_PHONE_MESSAGE)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def remove_separators(value: object) -> object:
+    return _DIGIT_SEPARATORS.sub("", value) if isinstance(value, str) else value
+
+
+def normalize_text(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    if _CONTROL_OR_SURROGATE.search(value):
+        raise ValueError("text must not contain control characters or lone surrogates")
+    return unicodedata.normalize("NFC", value).strip()
+
+
+def normalize_line(value: object) -> object:
+    text = normalize_text(value)
+    return " ".join(text.split()) if isinstance(text, str) else text
+
+
+# List these after a field's length or pattern constraints, which then apply to the result.
+WITHOUT_SEPARATORS = BeforeValidator(remove_separators)
+MULTILINE_TEXT = BeforeValidator(normalize_text)
+SINGLE_LINE_TEXT = BeforeValidator(normalize_line)
+
+AmountKobo = Annotated[int, Field(strict=True, gt=0, le=MAX_JSON_INTEGER)]
+Phone = Annotated[
+    str, Field(max_length=32, examples=["08030000001"]), AfterValidator(normalize_phone)
+]
+SixDigitCode = Annotated[
+    str, StringConstraints(pattern=r"^[0-9]{6}$"), WITHOUT_SEPARATORS, Field(repr=False)
+]
+NewPin = Annotated[str, Field(pattern=r"^[0-9]{4}$", repr=False)]
+# Excluded from serialization, and therefore from the fingerprint of a request.
+TransactionPin = Annotated[NewPin, Field(exclude=True)]

@@ -1,0 +1,59 @@
+"""Keyset pagination, newest first."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import Connection, RowMapping, Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from kaadi.api.models import QueryModel
+from kaadi.errors import ApiError, ErrorCode
+
+_CURSOR_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
+
+
+class PageQuery(QueryModel):
+    cursor: str | None = Field(default=None, max_length=200)
+    limit: int = Field(default=30, ge=1, le=100)
+
+
+@dataclass(frozen=True)
+class RowPage:
+    rows: Sequence[RowMapping]
+    next_cursor: str | None
+
+
+def fetch_page(
+    connection: Connection,
+    statement: Select[*tuple[Any, ...]],  # Any: the statement may select any columns.
+    query: PageQuery,
+    time_column: InstrumentedAttribute[datetime],
+    id_column: InstrumentedAttribute[UUID],
+) -> RowPage:
+    """Fetch one page of `statement`, which must select `time_column` and `id_column`."""
+    if query.cursor is not None:
+        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(query.cursor))
+    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
+    rows = connection.execute(statement).mappings().all()
+    if len(rows) <= query.limit:
+        return RowPage(rows, next_cursor=None)
+    last_row = rows[query.limit - 1]
+    next_cursor = _encode_cursor(last_row[time_column.key], last_row[id_column.key])
+    return RowPage(rows[: query.limit], next_cursor)
+
+
+def _encode_cursor(row_time: datetime, row_id: UUID) -> str:
+    return urlsafe_b64encode(_CURSOR_ADAPTER.dump_json((row_time, row_id))).decode()
+
+
+def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+    try:
+        return _CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+    except ValueError:
+        message = "cursor must be the nextCursor of an earlier page"
+        raise ApiError(ErrorCode.VALIDATION_FAILED, message, fields={"cursor": message}) from None

@@ -1,0 +1,31 @@
+"""Request rate limits, counted in Redis, or in process memory while Redis is unreachable."""
+
+import math
+import time
+
+from flask import Flask, Response
+from flask_limiter import Limiter, RateLimitExceeded
+from flask_limiter.util import get_remote_address
+
+from kaadi.api.error_responses import render_api_error
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.runtime import REDIS_TIMEOUTS
+
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
+
+
+def register_rate_limits(app: Flask, redis_url: str, key_prefix: str) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=redis_url,
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
+        RATELIMIT_KEY_PREFIX=key_prefix,
+    )
+    limiter.init_app(app)
+    app.register_error_handler(RateLimitExceeded, _render_rate_limit_error)
+
+
+def _render_rate_limit_error(error: RateLimitExceeded) -> Response:
+    api_error = ApiError(ErrorCode.RATE_LIMITED, f"Rate limit exceeded: {error.description}")
+    if breached_limit := limiter.current_limit:
+        api_error.details["retry_after_seconds"] = math.ceil(breached_limit.reset_at - time.time())
+    return render_api_error(api_error)

@@ -1,0 +1,1 @@
+"""The database schema and its connection pools."""

@@ -1,0 +1,135 @@
+"""Transactions and saved recipients."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kaadi.db.models.base import Base, Kobo, PrimaryKey
+from kaadi.db.models.wallets import Direction
+
+
+class TransactionType(StrEnum):
+    CARD_FUND = "card_fund"
+    CARD_DEPOSIT = "card_deposit"
+    TRANSFER_WALLET = "transfer_wallet"
+    TRANSFER_BANK = "transfer_bank"
+    AIRTIME = "airtime"
+    DATA = "data"
+    BILL = "bill"
+    CARD_SALE = "card_sale"
+
+
+# The types whose money leaves Kaadi through the payment provider.
+EXTERNAL_TYPES = (
+    TransactionType.CARD_DEPOSIT,
+    TransactionType.TRANSFER_BANK,
+    TransactionType.AIRTIME,
+    TransactionType.DATA,
+    TransactionType.BILL,
+)
+
+
+class TransactionStatus(StrEnum):
+    PENDING = "pending"
+    SUCCESSFUL = "successful"
+    FAILED = "failed"
+    REVERSED = "reversed"
+
+
+class Transaction(Base):
+    __tablename__ = "transactions"
+    __table_args__ = (
+        CheckConstraint("amount_kobo > 0", "amount_positive"),
+        CheckConstraint("fee_kobo >= 0", "fee_not_negative"),
+        CheckConstraint("(status = 'pending') = (completed_at IS NULL)", "completed_when_final"),
+        Index("ix_transactions_history", "user_id", "created_at", "id"),
+        Index(
+            "ix_transactions_group_sales",
+            "super_agent_id",
+            "created_at",
+            "id",
+            postgresql_where=text("super_agent_id IS NOT NULL"),
+        ),
+        Index("ix_transactions_unresolved", "created_at", postgresql_where=text("is_unresolved")),
+    )
+
+    id: Mapped[PrimaryKey]
+    # The receipt number is an encoding of sequence_number.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(), unique=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    reference: Mapped[UUID] = mapped_column(unique=True)
+    type: Mapped[TransactionType]
+    status: Mapped[TransactionStatus]
+    direction: Mapped[Direction]
+    amount_kobo: Mapped[Kobo]
+    fee_kobo: Mapped[Kobo]
+    # The balance after the debit, credit or refund; NULL if the balance did not change.
+    balance_after_kobo: Mapped[Kobo | None]
+    counterparty: Mapped[dict[str, str | None]] = mapped_column(JSONB)
+    narration: Mapped[str | None]
+    # The other party's side of a wallet transfer, or the link between a deposit and its refund.
+    linked_transaction_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("transactions.id", deferrable=True, initially="DEFERRED")
+    )
+    card_id: Mapped[UUID | None] = mapped_column(ForeignKey("scratch_cards.id"))
+    # agent_id and super_agent_id are set on card sales only.
+    agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    token: Mapped[str | None]
+    requires_token: Mapped[bool]
+    provider_ref: Mapped[str | None]
+    provider_response: Mapped[str | None]
+    provider_checked_at: Mapped[datetime | None]
+    # Consecutive status queries for which the provider had no record of the payment.
+    not_found_count: Mapped[int] = mapped_column(server_default="0")
+    is_unresolved: Mapped[bool] = mapped_column(
+        Computed(
+            "status = 'pending' OR (status = 'successful' AND requires_token AND token IS NULL)",
+            persisted=True,
+        )
+    )
+
+    # Incremented when the status or token changes, so that clients can discard a late event.
+    version: Mapped[int] = mapped_column(server_default="1")
+    created_at: Mapped[datetime]
+    completed_at: Mapped[datetime | None]
+
+
+class BeneficiaryKind(StrEnum):
+    BANK = "bank"
+    WALLET = "wallet"
+    PHONE = "phone"
+    BILLER = "biller"
+
+
+class Beneficiary(Base):
+    __tablename__ = "beneficiaries"
+    __table_args__ = (
+        UniqueConstraint("user_id", "kind", "recipient_key"),
+        Index("ix_beneficiaries_recent", "user_id", "last_used_at", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[BeneficiaryKind]
+    # Identifies the recipient within its kind, for example "058:0123456785".
+    recipient_key: Mapped[str]
+    # The counterparty of the latest successful payment: bank code, account number, phone, etc.
+    recipient: Mapped[dict[str, str | None]] = mapped_column(JSONB)
+    # NULL until the user renames the beneficiary.
+    label: Mapped[str | None]
+    last_used_at: Mapped[datetime]

@@ -1,0 +1,76 @@
+"""Users and their credentials."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, func, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kaadi.db.models.base import Base, PrimaryKey
+
+
+class Role(StrEnum):
+    CUSTOMER = "customer"
+    AGENT = "agent"
+    SUPER_AGENT = "super_agent"
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (
+        CheckConstraint("(role = 'agent') = (super_agent_id IS NOT NULL)", "agent_has_super_agent"),
+        CheckConstraint("(phone IS NULL) = (closed_at IS NOT NULL)", "open_account_has_phone"),
+        Index(None, "super_agent_id", postgresql_where=text("super_agent_id IS NOT NULL")),
+    )
+
+    id: Mapped[PrimaryKey]
+    # The subject of the access token. Regenerating it revokes the token.
+    auth_id: Mapped[UUID] = mapped_column(unique=True, server_default=func.gen_random_uuid())
+    phone: Mapped[str | None] = mapped_column(unique=True)
+    # full_name and pin_hash are NULL until the user completes the profile.
+    full_name: Mapped[str | None]
+    role: Mapped[Role] = mapped_column(server_default=Role.CUSTOMER.value)
+    super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    pin_hash: Mapped[bytes | None]
+    pin_fail_count: Mapped[int] = mapped_column(server_default="0")
+    pin_locked_until: Mapped[datetime | None]
+    card_failure_times: Mapped[list[datetime]] = mapped_column(
+        ARRAY(DateTime(timezone=True)), server_default="{}"
+    )
+    card_entry_locked_until: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+    closed_at: Mapped[datetime | None]
+
+
+class OtpChallenge(Base):
+    """The sign-in state of one phone number, which may not belong to a user yet."""
+
+    __tablename__ = "otp_challenges"
+
+    phone: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[bytes | None]
+    expires_at: Mapped[datetime | None]
+    failure_count: Mapped[int] = mapped_column(server_default="0")
+    locked_until: Mapped[datetime | None]
+    send_times: Mapped[list[datetime]] = mapped_column(
+        ARRAY(DateTime(timezone=True)), server_default="{}"
+    )
+
+
+class PinResetCode(Base):
+    __tablename__ = "pin_reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    code_hash: Mapped[bytes]
+    attempts_remaining: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class RequestReference(Base):
+    """The client-generated reference of an accepted write, and a digest of its parameters."""
+
+    __tablename__ = "request_references"
+
+    reference: Mapped[UUID] = mapped_column(primary_key=True)
+    fingerprint: Mapped[bytes]

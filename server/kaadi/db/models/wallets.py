@@ -1,0 +1,55 @@
+"""Wallets and their ledger."""
+
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kaadi.db.models.base import Base, Kobo, PrimaryKey
+
+
+class WalletStatus(StrEnum):
+    ACTIVE = "active"
+    FROZEN = "frozen"
+
+
+class Direction(StrEnum):
+    DEBIT = "debit"
+    CREDIT = "credit"
+
+
+class Wallet(Base):
+    __tablename__ = "wallets"
+    __table_args__ = (CheckConstraint("balance_kobo >= 0", "balance_not_negative"),)
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
+    balance_kobo: Mapped[Kobo] = mapped_column(server_default="0")
+    currency: Mapped[str] = mapped_column(server_default="NGN")
+    status: Mapped[WalletStatus] = mapped_column(server_default=WalletStatus.ACTIVE.value)
+    # outflow_kobo is the total of the pending and successful outflows created on outflow_date.
+    outflow_kobo: Mapped[Kobo] = mapped_column(server_default="0")
+    outflow_date: Mapped[date]
+    # Incremented by every update, so that clients can discard an event that arrives late.
+    version: Mapped[int] = mapped_column(server_default="1")
+    updated_at: Mapped[datetime]
+
+
+class LedgerEntry(Base):
+    """One change of a balance. A trigger rejects UPDATE and DELETE."""
+
+    __tablename__ = "ledger_entries"
+    __table_args__ = (
+        UniqueConstraint("transaction_id", "direction"),
+        CheckConstraint("amount_kobo > 0", "amount_positive"),
+    )
+
+    id: Mapped[PrimaryKey]
+    wallet_id: Mapped[UUID] = mapped_column(ForeignKey("wallets.id"))
+    transaction_id: Mapped[UUID] = mapped_column(ForeignKey("transactions.id"))
+    direction: Mapped[Direction]
+    amount_kobo: Mapped[Kobo]
+    balance_after_kobo: Mapped[Kobo]
+    created_at: Mapped[datetime]

@@ -1,0 +1,42 @@
+"""The resources of the running app, available wherever a Flask application context is active."""
+
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+
+from celery import Celery
+from flask import current_app
+from flask_socketio import SocketIO
+from sqlalchemy import Connection
+
+from kaadi.db.database import Database
+from kaadi.gateways import Gateways
+from kaadi.settings import Settings
+
+EXTENSION_NAME = "kaadi"
+
+# No request depends on Redis for its result, so none waits long for it.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+
+
+@dataclass(frozen=True)
+class Runtime:
+    settings: Settings
+    gateways: Gateways
+    database: Database
+    socketio: SocketIO
+    celery: Celery
+
+
+def get_runtime() -> Runtime:
+    runtime: Runtime = current_app.extensions[EXTENSION_NAME]
+    return runtime
+
+
+def open_connection() -> Connection:
+    """Return an autocommit connection for reads, to be used as a context manager."""
+    return get_runtime().database.read_engine.connect()
+
+
+def begin_transaction() -> AbstractContextManager[Connection]:
+    """Begin a database transaction that commits on exit and rolls back on an exception."""
+    return get_runtime().database.write_engine.begin()

@@ -1,0 +1,45 @@
+"""The Celery app. Every task has a scheduled job behind it, so a lost task only delays work."""
+
+from typing import Any
+
+import structlog
+from celery import Celery, Task
+from flask import Flask
+
+from kaadi.runtime import REDIS_TIMEOUTS, get_runtime
+
+logger = structlog.get_logger()
+
+
+def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
+    # Task is generic in the type stubs only, and a task's arguments can have any type.
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery[Any] = Celery(app.name, broker=redis_url, task_cls=AppContextTask)
+    celery.conf.update(
+        timezone="Africa/Lagos",
+        task_ignore_result=True,
+        task_publish_retry=False,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "global_keyprefix": f"{key_prefix}:",
+            "max_retries": 0,
+            **REDIS_TIMEOUTS,
+        },
+    )
+    return celery
+
+
+def enqueue_task(
+    task_name: str, *args: str | int, delay_seconds: int = 0, expiry_seconds: int | None = None
+) -> None:
+    """Enqueue a task. A broker failure is logged and not raised."""
+    try:
+        get_runtime().celery.send_task(
+            task_name, args, countdown=delay_seconds, expires=expiry_seconds
+        )
+    except Exception as error:
+        logger.warning("task_not_enqueued", task_name=task_name, error=repr(error))
