@@ -1,0 +1,1 @@
+"""Sign-in, access rules, the transaction PIN and request references."""

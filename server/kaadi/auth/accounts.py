@@ -1,0 +1,123 @@
+"""An account is a user and their wallet. Every change to either starts by locking both."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import Connection, bindparam, insert, or_, select, update
+
+from kaadi.clock import get_current_time, to_lagos_date
+from kaadi.db.models.users import Role, User
+from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.errors import ApiError, ErrorCode
+
+
+@dataclass(frozen=True)
+class Account:
+    """The values of the user and wallet rows at the time that they were read."""
+
+    user_id: UUID
+    auth_id: UUID
+    phone: str | None
+    full_name: str | None
+    role: Role
+    super_agent_id: UUID | None
+    pin_hash: bytes | None
+    pin_fail_count: int
+    pin_locked_until: datetime | None
+    card_entry_locked_until: datetime | None
+    wallet_id: UUID
+    wallet_status: WalletStatus
+    balance_kobo: int
+    outflow_kobo: int
+    outflow_date: date
+
+
+_SELECT_ACCOUNTS = select(
+    User.id.label("user_id"),
+    User.auth_id,
+    User.phone,
+    User.full_name,
+    User.role,
+    User.super_agent_id,
+    User.pin_hash,
+    User.pin_fail_count,
+    User.pin_locked_until,
+    User.card_entry_locked_until,
+    Wallet.id.label("wallet_id"),
+    Wallet.status.label("wallet_status"),
+    Wallet.balance_kobo,
+    Wallet.outflow_kobo,
+    Wallet.outflow_date,
+).join_from(User, Wallet)
+# Rows are locked in wallet ID order to prevent deadlocks. FOR NO KEY UPDATE lets other
+# transactions insert rows that reference a locked user.
+_LOCK_ACCOUNTS = _SELECT_ACCOUNTS.order_by(Wallet.id).with_for_update(key_share=True)
+_LOCK_BY_IDS = _LOCK_ACCOUNTS.where(User.id.in_(bindparam("user_ids")))
+_LOCK_BY_ID_OR_PHONE = _LOCK_ACCOUNTS.where(
+    or_(User.id == bindparam("user_id"), User.phone == bindparam("phone"))
+)
+
+
+def create_account(connection: Connection, phone: str) -> UUID:
+    """Insert a customer with no profile and an empty wallet, and return the user ID."""
+    now = get_current_time()
+    user_id = connection.execute(
+        insert(User).values(phone=phone, created_at=now).returning(User.id)
+    ).scalar_one()
+    connection.execute(
+        insert(Wallet).values(user_id=user_id, outflow_date=to_lagos_date(now), updated_at=now)
+    )
+    return user_id
+
+
+def find_account_by_phone(connection: Connection, phone: str) -> Account | None:
+    """Read an account without locking it."""
+    row = connection.execute(_SELECT_ACCOUNTS.where(User.phone == phone)).first()
+    return Account(**row._asdict()) if row else None
+
+
+def lock_accounts(connection: Connection, user_ids: list[UUID]) -> dict[UUID, Account]:
+    """Lock the accounts that exist among `user_ids`, and return them by user ID."""
+    rows = connection.execute(_LOCK_BY_IDS, {"user_ids": user_ids})
+    return {row.user_id: Account(**row._asdict()) for row in rows}
+
+
+def lock_account(connection: Connection, user_id: UUID) -> Account:
+    return lock_accounts(connection, [user_id])[user_id]
+
+
+def lock_transfer_accounts(
+    connection: Connection, sender_id: UUID, recipient_phone: str
+) -> tuple[Account, Account | None]:
+    """Lock and return the sender, and the owner of `recipient_phone` if there is one."""
+    parameters = {"user_id": sender_id, "phone": recipient_phone}
+    rows = connection.execute(_LOCK_BY_ID_OR_PHONE, parameters).all()
+    accounts = [Account(**row._asdict()) for row in rows]
+    sender = next(account for account in accounts if account.user_id == sender_id)
+    recipient = next((account for account in accounts if account.phone == recipient_phone), None)
+    return sender, recipient
+
+
+def wait_for_account_writes(connection: Connection, user_id: UUID) -> None:
+    """Block until any database transaction that holds the account's lock has ended."""
+    connection.execute(
+        select(Wallet.id).where(Wallet.user_id == user_id).with_for_update(read=True)
+    )
+
+
+def check_not_frozen(account: Account) -> None:
+    if account.wallet_status is WalletStatus.FROZEN:
+        raise ApiError(ErrorCode.WALLET_FROZEN, "The wallet is frozen; contact support")
+
+
+def set_wallet_status(connection: Connection, account: Account, status: WalletStatus) -> None:
+    connection.execute(
+        update(Wallet)
+        .where(Wallet.id == account.wallet_id)
+        .values(status=status, version=Wallet.version + 1, updated_at=get_current_time())
+    )
+
+
+def update_user(connection: Connection, user_id: UUID, **column_values: object) -> None:
+    connection.execute(update(User).where(User.id == user_id).values(**column_values))

@@ -1,0 +1,30 @@
+"""The first-time profile and PIN changes."""
+
+from uuid import UUID
+
+from kaadi.auth.accounts import lock_account, update_user
+from kaadi.auth.references import claim_reference
+from kaadi.auth.schemas import PinChangeRequest, ProfileRequest
+from kaadi.auth.transaction_pin import store_transaction_pin, verify_transaction_pin
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.runtime import begin_transaction
+
+
+def complete_profile(user_id: UUID, request: ProfileRequest) -> None:
+    with begin_transaction() as connection:
+        account = lock_account(connection, user_id)
+        if not claim_reference(connection, user_id, request):
+            return
+        if account.pin_hash is not None:
+            raise ApiError(ErrorCode.PROFILE_ALREADY_SET, "The profile can be set only once")
+        update_user(connection, user_id, full_name=request.full_name)
+        store_transaction_pin(connection, user_id, request.transaction_pin)
+
+
+def change_transaction_pin(user_id: UUID, request: PinChangeRequest) -> None:
+    with begin_transaction() as connection:
+        account = lock_account(connection, user_id)
+        if not claim_reference(connection, user_id, request):
+            return
+        verify_transaction_pin(connection, account, request.current_pin, request.reference)
+        store_transaction_pin(connection, user_id, request.new_pin)
