@@ -1,0 +1,46 @@
+"""Locks card entry for a user who guesses PINs."""
+
+from datetime import timedelta
+from typing import NoReturn
+from uuid import UUID
+
+from sqlalchemy import Connection, select
+
+from kaadi.auth.accounts import Account, update_user
+from kaadi.auth.lockouts import check_not_locked
+from kaadi.auth.references import commit_failed_attempt
+from kaadi.clock import get_current_time
+from kaadi.db.models.users import User
+from kaadi.errors import ApiError, ErrorCode
+
+MAX_FAILURES = 5
+FAILURE_WINDOW = timedelta(hours=1)
+LOCK_DURATION = timedelta(hours=1)
+
+
+def check_card_entry_allowed(account: Account) -> None:
+    check_not_locked(account.card_entry_locked_until, ErrorCode.CARD_ENTRY_LOCKED)
+
+
+def reject_card_pin(connection: Connection, account: Account, reference: UUID | None) -> NoReturn:
+    """Count a wrong card PIN, commit, and raise. A right PIN does not reset the count."""
+    now = get_current_time()
+    earlier_times = connection.execute(
+        select(User.card_failure_times).where(User.id == account.user_id)
+    ).scalar_one()
+    failure_times = [time for time in earlier_times if time > now - FAILURE_WINDOW] + [now]
+    locked_until = now + LOCK_DURATION if len(failure_times) >= MAX_FAILURES else None
+    update_user(
+        connection,
+        account.user_id,
+        card_failure_times=failure_times,
+        card_entry_locked_until=locked_until,
+    )
+    commit_failed_attempt(connection, reference)
+
+    check_not_locked(locked_until, ErrorCode.CARD_ENTRY_LOCKED)
+    raise ApiError(
+        ErrorCode.CARD_INVALID,
+        "No card has this PIN",
+        attempts_remaining=MAX_FAILURES - len(failure_times),
+    )

@@ -1,0 +1,106 @@
+"""Finds a sold card from what the customer entered, and redeems it."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Connection, select, update
+
+from kaadi.auth.accounts import Account, lock_account
+from kaadi.cards.entry_lock import check_card_entry_allowed, reject_card_pin
+from kaadi.cards.pins import hash_card_pin, list_candidate_pins
+from kaadi.cards.serials import check_serial
+from kaadi.clock import get_current_time
+from kaadi.db.models.cards import CardStatus, ScratchCard
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.runtime import begin_transaction
+
+
+@dataclass(frozen=True)
+class Card:
+    id: UUID
+    serial: str
+    value_kobo: int
+    status: CardStatus
+    pin_hash: bytes = field(repr=False)
+
+
+def look_up_card_value(user_id: UUID, card_pin: str) -> int:
+    with begin_transaction() as connection:
+        account = lock_account(connection, user_id)
+        return verify_card_pin(connection, account, card_pin, reference=None).value_kobo
+
+
+def verify_card_pin(
+    connection: Connection, account: Account, card_pin: str, reference: UUID | None
+) -> Card:
+    """Return the sold card with this PIN. An unknown PIN commits the database transaction."""
+    check_card_entry_allowed(account)
+    card = _find_card(connection, ScratchCard.pin_hash == hash_card_pin(card_pin))
+    if card is None:
+        reject_card_pin(connection, account, reference)
+    _check_redeemable(card.status)
+    return card
+
+
+def verify_partial_card_pin(
+    connection: Connection, account: Account, serial: str, partial_card_pin: str, reference: UUID
+) -> Card:
+    """Like verify_card_pin, for a PIN with unreadable digits. A miss reveals nothing."""
+    check_card_entry_allowed(account)
+    check_serial(serial)
+    # Every candidate is hashed, so that the response time does not show whether serial exists.
+    candidate_hashes = {hash_card_pin(pin) for pin in list_candidate_pins(partial_card_pin)}
+    card = find_card_by_serial(connection, serial)
+    if card is None or card.pin_hash not in candidate_hashes:
+        reject_card_pin(connection, account, reference)
+    _check_redeemable(card.status)
+    return card
+
+
+def find_card_by_serial(connection: Connection, serial: str) -> Card | None:
+    return _find_card(connection, ScratchCard.serial == serial)
+
+
+def redeem_card(connection: Connection, card: Card, user_id: UUID, transaction_id: UUID) -> None:
+    """Change the card from sold to redeemed. Of concurrent calls, exactly one succeeds."""
+    result = connection.execute(
+        update(ScratchCard)
+        .where(ScratchCard.id == card.id, ScratchCard.status == CardStatus.SOLD)
+        .values(
+            status=CardStatus.REDEEMED,
+            redeemed_at=get_current_time(),
+            redeemed_by=user_id,
+            redeem_transaction_id=transaction_id,
+        )
+    )
+    if result.rowcount == 0:
+        current_status = connection.execute(
+            select(ScratchCard.status).where(ScratchCard.id == card.id)
+        ).scalar_one()
+        raise _build_status_error(current_status)
+
+
+def _find_card(connection: Connection, condition: ColumnElement[bool]) -> Card | None:
+    row = connection.execute(
+        select(
+            ScratchCard.id,
+            ScratchCard.serial,
+            ScratchCard.value_kobo,
+            ScratchCard.status,
+            ScratchCard.pin_hash,
+        ).where(condition)
+    ).first()
+    return Card(**row._asdict()) if row else None
+
+
+def _check_redeemable(status: CardStatus) -> None:
+    if status is not CardStatus.SOLD:
+        raise _build_status_error(status)
+
+
+def _build_status_error(status: CardStatus) -> ApiError:
+    if status is CardStatus.REDEEMED:
+        return ApiError(ErrorCode.CARD_USED, "This card has already been used")
+    if status is CardStatus.VOID:
+        return ApiError(ErrorCode.CARD_VOID, "This card has been cancelled")
+    return ApiError(ErrorCode.CARD_NOT_ACTIVE, "Card not activated; ask your agent")

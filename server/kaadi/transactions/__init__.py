@@ -1,0 +1,1 @@
+"""Transaction records, history, statistics and receipts."""
