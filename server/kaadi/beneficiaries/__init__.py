@@ -1,0 +1,1 @@
+"""Recipients that a user has paid before."""

@@ -1,0 +1,38 @@
+"""Requests and responses of the beneficiary routes."""
+
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from kaadi.api.fields import SINGLE_LINE_TEXT
+from kaadi.api.models import ApiModel, QueryModel, WriteRequest
+from kaadi.api.pagination import PageQuery
+from kaadi.db.models.transactions import BeneficiaryKind
+from kaadi.transactions.counterparties import Recipient
+
+
+class BeneficiaryQuery(PageQuery):
+    kind: BeneficiaryKind | None = None
+
+
+class BeneficiaryRenameRequest(WriteRequest):
+    label: Annotated[str, StringConstraints(min_length=1, max_length=40), SINGLE_LINE_TEXT]
+
+
+class BeneficiaryRemovalQuery(WriteRequest, QueryModel):
+    pass
+
+
+class BeneficiaryResponse(ApiModel):
+    id: UUID
+    kind: BeneficiaryKind
+    label: str | None = Field(description="Null until the user renames the beneficiary.")
+    recipient: Recipient = Field(discriminator="kind")
+    last_used_at: datetime
+
+
+class BeneficiaryPage(ApiModel):
+    items: list[BeneficiaryResponse]
+    next_cursor: str | None

@@ -1,0 +1,57 @@
+"""Requests and responses of the name lookups and the catalogue."""
+
+from pydantic import ConfigDict, Field
+
+from kaadi.api.fields import Phone
+from kaadi.api.models import ApiModel, QueryModel
+from kaadi.gateways.payment_provider import BillCategory, MeterType, Network
+from kaadi.payments.schemas import CatalogueCode
+
+
+class WalletLookupRequest(ApiModel):
+    phone: Phone
+
+
+class BillCustomerResponse(ApiModel):
+    customer_name: str
+    minimum_kobo: int | None
+
+
+class DataPlanQuery(QueryModel):
+    network: Network
+
+
+class BillerQuery(QueryModel):
+    category: BillCategory
+
+
+class BillerPath(ApiModel):
+    code: CatalogueCode
+
+
+class BillerResponse(ApiModel):
+    model_config = ConfigDict(from_attributes=True)
+
+    code: str
+    name: str
+    category: BillCategory
+
+
+class BillerList(ApiModel):
+    items: list[BillerResponse]
+
+
+class PlanResponse(ApiModel):
+    model_config = ConfigDict(from_attributes=True)
+
+    code: str
+    name: str
+    price_kobo: int | None = Field(description="Null if the user enters the amount.")
+    minimum_kobo: int | None
+    maximum_kobo: int | None
+    validity_days: int | None
+    meter_type: MeterType | None
+
+
+class PlanList(ApiModel):
+    items: list[PlanResponse]

@@ -1,0 +1,128 @@
+"""Asks the provider for the status of payments that are pending or still lack their token."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import timedelta
+from uuid import UUID
+
+import structlog
+from celery import shared_task
+from sqlalchemy import RowMapping, select
+
+from kaadi.alerts.recording import record_alert
+from kaadi.clock import get_current_time
+from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
+from kaadi.gateways.payment_provider import (
+    PaymentKind,
+    ProviderOutcome,
+    ProviderResult,
+    StatusQuery,
+)
+from kaadi.payments.settlement import apply_provider_result
+from kaadi.runtime import begin_transaction, get_runtime, open_connection
+from kaadi.task_queue import enqueue_task
+from kaadi.transactions.schemas import TransactionResponse
+
+logger = structlog.get_logger()
+
+REQUERY_INTERVAL_SECONDS = 60
+REQUERY_MIN_AGE = timedelta(minutes=10)
+EARLY_REQUERY_DELAYS_SECONDS = (5, 10, 20, 45, 90, 180)
+ALERT_MIN_AGE = timedelta(hours=1)
+
+PAYMENT_KIND_BY_TYPE = {
+    TransactionType.CARD_DEPOSIT: PaymentKind.PAYOUT,
+    TransactionType.TRANSFER_BANK: PaymentKind.PAYOUT,
+    TransactionType.AIRTIME: PaymentKind.TOP_UP,
+    TransactionType.DATA: PaymentKind.TOP_UP,
+    TransactionType.BILL: PaymentKind.BILL,
+}
+
+
+def requery_transaction(transaction_id: UUID) -> TransactionResponse:
+    """Query the status of one external payment and apply it."""
+    with open_connection() as connection:
+        statement = select(Transaction).where(Transaction.id == transaction_id)
+        payment = connection.execute(statement).mappings().one()
+    result = _query_status(payment)
+    if result.outcome is ProviderOutcome.NOT_FOUND and _is_unsent_payout(payment):
+        result = replace(result, outcome=ProviderOutcome.FAILED)
+    transaction = apply_provider_result(transaction_id, result)
+    _alert_if_overdue(transaction)
+    return transaction
+
+
+def list_unresolved_ids(min_age: timedelta) -> Sequence[UUID]:
+    """Return the least recently queried first, so that a backlog starves no transaction."""
+    with open_connection() as connection:
+        return connection.scalars(
+            select(Transaction.id)
+            .where(Transaction.is_unresolved)
+            .where(Transaction.created_at <= get_current_time() - min_age)
+            .order_by(Transaction.provider_checked_at.asc().nulls_first())
+        ).all()
+
+
+def schedule_early_requery(transaction: TransactionResponse, attempt_index: int = 0) -> None:
+    """Enqueue the next of a few quick re-queries, so that users rarely wait REQUERY_MIN_AGE."""
+    if transaction.is_unresolved and attempt_index < len(EARLY_REQUERY_DELAYS_SECONDS):
+        enqueue_task(
+            run_requery.name,
+            str(transaction.id),
+            attempt_index,
+            delay_seconds=EARLY_REQUERY_DELAYS_SECONDS[attempt_index],
+        )
+
+
+@shared_task
+def run_requery(transaction_id: str, early_attempt_index: int | None = None) -> None:
+    transaction = requery_transaction(UUID(transaction_id))
+    if early_attempt_index is not None:
+        schedule_early_requery(transaction, early_attempt_index + 1)
+
+
+@shared_task
+def requery_pending_transactions() -> None:
+    """Enqueue one task per transaction, so that one failure does not stop the others."""
+    for transaction_id in list_unresolved_ids(REQUERY_MIN_AGE):
+        enqueue_task(run_requery.name, str(transaction_id), expiry_seconds=REQUERY_INTERVAL_SECONDS)
+
+
+def _query_status(payment: RowMapping) -> ProviderResult:
+    query = StatusQuery(
+        transaction_id=payment["id"],
+        kind=PAYMENT_KIND_BY_TYPE[payment["type"]],
+        amount_kobo=payment["amount_kobo"],
+        provider_ref=payment["provider_ref"],
+    )
+    try:
+        return get_runtime().gateways.payment_provider.get_payment_status(query)
+    except Exception as error:
+        logger.warning("status_query_failed", transaction_id=str(payment["id"]), error=repr(error))
+        return ProviderResult(ProviderOutcome.PENDING)
+
+
+def _is_unsent_payout(payment: RowMapping) -> bool:
+    """Return whether one more "not found" proves that the provider never received the payment.
+
+    That holds for payouts only. A purchase can be delivered and still not be found by its
+    reference, so it is left for the operator.
+    """
+    return bool(
+        PAYMENT_KIND_BY_TYPE[payment["type"]] is PaymentKind.PAYOUT
+        and payment["status"] is TransactionStatus.PENDING
+        and payment["provider_ref"] is None
+        and payment["not_found_count"] > 0
+        and get_current_time() - payment["created_at"] > REQUERY_MIN_AGE
+    )
+
+
+def _alert_if_overdue(transaction: TransactionResponse) -> None:
+    if transaction.is_unresolved and get_current_time() - transaction.created_at > ALERT_MIN_AGE:
+        with begin_transaction() as connection:
+            record_alert(
+                connection,
+                f"unresolved_transaction:{transaction.id}",
+                f"Transaction {transaction.receipt_number} ({transaction.type}, "
+                f"{transaction.amount_kobo} kobo) is pending or has no token after one hour.",
+            )

@@ -1,0 +1,67 @@
+"""Routes that move money. An accepted request answers 200 whatever the transaction's status."""
+
+from kaadi.api.application import create_blueprint
+from kaadi.auth.access import allow_any_role, get_current_user
+from kaadi.payments import operations
+from kaadi.payments.funding import fund_wallet
+from kaadi.payments.schemas import (
+    AirtimeRequest,
+    BillRequest,
+    CardRecoveryRequest,
+    DataRequest,
+    DepositRequest,
+    RedeemRequest,
+    TransferRequest,
+)
+from kaadi.transactions.schemas import TransactionResponse
+
+payments_blueprint = create_blueprint("payments")
+
+
+@payments_blueprint.post("/cards/redeem", responses={200: TransactionResponse})
+@allow_any_role
+def redeem_card(body: RedeemRequest) -> TransactionResponse:
+    """Fund the wallet with a scratch card."""
+    return fund_wallet(get_current_user().id, body)
+
+
+@payments_blueprint.post("/cards/recover", responses={200: TransactionResponse})
+@allow_any_role
+def recover_card(body: CardRecoveryRequest) -> TransactionResponse:
+    """Fund the wallet with a scratch card whose PIN has unreadable digits."""
+    return fund_wallet(get_current_user().id, body)
+
+
+@payments_blueprint.post("/deposits", responses={200: TransactionResponse})
+@allow_any_role
+def create_deposit(body: DepositRequest) -> TransactionResponse:
+    """Pay the whole value of a scratch card to a bank account."""
+    return operations.deposit_card(get_current_user().id, body)
+
+
+@payments_blueprint.post("/transfers", responses={200: TransactionResponse})
+@allow_any_role
+def create_transfer(body: TransferRequest) -> TransactionResponse:
+    """Send money to a wallet or a bank account."""
+    return operations.transfer_money(get_current_user().id, body)
+
+
+@payments_blueprint.post("/airtime", responses={200: TransactionResponse})
+@allow_any_role
+def buy_airtime(body: AirtimeRequest) -> TransactionResponse:
+    """Buy airtime."""
+    return operations.buy_airtime(get_current_user().id, body)
+
+
+@payments_blueprint.post("/data", responses={200: TransactionResponse})
+@allow_any_role
+def buy_data(body: DataRequest) -> TransactionResponse:
+    """Buy a data bundle."""
+    return operations.buy_data(get_current_user().id, body)
+
+
+@payments_blueprint.post("/bills", responses={200: TransactionResponse})
+@allow_any_role
+def pay_bill(body: BillRequest) -> TransactionResponse:
+    """Pay a TV, electricity or internet bill."""
+    return operations.pay_bill(get_current_user().id, body)

@@ -1,0 +1,106 @@
+"""Requests that move money."""
+
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
+
+from kaadi.api.fields import (
+    SINGLE_LINE_TEXT,
+    WITHOUT_SEPARATORS,
+    AmountKobo,
+    Phone,
+    TransactionPin,
+)
+from kaadi.api.models import ApiModel, WriteRequest
+from kaadi.cards.schemas import CardPin, PartialCardPin, Serial
+from kaadi.gateways.banks import BANKS_BY_CODE
+from kaadi.gateways.payment_provider import Network
+
+
+def _require_known_bank(bank_code: str) -> str:
+    if bank_code not in BANKS_BY_CODE:
+        raise ValueError("bankCode must be the code of a supported bank")
+    return bank_code
+
+
+BankCode = Annotated[str, Field(examples=["058"]), AfterValidator(_require_known_bank)]
+AccountNumber = Annotated[str, StringConstraints(pattern=r"^[0-9]{10}$"), WITHOUT_SEPARATORS]
+CatalogueCode = Annotated[str, StringConstraints(min_length=1, max_length=100)]
+CustomerRef = Annotated[
+    str,
+    StringConstraints(pattern=r"^[0-9A-Za-z@._/]{4,50}$"),
+    WITHOUT_SEPARATORS,
+    Field(description="The meter, smartcard or account number at the biller."),
+]
+OptionalNarration = Annotated[
+    Annotated[str, StringConstraints(max_length=100), SINGLE_LINE_TEXT] | None,
+    AfterValidator(lambda narration: narration or None),
+]
+
+
+class PaymentRequest(WriteRequest):
+    # Excluded from the fingerprint, because a retry carries a later time.
+    expires_at: AwareDatetime | None = Field(
+        default=None, exclude=True, description="The request is refused after this time."
+    )
+
+
+class WalletPaymentRequest(PaymentRequest):
+    """A payment that is funded from the wallet."""
+
+    transaction_pin: TransactionPin
+    amount_kobo: AmountKobo = Field(description="For a plan with a price, the price displayed.")
+
+
+class RedeemRequest(PaymentRequest):
+    card_pin: CardPin
+    transaction_pin: TransactionPin
+
+
+class CardRecoveryRequest(PaymentRequest):
+    serial: Serial
+    partial_card_pin: PartialCardPin
+    transaction_pin: TransactionPin
+
+
+class BankAccount(ApiModel):
+    bank_code: BankCode
+    account_number: AccountNumber
+
+
+class BillAccount(ApiModel):
+    biller_code: CatalogueCode
+    plan_code: CatalogueCode
+    customer_ref: CustomerRef
+
+
+class DepositRequest(BankAccount, PaymentRequest):
+    card_pin: CardPin
+    narration: OptionalNarration = None
+
+
+class WalletRecipient(ApiModel):
+    kind: Literal["wallet"]
+    phone: Phone
+
+
+class BankRecipient(BankAccount):
+    kind: Literal["bank"]
+
+
+class TransferRequest(WalletPaymentRequest):
+    recipient: WalletRecipient | BankRecipient = Field(discriminator="kind")
+    narration: OptionalNarration = None
+
+
+class AirtimeRequest(WalletPaymentRequest):
+    phone: Phone
+    network: Network
+
+
+class DataRequest(AirtimeRequest):
+    plan_code: CatalogueCode
+
+
+class BillRequest(BillAccount, WalletPaymentRequest):
+    pass

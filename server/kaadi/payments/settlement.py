@@ -1,0 +1,104 @@
+"""Applies the provider's answer to a transaction."""
+
+from uuid import UUID
+
+from sqlalchemy import Connection, func, select
+
+from kaadi.alerts.recording import record_alert
+from kaadi.auth.accounts import Account, lock_account
+from kaadi.beneficiaries.saving import save_beneficiary
+from kaadi.clock import get_current_time
+from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction, TransactionStatus
+from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
+from kaadi.payments.refunds import refund_payment
+from kaadi.realtime.events import LiveEvent, emit_event
+from kaadi.runtime import begin_transaction
+from kaadi.transactions.posting import Posting, emit_posting
+from kaadi.transactions.records import update_transaction
+from kaadi.transactions.schemas import TransactionResponse
+
+REFUNDED_STATUSES = (TransactionStatus.FAILED, TransactionStatus.REVERSED)
+
+
+def apply_provider_result(transaction_id: UUID, result: ProviderResult) -> TransactionResponse:
+    """Settle an external payment and return it. Applying a result again changes nothing.
+
+    This is the only code that changes the status of a transaction.
+    """
+    refund: Posting | None = None
+    with begin_transaction() as connection:
+        account = lock_account(connection, _read_payer_id(connection, transaction_id))
+        previous = _store_provider_details(connection, transaction_id, result)
+        transaction = previous
+        if previous.status in REFUNDED_STATUSES:
+            _alert_if_delivered(connection, previous, result)
+        elif result.outcome is ProviderOutcome.SUCCESSFUL:
+            transaction = _complete_payment(connection, account, previous, result.token)
+        elif result.outcome is ProviderOutcome.FAILED:
+            transaction, refund = refund_payment(connection, account, previous)
+
+    if transaction.version != previous.version:
+        _emit_settlement(account, transaction, refund)
+    return transaction
+
+
+def _read_payer_id(connection: Connection, transaction_id: UUID) -> UUID:
+    return connection.execute(
+        select(Transaction.user_id).where(
+            Transaction.id == transaction_id, Transaction.type.in_(EXTERNAL_TYPES)
+        )
+    ).scalar_one()
+
+
+def _store_provider_details(
+    connection: Connection, transaction_id: UUID, result: ProviderResult
+) -> TransactionResponse:
+    if result.alert is not None:
+        record_alert(connection, result.alert.cause, result.alert.message)
+    is_not_found = result.outcome is ProviderOutcome.NOT_FOUND
+    return update_transaction(
+        connection,
+        transaction_id,
+        provider_ref=func.coalesce(result.provider_ref, Transaction.provider_ref),
+        provider_response=func.coalesce(result.response_body, Transaction.provider_response),
+        provider_checked_at=get_current_time(),
+        not_found_count=Transaction.not_found_count + 1 if is_not_found else 0,
+    )
+
+
+def _complete_payment(
+    connection: Connection, account: Account, transaction: TransactionResponse, token: str | None
+) -> TransactionResponse:
+    changes: dict[str, object] = {}
+    if transaction.status is TransactionStatus.PENDING:
+        changes.update(status=TransactionStatus.SUCCESSFUL, completed_at=get_current_time())
+        save_beneficiary(connection, account.user_id, transaction.counterparty)
+    if token and transaction.token is None:
+        changes.update(token=token)
+    if not changes:
+        return transaction
+    return update_transaction(
+        connection, transaction.id, version=transaction.version + 1, **changes
+    )
+
+
+def _alert_if_delivered(
+    connection: Connection, refunded: TransactionResponse, result: ProviderResult
+) -> None:
+    if result.outcome is ProviderOutcome.SUCCESSFUL:
+        record_alert(
+            connection,
+            f"success_after_refund:{refunded.id}",
+            f"The provider reports success for {refunded.receipt_number} "
+            f"({refunded.amount_kobo} kobo), which was already refunded.",
+        )
+
+
+def _emit_settlement(
+    account: Account, transaction: TransactionResponse, refund: Posting | None
+) -> None:
+    # The posting of a reversal already contains the payment; a deposit's refund is a second one.
+    if refund is None or refund.transaction.id != transaction.id:
+        emit_event(account.auth_id, LiveEvent.TRANSACTION_UPDATED, transaction)
+    if refund is not None:
+        emit_posting(refund)

@@ -1,0 +1,71 @@
+"""Transfers between two Kaadi wallets, which need no payment provider."""
+
+from uuid import UUID, uuid4
+
+from kaadi.auth.accounts import Account, find_account_by_phone, lock_transfer_accounts
+from kaadi.beneficiaries.saving import save_beneficiary
+from kaadi.db.models.transactions import TransactionType
+from kaadi.db.models.wallets import Direction, WalletStatus
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.payments.acceptance import claim_or_replay
+from kaadi.payments.debits import pay_from_wallet
+from kaadi.payments.schemas import TransferRequest
+from kaadi.runtime import begin_transaction, open_connection
+from kaadi.transactions.counterparties import WalletCounterparty
+from kaadi.transactions.posting import NewTransaction, emit_posting, post_transaction
+from kaadi.transactions.schemas import TransactionResponse
+
+
+def transfer_to_wallet(
+    sender_id: UUID, recipient_phone: str, request: TransferRequest
+) -> TransactionResponse:
+    with begin_transaction() as connection:
+        sender, recipient = lock_transfer_accounts(connection, sender_id, recipient_phone)
+        if stored_transaction := claim_or_replay(connection, sender, request):
+            return stored_transaction
+        recipient = _require_recipient(sender_id, recipient)
+        recipient_details = _build_counterparty(recipient)
+
+        credit_id = uuid4()
+        debit = pay_from_wallet(
+            connection,
+            sender,
+            request,
+            TransactionType.TRANSFER_WALLET,
+            recipient_details,
+            linked_transaction_id=credit_id,
+        )
+        new_credit = NewTransaction(
+            id=credit_id,
+            type=TransactionType.TRANSFER_WALLET,
+            direction=Direction.CREDIT,
+            amount_kobo=request.amount_kobo,
+            counterparty=_build_counterparty(sender),
+            narration=request.narration,
+            linked_transaction_id=debit.transaction.id,
+        )
+        credit = post_transaction(connection, recipient, new_credit)
+        save_beneficiary(connection, sender_id, recipient_details)
+    emit_posting(debit)
+    emit_posting(credit)
+    return debit.transaction
+
+
+def resolve_wallet_recipient(sender_id: UUID, recipient_phone: str) -> WalletCounterparty:
+    with open_connection() as connection:
+        recipient = find_account_by_phone(connection, recipient_phone)
+    return _build_counterparty(_require_recipient(sender_id, recipient))
+
+
+def _require_recipient(sender_id: UUID, recipient: Account | None) -> Account:
+    if recipient is None or recipient.full_name is None:
+        raise ApiError(ErrorCode.RECIPIENT_NOT_FOUND, "No wallet has this phone number")
+    if recipient.user_id == sender_id:
+        raise ApiError(ErrorCode.RECIPIENT_IS_SELF, "The recipient must not be the sender")
+    if recipient.wallet_status is WalletStatus.FROZEN:
+        raise ApiError(ErrorCode.RECIPIENT_FROZEN, "The recipient cannot receive transfers")
+    return recipient
+
+
+def _build_counterparty(account: Account) -> WalletCounterparty:
+    return WalletCounterparty.model_validate(account, from_attributes=True)
