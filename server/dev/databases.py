@@ -1,0 +1,69 @@
+"""Creates, migrates and drops the databases of development, tests and benchmarks."""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from uuid import uuid4
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Connection, NullPool, create_engine, text
+
+from kaadi.db.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/kaadi_dev"
+PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def get_dev_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def create_database_if_missing(database_url: str) -> None:
+    with _connect_to_server(database_url) as connection:
+        query = text("SELECT 1 FROM pg_database WHERE datname = :name")
+        if not connection.scalar(query, {"name": parse_database_url(database_url).database}):
+            name = _quote_database_name(connection, database_url)
+            connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING UTF8 TEMPLATE template0")
+
+
+def drop_database(database_url: str) -> None:
+    with _connect_to_server(database_url) as connection:
+        name = _quote_database_name(connection, database_url)
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of the dev database."""
+    url = parse_database_url(get_dev_database_url()).set(database=f"kaadi_test_{uuid4().hex[:12]}")
+    database_url = url.render_as_string(hide_password=False)
+    create_database_if_missing(database_url)
+    try:
+        migrate_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+def _connect_to_server(database_url: str) -> Connection:
+    return create_engine(
+        parse_database_url(database_url).set(database="postgres"),
+        poolclass=NullPool,
+        isolation_level="AUTOCOMMIT",
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
+    ).connect()
+
+
+def _quote_database_name(connection: Connection, database_url: str) -> str:
+    name = str(parse_database_url(database_url).database)
+    return connection.dialect.identifier_preparer.quote_identifier(name)

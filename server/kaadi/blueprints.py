@@ -1,0 +1,28 @@
+"""Every route of the API."""
+
+from kaadi.api.application import ApiApplication
+from kaadi.auth.routes import account_blueprint, sign_in_blueprint
+from kaadi.beneficiaries.routes import beneficiaries_blueprint
+from kaadi.cards.routes import cards_blueprint
+from kaadi.health import health_blueprint
+from kaadi.home.routes import home_blueprint
+from kaadi.payments.lookup_routes import lookups_blueprint
+from kaadi.payments.routes import payments_blueprint
+from kaadi.wallets.routes import wallet_blueprint
+
+BLUEPRINTS = (
+    account_blueprint,
+    beneficiaries_blueprint,
+    cards_blueprint,
+    health_blueprint,
+    home_blueprint,
+    lookups_blueprint,
+    payments_blueprint,
+    sign_in_blueprint,
+    wallet_blueprint,
+)
+
+
+def register_blueprints(app: ApiApplication) -> None:
+    for blueprint in BLUEPRINTS:
+        app.register_api(blueprint)

@@ -1,0 +1,1 @@
+"""The single request that refreshes the app's Home screen."""

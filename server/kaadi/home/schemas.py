@@ -1,0 +1,13 @@
+"""The response of GET /home."""
+
+from kaadi.api.models import ApiModel
+from kaadi.auth.schemas import UserResponse
+from kaadi.transactions.schemas import TransactionResponse
+from kaadi.wallets.schemas import WalletResponse
+
+
+class HomeResponse(ApiModel):
+    user: UserResponse
+    wallet: WalletResponse
+    recent_transactions: list[TransactionResponse]
+    unread_support_count: int

@@ -1,0 +1,46 @@
+"""Reads and changes stored state without the API."""
+
+from sqlalchemy import select
+
+from kaadi.auth.accounts import lock_account, set_wallet_status
+from kaadi.db.models.alerts import OperatorAlert
+from kaadi.db.models.transactions import Transaction
+from kaadi.db.models.wallets import LedgerEntry, Wallet, WalletStatus
+from kaadi.runtime import begin_transaction, open_connection
+
+
+def fetch_rows(statement):
+    with open_connection() as connection:
+        return connection.execute(statement).all()
+
+
+def get_balance_kobo(user):
+    return fetch_rows(select(Wallet).where(Wallet.user_id == user.id))[0].balance_kobo
+
+
+def get_transaction(transaction_id):
+    return fetch_rows(select(Transaction).where(Transaction.id == transaction_id))[0]
+
+
+def list_transactions(user):
+    """Return the user's transactions, oldest first."""
+    statement = select(Transaction).where(Transaction.user_id == user.id)
+    return fetch_rows(statement.order_by(Transaction.sequence_number))
+
+
+def list_ledger_entries(transaction_id):
+    """Return the (direction, amount_kobo) of each entry, the debit first."""
+    return fetch_rows(
+        select(LedgerEntry.direction, LedgerEntry.amount_kobo)
+        .where(LedgerEntry.transaction_id == transaction_id)
+        .order_by(LedgerEntry.direction)
+    )
+
+
+def list_alert_causes():
+    return [alert.cause for alert in fetch_rows(select(OperatorAlert))]
+
+
+def freeze_wallet(user):
+    with begin_transaction() as connection:
+        set_wallet_status(connection, lock_account(connection, user.id), WalletStatus.FROZEN)
