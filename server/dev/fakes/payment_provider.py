@@ -1,5 +1,6 @@
 """A payment provider that moves no money and answers as its current mode says."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
@@ -9,11 +10,13 @@ from sqlalchemy.dialects.postgresql import insert
 
 from dev.fakes import catalogue
 from dev.fakes.tables import create_fake_tables, provider_modes, provider_payments
+from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import (
     BillCategory,
     BillCustomer,
     Biller,
     BillOrder,
+    InvalidSignatureError,
     MeterType,
     Network,
     PaymentKind,
@@ -25,10 +28,12 @@ from kaadi.gateways.payment_provider import (
     RecipientNotFoundError,
     StatusQuery,
     TopUpOrder,
+    WebhookEvent,
 )
 
 UNKNOWN_NUMBER_SUFFIX = "0000"
 TOKEN_LENGTH = 20
+DEFAULT_BALANCE_KOBO = 5_000_000_000
 
 
 class FakeMode(StrEnum):
@@ -53,6 +58,7 @@ class FakePaymentProvider:
     def __init__(self, engine: Engine) -> None:
         self._engine = engine
         self.is_lookup_available = True
+        self.balance_kobo = DEFAULT_BALANCE_KOBO
 
     def create_tables(self) -> None:
         """Create the tables of every fake gateway, unless they exist."""
@@ -60,6 +66,7 @@ class FakePaymentProvider:
 
     def reset(self) -> None:
         self.is_lookup_available = True
+        self.balance_kobo = DEFAULT_BALANCE_KOBO
         with self._engine.begin() as connection:
             connection.execute(delete(provider_modes))
             connection.execute(delete(provider_payments))
@@ -127,6 +134,19 @@ class FakePaymentProvider:
         if payment is None:
             return ProviderResult(ProviderOutcome.NOT_FOUND)
         return _build_result(mode, query.transaction_id, payment.token)
+
+    def parse_webhook(self, body: bytes, headers: Mapping[str, str]) -> WebhookEvent:
+        raise InvalidSignatureError("The fake provider sends no webhooks")
+
+    def get_balance_kobo(self) -> int:
+        self._check_lookup_available()
+        return self.balance_kobo
+
+    def list_banks(self) -> dict[str, str]:
+        return {code: bank.name for code, bank in BANKS_BY_CODE.items()}
+
+    def supports_airtime(self, network: Network) -> bool:
+        return True
 
     def _accept_order(
         self,

@@ -1,13 +1,24 @@
 """The interface to the payment provider, in terms that name no vendor."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
+from kaadi.clock import get_lagos_today
+
 
 class ProviderUnavailableError(Exception):
     """The provider gave no usable answer. After a payment call, the outcome is unknown."""
+
+
+class ProviderAccessDeniedError(ProviderUnavailableError):
+    """The provider rejected the credentials, or the feature is not activated for them."""
+
+
+class InvalidSignatureError(Exception):
+    """A webhook request is not signed by the provider."""
 
 
 class RecipientNotFoundError(Exception):
@@ -118,6 +129,22 @@ class ProviderAlert:
     message: str
 
 
+class ProviderCondition(StrEnum):
+    """A problem of the merchant account, which can affect many payments and recur."""
+
+    LOW_BALANCE = "provider_balance_low"
+    ACCESS_DENIED = "provider_access_denied"
+    PAYOUT_OTP_ENABLED = "provider_payout_otp_enabled"
+    ADDRESS_NOT_ALLOWED = "provider_address_not_allowed"
+    DUPLICATE_DETECTION_ENABLED = "provider_duplicate_detection_enabled"
+    REFERENCE_REPLACED = "provider_reference_replaced"
+
+
+def create_daily_alert(condition: ProviderCondition, message: str) -> ProviderAlert:
+    """Create an alert that is emailed at most once per Lagos day."""
+    return ProviderAlert(f"{condition}:{get_lagos_today()}", message)
+
+
 @dataclass(frozen=True)
 class ProviderResult:
     """The state of one payment. FAILED means that the money definitely was not delivered."""
@@ -129,8 +156,16 @@ class ProviderResult:
     alert: ProviderAlert | None = None
 
 
+@dataclass(frozen=True)
+class WebhookEvent:
+    """Names the payment whose status must be queried. It deliberately carries no outcome."""
+
+    transaction_id: UUID | None = None
+    alert: ProviderAlert | None = None
+
+
 class PaymentProvider(Protocol):
-    """Every method may raise ProviderUnavailableError. No method sends an order twice."""
+    """Every call may raise ProviderUnavailableError. None resends an order of unknown outcome."""
 
     def lookup_account(self, bank_code: str, account_number: str) -> str:
         """Return the account name, or raise RecipientNotFoundError."""
@@ -150,3 +185,14 @@ class PaymentProvider(Protocol):
     def pay_bill(self, order: BillOrder) -> ProviderResult: ...
 
     def get_payment_status(self, query: StatusQuery) -> ProviderResult: ...
+
+    def parse_webhook(self, body: bytes, headers: Mapping[str, str]) -> WebhookEvent:
+        """Verify the raw `body`, or raise InvalidSignatureError. Header names are lowercase."""
+
+    def get_balance_kobo(self) -> int:
+        """Return the balance of the merchant account that funds every payment."""
+
+    def list_banks(self) -> dict[str, str]:
+        """Return the provider's bank names by bank code."""
+
+    def supports_airtime(self, network: Network) -> bool: ...

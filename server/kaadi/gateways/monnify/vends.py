@@ -1,0 +1,135 @@
+"""Airtime, data and bill purchases, which Monnify calls vends."""
+
+from dataclasses import replace
+from http import HTTPStatus
+
+from pydantic import Field
+
+from kaadi.gateways.monnify.accounts import check_recipient_found
+from kaadi.gateways.monnify.amounts import KoboFromNaira, convert_to_naira
+from kaadi.gateways.monnify.catalogue import BILLS_PATH
+from kaadi.gateways.monnify.client import ORDER_READ_TIMEOUT_SECONDS, MonnifyClient
+from kaadi.gateways.monnify.conditions import create_condition_alert
+from kaadi.gateways.monnify.envelope import Envelope, MonnifyModel
+from kaadi.gateways.monnify.results import (
+    PaymentRecord,
+    confirm_refusal,
+    create_review_result,
+    create_unsent_result,
+    find_record_problem,
+)
+from kaadi.gateways.payment_provider import (
+    BillCustomer,
+    BillOrder,
+    PaymentKind,
+    ProviderCondition,
+    ProviderOutcome,
+    ProviderResult,
+    ProviderUnavailableError,
+    RecipientNotFoundError,
+    StatusQuery,
+)
+
+OUTCOMES_BY_STATUS: dict[str | None, ProviderOutcome] = {
+    "SUCCESS": ProviderOutcome.SUCCESSFUL,
+    "SUCCESSFUL": ProviderOutcome.SUCCESSFUL,
+    "FAILED": ProviderOutcome.FAILED,
+    "IN_PROGRESS": ProviderOutcome.PENDING,
+}
+
+
+class _VendInstruction(MonnifyModel):
+    require_validation_ref: bool = False
+    validation_reference: str | None = None
+
+
+class _Validation(MonnifyModel):
+    customer_name: str | None = None
+    minimum_kobo: KoboFromNaira | None = Field(default=None, alias="minAmount")
+    vend_instruction: _VendInstruction | None = None
+
+
+class _VendMetadata(MonnifyModel):
+    token: str | None = None
+
+
+class _Vend(PaymentRecord):
+    reference: str | None = Field(default=None, alias="vendReference")
+    # The field named "status" describes the charge to the merchant, not the delivery.
+    status: str | None = Field(default=None, alias="vendStatus")
+    amount_kobo: KoboFromNaira | None = Field(default=None, alias="vendAmount")
+    meta_data: _VendMetadata | None = None
+    token: str | None = None
+
+    def get_token(self) -> str | None:
+        return (self.meta_data or _VendMetadata()).token or self.token or None
+
+
+def validate_customer(client: MonnifyClient, product_code: str, customer_id: str) -> BillCustomer:
+    validation = _request_validation(client, product_code, customer_id)
+    return BillCustomer(validation.customer_name or customer_id, validation.minimum_kobo or None)
+
+
+def send_vend(client: MonnifyClient, order: BillOrder) -> ProviderResult:
+    try:
+        validation = _request_validation(client, order.plan_code, order.customer_ref)
+    except (ProviderUnavailableError, RecipientNotFoundError) as error:
+        return create_unsent_result(order.transaction_id, error)
+
+    body = _build_request_body(order, validation.vend_instruction or _VendInstruction())
+    envelope = client.post(f"{BILLS_PATH}/vend", body, ORDER_READ_TIMEOUT_SECONDS)
+    query = StatusQuery(order.transaction_id, PaymentKind.BILL, order.amount_kobo, None)
+    if envelope.request_successful:
+        return _interpret_new_record(envelope, query)
+    if envelope.is_generic_refusal and envelope.http_status == HTTPStatus.BAD_REQUEST:
+        return confirm_refusal(envelope, lambda: get_vend_status(client, query))
+    return ProviderResult(ProviderOutcome.PENDING, response_body=envelope.text)
+
+
+def get_vend_status(client: MonnifyClient, query: StatusQuery) -> ProviderResult:
+    reference = query.provider_ref or query.transaction_id.hex
+    envelope = client.get(f"{BILLS_PATH}/requery", reference=reference)
+    if envelope.reports_not_found("Transaction not found"):
+        return ProviderResult(ProviderOutcome.NOT_FOUND)
+    return _interpret_record(envelope, query, reference)
+
+
+def _request_validation(client: MonnifyClient, product_code: str, customer_id: str) -> _Validation:
+    envelope = client.post(
+        f"{BILLS_PATH}/validate-customer", {"productCode": product_code, "customerId": customer_id}
+    )
+    check_recipient_found(envelope)
+    return envelope.parse_body(_Validation)
+
+
+def _build_request_body(order: BillOrder, instruction: _VendInstruction) -> dict[str, object]:
+    body: dict[str, object] = {
+        "productCode": order.plan_code,
+        "customerId": order.customer_ref,
+        "amount": convert_to_naira(order.amount_kobo),
+        "reference": order.transaction_id.hex,
+    }
+    if instruction.require_validation_ref:
+        body["validationReference"] = instruction.validation_reference
+    return body
+
+
+def _interpret_new_record(envelope: Envelope, query: StatusQuery) -> ProviderResult:
+    """Status queries need the reference that Monnify stored, even if it is not the one sent."""
+    stored_reference = envelope.parse_body(_Vend).reference or query.transaction_id.hex
+    result = _interpret_record(envelope, query, stored_reference)
+    if result.alert or stored_reference == query.transaction_id.hex:
+        return result
+    return replace(result, alert=create_condition_alert(ProviderCondition.REFERENCE_REPLACED))
+
+
+def _interpret_record(envelope: Envelope, query: StatusQuery, reference: str) -> ProviderResult:
+    vend = envelope.parse_body(_Vend)
+    problem = find_record_problem(vend, query, reference, OUTCOMES_BY_STATUS)
+    if vend.status == "FAILED" and vend.get_token():
+        problem = "a failed purchase that has an electricity token"
+    if problem:
+        return create_review_result(envelope, query, reference, problem)
+    outcome = OUTCOMES_BY_STATUS[vend.status]
+    token = vend.get_token() if outcome is ProviderOutcome.SUCCESSFUL else None
+    return ProviderResult(outcome, reference, token, envelope.text)

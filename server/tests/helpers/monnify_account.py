@@ -1,0 +1,36 @@
+"""The Monnify account and URLs that tests intercept with `responses`."""
+
+import hmac
+
+from kaadi.gateways.monnify.provider import MonnifyPaymentProvider
+from kaadi.gateways.monnify.settings import MonnifySettings
+
+BASE_URL = "https://monnify.test"
+SECRET_KEY = "test-secret-key"
+
+LOGIN_URL = f"{BASE_URL}/api/v1/auth/login"
+BANKS_URL = f"{BASE_URL}/api/v1/banks"
+ACCOUNT_URL = f"{BASE_URL}/api/v2/disbursements/account/validate"
+BALANCE_URL = f"{BASE_URL}/api/v2/disbursements/wallet-balance"
+PAYOUT_URL = f"{BASE_URL}/api/v2/disbursements/single"
+PAYOUT_STATUS_URL = f"{PAYOUT_URL}/summary"
+BILLERS_URL = f"{BASE_URL}/api/v1/vas/bills-payment/billers"
+PRODUCTS_URL = f"{BASE_URL}/api/v1/vas/bills-payment/biller-products"
+VALIDATION_URL = f"{BASE_URL}/api/v1/vas/bills-payment/validate-customer"
+VEND_URL = f"{BASE_URL}/api/v1/vas/bills-payment/vend"
+VEND_STATUS_URL = f"{BASE_URL}/api/v1/vas/bills-payment/requery"
+
+
+def create_monnify_provider():
+    return MonnifyPaymentProvider(
+        MonnifySettings(
+            monnify_base_url=BASE_URL,
+            monnify_api_key="MK_TEST_KEY",
+            monnify_secret_key=SECRET_KEY,
+            monnify_wallet_account_number="3000000001",
+        )
+    )
+
+
+def sign_webhook(body, secret_key=SECRET_KEY):
+    return {"monnify-signature": hmac.new(secret_key.encode(), body, "sha512").hexdigest()}

@@ -1,0 +1,62 @@
+"""Response bodies in the shapes that Monnify documents."""
+
+from uuid import UUID
+
+TRANSACTION_ID = UUID("5b0c9a3e-7d41-4f6a-9c58-2e1d3f4a6b70")
+REFERENCE = "5b0c9a3e7d414f6a9c582e1d3f4a6b70"
+
+
+def build_success(body):
+    return {
+        "requestSuccessful": True,
+        "responseCode": "0",
+        "responseMessage": "success",
+        "responseBody": body,
+    }
+
+
+def build_error(code, message="An error occurred"):
+    return {"requestSuccessful": False, "responseCode": code, "responseMessage": message}
+
+
+def build_login(access_token):
+    return build_success({"accessToken": access_token, "expiresIn": 3600})
+
+
+def build_account(account_name):
+    return build_success(
+        {"accountNumber": "0123456785", "accountName": account_name, "bankCode": "058"}
+    )
+
+
+def build_payout(status, **fields):
+    return build_success({"amount": 1000, "reference": REFERENCE, "status": status, **fields})
+
+
+def build_vend(vend_status, **fields):
+    vend = {
+        "vendReference": REFERENCE,
+        "transactionReference": "MFBP2701080930001a2b",
+        "vendStatus": vend_status,
+        "vendAmount": 1000,
+        "payableAmount": 1010.00,
+    }
+    return build_success({**vend, **fields})
+
+
+def build_page(items, next_page=None):
+    return build_success({"content": items, "empty": not items, "nextPage": next_page})
+
+
+def build_product(code, category_code, **fields):
+    return {
+        "code": code,
+        "name": f"Product {code}",
+        "category": {"code": category_code, "name": category_code},
+        "priceType": "FIXED" if "price" in fields else "OPEN",
+        "price": None,
+        "minAmount": None,
+        "maxAmount": None,
+        "metadata": {"volume": "0", "duration": 1, "durationUnit": None},
+        **fields,
+    }

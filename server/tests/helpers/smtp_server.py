@@ -1,0 +1,50 @@
+"""An SMTP server on loopback that checks a password and keeps what it receives."""
+
+import email
+import email.policy
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult, LoginPassword
+
+from tests.helpers.processes import LOOPBACK_ADDRESS, WAIT_TIMEOUT_SECONDS, find_free_ports
+
+SMTP_USERNAME = "kaadi"
+SMTP_PASSWORD = "smtp-test-password"
+
+
+@dataclass
+class SmtpServer:
+    port: int
+    messages: list = field(default_factory=list)
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        self.messages.append(
+            email.message_from_bytes(envelope.content, policy=email.policy.default)
+        )
+        return "250 OK"
+
+
+def _check_credentials(server, session, envelope, mechanism, credentials):
+    expected_credentials = LoginPassword(SMTP_USERNAME.encode(), SMTP_PASSWORD.encode())
+    return AuthResult(success=credentials == expected_credentials, handled=False)
+
+
+@contextmanager
+def run_smtp_server():
+    [port] = find_free_ports(1)
+    server = SmtpServer(port)
+    controller = Controller(
+        server,
+        LOOPBACK_ADDRESS,
+        port,
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+        authenticator=_check_credentials,
+        auth_require_tls=False,
+    )
+    controller.start()
+    try:
+        yield server
+    finally:
+        controller.stop()
