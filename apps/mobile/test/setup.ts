@@ -17,7 +17,10 @@ jest.mock(
 );
 
 // On Android, SymbolView sets state after an asynchronous font load, outside act().
-jest.mock("expo-symbols", () => ({ SymbolView: "SymbolView" }));
+jest.mock("expo-symbols", () => ({
+  SymbolView: "SymbolView",
+  unstable_getMaterialSymbolSourceAsync: async (name: string) => ({ uri: name }),
+}));
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 

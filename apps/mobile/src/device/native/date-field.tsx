@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { Field } from "@/components/ui/field";
 import { SelectField } from "@/components/ui/select-field";
 import type { DateFieldProps } from "@/device/device-services";
+import { formatDate } from "@/lib/dates";
 import { useTheme } from "@/lib/theme";
 
 // The pickers work in the device's time zone. A date-time string without an offset is parsed in
@@ -29,13 +30,12 @@ function getPickerOptions({ value, minimumDate, maximumDate, onChange }: DateFie
 // Uses the imperative API: the component reopens the dialog, which resets its selection, whenever
 // a callback prop changes.
 function AndroidDateField(props: DateFieldProps) {
-  const options = getPickerOptions(props);
   return (
     <SelectField
       label={props.label}
-      value={options.value.toLocaleDateString("en-GB", { dateStyle: "medium" })}
+      value={formatDate(props.value)}
       icon="calendar"
-      onPress={() => DateTimePickerAndroid.open({ ...options, mode: "date" })}
+      onPress={() => DateTimePickerAndroid.open({ ...getPickerOptions(props), mode: "date" })}
     />
   );
 }

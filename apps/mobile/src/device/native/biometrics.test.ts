@@ -1,0 +1,27 @@
+import { authenticateAsync, isEnrolledAsync } from "expo-local-authentication";
+
+import { biometrics } from "./biometrics";
+
+jest.mock("expo-local-authentication", () => ({
+  authenticateAsync: jest.fn(),
+  isEnrolledAsync: jest.fn(),
+}));
+
+test("is unavailable without an enrolled fingerprint or face", async () => {
+  jest.mocked(isEnrolledAsync).mockResolvedValue(false);
+
+  expect(await biometrics.isAvailable()).toBe(false);
+});
+
+test("resolves to true after a match", async () => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+
+  expect(await biometrics.authenticate("Show balance")).toBe(true);
+  expect(authenticateAsync).toHaveBeenCalledWith({ promptMessage: "Show balance" });
+});
+
+test("resolves to false when the user cancels", async () => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: "user_cancel" });
+
+  expect(await biometrics.authenticate("Show balance")).toBe(false);
+});

@@ -1,0 +1,47 @@
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import { sharing } from "./sharing";
+
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+jest.mocked(printToFileAsync).mockImplementation(async (options) => {
+  const file = new File(Paths.cache, "print-output.pdf");
+  await file.write(`PDF of ${options?.html}`);
+  return { uri: file.uri, numberOfPages: 1 };
+});
+
+test("shares text through the system share sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockImplementation(jest.fn());
+
+  await sharing.shareText("Kaadi receipt");
+
+  expect(share).toHaveBeenCalledWith({ message: "Kaadi receipt" });
+});
+
+test("shares a PDF under the given file name", async () => {
+  await sharing.sharePdf({ html: "receipt", fileName: "receipt.pdf" });
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/receipt\.pdf$/), {
+    mimeType: "application/pdf",
+    UTI: "com.adobe.pdf",
+  });
+});
+
+test("replaces the file when a PDF is shared again", async () => {
+  await sharing.sharePdf({ html: "pending", fileName: "receipt.pdf" });
+  await sharing.sharePdf({ html: "successful", fileName: "receipt.pdf" });
+
+  expect(await new File(Paths.cache, "receipt.pdf").text()).toBe("PDF of successful");
+});
+
+test("shares an image from a file that holds its bytes", async () => {
+  await sharing.shareImage({ pngBytes: new Uint8Array([137, 80]), fileName: "receipt.png" });
+
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
+  expect(await new File(uri).bytes()).toEqual(new Uint8Array([137, 80]));
+  expect(options).toEqual({ mimeType: "image/png", UTI: "public.png" });
+});

@@ -1,0 +1,17 @@
+import { parseFullName } from "./full-name";
+
+test.each(["Ọláolúwa Adébáyọ̀", "Sa'adatu Ɗanjuma", "Ngozi Okonjo-Eze"])("keeps %s intact", (name) => {
+  expect(parseFullName(name)).toEqual({ value: name });
+});
+
+test("collapses whitespace", () => {
+  expect(parseFullName("  Amaka \u00A0 Obi\n")).toEqual({ value: "Amaka Obi" });
+});
+
+test.each(["", "   ", "A", "08030000001"])("rejects %j as missing", (text) => {
+  expect(parseFullName(text)).toEqual({ problem: "nameMissing" });
+});
+
+test("rejects a name of 81 characters", () => {
+  expect(parseFullName("a".repeat(81))).toEqual({ problem: "nameTooLong" });
+});
