@@ -14,3 +14,8 @@ textarea {
 [data-testid="header-button"][data-testid] {
   margin-inline: 16px;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   title: { maxWidth: 336 },
-  description: { lineHeight: 24 },
+  description: { fontSize: 16, lineHeight: 23 },
 });

@@ -72,8 +72,9 @@ const styles = StyleSheet.create({
   backCard: {
     ...CARD,
     position: "absolute",
-    top: 24,
-    left: 30,
+    top: 18,
+    left: 34,
+    height: 160,
     backgroundImage: gradients.gold,
     transform: [{ rotate: "7deg" }],
   },
