@@ -1,11 +1,18 @@
 import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing, useTheme } from "@/lib/theme";
 
 import { useRefreshControl } from "./use-refresh-control";
+
+/** From the caret to the bottom of a field's error message. */
+const FIELD_CLEARANCE = 52;
 
 export interface ScreenProps extends PropsWithChildren {
   /** Stays above the content. */
@@ -22,37 +29,51 @@ export interface ScreenProps extends PropsWithChildren {
 
 export function Screen({
   header,
-  footer,
   isScrollable = true,
-  onRefresh,
   edges = ["bottom"],
-  contentStyle,
-  children,
+  ...bodyProps
 }: ScreenProps) {
   const backgroundColor = useTheme().colors.background;
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh);
-  const [footerHeight, setFooterHeight] = useState(0);
   const paddingTop = edges.includes("top") ? insets.top : 0;
   const paddingBottom = edges.includes("bottom") ? insets.bottom : 0;
-
   return (
     <View style={[styles.fill, { backgroundColor, paddingTop, paddingBottom }]}>
       {header}
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, contentStyle]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+        <ScrollingBody {...bodyProps} bottomInset={paddingBottom} />
       ) : (
-        <View style={[styles.fill, contentStyle]}>{children}</View>
+        <FixedBody {...bodyProps} />
       )}
+    </View>
+  );
+}
+
+type BodyProps = Pick<ScreenProps, "footer" | "onRefresh" | "contentStyle" | "children">;
+
+/** Lifts the footer with the keyboard and scrolls the focused field above it. */
+function ScrollingBody({
+  footer,
+  onRefresh,
+  contentStyle,
+  bottomInset,
+  children,
+}: BodyProps & { bottomInset: number }) {
+  const backgroundColor = useTheme().colors.background;
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: paddingBottom }}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor }]}
@@ -61,7 +82,17 @@ export function Screen({
           </View>
         </KeyboardStickyView>
       ) : null}
-    </View>
+    </>
+  );
+}
+
+/** Shrinks by as much as the keyboard overlaps it, which accounts for a tab bar or header. */
+function FixedBody({ footer, contentStyle, children }: BodyProps) {
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <View style={[styles.fill, contentStyle]}>{children}</View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </KeyboardAvoidingView>
   );
 }
 

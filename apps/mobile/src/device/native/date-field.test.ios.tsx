@@ -17,5 +17,8 @@ test("limits the picker to maximumDate", async () => {
     <DateField label="From" value="2027-01-05" maximumDate="2027-01-08" onChange={jest.fn()} />,
   );
 
-  expect(screen.getByLabelText("From")).toHaveProp("maximumDate", new Date(2027, 0, 8, 12).getTime());
+  expect(screen.getByLabelText("From")).toHaveProp(
+    "maximumDate",
+    new Date(2027, 0, 8, 12).getTime(),
+  );
 });

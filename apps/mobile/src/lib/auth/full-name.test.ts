@@ -1,8 +1,11 @@
 import { parseFullName } from "./full-name";
 
-test.each(["Ọláolúwa Adébáyọ̀", "Sa'adatu Ɗanjuma", "Ngozi Okonjo-Eze"])("keeps %s intact", (name) => {
-  expect(parseFullName(name)).toEqual({ value: name });
-});
+test.each(["Ọláolúwa Adébáyọ̀", "Sa'adatu Ɗanjuma", "Ngozi Okonjo-Eze"])(
+  "keeps %s intact",
+  (name) => {
+    expect(parseFullName(name)).toEqual({ value: name });
+  },
+);
 
 test("collapses whitespace", () => {
   expect(parseFullName("  Amaka \u00A0 Obi\n")).toEqual({ value: "Amaka Obi" });
