@@ -2,10 +2,10 @@ import type { components } from "./generated/schema";
 
 export type Schemas = components["schemas"];
 
-export type Config = Schemas["Config"];
+export type Config = Schemas["ConfigResponse"];
 export type ErrorBody = Schemas["ErrorResponse"];
-export type Home = Schemas["Home"];
-export type Transaction = Schemas["Transaction"];
+export type Home = Schemas["HomeResponse"];
+export type Transaction = Schemas["TransactionResponse"];
 export type TransactionType = Transaction["type"];
-export type User = Schemas["User"];
-export type Wallet = Schemas["Wallet"];
+export type User = Schemas["UserResponse"];
+export type Wallet = Schemas["WalletResponse"];

@@ -18,7 +18,8 @@ export interface PaymentRequest extends PaymentAttempt {
 }
 
 interface PaymentOptions {
-  send: (request: PaymentRequest) => Promise<Transaction>;
+  /** Undefined while the form is incomplete. */
+  send: ((request: PaymentRequest) => Promise<Transaction>) | undefined;
   /** Called when the server has refused the payment and no money has moved. */
   onRefused?: (error: ApiError) => void;
 }
@@ -79,10 +80,11 @@ export function usePayment({ send, onRefused }: PaymentOptions): Payment {
     onRefused?.(failure);
   }
 
-  function confirm(transactionPin = ""): Promise<void> {
+  async function confirm(transactionPin = ""): Promise<void> {
+    if (!send) return;
     setError(null);
     setIsRetrying(false);
-    return store
+    await store
       .submit(reference, (attempt) => send({ ...attempt, transactionPin }))
       .catch(handleFailure);
   }

@@ -11,5 +11,7 @@ export function useConfig(): UseQueryResult<Config> {
     queryKey: queryKeys.config,
     queryFn: ({ signal }) => callApi(apiClient.GET("/config", { signal })),
     staleTime: 3_600_000,
+    // A payment form cannot continue without the fees.
+    refetchInterval: (query) => (query.state.data ? false : 5000),
   });
 }

@@ -30,7 +30,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
 function getSessionStatus(session: Session | null | undefined): SessionStatus {
   if (session === undefined) return "loading";
   if (session === null) return "signedOut";
-  return session.user.fullName ? "signedIn" : "needsProfile";
+  return session.user.isProfileComplete ? "signedIn" : "needsProfile";
 }
 
 export function useSession(): SessionStore & { session: Session | null; status: SessionStatus } {

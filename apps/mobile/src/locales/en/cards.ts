@@ -1,1 +1,28 @@
-export const cards = {} as const;
+export const cards = {
+  cardName: "Kaadi card",
+  cardPin: "Card PIN",
+  cardPinPlaceholder: "16 digits under the silver panel",
+  digitCount: "{{enteredCount}} of {{totalCount}} digits",
+  entryLocked: "Too many wrong card PINs. Try again in {{time}}.",
+  paste: "Paste",
+  paidWith: "Paid with",
+  fund: {
+    title: "Fund wallet",
+    heading: "Enter the card PIN",
+    description: "Scratch the silver panel gently to see 16 digits.",
+    recover: "Digits scratched off?",
+    confirmation: "Add to your wallet",
+    success: "Added to your wallet",
+    newBalance: "New balance",
+    addAnother: "Add another card",
+    viewReceipt: "View receipt",
+  },
+  deposit: {
+    title: "Deposit to bank",
+    note: "The card’s whole value goes to this account. No fee.",
+    confirmation: "Deposit to {{name}}",
+    account: "Account",
+    narration: "Narration",
+    confirm: "Deposit {{amount}}",
+  },
+} as const;

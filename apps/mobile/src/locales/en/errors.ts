@@ -72,6 +72,7 @@ export const errors = {
     amountNotNumeric: "Enter the amount in digits, like 1,500.",
     amountTooLarge: "That amount is too large.",
     amountTooManyDecimals: "Use at most two digits for the kobo.",
+    cardPinNotCopied: "There’s no card PIN to paste. Copy it first.",
     cardPinTooLong: "That’s too many digits. A card PIN has 16.",
     cardPinTooShort: "Enter all 16 digits of the card PIN.",
     narrationTooLong: "Keep the narration to 100 characters.",

@@ -25,6 +25,7 @@ export const home = {
   empty: "No transactions yet — fund your wallet with a scratch card",
   findCards: "Can’t find scratch cards?",
   loadFailed: "We couldn’t load your wallet",
+  refreshFailed: "Couldn’t refresh — last updated {{time}}",
   offlineWithoutCache: "Your balance and transactions will show when you’re back online.",
   frozen: "Your wallet is frozen. Your money is safe, but you can’t use it for now.",
   getHelp: "Get help",

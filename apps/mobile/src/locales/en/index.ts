@@ -12,6 +12,7 @@ import { purchases } from "./purchases";
 import { send } from "./send";
 import { statistics } from "./statistics";
 import { support } from "./support";
+import { transactionRow } from "./transaction-row";
 import { transactions } from "./transactions";
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   send,
   statistics,
   support,
+  transactionRow,
   transactions,
 };

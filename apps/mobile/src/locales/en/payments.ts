@@ -1,1 +1,50 @@
-export const payments = {} as const;
+export const payments = {
+  confirmation: "Confirm payment",
+  fee: "Fee",
+  free: "Free",
+  total: "Total",
+  balanceAfter: "Balance after",
+  enterPin: "Enter your transaction PIN",
+  forgotPin: "Forgot PIN?",
+  submitting: "Sending. Please wait…",
+  duplicateWarning: "You already sent {{amount}} to this recipient at {{time}}.",
+  goBack: "Go back",
+  refusedTitle: "No money was moved",
+  lock: {
+    title: "Too many wrong PINs",
+    message: "Payments are locked for",
+  },
+  unknown: {
+    title: "Checking your payment",
+    message: "It may have gone through. We’ll know within {{time}}. Trying again won’t pay twice.",
+    overdueMessage: "It may have gone through. We’ll tell you as soon as we can reach Kaadi.",
+  },
+  blocked: {
+    title: "Checking your last payment",
+    message: "So you don’t pay twice, wait until we know if it went through (up to {{time}}).",
+  },
+  notSent: {
+    title: "This payment wasn’t sent",
+    message: "It never reached us, so no money was moved.",
+  },
+  lastPayment: {
+    unknown: "We’re checking if your last payment went through. Don’t pay again yet.",
+    notSent: "Your last payment wasn’t sent. No money was moved.",
+    acknowledge: "Dismiss",
+  },
+  account: {
+    number: "Account number",
+    numberPlaceholder: "10 digits",
+    bank: "Bank",
+    chooseBank: "Choose a bank",
+    searchBanks: "Search banks",
+    suggestedBank: "Matches this account number",
+    noBankFound: "No bank matches that name.",
+  },
+  lookup: {
+    checking: "Checking the name…",
+    offline: "We’ll check the name when you’re back online.",
+  },
+  narration: "Narration (optional)",
+  narrationPlaceholder: "What’s it for?",
+} as const;

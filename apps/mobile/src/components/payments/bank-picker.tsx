@@ -1,0 +1,68 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { SearchField } from "@/components/ui/search-field";
+import { type Bank, searchBanks } from "@/lib/banks";
+import { sizes, spacing } from "@/lib/theme";
+
+interface BankPickerProps {
+  selectedBank: Bank | undefined;
+  suggestedBanks: Bank[];
+  onSelect: (bank: Bank) => void;
+}
+
+export function BankPicker({ selectedBank, suggestedBanks, onSelect }: BankPickerProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const banks = searchBanks(searchText, suggestedBanks);
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          value={searchText}
+          placeholder={t("payments.account.searchBanks")}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {banks.length === 0 ? (
+        <EmptyState icon="search" message={t("payments.account.noBankFound")} />
+      ) : (
+        <LegendList
+          // A new search starts at the top of its results.
+          key={searchText}
+          data={banks}
+          keyExtractor={(bank) => bank.code}
+          estimatedItemSize={sizes.row}
+          recycleItems
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          renderItem={({ item: bank }) => (
+            <ListRow
+              title={bank.name}
+              subtitle={
+                suggestedBanks.includes(bank) ? t("payments.account.suggestedBank") : undefined
+              }
+              leading={<Avatar name={bank.name} tone="monogram" size={40} />}
+              trailing={bank === selectedBank && <Icon name="check" color="accent" />}
+              accessibilityLabel={bank.name}
+              hasDivider
+              onPress={() => onSelect(bank)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  list: { paddingHorizontal: spacing.screen },
+});

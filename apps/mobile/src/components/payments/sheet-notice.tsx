@@ -1,0 +1,64 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
+import type { IconName } from "@/lib/icons";
+import { spacing, type Tone } from "@/lib/theme";
+
+// A sheet's footer does not scroll, so its text has to fit a 640 pt screen.
+const MAX_FONT_SCALE = 1.4;
+
+interface SheetNoticeProps extends PropsWithChildren {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+  /** What a screen reader says when the notice appears. Defaults to `title`. */
+  announcement?: string;
+}
+
+/** A status that takes the keypad's position in the confirmation sheet. */
+export function SheetNotice({
+  icon,
+  tone,
+  title,
+  message,
+  announcement = title,
+  children,
+}: SheetNoticeProps) {
+  const isLargeText = useIsLargeText();
+  useAnnouncement(announcement);
+
+  return (
+    <View style={styles.notice}>
+      {!isLargeText && <Avatar icon={icon} tone={tone} size={48} />}
+      <View style={styles.text}>
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        <Text
+          variant="detail"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {message}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: "center", gap: spacing.sm, padding: spacing.sm },
+  text: { gap: spacing.xs },
+});

@@ -1,0 +1,77 @@
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { apiClient, callApi } from "@/lib/api/client";
+import {
+  ACCOUNT_NUMBER_LENGTH,
+  type Bank,
+  findBank,
+  parseAccountNumber,
+  suggestBanks,
+} from "@/lib/banks";
+import { extractDigits } from "@/lib/digits";
+import { getProblemMessage } from "@/lib/error-messages";
+import { queryKeys } from "@/lib/queries/keys";
+
+interface BankAccount {
+  bankCode: string;
+  accountNumber: string;
+}
+
+export interface VerifiedBankAccount extends BankAccount {
+  bankName: string;
+  accountName: string;
+}
+
+export interface BankAccountForm {
+  accountNumberText: string;
+  accountNumberError: string | undefined;
+  bank: Bank | undefined;
+  suggestedBanks: Bank[];
+  lookup: UseQueryResult<VerifiedBankAccount>;
+  /** Defined only while the current number and bank have a confirmed name. */
+  verifiedAccount: VerifiedBankAccount | undefined;
+  setAccountNumberText: (text: string) => void;
+  validateAccountNumber: () => void;
+  selectBank: (bank: Bank) => void;
+  fill: (account: BankAccount) => void;
+}
+
+function useBankAccountLookup(body: BankAccount | undefined): UseQueryResult<VerifiedBankAccount> {
+  return useQuery({
+    queryKey: queryKeys.lookup("bankAccount", { ...body }),
+    queryFn: body
+      ? ({ signal }) => callApi(apiClient.POST("/lookups/bank-account", { body, signal }))
+      : skipToken,
+  });
+}
+
+export function useBankAccountForm(initialAccount: Partial<BankAccount> = {}): BankAccountForm {
+  const [digits, setDigits] = useState(initialAccount.accountNumber ?? "");
+  const [bank, setBank] = useState(findBank(initialAccount.bankCode));
+  const [isEditing, setIsEditing] = useState(false);
+  const { value: accountNumber, problem } = parseAccountNumber(digits);
+  const lookup = useBankAccountLookup(
+    bank && accountNumber ? { bankCode: bank.code, accountNumber } : undefined,
+  );
+  const isIncomplete = digits === "" || (isEditing && digits.length < ACCOUNT_NUMBER_LENGTH);
+
+  return {
+    accountNumberText: digits,
+    accountNumberError: isIncomplete ? undefined : getProblemMessage(problem),
+    bank,
+    suggestedBanks: accountNumber ? suggestBanks(accountNumber) : [],
+    lookup,
+    verifiedAccount: lookup.data,
+    setAccountNumberText: (text) => {
+      setDigits(extractDigits(text, ACCOUNT_NUMBER_LENGTH));
+      setIsEditing(true);
+    },
+    validateAccountNumber: () => setIsEditing(false),
+    selectBank: setBank,
+    fill: (account) => {
+      setDigits(account.accountNumber);
+      setBank(findBank(account.bankCode));
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { Transaction, TransactionType } from "@/lib/api/types";
+import { groupDigits } from "@/lib/digits";
+import { i18n } from "@/lib/i18n";
+import type { IconName } from "@/lib/icons";
+import { formatNaira } from "@/lib/money";
+import { NETWORK_NAMES } from "@/lib/networks";
+import { formatPhone } from "@/lib/phone";
+import type { ColorName } from "@/lib/theme";
+
+export const TRANSACTION_TYPE_ICONS: Record<TransactionType, IconName> = {
+  card_fund: "card",
+  card_deposit: "bank",
+  transfer_wallet: "person",
+  transfer_bank: "send",
+  airtime: "airtime",
+  data: "wifi",
+  bill: "bill",
+  card_sale: "card",
+};
+
+export const STATUS_COLORS: Record<Transaction["status"], ColorName> = {
+  pending: "warning",
+  successful: "accent",
+  failed: "danger",
+  reversed: "textSecondary",
+};
+
+export function getStatusLabel(status: Transaction["status"]): string {
+  return i18n.t(`transactionRow.statuses.${status}`);
+}
+
+export function isDepositRefund({ type, linkedTransactionId }: Transaction): boolean {
+  return type === "card_fund" && linkedTransactionId !== null;
+}
+
+export function isWalletCredit({ type, direction }: Transaction): boolean {
+  return direction === "credit" && type !== "card_sale";
+}
+
+export function getTransactionTitle(transaction: Transaction): string {
+  const { counterparty } = transaction;
+  if (isDepositRefund(transaction)) return i18n.t("transactionRow.depositRefund");
+  switch (counterparty.kind) {
+    case "card":
+      return transaction.type === "card_sale"
+        ? groupDigits(counterparty.serial)
+        : i18n.t("transactionRow.scratchCard");
+    case "bank":
+      return counterparty.accountName;
+    case "wallet":
+      return counterparty.fullName;
+    case "phone":
+      return getTopUpTitle(NETWORK_NAMES[counterparty.network], counterparty.planName);
+    case "biller":
+      return counterparty.billerName;
+  }
+}
+
+function getTopUpTitle(network: string, planName: string | null): string {
+  if (planName === null) return i18n.t("transactionRow.airtime", { network });
+  const includesNetwork = planName.toLowerCase().includes(network.toLowerCase());
+  return includesNetwork ? planName : `${network} ${planName}`;
+}
+
+/** Returns what distinguishes the counterparty beyond its title, such as its bank or number. */
+export function getTransactionSubtitle({ counterparty }: Transaction): string | null {
+  switch (counterparty.kind) {
+    case "card":
+      return null;
+    case "bank":
+      return counterparty.bankName;
+    case "wallet":
+      return i18n.t("transactionRow.wallet");
+    case "phone":
+      return formatPhone(counterparty.phone);
+    case "biller":
+      return counterparty.planName;
+  }
+}
+
+export function getTransactionIcon(transaction: Transaction): IconName {
+  const { type, counterparty } = transaction;
+  if (isDepositRefund(transaction)) return "undo";
+  return counterparty.kind === "biller" ? counterparty.category : TRANSACTION_TYPE_ICONS[type];
+}
+
+/** A deposit and a card sale have no sign, because neither changes the wallet's balance. */
+export function formatSignedAmount({ type, direction, amountKobo }: Transaction): string {
+  if (type === "card_deposit" || type === "card_sale") return formatNaira(amountKobo);
+  return direction === "credit" ? `+${formatNaira(amountKobo)}` : formatNaira(-amountKobo);
+}

@@ -1,0 +1,19 @@
+import { EventEmitter } from "node:events";
+
+class FakeSocket extends EventEmitter {
+  connected = true;
+  /** The manager, which emits "reconnect". */
+  io = new EventEmitter();
+  connect = jest.fn();
+  disconnect = jest.fn(() => this.removeAllListeners());
+}
+
+let latestSocket = new FakeSocket();
+
+/** Replaces the export of socket.io-client. */
+export const io = jest.fn(() => (latestSocket = new FakeSocket()));
+
+/** `emit` on the returned socket delivers an event to the app. */
+export function getSocket(): FakeSocket {
+  return latestSocket;
+}
