@@ -1,0 +1,5 @@
+import { CustomerHome } from "@/components/home/customer-home";
+
+export default function HomeScreen() {
+  return <CustomerHome />;
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+
+import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { apiClient, callApi } from "@/lib/api/client";
+import { formatNaira } from "@/lib/money";
+import { parseNarration } from "@/lib/payments/narration";
+import type { VerifiedBankAccount } from "@/lib/payments/use-bank-account-form";
+import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
+import { usePayment } from "@/lib/payments/use-payment";
+
+interface DepositActionProps {
+  account: VerifiedBankAccount | undefined;
+  card: CardPinForm;
+  narrationText: string;
+}
+
+/** The deposit form's Continue button and the confirmation that it opens. */
+export function DepositAction({ account, card, narrationText }: DepositActionProps) {
+  const { t } = useTranslation();
+  const { value: narration, problem: narrationProblem } = parseNarration(narrationText);
+  const details = account && {
+    bankCode: account.bankCode,
+    accountNumber: account.accountNumber,
+    cardPin: card.digits,
+    narration,
+  };
+  const payment = usePayment({
+    send:
+      details &&
+      (({ reference, expiresAt }) =>
+        callApi(apiClient.POST("/deposits", { body: { reference, expiresAt, ...details } }))),
+  });
+
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+        {t("cards.deposit.note")}
+      </Text>
+      <Button
+        label={t("common.continue")}
+        disabled={!account || !card.canLookUp || narrationProblem !== undefined}
+        isLoading={card.isLookingUp}
+        onPress={() => card.lookUp(payment.open)}
+      />
+      {account && card.valueKobo !== undefined && (
+        <ConfirmationSheet
+          payment={payment}
+          title={t("cards.deposit.confirmation", { name: account.accountName })}
+          amountKobo={card.valueKobo}
+          balanceEffect="none"
+          recipient={{ type: "card_deposit", identifier: account.accountNumber }}
+          confirmLabel={t("cards.deposit.confirm", { amount: formatNaira(card.valueKobo) })}
+          rows={[
+            {
+              label: t("cards.deposit.account"),
+              value: `${account.bankName} · ${account.accountNumber}`,
+            },
+            ...(narration ? [{ label: t("cards.deposit.narration"), value: narration }] : []),
+            { label: t("cards.paidWith"), value: t("cards.cardName") },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AmountText } from "@/components/ui/amount-text";
+import { BrandCard } from "@/components/ui/brand-card";
+import { FoilButton } from "@/components/ui/foil-strip";
+import { Icon } from "@/components/ui/icon";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useBalanceVisibility } from "@/lib/balance-privacy";
+import { formatNaira } from "@/lib/money";
+import { radii, spacing, typography } from "@/lib/theme";
+
+interface BalanceCardProps {
+  /** Undefined while loading and after a failure, which must never read as ₦0.00. */
+  balanceKobo: number | undefined;
+  isLoading: boolean;
+  isFundingDisabled: boolean;
+}
+
+export function BalanceCard({ balanceKobo, isLoading, isFundingDisabled }: BalanceCardProps) {
+  const { t } = useTranslation();
+  return (
+    <BrandCard style={styles.card}>
+      {balanceKobo === undefined ? (
+        <MissingBalance isLoading={isLoading} />
+      ) : (
+        <Balance balanceKobo={balanceKobo} />
+      )}
+      <FoilButton
+        label={t("home.enterCardPin")}
+        disabled={isFundingDisabled}
+        onPress={() => router.navigate("/fund")}
+      />
+    </BrandCard>
+  );
+}
+
+function Balance({ balanceKobo }: { balanceKobo: number }) {
+  const { t } = useTranslation();
+  const { isHidden, toggle } = useBalanceVisibility();
+  const spokenBalance = isHidden ? t("home.balanceHidden") : formatNaira(balanceKobo);
+
+  return (
+    <Touchable
+      aria-label={`${t("home.balance")}, ${spokenBalance}`}
+      accessibilityHint={isHidden ? t("home.showBalance") : t("home.hideBalance")}
+      onPress={toggle}
+      style={styles.balance}
+    >
+      <View style={styles.label}>
+        <Text variant="detail" color="onBrandSecondary">
+          {t("home.balance")}
+        </Text>
+        <Icon name={isHidden ? "eyeOff" : "eye"} size={18} color="onBrandSecondary" />
+      </View>
+      {isHidden ? (
+        <Text variant="amount" color="onBrand" allowFontScaling={false} style={styles.dots}>
+          ••••••
+        </Text>
+      ) : (
+        <AmountText amountKobo={balanceKobo} color="onBrand" />
+      )}
+    </Touchable>
+  );
+}
+
+function MissingBalance({ isLoading }: { isLoading: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.balance}>
+      <Text variant="detail" color="onBrandSecondary">
+        {t("home.balance")}
+      </Text>
+      <View style={[styles.placeholder, isLoading && styles.skeleton]}>
+        {isLoading ? (
+          <Skeleton width={184} height={36} radius={radii.foil} />
+        ) : (
+          <Text variant="title" color="onBrand">
+            {t("home.balanceUnavailable")}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xl },
+  balance: { gap: 2 },
+  label: { flexDirection: "row", alignItems: "center", gap: 6 },
+  dots: { letterSpacing: 2 },
+  placeholder: { minHeight: typography.amount.lineHeight, justifyContent: "center" },
+  skeleton: { opacity: 0.35 },
+});

@@ -1,0 +1,71 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { TransactionRow } from "@/components/transactions/transaction-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { SectionHeader } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import type { Home } from "@/lib/api/types";
+import { getErrorMessage } from "@/lib/error-messages";
+import { useCurrentUser } from "@/lib/session/session";
+import { spacing } from "@/lib/theme";
+
+export function RecentTransactions({ query }: { query: UseQueryResult<Home> }) {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const transactions = query.data?.recentTransactions;
+
+  if (!transactions && query.isPaused) {
+    return <EmptyState icon="offline" message={t("home.offlineWithoutCache")} />;
+  }
+  if (!transactions && query.error) {
+    return (
+      <ErrorState
+        title={t("home.loadFailed")}
+        message={getErrorMessage(query.error)}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  if (transactions?.length === 0) {
+    const openSupport = () => router.navigate("/support?topic=no_cards");
+    return (
+      <EmptyState
+        icon="card"
+        message={t("home.empty")}
+        action={{ label: t("home.findCards"), onPress: openSupport }}
+      />
+    );
+  }
+
+  // Only a customer has a Transactions tab.
+  const openHistory = () =>
+    router.navigate(role === "customer" ? "/transactions" : "/history?scope=wallet");
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t("home.recent")}
+        action={{ label: t("common.seeAll"), onPress: openHistory }}
+      />
+      {transactions ? (
+        transactions.map((transaction, index) => (
+          <TransactionRow
+            key={transaction.id}
+            transaction={transaction}
+            showsDate
+            hasDivider={index < transactions.length - 1}
+          />
+        ))
+      ) : (
+        <SkeletonRows count={3} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: -spacing.sm },
+});

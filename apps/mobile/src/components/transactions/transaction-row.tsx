@@ -1,0 +1,97 @@
+import { router } from "expo-router";
+import { StyleSheet } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import type { Transaction } from "@/lib/api/types";
+import { formatRelativeDateTime, formatTime } from "@/lib/dates";
+import { useCurrentUser } from "@/lib/session/session";
+import {
+  formatSignedAmount,
+  getStatusLabel,
+  getTransactionIcon,
+  getTransactionSubtitle,
+  getTransactionTitle,
+  isWalletCredit,
+  STATUS_COLORS,
+} from "@/lib/transactions/presentation";
+import { useClockValue } from "@/lib/use-clock-value";
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** Adds the day to the time, for a list without day headings. */
+  showsDate?: boolean;
+  hasDivider?: boolean;
+}
+
+function useSubtitle({ transaction, showsDate }: TransactionRowProps): string {
+  const { counterparty, createdAt } = transaction;
+  const { role } = useCurrentUser();
+  const time = useClockValue(() =>
+    showsDate ? formatRelativeDateTime(createdAt) : formatTime(createdAt),
+  );
+  const isGroupSale = role === "super_agent" && counterparty.kind === "card";
+  const detail = isGroupSale ? counterparty.agentName : getTransactionSubtitle(transaction);
+  // The time comes first, because a narrow screen truncates the end of the line.
+  return detail ? `${time} · ${detail}` : time;
+}
+
+export function TransactionRow(props: TransactionRowProps) {
+  const { transaction, hasDivider = true } = props;
+  const { id, status, counterparty } = transaction;
+  const title = getTransactionTitle(transaction);
+  const subtitle = useSubtitle(props);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={
+        <Avatar
+          name={title}
+          icon={counterparty.kind === "wallet" ? undefined : getTransactionIcon(transaction)}
+          tone={isWalletCredit(transaction) ? "accent" : "neutral"}
+        />
+      }
+      value={<TransactionAmount transaction={transaction} />}
+      accessibilityLabel={[
+        title,
+        formatSignedAmount(transaction),
+        getStatusLabel(status),
+        subtitle,
+      ].join(", ")}
+      hasDivider={hasDivider}
+      onPress={() => router.navigate({ pathname: "/transaction/[id]", params: { id } })}
+    />
+  );
+}
+
+function TransactionAmount({ transaction }: { transaction: Transaction }) {
+  const { status } = transaction;
+  const isUnsuccessful = status === "failed" || status === "reversed";
+  const color = isWalletCredit(transaction) ? "accent" : "text";
+
+  return (
+    <>
+      <Text
+        variant="row"
+        weight="semibold"
+        color={isUnsuccessful ? "textSecondary" : color}
+        isTabular
+        style={isUnsuccessful && styles.strikethrough}
+      >
+        {formatSignedAmount(transaction)}
+      </Text>
+      {status !== "successful" && (
+        <Text variant="caption" weight="medium" color={STATUS_COLORS[status]}>
+          {getStatusLabel(status)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strikethrough: { textDecorationLine: "line-through" },
+});
