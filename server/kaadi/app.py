@@ -7,6 +7,7 @@ from kaadi.api.application import ApiApplication
 from kaadi.api.rate_limits import register_rate_limits
 from kaadi.auth.access import enforce_access_rule
 from kaadi.blueprints import register_blueprints
+from kaadi.cli.registry import register_commands
 from kaadi.db.database import create_database_pools, parse_database_url
 from kaadi.gateways import Gateways
 from kaadi.realtime.server import create_socketio
@@ -38,4 +39,5 @@ def create_app(
     app.before_request(enforce_access_rule)
     register_rate_limits(app, settings.redis_url, redis_key_prefix)
     register_blueprints(app)
+    register_commands(app)
     return app

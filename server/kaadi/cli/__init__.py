@@ -1,0 +1,1 @@
+"""The operator's Flask CLI commands. They parse arguments and print results."""

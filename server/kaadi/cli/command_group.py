@@ -1,0 +1,21 @@
+"""The base of every group of operator commands."""
+
+import click
+from flask.cli import AppGroup
+from sqlalchemy.exc import OperationalError
+
+from kaadi.backoffice.errors import CommandError
+from kaadi.errors import ApiError
+
+
+class CommandGroup(AppGroup):
+    """Reports an expected failure as one line on stderr with exit code 1, not as a traceback."""
+
+    def invoke(self, ctx: click.Context) -> object:
+        try:
+            return super().invoke(ctx)
+        except (ApiError, CommandError) as error:
+            raise click.ClickException(str(error)) from error
+        except OperationalError as error:
+            cause = str(error.orig).partition("\n")[0]
+            raise click.ClickException(f"The database is unavailable: {cause}") from error

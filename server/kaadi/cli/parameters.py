@@ -1,0 +1,88 @@
+"""Click parameter types that accept values as people type or paste them."""
+
+import re
+from collections.abc import Callable
+from datetime import date
+from typing import TypeVar
+
+import click
+from stdnum import luhn
+
+from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
+from kaadi.transactions.receipt_numbers import parse_receipt_number
+from kaadi.wallets.limits import KOBO_PER_NAIRA
+
+MAX_LINE_LENGTH = 200
+
+_NAIRA_AMOUNT = re.compile(
+    r"(?:₦|NGN|N)?\s*(?P<naira>[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{3}){1,3})(?:\.(?P<kobo>[0-9]{1,2}))?",
+    re.IGNORECASE,
+)
+_SERIAL = re.compile(r"[0-9]{12}")
+
+Value = TypeVar("Value")
+
+
+class ParsedType(click.ParamType[Value, str]):
+    """Converts text with a function that raises ValueError for invalid input."""
+
+    def __init__(self, name: str, parse_text: Callable[[str], Value]) -> None:
+        self.name = name
+        self._parse_text = parse_text
+
+    def convert(
+        self, value: str, param: click.Parameter | None, ctx: click.Context | None
+    ) -> Value:
+        try:
+            return self._parse_text(value.strip())
+        except ValueError as error:
+            self.fail(str(error), param, ctx)
+
+
+def _parse_amount_kobo(text: str) -> int:
+    match = _NAIRA_AMOUNT.fullmatch(text)
+    if match is None:
+        raise ValueError(
+            f"expected naira with at most two decimals, such as 500 or 1,024.35, got {text!r}"
+        )
+    kobo = int((match["kobo"] or "").ljust(2, "0"))
+    return int(match["naira"].replace(",", "")) * KOBO_PER_NAIRA + kobo
+
+
+def _parse_serial(text: str) -> str:
+    serial = str(remove_separators(text))
+    if not _SERIAL.fullmatch(serial):
+        # The text is not repeated, because it may be a card PIN pasted by mistake.
+        raise ValueError("serial must have 12 digits")
+    if not luhn.is_valid(serial):
+        raise ValueError(f"serial {serial} has a wrong check digit, so a digit is mistyped")
+    return serial
+
+
+def _parse_date(text: str) -> date:
+    try:
+        return date.fromisoformat(text)
+    except ValueError:
+        raise ValueError(f"expected a date as YYYY-MM-DD, got {text!r}") from None
+
+
+def _parse_sequence_number(text: str) -> int:
+    sequence_number = parse_receipt_number(text)
+    if sequence_number is None:
+        raise ValueError(f"expected a receipt number such as KD-7Q4M-X2PA, got {text!r}")
+    return sequence_number
+
+
+def _parse_line(text: str) -> str:
+    line = str(normalize_line(text))
+    if not 1 <= len(line) <= MAX_LINE_LENGTH:
+        raise ValueError(f"text must have 1 to {MAX_LINE_LENGTH} characters, got {len(line)}")
+    return line
+
+
+PHONE = ParsedType("phone", normalize_phone)
+NAIRA_AS_KOBO = ParsedType("naira", _parse_amount_kobo)
+SERIAL = ParsedType("serial", _parse_serial)
+LAGOS_DATE = ParsedType("YYYY-MM-DD", _parse_date)
+RECEIPT_AS_SEQUENCE_NUMBER = ParsedType("receipt_number", _parse_sequence_number)
+TEXT_LINE = ParsedType("text", _parse_line)

@@ -1,0 +1,14 @@
+"""The list of command groups."""
+
+from flask import Flask
+
+from kaadi.cli.ledger import ledger_commands
+
+COMMAND_GROUPS = [
+    ledger_commands,
+]
+
+
+def register_commands(app: Flask) -> None:
+    for group in COMMAND_GROUPS:
+        app.cli.add_command(group)
