@@ -8,6 +8,7 @@ from kaadi.health import health_blueprint
 from kaadi.home.routes import home_blueprint
 from kaadi.payments.lookup_routes import lookups_blueprint
 from kaadi.payments.routes import payments_blueprint
+from kaadi.transactions.routes import transactions_blueprint
 from kaadi.wallets.routes import wallet_blueprint
 
 BLUEPRINTS = (
@@ -19,6 +20,7 @@ BLUEPRINTS = (
     lookups_blueprint,
     payments_blueprint,
     sign_in_blueprint,
+    transactions_blueprint,
     wallet_blueprint,
 )
 

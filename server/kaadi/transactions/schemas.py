@@ -1,15 +1,25 @@
 """Requests and responses of the transaction routes."""
 
-from datetime import datetime
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field, StringConstraints, computed_field, model_validator
 
-from kaadi.api.models import ApiModel
+from kaadi.api.fields import SINGLE_LINE_TEXT
+from kaadi.api.models import ApiModel, QueryModel
+from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.transactions.counterparties import Counterparty
 from kaadi.transactions.receipt_numbers import format_receipt_number
+
+MAX_STATISTICS_DAY_COUNT = 366
+
+# The bounds keep date arithmetic and time zone conversion from overflowing.
+LagosDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2999, 12, 31))]
+SearchText = Annotated[str, StringConstraints(max_length=100), SINGLE_LINE_TEXT]
 
 
 class TransactionResponse(ApiModel):
@@ -39,3 +49,95 @@ class TransactionResponse(ApiModel):
     @property
     def receipt_number(self) -> str:
         return format_receipt_number(self.sequence_number)
+
+
+class TransactionPage(ApiModel):
+    items: list[TransactionResponse]
+    next_cursor: str | None
+
+
+class TransactionScope(StrEnum):
+    WALLET = "wallet"
+    SALES = "sales"
+
+
+class ScopeQuery(QueryModel):
+    scope: TransactionScope | None = Field(
+        default=None,
+        description="`wallet` omits card sales. `sales` is the card sales of an agent, or of a "
+        "super agent's group. The default is all of the caller's own transactions.",
+    )
+    agent_id: UUID | None = Field(default=None, description="Implies the scope `sales`.")
+
+
+class TransactionQuery(ScopeQuery, PageQuery):
+    type: list[TransactionType] = Field(default=[], description="Repeat it to match several types.")
+    status: TransactionStatus | None = None
+    start_date: LagosDate | None = None
+    end_date: LagosDate | None = None
+    reference: UUID | None = Field(
+        default=None,
+        description="An empty result after a payment's `expiresAt` proves that it was not made.",
+    )
+    search: SearchText | None = Field(
+        default=None, description="A name, or a phone, account, meter, serial or receipt number."
+    )
+
+    @model_validator(mode="after")
+    def check_date_range(self) -> Self:
+        if self.start_date and self.end_date and self.start_date > self.end_date:
+            raise ValueError(f"startDate {self.start_date} is after endDate {self.end_date}")
+        return self
+
+
+class StatisticsQuery(ScopeQuery):
+    start_date: LagosDate
+    end_date: LagosDate
+
+    @model_validator(mode="after")
+    def check_day_count(self) -> Self:
+        day_count = (self.end_date - self.start_date).days + 1
+        if not 1 <= day_count <= MAX_STATISTICS_DAY_COUNT:
+            raise ValueError(
+                f"startDate to endDate must span 1 to {MAX_STATISTICS_DAY_COUNT} days, "
+                f"got {day_count}"
+            )
+        return self
+
+
+class Total(ApiModel):
+    amount_kobo: int
+    count: int
+
+
+class TypeTotal(Total):
+    type: TransactionType
+
+
+class DayTotal(Total):
+    date: date
+
+
+class DenominationTotal(Total):
+    denomination_kobo: int
+
+
+class AgentTotal(Total):
+    agent_id: UUID
+    full_name: str
+
+
+class StatisticsResponse(ApiModel):
+    """Totals of successful transactions. Amounts exclude fees."""
+
+    total_kobo: int
+    count: int
+    money_in_kobo: int
+    money_out_kobo: int
+    fee_kobo: int
+    by_type: list[TypeTotal] = Field(description="Largest amount first.")
+    by_day: list[DayTotal] = Field(description="Oldest first; omits days without transactions.")
+    by_denomination: list[DenominationTotal] = Field(description="Card sales, lowest value first.")
+    by_agent: list[AgentTotal] = Field(
+        description="Largest amount first; empty unless the scope is a super agent's group."
+    )

@@ -1,0 +1,71 @@
+"""Reads the transactions that a user may see."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam
+
+from kaadi.api.pagination import fetch_page
+from kaadi.auth.accounts import wait_for_account_writes
+from kaadi.auth.sessions import SessionUser
+from kaadi.clock import get_day_start
+from kaadi.db.models.transactions import Transaction, TransactionType
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.runtime import open_connection
+from kaadi.transactions.records import SELECT_TRANSACTIONS
+from kaadi.transactions.schemas import TransactionPage, TransactionQuery, TransactionResponse
+from kaadi.transactions.scopes import AuthorizedScope, authorize_scope
+from kaadi.transactions.search import build_search_condition
+
+# super_agent_id is set on card sales only, so it never exposes an agent's wallet activity.
+_SELECT_VISIBLE_TRANSACTION = SELECT_TRANSACTIONS.where(
+    Transaction.id == bindparam("transaction_id"),
+    (Transaction.user_id == bindparam("user_id"))
+    | (Transaction.super_agent_id == bindparam("user_id")),
+)
+
+
+def read_visible_transaction(user_id: UUID, transaction_id: UUID) -> TransactionResponse:
+    parameters = {"user_id": user_id, "transaction_id": transaction_id}
+    with open_connection() as connection:
+        row = connection.execute(_SELECT_VISIBLE_TRANSACTION, parameters).mappings().one_or_none()
+    if row is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"Transaction {transaction_id} was not found")
+    return TransactionResponse.model_validate(row)
+
+
+def list_transactions(user: SessionUser, query: TransactionQuery) -> TransactionPage:
+    with open_connection() as connection:
+        scope = authorize_scope(connection, user, query)
+        if query.reference is not None:
+            # A payment accepted just before it expired may not have committed yet.
+            wait_for_account_writes(connection, user.id)
+        statement = SELECT_TRANSACTIONS.where(*_build_conditions(scope, query))
+        page = fetch_page(connection, statement, query, Transaction.created_at, Transaction.id)
+    items = [TransactionResponse.model_validate(row) for row in page.rows]
+    return TransactionPage(items=items, next_cursor=page.next_cursor)
+
+
+def _build_conditions(scope: AuthorizedScope, query: TransactionQuery) -> list[ColumnElement[bool]]:
+    conditions = []
+    if scope.user_id:
+        conditions.append(Transaction.user_id == scope.user_id)
+    if scope.super_agent_id:
+        conditions.append(Transaction.super_agent_id == scope.super_agent_id)
+    if not scope.includes_wallet:
+        conditions.append(Transaction.type == TransactionType.CARD_SALE)
+    if not scope.includes_sales:
+        conditions.append(Transaction.type != TransactionType.CARD_SALE)
+    if query.type:
+        conditions.append(Transaction.type.in_(query.type))
+    if query.status:
+        conditions.append(Transaction.status == query.status)
+    if query.start_date:
+        conditions.append(Transaction.created_at >= get_day_start(query.start_date))
+    if query.end_date:
+        conditions.append(Transaction.created_at < get_day_start(query.end_date + timedelta(1)))
+    if query.reference:
+        conditions.append(Transaction.reference == query.reference)
+    if query.search:
+        conditions.append(build_search_condition(query.search))
+    return conditions

@@ -1,0 +1,61 @@
+"""Converts search text, as people type it, to a condition on transactions."""
+
+import re
+
+from sqlalchemy import ColumnElement, Text, and_, func, literal_column
+
+from kaadi.db.models.transactions import Transaction
+from kaadi.transactions.receipt_numbers import parse_receipt_number
+
+_NAME_KEYS = (
+    "fullName",
+    "accountName",
+    "customerName",
+    "agentName",
+    "bankName",
+    "billerName",
+    "planName",
+    "network",
+    "customerRef",
+)
+_NUMBER_KEYS = ("phone", "accountNumber", "customerRef", "serial")
+_NUMBER_PUNCTUATION = re.compile(r"(?<=234)\s*\(0\)|(?<=\+234)\s*0|[\s().+\-\u2010-\u2015]")
+
+_HOOKED_LETTERS = "ƁɓƊɗƘƙƳƴ"
+_PLAIN_LETTERS = "bbddkkyy"
+# Combining tone marks, dots above and below, and apostrophes.
+_IGNORED_CHARACTERS = "\u0300\u0301\u0302\u0303\u0304\u0307\u0308\u030c\u0323\u0329'’ʼ"
+
+
+def build_search_condition(search: str) -> ColumnElement[bool]:
+    digits = _NUMBER_PUNCTUATION.sub("", search)
+    condition = _match_number(digits) if digits.isdecimal() else _match_words(search.split())
+    sequence_number = parse_receipt_number(search)
+    if sequence_number is None:
+        return condition
+    return condition | (Transaction.sequence_number == sequence_number)
+
+
+def fold_text(text: ColumnElement[str] | str) -> ColumnElement[str]:
+    """Convert to lower case without diacritics, so that "adebayo" equals "Adébáyọ̀"."""
+    decomposed_text = func.normalize(text, literal_column("NFD"))
+    # translate deletes the characters that have no counterpart in its last argument.
+    return func.lower(
+        func.translate(decomposed_text, _HOOKED_LETTERS + _IGNORED_CHARACTERS, _PLAIN_LETTERS),
+        type_=Text,
+    )
+
+
+def _match_number(digits: str) -> ColumnElement[bool]:
+    national_phone = func.replace(Transaction.counterparty["phone"].astext, "+234", "0")
+    numbers = func.concat_ws(" ", national_phone, *_list_counterparty_fields(_NUMBER_KEYS))
+    return func.strpos(numbers, digits) > 0
+
+
+def _match_words(words: list[str]) -> ColumnElement[bool]:
+    names = func.concat_ws(" ", Transaction.narration, *_list_counterparty_fields(_NAME_KEYS))
+    return and_(*(func.strpos(fold_text(names), fold_text(word)) > 0 for word in words))
+
+
+def _list_counterparty_fields(keys: tuple[str, ...]) -> list[ColumnElement[str]]:
+    return [Transaction.counterparty[key].astext for key in keys]
