@@ -98,7 +98,7 @@ class Transaction(Base):
     not_found_count: Mapped[int] = mapped_column(server_default="0")
     is_unresolved: Mapped[bool] = mapped_column(
         Computed(
-            "status = 'pending' OR (status = 'successful' AND requires_token AND token IS NULL)",
+            "status = 'pending' OR status = 'successful' AND requires_token AND token IS NULL",
             persisted=True,
         )
     )
