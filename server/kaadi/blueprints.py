@@ -1,5 +1,6 @@
 """Every route of the API."""
 
+from kaadi.agents.routes import agents_blueprint
 from kaadi.api.application import ApiApplication
 from kaadi.auth.routes import account_blueprint, sign_in_blueprint
 from kaadi.beneficiaries.routes import beneficiaries_blueprint
@@ -13,6 +14,7 @@ from kaadi.wallets.routes import wallet_blueprint
 
 BLUEPRINTS = (
     account_blueprint,
+    agents_blueprint,
     beneficiaries_blueprint,
     cards_blueprint,
     health_blueprint,

@@ -14,6 +14,7 @@ logger = structlog.get_logger()
 class LiveEvent(StrEnum):
     WALLET_UPDATED = "wallet.updated"
     TRANSACTION_UPDATED = "transaction.updated"
+    STOCK_MOVED = "stock.moved"
     SUPPORT_MESSAGE = "support.message"
 
 

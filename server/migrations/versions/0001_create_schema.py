@@ -177,6 +177,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pin_reset_codes")),
     )
     op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reference", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("allocation", "recall", name="movementkind"), nullable=False),
+        sa.Column("super_agent_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("denomination_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("sequence_numbers", postgresql.INT8MULTIRANGE(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["users.id"], name=op.f("fk_stock_movements_agent_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["super_agent_id"], ["users.id"], name=op.f("fk_stock_movements_super_agent_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+        sa.UniqueConstraint("reference", name=op.f("uq_stock_movements_reference")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_agent_id_created_at_id"),
+        "stock_movements",
+        ["agent_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_super_agent_id_created_at_id"),
+        "stock_movements",
+        ["super_agent_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "support_messages",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,1 @@
+"""The card network: stock, allocations, recalls and sales."""

@@ -1,0 +1,79 @@
+"""Routes for agents and super agents."""
+
+from kaadi.agents import movement_history, movements, sales, stock
+from kaadi.agents.schemas import (
+    AllocationRequest,
+    MovementPage,
+    MovementPreviewResponse,
+    MovementQuery,
+    MovementResponse,
+    RecallRequest,
+    SaleRequest,
+    SellableCardResponse,
+    SerialPath,
+    StockResponse,
+    StockSelection,
+)
+from kaadi.api.application import create_blueprint
+from kaadi.auth.access import allow_roles, get_current_user
+from kaadi.db.models.agents import MovementKind
+from kaadi.db.models.users import Role
+from kaadi.transactions.schemas import TransactionResponse
+
+agents_blueprint = create_blueprint("agents")
+
+
+@agents_blueprint.get("/agent/cards/<serial>", responses={200: SellableCardResponse})
+@allow_roles(Role.AGENT)
+def get_sellable_card(path: SerialPath) -> SellableCardResponse:
+    """Get the value of a card in the caller's stock, or the reason why it cannot be sold."""
+    return sales.read_sellable_card(get_current_user().id, path.serial)
+
+
+@agents_blueprint.post("/agent/sales", responses={200: TransactionResponse})
+@allow_roles(Role.AGENT)
+def record_sale(body: SaleRequest) -> TransactionResponse:
+    """Record the sale of a card, which activates it. A sale cannot be undone."""
+    return sales.record_sale(get_current_user().id, body)
+
+
+@agents_blueprint.post("/superagent/allocations/preview", responses={200: MovementPreviewResponse})
+@allow_roles(Role.SUPER_AGENT)
+def preview_allocation(body: StockSelection) -> MovementPreviewResponse:
+    """Get the serial ranges that an allocation would move."""
+    return movements.preview_movement(get_current_user().id, MovementKind.ALLOCATION, body)
+
+
+@agents_blueprint.post("/superagent/allocations", responses={200: MovementResponse})
+@allow_roles(Role.SUPER_AGENT)
+def allocate_cards(body: AllocationRequest) -> MovementResponse:
+    """Allocate cards from the caller's batches to one of the caller's agents."""
+    return movements.move_stock(get_current_user().id, body)
+
+
+@agents_blueprint.post("/superagent/recalls/preview", responses={200: MovementPreviewResponse})
+@allow_roles(Role.SUPER_AGENT)
+def preview_recall(body: StockSelection) -> MovementPreviewResponse:
+    """Get the serial ranges that a recall would move."""
+    return movements.preview_movement(get_current_user().id, MovementKind.RECALL, body)
+
+
+@agents_blueprint.post("/superagent/recalls", responses={200: MovementResponse})
+@allow_roles(Role.SUPER_AGENT)
+def recall_cards(body: RecallRequest) -> MovementResponse:
+    """Return an agent's unsold cards to the caller's unallocated stock."""
+    return movements.move_stock(get_current_user().id, body)
+
+
+@agents_blueprint.get("/stock", responses={200: StockResponse})
+@allow_roles(Role.AGENT, Role.SUPER_AGENT)
+def get_stock() -> StockResponse:
+    """Get the serial ranges of an agent's unsold cards or a super agent's unallocated cards."""
+    return stock.read_own_stock(get_current_user())
+
+
+@agents_blueprint.get("/stock/movements", responses={200: MovementPage})
+@allow_roles(Role.AGENT, Role.SUPER_AGENT)
+def list_stock_movements(query: MovementQuery) -> MovementPage:
+    """List the allocations and recalls to which the caller was a party."""
+    return movement_history.list_movements(get_current_user(), query)
