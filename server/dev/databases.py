@@ -1,27 +1,21 @@
 """Creates, migrates and drops the databases of development, tests and benchmarks."""
 
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
 from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, text
 
+from dev.settings import SERVER_DIRECTORY, DevEnvironment
 from kaadi.db.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 
-DEFAULT_DATABASE_URL = "postgresql://localhost/kaadi_dev"
-PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
-
-
-def get_dev_database_url() -> str:
-    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+PYPROJECT_PATH = SERVER_DIRECTORY / "pyproject.toml"
 
 
 def create_database_if_missing(database_url: str) -> None:
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": parse_database_url(database_url).database}):
             name = _quote_database_name(connection, database_url)
@@ -29,7 +23,7 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         name = _quote_database_name(connection, database_url)
         connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
 
@@ -45,7 +39,8 @@ def migrate_database(database_url: str) -> None:
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server of the dev database."""
-    url = parse_database_url(get_dev_database_url()).set(database=f"kaadi_test_{uuid4().hex[:12]}")
+    database_name = f"kaadi_test_{uuid4().hex[:12]}"
+    url = parse_database_url(DevEnvironment().database_url).set(database=database_name)
     database_url = url.render_as_string(hide_password=False)
     create_database_if_missing(database_url)
     try:
@@ -55,7 +50,7 @@ def create_temporary_database() -> Iterator[str]:
         drop_database(database_url)
 
 
-def _connect_to_server(database_url: str) -> Connection:
+def connect_to_server(database_url: str) -> Connection:
     return create_engine(
         parse_database_url(database_url).set(database="postgres"),
         poolclass=NullPool,

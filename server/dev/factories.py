@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import Connection, update
 
-from kaadi.auth.accounts import create_account, lock_account, update_user
+from kaadi.auth.accounts import create_account, find_account_by_phone, lock_account, update_user
 from kaadi.auth.random_digits import generate_digits
 from kaadi.auth.sessions import issue_access_token, rotate_auth_id
 from kaadi.auth.transaction_pin import store_transaction_pin
@@ -38,8 +38,8 @@ def create_user(
     role: Role, full_name: str, *, phone: str | None = None, super_agent_id: UUID | None = None
 ) -> Login:
     """Create a signed-in user with a complete profile. `phone` is in E.164 format."""
-    phone = phone or f"+234813{generate_digits(7)}"
     with begin_transaction() as connection:
+        phone = phone or _generate_unused_phone(connection)
         user_id = create_account(connection, phone)
         update_user(
             connection, user_id, full_name=full_name, role=role, super_agent_id=super_agent_id
@@ -99,3 +99,10 @@ def add_funds(user_id: UUID, amount_kobo: int) -> None:
         account = lock_account(connection, user_id)
         card = verify_card_pin(connection, account, card_pin, reference=None)
         redeem_into_wallet(connection, account, card, reference=uuid4())
+
+
+def _generate_unused_phone(connection: Connection) -> str:
+    while True:
+        phone = f"+234813{generate_digits(7)}"
+        if find_account_by_phone(connection, phone) is None:
+            return phone

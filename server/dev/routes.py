@@ -1,0 +1,105 @@
+"""Routes that let end-to-end tests create data and control the fake gateways."""
+
+from datetime import timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from flask import Response
+from flask_openapi.blueprint import APIBlueprint
+from sqlalchemy import RowMapping, select
+
+from dev.factories import add_funds, create_cards, create_user
+from dev.fakes.payment_provider import FakePaymentProvider
+from dev.fakes.sms_sender import FakeSmsSender
+from dev.logins import LOGINS_BY_ROLE
+from dev.schemas import (
+    NewCardsRequest,
+    NewCardsResponse,
+    NewUserRequest,
+    NewUserResponse,
+    ProviderModesRequest,
+    SmsQuery,
+    SmsResponse,
+)
+from kaadi.auth.access import allow_anonymous
+from kaadi.db.models.cards import CardStatus
+from kaadi.db.models.users import Role, User
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.payments.requery import list_unresolved_ids, requery_transaction
+from kaadi.runtime import get_runtime, open_connection
+
+dev_blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", doc_ui=False)
+
+
+@dev_blueprint.get("/sms")
+@allow_anonymous
+def get_latest_otp_code(query: SmsQuery) -> SmsResponse:
+    sms_sender = get_runtime().gateways.sms_sender
+    assert isinstance(sms_sender, FakeSmsSender)
+    otp_code = sms_sender.get_latest_otp_code(query.phone)
+    if otp_code is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"No code was sent to {query.phone}")
+    return SmsResponse(otp_code=otp_code)
+
+
+@dev_blueprint.post("/users")
+@allow_anonymous
+def create_test_user(body: NewUserRequest) -> NewUserResponse:
+    super_agent_id = None
+    if body.role is Role.AGENT:
+        super_agent_id = _read_user_or_default(Role.SUPER_AGENT, body.super_agent_id)["id"]
+    full_name = body.full_name or LOGINS_BY_ROLE[body.role].full_name
+    user = create_user(body.role, full_name, super_agent_id=super_agent_id)
+    if body.balance_kobo > 0:
+        add_funds(user.id, body.balance_kobo)
+    return NewUserResponse.model_validate(user, from_attributes=True)
+
+
+@dev_blueprint.post("/cards")
+@allow_anonymous
+def create_test_cards(body: NewCardsRequest) -> NewCardsResponse:
+    agent = _read_user_or_default(Role.AGENT, body.agent_id)
+    super_agent = _read_user_or_default(
+        Role.SUPER_AGENT, body.super_agent_id or agent["super_agent_id"]
+    )
+    cards = create_cards(
+        body.value_kobo, body.quantity, CardStatus(body.status), super_agent["id"], agent["id"]
+    )
+    return NewCardsResponse.model_validate({"items": cards}, from_attributes=True)
+
+
+@dev_blueprint.put("/provider")
+@allow_anonymous
+def set_provider_modes(body: ProviderModesRequest) -> Response:
+    payment_provider = get_runtime().gateways.payment_provider
+    assert isinstance(payment_provider, FakePaymentProvider)
+    modes_by_kind = {
+        PaymentKind.PAYOUT: body.payout,
+        PaymentKind.TOP_UP: body.top_up,
+        PaymentKind.BILL: body.pay_bill,
+    }
+    for kind, mode in modes_by_kind.items():
+        if mode is not None:
+            payment_provider.set_mode(kind, mode)
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
+@dev_blueprint.post("/requery")
+@allow_anonymous
+def requery_all_transactions() -> Response:
+    for transaction_id in list_unresolved_ids(min_age=timedelta(0)):
+        requery_transaction(transaction_id)
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
+def _read_user_or_default(role: Role, user_id: UUID | None) -> RowMapping:
+    """Return the user `user_id`, who must have `role`. The default is that role's test login."""
+    phone = LOGINS_BY_ROLE[role].phone
+    condition = User.id == user_id if user_id else User.phone == phone
+    with open_connection() as connection:
+        statement = select(User.id, User.super_agent_id).where(condition, User.role == role)
+        user = connection.execute(statement).mappings().first()
+    if user is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"There is no {role} {user_id or phone}")
+    return user

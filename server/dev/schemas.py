@@ -1,0 +1,58 @@
+"""Requests and responses of the /dev routes."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from dev.fakes.payment_provider import FakeMode
+from kaadi.api.fields import MAX_JSON_INTEGER, AmountKobo, Phone
+from kaadi.api.models import ApiModel, QueryModel
+from kaadi.db.models.users import Role
+
+MAX_CARD_QUANTITY = 100_000
+
+
+class SmsQuery(QueryModel):
+    phone: Phone
+
+
+class SmsResponse(ApiModel):
+    otp_code: str
+
+
+class NewUserRequest(ApiModel):
+    role: Role
+    super_agent_id: UUID | None = None
+    full_name: str | None = None
+    balance_kobo: Annotated[int, Field(strict=True, ge=0, le=MAX_JSON_INTEGER)] = 0
+
+
+class NewUserResponse(ApiModel):
+    id: UUID
+    phone: str
+    transaction_pin: str
+    access_token: str
+
+
+class NewCardsRequest(ApiModel):
+    value_kobo: AmountKobo
+    quantity: Annotated[int, Field(strict=True, ge=1, le=MAX_CARD_QUANTITY)]
+    status: Literal["issued", "allocated", "sold"]
+    super_agent_id: UUID | None = None
+    agent_id: UUID | None = None
+
+
+class NewCard(ApiModel):
+    serial: str
+    card_pin: str
+
+
+class NewCardsResponse(ApiModel):
+    items: list[NewCard]
+
+
+class ProviderModesRequest(ApiModel):
+    payout: FakeMode | None = None
+    top_up: FakeMode | None = None
+    pay_bill: FakeMode | None = None

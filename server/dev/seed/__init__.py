@@ -1,0 +1,1 @@
+"""Sample data: the test logins and a few weeks of their activity."""
