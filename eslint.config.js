@@ -1,0 +1,59 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+const APP_DIRECTORY = `${__dirname}/apps/mobile`;
+
+module.exports = defineConfig([
+  globalIgnores([
+    "server/",
+    "**/.expo/",
+    "**/dist/",
+    "**/expo-env.d.ts",
+    "**/generated/",
+    "**/playwright-report/",
+    "**/test-results/",
+  ]),
+  expoConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: "error" },
+    settings: {
+      "import/resolver": { typescript: { project: `${APP_DIRECTORY}/tsconfig.json` } },
+      // tsc checks what packages export, so ESLint need not parse them.
+      "import/ignore": ["node_modules"],
+    },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          basePath: APP_DIRECTORY,
+          zones: [
+            {
+              target: ["src/**/!(*.test).{ts,tsx}", "index.tsx"],
+              from: ["dev", "e2e", "test"],
+              message: "The product must not import development or test code.",
+            },
+            {
+              target: ["src/components", "src/device", "src/lib"],
+              from: "src/app",
+              message: "Imports point from app to components to lib.",
+            },
+            {
+              target: "src/lib",
+              from: "src/components",
+              message: "Imports point from app to components to lib.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+]);

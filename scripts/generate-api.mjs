@@ -1,0 +1,12 @@
+// Writes the server's OpenAPI file, and the app's API types and bank list.
+import { execSync } from "node:child_process";
+import { cpSync, writeFileSync } from "node:fs";
+
+const OPENAPI_PATH = "server/openapi.json";
+const OUTPUT_DIRECTORY = "apps/mobile/src/lib/api/generated";
+
+writeFileSync(OPENAPI_PATH, execSync("poetry -C server run python -m kaadi.openapi"));
+execSync(
+  `openapi-typescript ${OPENAPI_PATH} --output ${OUTPUT_DIRECTORY}/schema.ts --default-non-nullable=false`,
+);
+cpSync("server/kaadi/gateways/banks.json", `${OUTPUT_DIRECTORY}/banks.json`);
