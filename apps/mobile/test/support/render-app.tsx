@@ -35,6 +35,8 @@ async function launchApp(device: FakeDevice, url: string) {
     initialUrl: url,
     wrapper: ({ children }) => <DeviceContext value={device}>{children}</DeviceContext>,
   });
+  // With fake microtasks, Jest's clock throws when React clears the timer that is due next.
+  globalThis.queueMicrotask = (callback) => void Promise.resolve().then(callback);
   await advanceTime(0);
   return app;
 }
@@ -58,7 +60,6 @@ export async function renderApp({
   async function restart(restartUrl = "/") {
     await advanceTime(1000); // The query cache is saved at most once a second.
     await screen.unmount();
-    jest.clearAllTimers();
     await launchApp(device, restartUrl);
   }
 

@@ -37,6 +37,7 @@ export function BankPicker({ selectedBank, suggestedBanks, onSelect }: BankPicke
         <LegendList
           // A new search starts at the top of its results.
           key={searchText}
+          testID="bank-list"
           data={banks}
           keyExtractor={(bank) => bank.code}
           estimatedItemSize={sizes.row}

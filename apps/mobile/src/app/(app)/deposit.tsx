@@ -1,0 +1,40 @@
+import { Stack, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CardLockBanner } from "@/components/cards/card-lock-banner";
+import { CardPinField } from "@/components/cards/card-pin-field";
+import { DepositAction } from "@/components/cards/deposit-action";
+import { OfflineBanner } from "@/components/offline-banner";
+import { BankAccountFields } from "@/components/payments/bank-account-fields";
+import { NarrationField } from "@/components/payments/narration-field";
+import { Screen } from "@/components/ui/screen";
+import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
+import { useCardPinForm } from "@/lib/payments/use-card-pin-form";
+
+export default function DepositScreen() {
+  const { t } = useTranslation();
+  const initialAccount = useLocalSearchParams<{ bankCode?: string; accountNumber?: string }>();
+  const account = useBankAccountForm(initialAccount);
+  const card = useCardPinForm();
+  const [narrationText, setNarrationText] = useState("");
+
+  return (
+    <Screen
+      footer={
+        <DepositAction
+          account={account.verifiedAccount}
+          card={card}
+          narrationText={narrationText}
+        />
+      }
+    >
+      <Stack.Screen options={{ title: t("cards.deposit.title") }} />
+      <OfflineBanner />
+      <BankAccountFields form={account} />
+      <CardPinField form={card} autoFocus={initialAccount.accountNumber !== undefined} />
+      <CardLockBanner />
+      <NarrationField value={narrationText} onChangeText={setNarrationText} />
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createFakeApi, neverRespond, refuse } from "@test/support/fake-api";
+import { createFakeDevice } from "@test/support/fake-device";
+import { buildUser } from "@test/support/fixtures";
+
+import { apiClient, callApi } from "@/lib/api/client";
+import {
+  loadUnresolvedPayment,
+  saveUnresolvedPayment,
+} from "@/lib/payments/unresolved-payment-storage";
+
+import { createSessionStore } from "./session-store";
+import { getUserStorageKey } from "./user-storage";
+
+async function createSignedInStore() {
+  const { secureStorage } = createFakeDevice();
+  const store = createSessionStore(secureStorage);
+  await store.signIn({ accessToken: "token-1", user: buildUser({ id: "user-1" }) });
+
+  async function restoreSession() {
+    await jest.advanceTimersByTimeAsync(0);
+    const restartedStore = createSessionStore(secureStorage);
+    await restartedStore.restore();
+    return restartedStore.getState();
+  }
+
+  return { store, secureStorage, restoreSession, api: createFakeApi() };
+}
+
+async function receiveResponse(response: Response) {
+  createFakeApi().on("GET /home", () => response);
+  await callApi(apiClient.GET("/home")).catch(() => undefined);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+});
+
+test("a session is restored without a request", async () => {
+  const { restoreSession } = await createSignedInStore();
+  globalThis.fetch = neverRespond;
+
+  expect(await restoreSession()).toMatchObject({ accessToken: "token-1", user: { id: "user-1" } });
+});
+
+test("an unreadable secure store signs out and deletes the cached data", async () => {
+  const { secureStorage, restoreSession } = await createSignedInStore();
+  await AsyncStorage.setItem(getUserStorageKey("user-1", "queryCache"), "{}");
+  secureStorage.getItem.mockRejectedValue(new Error("Could not decrypt the value"));
+
+  expect(await restoreSession()).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("UNAUTHENTICATED signs out", async () => {
+  const { store } = await createSignedInStore();
+
+  await receiveResponse(refuse("UNAUTHENTICATED", {}, 401));
+
+  expect(store.getState()).toBeNull();
+});
+
+test("a 401 with another code keeps the session", async () => {
+  const { store } = await createSignedInStore();
+
+  await receiveResponse(refuse("OTP_INVALID", {}, 401));
+
+  expect(store.getState()?.accessToken).toBe("token-1");
+});
+
+test.each([
+  ["PIN_LOCKED", "pinLockedUntil"],
+  ["CARD_ENTRY_LOCKED", "cardEntryLockedUntil"],
+] as const)("%s is saved as %s for the next launch", async (code, field) => {
+  const { restoreSession } = await createSignedInStore();
+
+  await receiveResponse(refuse(code, { lockedUntil: "2027-01-08T09:30:00Z" }));
+
+  expect((await restoreSession())?.user[field]).toBe("2027-01-08T09:30:00Z");
+});
+
+test("updateUser ignores another user's late response", async () => {
+  const { store } = await createSignedInStore();
+
+  store.updateUser(buildUser({ id: "user-2" }));
+
+  expect(store.getState()?.user.id).toBe("user-1");
+});
+
+describe("signOut", () => {
+  test("asks the server to revoke the token", async () => {
+    const { store, api } = await createSignedInStore();
+
+    await store.signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    const [request] = api.getRequests("POST /auth/sign-out");
+    expect(request.headers.get("Authorization")).toBe("Bearer token-1");
+  });
+
+  test("deletes the session when the server does not answer", async () => {
+    const { store, api, restoreSession } = await createSignedInStore();
+    api.on("POST /auth/sign-out", neverRespond);
+
+    await store.signOut();
+
+    expect(await restoreSession()).toBeNull();
+  });
+
+  test("deletes the user's storage except an unresolved payment", async () => {
+    const { store } = await createSignedInStore();
+    const attempt = { reference: "reference-1", expiresAt: "2027-01-08T09:02:00Z" };
+    await saveUnresolvedPayment("user-1", attempt);
+    await AsyncStorage.setItem(getUserStorageKey("user-1", "supportQueue"), "[]");
+
+    await store.signOut();
+
+    expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+    expect(await loadUnresolvedPayment("user-1")).toEqual(attempt);
+  });
+});

@@ -1,0 +1,42 @@
+import { buildTransaction, PHONE_COUNTERPARTY } from "@test/support/fixtures";
+
+import {
+  formatSignedAmount,
+  getTransactionIcon,
+  getTransactionSubtitle,
+  getTransactionTitle,
+} from "./presentation";
+
+test.each([
+  ["card_fund", ["Scratch card", null, "card", "+₦1,000.00"]],
+  ["card_deposit", ["MUSA BELLO", "GTBank", "bank", "₦1,000.00"]],
+  ["transfer_wallet", ["Tunde Adeyemi", "Wallet", "person", "−₦1,000.00"]],
+  ["transfer_bank", ["MUSA BELLO", "GTBank", "send", "−₦1,000.00"]],
+  ["airtime", ["MTN airtime", "0803 000 0001", "airtime", "−₦1,000.00"]],
+  ["data", ["MTN 3 GB", "0803 000 0001", "wifi", "−₦1,000.00"]],
+  ["bill", ["Ikeja Electric", "Prepaid", "electricity", "−₦1,000.00"]],
+  ["card_sale", ["2701 0004 4191", null, "card", "₦1,000.00"]],
+] as const)("a %s is presented as %j", (type, expected) => {
+  const transaction = buildTransaction({ type });
+
+  expect([
+    getTransactionTitle(transaction),
+    getTransactionSubtitle(transaction),
+    getTransactionIcon(transaction),
+    formatSignedAmount(transaction),
+  ]).toEqual(expected);
+});
+
+test("the card_fund linked to a failed deposit is titled as its refund", () => {
+  const refund = buildTransaction({ type: "card_fund", linkedTransactionId: "deposit-1" });
+
+  expect(getTransactionTitle(refund)).toBe("Deposit refund");
+});
+
+test("a plan name that contains its network does not repeat it", () => {
+  const counterparty = { ...PHONE_COUNTERPARTY, planName: "MTN 1GB Daily" };
+
+  expect(getTransactionTitle(buildTransaction({ type: "data", counterparty }))).toBe(
+    "MTN 1GB Daily",
+  );
+});

@@ -1,0 +1,111 @@
+import { screen } from "@testing-library/react-native";
+
+import { createFakeApi, refuse } from "./support/fake-api";
+import { buildTransaction } from "./support/fixtures";
+import { enterPin, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+
+async function openFundScreen() {
+  const api = createFakeApi();
+  api.on("POST /cards/lookup", () => ({ valueKobo: 100_000 }));
+  api.on("POST /cards/redeem", () => buildTransaction({ balanceAfterKobo: 2_535_000 }));
+  return renderApp({ api, url: "/fund" });
+}
+
+async function submitCardPin() {
+  await fillField("Card PIN", "1234567890123456");
+  await pressButton("Continue");
+}
+
+test("redeeming a card shows its amount and the new balance", async () => {
+  const { api } = await openFundScreen();
+
+  await submitCardPin();
+  await enterPin("2468");
+
+  expect(await screen.findByText("Added to your wallet")).toBeVisible();
+  expect(screen.getByText("₦1,000.00")).toBeVisible();
+  expect(screen.getByText("₦25,350.00")).toBeVisible();
+  expect(api.getRequests("POST /cards/redeem")).toMatchObject([
+    { body: { cardPin: "1234567890123456", transactionPin: "2468" } },
+  ]);
+});
+
+test("Done returns to Home", async () => {
+  const app = await openFundScreen();
+  await submitCardPin();
+  await enterPin("2468");
+
+  await pressButton("Done");
+
+  expect(app.getPathname()).toBe("/");
+});
+
+test("Paste takes the PIN from a copied message and groups it in fours", async () => {
+  const { device } = await openFundScreen();
+  device.clipboard.getText.mockResolvedValue("N1000 card PIN: 1234-5678-9012-3456");
+
+  await pressButton("Paste");
+
+  expect(screen.getByLabelText("Card PIN")).toHaveDisplayValue("1234 5678 9012 3456");
+});
+
+test("Paste with an empty clipboard keeps the typed digits", async () => {
+  await openFundScreen();
+  await fillField("Card PIN", "123456");
+
+  await pressButton("Paste");
+
+  expect(screen.getByText("There’s no card PIN to paste. Copy it first.")).toBeVisible();
+  expect(screen.getByLabelText("Card PIN")).toHaveDisplayValue("1234 56");
+});
+
+test("a 17-digit PIN is rejected locally instead of being truncated", async () => {
+  await openFundScreen();
+
+  await fillField("Card PIN", "1234 5678 9012 3456 7");
+
+  expect(screen.getByText("That’s too many digits. A card PIN has 16.")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("a used card is reported before the transaction PIN is asked", async () => {
+  const { api } = await openFundScreen();
+  api.on("POST /cards/lookup", () => refuse("CARD_USED"));
+
+  await submitCardPin();
+
+  expect(await screen.findByText("This card has already been used")).toBeVisible();
+  expect(screen.queryByText("Enter your transaction PIN")).toBeNull();
+});
+
+test("a wrong card PIN cannot use a second attempt until it is edited", async () => {
+  const { api } = await openFundScreen();
+  api.on("POST /cards/lookup", () => refuse("CARD_INVALID", { attemptsRemaining: 4 }));
+
+  await submitCardPin();
+
+  expect(await screen.findByText(/4 attempts left\.$/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("the card entry lock shows a countdown and disables Continue", async () => {
+  jest.useFakeTimers({ now: new Date("2027-01-08T09:00:00Z") });
+  const { api } = await openFundScreen();
+  api.on("POST /cards/lookup", () =>
+    refuse("CARD_ENTRY_LOCKED", { lockedUntil: "2027-01-08T09:59:30Z" }),
+  );
+
+  await submitCardPin();
+
+  expect(await screen.findByText(/^Too many wrong card PINs\. Try again in 59:\d\d/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("Continue is disabled offline", async () => {
+  await openFundScreen();
+  await fillField("Card PIN", "1234567890123456");
+
+  await setOnline(false);
+
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
