@@ -20,10 +20,13 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
-  return error instanceof ApiError && codes.includes(error.code);
+export function hasErrorCode<Code extends ApiErrorCode>(
+  error: unknown,
+  ...codes: Code[]
+): error is ApiError & { code: Code } {
+  return error instanceof ApiError && codes.some((code) => code === error.code);
 }
 
-export function isRefusal(error: unknown): error is ApiError {
+export function isRefusal(error: unknown): error is ApiError & { isRefusal: true } {
   return error instanceof ApiError && error.isRefusal;
 }

@@ -14,9 +14,11 @@ interface ApiSession {
   onRefusal: (error: ApiError) => void;
 }
 
-type ApiResult<Data> = { response: Response } & (
-  { data: Data; error?: never } | { data?: never; error: unknown }
-);
+interface ApiResult<Data> {
+  response: Response;
+  data?: Data;
+  error?: unknown;
+}
 
 let currentSession: ApiSession | null = null;
 
