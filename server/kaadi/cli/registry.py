@@ -3,9 +3,11 @@
 from flask import Flask
 
 from kaadi.cli.ledger import ledger_commands
+from kaadi.cli.support import support_commands
 
 COMMAND_GROUPS = [
     ledger_commands,
+    support_commands,
 ]
 
 

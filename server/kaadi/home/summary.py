@@ -1,13 +1,13 @@
 """Reads everything that the Home screen shows."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam
 
 from kaadi.auth.schemas import UserResponse
 from kaadi.auth.sessions import SessionUser
-from kaadi.db.models.support import SupportMessage
 from kaadi.db.models.transactions import Transaction, TransactionType
 from kaadi.home.schemas import HomeResponse
 from kaadi.runtime import open_connection
+from kaadi.support.read_receipts import count_unread_replies
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.balances import read_wallet
@@ -21,11 +21,6 @@ _SELECT_RECENT_TRANSACTIONS = (
     .order_by(Transaction.created_at.desc(), Transaction.id.desc())
     .limit(RECENT_TRANSACTION_COUNT)
 )
-_COUNT_UNREAD_REPLIES = select(func.count()).where(
-    SupportMessage.user_id == bindparam("user_id"),
-    SupportMessage.from_staff,
-    SupportMessage.read_at.is_(None),
-)
 
 
 def read_home_summary(user: SessionUser) -> HomeResponse:
@@ -36,5 +31,5 @@ def read_home_summary(user: SessionUser) -> HomeResponse:
             user=UserResponse.model_validate(user),
             wallet=read_wallet(connection, user.id),
             recent_transactions=[TransactionResponse.model_validate(row) for row in rows],
-            unread_support_count=connection.execute(_COUNT_UNREAD_REPLIES, parameters).scalar_one(),
+            unread_support_count=count_unread_replies(connection, user.id),
         )

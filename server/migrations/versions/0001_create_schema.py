@@ -209,38 +209,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "support_messages",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "topic",
-            sa.Enum("no_cards", "transaction", "other", name="supporttopic"),
-            nullable=False,
-        ),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("area", sa.Text(), nullable=True),
-        sa.Column("from_staff", sa.Boolean(), nullable=False),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_support_messages_user_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
-    )
-    op.create_index(
-        "ix_support_messages_thread",
-        "support_messages",
-        ["user_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        "ix_support_messages_unread",
-        "support_messages",
-        ["user_id"],
-        unique=False,
-        postgresql_where=sa.text("from_staff AND read_at IS NULL"),
-    )
-    op.create_table(
         "wallets",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -360,7 +328,7 @@ def upgrade() -> None:
             "is_unresolved",
             sa.Boolean(),
             sa.Computed(
-                "status = 'pending' OR (status = 'successful' AND requires_token AND token IS NULL)",
+                "status = 'pending' OR status = 'successful' AND requires_token AND token IS NULL",
                 persisted=True,
             ),
             nullable=False,
@@ -430,4 +398,77 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "transaction_id", "direction", name=op.f("uq_ledger_entries_transaction_id_direction")
         ),
+    )
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum("no_cards", "transaction", "other", name="supporttopic"),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("from_staff", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.CheckConstraint(
+            "char_length(body) <= 1000", name=op.f("ck_support_messages_body_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_support_messages_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_messages_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+        sa.UniqueConstraint("reference", name=op.f("uq_support_messages_reference")),
+    )
+    op.create_index(
+        "ix_support_messages_not_emailed",
+        "support_messages",
+        ["email_failure_count", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT from_staff AND emailed_at IS NULL"),
+    )
+    op.create_index(
+        "ix_support_messages_thread",
+        "support_messages",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_support_messages_unanswered",
+        "support_messages",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT from_staff AND answered_at IS NULL"),
+    )
+    op.create_index(
+        "ix_support_messages_unread",
+        "support_messages",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("from_staff AND read_at IS NULL"),
+    )
+    op.create_table(
+        "support_photos",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["support_messages.id"],
+            name=op.f("fk_support_photos_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_support_photos")),
     )

@@ -1,0 +1,1 @@
+"""The message thread between a user and support staff."""
