@@ -3,32 +3,42 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, Executable, bindparam
 
 from kaadi.api.pagination import fetch_page
 from kaadi.auth.accounts import wait_for_account_writes
 from kaadi.auth.sessions import SessionUser
 from kaadi.clock import get_day_start
-from kaadi.db.models.transactions import Transaction, TransactionType
+from kaadi.db.models.transactions import Transaction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import open_connection
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 from kaadi.transactions.schemas import TransactionPage, TransactionQuery, TransactionResponse
-from kaadi.transactions.scopes import AuthorizedScope, authorize_scope
+from kaadi.transactions.scopes import TYPES_BY_SCOPE, AuthorizedScope, authorize_scope
 from kaadi.transactions.search import build_search_condition
 
+_SELECT_BY_ID = SELECT_TRANSACTIONS.where(Transaction.id == bindparam("transaction_id"))
+_IS_OWNER = Transaction.user_id == bindparam("user_id")
 # super_agent_id is set on card sales only, so it never exposes an agent's wallet activity.
-_SELECT_VISIBLE_TRANSACTION = SELECT_TRANSACTIONS.where(
-    Transaction.id == bindparam("transaction_id"),
-    (Transaction.user_id == bindparam("user_id"))
-    | (Transaction.super_agent_id == bindparam("user_id")),
-)
+_IS_SUPER_AGENT = Transaction.super_agent_id == bindparam("user_id")
+_SELECT_OWN = _SELECT_BY_ID.where(_IS_OWNER)
+_SELECT_VISIBLE = _SELECT_BY_ID.where(_IS_OWNER | _IS_SUPER_AGENT)
+
+
+def read_own_transaction(user_id: UUID, transaction_id: UUID) -> TransactionResponse:
+    return _read_transaction(_SELECT_OWN, user_id, transaction_id)
 
 
 def read_visible_transaction(user_id: UUID, transaction_id: UUID) -> TransactionResponse:
+    return _read_transaction(_SELECT_VISIBLE, user_id, transaction_id)
+
+
+def _read_transaction(
+    statement: Executable, user_id: UUID, transaction_id: UUID
+) -> TransactionResponse:
     parameters = {"user_id": user_id, "transaction_id": transaction_id}
     with open_connection() as connection:
-        row = connection.execute(_SELECT_VISIBLE_TRANSACTION, parameters).mappings().one_or_none()
+        row = connection.execute(statement, parameters).mappings().one_or_none()
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Transaction {transaction_id} was not found")
     return TransactionResponse.model_validate(row)
@@ -47,15 +57,8 @@ def list_transactions(user: SessionUser, query: TransactionQuery) -> Transaction
 
 
 def _build_conditions(scope: AuthorizedScope, query: TransactionQuery) -> list[ColumnElement[bool]]:
-    conditions = []
-    if scope.user_id:
-        conditions.append(Transaction.user_id == scope.user_id)
-    if scope.super_agent_id:
-        conditions.append(Transaction.super_agent_id == scope.super_agent_id)
-    if not scope.includes_wallet:
-        conditions.append(Transaction.type == TransactionType.CARD_SALE)
-    if not scope.includes_sales:
-        conditions.append(Transaction.type != TransactionType.CARD_SALE)
+    conditions = [getattr(Transaction, name) == value for name, value in scope.owner_ids.items()]
+    conditions.append(Transaction.type.in_(TYPES_BY_SCOPE[scope.name]))
     if query.type:
         conditions.append(Transaction.type.in_(query.type))
     if query.status:

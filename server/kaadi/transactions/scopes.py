@@ -7,19 +7,24 @@ from sqlalchemy import Connection, bindparam, exists, select
 
 from kaadi.auth.sessions import SessionUser
 from kaadi.db.models.agents import DailySale
+from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.users import Role, User
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.transactions.schemas import ScopeQuery, TransactionScope
 
+WALLET_TYPES = tuple(sorted(set(TransactionType) - {TransactionType.CARD_SALE}))
+TYPES_BY_SCOPE: dict[TransactionScope | None, tuple[TransactionType, ...]] = {
+    TransactionScope.WALLET: WALLET_TYPES,
+    TransactionScope.SALES: (TransactionType.CARD_SALE,),
+    None: tuple(TransactionType),
+}
 
-@dataclass(frozen=True, kw_only=True)
+
+@dataclass(frozen=True)
 class AuthorizedScope:
-    """The transactions that match both IDs. At least one ID is set; None matches any."""
-
-    user_id: UUID | None
-    super_agent_id: UUID | None = None
-    includes_wallet: bool = False
-    includes_sales: bool = True
+    name: TransactionScope | None
+    # The required value of a transaction's "user_id", its "super_agent_id", or both.
+    owner_ids: dict[str, UUID]
 
 
 # A sale stays with the super agent of its batch after the agent moves to another group.
@@ -39,14 +44,13 @@ def authorize_scope(
 ) -> AuthorizedScope:
     """Raise NOT_FOUND if `query.agent_id` names an agent whose sales `user` may not read."""
     if query.agent_id is None and query.scope is not TransactionScope.SALES:
-        return AuthorizedScope(
-            user_id=user.id, includes_wallet=True, includes_sales=query.scope is None
-        )
+        return AuthorizedScope(query.scope, {"user_id": user.id})
     if query.agent_id is not None and not _may_read_sales(connection, user, query.agent_id):
         raise ApiError(ErrorCode.NOT_FOUND, f"Agent {query.agent_id} was not found")
-    if user.role is Role.SUPER_AGENT:
-        return AuthorizedScope(user_id=query.agent_id, super_agent_id=user.id)
-    return AuthorizedScope(user_id=user.id)
+    owner_ids = {"super_agent_id" if user.role is Role.SUPER_AGENT else "user_id": user.id}
+    if query.agent_id is not None:
+        owner_ids["user_id"] = query.agent_id
+    return AuthorizedScope(TransactionScope.SALES, owner_ids)
 
 
 def _may_read_sales(connection: Connection, user: SessionUser, agent_id: UUID) -> bool:

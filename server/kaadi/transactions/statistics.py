@@ -1,0 +1,137 @@
+"""Totals of successful transactions by type, Lagos day, denomination and agent."""
+
+from collections import defaultdict
+from datetime import timedelta
+from functools import cache
+from operator import itemgetter
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Date,
+    Executable,
+    RowMapping,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    desc,
+    func,
+    literal,
+    null,
+    select,
+    tuple_,
+    union_all,
+)
+
+from kaadi.auth.sessions import SessionUser
+from kaadi.clock import LAGOS, get_day_start
+from kaadi.db.models.agents import DailySale
+from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
+from kaadi.db.models.users import User
+from kaadi.db.models.wallets import Direction
+from kaadi.runtime import open_connection
+from kaadi.transactions.schemas import StatisticsQuery, StatisticsResponse, TransactionScope
+from kaadi.transactions.scopes import WALLET_TYPES, authorize_scope
+
+_DIMENSIONS = ("type", "date", "denomination_kobo", "agent_id")
+
+_lagos_date = cast(func.timezone(LAGOS.key, Transaction.created_at), Date).label("date")
+
+# The two sources have the same columns, so that one statement totals either or both.
+_WALLET_SUBTOTALS = (
+    select(
+        _lagos_date,
+        Transaction.type,
+        Transaction.direction,
+        cast(null(), BigInteger).label("denomination_kobo"),
+        cast(null(), Uuid).label("agent_id"),
+        func.sum(Transaction.amount_kobo).label("amount_kobo"),
+        func.sum(Transaction.fee_kobo).label("fee_kobo"),
+        func.count().label("transaction_count"),
+    )
+    .where(
+        Transaction.user_id == bindparam("user_id"),
+        Transaction.type.in_(WALLET_TYPES),
+        Transaction.status == TransactionStatus.SUCCESSFUL,
+        Transaction.created_at >= bindparam("start_time"),
+        Transaction.created_at < bindparam("end_time"),
+    )
+    .group_by(_lagos_date, Transaction.type, Transaction.direction)
+)
+_SALE_SUBTOTALS = select(
+    DailySale.sale_date.label("date"),
+    cast(TransactionType.CARD_SALE, Transaction.type.type).label("type"),
+    cast(Direction.CREDIT, Transaction.direction.type).label("direction"),
+    DailySale.denomination_kobo,
+    DailySale.agent_id,
+    (DailySale.denomination_kobo * DailySale.card_count).label("amount_kobo"),
+    literal(0).label("fee_kobo"),
+    DailySale.card_count.label("transaction_count"),
+).where(DailySale.sale_date.between(bindparam("start_date"), bindparam("end_date")))
+_SALE_OWNER_COLUMNS = {"user_id": DailySale.agent_id, "super_agent_id": DailySale.super_agent_id}
+
+
+def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResponse:
+    with open_connection() as connection:
+        scope = authorize_scope(connection, user, query)
+        statement = _build_statement(scope.name, tuple(scope.owner_ids))
+        parameters = {
+            **scope.owner_ids,
+            "start_date": query.start_date,
+            "end_date": query.end_date,
+            "start_time": get_day_start(query.start_date),
+            "end_time": get_day_start(query.end_date + timedelta(days=1)),
+        }
+        rows = connection.execute(statement, parameters).mappings().all()
+
+    rows_by_dimension = defaultdict(list)
+    for row in rows:
+        rows_by_dimension[_get_dimension(row)].append(row)
+    (total,) = rows_by_dimension[None]
+    return StatisticsResponse(
+        **total,
+        total_kobo=total["amount_kobo"],
+        by_type=rows_by_dimension["type"],
+        by_day=sorted(rows_by_dimension["date"], key=itemgetter("date")),
+        by_denomination=rows_by_dimension["denomination_kobo"],
+        by_agent=[] if "user_id" in scope.owner_ids else rows_by_dimension["agent_id"],
+    )
+
+
+def _get_dimension(row: RowMapping) -> str | None:
+    """Return the column that `row` is grouped by, or None for the grand total."""
+    return next((name for name in _DIMENSIONS if row[name] is not None), None)
+
+
+@cache
+def _build_statement(
+    scope_name: TransactionScope | None, owner_column_names: tuple[str, ...]
+) -> Executable:
+    """Build one statement for every total, so that all of them come from the same snapshot."""
+    sales = _SALE_SUBTOTALS.where(
+        *(_SALE_OWNER_COLUMNS[name] == bindparam(name) for name in owner_column_names)
+    )
+    subtotals = {
+        TransactionScope.WALLET: _WALLET_SUBTOTALS.subquery(),
+        TransactionScope.SALES: sales.subquery(),
+        None: union_all(_WALLET_SUBTOTALS, sales).subquery(),
+    }[scope_name].columns
+    is_credit = subtotals.direction == Direction.CREDIT
+    return (
+        select(
+            *subtotals[_DIMENSIONS],
+            select(User.full_name).where(User.id == subtotals.agent_id).label("full_name"),
+            _sum_column(subtotals.transaction_count).label("count"),
+            _sum_column(subtotals.amount_kobo).label("amount_kobo"),
+            _sum_column(case((is_credit, subtotals.amount_kobo))).label("money_in_kobo"),
+            _sum_column(case((~is_credit, subtotals.amount_kobo))).label("money_out_kobo"),
+            _sum_column(subtotals.fee_kobo).label("fee_kobo"),
+        )
+        .group_by(func.grouping_sets(*subtotals[_DIMENSIONS], tuple_()))
+        .order_by(desc("amount_kobo"), *subtotals[_DIMENSIONS])
+    )
+
+
+def _sum_column(column: ColumnElement[int]) -> ColumnElement[int]:
+    return cast(func.coalesce(func.sum(column), 0), BigInteger)
