@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeApi, neverRespond, refuse } from "./support/fake-api";
 import { BANK_COUNTERPARTY, buildTransaction } from "./support/fixtures";
-import { advanceTime, fillField, pressButton, renderApp } from "./support/render-app";
+import { fillField, pressButton, renderApp } from "./support/render-app";
 
 const PREFILLED_URL = "/deposit?bankCode=058&accountNumber=0123456785";
 
@@ -49,9 +49,6 @@ test("the picker finds a bank by name", async () => {
   await renderApp({ api: createDepositApi(), url: "/deposit" });
   await pressButton("Bank, Choose a bank");
   await fillField("Search banks", "zen");
-  const layout = { x: 0, y: 0, width: 360, height: 600 };
-  await fireEvent(screen.getByTestId("bank-list"), "layout", { nativeEvent: { layout } });
-  await advanceTime(500);
 
   await pressButton("Zenith Bank");
 

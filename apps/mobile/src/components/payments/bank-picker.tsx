@@ -1,7 +1,6 @@
-import { LegendList } from "@legendapp/list/react-native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -9,7 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { SearchField } from "@/components/ui/search-field";
 import { type Bank, searchBanks } from "@/lib/banks";
-import { sizes, spacing } from "@/lib/theme";
+import { spacing } from "@/lib/theme";
 
 interface BankPickerProps {
   selectedBank: Bank | undefined;
@@ -34,14 +33,9 @@ export function BankPicker({ selectedBank, suggestedBanks, onSelect }: BankPicke
       {banks.length === 0 ? (
         <EmptyState icon="search" message={t("payments.account.noBankFound")} />
       ) : (
-        <LegendList
-          // A new search starts at the top of its results.
-          key={searchText}
-          testID="bank-list"
+        <FlatList
           data={banks}
           keyExtractor={(bank) => bank.code}
-          estimatedItemSize={sizes.row}
-          recycleItems
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
           renderItem={({ item: bank }) => (
