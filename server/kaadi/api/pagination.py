@@ -4,7 +4,7 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -14,7 +14,9 @@ from sqlalchemy.orm import InstrumentedAttribute
 from kaadi.api.models import QueryModel
 from kaadi.errors import ApiError, ErrorCode
 
-_CURSOR_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
+SortKey = TypeVar("SortKey")
+
+TIME_CURSOR: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 class PageQuery(QueryModel):
@@ -37,23 +39,24 @@ def fetch_page(
 ) -> RowPage:
     """Fetch one page of `statement`, which must select `time_column` and `id_column`."""
     if query.cursor is not None:
-        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(query.cursor))
+        last_key = decode_cursor(TIME_CURSOR, query.cursor)
+        statement = statement.where(tuple_(time_column, id_column) < last_key)
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
     rows = connection.execute(statement).mappings().all()
     if len(rows) <= query.limit:
         return RowPage(rows, next_cursor=None)
     last_row = rows[query.limit - 1]
-    next_cursor = _encode_cursor(last_row[time_column.key], last_row[id_column.key])
+    next_cursor = encode_cursor(TIME_CURSOR, (last_row[time_column.key], last_row[id_column.key]))
     return RowPage(rows[: query.limit], next_cursor)
 
 
-def _encode_cursor(row_time: datetime, row_id: UUID) -> str:
-    return urlsafe_b64encode(_CURSOR_ADAPTER.dump_json((row_time, row_id))).decode()
+def encode_cursor(adapter: TypeAdapter[SortKey], key: SortKey) -> str:
+    return urlsafe_b64encode(adapter.dump_json(key)).decode()
 
 
-def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+def decode_cursor(adapter: TypeAdapter[SortKey], cursor: str) -> SortKey:
     try:
-        return _CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+        return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError:
         message = "cursor must be the nextCursor of an earlier page"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, fields={"cursor": message}) from None
