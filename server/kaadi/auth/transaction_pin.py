@@ -1,5 +1,7 @@
 """Checks and stores the transaction PIN."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from typing import NoReturn
 from uuid import UUID
@@ -39,6 +41,18 @@ def verify_transaction_pin(
         _reject_pin(connection, account, reference)
     if account.pin_fail_count > 0:
         update_user(connection, account.user_id, pin_fail_count=0, pin_locked_until=None)
+
+
+@contextmanager
+def commit_pin_check_on_refusal(connection: Connection, reference: UUID) -> Iterator[None]:
+    """Wrap the read-only checks after a right PIN, so that a refusal still resets its count."""
+    try:
+        yield
+    except ApiError:
+        # A wrong card PIN has committed already.
+        if connection.in_transaction():
+            commit_failed_attempt(connection, reference)
+        raise
 
 
 def store_transaction_pin(connection: Connection, user_id: UUID, transaction_pin: str) -> None:

@@ -5,7 +5,11 @@ from uuid import UUID
 from sqlalchemy import Connection
 
 from kaadi.auth.accounts import Account
-from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
+from kaadi.auth.transaction_pin import (
+    check_outflow_allowed,
+    commit_pin_check_on_refusal,
+    verify_transaction_pin,
+)
 from kaadi.cards.redemption import redeem_card, verify_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
@@ -27,9 +31,10 @@ def pay_from_wallet(
     amount_kobo = request.amount_kobo
     fee_kobo = limits.calculate_fee(transaction_type, amount_kobo)
     minimum_kobo = limits.MINIMUM_KOBO_BY_TYPE.get(transaction_type)
-    limits.check_amount_range(amount_kobo, minimum_kobo, limits.MAX_PAYMENT_KOBO)
-    limits.check_daily_limit(account, amount_kobo)
-    limits.check_balance(account, amount_kobo + fee_kobo)
+    with commit_pin_check_on_refusal(connection, request.reference):
+        limits.check_amount_range(amount_kobo, minimum_kobo, limits.MAX_PAYMENT_KOBO)
+        limits.check_daily_limit(account, amount_kobo)
+        limits.check_balance(account, amount_kobo + fee_kobo)
 
     debit = NewTransaction(
         reference=request.reference,

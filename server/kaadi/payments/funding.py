@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Connection
 
 from kaadi.auth.accounts import Account, lock_account
-from kaadi.auth.transaction_pin import verify_transaction_pin
+from kaadi.auth.transaction_pin import commit_pin_check_on_refusal, verify_transaction_pin
 from kaadi.cards.redemption import Card, redeem_card, verify_card_pin, verify_partial_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
@@ -23,7 +23,8 @@ def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> 
         if stored_transaction := claim_or_replay(connection, account, request):
             return stored_transaction
         verify_transaction_pin(connection, account, request.transaction_pin, request.reference)
-        card = _verify_card(connection, account, request)
+        with commit_pin_check_on_refusal(connection, request.reference):
+            card = _verify_card(connection, account, request)
         posting = redeem_into_wallet(connection, account, card, request.reference)
     emit_posting(posting)
     return posting.transaction
