@@ -9,6 +9,7 @@ from kaadi.health import health_blueprint
 from kaadi.home.routes import home_blueprint
 from kaadi.payments.lookup_routes import lookups_blueprint
 from kaadi.payments.routes import payments_blueprint
+from kaadi.payments.webhook import webhook_blueprint
 from kaadi.support.routes import support_blueprint
 from kaadi.transactions.routes import transactions_blueprint
 from kaadi.wallets.routes import wallet_blueprint
@@ -26,6 +27,7 @@ BLUEPRINTS = (
     support_blueprint,
     transactions_blueprint,
     wallet_blueprint,
+    webhook_blueprint,
 )
 
 

@@ -1,5 +1,10 @@
 """The jobs that Celery beat starts. Times are in Africa/Lagos."""
 
+from celery.schedules import crontab
+
+from kaadi.alerts.delivery import DELIVERY_INTERVAL_SECONDS, send_operator_alerts
+from kaadi.payments.late_reversals import requery_recent_payouts
+from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import REQUERY_INTERVAL_SECONDS, requery_pending_transactions
 from kaadi.support.emails import EMAIL_RETRY_INTERVAL_SECONDS, email_support_messages
 
@@ -14,4 +19,18 @@ BEAT_SCHEDULE = {
         "schedule": REQUERY_INTERVAL_SECONDS,
         "options": {"expires": REQUERY_INTERVAL_SECONDS},
     },
+    "send-operator-alerts": {
+        "task": send_operator_alerts.name,
+        "schedule": DELIVERY_INTERVAL_SECONDS,
+        "options": {"expires": DELIVERY_INTERVAL_SECONDS},
+    },
+    "check-provider-balance": {
+        "task": check_provider_balance.name,
+        "schedule": crontab(minute="*/15"),
+    },
+    "requery-recent-payouts": {
+        "task": requery_recent_payouts.name,
+        "schedule": crontab(hour=1, minute=0),
+    },
+    "check-ledger": {"task": check_ledger.name, "schedule": crontab(hour=3, minute=0)},
 }

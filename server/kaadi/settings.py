@@ -6,9 +6,13 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 MIN_KEY_LENGTH = 32
 
 
-class Settings(BaseSettings):
-    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
+class EnvironmentSettings(BaseSettings):
+    """An empty variable counts as missing, and no error quotes a value."""
 
+    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True, env_ignore_empty=True)
+
+
+class Settings(EnvironmentSettings):
     database_url: str = Field(repr=False)
     redis_url: str = Field(repr=False)
     jwt_secret_key: SecretStr = Field(min_length=MIN_KEY_LENGTH)
@@ -16,6 +20,7 @@ class Settings(BaseSettings):
     operator_email: str
     support_email: str
 
+    low_provider_balance_kobo: int = Field(default=100_000_000, ge=0)
     trusted_proxy_count: int = Field(default=0, ge=0)
     database_pool_size: int = Field(default=5, ge=1)
     database_statement_timeout_ms: int = Field(default=10_000, ge=1)

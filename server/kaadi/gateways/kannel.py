@@ -6,8 +6,8 @@ import requests
 import structlog
 from pydantic import HttpUrl, SecretStr
 
-from kaadi.gateways.gateway_settings import GatewaySettings
 from kaadi.gateways.sms_sender import SmsNotSentError
+from kaadi.settings import EnvironmentSettings
 
 logger = structlog.get_logger()
 
@@ -18,7 +18,7 @@ QUEUED_RESPONSE_PREFIX = "3:"
 UNICODE_PARAMETERS = {"coding": "2", "charset": "UTF-8"}
 
 
-class KannelSettings(GatewaySettings):
+class KannelSettings(EnvironmentSettings):
     kannel_url: HttpUrl
     kannel_username: str
     kannel_password: SecretStr

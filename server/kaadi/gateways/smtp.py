@@ -9,8 +9,8 @@ from flask import Flask
 from flask_mail import Connection, Mail, Message
 from pydantic import Field, SecretStr, model_validator
 
-from kaadi.gateways.gateway_settings import GatewaySettings
 from kaadi.gateways.mail_sender import MailMessage, MailNotSentError
+from kaadi.settings import EnvironmentSettings
 
 TIMEOUT_SECONDS = 10
 
@@ -18,7 +18,7 @@ TIMEOUT_SECONDS = 10
 charset.add_charset("utf-8", charset.SHORTEST, charset.BASE64, "utf-8")
 
 
-class SmtpSettings(GatewaySettings):
+class SmtpSettings(EnvironmentSettings):
     mail_server: str
     mail_port: int = Field(default=587, ge=1, le=65535)
     mail_encryption: Literal["starttls", "tls", "none"] = "starttls"

@@ -6,6 +6,7 @@ from kaadi.gateways.monnify.provider import MonnifyPaymentProvider
 from kaadi.gateways.monnify.settings import MonnifySettings
 
 BASE_URL = "https://monnify.test"
+API_KEY = "MK_TEST_KEY"
 SECRET_KEY = "test-secret-key"
 
 LOGIN_URL = f"{BASE_URL}/api/v1/auth/login"
@@ -25,7 +26,7 @@ def create_monnify_provider():
     return MonnifyPaymentProvider(
         MonnifySettings(
             monnify_base_url=BASE_URL,
-            monnify_api_key="MK_TEST_KEY",
+            monnify_api_key=API_KEY,
             monnify_secret_key=SECRET_KEY,
             monnify_wallet_account_number="3000000001",
         )

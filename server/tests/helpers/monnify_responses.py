@@ -1,5 +1,6 @@
-"""Response bodies in the shapes that Monnify documents."""
+"""Response and webhook bodies in the shapes that Monnify documents."""
 
+import json
 from uuid import UUID
 
 TRANSACTION_ID = UUID("5b0c9a3e-7d41-4f6a-9c58-2e1d3f4a6b70")
@@ -60,3 +61,21 @@ def build_product(code, category_code, **fields):
         "metadata": {"volume": "0", "duration": 1, "durationUnit": None},
         **fields,
     }
+
+
+def build_validation(**vend_instruction):
+    return build_success(
+        {
+            "customerName": "Musa Bello",
+            "minAmount": 500.0,
+            "vendInstruction": {"requireValidationRef": False, **vend_instruction},
+        }
+    )
+
+
+def build_biller(code, category_code):
+    return {"code": code, "name": code.upper(), "categories": [{"code": category_code}]}
+
+
+def build_event(event_type, reference):
+    return json.dumps({"eventType": event_type, "eventData": {"reference": reference}}).encode()

@@ -2,12 +2,12 @@
 
 from pydantic import Field, HttpUrl, SecretStr, field_validator
 
-from kaadi.gateways.gateway_settings import GatewaySettings
+from kaadi.settings import EnvironmentSettings
 
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "[::1]")
 
 
-class MonnifySettings(GatewaySettings):
+class MonnifySettings(EnvironmentSettings):
     monnify_base_url: HttpUrl
     monnify_api_key: SecretStr
     monnify_secret_key: SecretStr

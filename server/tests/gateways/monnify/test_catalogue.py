@@ -8,13 +8,9 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
 )
 from tests.helpers.monnify_account import BILLERS_URL, PRODUCTS_URL
-from tests.helpers.monnify_responses import build_page, build_product
+from tests.helpers.monnify_responses import build_biller, build_page, build_product
 
 IKEJA_ELECTRIC = Biller("biller-ikedc", "Ikeja Electric", BillCategory.ELECTRICITY)
-
-
-def build_biller(code, category_code):
-    return {"code": code, "name": code.upper(), "categories": [{"code": category_code}]}
 
 
 def test_paging_starts_at_zero_and_ends_without_a_next_page(provider, monnify_api):

@@ -22,6 +22,7 @@ from tests.helpers.monnify_responses import (
     build_page,
     build_product,
     build_success,
+    build_validation,
     build_vend,
 )
 
@@ -30,16 +31,6 @@ AIRTIME = TopUpOrder(TRANSACTION_ID, 100_000, Network.MTN, "+2348031234567", pla
 QUERY = StatusQuery(TRANSACTION_ID, PaymentKind.BILL, 100_000, provider_ref=None)
 NOT_FOUND = build_error("99", "Transaction not found for the given reference")
 TOKEN = "01234567890123456789"
-
-
-def build_validation(**vend_instruction):
-    return build_success(
-        {
-            "customerName": "Musa Bello",
-            "minAmount": 500.0,
-            "vendInstruction": {"requireValidationRef": False, **vend_instruction},
-        }
-    )
 
 
 @pytest.fixture(autouse=True)

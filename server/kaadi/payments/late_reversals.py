@@ -1,0 +1,60 @@
+"""Finds payouts that the bank reversed after their success, in case the webhook was missed."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import Row, select, tuple_
+
+from kaadi.clock import get_current_time
+from kaadi.db.models.transactions import Transaction, TransactionStatus
+from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.payments.requery import PAYMENT_KIND_BY_TYPE, run_requery
+from kaadi.runtime import open_connection
+from kaadi.task_queue import enqueue_task
+
+REVERSAL_WINDOW = timedelta(days=3)
+BATCH_SIZE = 50
+PAYOUT_TYPES = [
+    transaction_type
+    for transaction_type, kind in PAYMENT_KIND_BY_TYPE.items()
+    if kind is PaymentKind.PAYOUT
+]
+
+
+@shared_task
+def requery_recent_payouts() -> None:
+    _enqueue_batch(get_current_time() - REVERSAL_WINDOW, UUID(int=0))
+
+
+@shared_task
+def requery_next_payouts(last_completed_at: str, last_id: str) -> None:
+    _enqueue_batch(datetime.fromisoformat(last_completed_at), UUID(last_id))
+
+
+def _enqueue_batch(last_completed_at: datetime, last_id: UUID) -> None:
+    """Queue one batch at a time, so that pending payments never wait behind days of payouts."""
+    payouts = _list_successful_payouts(last_completed_at, last_id)
+    for payout in payouts:
+        enqueue_task(run_requery.name, str(payout.id))
+    if len(payouts) == BATCH_SIZE:
+        last_payout = payouts[-1]
+        enqueue_task(
+            requery_next_payouts.name, last_payout.completed_at.isoformat(), str(last_payout.id)
+        )
+
+
+def _list_successful_payouts(
+    last_completed_at: datetime, last_id: UUID
+) -> Sequence[Row[datetime | None, UUID]]:
+    sort_key = (Transaction.completed_at, Transaction.id)
+    with open_connection() as connection:
+        return connection.execute(
+            select(*sort_key)
+            .where(Transaction.status == TransactionStatus.SUCCESSFUL)
+            .where(Transaction.type.in_(PAYOUT_TYPES))
+            .where(tuple_(*sort_key) > (last_completed_at, last_id))
+            .order_by(*sort_key)
+            .limit(BATCH_SIZE)
+        ).all()

@@ -1,0 +1,51 @@
+"""Scheduled checks that alert the operator."""
+
+from celery import shared_task
+from sqlalchemy.exc import SQLAlchemyError
+
+from kaadi.alerts.recording import record_alert
+from kaadi.clock import get_lagos_today
+from kaadi.gateways.payment_provider import (
+    ProviderAccessDeniedError,
+    ProviderAlert,
+    ProviderCondition,
+    create_daily_alert,
+)
+from kaadi.runtime import begin_transaction, get_runtime
+from kaadi.wallets.reconciliation import reconcile_ledger
+
+
+def record_provider_alert(alert: ProviderAlert) -> None:
+    with begin_transaction() as connection:
+        record_alert(connection, alert.cause, alert.message)
+
+
+@shared_task
+def check_provider_balance() -> None:
+    """Alert before the merchant account is empty, and if its credentials stop working."""
+    runtime = get_runtime()
+    try:
+        balance_kobo = runtime.gateways.payment_provider.get_balance_kobo()
+    except ProviderAccessDeniedError as error:
+        message = f"The payment provider rejects the configured credentials: {error}."
+        record_provider_alert(create_daily_alert(ProviderCondition.ACCESS_DENIED, message))
+        return
+    threshold_kobo = runtime.settings.low_provider_balance_kobo
+    if balance_kobo < threshold_kobo:
+        message = (
+            f"The balance at the payment provider is {balance_kobo} kobo, below "
+            f"LOW_PROVIDER_BALANCE_KOBO ({threshold_kobo}). Fund it before payments fail."
+        )
+        record_provider_alert(create_daily_alert(ProviderCondition.LOW_BALANCE, message))
+
+
+@shared_task
+def check_ledger() -> None:
+    try:
+        problems = reconcile_ledger()
+    except SQLAlchemyError as error:
+        problems = [f"The reconciliation did not finish: it raised {type(error).__name__}"]
+    if problems:
+        cause = f"reconciliation_failed:{get_lagos_today()}"
+        with begin_transaction() as connection:
+            record_alert(connection, cause, "\n".join(problems))

@@ -1,0 +1,41 @@
+"""Receives the payment provider's notifications."""
+
+from uuid import UUID
+
+from flask import Response, request
+from sqlalchemy import exists, select
+
+from kaadi.api.application import create_blueprint
+from kaadi.auth.access import allow_anonymous
+from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction
+from kaadi.errors import ApiError, ErrorCode
+from kaadi.gateways.payment_provider import InvalidSignatureError
+from kaadi.payments.monitoring import record_provider_alert
+from kaadi.payments.requery import run_requery
+from kaadi.runtime import get_runtime, open_connection
+from kaadi.task_queue import enqueue_task
+
+webhook_blueprint = create_blueprint("webhooks", requires_token=False)
+
+
+@webhook_blueprint.post("/webhooks/payment-provider", doc_ui=False)
+@allow_anonymous
+def receive_provider_webhook() -> Response:
+    """Enqueue a status query. Only its answer moves money, so a replayed event is harmless."""
+    headers = {name.lower(): value for name, value in request.headers}
+    try:
+        event = get_runtime().gateways.payment_provider.parse_webhook(request.get_data(), headers)
+    except InvalidSignatureError:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The webhook signature is invalid") from None
+
+    if event.alert is not None:
+        record_provider_alert(event.alert)
+    if event.transaction_id is not None and _is_external_payment(event.transaction_id):
+        enqueue_task(run_requery.name, str(event.transaction_id))
+    return Response()
+
+
+def _is_external_payment(transaction_id: UUID) -> bool:
+    payment = exists().where(Transaction.id == transaction_id, Transaction.type.in_(EXTERNAL_TYPES))
+    with open_connection() as connection:
+        return connection.execute(select(payment)).scalar_one()
