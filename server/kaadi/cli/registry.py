@@ -8,6 +8,11 @@ from kaadi.cli.support import support_commands
 COMMAND_GROUPS = [
     ledger_commands,
     support_commands,
+from kaadi.cli.provider import provider_commands
+
+COMMAND_GROUPS = [
+    ledger_commands,
+    provider_commands,
 ]
 
 
