@@ -2,9 +2,13 @@
 
 from typing import Literal
 
+from sqlalchemy import select
+
 from kaadi.api.application import create_blueprint
 from kaadi.api.models import ApiModel
 from kaadi.auth.access import allow_anonymous
+from kaadi.db.models.wallets import Wallet
+from kaadi.runtime import open_connection
 
 health_blueprint = create_blueprint("health", requires_token=False)
 
@@ -17,4 +21,13 @@ class HealthResponse(ApiModel):
 @allow_anonymous
 def check_liveness() -> HealthResponse:
     """Check that the process answers requests."""
+    return HealthResponse()
+
+
+@health_blueprint.get("/ready", doc_ui=False)
+@allow_anonymous
+def check_readiness() -> HealthResponse:
+    """Check that the database answers. Redis is not checked, because no payment needs it."""
+    with open_connection() as connection:
+        connection.execute(select(Wallet.id).limit(1))
     return HealthResponse()

@@ -4,8 +4,6 @@ import re
 from collections.abc import Callable, Iterator
 from enum import StrEnum
 
-import click
-
 from kaadi.backoffice.errors import CommandError
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import print_table

@@ -1,0 +1,33 @@
+"""gunicorn reads this file from the working directory, and also PORT and WEB_CONCURRENCY.
+
+It imports no application code: psycopg blocks the whole worker if it is imported before gevent
+patches the standard library. For the same reason, `--preload` must not be used.
+"""
+
+import gevent
+
+worker_class = "gevent"
+preload_app = False
+
+# Each signed-in phone holds one WebSocket connection.
+worker_connections = 4000
+
+# Longer than the sum of the provider timeouts of one payment, so that a deployment interrupts none.
+graceful_timeout = 150
+
+# TRUSTED_PROXY_COUNT alone decides whether forwarding headers are trusted.
+forwarded_allow_ips = ""
+
+# Several instances on one host would otherwise share the socket's default path.
+control_socket_disable = True
+
+
+def post_worker_init(worker):
+    gevent.spawn(_close_sockets_on_shutdown, worker)
+
+
+def _close_sockets_on_shutdown(worker):
+    """Make phones reconnect to another instance, so that shutdown waits for HTTP requests only."""
+    while worker.alive:
+        gevent.sleep(1)
+    worker.wsgi.extensions["socketio"].server.eio.disconnect()

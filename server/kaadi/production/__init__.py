@@ -1,0 +1,1 @@
+"""What the production entry points add to the application factory."""

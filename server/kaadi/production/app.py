@@ -1,0 +1,46 @@
+"""Builds the app with the real gateways."""
+
+import sys
+
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from kaadi.app import create_app
+from kaadi.gateways import Gateways
+from kaadi.gateways.kannel import KannelSmsSender
+from kaadi.gateways.monnify.provider import MonnifyPaymentProvider
+from kaadi.gateways.smtp import SmtpMailSender
+from kaadi.production.logs import configure_logging, register_request_logging
+from kaadi.production.settings import InvalidSettingsError, load_production_settings
+
+# gunicorn shuts down when a worker exits with this code; after code 1, it would restart the worker.
+APP_LOAD_ERROR_EXIT_CODE = 4
+
+
+def create_production_app() -> Flask:
+    try:
+        settings = load_production_settings()
+    except InvalidSettingsError as error:
+        print(error, file=sys.stderr)
+        sys.exit(APP_LOAD_ERROR_EXIT_CODE)
+
+    configure_logging()
+    mail_sender = SmtpMailSender(settings)
+    gateways = Gateways(MonnifyPaymentProvider(settings), KannelSmsSender(settings), mail_sender)
+    app = create_app(settings, gateways)
+    mail_sender.init_app(app)
+    register_request_logging(app)
+    _trust_proxies(app, settings.trusted_proxy_count)
+    return app
+
+
+def _trust_proxies(app: Flask, proxy_count: int) -> None:
+    """Take the client's address and scheme from the headers of the trusted proxies.
+
+    This wraps Socket.IO too: React Native sends `Origin: https://<host>`, which is refused unless
+    the scheme is known to be https. Proxies append to X-Forwarded-For but replace the scheme.
+    """
+    # Assigning to the method is how Flask documents adding middleware.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1)
+    )

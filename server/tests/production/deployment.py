@@ -1,0 +1,125 @@
+"""The production entry points, running against Kannel, an SMTP server and a Monnify stand-in."""
+
+import os
+import re
+from contextlib import ExitStack, contextmanager
+from dataclasses import dataclass
+from subprocess import Popen
+
+import redis
+import requests
+import socketio
+
+from dev.settings import build_dev_settings
+from kaadi.db.database import parse_database_url
+from tests.helpers.kannel import run_kannel
+from tests.helpers.monnify_server import run_monnify_server
+from tests.helpers.processes import (
+    LOOPBACK_ADDRESS,
+    WAIT_TIMEOUT_SECONDS,
+    find_free_ports,
+    is_listening,
+    run_process,
+    wait_until,
+)
+from tests.helpers.smtp_server import run_smtp_server
+from tests.production.environment import (
+    CELERY_COMMAND,
+    GUNICORN_COMMAND,
+    SERVER_DIRECTORY,
+    VALID_ENVIRONMENT,
+)
+
+PUBLIC_HOST = "api.kaadi.test"
+
+
+@dataclass(frozen=True)
+class WebInstance:
+    url: str
+    process: Popen
+
+    def send_request(self, method, path, **options):
+        return requests.request(method, self.url + path, timeout=WAIT_TIMEOUT_SECONDS, **options)
+
+    @contextmanager
+    def record_events(self, access_token):
+        """Connect with the headers that React Native sends and that a TLS proxy adds."""
+        events = []
+        client = socketio.Client(
+            reconnection=False,
+            request_timeout=WAIT_TIMEOUT_SECONDS,
+            websocket_extra_options={"host": PUBLIC_HOST, "origin": f"https://{PUBLIC_HOST}"},
+        )
+        client.on("*", lambda name, payload: events.append((name, payload)))
+        client.on("disconnect", lambda reason: events.append(("disconnect", {"reason": reason})))
+        client.connect(
+            self.url,
+            headers={"X-Forwarded-Proto": "https"},
+            auth={"token": access_token},
+            transports=["websocket"],
+            wait_timeout=WAIT_TIMEOUT_SECONDS,
+        )
+        try:
+            yield events
+        finally:
+            client.disconnect()
+
+
+class Deployment:
+    def __init__(self, exit_stack, directory, database_url):
+        self._exit_stack = exit_stack
+        self._log_path = directory / "kaadi.log"
+        self.kannel = exit_stack.enter_context(run_kannel(directory))
+        self.monnify = exit_stack.enter_context(run_monnify_server())
+        self.smtp_server = exit_stack.enter_context(run_smtp_server())
+        redis_url = build_dev_settings(database_url).redis_url
+        exit_stack.callback(_delete_redis_keys, redis_url, database_url)
+        self._environment = {
+            **os.environ,
+            **VALID_ENVIRONMENT,
+            "DATABASE_URL": database_url,
+            "REDIS_URL": redis_url,
+            "MONNIFY_BASE_URL": self.monnify.base_url,
+            "KANNEL_URL": self.kannel.sendsms_url,
+            "MAIL_SERVER": LOOPBACK_ADDRESS,
+            "MAIL_PORT": str(self.smtp_server.port),
+            "MAIL_ENCRYPTION": "none",
+        }
+        self._start_process([*CELERY_COMMAND, "worker", "--concurrency", "2"])
+        self._start_process([*CELERY_COMMAND, "beat", "--schedule", directory / "beat-schedule"])
+        self.first_instance = self.start_web_instance()
+        self.second_instance = self.start_web_instance()
+
+    def start_web_instance(self, **environment_overrides):
+        [port] = find_free_ports(1)
+        address = f"{LOOPBACK_ADDRESS}:{port}"
+        command = [*GUNICORN_COMMAND, "--bind", address]
+        process = self._start_process(command, **environment_overrides)
+        wait_until(lambda: is_listening(port), "gunicorn")
+        return WebInstance(f"http://{address}", process)
+
+    def read_logs(self):
+        return self._log_path.read_text()
+
+    def find_logged_values(self, values):
+        """Match whole words, because a short PIN can occur by chance inside an ID or timestamp."""
+        logs = self.read_logs()
+        return [value for value in values if re.search(rf"(?<![\w.-]){re.escape(value)}\b", logs)]
+
+    def _start_process(self, command, **environment_overrides):
+        environment = self._environment | environment_overrides
+        return self._exit_stack.enter_context(
+            run_process(command, self._log_path, cwd=SERVER_DIRECTORY, env=environment)
+        )
+
+
+@contextmanager
+def run_deployment(directory, database_url):
+    with ExitStack() as exit_stack:
+        yield Deployment(exit_stack, directory, database_url)
+
+
+def _delete_redis_keys(redis_url, database_url):
+    with redis.Redis.from_url(redis_url) as client:
+        for key in client.scan_iter(f"*{parse_database_url(database_url).database}*"):
+            client.delete(key)
