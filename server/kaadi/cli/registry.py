@@ -3,16 +3,13 @@
 from flask import Flask
 
 from kaadi.cli.ledger import ledger_commands
+from kaadi.cli.provider import provider_commands
 from kaadi.cli.support import support_commands
 
 COMMAND_GROUPS = [
     ledger_commands,
-    support_commands,
-from kaadi.cli.provider import provider_commands
-
-COMMAND_GROUPS = [
-    ledger_commands,
     provider_commands,
+    support_commands,
 ]
 
 
