@@ -32,7 +32,13 @@ export default function createExpoConfig(): ExpoConfig {
     userInterfaceStyle: "automatic",
     primaryColor: "#0A6B4A",
     icon: "./assets/icon.png",
-    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
     android: {
       package: APPLICATION_ID,
       allowBackup: false,
