@@ -54,8 +54,8 @@ export function createFakeDevice() {
       removeItem: jest.fn(async (key: string) => void secureItems.delete(key)),
     },
     biometrics: {
-      isAvailable: jest.fn(async () => true),
-      authenticate: jest.fn(async (_promptMessage: string) => true),
+      isAvailable: jest.fn(async (): Promise<boolean> => true),
+      authenticate: jest.fn(async (_promptMessage: string): Promise<boolean> => true),
     },
     camera: {
       getPermission: jest.fn(async (): Promise<CameraPermission> => "granted"),

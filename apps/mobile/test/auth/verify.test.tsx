@@ -1,0 +1,106 @@
+import { screen } from "@testing-library/react-native";
+
+import { failWithNetworkError, refuse } from "@test/support/fake-api";
+import { advanceTime, fillField, pressButton } from "@test/support/render-app";
+
+import { getTimestampAfter, openCodeScreen } from "./sign-in-steps";
+
+test("names the number that received the code", async () => {
+  await openCodeScreen();
+
+  expect(await screen.findByText(/by SMS to 0803\s000\s0001/)).toBeOnTheScreen();
+});
+
+test("the sixth digit signs a returning user in", async () => {
+  const { getPathname } = await openCodeScreen();
+
+  await fillField("SMS code", "482913");
+
+  expect(await screen.findByLabelText("Home tab")).toBeOnTheScreen();
+  expect(getPathname()).toBe("/");
+});
+
+test.each(["482 913", "482913 is your Kaadi code. It expires in 5 minutes."])(
+  "submits the code in the pasted text %j",
+  async (text) => {
+    const { api } = await openCodeScreen();
+
+    await fillField("SMS code", text);
+    await advanceTime(0);
+
+    expect(api.getRequests("POST /auth/verify")).toMatchObject([
+      { body: { phone: "+2348030000001", otpCode: "482913" } },
+    ]);
+  },
+);
+
+test("a code of seven digits uses no attempt", async () => {
+  const { api } = await openCodeScreen();
+
+  await fillField("SMS code", "4829135");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/The code has 6 digits/);
+  expect(api.getRequests("POST /auth/verify")).toEqual([]);
+});
+
+test("clears a wrong code and shows the remaining attempts", async () => {
+  const { api } = await openCodeScreen();
+  api.on("POST /auth/verify", () => refuse("OTP_INVALID", { attemptsRemaining: 4 }, 401));
+
+  await fillField("SMS code", "000000");
+
+  expect(await screen.findByText(/wrong or has expired. 4 attempts left/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("SMS code")).toHaveDisplayValue("");
+});
+
+test("Try again resubmits the code after a network failure", async () => {
+  const { api } = await openCodeScreen();
+  api.on("POST /auth/verify", failWithNetworkError);
+  await fillField("SMS code", "482913");
+
+  await pressButton("Try again");
+  await advanceTime(0);
+
+  const otpCodes = api.getRequests("POST /auth/verify").map(({ body }) => body.otpCode);
+  expect(otpCodes).toEqual(["482913", "482913"]);
+});
+
+test("a lock replaces the code field with a countdown", async () => {
+  const { api } = await openCodeScreen();
+  const lockedUntil = getTimestampAfter(15 * 60_000);
+  api.on("POST /auth/verify", () => refuse("OTP_LOCKED", { lockedUntil }));
+
+  await fillField("SMS code", "000000");
+  await advanceTime(65_000);
+
+  expect(screen.getByRole("timer")).toHaveTextContent(/13:5\d/);
+  expect(screen.queryByLabelText("SMS code")).toBeNull();
+});
+
+test("offers Resend code only after 30 seconds", async () => {
+  await openCodeScreen();
+  await advanceTime(28_000);
+  expect(screen.queryByRole("button", { name: "Resend code" })).toBeNull();
+
+  await advanceTime(3000);
+
+  expect(screen.getByRole("button", { name: "Resend code" })).toBeEnabled();
+});
+
+test("Resend code requests another code and restarts the countdown", async () => {
+  const { api } = await openCodeScreen();
+  await advanceTime(31_000);
+
+  await pressButton("Resend code");
+
+  expect(await screen.findByText("Resend code in 00:30")).toBeOnTheScreen();
+  expect(api.getRequests("POST /auth/otp")).toHaveLength(2);
+});
+
+test("Change number returns to the entered number", async () => {
+  await openCodeScreen();
+
+  await pressButton("Change number");
+
+  expect(await screen.findByLabelText("Phone number")).toHaveDisplayValue("0803 000 0001");
+});

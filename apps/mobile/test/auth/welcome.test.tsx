@@ -1,0 +1,65 @@
+import { screen } from "@testing-library/react-native";
+
+import { neverRespond, refuse } from "@test/support/fake-api";
+import { advanceTime } from "@test/support/render-app";
+
+import { getTimestampAfter, openWelcome, submitPhone } from "./sign-in-steps";
+
+test.each([
+  "0803 000 0001",
+  "8030000001",
+  "+234 803 000 0001",
+  "2348030000001",
+  "+234 (0) 803-000-0001",
+])("requests a code for %s in E.164", async (text) => {
+  const { api } = await openWelcome();
+
+  await submitPhone(text);
+
+  expect(api.getRequests("POST /auth/otp")).toMatchObject([{ body: { phone: "+2348030000001" } }]);
+});
+
+test.each(["", "0803000000", "080300000012", "+44 7700 900123"])(
+  "asks for a Nigerian mobile number after %j",
+  async (text) => {
+    const { api } = await openWelcome();
+
+    await submitPhone(text);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/Enter a Nigerian mobile number/);
+    expect(api.getRequests("POST /auth/otp")).toEqual([]);
+  },
+);
+
+test("offers Try again after 15 seconds and keeps the number", async () => {
+  const { api } = await openWelcome();
+  api.on("POST /auth/otp", neverRespond);
+  await submitPhone("08030000001");
+
+  await advanceTime(14_000);
+  expect(screen.getByRole("button", { name: "Continue" })).toBeBusy();
+  await advanceTime(1000);
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeEnabled();
+  expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("0803 000 0001");
+});
+
+test("says that the code was not sent when the SMS gateway fails", async () => {
+  const { api } = await openWelcome();
+  api.on("POST /auth/otp", () => refuse("SMS_NOT_SENT", {}, 503));
+
+  await submitPhone();
+
+  expect(await screen.findByText("We couldn’t send your code. Try again.")).toBeOnTheScreen();
+});
+
+test("disables Continue for a locked number until the lock ends", async () => {
+  const { api } = await openWelcome();
+  api.on("POST /auth/otp", () => refuse("OTP_LOCKED", { lockedUntil: getTimestampAfter(45_000) }));
+
+  await submitPhone();
+  expect(await screen.findByRole("button", { name: /Try again in 00:4\d/ })).toBeDisabled();
+  await advanceTime(47_000);
+
+  expect(screen.getByRole("button", { name: "Continue" })).toBeEnabled();
+});
