@@ -372,6 +372,15 @@ def upgrade() -> None:
         "ix_transactions_history", "transactions", ["user_id", "created_at", "id"], unique=False
     )
     op.create_index(
+        "ix_transactions_successful_payouts",
+        "transactions",
+        ["completed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'successful' AND type IN ('card_deposit', 'transfer_bank')"
+        ),
+    )
+    op.create_index(
         "ix_transactions_unresolved",
         "transactions",
         ["created_at"],

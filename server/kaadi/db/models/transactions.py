@@ -64,6 +64,14 @@ class Transaction(Base):
             postgresql_where=text("super_agent_id IS NOT NULL"),
         ),
         Index("ix_transactions_unresolved", "created_at", postgresql_where=text("is_unresolved")),
+        Index(
+            "ix_transactions_successful_payouts",
+            "completed_at",
+            "id",
+            postgresql_where=text(
+                "status = 'successful' AND type IN ('card_deposit', 'transfer_bank')"
+            ),
+        ),
     )
 
     id: Mapped[PrimaryKey]
