@@ -1,7 +1,11 @@
 """Routes for agents and super agents."""
 
-from kaadi.agents import movement_history, movements, sales, stock
+from kaadi.agents import group, homes, movement_history, movements, sales, stock
 from kaadi.agents.schemas import (
+    AgentDetailResponse,
+    AgentHomeResponse,
+    AgentPage,
+    AgentQuery,
     AllocationRequest,
     MovementPage,
     MovementPreviewResponse,
@@ -13,8 +17,10 @@ from kaadi.agents.schemas import (
     SerialPath,
     StockResponse,
     StockSelection,
+    SuperAgentHomeResponse,
 )
 from kaadi.api.application import create_blueprint
+from kaadi.api.models import IdPath
 from kaadi.auth.access import allow_roles, get_current_user
 from kaadi.db.models.agents import MovementKind
 from kaadi.db.models.users import Role
@@ -77,3 +83,31 @@ def get_stock() -> StockResponse:
 def list_stock_movements(query: MovementQuery) -> MovementPage:
     """List the allocations and recalls to which the caller was a party."""
     return movement_history.list_movements(get_current_user(), query)
+
+
+@agents_blueprint.get("/agent/home", responses={200: AgentHomeResponse})
+@allow_roles(Role.AGENT)
+def get_agent_home() -> AgentHomeResponse:
+    """Get today's sales, the stock by denomination and the latest sales."""
+    return homes.read_agent_home(get_current_user().id)
+
+
+@agents_blueprint.get("/superagent/home", responses={200: SuperAgentHomeResponse})
+@allow_roles(Role.SUPER_AGENT)
+def get_super_agent_home() -> SuperAgentHomeResponse:
+    """Get the group's sales today and the unallocated stock."""
+    return homes.read_super_agent_home(get_current_user().id)
+
+
+@agents_blueprint.get("/superagent/agents", responses={200: AgentPage})
+@allow_roles(Role.SUPER_AGENT)
+def list_agents(query: AgentQuery) -> AgentPage:
+    """List the caller's agents by today's sales, highest first, and then by name."""
+    return group.list_agents(get_current_user().id, query)
+
+
+@agents_blueprint.get("/superagent/agents/<id>", responses={200: AgentDetailResponse})
+@allow_roles(Role.SUPER_AGENT)
+def get_agent(path: IdPath) -> AgentDetailResponse:
+    """Get one of the caller's agents, with the serial ranges in stock."""
+    return group.read_agent(get_current_user().id, path.id)

@@ -1,0 +1,20 @@
+"""Records the SQL that the app runs."""
+
+from contextlib import contextmanager
+
+from sqlalchemy import Engine, event
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that receives the text of each statement run inside the block."""
+    statements = []
+
+    def record_statement(statement, **details):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(Engine, "before_cursor_execute", record_statement)
