@@ -9,6 +9,8 @@ import { home } from "./home";
 import { payments } from "./payments";
 import { profile } from "./profile";
 import { purchases } from "./purchases";
+import { queryState } from "./query-state";
+import { receipt } from "./receipt";
 import { send } from "./send";
 import { statistics } from "./statistics";
 import { support } from "./support";
@@ -27,6 +29,8 @@ export const en = {
   payments,
   profile,
   purchases,
+  queryState,
+  receipt,
   send,
   statistics,
   support,

@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AmountText } from "@/components/ui/amount-text";
+import { Avatar } from "@/components/ui/avatar";
+import { SuccessMark } from "@/components/ui/success-mark";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
+import type { Transaction } from "@/lib/api/types";
+import type { IconName } from "@/lib/icons";
+import { formatNaira } from "@/lib/money";
+import { getReceiptHeadline } from "@/lib/receipts/summary";
+import { spacing, type Tone } from "@/lib/theme";
+
+const STATUS_MARKS: Record<Transaction["status"], { icon: IconName; tone: Tone }> = {
+  successful: { icon: "check", tone: "accent" },
+  pending: { icon: "clock", tone: "warning" },
+  failed: { icon: "undo", tone: "danger" },
+  reversed: { icon: "undo", tone: "danger" },
+};
+
+interface ReceiptSummaryProps {
+  transaction: Transaction;
+  isNew: boolean;
+}
+
+export function ReceiptSummary({ transaction, isNew }: ReceiptSummaryProps) {
+  const { status, amountKobo } = transaction;
+  const [initialStatus] = useState(status);
+  const isNewStatus = isNew || status !== initialStatus;
+  const headline = getReceiptHeadline(transaction);
+  useAnnouncement(`${formatNaira(amountKobo)}, ${headline}`);
+
+  return (
+    <View accessible style={styles.summary}>
+      <View style={styles.mark}>
+        {isNewStatus && status === "successful" ? (
+          <SuccessMark />
+        ) : (
+          <Avatar {...STATUS_MARKS[status]} size={64} />
+        )}
+      </View>
+      <AmountText amountKobo={amountKobo} align="center" testID="receipt-amount" />
+      <Text variant="detail" color="textSecondary" align="center">
+        {headline}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  mark: { alignItems: "center", marginBottom: spacing.sm },
+});

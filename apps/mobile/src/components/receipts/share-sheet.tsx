@@ -1,0 +1,72 @@
+import type { MutationStatus } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Banner } from "@/components/ui/banner";
+import { ListRow } from "@/components/ui/list-row";
+import { Sheet } from "@/components/ui/sheet";
+import type { Transaction } from "@/lib/api/types";
+import { useIsOnline } from "@/lib/connectivity";
+import type { IconName } from "@/lib/icons";
+import { type ShareMethod, useShareReceipt } from "@/lib/receipts/use-share-receipt";
+import { useTheme } from "@/lib/theme";
+
+const METHOD_ICONS: Record<ShareMethod, IconName> = {
+  image: "image",
+  pdf: "document",
+  text: "chat",
+  clipboard: "copy",
+};
+
+interface ShareSheetProps {
+  transaction: Transaction;
+  onClose(): void;
+}
+
+export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const { methods, mutation } = useShareReceipt(transaction);
+  const pendingMethod = mutation.isPending ? mutation.variables : null;
+
+  // The sheet closes only afterwards: iOS presents its share dialog from this sheet's modal.
+  function shareReceipt(method: ShareMethod) {
+    mutation.mutate(method, { onSuccess: method === "clipboard" ? undefined : onClose });
+  }
+
+  return (
+    <Sheet isOpen title={t("receipt.share.title")} onClose={onClose}>
+      <View>
+        {methods.map((method, index) => {
+          const needsConnection = method === "image" && !isOnline;
+          return (
+            <ListRow
+              key={method}
+              title={t(`receipt.share.${method}`)}
+              subtitle={needsConnection ? t("receipt.share.needsConnection") : undefined}
+              leading={<Avatar icon={METHOD_ICONS[method]} />}
+              trailing={
+                method === pendingMethod && (
+                  <ActivityIndicator aria-label={t("common.loading")} color={colors.text} />
+                )
+              }
+              disabled={needsConnection || mutation.isPending}
+              hasDivider={index < methods.length - 1}
+              onPress={() => shareReceipt(method)}
+            />
+          );
+        })}
+      </View>
+      <ShareStatus status={mutation.status} />
+    </Sheet>
+  );
+}
+
+function ShareStatus({ status }: { status: MutationStatus }) {
+  const { t } = useTranslation();
+  if (status === "error") return <Banner tone="danger" message={t("receipt.share.failed")} />;
+  if (status === "success") return <Banner tone="accent" message={t("receipt.share.copied")} />;
+  return <Banner icon="lock" message={t("receipt.share.privacy")} />;
+}

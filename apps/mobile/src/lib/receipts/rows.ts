@@ -1,0 +1,99 @@
+import type { Transaction } from "@/lib/api/types";
+import { formatDateTime } from "@/lib/dates";
+import { groupDigits } from "@/lib/digits";
+import { i18n } from "@/lib/i18n";
+import { formatNaira } from "@/lib/money";
+import { NETWORK_NAMES } from "@/lib/networks";
+import { formatPhone } from "@/lib/phone";
+import type { ColorName } from "@/lib/theme";
+import {
+  getStatusLabel,
+  getTransactionTitle,
+  STATUS_COLORS,
+} from "@/lib/transactions/presentation";
+import type { receipt } from "@/locales/en/receipt";
+
+export interface ReceiptRow {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+/** A field without a value is omitted. */
+type Field = [name: keyof typeof receipt.rows, value: string | false | null, color?: ColorName];
+
+function toRows(fields: Field[]): ReceiptRow[] {
+  return fields.flatMap(([name, value, color]) =>
+    value ? { label: i18n.t(`receipt.rows.${name}`), value, color } : [],
+  );
+}
+
+function getCounterpartyFields({ counterparty }: Transaction): Field[] {
+  switch (counterparty.kind) {
+    case "card":
+      return [
+        ["agent", counterparty.agentName],
+        ["serial", groupDigits(counterparty.serial)],
+      ];
+    case "bank":
+      return [
+        ["bank", counterparty.bankName],
+        ["account", counterparty.accountNumber],
+      ];
+    case "wallet":
+      return [["phone", formatPhone(counterparty.phone)]];
+    case "phone":
+      return [
+        ["phone", formatPhone(counterparty.phone)],
+        ["network", NETWORK_NAMES[counterparty.network]],
+        ["plan", counterparty.planName],
+      ];
+    case "biller":
+      return [
+        ["plan", counterparty.planName],
+        [counterparty.category, counterparty.customerRef],
+        ["customer", counterparty.customerName],
+      ];
+  }
+}
+
+function getNameFields(transaction: Transaction, ownerName: string | null): Field[] {
+  const { type, direction, counterparty } = transaction;
+  if (type === "card_sale") return [];
+  const hasName = counterparty.kind !== "card" && counterparty.kind !== "phone";
+  return [
+    [direction === "debit" ? "from" : "to", ownerName],
+    [direction === "debit" ? "to" : "from", hasName && getTransactionTitle(transaction)],
+  ];
+}
+
+/** The rows on the owner's own screen. */
+export function getDetailRows(transaction: Transaction): ReceiptRow[] {
+  const { status, amountKobo, feeKobo, balanceAfterKobo } = transaction;
+  // The timeline shows the balance after a refund.
+  const isRefunded = status === "failed" || status === "reversed";
+  return toRows([
+    ["status", getStatusLabel(status), STATUS_COLORS[status]],
+    ...getCounterpartyFields(transaction),
+    ["narration", transaction.narration],
+    ["fee", feeKobo > 0 && formatNaira(feeKobo)],
+    ["total", feeKobo > 0 && formatNaira(amountKobo + feeKobo)],
+    ["balanceAfter", !isRefunded && balanceAfterKobo !== null && formatNaira(balanceAfterKobo)],
+    ["date", formatDateTime(transaction.createdAt)],
+    ["receiptNumber", transaction.receiptNumber],
+  ]);
+}
+
+/** The rows that other people see, which never include the balance. */
+export function getSharedRows(transaction: Transaction, ownerName: string | null): ReceiptRow[] {
+  const { token, feeKobo } = transaction;
+  return toRows([
+    ...getNameFields(transaction, ownerName),
+    ...getCounterpartyFields(transaction),
+    ["token", token && groupDigits(token)],
+    ["narration", transaction.narration],
+    ["fee", feeKobo > 0 && formatNaira(feeKobo)],
+    ["date", formatDateTime(transaction.createdAt)],
+    ["receiptNumber", transaction.receiptNumber],
+  ]);
+}

@@ -1,0 +1,80 @@
+import type { Transaction } from "@/lib/api/types";
+import { formatDateTime, formatTime, toLagosDate } from "@/lib/dates";
+import { i18n } from "@/lib/i18n";
+import { formatNaira } from "@/lib/money";
+import { NETWORK_NAMES } from "@/lib/networks";
+import { getTransactionTitle } from "@/lib/transactions/presentation";
+
+export interface TimelineStep {
+  state: "complete" | "current" | "failed";
+  title: string;
+  detail: string;
+}
+
+type StepName =
+  | "cardAccepted"
+  | "cardSold"
+  | "cardActivated"
+  | "sentBy"
+  | "debited"
+  | "credited"
+  | "returned"
+  | "waiting"
+  | "confirmed"
+  | "depositRejected"
+  | "paymentRejected";
+
+const INCOMPLETE_STATES: Partial<Record<StepName, TimelineStep["state"]>> = {
+  waiting: "current",
+  depositRejected: "failed",
+  paymentRejected: "failed",
+};
+
+function getStepNames({ type, status, direction }: Transaction): StepName[] {
+  if (type === "card_sale") return ["cardSold", "cardActivated"];
+  if (type === "card_fund") return ["cardAccepted", "credited"];
+  if (direction === "credit") return ["sentBy", "credited"];
+
+  const firstStep = type === "card_deposit" ? "cardAccepted" : "debited";
+  switch (status) {
+    case "pending":
+      return [firstStep, "waiting"];
+    case "successful":
+      return [firstStep, "confirmed"];
+    case "failed":
+      return [firstStep, "depositRejected", "credited"];
+    case "reversed":
+      return [firstStep, "paymentRejected", "returned"];
+  }
+}
+
+/** The bank, network, biller or wallet user on the other side. */
+function getPartyName(transaction: Transaction): string {
+  const { counterparty } = transaction;
+  if (counterparty.kind === "bank") return counterparty.bankName;
+  if (counterparty.kind === "phone") return NETWORK_NAMES[counterparty.network];
+  return getTransactionTitle(transaction);
+}
+
+/** Returns the details of the creation, the outcome and any refund, in that order. */
+function getStepDetails({ createdAt, completedAt, balanceAfterKobo }: Transaction): string[] {
+  const creationTime = formatTime(createdAt);
+  if (completedAt === null) return [creationTime, i18n.t("receipt.timeline.waitingDetail")];
+
+  const isSameDay = toLagosDate(completedAt) === toLagosDate(createdAt);
+  const time = isSameDay ? formatTime(completedAt) : formatDateTime(completedAt);
+  if (balanceAfterKobo === null) return [creationTime, time];
+
+  const balance = formatNaira(balanceAfterKobo);
+  return [creationTime, time, i18n.t("receipt.timeline.newBalance", { time, balance })];
+}
+
+export function buildTimeline(transaction: Transaction): TimelineStep[] {
+  const name = getPartyName(transaction);
+  const details = getStepDetails(transaction);
+  return getStepNames(transaction).map((stepName, index) => ({
+    state: INCOMPLETE_STATES[stepName] ?? "complete",
+    title: i18n.t(`receipt.timeline.${stepName}`, { name }),
+    detail: details[index],
+  }));
+}

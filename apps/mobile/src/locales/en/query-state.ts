@@ -1,0 +1,3 @@
+export const queryState = {
+  offline: "This isn’t saved on your phone yet. It will show when you’re back online.",
+} as const;
