@@ -1,0 +1,77 @@
+import type { User } from "@/lib/api/types";
+
+import { fetchOrThrow } from "./api";
+import { API_URL } from "./environment";
+
+export interface TestUser {
+  id: string;
+  /** In E.164 format. */
+  phone: string;
+  transactionPin: string;
+  accessToken: string;
+}
+
+export interface TestCard {
+  serial: string;
+  cardPin: string;
+}
+
+interface UserOptions {
+  role?: User["role"];
+  superAgentId?: string;
+  fullName?: string;
+  balanceKobo?: number;
+}
+
+interface CardOptions {
+  valueKobo: number;
+  status?: "issued" | "allocated" | "sold";
+  superAgentId?: string;
+  agentId?: string;
+}
+
+type ProviderMode = "successful" | "failed" | "pending" | "timeout";
+type ProviderModes = Partial<Record<"payout" | "topUp" | "payBill", ProviderMode>>;
+
+/** An agent without `superAgentId` gets a new super agent, so the seeded group stays unchanged. */
+export async function createUser(options: UserOptions = {}): Promise<TestUser> {
+  if (options.role === "agent" && !options.superAgentId) {
+    const superAgent = await createUser({ role: "super_agent" });
+    return createUser({ ...options, superAgentId: superAgent.id });
+  }
+  const response = await callDevRoute("POST", "/users", { role: "customer", ...options });
+  return response.json();
+}
+
+export async function createCards(
+  options: CardOptions & { quantity: number },
+): Promise<TestCard[]> {
+  const response = await callDevRoute("POST", "/cards", { status: "sold", ...options });
+  return (await response.json()).items;
+}
+
+export async function createCard(options: CardOptions): Promise<TestCard> {
+  const [card] = await createCards({ ...options, quantity: 1 });
+  return card;
+}
+
+export async function readOtpCode(phone: string): Promise<string> {
+  const response = await callDevRoute("GET", `/sms?${new URLSearchParams({ phone })}`);
+  return (await response.json()).otpCode;
+}
+
+/** Every mode returns to "successful" when the test ends. */
+export async function setProviderModes(modes: ProviderModes): Promise<void> {
+  await callDevRoute("PUT", "/provider", modes);
+}
+
+export async function requeryPendingTransactions(): Promise<void> {
+  await callDevRoute("POST", "/requery");
+}
+
+function callDevRoute(method: string, path: string, body?: object): Promise<Response> {
+  const headers = { "Content-Type": "application/json" };
+  return fetchOrThrow(
+    new Request(`${API_URL}/dev${path}`, { method, headers, body: JSON.stringify(body) }),
+  );
+}

@@ -1,0 +1,43 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./e2e/support/chromium";
+import { API_PORT, API_URL, PREVIEW_URL, SERVER_DIRECTORY } from "./e2e/support/environment";
+
+export default defineConfig({
+  // The fake provider's mode applies to the whole server, so tests cannot overlap.
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  globalSetup: "./e2e/support/global-setup.ts",
+  webServer: {
+    name: "server",
+    command: "poetry run python -m dev.e2e",
+    cwd: SERVER_DIRECTORY,
+    env: { PORT: String(API_PORT) },
+    url: `${API_URL}/health`,
+    wait: { stdout: /Database: (?<e2e_database_url>\S+)/ },
+    timeout: 180_000,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },
+  },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    permissions: ["clipboard-read", "clipboard-write"],
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+    {
+      name: "screenshots",
+      testDir: "e2e/screenshots",
+      testMatch: "*.ts",
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
+    },
+  ],
+});
