@@ -38,7 +38,7 @@ export const payments = {
     bank: "Bank",
     chooseBank: "Choose a bank",
     searchBanks: "Search banks",
-    suggestedBank: "Matches this account number",
+    suggestedBank: "Suggested for this number",
     noBankFound: "No bank matches that name.",
   },
   lookup: {
