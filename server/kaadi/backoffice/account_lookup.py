@@ -26,3 +26,10 @@ def lock_accounts_by_phone(connection: Connection, phones: list[str]) -> list[Ac
 
 def lock_account_by_phone(connection: Connection, phone: str) -> Account:
     return lock_accounts_by_phone(connection, [phone])[0]
+
+
+def check_profile_complete(account: Account) -> None:
+    if account.full_name is None:
+        raise CommandError(
+            f"Account {account.phone} has no name or PIN; the user must finish signing up first"
+        )

@@ -4,7 +4,8 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Connection, func, insert, select, text
+from sqlalchemy import ARRAY, Connection, LargeBinary, Text, bindparam, func, select, text
+from sqlalchemy.dialects.postgresql import insert
 
 from kaadi.auth.random_digits import generate_digits
 from kaadi.cards.pins import CARD_PIN_LENGTH, hash_card_pin
@@ -29,32 +30,53 @@ class PrintedCard:
     card_pin: str = field(repr=False)
 
 
+_card_values = select(
+    func.unnest(bindparam("serials", type_=ARRAY(Text))).label("serial"),
+    func.unnest(bindparam("pin_hashes", type_=ARRAY(LargeBinary))).label("pin_hash"),
+    CardBatch.id.label("batch_id"),
+    CardBatch.super_agent_id,
+    CardBatch.denomination_kobo.label("value_kobo"),
+).where(CardBatch.id == bindparam("new_batch_id"))
+
+_INSERT_CARDS = (
+    insert(ScratchCard)
+    .from_select(_card_values.selected_columns.keys(), _card_values)
+    .on_conflict_do_nothing(index_elements=[ScratchCard.pin_hash])
+    .returning(ScratchCard.serial)
+)
+
+
+def lock_batches(connection: Connection) -> None:
+    """Wait until no batch is being issued, and prevent issuing until the transaction ends."""
+    connection.execute(text("LOCK TABLE card_batches IN SHARE ROW EXCLUSIVE MODE"))
+
+
 def issue_batch(connection: Connection, order: BatchOrder) -> Iterator[PrintedCard]:
     """Insert the batch while iterating, and yield each card with the only clear copy of its PIN."""
     # One batch is issued at a time, so that its serials are consecutive.
-    connection.execute(text("LOCK TABLE card_batches IN SHARE ROW EXCLUSIVE MODE"))
+    lock_batches(connection)
     connection.execute(insert(CardBatch).values(**vars(order), created_at=get_current_time()))
     last_serial = connection.scalar(select(func.max(ScratchCard.serial)))
     start = get_sequence_number(last_serial) + 1 if last_serial else FIRST_SEQUENCE_NUMBER
     stop = start + order.quantity
     for chunk_start in range(start, stop, INSERT_CHUNK_SIZE):
         sequence_numbers = range(chunk_start, min(chunk_start + INSERT_CHUNK_SIZE, stop))
-        yield from _insert_cards(connection, order, sequence_numbers)
+        serials = [build_serial(number) for number in sequence_numbers]
+        yield from _insert_cards(connection, order.id, serials)
 
 
-def _insert_cards(
-    connection: Connection, order: BatchOrder, sequence_numbers: range
-) -> list[PrintedCard]:
-    cards = [
-        PrintedCard(build_serial(number), generate_digits(CARD_PIN_LENGTH))
-        for number in sequence_numbers
-    ]
-    connection.execute(
-        insert(ScratchCard).values(
-            batch_id=order.id,
-            super_agent_id=order.super_agent_id,
-            value_kobo=order.denomination_kobo,
-        ),
-        [{"serial": card.serial, "pin_hash": hash_card_pin(card.card_pin)} for card in cards],
-    )
-    return cards
+def _insert_cards(connection: Connection, batch_id: UUID, serials: list[str]) -> list[PrintedCard]:
+    """Insert a card for each serial. A card whose PIN another card has gets a new PIN."""
+    pins_by_serial: dict[str, str] = {}
+    remaining_serials = serials
+    while remaining_serials:
+        new_pins = {serial: generate_digits(CARD_PIN_LENGTH) for serial in remaining_serials}
+        parameters = {
+            "new_batch_id": batch_id,
+            "serials": remaining_serials,
+            "pin_hashes": [hash_card_pin(card_pin) for card_pin in new_pins.values()],
+        }
+        inserted_serials = set(connection.scalars(_INSERT_CARDS, parameters).all())
+        pins_by_serial |= new_pins
+        remaining_serials = [serial for serial in new_pins if serial not in inserted_serials]
+    return [PrintedCard(serial, pins_by_serial[serial]) for serial in serials]

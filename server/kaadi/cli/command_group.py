@@ -14,7 +14,10 @@ class CommandGroup(AppGroup):
     def invoke(self, ctx: click.Context) -> object:
         try:
             return super().invoke(ctx)
-        except (ApiError, CommandError) as error:
+        except BrokenPipeError:
+            # Click ends quietly when the reader of a pipe, such as `head`, has exited.
+            raise
+        except (ApiError, CommandError, OSError) as error:
             raise click.ClickException(str(error)) from error
         except OperationalError as error:
             cause = str(error.orig).partition("\n")[0]

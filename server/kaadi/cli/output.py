@@ -22,6 +22,10 @@ def format_cell(value: object) -> str:
     return "".join(character if character.isprintable() else " " for character in str(value))
 
 
+def format_user(full_name: str | None, phone: str | None) -> str:
+    return format_cell(f"{full_name or 'Unnamed user'} ({phone or 'closed account'})")
+
+
 def print_table(headers: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
     _print_columns([headers, *rows])
 

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 from datetime import date
+from pathlib import Path
 from typing import TypeVar
 
 import click
@@ -86,3 +87,8 @@ SERIAL = ParsedType("serial", _parse_serial)
 LAGOS_DATE = ParsedType("YYYY-MM-DD", _parse_date)
 RECEIPT_AS_SEQUENCE_NUMBER = ParsedType("receipt_number", _parse_sequence_number)
 TEXT_LINE = ParsedType("text", _parse_line)
+FILE_PATH = click.Path(dir_okay=False, readable=False, path_type=Path)
+
+require_reason = click.option(
+    "--reason", type=TEXT_LINE, required=True, help="Why; stored in the audit record."
+)

@@ -2,14 +2,24 @@
 
 from flask import Flask
 
+from kaadi.cli.accounts import account_commands
+from kaadi.cli.audit import audit_commands
+from kaadi.cli.cards import card_commands
 from kaadi.cli.ledger import ledger_commands
 from kaadi.cli.provider import provider_commands
+from kaadi.cli.sales import sales_commands
 from kaadi.cli.support import support_commands
+from kaadi.cli.transactions import transaction_commands
 
 COMMAND_GROUPS = [
+    account_commands,
+    audit_commands,
+    card_commands,
     ledger_commands,
     provider_commands,
+    sales_commands,
     support_commands,
+    transaction_commands,
 ]
 
 

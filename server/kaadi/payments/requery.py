@@ -44,7 +44,7 @@ def requery_transaction(transaction_id: UUID) -> TransactionResponse:
     with open_connection() as connection:
         statement = select(Transaction).where(Transaction.id == transaction_id)
         payment = connection.execute(statement).mappings().one()
-    result = _query_status(payment)
+    result = query_provider_status(payment)
     if result.outcome is ProviderOutcome.NOT_FOUND and _is_unsent_payout(payment):
         result = replace(result, outcome=ProviderOutcome.FAILED)
     transaction = apply_provider_result(transaction_id, result)
@@ -88,7 +88,7 @@ def requery_pending_transactions() -> None:
         enqueue_task(run_requery.name, str(transaction_id), expiry_seconds=REQUERY_INTERVAL_SECONDS)
 
 
-def _query_status(payment: RowMapping) -> ProviderResult:
+def query_provider_status(payment: RowMapping) -> ProviderResult:
     query = StatusQuery(
         transaction_id=payment["id"],
         kind=PAYMENT_KIND_BY_TYPE[payment["type"]],

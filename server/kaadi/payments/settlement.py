@@ -1,5 +1,6 @@
 """Applies the provider's answer to a transaction."""
 
+from collections.abc import Callable
 from uuid import UUID
 
 from sqlalchemy import Connection, func, select
@@ -20,14 +21,21 @@ from kaadi.transactions.schemas import TransactionResponse
 REFUNDED_STATUSES = (TransactionStatus.FAILED, TransactionStatus.REVERSED)
 
 
-def apply_provider_result(transaction_id: UUID, result: ProviderResult) -> TransactionResponse:
+def apply_provider_result(
+    transaction_id: UUID,
+    result: ProviderResult,
+    before_apply: Callable[[Connection], None] | None = None,
+) -> TransactionResponse:
     """Settle an external payment and return it. Applying a result again changes nothing.
 
-    This is the only code that changes the status of a transaction.
+    This is the only code that changes the status of a transaction. `before_apply` runs in the
+    same database transaction, with the payer's account locked, and may raise to cancel.
     """
     refund: Posting | None = None
     with begin_transaction() as connection:
         account = lock_account(connection, _read_payer_id(connection, transaction_id))
+        if before_apply is not None:
+            before_apply(connection)
         previous = _store_provider_details(connection, transaction_id, result)
         transaction = previous
         if previous.status in REFUNDED_STATUSES:
@@ -36,6 +44,7 @@ def apply_provider_result(transaction_id: UUID, result: ProviderResult) -> Trans
             transaction = _complete_payment(connection, account, previous, result.token)
         elif result.outcome is ProviderOutcome.FAILED:
             transaction, refund = refund_payment(connection, account, previous)
+            _alert_if_closed(connection, account, transaction)
 
     if transaction.version != previous.version:
         _emit_settlement(account, transaction, refund)
@@ -91,6 +100,18 @@ def _alert_if_delivered(
             f"success_after_refund:{refunded.id}",
             f"The provider reports success for {refunded.receipt_number} "
             f"({refunded.amount_kobo} kobo), which was already refunded.",
+        )
+
+
+def _alert_if_closed(
+    connection: Connection, account: Account, refunded: TransactionResponse
+) -> None:
+    if account.phone is None:
+        record_alert(
+            connection,
+            f"refund_to_closed_account:{refunded.id}",
+            f"{refunded.receipt_number} was refunded to the closed account {account.user_id}. "
+            "Run 'accounts reopen' so that its owner can withdraw the money.",
         )
 
 

@@ -245,6 +245,7 @@ def upgrade() -> None:
         ),
         sa.Column("agent_id", sa.Uuid(), nullable=True),
         sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("redeemed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("redeemed_by", sa.Uuid(), nullable=True),
         sa.Column("redeem_transaction_id", sa.Uuid(), nullable=True),

@@ -1,0 +1,88 @@
+"""Assigns roles and moves agents, without leaving cards or agents that nobody manages."""
+
+from sqlalchemy import Connection, func, select
+
+from kaadi.agents.stock import match_agent_stock, match_unallocated_stock
+from kaadi.auth.accounts import Account, update_user
+from kaadi.backoffice.account_lookup import (
+    check_profile_complete,
+    lock_account_by_phone,
+    lock_accounts_by_phone,
+)
+from kaadi.backoffice.errors import CommandError
+from kaadi.cards.issuing import lock_batches
+from kaadi.db.models.users import Role, User
+
+
+def assign_role(
+    connection: Connection, phone: str, role: Role, super_agent_phone: str | None
+) -> Account:
+    """Return the account as it was before the change."""
+    if (role is Role.AGENT) != (super_agent_phone is not None):
+        raise CommandError("--super-agent is required for the role agent, and only for that role")
+    if super_agent_phone is None:
+        account, super_agent_id = lock_account_by_phone(connection, phone), None
+    else:
+        account, super_agent = _lock_with_super_agent(connection, phone, super_agent_phone)
+        super_agent_id = super_agent.user_id
+    if account.role is role:
+        raise CommandError(f"Account {phone} already has the role {role}")
+    check_profile_complete(account)
+    check_no_stock_or_agents(connection, account)
+    update_user(connection, account.user_id, role=role, super_agent_id=super_agent_id)
+    return account
+
+
+def move_agent(connection: Connection, phone: str, super_agent_phone: str) -> Account:
+    """Return the agent's account as it was before the change."""
+    agent, super_agent = _lock_with_super_agent(connection, phone, super_agent_phone)
+    _check_role(agent, Role.AGENT)
+    if agent.super_agent_id == super_agent.user_id:
+        raise CommandError(f"Agent {phone} already belongs to {super_agent_phone}")
+    check_no_stock_or_agents(connection, agent)
+    update_user(connection, agent.user_id, super_agent_id=super_agent.user_id)
+    return agent
+
+
+def check_no_stock_or_agents(connection: Connection, account: Account) -> None:
+    """The account's lock excludes new allocations and agents; `lock_batches` excludes issuing."""
+    if account.role is Role.SUPER_AGENT:
+        lock_batches(connection)
+    if agent_count := count_agents(connection, account):
+        raise CommandError(
+            f"Account {account.phone} has {agent_count} agent(s); move them to another super agent"
+        )
+    if card_count := count_stock(connection, account):
+        remedy = "sold, recalled or voided" if account.role is Role.AGENT else "sold or voided"
+        raise CommandError(
+            f"Account {account.phone} holds {card_count} unsold card(s), which must be {remedy}"
+        )
+
+
+def count_agents(connection: Connection, account: Account) -> int:
+    statement = select(func.count()).where(User.super_agent_id == account.user_id)
+    return connection.execute(statement).scalar_one()
+
+
+def count_stock(connection: Connection, account: Account) -> int:
+    """Count a super agent's unallocated cards, or an agent's unsold cards."""
+    match_stock = match_unallocated_stock if account.role is Role.SUPER_AGENT else match_agent_stock
+    statement = select(func.count()).where(match_stock(account.user_id))
+    return connection.execute(statement).scalar_one()
+
+
+def _lock_with_super_agent(
+    connection: Connection, phone: str, super_agent_phone: str
+) -> tuple[Account, Account]:
+    if phone == super_agent_phone:
+        raise CommandError(f"Account {phone} cannot be its own super agent")
+    account, super_agent = lock_accounts_by_phone(connection, [phone, super_agent_phone])
+    _check_role(super_agent, Role.SUPER_AGENT)
+    return account, super_agent
+
+
+def _check_role(account: Account, expected_role: Role) -> None:
+    if account.role is not expected_role:
+        raise CommandError(
+            f"Account {account.phone} has the role {account.role}, expected {expected_role}"
+        )

@@ -1,0 +1,108 @@
+"""Exports card sales per super agent as CSV for a spreadsheet."""
+
+import csv
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from pathlib import Path
+from uuid import UUID
+
+import phonenumbers
+from sqlalchemy import Connection, RowMapping, func, select
+from sqlalchemy.orm import aliased
+
+from kaadi.db.database import disable_timeouts
+from kaadi.db.models.agents import DailySale
+from kaadi.db.models.users import User
+from kaadi.runtime import begin_transaction
+from kaadi.wallets.amounts import to_decimal_naira
+
+FETCH_ROW_COUNT = 1_000
+FORMULA_PREFIXES = ("=", "+", "-", "@")
+
+SUPER_AGENT_COLUMN_NAMES = ["super_agent_name", "super_agent_phone", "super_agent_id"]
+DETAIL_COLUMN_NAMES = ["sale_date", "agent_name", "agent_phone", "agent_id"]
+AMOUNT_COLUMN_NAMES = ["denomination_naira", "card_count", "total_naira"]
+
+
+@dataclass(frozen=True)
+class SalesExport:
+    """Both dates are Lagos days and are included. `is_detailed` splits rows by day and agent."""
+
+    start_date: date
+    end_date: date
+    super_agent_id: UUID | None
+    is_detailed: bool
+
+    @property
+    def group_column_names(self) -> list[str]:
+        return SUPER_AGENT_COLUMN_NAMES + (DETAIL_COLUMN_NAMES if self.is_detailed else [])
+
+
+_super_agent = aliased(User)
+_agent = aliased(User)
+_sales = (
+    select(
+        DailySale,
+        _super_agent.full_name.label("super_agent_name"),
+        _super_agent.phone.label("super_agent_phone"),
+        _agent.full_name.label("agent_name"),
+        _agent.phone.label("agent_phone"),
+    )
+    .join(_super_agent, _super_agent.id == DailySale.super_agent_id)
+    .join(_agent, _agent.id == DailySale.agent_id)
+    .subquery()
+)
+
+
+def write_sales_file(export: SalesExport, output_path: Path) -> int:
+    """Create `output_path` and return its row count. A failure leaves no incomplete file."""
+    row_count = 0
+    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+    output_file = output_path.open("x", encoding="utf-8-sig", newline="")
+    try:
+        with output_file, begin_transaction() as connection:
+            writer = csv.writer(output_file, quoting=csv.QUOTE_NONNUMERIC)
+            writer.writerow(export.group_column_names + AMOUNT_COLUMN_NAMES)
+            for sales in _stream_sales(connection, export):
+                writer.writerow(_build_row(sales, export))
+                row_count += 1
+    except BaseException:
+        output_path.unlink()
+        raise
+    return row_count
+
+
+def _stream_sales(connection: Connection, export: SalesExport) -> Iterator[RowMapping]:
+    group_columns = [_sales.c[name] for name in [*export.group_column_names, "denomination_kobo"]]
+    statement = (
+        select(*group_columns, func.sum(_sales.c.card_count).label("card_count"))
+        .where(_sales.c.sale_date.between(export.start_date, export.end_date))
+        .group_by(*group_columns)
+        .order_by(*group_columns)
+        .execution_options(yield_per=FETCH_ROW_COUNT)
+    )
+    if export.super_agent_id is not None:
+        statement = statement.where(_sales.c.super_agent_id == export.super_agent_id)
+    disable_timeouts(connection)
+    return connection.execute(statement).mappings()
+
+
+def _build_row(sales: RowMapping, export: SalesExport) -> list[object]:
+    return [
+        *(_format_text(name, sales[name]) for name in export.group_column_names),
+        to_decimal_naira(sales["denomination_kobo"]),
+        sales["card_count"],
+        to_decimal_naira(sales["denomination_kobo"] * sales["card_count"]),
+    ]
+
+
+def _format_text(column_name: str, value: object) -> str:
+    """Return `value` in a form that a spreadsheet reads as neither a formula nor a number."""
+    if value is None:
+        return ""
+    text = str(value)
+    if column_name.endswith("_phone"):
+        number = phonenumbers.parse(text)
+        return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
+    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text

@@ -1,0 +1,79 @@
+import click
+import psycopg
+import pytest
+from sqlalchemy import create_engine
+
+from kaadi.cli import accounts
+from kaadi.cli.output import format_cell
+from kaadi.cli.parameters import LAGOS_DATE, NAIRA_AS_KOBO, PHONE, SERIAL, TEXT_LINE
+from kaadi.cli.registry import COMMAND_GROUPS
+from tests.helpers.commands import run_command
+
+
+@pytest.mark.parametrize(
+    ("parameter_type", "text", "expected"),
+    [
+        (PHONE, "0803 000 0001", "+2348030000001"),
+        (PHONE, "2348030000001", "+2348030000001"),
+        (PHONE, "+234 (0) 803-000-0001", "+2348030000001"),
+        (NAIRA_AS_KOBO, "5,000", 500_000),
+        (NAIRA_AS_KOBO, "₦1,024.35", 102_435),
+        (NAIRA_AS_KOBO, "N500", 50_000),
+        (NAIRA_AS_KOBO, "19.9", 1_990),
+        (SERIAL, "2701-0000 0008\n", "270100000008"),
+    ],
+)
+def test_typed_value_is_normalized(parameter_type, text, expected):
+    assert parameter_type(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("parameter_type", "text", "expected_message"),
+    [
+        (PHONE, "+44 7700 900123", "Nigerian mobile number"),
+        (NAIRA_AS_KOBO, "99,99", "expected naira"),
+        (NAIRA_AS_KOBO, "1.005", "at most two decimals"),
+        (NAIRA_AS_KOBO, "-5", "expected naira"),
+        (SERIAL, "270100000009", "wrong check digit"),
+        (SERIAL, "1234567890123456", "^serial must have 12 digits$"),
+        (LAGOS_DATE, "01/03/2027", "YYYY-MM-DD"),
+        (TEXT_LINE, " ", "1 to 200 characters"),
+    ],
+)
+def test_invalid_value_names_the_problem(parameter_type, text, expected_message):
+    with pytest.raises(click.BadParameter, match=expected_message):
+        parameter_type(text)
+
+
+@pytest.mark.parametrize(
+    ("group_name", "command_name"),
+    [(group.name, name) for group in COMMAND_GROUPS for name in group.commands],
+)
+def test_help_describes_the_command(group_name, command_name):
+    paragraphs = run_command(group_name, command_name, "--help").stdout.split("\n\n")
+
+    assert not paragraphs[1].startswith("Options:")
+
+
+def test_unknown_account_is_one_line_with_exit_code_1():
+    result = run_command("accounts", "show", "08030000001")
+
+    assert result.exit_code == 1
+    assert result.stderr == "Error: No account has the phone number +2348030000001\n"
+
+
+def test_unreachable_database_is_one_line_with_exit_code_1(monkeypatch):
+    def refuse_connection():
+        raise psycopg.OperationalError("connection refused\n\tIs the server running?")
+
+    engine = create_engine("postgresql+psycopg://", creator=refuse_connection)
+    monkeypatch.setattr(accounts, "open_connection", engine.connect)
+
+    result = run_command("accounts", "show", "08030000001")
+
+    assert result.exit_code == 1
+    assert result.stderr == "Error: The database is unavailable: connection refused\n"
+
+
+def test_output_contains_no_terminal_control_characters():
+    assert format_cell("\x1b[2Jfirst\nsecond") == " [2Jfirst second"
