@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import Connection, func, insert, select, update
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kaadi.clock import get_current_time
 from kaadi.db.models.support import SupportMessage, SupportTopic
@@ -27,7 +27,7 @@ class UnansweredThread:
 
 def list_unanswered_threads(connection: Connection) -> list[UnansweredThread]:
     """List the threads of open accounts that await a reply, longest wait first."""
-    bodies = array_agg(aggregate_order_by(SupportMessage.body, SupportMessage.created_at))
+    bodies = func.array_agg(aggregate_order_by(SupportMessage.body, SupportMessage.created_at))
     rows = connection.execute(
         select(
             User.phone,
