@@ -4,6 +4,8 @@ import { io } from "socket.io-client";
 import type { Transaction, Wallet } from "./api/types";
 import { appConfig } from "./app-config";
 import { storeTransaction, storeWallet } from "./queries/cache-updates";
+import { storeSupportMessage } from "./support/message-cache";
+import type { SupportMessage } from "./support/types";
 
 /** Writes the user's live events into the query cache. Returns the function that disconnects. */
 export function connectLiveUpdates(queryClient: QueryClient, accessToken: string): () => void {
@@ -18,6 +20,9 @@ export function connectLiveUpdates(queryClient: QueryClient, accessToken: string
   socket.on("wallet.updated", (wallet: Wallet) => storeWallet(queryClient, wallet));
   socket.on("transaction.updated", (transaction: Transaction) =>
     storeTransaction(queryClient, transaction),
+  );
+  socket.on("support.message", (message: SupportMessage) =>
+    storeSupportMessage(queryClient, message),
   );
 
   // The server does not replay the events that a disconnected client missed.

@@ -1,6 +1,8 @@
 export const queryKeys = {
   home: ["home"],
   config: ["config"],
+  supportMessages: ["supportMessages"],
+  biometricsAvailability: ["biometricsAvailability"],
   transactionDetails: ["transaction"],
   transaction: (transactionId: string) => ["transaction", transactionId] as const,
   /** Infinite queries with `{ items, nextCursor }` pages. Without filters it matches every list. */
@@ -17,6 +19,7 @@ export const PERSISTED_QUERY_ROOTS: readonly unknown[] = [
   "config",
   "home",
   "statistics",
+  "supportMessages",
   "transaction",
   "transactionList",
 ];

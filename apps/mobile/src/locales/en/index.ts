@@ -1,6 +1,7 @@
 import { agents } from "./agents";
 import { auth } from "./auth";
 import { beneficiaries } from "./beneficiaries";
+import { cardRecovery } from "./card-recovery";
 import { cards } from "./cards";
 import { common } from "./common";
 import { dates } from "./dates";
@@ -21,6 +22,7 @@ export const en = {
   agents,
   auth,
   beneficiaries,
+  cardRecovery,
   cards,
   common,
   dates,

@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CardLockBanner } from "@/components/cards/card-lock-banner";
+import { OfflineBanner } from "@/components/offline-banner";
+import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
+import { Button } from "@/components/ui/button";
+import { Heading } from "@/components/ui/heading";
+import { Keypad } from "@/components/ui/keypad";
+import { Screen } from "@/components/ui/screen";
+import { useAnnouncement } from "@/components/ui/use-announcement";
+import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
+import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery";
+import { groupDigits } from "@/lib/digits";
+import { openSupport } from "@/lib/support/support-link";
+
+import { DamagedCard } from "./damaged-card";
+
+export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
+  const { t } = useTranslation();
+  const { serial, needsSupport, payment } = recovery;
+  useScreenCaptureBlock();
+  useAnnouncement(needsSupport ? t("cardRecovery.tooManyHeading") : undefined);
+
+  const footer = needsSupport ? (
+    <Button
+      label={t("cardRecovery.askSupport")}
+      onPress={() => openSupport({ draft: "damaged_card", serial })}
+    />
+  ) : (
+    <Button label={t("common.continue")} disabled={!recovery.canSubmit} onPress={payment.open} />
+  );
+  return (
+    <>
+      <Screen footer={footer} contentStyle={styles.content}>
+        <OfflineBanner />
+        <CardLockBanner />
+        <Heading
+          title={t(needsSupport ? "cardRecovery.tooManyHeading" : "cardRecovery.pinHeading")}
+          description={t(
+            needsSupport ? "cardRecovery.tooManyDescription" : "cardRecovery.pinDescription",
+          )}
+        />
+        <DamagedCard recovery={recovery} />
+        <View style={styles.keypad}>
+          <Keypad
+            action={{
+              label: t("cardRecovery.unreadableKey"),
+              onPress: () => recovery.appendDigit(UNREADABLE_DIGIT),
+            }}
+            onKeyPress={recovery.appendDigit}
+            onDelete={recovery.deleteDigit}
+          />
+        </View>
+      </Screen>
+      <ConfirmationSheet
+        payment={payment}
+        title={t("cardRecovery.confirmation")}
+        amountKobo={undefined}
+        rows={[
+          { label: t("cardRecovery.serialLabel"), value: groupDigits(serial) },
+          { label: t("cardRecovery.missingDigits"), value: String(recovery.unreadableCount) },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  keypad: { flexGrow: 1, justifyContent: "flex-end" },
+});

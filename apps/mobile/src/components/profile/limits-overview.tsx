@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AmountText } from "@/components/ui/amount-text";
+import { BrandCard } from "@/components/ui/brand-card";
+import { DetailRows } from "@/components/ui/detail-rows";
+import { SectionHeader } from "@/components/ui/section";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import type { Config } from "@/lib/api/types";
+import { formatNairaShort } from "@/lib/money";
+import { listLimitSections } from "@/lib/profile/limit-sections";
+import { gradients, radii, spacing, useTheme } from "@/lib/theme";
+
+interface LimitsOverviewProps {
+  config: Config;
+  remainingKobo: number;
+}
+
+export function LimitsOverview({ config, remainingKobo }: LimitsOverviewProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const limitKobo = config.dailyLimitKobo;
+  const usage = {
+    used: formatNairaShort(limitKobo - remainingKobo),
+    limit: formatNairaShort(limitKobo),
+  };
+
+  return (
+    <View style={styles.sections}>
+      <BrandCard accessible>
+        <Text variant="detail" color="onBrandSecondary">
+          {t("profile.limits.remaining")}
+        </Text>
+        <AmountText amountKobo={remainingKobo} color="onBrand" />
+        <View style={[styles.track, { backgroundColor: colors.scrim }]}>
+          <View style={[styles.bar, { width: `${(100 * remainingKobo) / limitKobo}%` }]} />
+        </View>
+        <Text variant="caption" color="onBrandSecondary">
+          {t("profile.limits.usage", usage)}
+        </Text>
+      </BrandCard>
+      {listLimitSections(config).map(({ title, rows }) => (
+        <View key={title}>
+          <SectionHeader title={title} />
+          <DetailRows rows={rows} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function LimitsSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+      <Skeleton height={160} />
+      <Skeleton width="25%" height={20} />
+      <Skeleton height={160} />
+      <Skeleton width="45%" height={20} />
+      <Skeleton height={124} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.sm },
+  skeleton: { gap: spacing.lg },
+  track: { marginVertical: spacing.md, overflow: "hidden", borderRadius: radii.capsule },
+  bar: { height: 8, borderRadius: radii.capsule, backgroundImage: gradients.foil },
+});

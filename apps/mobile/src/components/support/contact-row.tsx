@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/ui/list-row";
+import { type ContactKind, SUPPORT_CONTACTS, useSupportContacts } from "@/lib/support/contacts";
+
+export function ContactRow({ kind, hasDivider }: { kind: ContactKind; hasDivider?: boolean }) {
+  const { t } = useTranslation();
+  const { notice, openContact } = useSupportContacts();
+  const { icon, address } = SUPPORT_CONTACTS[kind];
+  return (
+    <ListRow
+      hasChevron
+      hasDivider={hasDivider}
+      icon={icon}
+      title={t(`support.contact.${kind}`)}
+      subtitle={notice ?? address}
+      onPress={() => openContact(kind)}
+    />
+  );
+}

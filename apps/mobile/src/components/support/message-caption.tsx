@@ -1,0 +1,99 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ErrorText } from "@/components/ui/error-text";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { ApiError } from "@/lib/api/api-error";
+import { formatTime } from "@/lib/dates";
+import { getErrorMessage } from "@/lib/error-messages";
+import { useOutbox } from "@/lib/support/outbox-provider";
+import type { OutboxStatus, ThreadItem } from "@/lib/support/thread-items";
+import type { OutboxMessage } from "@/lib/support/types";
+import { spacing } from "@/lib/theme";
+
+export interface MessageCaptionProps {
+  item: ThreadItem;
+  onEdit: (message: OutboxMessage) => void;
+}
+
+/** The time of a stored message, or the state of an unsent one and what can be done about it. */
+export function MessageCaption({ item, onEdit }: MessageCaptionProps) {
+  const { t } = useTranslation();
+  const time = formatTime(item.message.createdAt);
+  switch (item.status) {
+    case "received":
+      return <CaptionLine text={`${t("support.staffName")} · ${time}`} />;
+    case "sent":
+      return <CaptionLine text={t("support.delivery.sent", { time })} />;
+    default:
+      return <OutboxCaption status={item.status} message={item.message} onEdit={onEdit} />;
+  }
+}
+
+interface OutboxCaptionProps extends Pick<MessageCaptionProps, "onEdit"> {
+  status: OutboxStatus;
+  message: OutboxMessage;
+}
+
+function OutboxCaption({ status, message, onEdit }: OutboxCaptionProps) {
+  const { t } = useTranslation();
+  const { outbox } = useOutbox();
+  const editButton = (
+    <Button variant="link" label={t("support.delivery.edit")} onPress={() => onEdit(message)} />
+  );
+
+  if (status === "refused") {
+    const reason = getErrorMessage(message.refusalCode && new ApiError(message.refusalCode));
+    return (
+      <>
+        <ErrorText message={t("support.delivery.refused", { reason })} style={styles.error} />
+        <View style={styles.actions}>
+          <Button
+            variant="link"
+            label={t("support.delivery.delete")}
+            onPress={() => outbox.removeMessage(message.reference)}
+          />
+          {editButton}
+        </View>
+      </>
+    );
+  }
+  return (
+    <>
+      <CaptionLine hasClock text={t(`support.delivery.${status}`)} />
+      {status === "retrying" && (
+        <View style={styles.actions}>
+          {editButton}
+          <Button variant="link" label={t("common.tryAgain")} onPress={outbox.sendMessages} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function CaptionLine({ text, hasClock }: { text: string; hasClock?: boolean }) {
+  return (
+    <View style={styles.line}>
+      {hasClock && <Icon name="clock" size={14} color="textSecondary" />}
+      <Text variant="caption" color="textSecondary" style={styles.lineText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    maxWidth: "100%",
+    paddingTop: 6,
+    paddingHorizontal: spacing.sm,
+  },
+  lineText: { flexShrink: 1 },
+  error: { paddingTop: 6, paddingHorizontal: spacing.sm, textAlign: "right" },
+  actions: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.sm },
+});

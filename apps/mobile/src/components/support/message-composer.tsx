@@ -1,0 +1,102 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ErrorText } from "@/components/ui/error-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { Input } from "@/components/ui/input";
+import { Text } from "@/components/ui/text";
+import { canSendDraft, countCharacters, MAX_BODY_LENGTH } from "@/lib/support/draft";
+import type { Composer } from "@/lib/support/use-composer";
+import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+
+import { DraftAttachments } from "./draft-attachments";
+
+interface MessageComposerProps {
+  composer: Composer;
+  onSend: () => void;
+}
+
+export function MessageComposer({ composer, onSend }: MessageComposerProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { draft } = composer;
+
+  return (
+    <View style={styles.composer}>
+      <DraftAttachments composer={composer} />
+      <ErrorText message={composer.photoError} />
+      <View style={styles.controls}>
+        <IconButton
+          icon="add"
+          label={t("support.composer.add")}
+          onPress={() => composer.setAttachmentStep("menu")}
+        />
+        <Input
+          multiline
+          aria-label={t("support.composer.label")}
+          placeholder={t("support.composer.label")}
+          value={draft.body}
+          onChangeText={(body) => composer.updateDraft({ body })}
+          style={[styles.input, { backgroundColor: colors.surface }]}
+        />
+        {(draft.body !== "" || draft.photo) && (
+          <IconButton
+            variant="primary"
+            icon="arrowUp"
+            label={t("support.composer.send")}
+            disabled={!canSendDraft(draft)}
+            onPress={onSend}
+          />
+        )}
+      </View>
+      {draft.body !== "" && <CharacterCounter characterCount={countCharacters(draft.body)} />}
+    </View>
+  );
+}
+
+function CharacterCounter({ characterCount }: { characterCount: number }) {
+  const { t } = useTranslation();
+  const excessCount = characterCount - MAX_BODY_LENGTH;
+  const values = { characterCount, limit: MAX_BODY_LENGTH };
+  return (
+    <View style={styles.counter}>
+      {excessCount > 0 && (
+        <ErrorText
+          message={t("support.composer.tooLong", { count: excessCount })}
+          style={styles.error}
+        />
+      )}
+      <Text
+        isTabular
+        variant="caption"
+        color={excessCount > 0 ? "danger" : "textSecondary"}
+        aria-label={t("support.composer.counterLabel", values)}
+      >
+        {t("support.composer.counter", values)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: spacing.sm },
+  controls: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  input: {
+    minHeight: sizes.touchTarget,
+    maxHeight: 128,
+    paddingHorizontal: spacing.lg,
+    // A multiline input on iOS has a default paddingTop that overrides paddingVertical.
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: radii.card,
+  },
+  counter: {
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: sizes.touchTarget + spacing.lg,
+  },
+  error: { flex: 1 },
+});

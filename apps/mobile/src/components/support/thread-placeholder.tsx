@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { GroupedSection } from "@/components/ui/section";
+import { Skeleton } from "@/components/ui/skeleton";
+import { getErrorMessage } from "@/lib/error-messages";
+import type { SupportMessagesQuery } from "@/lib/support/queries";
+import { spacing } from "@/lib/theme";
+
+import { ContactDetails } from "./contact-details";
+import { TopicRows, type TopicRowsProps } from "./topic-rows";
+
+interface ThreadPlaceholderProps extends TopicRowsProps {
+  query: SupportMessagesQuery;
+}
+
+/** Replaces the list while it has no message: loading, failed, offline or empty. */
+export function ThreadPlaceholder(props: ThreadPlaceholderProps) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <PlaceholderContent {...props} />
+    </ScrollView>
+  );
+}
+
+function PlaceholderContent({ query, onSelectTopic }: ThreadPlaceholderProps) {
+  const { t } = useTranslation();
+  if (query.data) {
+    return (
+      <>
+        <EmptyState
+          icon="chat"
+          tone="accent"
+          title={t("support.empty.title")}
+          message={t("support.empty.message")}
+        >
+          <ContactDetails />
+        </EmptyState>
+        <GroupedSection>
+          <TopicRows onSelectTopic={onSelectTopic} />
+        </GroupedSection>
+      </>
+    );
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="offline"
+        title={t("support.offlineTitle")}
+        message={t("support.offlineWithoutCache")}
+      >
+        <ContactDetails />
+      </EmptyState>
+    );
+  }
+  if (query.isError) {
+    const message = getErrorMessage(query.error);
+    return <ErrorState title={t("support.loadFailed")} message={message} onRetry={query.refetch} />;
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+      <View style={styles.ownMessage}>
+        <Skeleton width="68%" height={64} />
+      </View>
+      <Skeleton width="76%" height={86} />
+      <View style={styles.ownMessage}>
+        <Skeleton width="48%" height={42} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  skeleton: { flexGrow: 1, justifyContent: "flex-end", gap: spacing.md },
+  ownMessage: { alignItems: "flex-end" },
+});

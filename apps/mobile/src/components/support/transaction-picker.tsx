@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import type { Transaction } from "@/lib/api/types";
+import { formatRelativeDateTime } from "@/lib/dates";
+import { useHome } from "@/lib/queries/home";
+import {
+  formatSignedAmount,
+  getTransactionIcon,
+  getTransactionTitle,
+} from "@/lib/transactions/presentation";
+
+export function TransactionPicker({ onSelect }: { onSelect: (transaction: Transaction) => void }) {
+  const { t } = useTranslation();
+  const transactions = useHome().data?.recentTransactions ?? [];
+  if (transactions.length === 0) {
+    return <EmptyState icon="bill" message={t("support.transactions.empty")} />;
+  }
+
+  return (
+    <>
+      <View>
+        {transactions.map((transaction, index) => (
+          <ListRow
+            key={transaction.id}
+            leading={<Avatar icon={getTransactionIcon(transaction)} />}
+            title={getTransactionTitle(transaction)}
+            subtitle={formatRelativeDateTime(transaction.createdAt)}
+            value={formatSignedAmount(transaction)}
+            hasDivider={index < transactions.length - 1}
+            onPress={() => onSelect(transaction)}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t("support.transactions.hint")}
+      </Text>
+    </>
+  );
+}

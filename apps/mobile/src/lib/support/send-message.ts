@@ -1,0 +1,33 @@
+import type { Photos } from "@/device/device-services";
+import { ApiError } from "@/lib/api/api-error";
+import { apiClient, callApi, createApiFetch } from "@/lib/api/client";
+
+import type { OutboxMessage, SupportMessage } from "./types";
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+function createFormData(fields: Record<string, string | Blob>): FormData {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) formData.append(name, value);
+  return formData;
+}
+
+/** Reads the photo of `message`, and returns the function that sends the request. */
+export async function prepareMessageRequest(
+  { reference, topic, body, area, transaction, photo }: OutboxMessage,
+  photos: Photos,
+): Promise<() => Promise<SupportMessage>> {
+  const fields = { reference, topic, body, area, transactionId: transaction?.id };
+  if (!photo) return () => callApi(apiClient.POST("/support/messages", { body: fields }));
+
+  const file = await photos.readPhoto(photo.uri);
+  if (!file) throw new ApiError("IMAGE_INVALID", { message: "The photo file was deleted" }, true);
+  return () =>
+    callApi(
+      apiClient.POST("/support/photo-messages", {
+        body: { message: JSON.stringify(fields), photo: photo.uri },
+        bodySerializer: ({ message }) => createFormData({ message, photo: file }),
+        fetch: createApiFetch(UPLOAD_TIMEOUT_MS),
+      }),
+    );
+}

@@ -1,0 +1,26 @@
+import type { Photo } from "@/device/device-services";
+import type { ApiErrorCode } from "@/lib/api/api-error";
+import type { Schemas } from "@/lib/api/types";
+
+export type SupportMessage = Schemas["SupportMessageResponse"];
+
+/** Only the ID is known for a transaction that is not in the query cache. */
+export type AttachedTransaction = Schemas["AttachedTransaction"] | { id: string };
+
+export interface MessageSubject {
+  topic: SupportMessage["topic"];
+  area: string | null;
+  transaction: AttachedTransaction | null;
+}
+
+export interface Draft extends MessageSubject {
+  body: string;
+  photo: Photo | null;
+}
+
+export interface OutboxMessage extends Draft {
+  reference: string;
+  createdAt: string;
+  /** Set when the server refused the message, which is then not sent again. */
+  refusalCode?: ApiErrorCode;
+}
