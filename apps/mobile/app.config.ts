@@ -13,7 +13,6 @@ function validateReleaseEnvironment(): void {
     throw new Error(`KAADI_API_URL must start with https:// in a release build, got "${apiUrl}"`);
   }
   for (const name of ["KAADI_SUPPORT_PHONE", "KAADI_SUPPORT_EMAIL"]) {
-    // eslint-disable-next-line expo/no-dynamic-env-var -- This file runs in Node and is not bundled.
     if (!process.env[name]) throw new Error(`${name} must be set in a release build`);
   }
 }

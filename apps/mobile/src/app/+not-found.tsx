@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -11,6 +11,7 @@ export default function NotFoundScreen() {
     <Screen
       footer={<Button label={t("common.notFound.action")} onPress={() => router.dismissTo("/")} />}
     >
+      <Stack.Screen options={{ title: t("common.appName") }} />
       <EmptyState
         icon="search"
         title={t("common.notFound.title")}

@@ -1,10 +1,14 @@
-import { createFakeApi } from "@test/support/fake-api";
+import { createFakeApi, type FakeApi } from "@test/support/fake-api";
 import { advanceTime, fillField, pressButton, renderApp } from "@test/support/render-app";
 
-export async function openWelcome() {
-  const api = createFakeApi();
+export function acceptSignIn(api: FakeApi) {
   api.on("POST /auth/otp", () => undefined);
   api.on("POST /auth/verify", () => ({ accessToken: "new-token", user: api.home.user }));
+}
+
+export function openWelcome() {
+  const api = createFakeApi();
+  acceptSignIn(api);
   return renderApp({ api, role: null });
 }
 

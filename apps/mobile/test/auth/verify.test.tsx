@@ -65,17 +65,20 @@ test("Try again resubmits the code after a network failure", async () => {
   expect(otpCodes).toEqual(["482913", "482913"]);
 });
 
-test("a lock replaces the code field with a countdown", async () => {
-  const { api } = await openCodeScreen();
-  const lockedUntil = getTimestampAfter(15 * 60_000);
-  api.on("POST /auth/verify", () => refuse("OTP_LOCKED", { lockedUntil }));
+test.each(["OTP_INVALID", "OTP_LOCKED"] as const)(
+  "%s with lockedUntil replaces the code field with a countdown",
+  async (errorCode) => {
+    const { api } = await openCodeScreen();
+    const lockedUntil = getTimestampAfter(15 * 60_000);
+    api.on("POST /auth/verify", () => refuse(errorCode, { lockedUntil }));
 
-  await fillField("SMS code", "000000");
-  await advanceTime(65_000);
+    await fillField("SMS code", "000000");
+    await advanceTime(65_000);
 
-  expect(screen.getByRole("timer")).toHaveTextContent(/13:5\d/);
-  expect(screen.queryByLabelText("SMS code")).toBeNull();
-});
+    expect(screen.getByRole("timer")).toHaveTextContent(/13:5\d/);
+    expect(screen.queryByLabelText("SMS code")).toBeNull();
+  },
+);
 
 test("offers Resend code only after 30 seconds", async () => {
   await openCodeScreen();

@@ -21,6 +21,7 @@ export function useVerifyOtp(phone: string) {
   });
 }
 
+/** The wrong code that starts a lock is answered with OTP_INVALID, later requests with OTP_LOCKED. */
 export function getOtpLockDeadline(error: unknown): string | null | undefined {
-  return hasErrorCode(error, "OTP_LOCKED") ? error.details.lockedUntil : null;
+  return hasErrorCode(error, "OTP_INVALID", "OTP_LOCKED") ? error.details.lockedUntil : null;
 }

@@ -8,6 +8,7 @@ export const auth = {
     footnote: "We’ll text you a 6-digit code.",
   },
   verify: {
+    header: "Sign in",
     title: "Enter the code",
     description: "We sent a 6-digit code by SMS to {{phone}}.",
     codeLabel: "SMS code",
@@ -17,7 +18,7 @@ export const auth = {
     resend: "Resend code",
     resendIn: "Resend code in {{countdown}}",
     resent: "We sent you a new code.",
-    warning: "Kaadi will never call or text to ask for this code.",
+    warning: "Never share this code with anyone.",
   },
   locked: {
     title: "Too many wrong codes",
