@@ -11,7 +11,7 @@ describe("useCountdown with a device clock 10 minutes fast", () => {
   afterEach(() => jest.useRealTimers());
 
   test("starts from the server's time", async () => {
-    const { result } = await renderHook(() => useCountdown("2027-01-08T09:30:00Z"));
+    const { result } = await renderHook(() => useCountdown("2027-01-08T09:30:00.750Z"));
 
     expect(result.current).toBe(1800);
   });

@@ -7,7 +7,9 @@ type Deadline = string | number | null | undefined;
 
 function getRemainingSeconds(deadline: Deadline): number {
   if (!deadline) return 0;
-  return Math.max(0, Math.ceil((new Date(deadline).getTime() - getServerTime()) / 1000));
+  // The server clock comes from a header in whole seconds, so both times are truncated alike.
+  const deadlineSeconds = Math.floor(new Date(deadline).getTime() / 1000);
+  return Math.max(0, deadlineSeconds - Math.floor(getServerTime() / 1000));
 }
 
 function subscribeToTicks(onTick: () => void): () => void {

@@ -2,6 +2,7 @@ import {
   addDays,
   countDays,
   formatDateTime,
+  formatLastUpdate,
   formatRelativeDateTime,
   getDayPeriod,
   getMonthStart,
@@ -59,4 +60,10 @@ test.each([
   ["2027-01-08T16:00:00Z", "evening"],
 ])("getDayPeriod maps %s to %s", (timestamp, expected) => {
   expect(getDayPeriod(timestamp)).toBe(expected);
+});
+
+test("formatLastUpdate adds the date to a time on an earlier day", () => {
+  jest.useFakeTimers({ now: new Date("2027-01-08T09:00:00Z") });
+
+  expect(formatLastUpdate("2027-01-07T08:14:00Z")).toBe("09:14, 7 Jan");
 });

@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { OfflineBanner } from "@/components/offline-banner";
 import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
+import { QueryFallback, StaleDataBanner } from "@/components/query-state";
 import { Banner } from "@/components/ui/banner";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useIsOnline } from "@/lib/connectivity";
-import { formatLastUpdate, getDayPeriod } from "@/lib/dates";
+import { getDayPeriod } from "@/lib/dates";
 import { useHome } from "@/lib/queries/home";
 import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
@@ -25,6 +26,7 @@ export function CustomerHome() {
   const dayPeriod = useClockValue(() => getDayPeriod(getServerTime()));
   useRefreshOnFocus(queryKeys.home);
 
+  const isLoading = query.isPending && !query.isPaused;
   const isNewUser = query.data?.recentTransactions.length === 0;
   const isFrozen = query.data?.wallet.status === "frozen";
   const areActionsDisabled = !isOnline || isFrozen;
@@ -33,14 +35,7 @@ export function CustomerHome() {
     // A refetch while offline stays paused, which would leave the spinner on screen.
     <TabScreen onRefresh={async () => isOnline && query.refetch()}>
       <HomeHeader caption={t(`home.greetings.${isNewUser ? "newUser" : dayPeriod}`)} />
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      {isOnline && query.isRefetchError && (
-        <Banner
-          tone="warning"
-          message={t("home.refreshFailed", { time: formatLastUpdate(query.dataUpdatedAt) })}
-          action={{ label: t("common.tryAgain"), onPress: query.refetch }}
-        />
-      )}
+      <StaleDataBanner query={query} />
       {isFrozen && (
         <Banner
           tone="danger"
@@ -52,11 +47,20 @@ export function CustomerHome() {
       <LastPaymentBanner />
       <BalanceCard
         balanceKobo={query.data?.wallet.balanceKobo}
-        isLoading={query.isPending && !query.isPaused}
+        isLoading={isLoading}
         isFundingDisabled={areActionsDisabled}
       />
-      <ActionTiles disabled={areActionsDisabled} />
-      <RecentTransactions query={query} />
+      {/* Without the tiles, an error and its retry button fit on a small screen. */}
+      {!query.isLoadingError && <ActionTiles disabled={areActionsDisabled} />}
+      {query.data ? (
+        <RecentTransactions transactions={query.data.recentTransactions} />
+      ) : (
+        <QueryFallback
+          query={query}
+          errorTitle={t("home.loadFailed")}
+          skeleton={<SkeletonRows count={4} />}
+        />
+      )}
     </TabScreen>
   );
 }

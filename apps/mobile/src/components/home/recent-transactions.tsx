@@ -1,36 +1,19 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { TransactionRow } from "@/components/transactions/transaction-row";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
 import { SectionHeader } from "@/components/ui/section";
-import { SkeletonRows } from "@/components/ui/skeleton";
-import type { Home } from "@/lib/api/types";
-import { getErrorMessage } from "@/lib/error-messages";
+import type { Transaction } from "@/lib/api/types";
 import { useCurrentUser } from "@/lib/session/session";
 import { spacing } from "@/lib/theme";
 
-export function RecentTransactions({ query }: { query: UseQueryResult<Home> }) {
+export function RecentTransactions({ transactions }: { transactions: Transaction[] }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  const transactions = query.data?.recentTransactions;
 
-  if (!transactions && query.isPaused) {
-    return <EmptyState icon="offline" message={t("home.offlineWithoutCache")} />;
-  }
-  if (!transactions && query.error) {
-    return (
-      <ErrorState
-        title={t("home.loadFailed")}
-        message={getErrorMessage(query.error)}
-        onRetry={query.refetch}
-      />
-    );
-  }
-  if (transactions?.length === 0) {
+  if (transactions.length === 0) {
     const openSupport = () => router.navigate("/support?topic=no_cards");
     return (
       <EmptyState
@@ -50,18 +33,14 @@ export function RecentTransactions({ query }: { query: UseQueryResult<Home> }) {
         title={t("home.recent")}
         action={{ label: t("common.seeAll"), onPress: openHistory }}
       />
-      {transactions ? (
-        transactions.map((transaction, index) => (
-          <TransactionRow
-            key={transaction.id}
-            transaction={transaction}
-            showsDate
-            hasDivider={index < transactions.length - 1}
-          />
-        ))
-      ) : (
-        <SkeletonRows count={3} />
-      )}
+      {transactions.map((transaction, index) => (
+        <TransactionRow
+          key={transaction.id}
+          transaction={transaction}
+          showsDate
+          hasDivider={index < transactions.length - 1}
+        />
+      ))}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { AmountText } from "@/components/ui/amount-text";
 import { Banner } from "@/components/ui/banner";
 import { type DetailRow, DetailRows } from "@/components/ui/detail-rows";
+import { Heading } from "@/components/ui/heading";
 import { Text } from "@/components/ui/text";
 import { useBalanceVisibility } from "@/lib/balance-privacy";
 import { formatTime } from "@/lib/dates";
@@ -16,7 +17,8 @@ import { useWallet } from "@/lib/queries/home";
 
 export interface PaymentSummaryProps {
   title: string;
-  amountKobo: number;
+  /** Undefined if only the server knows it, as for a damaged card. */
+  amountKobo: number | undefined;
   feeKobo?: number;
   rows: readonly DetailRow[];
   /** How the payment changes the wallet's balance. Defaults to "debit". */
@@ -34,6 +36,7 @@ function useAmountRows({
   const { isHidden } = useBalanceVisibility();
   // Read once, because a live event can apply this payment to the balance before its response.
   const [balanceKobo] = useState(useWallet()?.balanceKobo);
+  if (amountKobo === undefined) return [];
   const totalKobo = amountKobo + feeKobo;
 
   const rows =
@@ -71,6 +74,14 @@ export function PaymentSummary(props: PaymentSummaryProps) {
   const { title, amountKobo, rows, recipient } = props;
   const amountRows = useAmountRows(props);
 
+  if (amountKobo === undefined) {
+    return (
+      <>
+        <Heading title={title} align="center" />
+        <DetailRows rows={rows} />
+      </>
+    );
+  }
   return (
     <>
       <View>

@@ -9,10 +9,10 @@ import { formatRelativeDateTime, formatTime } from "@/lib/dates";
 import { useCurrentUser } from "@/lib/session/session";
 import {
   formatSignedAmount,
+  getListTitle,
   getStatusLabel,
   getTransactionIcon,
   getTransactionSubtitle,
-  getTransactionTitle,
   isWalletCredit,
   STATUS_COLORS,
 } from "@/lib/transactions/presentation";
@@ -40,7 +40,7 @@ function useSubtitle({ transaction, showsDate }: TransactionRowProps): string {
 export function TransactionRow(props: TransactionRowProps) {
   const { transaction, hasDivider = true } = props;
   const { id, status, counterparty } = transaction;
-  const title = getTransactionTitle(transaction);
+  const title = getListTitle(transaction);
   const subtitle = useSubtitle(props);
 
   return (

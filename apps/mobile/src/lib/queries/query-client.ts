@@ -11,8 +11,8 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         retry: (failureCount, error) => failureCount < 1 && !isRefusal(error),
       },
-      // A write fails at once offline instead of being queued, and its PINs are not kept in memory.
-      mutations: { networkMode: "always", gcTime: 0 },
+      // A write fails at once offline instead of being queued, and its PINs soon leave the cache.
+      mutations: { networkMode: "always", gcTime: 1000 },
     },
   });
   // Garbage collection would also remove a query from the offline copy.

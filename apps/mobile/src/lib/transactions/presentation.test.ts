@@ -1,7 +1,8 @@
-import { buildTransaction, PHONE_COUNTERPARTY } from "@test/support/fixtures";
+import { BANK_COUNTERPARTY, buildTransaction, PHONE_COUNTERPARTY } from "@test/support/fixtures";
 
 import {
   formatSignedAmount,
+  getListTitle,
   getTransactionIcon,
   getTransactionSubtitle,
   getTransactionTitle,
@@ -38,5 +39,13 @@ test("a plan name that contains its network does not repeat it", () => {
 
   expect(getTransactionTitle(buildTransaction({ type: "data", counterparty }))).toBe(
     "MTN 1GB Daily",
+  );
+});
+
+test("a list shows a bank account's name in title case", () => {
+  const counterparty = { ...BANK_COUNTERPARTY, accountName: "SA'ADATU A. DANJUMA-OKORO" };
+
+  expect(getListTitle(buildTransaction({ type: "transfer_bank", counterparty }))).toBe(
+    "Sa'adatu A. Danjuma-Okoro",
   );
 });

@@ -56,6 +56,13 @@ export function getTransactionTitle(transaction: Transaction): string {
   }
 }
 
+/** Banks return names in capitals. A list shows them in title case, and a receipt verbatim. */
+export function getListTitle(transaction: Transaction): string {
+  const title = getTransactionTitle(transaction);
+  if (transaction.counterparty.kind !== "bank") return title;
+  return title.toLowerCase().replace(/(^|[\s(./-])[^\s(]/g, (initial) => initial.toUpperCase());
+}
+
 function getTopUpTitle(network: string, planName: string | null): string {
   if (planName === null) return i18n.t("transactionRow.airtime", { network });
   const includesNetwork = planName.toLowerCase().includes(network.toLowerCase());

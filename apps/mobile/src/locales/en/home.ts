@@ -26,7 +26,6 @@ export const home = {
   findCards: "Can’t find scratch cards?",
   loadFailed: "We couldn’t load your wallet",
   refreshFailed: "Couldn’t refresh — last updated {{time}}",
-  offlineWithoutCache: "Your balance and transactions will show when you’re back online.",
   frozen: "Your wallet is frozen. Your money is safe, but you can’t use it for now.",
   getHelp: "Get help",
 } as const;
