@@ -11,4 +11,4 @@ prepare_dev_database(environment)
 
 # A new interpreter, because gevent must patch the standard library before psycopg is imported.
 os.environ["PORT"] = str(environment.port)
-os.execv(sys.executable, [sys.executable, "-m", "gunicorn", "dev.wsgi:app", "-kgevent", "--graceful-timeout=1"])
+os.execv(sys.executable, [sys.executable, "-m", "gunicorn", "dev.wsgi:app", "--graceful-timeout=1"])

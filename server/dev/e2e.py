@@ -18,7 +18,7 @@ from dev.seed.runner import seed_database
 from dev.services import check_services
 from dev.settings import DevEnvironment
 
-SERVER_COMMAND = "gunicorn dev.wsgi:app -kgevent --graceful-timeout=1 --keep-alive=120 --log-level=warning"
+SERVER_COMMAND = "gunicorn dev.wsgi:app --graceful-timeout=1 --keep-alive=120 --log-level=warning"
 WORKER_COMMAND = "celery --quiet --app=dev.worker:celery worker --pool=solo --without-mingle"
 
 

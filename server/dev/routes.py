@@ -9,8 +9,7 @@ from flask_openapi.blueprint import APIBlueprint
 from sqlalchemy import RowMapping, select
 
 from dev.factories import add_funds, create_cards, create_user
-from dev.fakes.payment_provider import FakePaymentProvider
-from dev.fakes.sms_sender import FakeSmsSender
+from dev.gateways import get_fake_payment_provider, get_fake_sms_sender
 from dev.logins import LOGINS_BY_ROLE
 from dev.schemas import (
     NewCardsRequest,
@@ -27,7 +26,7 @@ from kaadi.db.models.users import Role, User
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.payments.requery import list_unresolved_ids, requery_transaction
-from kaadi.runtime import get_runtime, open_connection
+from kaadi.runtime import open_connection
 
 dev_blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", doc_ui=False)
 
@@ -35,9 +34,7 @@ dev_blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", doc_ui=False)
 @dev_blueprint.get("/sms")
 @allow_anonymous
 def get_latest_otp_code(query: SmsQuery) -> SmsResponse:
-    sms_sender = get_runtime().gateways.sms_sender
-    assert isinstance(sms_sender, FakeSmsSender)
-    otp_code = sms_sender.get_latest_otp_code(query.phone)
+    otp_code = get_fake_sms_sender().get_latest_otp_code(query.phone)
     if otp_code is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"No code was sent to {query.phone}")
     return SmsResponse(otp_code=otp_code)
@@ -72,8 +69,6 @@ def create_test_cards(body: NewCardsRequest) -> NewCardsResponse:
 @dev_blueprint.put("/provider")
 @allow_anonymous
 def set_provider_modes(body: ProviderModesRequest) -> Response:
-    payment_provider = get_runtime().gateways.payment_provider
-    assert isinstance(payment_provider, FakePaymentProvider)
     modes_by_kind = {
         PaymentKind.PAYOUT: body.payout,
         PaymentKind.TOP_UP: body.top_up,
@@ -81,7 +76,7 @@ def set_provider_modes(body: ProviderModesRequest) -> Response:
     }
     for kind, mode in modes_by_kind.items():
         if mode is not None:
-            payment_provider.set_mode(kind, mode)
+            get_fake_payment_provider().set_mode(kind, mode)
     return Response(status=HTTPStatus.NO_CONTENT)
 
 

@@ -11,7 +11,7 @@ from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role, User
 from kaadi.runtime import open_connection
 
-UNUSED_CARD_VALUES_KOBO = (100_000, 200_000, 500_000, 1_000_000)
+UNUSED_CARD_VALUES_KOBO = (100_000, 200_000, 500_000, 500_000)
 STOCK_SERIAL_COUNT = 3
 
 _IS_TEST_AGENT = User.phone == LOGINS_BY_ROLE[Role.AGENT].phone

@@ -11,8 +11,8 @@ from dev.fakes.payment_provider import FakePaymentProvider
 from dev.fakes.sms_sender import FakeSmsSender
 from dev.fakes.tables import create_fake_tables
 from dev.logins import LOGINS_BY_ROLE
+from dev.seed.sample_data import create_sample_data
 from dev.seed.single_transaction import create_single_transaction_engine
-from dev.seed.users import create_seed_users
 from dev.settings import build_dev_settings
 from kaadi.app import create_app
 from kaadi.db.database import Database
@@ -28,7 +28,7 @@ def seed_database(database_url: str) -> None:
         if _has_test_login(engine):
             return
         with _create_seed_app(database_url, engine).app_context():
-            create_seed_users()
+            create_sample_data()
 
 
 def _has_test_login(engine: Engine) -> bool:

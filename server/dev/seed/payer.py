@@ -1,0 +1,65 @@
+"""Makes one user's payments through the product's own operations."""
+
+from dataclasses import dataclass
+from typing import TypeVar
+from uuid import uuid4
+
+from dev.factories import Login
+from dev.seed.inventory import Inventory
+from kaadi.payments import operations
+from kaadi.payments.funding import fund_wallet
+from kaadi.payments.schemas import (
+    AirtimeRequest,
+    BillRequest,
+    DataRequest,
+    DepositRequest,
+    PaymentRequest,
+    RedeemRequest,
+    TransferRequest,
+)
+
+Request = TypeVar("Request", bound=PaymentRequest)
+RecipientFields = dict[str, str]
+
+
+@dataclass(frozen=True)
+class Payer:
+    user: Login
+    card_seller: Login
+    inventory: Inventory
+
+    def fund_wallet(self, value_kobo: int) -> None:
+        card_pin = self.inventory.sell_card(self.card_seller, value_kobo)
+        fund_wallet(self.user.id, self._build_request(RedeemRequest, card_pin=card_pin))
+
+    def deposit_card(self, value_kobo: int, account: RecipientFields, narration: str) -> None:
+        card_pin = self.inventory.sell_card(self.card_seller, value_kobo)
+        request = self._build_request(
+            DepositRequest, card_pin=card_pin, narration=narration, **account
+        )
+        operations.deposit_card(self.user.id, request)
+
+    def send_money(self, amount_kobo: int, recipient: RecipientFields, narration: str) -> None:
+        request = self._build_request(
+            TransferRequest, amount_kobo=amount_kobo, recipient=recipient, narration=narration
+        )
+        operations.transfer_money(self.user.id, request)
+
+    def buy_airtime(self, amount_kobo: int, phone: RecipientFields) -> None:
+        request = self._build_request(AirtimeRequest, amount_kobo=amount_kobo, **phone)
+        operations.buy_airtime(self.user.id, request)
+
+    def buy_data(self, amount_kobo: int, phone: RecipientFields, plan_code: str) -> None:
+        request = self._build_request(
+            DataRequest, amount_kobo=amount_kobo, plan_code=plan_code, **phone
+        )
+        operations.buy_data(self.user.id, request)
+
+    def pay_bill(self, amount_kobo: int, account: RecipientFields) -> None:
+        request = self._build_request(BillRequest, amount_kobo=amount_kobo, **account)
+        operations.pay_bill(self.user.id, request)
+
+    def _build_request(self, request_class: type[Request], /, **fields: object) -> Request:
+        return request_class.model_validate(
+            {"reference": uuid4(), "transaction_pin": self.user.transaction_pin, **fields}
+        )
