@@ -39,6 +39,9 @@ def configure_logging() -> None:
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
     # Its warnings quote URLs, and a Kannel URL contains the password and the OTP.
     logging.getLogger("urllib3").setLevel(logging.ERROR)
+    # Each of these adds a plain-text handler of its own unless its level is set.
+    for name in ("socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)
 
 
 def register_request_logging(app: Flask) -> None:
