@@ -1,1 +1,27 @@
-export const statistics = {} as const;
+export const statistics = {
+  titles: { wallet: "Statistics", sales: "Sales statistics" },
+  periods: { week: "This week", month: "This month", custom: "Custom" },
+  changeDates: "Change dates: {{range}}",
+  moneyIn: "Money in",
+  moneyOut: "Money out",
+  sales: "Sales",
+  cardsSold: "Cards sold",
+  volume: { day: "Daily volume", week: "Weekly volume", month: "Monthly volume" },
+  byType: "By type",
+  byDenomination: "By card value",
+  byAgent: "By agent",
+  showMoreAgents: "Show more agents",
+  total: "Total",
+  denomination: "{{value}} cards",
+  transactionCount_one: "{{count}} transaction",
+  transactionCount_other: "{{count}} transactions",
+  soldCount: "{{count}} sold",
+  successfulOnly: "Only successful transactions are counted.",
+  fees: "You also paid {{amount}} in fees.",
+  empty: {
+    wallet: "No successful transactions in this period.",
+    sales: "No cards were sold in this period.",
+  },
+  chooseDates: "Choose other dates",
+  loadFailed: "We couldn’t load the statistics",
+} as const;

@@ -1,1 +1,51 @@
-export const transactions = {} as const;
+export const transactions = {
+  titles: { wallet: "Transactions", sales: "Sales" },
+  search: "Search",
+  closeSearch: "Close search",
+  searchHints: {
+    wallet: "Name, number or receipt no.",
+    sales: "Serial or receipt no.",
+  },
+  invalidSearch: "That search is too long. Try just the name or the number.",
+  viewStatistics: "View statistics",
+  types: {
+    card_fund: "Scratch cards",
+    card_deposit: "Bank deposits",
+    transfer_wallet: "Wallet transfers",
+    transfer_bank: "Bank transfers",
+    airtime: "Airtime",
+    data: "Data",
+    bill: "Bills",
+    card_sale: "Card sales",
+  },
+  filters: {
+    type: "Type",
+    status: "Status",
+    dateRange: "Dates",
+    remove: "Remove filter: {{value}}",
+    clear: "Clear filters",
+  },
+  dateRange: {
+    title: "Choose dates",
+    from: "From",
+    to: "To",
+    apply: "Apply",
+    presets: {
+      today: "Today",
+      last7Days: "Last 7 days",
+      lastMonth: "Last month",
+      last12Months: "Last 12 months",
+    },
+    problems: {
+      startAfterEnd: "The first date must be on or before the last date.",
+      tooLong: "Choose dates up to one year apart.",
+    },
+  },
+  noSales: "No sales yet. Each card sold will show here.",
+  recordSale: "Record sale",
+  allocateCards: "Allocate cards",
+  noMatches: "Nothing matches your search or filters.",
+  loadFailed: "We couldn’t load your transactions",
+  loadMoreFailed: "We couldn’t load older transactions.",
+  moreWhenOnline: "Older transactions will show when you’re back online.",
+} as const;

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { HistoryScreen } from "@/components/transactions/history-screen";
+import { type HistoryParameters, parseFilters, parseSource } from "@/lib/transactions/filters";
+
+export default function HistoryRoute() {
+  const parameters = useLocalSearchParams<HistoryParameters>();
+  return (
+    <HistoryScreen source={parseSource(parameters)} initialFilters={parseFilters(parameters)} />
+  );
+}

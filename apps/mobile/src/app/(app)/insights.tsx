@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { StatisticsScreen } from "@/components/statistics/statistics-screen";
+import { type HistoryParameters, parseSource } from "@/lib/transactions/filters";
+
+export default function InsightsRoute() {
+  return <StatisticsScreen source={parseSource(useLocalSearchParams<HistoryParameters>())} />;
+}

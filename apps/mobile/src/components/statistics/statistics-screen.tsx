@@ -1,0 +1,133 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { StackScreen } from "@/components/navigation/stack-screen";
+import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { DateRangeSheet } from "@/components/transactions/date-range-sheet";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Skeleton } from "@/components/ui/skeleton";
+import { TabScreen } from "@/components/ui/tab-screen";
+import { useIsOnline } from "@/lib/connectivity";
+import {
+  type DateRange,
+  formatDateRange,
+  getMonthRange,
+  getWeekRange,
+  limitEndDate,
+} from "@/lib/date-range";
+import { getToday } from "@/lib/dates";
+import { MAX_STATISTICS_DAY_COUNT, useStatistics } from "@/lib/queries/statistics";
+import { spacing } from "@/lib/theme";
+import type { HistoryParameters, TransactionSource } from "@/lib/transactions/filters";
+import { useClockValue } from "@/lib/use-clock-value";
+
+import { SalesReport } from "./sales-report";
+import { WalletReport } from "./wallet-report";
+
+const PERIODS = ["week", "month", "custom"] as const;
+const PERIOD_RANGE_GETTERS = { week: getWeekRange, month: getMonthRange };
+
+interface StatisticsScreenProps {
+  source: TransactionSource;
+  isTab?: boolean;
+}
+
+export function StatisticsScreen({ source, isTab }: StatisticsScreenProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const today = useClockValue(getToday);
+  const [period, setPeriod] = useState<"week" | "month" | DateRange>("week");
+  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const isCustom = typeof period === "object";
+  const range = isCustom ? period : PERIOD_RANGE_GETTERS[period](today);
+  const rangeLabel = formatDateRange(range);
+  const query = useStatistics({ ...source, ...range });
+  const Frame = isTab ? TabScreen : StackScreen;
+  const Report = source.scope === "sales" ? SalesReport : WalletReport;
+
+  const chooseDates = () => setIsChoosingDates(true);
+  const openHistory = (filter: HistoryParameters) =>
+    router.navigate({
+      pathname: "/history",
+      params: { ...source, ...limitEndDate(range, today), ...filter },
+    });
+
+  return (
+    <Frame
+      title={t(`statistics.titles.${source.scope}`)}
+      onRefresh={async () => isOnline && query.refetch()}
+      contentStyle={styles.sections}
+    >
+      <SegmentedControl
+        options={PERIODS.map((value) => ({ value, label: t(`statistics.periods.${value}`) }))}
+        value={isCustom ? "custom" : period}
+        onChange={(value) => (value === "custom" ? chooseDates() : setPeriod(value))}
+      />
+      {isCustom && (
+        <ChipRow>
+          <Chip
+            icon="calendar"
+            trailingIcon="chevronDown"
+            label={rangeLabel}
+            accessibilityLabel={t("statistics.changeDates", { range: rangeLabel })}
+            onPress={chooseDates}
+          />
+        </ChipRow>
+      )}
+      <StaleDataBanner query={query} />
+      {!query.data && (
+        <QueryFallback
+          query={query}
+          errorTitle={t("statistics.loadFailed")}
+          skeleton={<ReportSkeleton />}
+        />
+      )}
+      {query.data?.count === 0 && (
+        <EmptyState
+          icon="chart"
+          message={t(`statistics.empty.${source.scope}`)}
+          action={{ label: t("statistics.chooseDates"), onPress: chooseDates }}
+        />
+      )}
+      {query.data && query.data.count > 0 && (
+        <Report
+          key={rangeLabel}
+          statistics={query.data}
+          range={range}
+          onOpenHistory={openHistory}
+        />
+      )}
+      {isChoosingDates && (
+        <DateRangeSheet
+          initialRange={range}
+          maxDayCount={MAX_STATISTICS_DAY_COUNT}
+          onApply={setPeriod}
+          onClose={() => setIsChoosingDates(false)}
+        />
+      )}
+    </Frame>
+  );
+}
+
+function ReportSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.sections}>
+      <View style={styles.tiles}>
+        <Skeleton width="49%" height={70} />
+        <Skeleton width="49%" height={70} />
+      </View>
+      <Skeleton height={252} />
+      <Skeleton height={240} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.md },
+  tiles: { flexDirection: "row", justifyContent: "space-between" },
+});

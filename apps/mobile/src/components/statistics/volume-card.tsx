@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import type { DateRange } from "@/lib/date-range";
+import { formatNaira } from "@/lib/money";
+import type { Statistics } from "@/lib/queries/statistics";
+import { buildVolumeBars, getInterval } from "@/lib/statistics/volume";
+import { spacing } from "@/lib/theme";
+
+import { BarChart } from "./bar-chart";
+
+interface VolumeCardProps {
+  range: DateRange;
+  dayTotals: Statistics["byDay"];
+}
+
+export function VolumeCard({ range, dayTotals }: VolumeCardProps) {
+  const { t } = useTranslation();
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
+  const bars = buildVolumeBars(range, dayTotals);
+  const amounts = bars.map(({ amountKobo }) => amountKobo);
+  const selectedIndex = touchedIndex ?? amounts.lastIndexOf(Math.max(...amounts));
+  const { label, amountKobo } = bars[selectedIndex];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="headline">
+          {t(`statistics.volume.${getInterval(range)}`)}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {`${label} · ${formatNaira(amountKobo)}`}
+        </Text>
+      </View>
+      <BarChart bars={bars} selectedIndex={selectedIndex} onSelect={setTouchedIndex} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xl },
+  header: { gap: 2 },
+});

@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { ErrorText } from "@/components/ui/error-text";
+import { Sheet } from "@/components/ui/sheet";
+import { useDevice } from "@/device/device-services";
+import {
+  DATE_RANGE_PRESETS,
+  type DateRange,
+  findRangeProblem,
+  getMonthRange,
+  getPresetRange,
+  isSameRange,
+  limitEndDate,
+} from "@/lib/date-range";
+import { getToday } from "@/lib/dates";
+import { spacing } from "@/lib/theme";
+import { useClockValue } from "@/lib/use-clock-value";
+
+interface DateRangeSheetProps {
+  /** Defaults to this month. */
+  initialRange?: DateRange;
+  maxDayCount?: number;
+  onApply(range: DateRange): void;
+  onClose(): void;
+}
+
+export function DateRangeSheet({
+  initialRange,
+  maxDayCount,
+  onApply,
+  onClose,
+}: DateRangeSheetProps) {
+  const { t } = useTranslation();
+  const { DateField } = useDevice();
+  const today = useClockValue(getToday);
+  const [range, setRange] = useState(limitEndDate(initialRange ?? getMonthRange(today), today));
+  const problem = findRangeProblem(range, maxDayCount);
+
+  function applyRange() {
+    onClose();
+    onApply(range);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t("transactions.dateRange.title")}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t("transactions.dateRange.apply")}
+          disabled={problem !== null}
+          onPress={applyRange}
+        />
+      }
+    >
+      <View style={styles.presets}>
+        {DATE_RANGE_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={t(`transactions.dateRange.presets.${preset}`)}
+            isSelected={isSameRange(range, getPresetRange(preset, today))}
+            onPress={() => setRange(getPresetRange(preset, today))}
+          />
+        ))}
+      </View>
+      <DateField
+        label={t("transactions.dateRange.from")}
+        value={range.startDate}
+        maximumDate={today}
+        onChange={(startDate) => setRange((current) => ({ ...current, startDate }))}
+      />
+      <DateField
+        label={t("transactions.dateRange.to")}
+        value={range.endDate}
+        maximumDate={today}
+        onChange={(endDate) => setRange((current) => ({ ...current, endDate }))}
+      />
+      {problem && <ErrorText message={t(`transactions.dateRange.problems.${problem}`)} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});

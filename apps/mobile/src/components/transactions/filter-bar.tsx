@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { OptionSheet } from "@/components/ui/option-sheet";
+import { formatDateRange } from "@/lib/date-range";
+import {
+  STATUSES,
+  type TransactionFilters,
+  type TransactionSource,
+  WALLET_TYPES,
+} from "@/lib/transactions/filters";
+import { getStatusLabel, TRANSACTION_TYPE_ICONS } from "@/lib/transactions/presentation";
+
+import { DateRangeSheet } from "./date-range-sheet";
+
+// Every sale has the same type and status.
+const FILTER_NAMES = { wallet: ["type", "status", "dateRange"], sales: ["dateRange"] } as const;
+
+interface FilterBarProps extends Pick<TransactionSource, "scope"> {
+  filters: TransactionFilters;
+  onChange(filters: TransactionFilters): void;
+}
+
+export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
+  const { t } = useTranslation();
+  const [openFilter, setOpenFilter] = useState<keyof TransactionFilters | null>(null);
+  const closeSheet = () => setOpenFilter(null);
+  const { type, status, dateRange } = filters;
+  const values = {
+    type: type && t(`transactions.types.${type}`),
+    status: status && getStatusLabel(status),
+    dateRange: dateRange && formatDateRange(dateRange),
+  };
+
+  return (
+    <>
+      <ChipRow>
+        {FILTER_NAMES[scope].map((name) => (
+          <FilterChip
+            key={name}
+            label={t(`transactions.filters.${name}`)}
+            value={values[name]}
+            onOpen={() => setOpenFilter(name)}
+            onRemove={() => onChange({ ...filters, [name]: undefined })}
+          />
+        ))}
+      </ChipRow>
+      <OptionSheet
+        isOpen={openFilter === "type"}
+        title={t("transactions.filters.type")}
+        options={WALLET_TYPES.map((value) => ({
+          value,
+          label: t(`transactions.types.${value}`),
+          icon: TRANSACTION_TYPE_ICONS[value],
+        }))}
+        onSelect={(value) => onChange({ ...filters, type: value })}
+        onClose={closeSheet}
+      />
+      <OptionSheet
+        isOpen={openFilter === "status"}
+        title={t("transactions.filters.status")}
+        options={STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
+        onSelect={(value) => onChange({ ...filters, status: value })}
+        onClose={closeSheet}
+      />
+      {openFilter === "dateRange" && (
+        <DateRangeSheet
+          onApply={(value) => onChange({ ...filters, dateRange: value })}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterChipProps {
+  label: string;
+  value: string | undefined;
+  onOpen(): void;
+  onRemove(): void;
+}
+
+function FilterChip({ label, value, onOpen, onRemove }: FilterChipProps) {
+  const { t } = useTranslation();
+  if (!value) return <Chip label={label} trailingIcon="chevronDown" onPress={onOpen} />;
+  return (
+    <Chip
+      isSelected
+      label={value}
+      trailingIcon="close"
+      accessibilityLabel={t("transactions.filters.remove", { value })}
+      onPress={onRemove}
+    />
+  );
+}

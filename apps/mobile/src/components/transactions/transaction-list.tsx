@@ -1,0 +1,137 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { hasErrorCode } from "@/lib/api/api-error";
+import { useIsOnline } from "@/lib/connectivity";
+import { formatRelativeDate, type LagosDate } from "@/lib/dates";
+import { type TransactionListParameters, useTransactionList } from "@/lib/queries/transaction-list";
+import { sizes, spacing } from "@/lib/theme";
+import { groupByDay, type HistoryItem } from "@/lib/transactions/day-groups";
+import { useClockValue } from "@/lib/use-clock-value";
+
+import { TransactionRow } from "./transaction-row";
+
+const NEAR_START_OFFSET = 30 * sizes.row;
+
+interface TransactionListProps {
+  parameters: TransactionListParameters;
+  emptyState: ReactElement;
+}
+
+export function TransactionList({ parameters, emptyState }: TransactionListProps) {
+  const isOnline = useIsOnline();
+  const [isNearStart, setIsNearStart] = useState(true);
+  const query = useTransactionList(parameters, isNearStart);
+  const refreshControl = useRefreshControl(async () => isOnline && query.refetch());
+  const pages = query.data?.pages;
+  const items = groupByDay(pages?.flatMap((page) => page.items) ?? []);
+
+  return (
+    <>
+      <View style={styles.padded}>
+        <StaleDataBanner query={query} />
+      </View>
+      {items.length === 0 ? (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.padded, styles.placeholder]}
+        >
+          {pages ? emptyState : <ListFallback query={query} />}
+        </ScrollView>
+      ) : (
+        <LegendList
+          testID="transaction-list"
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.kind}
+          estimatedItemSize={sizes.row}
+          recycleItems
+          onScroll={({ nativeEvent }) =>
+            setIsNearStart(nativeEvent.contentOffset.y < NEAR_START_OFFSET)
+          }
+          onEndReached={() =>
+            query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()
+          }
+          onEndReachedThreshold={1}
+          ListFooterComponent={<NextPageStatus query={query} />}
+          ListFooterComponentStyle={styles.padded}
+          refreshControl={refreshControl}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </>
+  );
+}
+
+function renderItem({ item }: { item: HistoryItem }) {
+  return (
+    <View style={styles.padded}>
+      {item.kind === "day" ? (
+        <DayHeading date={item.date} />
+      ) : (
+        <TransactionRow transaction={item.transaction} hasDivider={!item.isLastOfDay} />
+      )}
+    </View>
+  );
+}
+
+function DayHeading({ date }: { date: LagosDate }) {
+  const label = useClockValue(() => formatRelativeDate(date));
+  return (
+    <Text role="heading" variant="label" color="textSecondary" style={styles.dayHeading}>
+      {label}
+    </Text>
+  );
+}
+
+function ListFallback({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (hasErrorCode(query.error, "VALIDATION_FAILED")) {
+    return <EmptyState icon="search" message={t("transactions.invalidSearch")} />;
+  }
+  const skeleton = (
+    <>
+      <View style={styles.dayHeading}>
+        <Skeleton width={72} height={18} />
+      </View>
+      <SkeletonRows count={6} />
+    </>
+  );
+  return (
+    <QueryFallback query={query} errorTitle={t("transactions.loadFailed")} skeleton={skeleton} />
+  );
+}
+
+function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  if (query.isPaused) return <Banner icon="offline" message={t("transactions.moreWhenOnline")} />;
+  if (!query.isFetchNextPageError || query.isFetching) return <SkeletonRows count={2} />;
+  return (
+    <Banner
+      tone="danger"
+      message={t("transactions.loadMoreFailed")}
+      action={{ label: t("common.tryAgain"), onPress: query.fetchNextPage }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: spacing.screen },
+  placeholder: { flexGrow: 1 },
+  content: { paddingBottom: spacing.lg },
+  dayHeading: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,52 @@
+import type { Schemas, Transaction, TransactionType } from "@/lib/api/types";
+import type { DateRange } from "@/lib/date-range";
+
+export const WALLET_TYPES: readonly TransactionType[] = [
+  "card_fund",
+  "transfer_bank",
+  "bill",
+  "data",
+  "airtime",
+  "transfer_wallet",
+  "card_deposit",
+];
+
+export const STATUSES: readonly Transaction["status"][] = [
+  "successful",
+  "pending",
+  "failed",
+  "reversed",
+];
+
+/** Whose transactions a screen shows. */
+export interface TransactionSource {
+  scope: Schemas["TransactionScope"];
+  agentId?: string;
+}
+
+export interface TransactionFilters {
+  type?: TransactionType;
+  status?: Transaction["status"];
+  dateRange?: DateRange;
+}
+
+export type HistoryParameters = Partial<
+  Record<"scope" | "agentId" | "type" | "startDate" | "endDate", string>
+>;
+
+function isDate(text: string | undefined): text is string {
+  return text !== undefined && /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
+}
+
+export function parseSource({ scope, agentId }: HistoryParameters): TransactionSource {
+  return { scope: scope === "sales" || agentId ? "sales" : "wallet", agentId };
+}
+
+/** Ignores invalid values, because route parameters can come from any link. */
+export function parseFilters({ type, startDate, endDate }: HistoryParameters): TransactionFilters {
+  const hasRange = isDate(startDate) && isDate(endDate) && startDate <= endDate;
+  return {
+    type: WALLET_TYPES.find((walletType) => walletType === type),
+    dateRange: hasRange ? { startDate, endDate } : undefined,
+  };
+}
