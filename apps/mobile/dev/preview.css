@@ -19,3 +19,8 @@ textarea {
 div:has(+ input[role="switch"]) {
   background-color: white !important;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
