@@ -1,0 +1,30 @@
+import { randomInt } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { pressButton } from "./app";
+import { readOtpCode } from "./dev-routes";
+
+export function generatePhone(): string {
+  return `+234806${randomInt(1_000_000, 10_000_000)}`;
+}
+
+/** Goes from Welcome to the code screen and returns the code that the server sent. */
+export async function requestOtpCode(page: Page, phone: string): Promise<string> {
+  await page.getByLabel("Phone number").fill(phone.replace("+234", "0"));
+  await pressButton(page, "Continue");
+  await page.getByLabel("SMS code").waitFor();
+  return readOtpCode(phone);
+}
+
+/** Enters a wrong code for each of `expectedMessages` and waits for that message. */
+export async function enterWrongCodes(
+  page: Page,
+  otpCode: string,
+  expectedMessages: string[],
+): Promise<void> {
+  for (const message of expectedMessages) {
+    await page.getByLabel("SMS code").fill(otpCode === "000000" ? "111111" : "000000");
+    await page.getByText(message).waitFor();
+  }
+}
