@@ -56,4 +56,9 @@ module.exports = defineConfig([
     files: ["**/*.config.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
+  {
+    files: ["scripts/**"],
+    // The rule protects Metro's inlining of variables, and these files are not bundled.
+    rules: { "expo/no-dynamic-env-var": "off" },
+  },
 ]);

@@ -1,0 +1,4 @@
+export function exitWithMessage(message) {
+  console.error(message);
+  process.exit(1);
+}
