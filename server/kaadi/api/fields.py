@@ -31,6 +31,12 @@ def normalize_phone(text: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
+def format_national_phone(e164_phone: str) -> str:
+    """Return the number as people write it, such as 0803 000 0001."""
+    number = phonenumbers.parse(e164_phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
+
+
 def remove_separators(value: object) -> object:
     return _DIGIT_SEPARATORS.sub("", value) if isinstance(value, str) else value
 

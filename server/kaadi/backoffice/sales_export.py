@@ -7,10 +7,10 @@ from datetime import date
 from pathlib import Path
 from uuid import UUID
 
-import phonenumbers
 from sqlalchemy import Connection, RowMapping, func, select
 from sqlalchemy.orm import aliased
 
+from kaadi.api.fields import format_national_phone
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.agents import DailySale
 from kaadi.db.models.users import User
@@ -103,6 +103,5 @@ def _format_text(column_name: str, value: object) -> str:
         return ""
     text = str(value)
     if column_name.endswith("_phone"):
-        number = phonenumbers.parse(text)
-        return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
+        return format_national_phone(text)
     return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text

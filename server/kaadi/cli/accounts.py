@@ -74,7 +74,10 @@ def run_show(phone: str) -> None:
 @click.argument("role", type=click.Choice(Role, case_sensitive=False))
 @click.option("--super-agent", "super_agent_phone", type=PHONE, help="Required for an agent.")
 def run_set_role(phone: str, role: Role, super_agent_phone: str | None) -> None:
-    """Change the role of an account that has no cards or agents."""
+    """Change the role of an account.
+
+    The account must hold no unsold cards and have no agents.
+    """
     with begin_transaction() as connection:
         account = assign_role(connection, phone, role, super_agent_phone)
         record_audit(
@@ -114,7 +117,10 @@ def run_move_agent(phone: str, super_agent_phone: str) -> None:
 @click.argument("phone", type=PHONE)
 @require_reason
 def run_freeze(phone: str, reason: str) -> None:
-    """Block payments, sales and allocations, and sign the user out."""
+    """Freeze an account and sign the user out.
+
+    A frozen account cannot pay, sell or allocate, but still receives refunds.
+    """
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
         freeze_account(connection, account)
@@ -141,7 +147,7 @@ def run_unfreeze(phone: str, reason: str) -> None:
 @click.argument("new_phone", type=PHONE)
 @require_reason
 def run_change_phone(phone: str, new_phone: str, reason: str) -> None:
-    """Give an account an unused phone number, and sign the user out."""
+    """Change the phone number and sign the user out."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
         change_phone(connection, account, new_phone)
@@ -170,7 +176,10 @@ def run_close(phone: str, reason: str) -> None:
 @click.argument("phone", type=PHONE)
 @require_reason
 def run_reopen(user_id: UUID, phone: str, reason: str) -> None:
-    """Reopen a closed account, for example after a late refund."""
+    """Reopen a closed account that received a late refund.
+
+    PHONE is any unused number. The alert about the refund states USER_ID.
+    """
     with begin_transaction() as connection:
         account = reopen_account(connection, user_id, phone)
         record_audit(connection, user_id, phone=phone, reason=reason)

@@ -2,6 +2,7 @@
 
 import click
 from flask.cli import AppGroup
+from psycopg.errors import LockNotAvailable
 from sqlalchemy.exc import OperationalError
 
 from kaadi.backoffice.errors import CommandError
@@ -20,5 +21,11 @@ class CommandGroup(AppGroup):
         except (ApiError, CommandError, OSError) as error:
             raise click.ClickException(str(error)) from error
         except OperationalError as error:
-            cause = str(error.orig).partition("\n")[0]
-            raise click.ClickException(f"The database is unavailable: {cause}") from error
+            raise click.ClickException(_describe_database_error(error)) from error
+
+
+def _describe_database_error(error: OperationalError) -> str:
+    if isinstance(error.orig, LockNotAvailable):
+        return "Another command or request holds a required lock; run this command again"
+    cause = str(error.orig).partition("\n")[0]
+    return f"The database is unavailable: {cause}"

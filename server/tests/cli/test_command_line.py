@@ -62,17 +62,30 @@ def test_unknown_account_is_one_line_with_exit_code_1():
     assert result.stderr == "Error: No account has the phone number +2348030000001\n"
 
 
-def test_unreachable_database_is_one_line_with_exit_code_1(monkeypatch):
-    def refuse_connection():
-        raise psycopg.OperationalError("connection refused\n\tIs the server running?")
+@pytest.mark.parametrize(
+    ("error", "expected_message"),
+    [
+        (
+            psycopg.OperationalError("connection refused\n\tIs the server running?"),
+            "The database is unavailable: connection refused",
+        ),
+        (
+            psycopg.errors.LockNotAvailable("canceling statement due to lock timeout"),
+            "Another command or request holds a required lock; run this command again",
+        ),
+    ],
+)
+def test_database_error_is_one_line_with_exit_code_1(monkeypatch, error, expected_message):
+    def raise_error():
+        raise error
 
-    engine = create_engine("postgresql+psycopg://", creator=refuse_connection)
+    engine = create_engine("postgresql+psycopg://", creator=raise_error)
     monkeypatch.setattr(accounts, "open_connection", engine.connect)
 
     result = run_command("accounts", "show", "08030000001")
 
     assert result.exit_code == 1
-    assert result.stderr == "Error: The database is unavailable: connection refused\n"
+    assert result.stderr == f"Error: {expected_message}\n"
 
 
 def test_output_contains_no_terminal_control_characters():

@@ -1,11 +1,16 @@
+from contextlib import suppress
+
 import pytest
 
 from dev.factories import create_agent, create_cards, create_customer, create_super_agent
 from kaadi.auth.accounts import create_account
+from kaadi.backoffice.errors import CommandError
+from kaadi.backoffice.roles import move_agent
 from kaadi.db.models.cards import CardStatus
 from kaadi.runtime import begin_transaction
-from tests.helpers.agents import add_cards, create_group
+from tests.helpers.agents import add_cards, create_group, list_agent_serials, post_allocation
 from tests.helpers.commands import get_user_row, run_command
+from tests.helpers.concurrency import run_concurrently
 
 
 def run_set_role(user, role, *options):
@@ -104,6 +109,20 @@ def test_agent_with_stock_does_not_move():
 
     assert "holds 1 unsold card(s)" in run_move_agent(group.agent, create_super_agent()).stderr
     assert get_user_row(group.agent).super_agent_id == group.super_agent.id
+
+
+def test_concurrent_allocation_and_move_strand_no_card(app, client):
+    group, new_super_agent = create_group(), create_super_agent()
+    add_cards(group, 1, CardStatus.ISSUED)
+
+    def attempt_move():
+        with app.app_context(), suppress(CommandError), begin_transaction() as connection:
+            move_agent(connection, group.agent.phone, new_super_agent.phone)
+
+    run_concurrently([attempt_move, lambda: post_allocation(client, group, 1)])
+
+    outcome = (get_user_row(group.agent).super_agent_id, list_agent_serials(group.agent))
+    assert outcome in [(new_super_agent.id, []), (group.super_agent.id, ["270100000008"])]
 
 
 def test_customer_does_not_move():
