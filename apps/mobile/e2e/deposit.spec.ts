@@ -1,0 +1,83 @@
+import type { Page } from "@playwright/test";
+
+import {
+  API_URL,
+  createApiClient,
+  createCard,
+  createUser,
+  expect,
+  openApp,
+  pressButton,
+  readBody,
+  requeryPendingTransactions,
+  setProviderModes,
+  test,
+} from "./support";
+import { fillBankAccount, getBalanceButton, submitCardPin } from "./support/cards";
+
+/** Opens the confirmation of a ₦2,000 deposit for a new user whose balance is ₦500. */
+async function openDepositConfirmation(page: Page) {
+  const user = await createUser({ balanceKobo: 50_000 });
+  const { cardPin } = await createCard({ valueKobo: 200_000 });
+  await openApp(page, user);
+  await pressButton(page, "Deposit");
+  await fillBankAccount(page);
+  await submitCardPin(page, cardPin);
+  return createApiClient(user);
+}
+
+test("acceptance 5: a deposit pays the named account and leaves the wallet unchanged", async ({
+  page,
+}) => {
+  const client = await openDepositConfirmation(page);
+  await expect(page.getByText("Deposit to BABATUNDE BELLO")).toBeVisible();
+
+  await pressButton(page, "Deposit ₦2,000.00");
+
+  await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Successful", { exact: true })).toBeVisible();
+  expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 50_000 });
+});
+
+test("acceptance 6: a failed payout adds the card's value to the wallet", async ({ page }) => {
+  await setProviderModes({ payout: "failed" });
+  await openDepositConfirmation(page);
+
+  await pressButton(page, "Deposit ₦2,000.00");
+
+  await expect(page.getByText("Deposit to BABATUNDE BELLO failed")).toBeVisible();
+  await expect(page.getByText("We added the card’s ₦2,000.00 to your wallet")).toBeVisible();
+  await pressButton(page, "Done");
+  await expect(getBalanceButton(page)).toContainText("₦2,500.00");
+});
+
+test("a deposit that times out at the provider succeeds later without a wallet credit", async ({
+  page,
+}) => {
+  await setProviderModes({ payout: "timeout" });
+  const client = await openDepositConfirmation(page);
+  await pressButton(page, "Deposit ₦2,000.00");
+  await expect(page.getByText("BABATUNDE BELLO is on its way")).toBeVisible();
+
+  await setProviderModes({ payout: "successful" });
+  await requeryPendingTransactions();
+
+  await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
+  expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 50_000 });
+});
+
+test("Try again after a lost response shows the first deposit's receipt", async ({ page }) => {
+  const client = await openDepositConfirmation(page);
+  await page.route(`${API_URL}/transactions?reference=*`, (route) => route.abort());
+  await page.route(`${API_URL}/deposits`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await pressButton(page, "Deposit ₦2,000.00");
+
+  await pressButton(page, "Try again");
+  await pressButton(page, "Deposit ₦2,000.00");
+
+  await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
+  const { items } = await readBody(client.GET("/transactions"));
+  expect(items.filter(({ type }) => type === "card_deposit")).toHaveLength(1);
+});

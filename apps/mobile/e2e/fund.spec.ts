@@ -1,0 +1,53 @@
+import {
+  createApiClient,
+  createCard,
+  createUser,
+  enterPin,
+  expect,
+  openApp,
+  pressButton,
+  readBody,
+  test,
+} from "./support";
+import { getBalanceButton, submitCardPin } from "./support/cards";
+
+test("acceptance 2: redeeming a sold ₦1,000 card funds the wallet", async ({ page }) => {
+  const user = await createUser();
+  const { cardPin } = await createCard({ valueKobo: 100_000 });
+  await openApp(page, user);
+
+  await pressButton(page, "Fund wallet");
+  await submitCardPin(page, cardPin);
+  await enterPin(page, user.transactionPin);
+  await expect(page.getByText("Added to your wallet")).toBeVisible();
+  await pressButton(page, "Done");
+
+  await expect(getBalanceButton(page)).toContainText("₦1,000.00");
+  await expect(
+    page.getByRole("button", { name: "Scratch card, +₦1,000.00, Successful" }),
+  ).toBeVisible();
+});
+
+test("acceptance 3: a reused card is refused and the balance does not change", async ({ page }) => {
+  const user = await createUser();
+  const client = createApiClient(user);
+  const { cardPin } = await createCard({ valueKobo: 100_000 });
+  await client.POST("/cards/redeem", {
+    body: { reference: crypto.randomUUID(), cardPin, transactionPin: user.transactionPin },
+  });
+  await openApp(page, user, "/fund");
+
+  await submitCardPin(page, cardPin);
+
+  await expect(page.getByRole("alert")).toHaveText("This card has already been used");
+  expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 100_000 });
+});
+
+test("acceptance 4: an allocated but unsold card is not activated", async ({ page }) => {
+  const { cardPin } = await createCard({ valueKobo: 100_000, status: "allocated" });
+  await openApp(page, await createUser(), "/fund");
+
+  await submitCardPin(page, cardPin);
+
+  await expect(page.getByRole("alert")).toHaveText("Card not activated; ask your agent");
+});
