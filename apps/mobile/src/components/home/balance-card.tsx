@@ -6,12 +6,13 @@ import { AmountText } from "@/components/ui/amount-text";
 import { BrandCard } from "@/components/ui/brand-card";
 import { FoilButton } from "@/components/ui/foil-strip";
 import { Icon } from "@/components/ui/icon";
-import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useBalanceVisibility } from "@/lib/balance-privacy";
 import { formatNaira } from "@/lib/money";
-import { radii, spacing, typography } from "@/lib/theme";
+import { spacing, typography } from "@/lib/theme";
+
+import { MissingAmount } from "./missing-amount";
 
 interface BalanceCardProps {
   /** Undefined while loading and after a failure, which must never read as ₦0.00. */
@@ -56,13 +57,15 @@ function Balance({ balanceKobo }: { balanceKobo: number }) {
         </Text>
         <Icon name={isHidden ? "eyeOff" : "eye"} size={18} color="onBrandSecondary" />
       </View>
-      {isHidden ? (
-        <Text variant="amount" color="onBrand" allowFontScaling={false} style={styles.dots}>
-          ••••••
-        </Text>
-      ) : (
-        <AmountText amountKobo={balanceKobo} color="onBrand" />
-      )}
+      <View style={styles.amount}>
+        {isHidden ? (
+          <Text variant="amount" color="onBrand" allowFontScaling={false} style={styles.dots}>
+            ••••••
+          </Text>
+        ) : (
+          <AmountText amountKobo={balanceKobo} color="onBrand" />
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -74,15 +77,7 @@ function MissingBalance({ isLoading }: { isLoading: boolean }) {
       <Text variant="detail" color="onBrandSecondary">
         {t("home.balance")}
       </Text>
-      <View style={[styles.placeholder, isLoading && styles.skeleton]}>
-        {isLoading ? (
-          <Skeleton width={184} height={36} radius={radii.foil} />
-        ) : (
-          <Text variant="title" color="onBrand">
-            {t("home.balanceUnavailable")}
-          </Text>
-        )}
-      </View>
+      <MissingAmount isLoading={isLoading} />
     </View>
   );
 }
@@ -92,6 +87,6 @@ const styles = StyleSheet.create({
   balance: { gap: 2 },
   label: { flexDirection: "row", alignItems: "center", gap: 6 },
   dots: { letterSpacing: 2 },
-  placeholder: { minHeight: typography.amount.lineHeight, justifyContent: "center" },
-  skeleton: { opacity: 0.35 },
+  // A fixed height keeps the card still when the balance is hidden.
+  amount: { height: typography.amount.lineHeight },
 });

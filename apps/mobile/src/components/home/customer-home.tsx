@@ -32,8 +32,7 @@ export function CustomerHome() {
   const areActionsDisabled = !isOnline || isFrozen;
 
   return (
-    // A refetch while offline stays paused, which would leave the spinner on screen.
-    <TabScreen onRefresh={async () => isOnline && query.refetch()}>
+    <TabScreen onRefresh={query.refetch}>
       <HomeHeader caption={t(`home.greetings.${isNewUser ? "newUser" : dayPeriod}`)} />
       <StaleDataBanner query={query} />
       {isFrozen && (

@@ -46,7 +46,6 @@ export function BankPicker({ selectedBank, suggestedBanks, onSelect }: BankPicke
               }
               leading={<Avatar name={bank.name} tone="monogram" size={40} />}
               trailing={bank === selectedBank && <Icon name="check" color="accent" />}
-              accessibilityLabel={bank.name}
               hasDivider
               onPress={() => onSelect(bank)}
             />

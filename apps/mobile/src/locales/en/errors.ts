@@ -28,7 +28,7 @@ export const errors = {
     PIN_LOCKED: "Too many wrong PINs. Payments are locked for 30 minutes.",
     RESET_CODE_INVALID: "That reset code is wrong or has expired.",
 
-    CARD_INVALID: "That card PIN isn’t right. Check each digit.",
+    CARD_INVALID: "That card PIN isn’t right.",
     CARD_USED: "This card has already been used",
     CARD_NOT_ACTIVE: "Card not activated; ask your agent",
     CARD_VOID: "This card was cancelled. Take it back to your agent.",
