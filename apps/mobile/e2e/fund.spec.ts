@@ -23,9 +23,9 @@ test("acceptance 2: redeeming a sold ₦1,000 card funds the wallet", async ({ p
   await pressButton(page, "Done");
 
   await expect(getBalanceButton(page)).toContainText("₦1,000.00");
-  await expect(
-    page.getByRole("button", { name: "Scratch card, +₦1,000.00, Successful" }),
-  ).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Scratch card/ })).toContainText("+₦1,000.00");
+  const { items } = await readBody(createApiClient(user).GET("/transactions"));
+  expect(items).toMatchObject([{ type: "card_fund", status: "successful" }]);
 });
 
 test("acceptance 3: a reused card is refused and the balance does not change", async ({ page }) => {

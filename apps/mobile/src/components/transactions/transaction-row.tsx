@@ -55,12 +55,6 @@ export function TransactionRow(props: TransactionRowProps) {
         />
       }
       value={<TransactionAmount transaction={transaction} />}
-      accessibilityLabel={[
-        title,
-        formatSignedAmount(transaction),
-        getStatusLabel(status),
-        subtitle,
-      ].join(", ")}
       hasDivider={hasDivider}
       onPress={() => router.navigate({ pathname: "/transaction/[id]", params: { id } })}
     />
