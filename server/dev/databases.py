@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
+from redis import Redis
 from sqlalchemy import Connection, NullPool, create_engine, text
 
 from dev.settings import SERVER_DIRECTORY, DevEnvironment
@@ -26,6 +27,13 @@ def drop_database(database_url: str) -> None:
     with connect_to_server(database_url) as connection:
         name = _quote_database_name(connection, database_url)
         connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
+def delete_redis_keys(redis_url: str, database_url: str) -> None:
+    """Delete the task queues and rate limit counters, whose keys contain the database's name."""
+    with Redis.from_url(redis_url) as redis:
+        for key in redis.scan_iter(f"*{parse_database_url(database_url).database}*"):
+            redis.delete(key)
 
 
 def build_alembic_config(database_url: str) -> Config:

@@ -10,10 +10,7 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
-from redis import Redis
-from sqlalchemy import make_url
-
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, delete_redis_keys
 from dev.seed.runner import seed_database
 from dev.services import check_services
 from dev.settings import DevEnvironment
@@ -35,7 +32,7 @@ def run_test_services() -> None:
         ):
             print(f"Database: {database_url}", flush=True)
             server.wait()
-        _delete_redis_keys(environment.redis_url, str(make_url(database_url).database))
+        delete_redis_keys(environment.redis_url, database_url)
 
 
 @contextmanager
@@ -46,12 +43,6 @@ def _start_module(command: str) -> Iterator[subprocess.Popen[bytes]]:
         finally:
             process.terminate()
             process.wait()
-
-
-def _delete_redis_keys(redis_url: str, key_prefix: str) -> None:
-    with Redis.from_url(redis_url) as redis:
-        for key in redis.scan_iter(f"{key_prefix}:*"):
-            redis.delete(key)
 
 
 if __name__ == "__main__":

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import unquote_plus
 
-from tests.helpers.processes import find_free_ports, is_listening, run_process, wait_until
+from dev.processes import find_free_ports, is_listening, run_process, wait_until
 
 # The locations in Debian's kannel and kannel-extras packages.
 BEARERBOX_PATH = "/usr/sbin/bearerbox"

@@ -6,9 +6,9 @@ from threading import Event, Thread
 from flask import Flask, request
 from werkzeug.serving import make_server
 
+from dev.processes import LOOPBACK_ADDRESS, WAIT_TIMEOUT_SECONDS
 from tests.helpers.monnify_account import API_KEY, SECRET_KEY
 from tests.helpers.monnify_responses import build_account, build_error, build_login, build_success
-from tests.helpers.processes import LOOPBACK_ADDRESS, WAIT_TIMEOUT_SECONDS
 
 ACCESS_TOKEN = "monnify-access-token"
 

@@ -8,7 +8,7 @@ from dataclasses import dataclass, field
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult, LoginPassword
 
-from tests.helpers.processes import LOOPBACK_ADDRESS, WAIT_TIMEOUT_SECONDS, find_free_ports
+from dev.processes import LOOPBACK_ADDRESS, WAIT_TIMEOUT_SECONDS, find_free_ports
 
 SMTP_USERNAME = "kaadi"
 SMTP_PASSWORD = "smtp-test-password"

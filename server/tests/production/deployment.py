@@ -3,29 +3,24 @@
 import os
 import re
 from contextlib import ExitStack, contextmanager
-from dataclasses import dataclass
-from subprocess import Popen
 
-import redis
 import requests
 import socketio
 
-from dev.settings import build_dev_settings
-from kaadi.db.database import parse_database_url
-from tests.helpers.kannel import run_kannel
-from tests.helpers.monnify_server import run_monnify_server
-from tests.helpers.processes import (
+from dev.databases import delete_redis_keys
+from dev.processes import (
     LOOPBACK_ADDRESS,
     WAIT_TIMEOUT_SECONDS,
-    find_free_ports,
-    is_listening,
+    WebServer,
+    run_gunicorn,
     run_process,
-    wait_until,
 )
+from dev.settings import build_dev_settings
+from tests.helpers.kannel import run_kannel
+from tests.helpers.monnify_server import run_monnify_server
 from tests.helpers.smtp_server import run_smtp_server
 from tests.production.environment import (
     CELERY_COMMAND,
-    GUNICORN_COMMAND,
     SERVER_DIRECTORY,
     VALID_ENVIRONMENT,
 )
@@ -33,11 +28,7 @@ from tests.production.environment import (
 PUBLIC_HOST = "api.kaadi.test"
 
 
-@dataclass(frozen=True)
-class WebInstance:
-    url: str
-    process: Popen
-
+class WebInstance(WebServer):
     def send_request(self, method, path, **options):
         return requests.request(method, self.url + path, timeout=WAIT_TIMEOUT_SECONDS, **options)
 
@@ -73,7 +64,7 @@ class Deployment:
         self.monnify = exit_stack.enter_context(run_monnify_server())
         self.smtp_server = exit_stack.enter_context(run_smtp_server())
         redis_url = build_dev_settings(database_url).redis_url
-        exit_stack.callback(_delete_redis_keys, redis_url, database_url)
+        exit_stack.callback(delete_redis_keys, redis_url, database_url)
         self._environment = {
             **os.environ,
             **VALID_ENVIRONMENT,
@@ -91,12 +82,11 @@ class Deployment:
         self.second_instance = self.start_web_instance()
 
     def start_web_instance(self, **environment_overrides):
-        [port] = find_free_ports(1)
-        address = f"{LOOPBACK_ADDRESS}:{port}"
-        command = [*GUNICORN_COMMAND, "--bind", address]
-        process = self._start_process(command, **environment_overrides)
-        wait_until(lambda: is_listening(port), "gunicorn")
-        return WebInstance(f"http://{address}", process)
+        environment = self._environment | environment_overrides
+        server = self._exit_stack.enter_context(
+            run_gunicorn("kaadi.wsgi:app", self._log_path, environment)
+        )
+        return WebInstance(server.url, server.process)
 
     def read_logs(self):
         return self._log_path.read_text()
@@ -106,10 +96,9 @@ class Deployment:
         logs = self.read_logs()
         return [value for value in values if re.search(rf"(?<![\w.-]){re.escape(value)}\b", logs)]
 
-    def _start_process(self, command, **environment_overrides):
-        environment = self._environment | environment_overrides
-        return self._exit_stack.enter_context(
-            run_process(command, self._log_path, cwd=SERVER_DIRECTORY, env=environment)
+    def _start_process(self, command):
+        self._exit_stack.enter_context(
+            run_process(command, self._log_path, cwd=SERVER_DIRECTORY, env=self._environment)
         )
 
 
@@ -117,9 +106,3 @@ class Deployment:
 def run_deployment(directory, database_url):
     with ExitStack() as exit_stack:
         yield Deployment(exit_stack, directory, database_url)
-
-
-def _delete_redis_keys(redis_url, database_url):
-    with redis.Redis.from_url(redis_url) as client:
-        for key in client.scan_iter(f"*{parse_database_url(database_url).database}*"):
-            client.delete(key)

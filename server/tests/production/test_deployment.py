@@ -8,12 +8,12 @@ import pytest
 from pydantic import SecretStr
 
 from dev.factories import create_card
+from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from kaadi.auth.random_digits import generate_digits
 from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.monnify_account import sign_webhook
 from tests.helpers.monnify_responses import build_event
 from tests.helpers.monnify_server import ACCESS_TOKEN
-from tests.helpers.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from tests.helpers.requests import BANK_ACCOUNT, generate_reference
 from tests.production.deployment import run_deployment
 from tests.production.environment import VALID_ENVIRONMENT

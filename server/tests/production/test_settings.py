@@ -5,13 +5,13 @@ from unittest.mock import patch
 
 import pytest
 
+from dev.processes import WAIT_TIMEOUT_SECONDS
 from dev.settings import build_dev_settings
 from kaadi.production.settings import (
     InvalidSettingsError,
     ProductionSettings,
     load_production_settings,
 )
-from tests.helpers.processes import WAIT_TIMEOUT_SECONDS
 from tests.production.environment import (
     CELERY_COMMAND,
     GUNICORN_COMMAND,

@@ -2,15 +2,30 @@
 
 import socket
 import subprocess
+import sys
 import time
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import ExitStack, contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Any, TypeVar
+
+from dev.settings import SERVER_DIRECTORY
+
+Value = TypeVar("Value")
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.1
 
 
-def find_free_ports(port_count):
+@dataclass(frozen=True)
+class WebServer:
+    url: str
+    process: subprocess.Popen[bytes]
+
+
+def find_free_ports(port_count: int) -> list[int]:
     with ExitStack() as stack:
         listeners = [
             stack.enter_context(socket.create_server((LOOPBACK_ADDRESS, 0)))
@@ -19,12 +34,12 @@ def find_free_ports(port_count):
         return [listener.getsockname()[1] for listener in listeners]
 
 
-def is_listening(port):
+def is_listening(port: int) -> bool:
     with socket.socket() as client:
         return client.connect_ex((LOOPBACK_ADDRESS, port)) == 0
 
 
-def wait_until(get_value, description):
+def wait_until(get_value: Callable[[], Value | None], description: str) -> Value:
     """Return the first truthy result of `get_value`."""
     deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
     while not (value := get_value()):
@@ -35,7 +50,11 @@ def wait_until(get_value, description):
 
 
 @contextmanager
-def run_process(command, log_path, **popen_options):
+def run_process(
+    command: Sequence[str | Path],
+    log_path: Path,
+    **popen_options: Any,  # Any: the options of Popen have many types.
+) -> Iterator[subprocess.Popen[bytes]]:
     """Run `command` with its output in `log_path`, and send it SIGTERM on exit."""
     with (
         log_path.open("ab") as log_file,
@@ -49,3 +68,21 @@ def run_process(command, log_path, **popen_options):
                 process.wait(WAIT_TIMEOUT_SECONDS)
             finally:
                 process.kill()
+
+
+@contextmanager
+def run_gunicorn(
+    app: str,
+    log_path: Path,
+    env: Mapping[str, str],
+    port: int | None = None,
+    worker_count: int = 1,
+) -> Iterator[WebServer]:
+    """Serve `app` with gunicorn.conf.py. Requests wait in the backlog until a worker has booted."""
+    port = port or find_free_ports(1)[0]
+    address = f"{LOOPBACK_ADDRESS}:{port}"
+    options = [f"--bind={address}", f"--workers={worker_count}"]
+    command = [sys.executable, "-m", "gunicorn", app, *options]
+    with run_process(command, log_path, cwd=SERVER_DIRECTORY, env=env) as process:
+        wait_until(lambda: is_listening(port), "gunicorn")
+        yield WebServer(f"http://{address}", process)
