@@ -4,23 +4,23 @@ from sqlalchemy import bindparam
 
 from kaadi.auth.schemas import UserResponse
 from kaadi.auth.sessions import SessionUser
-from kaadi.db.models.transactions import Transaction, TransactionType
+from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.home.schemas import HomeResponse
 from kaadi.runtime import open_connection
 from kaadi.support.read_receipts import count_unread_replies
-from kaadi.transactions.records import SELECT_TRANSACTIONS
+from kaadi.transactions.newest import select_newest_transactions
 from kaadi.transactions.schemas import TransactionResponse
+from kaadi.transactions.scopes import WALLET_TYPES
 from kaadi.wallets.balances import read_wallet
 
 RECENT_TRANSACTION_COUNT = 5
 
-_SELECT_RECENT_TRANSACTIONS = (
-    SELECT_TRANSACTIONS.where(
-        Transaction.user_id == bindparam("user_id"), Transaction.type != TransactionType.CARD_SALE
-    )
-    .order_by(Transaction.created_at.desc(), Transaction.id.desc())
-    .limit(RECENT_TRANSACTION_COUNT)
-)
+_SELECT_RECENT_TRANSACTIONS = select_newest_transactions(
+    [Transaction.user_id == bindparam("user_id")],
+    types=WALLET_TYPES,
+    statuses=TransactionStatus,
+    limit=RECENT_TRANSACTION_COUNT,
+).order_by(Transaction.created_at.desc(), Transaction.id.desc())
 
 
 def read_home_summary(user: SessionUser) -> HomeResponse:

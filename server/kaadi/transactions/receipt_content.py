@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from kaadi.api.fields import format_national_phone
 from kaadi.clock import LAGOS
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
@@ -14,6 +15,7 @@ from kaadi.transactions.counterparties import (
     WalletCounterparty,
 )
 from kaadi.transactions.schemas import TransactionResponse
+from kaadi.wallets.amounts import format_naira
 
 _TYPE_LABELS = {
     TransactionType.CARD_FUND: "Wallet funding",
@@ -50,13 +52,13 @@ def build_receipt(transaction: TransactionResponse, owner_name: str | None) -> R
         **_describe_parties(transaction, owner_name),
         "Token": transaction.token and _group_digits(transaction.token),
         "Narration": transaction.narration,
-        "Fee": _format_naira(transaction.fee_kobo) if transaction.fee_kobo else None,
+        "Fee": format_naira(transaction.fee_kobo) if transaction.fee_kobo else None,
         "Date": f"{lagos_time.day} {lagos_time:%b %Y, %H:%M}",
         "Receipt no.": transaction.receipt_number,
     }
     return Receipt(
         title=_TYPE_LABELS[transaction.type],
-        amount=_format_naira(transaction.amount_kobo),
+        amount=format_naira(transaction.amount_kobo),
         status=transaction.status,
         status_label=_STATUS_LABELS[transaction.status],
         values_by_label={label: value for label, value in values_by_label.items() if value},
@@ -73,9 +75,17 @@ def _describe_parties(
         case CardCounterparty():
             return {"To": owner_name, "Card serial": _group_digits(party.serial)}
         case WalletCounterparty() if transaction.direction is Direction.CREDIT:
-            return {"To": owner_name, "From": party.full_name, "Phone": _format_phone(party.phone)}
+            return {
+                "To": owner_name,
+                "From": party.full_name,
+                "Phone": format_national_phone(party.phone),
+            }
         case WalletCounterparty():
-            return {"From": owner_name, "To": party.full_name, "Phone": _format_phone(party.phone)}
+            return {
+                "From": owner_name,
+                "To": party.full_name,
+                "Phone": format_national_phone(party.phone),
+            }
         case BankCounterparty():
             return {
                 "From": owner_name,
@@ -86,7 +96,7 @@ def _describe_parties(
         case PhoneCounterparty():
             return {
                 "From": owner_name,
-                "Phone": _format_phone(party.phone),
+                "Phone": format_national_phone(party.phone),
                 "Network": _NETWORK_NAMES[party.network],
                 "Plan": party.plan_name,
             }
@@ -98,15 +108,6 @@ def _describe_parties(
                 _CUSTOMER_REF_LABELS[party.category]: party.customer_ref,
                 "Customer": party.customer_name,
             }
-
-
-def _format_naira(amount_kobo: int) -> str:
-    naira, kobo = divmod(amount_kobo, 100)
-    return f"₦{naira:,}.{kobo:02}"
-
-
-def _format_phone(e164_phone: str) -> str:
-    return f"0{e164_phone[4:7]} {e164_phone[7:10]} {e164_phone[10:]}"
 
 
 def _group_digits(digits: str) -> str:

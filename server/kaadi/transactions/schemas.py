@@ -137,9 +137,7 @@ class StatisticsResponse(ApiModel):
     fee_kobo: int
     by_type: list[TypeTotal] = Field(description="Largest amount first.")
     by_day: list[DayTotal] = Field(description="Oldest first; omits days without transactions.")
-    by_denomination: list[DenominationTotal] = Field(
-        description="Sales, largest amount first."
-    )
+    by_denomination: list[DenominationTotal] = Field(description="Sales, largest amount first.")
     by_agent: list[AgentTotal] = Field(
         description="Largest amount first; empty unless the scope is a super agent's group."
     )

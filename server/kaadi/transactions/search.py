@@ -19,7 +19,10 @@ _NAME_KEYS = (
     "customerRef",
 )
 _NUMBER_KEYS = ("phone", "accountNumber", "customerRef", "serial")
-_NUMBER_PUNCTUATION = re.compile(r"(?<=234)\s*\(0\)|(?<=\+234)\s*0|[\s().+\-\u2010-\u2015]")
+# A zero after the country code, separators, and the direction marks around a copied number.
+_NUMBER_PUNCTUATION = re.compile(
+    r"(?<=234)\s*\(0\)|(?<=\+234)\s*0|[\s().+\-\u2010-\u2015\u202a-\u202e]"
+)
 
 _HOOKED_LETTERS = "ƁɓƊɗƘƙƳƴ"
 _PLAIN_LETTERS = "bbddkkyy"
@@ -27,10 +30,17 @@ _PLAIN_LETTERS = "bbddkkyy"
 _IGNORED_CHARACTERS = "\u0300\u0301\u0302\u0303\u0304\u0307\u0308\u030c\u0323\u0329'’ʼ"
 
 
+def is_receipt_number(search: str) -> bool:
+    """Require the prefix, because an eight-letter name also parses as a receipt number."""
+    return search.upper().startswith("KD") and parse_receipt_number(search) is not None
+
+
 def build_search_condition(search: str) -> ColumnElement[bool]:
+    sequence_number = parse_receipt_number(search)
+    if is_receipt_number(search):
+        return Transaction.sequence_number == sequence_number
     digits = _NUMBER_PUNCTUATION.sub("", search)
     condition = _match_number(digits) if digits.isdecimal() else _match_words(search.split())
-    sequence_number = parse_receipt_number(search)
     if sequence_number is None:
         return condition
     return condition | (Transaction.sequence_number == sequence_number)

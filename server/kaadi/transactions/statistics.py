@@ -1,6 +1,5 @@
 """Totals of successful transactions by type, Lagos day, denomination and agent."""
 
-from collections import defaultdict
 from datetime import timedelta
 from functools import cache
 from operator import itemgetter
@@ -10,8 +9,8 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Executable,
-    RowMapping,
     Uuid,
+    and_,
     bindparam,
     case,
     cast,
@@ -85,10 +84,9 @@ def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResp
         }
         rows = connection.execute(statement, parameters).mappings().all()
 
-    rows_by_dimension = defaultdict(list)
-    for row in rows:
-        rows_by_dimension[_get_dimension(row)].append(row)
-    (total,) = rows_by_dimension[None]
+    total = next(row for row in rows if row["is_grand_total"])
+    # In each row, only the dimension that it is grouped by has a value.
+    rows_by_dimension = {name: [row for row in rows if row[name]] for name in _DIMENSIONS}
     return StatisticsResponse(
         **total,
         total_kobo=total["amount_kobo"],
@@ -97,11 +95,6 @@ def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResp
         by_denomination=rows_by_dimension["denomination_kobo"],
         by_agent=[] if "user_id" in scope.owner_ids else rows_by_dimension["agent_id"],
     )
-
-
-def _get_dimension(row: RowMapping) -> str | None:
-    """Return the column that `row` is grouped by, or None for the grand total."""
-    return next((name for name in _DIMENSIONS if row[name] is not None), None)
 
 
 @cache
@@ -117,10 +110,12 @@ def _build_statement(
         TransactionScope.SALES: sales.subquery(),
         None: union_all(_WALLET_SUBTOTALS, sales).subquery(),
     }[scope_name].columns
+    dimensions = subtotals[_DIMENSIONS]
     is_credit = subtotals.direction == Direction.CREDIT
     return (
         select(
-            *subtotals[_DIMENSIONS],
+            *dimensions,
+            and_(*(func.grouping(column) == 1 for column in dimensions)).label("is_grand_total"),
             select(User.full_name).where(User.id == subtotals.agent_id).label("full_name"),
             _sum_column(subtotals.transaction_count).label("count"),
             _sum_column(subtotals.amount_kobo).label("amount_kobo"),
@@ -128,8 +123,8 @@ def _build_statement(
             _sum_column(case((~is_credit, subtotals.amount_kobo))).label("money_out_kobo"),
             _sum_column(subtotals.fee_kobo).label("fee_kobo"),
         )
-        .group_by(func.grouping_sets(*subtotals[_DIMENSIONS], tuple_()))
-        .order_by(desc("amount_kobo"), *subtotals[_DIMENSIONS])
+        .group_by(func.grouping_sets(*dimensions, tuple_()))
+        .order_by(desc("amount_kobo"), *dimensions)
     )
 
 

@@ -365,12 +365,16 @@ def upgrade() -> None:
     op.create_index(
         "ix_transactions_group_sales",
         "transactions",
-        ["super_agent_id", "created_at", "id"],
+        ["super_agent_id", "type", "status", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("super_agent_id IS NOT NULL"),
     )
     op.create_index(
-        "ix_transactions_history", "transactions", ["user_id", "created_at", "id"], unique=False
+        "ix_transactions_history",
+        "transactions",
+        ["user_id", "type", "status", "created_at", "id"],
+        unique=False,
+        postgresql_include=["direction", "amount_kobo", "fee_kobo"],
     )
     op.create_index(
         "ix_transactions_successful_payouts",

@@ -55,10 +55,22 @@ class Transaction(Base):
         CheckConstraint("amount_kobo > 0", "amount_positive"),
         CheckConstraint("fee_kobo >= 0", "fee_not_negative"),
         CheckConstraint("(status = 'pending') = (completed_at IS NULL)", "completed_when_final"),
-        Index("ix_transactions_history", "user_id", "created_at", "id"),
+        # One index per owner serves every filter: see kaadi.transactions.newest.
+        Index(
+            "ix_transactions_history",
+            "user_id",
+            "type",
+            "status",
+            "created_at",
+            "id",
+            # Statistics read these columns without visiting the table.
+            postgresql_include=["direction", "amount_kobo", "fee_kobo"],
+        ),
         Index(
             "ix_transactions_group_sales",
             "super_agent_id",
+            "type",
+            "status",
             "created_at",
             "id",
             postgresql_where=text("super_agent_id IS NOT NULL"),
