@@ -1,4 +1,4 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -37,6 +37,21 @@ export function StaleDataBanner({ query }: { query: UseQueryResult<unknown> }) {
       tone="warning"
       message={t("home.refreshFailed", { time: formatLastUpdate(query.dataUpdatedAt) })}
       action={{ label: t("common.tryAgain"), onPress: query.refetch }}
+    />
+  );
+}
+
+/** The footer of an infinite list. */
+export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  if (query.isPaused) return <Banner icon="offline" message={t("queryState.moreWhenOnline")} />;
+  if (!query.isFetchNextPageError || query.isFetching) return <SkeletonRows count={2} />;
+  return (
+    <Banner
+      tone="danger"
+      message={t("queryState.loadMoreFailed")}
+      action={{ label: t("common.tryAgain"), onPress: query.fetchNextPage }}
     />
   );
 }

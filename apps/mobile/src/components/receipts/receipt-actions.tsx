@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import type { Transaction } from "@/lib/api/types";
+import { openSupport } from "@/lib/support/support-link";
 import { spacing } from "@/lib/theme";
 
 import { ShareSheet } from "./share-sheet";
@@ -12,13 +12,6 @@ import { ShareSheet } from "./share-sheet";
 export function ReceiptActions({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation();
   const [isSharing, setIsSharing] = useState(false);
-
-  // `navigate` would push a second set of tabs above the receipt.
-  const reportProblem = () =>
-    router.dismissTo({
-      pathname: "/support",
-      params: { topic: "transaction", transactionId: transaction.id },
-    });
 
   return (
     <View style={styles.actions}>
@@ -32,7 +25,7 @@ export function ReceiptActions({ transaction }: { transaction: Transaction }) {
         variant="pill"
         icon="flag"
         label={t("receipt.actions.report")}
-        onPress={reportProblem}
+        onPress={() => openSupport({ topic: "transaction", transactionId: transaction.id })}
       />
       {isSharing && <ShareSheet transaction={transaction} onClose={() => setIsSharing(false)} />}
     </View>

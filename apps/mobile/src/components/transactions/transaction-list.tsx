@@ -4,8 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { QueryFallback, StaleDataBanner } from "@/components/query-state";
-import { Banner } from "@/components/ui/banner";
+import { NextPageStatus, QueryFallback, StaleDataBanner } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -14,6 +13,7 @@ import { hasErrorCode } from "@/lib/api/api-error";
 import { useIsOnline } from "@/lib/connectivity";
 import { formatRelativeDate, type LagosDate } from "@/lib/dates";
 import { type TransactionListParameters, useTransactionList } from "@/lib/queries/transaction-list";
+import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import { sizes, spacing } from "@/lib/theme";
 import { groupByDay, type HistoryItem } from "@/lib/transactions/day-groups";
 import { useClockValue } from "@/lib/use-clock-value";
@@ -31,6 +31,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
   const isOnline = useIsOnline();
   const [isNearStart, setIsNearStart] = useState(true);
   const query = useTransactionList(parameters, isNearStart);
+  const requestNextPage = useNextPageRequest(query);
   const refreshControl = useRefreshControl(async () => isOnline && query.refetch());
   const pages = query.data?.pages;
   const items = groupByDay(pages?.flatMap((page) => page.items) ?? []);
@@ -60,9 +61,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
           onScroll={({ nativeEvent }) =>
             setIsNearStart(nativeEvent.contentOffset.y < NEAR_START_OFFSET)
           }
-          onEndReached={() =>
-            query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()
-          }
+          onEndReached={requestNextPage}
           onEndReachedThreshold={1}
           ListFooterComponent={<NextPageStatus query={query} />}
           ListFooterComponentStyle={styles.padded}
@@ -112,20 +111,6 @@ function ListFallback({ query }: { query: UseInfiniteQueryResult }) {
   );
   return (
     <QueryFallback query={query} errorTitle={t("transactions.loadFailed")} skeleton={skeleton} />
-  );
-}
-
-function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  if (query.isPaused) return <Banner icon="offline" message={t("transactions.moreWhenOnline")} />;
-  if (!query.isFetchNextPageError || query.isFetching) return <SkeletonRows count={2} />;
-  return (
-    <Banner
-      tone="danger"
-      message={t("transactions.loadMoreFailed")}
-      action={{ label: t("common.tryAgain"), onPress: query.fetchNextPage }}
-    />
   );
 }
 

@@ -46,6 +46,4 @@ export const transactions = {
   allocateCards: "Allocate cards",
   noMatches: "Nothing matches your search or filters.",
   loadFailed: "We couldn’t load your transactions",
-  loadMoreFailed: "We couldn’t load older transactions.",
-  moreWhenOnline: "Older transactions will show when you’re back online.",
 } as const;
