@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeApi, neverRespond, refuse } from "./support/fake-api";
 import { BANK_COUNTERPARTY, buildTransaction } from "./support/fixtures";

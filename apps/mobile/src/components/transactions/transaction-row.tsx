@@ -39,7 +39,7 @@ function useSubtitle({ transaction, showsDate }: TransactionRowProps): string {
 
 export function TransactionRow(props: TransactionRowProps) {
   const { transaction, hasDivider = true } = props;
-  const { id, status, counterparty } = transaction;
+  const { id, counterparty } = transaction;
   const title = getListTitle(transaction);
   const subtitle = useSubtitle(props);
 
