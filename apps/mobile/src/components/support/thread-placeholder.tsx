@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { QueryFallback } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
 import { GroupedSection } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
-import { getErrorMessage } from "@/lib/error-messages";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import { spacing } from "@/lib/theme";
 
@@ -55,10 +54,17 @@ function PlaceholderContent({ query, onSelectTopic }: ThreadPlaceholderProps) {
       </EmptyState>
     );
   }
-  if (query.isError) {
-    const message = getErrorMessage(query.error);
-    return <ErrorState title={t("support.loadFailed")} message={message} onRetry={query.refetch} />;
-  }
+  return (
+    <QueryFallback
+      query={query}
+      errorTitle={t("support.loadFailed")}
+      skeleton={<ThreadSkeleton />}
+    />
+  );
+}
+
+function ThreadSkeleton() {
+  const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
       <View style={styles.ownMessage}>

@@ -31,7 +31,6 @@ export const profile = {
     remaining: "Left of today’s limit",
     usage: "{{used}} of {{limit}} used. Resets at midnight.",
     loadFailed: "We couldn’t load your limits",
-    offline: "Your limits will show when you’re back online.",
     limitsHeading: "Limits",
     daily: "Each day",
     maximumPayment: "Each payment",

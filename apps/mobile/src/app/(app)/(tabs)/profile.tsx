@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { LazyTab } from "@/components/navigation/lazy-tab";
-import { OfflineBanner } from "@/components/offline-banner";
 import { AccountActions } from "@/components/profile/account-actions";
 import { BiometricUnlockRow } from "@/components/profile/biometric-unlock-row";
 import { IdentityCard } from "@/components/profile/identity-card";
+import { StaleDataBanner } from "@/components/query-state";
 import { ContactRow } from "@/components/support/contact-row";
 import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
@@ -33,7 +33,7 @@ function ProfileScreen() {
 
   return (
     <TabScreen title={t("profile.title")} onRefresh={home.refetch}>
-      <OfflineBanner updatedAt={home.dataUpdatedAt} />
+      <StaleDataBanner query={home} />
       <IdentityCard />
       <GroupedSection title={t("profile.sections.wallet")}>
         <ListRow

@@ -1,0 +1,54 @@
+import {
+  createApiClient,
+  createCard,
+  createUser,
+  enterPin,
+  expect,
+  openApp,
+  pressButton,
+  readBody,
+  test,
+} from "./support";
+import { enterPartialCardPin, submitSerial } from "./support/card-recovery";
+import { getMessageField } from "./support/support-thread";
+
+test("a card with four unreadable digits funds the wallet", async ({ page }) => {
+  const customer = await createUser();
+  const { serial, cardPin } = await createCard({ valueKobo: 200_000 });
+  await openApp(page, customer, "/fund");
+
+  await pressButton(page, "Digits scratched off?");
+  await submitSerial(page, serial);
+  await enterPartialCardPin(page, `?${cardPin.slice(1, 7)}??${cardPin.slice(9, 15)}?`);
+  await pressButton(page, "Continue");
+  await enterPin(page, customer.transactionPin);
+
+  await expect(page.getByText("Added to your wallet")).toBeVisible();
+  const wallet = await readBody(createApiClient(customer).GET("/wallet"));
+  expect(wallet.balanceKobo).toBe(200_000);
+});
+
+test("wrong digits use one card entry attempt", async ({ page }) => {
+  const customer = await createUser();
+  const { serial } = await createCard({ valueKobo: 200_000 });
+  await openApp(page, customer, "/fund/recover");
+
+  await submitSerial(page, serial);
+  await enterPartialCardPin(page, "111122223333????");
+  await pressButton(page, "Continue");
+  await enterPin(page, customer.transactionPin);
+
+  await expect(page.getByText(/isn’t right.* 4 attempts left/)).toBeVisible();
+});
+
+test("a fifth unreadable digit leads to Support with the serial filled in", async ({ page }) => {
+  await openApp(page, await createUser(), "/fund/recover");
+  await submitSerial(page, "270100044191");
+
+  await enterPartialCardPin(page, "12?????");
+  await pressButton(page, "Ask support");
+
+  await expect(getMessageField(page)).toHaveValue(
+    "I can’t read the PIN on my scratch card. Its serial number is 2701 0004 4191.",
+  );
+});

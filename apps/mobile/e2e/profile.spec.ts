@@ -1,0 +1,122 @@
+import {
+  createApiClient,
+  createCard,
+  createUser,
+  enterPin,
+  expect,
+  openApp,
+  pressButton,
+  runOperatorCommand,
+  test,
+  type TestUser,
+} from "./support";
+import { getMessageField, readMessageBodies } from "./support/support-thread";
+
+async function buyAirtime(user: TestUser, transactionPin: string) {
+  const { data } = await createApiClient(user).POST("/airtime", {
+    body: {
+      reference: crypto.randomUUID(),
+      transactionPin,
+      phone: user.phone,
+      network: "mtn",
+      amountKobo: 50_000,
+    },
+  });
+  return data;
+}
+
+test("Profile shows the account, and the limits reflect today’s payments", async ({ page }) => {
+  const customer = await createUser({ balanceKobo: 100_000 });
+  await buyAirtime(customer, customer.transactionPin);
+  await openApp(page, customer, "/profile");
+  await expect(page.getByText("Amaka Obi")).toBeVisible();
+
+  await pressButton(page, /^Limits and fees/);
+
+  await expect(page.getByText("₦500 of ₦500,000 used. Resets at midnight.")).toBeVisible();
+});
+
+test("a changed PIN approves the next payment", async ({ page }) => {
+  const customer = await createUser({ balanceKobo: 100_000 });
+  await openApp(page, customer, "/profile");
+
+  await pressButton(page, "Change PIN");
+  await enterPin(page, customer.transactionPin);
+  await enterPin(page, "7391");
+  await enterPin(page, "7391");
+
+  await expect(page.getByText("Your PIN has been changed")).toBeVisible();
+  expect(await buyAirtime(customer, "7391")).toMatchObject({ status: "successful" });
+});
+
+test("a PIN forgotten during a payment is reset with the operator’s code", async ({ page }) => {
+  const customer = await createUser();
+  const { cardPin } = await createCard({ valueKobo: 100_000 });
+  await openApp(page, customer, "/fund");
+  await page.getByLabel("Card PIN", { exact: true }).fill(cardPin);
+  await pressButton(page, "Continue");
+  await pressButton(page, "Forgot PIN?");
+  const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", customer.phone);
+
+  await pressButton(page, "I have a reset code");
+  await page.getByLabel("Reset code").fill(commandOutput.split("\n")[0]);
+  await enterPin(page, "7391");
+  await enterPin(page, "7391");
+  await pressButton(page, "Done");
+  await pressButton(page, "Continue");
+  await enterPin(page, "7391");
+
+  await expect(page.getByText("Added to your wallet")).toBeVisible();
+});
+
+test("Forgot PIN opens Support with the request written", async ({ page }) => {
+  await openApp(page, await createUser(), "/profile");
+  await pressButton(page, "Forgot PIN");
+
+  await pressButton(page, "Message support");
+
+  await expect(getMessageField(page)).toHaveValue(
+    "I forgot my transaction PIN. Please help me reset it.",
+  );
+});
+
+test("with biometric unlock, the balance stays hidden until the prompt succeeds", async ({
+  page,
+}) => {
+  await openApp(page, await createUser(), "/profile");
+  page.once("dialog", (prompt) => prompt.accept());
+  await page.getByRole("switch", { name: "Fingerprint or face unlock" }).click();
+  await page.getByRole("tab", { name: "Home" }).click();
+  const hiddenBalance = page.getByRole("button", { name: /hidden/ });
+
+  page.once("dialog", (prompt) => prompt.dismiss());
+  await hiddenBalance.click();
+  await expect(hiddenBalance).toBeVisible();
+  page.once("dialog", (prompt) => prompt.accept());
+  await hiddenBalance.click();
+
+  await expect(page.getByRole("button", { name: /₦0\.00/ })).toBeVisible();
+});
+
+test("a request to close the account goes to support", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/profile");
+
+  await pressButton(page, "Close account");
+  await pressButton(page, "Write to support");
+  await pressButton(page, "Send message");
+
+  await expect.poll(() => readMessageBodies(customer)).toEqual(["Please close my Kaadi account."]);
+});
+
+test("signing out leaves none of the user’s data on the phone", async ({ page }) => {
+  await openApp(page, await createUser(), "/profile");
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain("balanceKobo");
+
+  await pressButton(page, "Sign out");
+  await pressButton(page, "Yes, sign out");
+
+  await expect(page).toHaveURL("/welcome");
+  await expect.poll(readStorage).not.toMatch(/balanceKobo|Amaka/);
+});

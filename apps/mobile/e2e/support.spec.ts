@@ -1,0 +1,172 @@
+import {
+  API_URL,
+  createUser,
+  expect,
+  openApp,
+  pressButton,
+  runOperatorCommand,
+  test,
+} from "./support";
+import { requestOtpCode } from "./support/sign-in";
+import {
+  attachPhoto,
+  createSupportMessage,
+  DAMAGED_PHOTO,
+  fillArea,
+  getMessageField,
+  readMessageBodies,
+  sendMessage,
+  sendStaffReply,
+} from "./support/support-thread";
+
+test("a missing-cards message reaches the operator with its area", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer);
+
+  await pressButton(page, "Can’t find scratch cards?");
+  await fillArea(page, "Enugu", "Nsukka");
+  await pressButton(page, "Add to message");
+  await sendMessage(page, "No agent has cards today.");
+
+  await expect(page.getByText(/^Sent · /)).toBeVisible();
+  expect(await runOperatorCommand("support", "show", customer.phone)).toContain(
+    "User (Can't find scratch cards)\nArea: Nsukka, Enugu\n> No agent has cards today.",
+  );
+});
+
+test("a reply appears live in the open thread", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/support");
+  await expect(page.getByText("How can we help?")).toBeVisible();
+
+  await sendStaffReply(customer, "Cards arrive at noon.");
+
+  await expect(page.getByText("Cards arrive at noon.")).toBeVisible();
+});
+
+test("a reply marks the Support tab until the thread is opened", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer);
+  const unreadMark = page.getByRole("tab", { name: "Support" }).getByText("1");
+
+  await sendStaffReply(customer, "Cards arrive at noon.");
+  await expect(unreadMark).toBeVisible();
+  await page.getByRole("tab", { name: "Support" }).click();
+
+  await expect(unreadMark).toBeHidden();
+});
+
+test("messages written offline survive a restart and are sent in order from Home", async ({
+  page,
+  context,
+}) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/support");
+  await expect(page.getByText("How can we help?")).toBeVisible();
+  await context.setOffline(true);
+  await sendMessage(page, "First");
+  await sendMessage(page, "Second");
+  await expect(page.getByText("Sends when you’re back online")).toBeVisible();
+
+  await page.goto("about:blank");
+  await context.setOffline(false);
+  await page.goto("/");
+
+  await expect.poll(() => readMessageBodies(customer)).toEqual(["First", "Second"]);
+});
+
+test("a message whose response is lost is stored and shown once", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/support");
+  await expect(page.getByText("How can we help?")).toBeVisible();
+  await page.route(
+    `${API_URL}/support/messages`,
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+
+  await sendMessage(page, "First");
+  await sendMessage(page, "Second");
+
+  await expect
+    .poll(() => readMessageBodies(customer), { timeout: 15_000 })
+    .toEqual(["First", "Second"]);
+  await expect(page.getByText("First")).toHaveCount(1);
+});
+
+test("a queued message is neither shown to nor sent as the next user", async ({ page }) => {
+  const [firstUser, secondUser] = [await createUser(), await createUser()];
+  await page.route(`${API_URL}/support/messages`, (route) => route.abort());
+  await openApp(page, firstUser, "/support");
+  await sendMessage(page, "Private question");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await pressButton(page, "Sign out");
+  await expect(page.getByText(/1 message to support hasn’t been sent/)).toBeVisible();
+  await pressButton(page, "Yes, sign out");
+  await page.unrouteAll();
+
+  await page.getByLabel("SMS code").fill(await requestOtpCode(page, secondUser.phone));
+  await page.getByRole("tab", { name: "Support" }).click();
+
+  await expect(page.getByText("How can we help?")).toBeVisible();
+  expect(await runOperatorCommand("support", "list")).not.toContain("Private question");
+});
+
+test("a photo is sent and shown again after a restart", async ({ page }) => {
+  await openApp(page, await createUser(), "/support");
+  await attachPhoto(page);
+  await pressButton(page, "Send message");
+  await expect(page.getByText(/^Sent · /)).toBeVisible();
+
+  await page.reload();
+  await pressButton(page, "View photo");
+
+  await expect(page.getByAltText("Attached photo")).toHaveJSProperty("naturalWidth", 1024);
+});
+
+test("a message with an unreadable photo keeps its text and can be sent without it", async ({
+  page,
+}) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/support");
+  await attachPhoto(page, DAMAGED_PHOTO);
+  await sendMessage(page, "My card is torn");
+  await expect(page.getByText(/^Not sent. We couldn’t read that photo/)).toBeVisible();
+
+  await pressButton(page, "Edit");
+  await pressButton(page, "Remove photo");
+  await pressButton(page, "Send message");
+
+  await expect.poll(() => readMessageBodies(customer)).toEqual(["My card is torn"]);
+});
+
+test("Report a problem attaches the transaction to the message", async ({ page }) => {
+  const customer = await createUser({ balanceKobo: 100_000 });
+  await openApp(page, customer);
+  await pressButton(page, /^Scratch card/);
+
+  await pressButton(page, "Report a problem");
+  await sendMessage(page, "I paid for ₦2,000.");
+
+  await expect(page.getByText(/^Sent · /)).toBeVisible();
+  expect(await runOperatorCommand("support", "show", customer.phone)).toMatch(
+    /Transaction: KD-\w{4}-\w{4} \(card_fund\)/,
+  );
+});
+
+test("a long thread opens at its end, and sending returns there", async ({ page }) => {
+  const customer = await createUser();
+  for (let index = 1; index <= 15; index++) {
+    await createSupportMessage(customer, `Question ${index}.\nSecond line.\nThird line.`);
+  }
+  await openApp(page, customer, "/support");
+  await expect(page.getByText("Question 15.")).toBeInViewport();
+  await page.getByText("Question 15.").hover();
+  await page.mouse.wheel(0, -3000);
+  await expect(page.getByText("Question 1.")).toBeInViewport();
+
+  await sendMessage(page, "Latest");
+
+  await expect(page.getByText(/^Sent · /)).toBeInViewport({ ratio: 1 });
+  await expect(getMessageField(page)).toBeEmpty();
+});
