@@ -45,7 +45,8 @@ def _downscale_image(image: Image.Image) -> Image.Image:
     # It also clips 16-bit samples to 255 instead of scaling them.
     if image.mode == "I;16":
         image = image.point(lambda sample: sample / 256).convert("L")
-    image.thumbnail(MAX_OUTPUT_SIZE)
+    # The smallest reducing_gap lets the JPEG decoder skip the most pixels.
+    image.thumbnail(MAX_OUTPUT_SIZE, reducing_gap=1.0)
     return image
 
 
