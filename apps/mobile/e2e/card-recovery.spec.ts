@@ -43,12 +43,12 @@ test("wrong digits use one card entry attempt", async ({ page }) => {
 
 test("a fifth unreadable digit leads to Support with the serial filled in", async ({ page }) => {
   await openApp(page, await createUser(), "/fund/recover");
-  await submitSerial(page, "270100044191");
+  await submitSerial(page, "270100044196");
 
   await enterPartialCardPin(page, "12?????");
   await pressButton(page, "Ask support");
 
   await expect(getMessageField(page)).toHaveValue(
-    "I can’t read the PIN on my scratch card. Its serial number is 2701 0004 4191.",
+    "I can’t read the PIN on my scratch card. Its serial number is 2701 0004 4196.",
   );
 });

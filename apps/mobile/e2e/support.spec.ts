@@ -13,7 +13,6 @@ import {
   createSupportMessage,
   DAMAGED_PHOTO,
   fillArea,
-  getMessageField,
   readMessageBodies,
   sendMessage,
   sendStaffReply,
@@ -154,19 +153,33 @@ test("Report a problem attaches the transaction to the message", async ({ page }
   );
 });
 
-test("a long thread opens at its end, and sending returns there", async ({ page }) => {
-  const customer = await createUser();
-  for (let index = 1; index <= 15; index++) {
-    await createSupportMessage(customer, `Question ${index}.\nSecond line.\nThird line.`);
-  }
-  await openApp(page, customer, "/support");
-  await expect(page.getByText("Question 15.")).toBeInViewport();
-  await page.getByText("Question 15.").hover();
-  await page.mouse.wheel(0, -3000);
-  await expect(page.getByText("Question 1.")).toBeInViewport();
+test.describe("in a thread of two pages", () => {
+  test.beforeEach(async ({ page }) => {
+    const customer = await createUser();
+    for (let index = 1; index <= 18; index++) {
+      await createSupportMessage(customer, `Question ${index}.\nSecond line.\nThird line.`);
+    }
+    await page.route(`${API_URL}/support/messages`, (route) =>
+      route.continue({ url: `${API_URL}/support/messages?limit=14` }),
+    );
+    await openApp(page, customer, "/support");
+    await expect(page.getByText("Question 18.")).toBeInViewport();
+    await page.getByText("Question 18.").hover();
+  });
 
-  await sendMessage(page, "Latest");
+  test("scrolling up loads the earlier messages", async ({ page }) => {
+    await expect(async () => {
+      await page.mouse.wheel(0, -1000);
+      await expect(page.getByText("Question 1.")).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  });
 
-  await expect(page.getByText(/^Sent · /)).toBeInViewport({ ratio: 1 });
-  await expect(getMessageField(page)).toBeEmpty();
+  test("sending returns to the end", async ({ page }) => {
+    await page.mouse.wheel(0, -500);
+    await expect(page.getByText("Question 18.")).not.toBeInViewport();
+
+    await sendMessage(page, "Latest");
+
+    await expect(page.getByText("Latest")).toBeInViewport({ ratio: 1 });
+  });
 });

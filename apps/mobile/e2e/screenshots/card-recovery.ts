@@ -9,7 +9,7 @@ import {
 } from "../support";
 import { enterPartialCardPin, submitSerial } from "../support/card-recovery";
 
-const SERIAL = "270100044191";
+const SERIAL = "270100044196";
 
 test("entering a damaged card", async ({ page }) => {
   await openApp(page, await createUser(), "/fund/recover");

@@ -23,7 +23,7 @@ test("first message", async ({ page }) => {
   await pressButton(page, /^State/);
   await captureScreen(page, "support-states");
 
-  await page.getByRole("radio", { name: "Abia" }).click();
+  await pressButton(page, "Abia");
   await fillArea(page, "Enugu", "Nsukka");
   await pressButton(page, "Add to message");
   await captureScreen(page, "support-draft-area");

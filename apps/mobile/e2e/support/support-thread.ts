@@ -38,7 +38,7 @@ export async function attachPhoto(page: Page, file: string | typeof DAMAGED_PHOT
 
 export async function fillArea(page: Page, stateName: string, locality: string): Promise<void> {
   await pressButton(page, /^State/);
-  await page.getByRole("radio", { name: stateName }).click();
+  await pressButton(page, stateName);
   await page.getByLabel("Town or area").fill(locality);
 }
 

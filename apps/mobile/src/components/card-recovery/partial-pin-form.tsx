@@ -48,6 +48,7 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
               label: t("cardRecovery.unreadableKey"),
               onPress: () => recovery.appendDigit(UNREADABLE_DIGIT),
             }}
+            disabled={payment.isOpen}
             onKeyPress={recovery.appendDigit}
             onDelete={recovery.deleteDigit}
           />

@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { OptionSheet } from "@/components/ui/option-sheet";
+import { Chip } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
 import { SelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { parseLocality } from "@/lib/support/draft";
 import { STATES } from "@/lib/support/states";
-
-const STATE_OPTIONS = STATES.map((name) => ({ value: name, label: name }));
+import { spacing } from "@/lib/theme";
 
 export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
   const { t } = useTranslation();
@@ -24,6 +25,27 @@ export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
     if (stateName && locality.value) onSubmit(`${locality.value}, ${stateName}`);
   }
 
+  function selectState(name: string) {
+    setStateName(name);
+    setIsPickerOpen(false);
+  }
+
+  if (isPickerOpen) {
+    return (
+      <Field label={t("support.area.statePlaceholder")}>
+        <View style={styles.states}>
+          {STATES.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === stateName}
+              onPress={() => selectState(name)}
+            />
+          ))}
+        </View>
+      </Field>
+    );
+  }
   return (
     <>
       <Text variant="detail" color="textSecondary" align="center">
@@ -40,7 +62,7 @@ export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
         label={t("support.area.locality")}
         placeholder={t("support.area.localityPlaceholder")}
         autoCapitalize="words"
-        autoComplete="postal-address-locality"
+        textContentType="addressCity"
         enterKeyHint="done"
         value={localityText}
         error={showsErrors && locality.problem ? t(`support.area.${locality.problem}`) : undefined}
@@ -48,14 +70,10 @@ export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
         onSubmitEditing={submitArea}
       />
       <Button label={t("support.area.attach")} onPress={submitArea} />
-      <OptionSheet
-        isOpen={isPickerOpen}
-        title={t("support.area.statePlaceholder")}
-        options={STATE_OPTIONS}
-        value={stateName}
-        onSelect={setStateName}
-        onClose={() => setIsPickerOpen(false)}
-      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  states: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: 2 },
+});

@@ -23,7 +23,12 @@ export function DraftAttachments({ composer: { draft, updateDraft } }: { compose
           aria-label={t("support.composer.removePhoto")}
           onPress={() => updateDraft({ photo: null })}
         >
-          <Image alt="" source={draft.photo.uri} cachePolicy="memory" style={styles.thumbnail} />
+          <Image
+            accessibilityLabel={t("support.photo.title")}
+            source={draft.photo.uri}
+            cachePolicy="memory"
+            style={styles.thumbnail}
+          />
           <View
             style={[styles.badge, { backgroundColor: colors.text, borderColor: colors.background }]}
           >
@@ -33,9 +38,12 @@ export function DraftAttachments({ composer: { draft, updateDraft } }: { compose
       )}
       {subject && (
         <Chip
-          {...subject}
+          icon={subject.icon}
+          label={subject.detail ?? subject.label}
           trailingIcon="close"
-          accessibilityLabel={t("support.composer.remove", { label: subject.label })}
+          accessibilityLabel={t("support.composer.remove", {
+            label: subject.detail ?? subject.label,
+          })}
           onPress={() => updateDraft(NO_SUBJECT)}
         />
       )}

@@ -27,7 +27,7 @@ export function MessageBubble({ item: { status, message } }: { item: ThreadItem 
   return (
     <View style={[styles.bubble, { backgroundColor: colors[fill] }]}>
       <MessagePhoto message={message} />
-      {(message.body !== "" || message.topic !== "other") && (
+      {(message.body !== "" || describeSubject(message)) && (
         <View style={styles.content}>
           <SubjectLabel subject={message} color={content} />
           {message.body !== "" && (
@@ -53,9 +53,10 @@ function SubjectLabel({ subject, color }: { subject: MessageSubject; color: Colo
 
   const label = (
     <View style={styles.subject}>
-      <Icon name={description.icon} size={16} color={color} />
+      <Icon name={description.icon} size={18} color={color} />
       <Text variant="caption" weight="medium" color={color} style={styles.subjectText}>
         {description.label}
+        {description.detail ? `\n${description.detail}` : null}
       </Text>
       {subject.transaction && <Icon name="chevronRight" size={16} color={color} />}
     </View>
@@ -64,7 +65,6 @@ function SubjectLabel({ subject, color }: { subject: MessageSubject; color: Colo
   const params = { id: subject.transaction.id };
   return (
     <Touchable
-      aria-label={description.label}
       onPress={() => router.push({ pathname: "/transaction/[id]", params })}
       style={styles.subjectButton}
     >
@@ -73,19 +73,10 @@ function SubjectLabel({ subject, color }: { subject: MessageSubject; color: Colo
   );
 }
 
-const CONTENT_PADDING = 10;
-
 const styles = StyleSheet.create({
   bubble: { maxWidth: "84%", borderRadius: radii.card, borderCurve: "continuous" },
-  content: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: CONTENT_PADDING },
-  subject: { flexDirection: "row", alignItems: "center", gap: 6, opacity: 0.88 },
+  content: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
+  subject: { flexDirection: "row", alignItems: "center", gap: spacing.sm, opacity: 0.88 },
   subjectText: { flexShrink: 1 },
-  // Negative margins give the label a full touch target without enlarging the bubble.
-  subjectButton: {
-    zIndex: 1,
-    minHeight: sizes.touchTarget,
-    justifyContent: "center",
-    marginVertical: -CONTENT_PADDING,
-    paddingVertical: CONTENT_PADDING,
-  },
+  subjectButton: { minHeight: sizes.touchTarget, justifyContent: "center" },
 });

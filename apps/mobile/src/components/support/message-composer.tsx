@@ -5,7 +5,7 @@ import { ErrorText } from "@/components/ui/error-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
-import { canSendDraft, countCharacters, MAX_BODY_LENGTH } from "@/lib/support/draft";
+import { canSendDraft, countCharacters, isDraftEmpty, MAX_BODY_LENGTH } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
 import { radii, sizes, spacing, useTheme } from "@/lib/theme";
 
@@ -39,7 +39,7 @@ export function MessageComposer({ composer, onSend }: MessageComposerProps) {
           onChangeText={(body) => composer.updateDraft({ body })}
           style={[styles.input, { backgroundColor: colors.surface }]}
         />
-        {(draft.body !== "" || draft.photo) && (
+        {!isDraftEmpty(draft) && (
           <IconButton
             variant="primary"
             icon="arrowUp"
@@ -56,20 +56,15 @@ export function MessageComposer({ composer, onSend }: MessageComposerProps) {
 
 function CharacterCounter({ characterCount }: { characterCount: number }) {
   const { t } = useTranslation();
-  const excessCount = characterCount - MAX_BODY_LENGTH;
+  const isTooLong = characterCount > MAX_BODY_LENGTH;
   const values = { characterCount, limit: MAX_BODY_LENGTH };
   return (
     <View style={styles.counter}>
-      {excessCount > 0 && (
-        <ErrorText
-          message={t("support.composer.tooLong", { count: excessCount })}
-          style={styles.error}
-        />
-      )}
+      {isTooLong && <ErrorText message={t("support.composer.tooLong")} style={styles.error} />}
       <Text
         isTabular
         variant="caption"
-        color={excessCount > 0 ? "danger" : "textSecondary"}
+        color={isTooLong ? "danger" : "textSecondary"}
         aria-label={t("support.composer.counterLabel", values)}
       >
         {t("support.composer.counter", values)}

@@ -56,7 +56,7 @@ export function MessagePhoto({ message }: { message: SupportMessage | OutboxMess
         ) : (
           <Image
             {...imageProps}
-            alt=""
+            accessibilityLabel={t("support.photo.title")}
             onError={() => setHasFailed(true)}
             style={StyleSheet.absoluteFill}
           />
@@ -73,7 +73,8 @@ export function MessagePhoto({ message }: { message: SupportMessage | OutboxMess
       >
         <Image
           {...imageProps}
-          alt={t("support.photo.label")}
+          accessible
+          accessibilityLabel={t("support.photo.label")}
           contentFit="contain"
           style={styles.fullSize}
         />

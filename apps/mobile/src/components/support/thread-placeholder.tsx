@@ -13,6 +13,7 @@ import { TopicRows, type TopicRowsProps } from "./topic-rows";
 
 interface ThreadPlaceholderProps extends TopicRowsProps {
   query: SupportMessagesQuery;
+  showsTopics: boolean;
 }
 
 /** Replaces the list while it has no message: loading, failed, offline or empty. */
@@ -24,7 +25,7 @@ export function ThreadPlaceholder(props: ThreadPlaceholderProps) {
   );
 }
 
-function PlaceholderContent({ query, onSelectTopic }: ThreadPlaceholderProps) {
+function PlaceholderContent({ query, showsTopics, onSelectTopic }: ThreadPlaceholderProps) {
   const { t } = useTranslation();
   if (query.data) {
     return (
@@ -37,9 +38,11 @@ function PlaceholderContent({ query, onSelectTopic }: ThreadPlaceholderProps) {
         >
           <ContactDetails />
         </EmptyState>
-        <GroupedSection>
-          <TopicRows onSelectTopic={onSelectTopic} />
-        </GroupedSection>
+        {showsTopics && (
+          <GroupedSection>
+            <TopicRows onSelectTopic={onSelectTopic} />
+          </GroupedSection>
+        )}
       </>
     );
   }

@@ -29,6 +29,10 @@ export function countCharacters(text: string): number {
   return [...normalizeBody(text)].length;
 }
 
+export function isDraftEmpty({ topic, body, photo }: Draft): boolean {
+  return topic === "other" && body === "" && photo === null;
+}
+
 export function canSendDraft({ body, photo }: Draft): boolean {
   const characterCount = countCharacters(body);
   return characterCount <= MAX_BODY_LENGTH && (characterCount > 0 || photo !== null);
@@ -60,15 +64,14 @@ export function describeSubject({
   topic,
   area,
   transaction,
-}: MessageSubject): { icon: IconName; label: string } | null {
-  if (transaction && "receiptNumber" in transaction) {
-    const label = `${formatNaira(transaction.amountKobo)} · ${transaction.receiptNumber}`;
-    return { icon: "bill", label };
+}: MessageSubject): { icon: IconName; label: string; detail: string | null } | null {
+  if (topic === "no_cards") {
+    return { icon: "location", label: i18n.t("support.topics.no_cards"), detail: area };
   }
-  if (topic === "other") return null;
-  const topicLabel = i18n.t(`support.topics.${topic}`);
-  return {
-    icon: topic === "no_cards" ? "location" : "bill",
-    label: area ? `${topicLabel} · ${area}` : topicLabel,
-  };
+  if (topic === "other" && !transaction) return null;
+  const detail =
+    transaction && "receiptNumber" in transaction
+      ? `${formatNaira(transaction.amountKobo)} · ${transaction.receiptNumber}`
+      : null;
+  return { icon: "bill", label: i18n.t("support.topics.transaction"), detail };
 }

@@ -36,11 +36,16 @@ export function useMarkRepliesRead(lastMessageId: string | undefined): void {
     mutationFn: (body: Schemas["ReadReceiptRequest"]) =>
       callApi(apiClient.POST("/support/read-receipts", { body })),
     retry: READ_RECEIPT_RETRY_COUNT,
-    onSuccess: (receipt) =>
+    onSuccess: (receipt) => {
       queryClient.setQueryData<Home>(
         queryKeys.home,
         (home) => home && { ...home, unreadSupportCount: receipt.unreadCount },
-      ),
+      );
+      // A reply that is still unread is newer than the loaded thread.
+      if (receipt.unreadCount > 0) {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.supportMessages });
+      }
+    },
   });
 
   useEffect(() => {

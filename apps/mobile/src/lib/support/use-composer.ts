@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,6 +21,7 @@ const EMPTY_LINK: Record<keyof SupportLink, undefined> = {
 
 /** Calls `onLink` during render, once per link, and then clears the route's parameters. */
 function useSupportLink(onLink: (link: SupportLink) => void): void {
+  const navigation = useNavigation<{ setParams: (params: SupportLink) => void }>();
   const link = useLocalSearchParams<SupportLink>();
   const linkKey = [link.topic, link.transactionId, link.draft, link.serial].join("");
   const [appliedLinkKey, setAppliedLinkKey] = useState("");
@@ -30,8 +31,8 @@ function useSupportLink(onLink: (link: SupportLink) => void): void {
   }
 
   useEffect(() => {
-    if (linkKey) router.setParams(EMPTY_LINK);
-  }, [linkKey]);
+    if (linkKey) navigation.setParams(EMPTY_LINK);
+  }, [linkKey, navigation]);
 }
 
 /** The message being written, and the sheet that adds a photo or a subject to it. */

@@ -29,7 +29,7 @@ export const profile = {
     title: "Limits and fees",
     summary: "{{amount}} left today",
     remaining: "Left of today’s limit",
-    usage: "{{used}} of {{limit}} used. Resets at midnight.",
+    usage: "{{used}} of {{limit}} used.\nResets at midnight.",
     loadFailed: "We couldn’t load your limits",
     limitsHeading: "Limits",
     daily: "Each day",

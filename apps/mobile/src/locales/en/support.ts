@@ -1,7 +1,7 @@
 export const support = {
   title: "Support",
   staffName: "Kaadi Support",
-  safetyNotice: "We will never ask for your PIN or SMS code.",
+  safetyNotice: "We never ask for your PIN or SMS code.",
   loadFailed: "We couldn’t load your messages",
   refreshFailed: "We couldn’t check for new replies.",
   olderFailed: "We couldn’t load earlier messages.",
@@ -26,8 +26,7 @@ export const support = {
     send: "Send message",
     counter: "{{characterCount}}/{{limit}}",
     counterLabel: "{{characterCount}} of {{limit}} characters",
-    tooLong_one: "1 character too long",
-    tooLong_other: "{{count}} characters too long",
+    tooLong: "Too long to send",
     remove: "Remove {{label}}",
     removePhoto: "Remove photo",
   },

@@ -16,6 +16,7 @@ import { useIsOnline } from "@/lib/connectivity";
 import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
 import { useSupportContacts } from "@/lib/support/contacts";
+import { isDraftEmpty } from "@/lib/support/draft";
 import { useOutbox } from "@/lib/support/outbox-provider";
 import { useMarkRepliesRead, useSupportMessages } from "@/lib/support/queries";
 import { buildThreadItems } from "@/lib/support/thread-items";
@@ -66,21 +67,24 @@ function SupportScreen() {
           />
         </>
       }
-      header={
-        <View style={styles.notice}>
-          {notice ? (
-            <Banner tone="accent" message={notice} />
-          ) : (
-            <ThreadNotice query={query} hasMessages={hasMessages} />
-          )}
-        </View>
-      }
+      contentStyle={styles.content}
       footer={<MessageComposer composer={composer} onSend={sendMessage} />}
     >
+      <View style={styles.notice}>
+        {notice ? (
+          <Banner tone="accent" message={notice} />
+        ) : (
+          <ThreadNotice query={query} hasMessages={hasMessages} />
+        )}
+      </View>
       {hasMessages ? (
         <MessageList ref={listRef} items={items} query={query} onEdit={composer.editMessage} />
       ) : (
-        <ThreadPlaceholder query={query} onSelectTopic={composer.setAttachmentStep} />
+        <ThreadPlaceholder
+          query={query}
+          showsTopics={isDraftEmpty(composer.draft)}
+          onSelectTopic={composer.setAttachmentStep}
+        />
       )}
       <AttachmentSheet composer={composer} />
     </TabScreen>
@@ -88,5 +92,7 @@ function SupportScreen() {
 }
 
 const styles = StyleSheet.create({
+  // With large text and the keyboard open, the composer needs the space of the notice too.
+  content: { overflow: "hidden" },
   notice: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
 });

@@ -1,0 +1,101 @@
+import { screen } from "@testing-library/react-native";
+
+import { createFakeApi, refuse } from "./support/fake-api";
+import { buildTransaction, buildUser } from "./support/fixtures";
+import { enterPin, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+
+const SUPPORT_DRAFT =
+  "I can’t read the PIN on my scratch card. Its serial number is 2701 0004 4196.";
+
+async function enterCard(partialCardPin: string) {
+  await fillField("Serial number", "2701-0004-4196");
+  await pressButton("Continue");
+  for (const digit of partialCardPin) await pressButton(digit === "?" ? "Can’t read" : digit);
+}
+
+async function submitCard() {
+  await enterCard("?8210??75512660?");
+  await pressButton("Continue");
+  await enterPin("2580");
+}
+
+test("the serial and the partial PIN fund the wallet", async () => {
+  const { api } = await renderApp({ url: "/fund/recover" });
+  api.on("POST /cards/recover", () => buildTransaction());
+
+  await submitCard();
+
+  expect(await screen.findByText("Added to your wallet")).toBeVisible();
+  expect(api.getRequests("POST /cards/recover")).toMatchObject([
+    {
+      body: { serial: "270100044196", partialCardPin: "?8210??75512660?", transactionPin: "2580" },
+    },
+  ]);
+});
+
+test("a miss keeps the entered digits", async () => {
+  const { api } = await renderApp({ url: "/fund/recover" });
+  api.on("POST /cards/recover", () => refuse("CARD_INVALID", { attemptsRemaining: 4 }));
+  await submitCard();
+
+  await pressButton("Go back");
+
+  expect(screen.getByText("16 of 16 digits")).toBeVisible();
+});
+
+test("a mistyped serial is caught before any digit of the PIN is entered", async () => {
+  await renderApp({ url: "/fund/recover" });
+
+  await fillField("Serial number", "270100044192");
+  await pressButton("Continue");
+
+  expect(screen.getByText("That serial number isn’t right. Check each digit.")).toBeVisible();
+});
+
+test("a fifth unreadable digit leads to Support with the serial and no PIN digits", async () => {
+  await renderApp({ url: "/fund/recover" });
+  await enterCard("48?????");
+
+  await pressButton("Ask support");
+
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(SUPPORT_DRAFT);
+});
+
+test("a badly damaged card goes to Support straight from the serial", async () => {
+  await renderApp({ url: "/fund/recover" });
+  await fillField("Serial number", "270100044196");
+
+  await pressButton("More than 4 digits missing?");
+
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(SUPPORT_DRAFT);
+});
+
+test("Delete removes the last digit", async () => {
+  await renderApp({ url: "/fund/recover" });
+  await enterCard("4?8");
+
+  await pressButton("Delete");
+
+  expect(screen.getByLabelText("Card PIN so far: 4 missing")).toBeVisible();
+});
+
+test("a card entry lock disables Continue", async () => {
+  const api = createFakeApi();
+  api.home.user = buildUser({
+    cardEntryLockedUntil: new Date(Date.now() + 3_600_000).toISOString(),
+  });
+  await renderApp({ api, url: "/fund/recover" });
+
+  await enterCard("?8210??75512660?");
+
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("going offline disables Continue", async () => {
+  await renderApp({ url: "/fund/recover" });
+  await enterCard("?8210??75512660?");
+
+  await setOnline(false);
+
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});

@@ -1,0 +1,97 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import { createFakeApi } from "./support/fake-api";
+import { createFakeDevice } from "./support/fake-device";
+import { buildWallet } from "./support/fixtures";
+import { fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+
+const BIOMETRIC_LABEL = "Fingerprint or face unlock";
+
+test("Profile shows the name, phone number and role", async () => {
+  await renderApp({ url: "/profile", role: "super_agent" });
+
+  expect(await screen.findByText("Amaka Obi")).toBeVisible();
+  expect(screen.getByText("0803 000 0001")).toBeVisible();
+  expect(screen.getByText("Super agent")).toBeVisible();
+});
+
+test("the limits screen shows how much of today’s limit is used", async () => {
+  const api = createFakeApi();
+  api.home.wallet = buildWallet({ remainingDailyLimitKobo: 37_250_000 });
+  await renderApp({ api, url: "/profile" });
+
+  await pressButton(/₦372,500.00 left today/);
+
+  expect(await screen.findByText("₦127,500 of ₦500,000 used. Resets at midnight.")).toBeVisible();
+});
+
+test.each([
+  ["Up to ₦5,000", /₦10\.00$/],
+  ["Up to ₦50,000", /₦25\.00$/],
+  ["Above ₦50,000", /₦50\.00$/],
+])("the fee tier %s shows the server’s fee", async (label, expectedFee) => {
+  await renderApp({ url: "/limits" });
+
+  expect((await screen.findByText(label)).parent).toHaveTextContent(expectedFee);
+});
+
+test.each([true, false])(
+  "after a biometric prompt that returns %s, the switch matches",
+  async (isAuthenticated) => {
+    const { device } = await renderApp({ url: "/profile" });
+    device.biometrics.authenticate.mockResolvedValue(isAuthenticated);
+
+    await fireEvent(await screen.findByLabelText(BIOMETRIC_LABEL), "valueChange", true);
+
+    expect(screen.getByLabelText(BIOMETRIC_LABEL)).toHaveProp(
+      Platform.OS === "android" ? "on" : "value",
+      isAuthenticated,
+    );
+  },
+);
+
+test("without an enrolled fingerprint or face, an explanation replaces the switch", async () => {
+  const device = createFakeDevice();
+  device.biometrics.isAvailable.mockResolvedValue(false);
+
+  await renderApp({ device, url: "/profile" });
+
+  expect(await screen.findByText("Set one up in your phone’s settings first")).toBeVisible();
+  expect(screen.queryByLabelText(BIOMETRIC_LABEL)).toBeNull();
+});
+
+test.each([
+  ["Yes, sign out", "/welcome"],
+  ["Cancel", "/profile"],
+])("answering the sign-out question with %s leads to %s", async (answer, expectedPathname) => {
+  const app = await renderApp({ url: "/profile" });
+
+  await pressButton("Sign out");
+  await pressButton(answer);
+
+  expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test("signing out warns about an unsent message", async () => {
+  await renderApp({ url: "/support" });
+  await setOnline(false);
+  await fillField("Message", "Hello");
+  await pressButton("Send message");
+  await fireEvent.press(screen.getByLabelText("Profile tab"));
+
+  await pressButton("Sign out");
+
+  expect(screen.getByText(/^1 message to support hasn’t been sent/)).toBeOnTheScreen();
+});
+
+test("closing the account opens Support with the request written", async () => {
+  await renderApp({ url: "/profile" });
+
+  await pressButton("Close account");
+  await pressButton("Write to support");
+
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(
+    "Please close my Kaadi account.",
+  );
+});
