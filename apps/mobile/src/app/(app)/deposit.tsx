@@ -2,6 +2,7 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RecipientChips } from "@/components/beneficiaries/recipient-chips";
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { CardPinField } from "@/components/cards/card-pin-field";
 import { DepositAction } from "@/components/cards/deposit-action";
@@ -31,6 +32,13 @@ export default function DepositScreen() {
     >
       <Stack.Screen options={{ title: t("cards.deposit.title") }} />
       <OfflineBanner />
+      <RecipientChips
+        kind="bank"
+        isSelected={({ bankCode, accountNumber }) =>
+          bankCode === account.bank?.code && accountNumber === account.accountNumberText
+        }
+        onSelect={account.fill}
+      />
       <BankAccountFields form={account} />
       <CardPinField form={card} autoFocus={initialAccount.accountNumber !== undefined} />
       <CardLockBanner />

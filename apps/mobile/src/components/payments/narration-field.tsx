@@ -6,7 +6,9 @@ import { parseNarration } from "@/lib/payments/narration";
 
 interface NarrationFieldProps {
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
 }
 
 export function NarrationField(props: NarrationFieldProps) {

@@ -27,11 +27,17 @@ function getMinimumKobo(type: WalletPaymentType, config: Config): number {
   return type === "airtime" ? config.minAirtimeKobo : 0;
 }
 
+export function getAmountBounds(type: WalletPaymentType, config: Config, range: AmountRange) {
+  return {
+    minimumKobo: Math.max(getMinimumKobo(type, config), range.minimumKobo ?? 0),
+    maximumKobo: Math.min(config.maxPaymentKobo, range.maximumKobo ?? Infinity),
+  };
+}
+
 /** Returns the refusal that the server would give, so that it is shown before the PIN is asked. */
 export function predictRefusal(input: AmountCheckInput): ApiError | null {
   const { type, amountKobo, config, wallet } = input;
-  const minimumKobo = Math.max(getMinimumKobo(type, config), input.minimumKobo ?? 0);
-  const maximumKobo = Math.min(config.maxPaymentKobo, input.maximumKobo ?? Infinity);
+  const { minimumKobo, maximumKobo } = getAmountBounds(type, config, input);
   if (amountKobo < minimumKobo) {
     return new ApiError("AMOUNT_BELOW_MINIMUM", { limitKobo: minimumKobo });
   }

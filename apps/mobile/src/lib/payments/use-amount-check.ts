@@ -1,19 +1,46 @@
+import type { Wallet } from "@/lib/api/types";
 import { useBalanceVisibility } from "@/lib/balance-privacy";
 import { useIsOnline } from "@/lib/connectivity";
 import { getErrorMessage } from "@/lib/error-messages";
+import { i18n } from "@/lib/i18n";
+import { formatNairaShort } from "@/lib/money";
 import { useConfig } from "@/lib/queries/config";
 import { useWallet } from "@/lib/queries/home";
 
-import { type AmountRange, calculateFee, predictRefusal, type WalletPaymentType } from "./limits";
+import {
+  type AmountRange,
+  calculateFee,
+  getAmountBounds,
+  predictRefusal,
+  type WalletPaymentType,
+} from "./limits";
+import { usePaymentStore } from "./payment-provider";
 
 export interface AmountCheck {
+  amountKobo?: number;
   /** The fee and the total are undefined without an amount, and until the fees have loaded. */
   feeKobo?: number;
   totalKobo?: number;
   /** For display: undefined while the balance is unknown or hidden. */
   balanceKobo?: number;
+  limitsHint?: string;
   errorMessage?: string;
+  isBelowMinimum?: boolean;
   isPayable: boolean;
+}
+
+/** Names the daily limit only when it is the stricter one. */
+function formatLimitsHint(
+  { minimumKobo, maximumKobo }: ReturnType<typeof getAmountBounds>,
+  wallet: Wallet | undefined,
+): string {
+  const range = i18n.t(minimumKobo > 0 ? "payments.limits.range" : "payments.limits.maximum", {
+    minimum: formatNairaShort(minimumKobo),
+    maximum: formatNairaShort(maximumKobo),
+  });
+  if (!wallet || wallet.remainingDailyLimitKobo >= maximumKobo) return range;
+  const remaining = formatNairaShort(wallet.remainingDailyLimitKobo);
+  return i18n.t("payments.limits.remainingToday", { range, remaining });
 }
 
 export function useAmountCheck(
@@ -24,20 +51,27 @@ export function useAmountCheck(
   const { data: config, error: configError } = useConfig();
   const wallet = useWallet();
   const isOnline = useIsOnline();
+  // A live event can deliver a payment's own debit before its response.
+  const isSending = usePaymentStore().state.status === "sending";
   const balanceKobo = useBalanceVisibility().isHidden ? undefined : wallet?.balanceKobo;
 
-  if (!config && configError) {
-    return { balanceKobo, errorMessage: getErrorMessage(configError), isPayable: false };
+  if (!config) {
+    const errorMessage = configError ? getErrorMessage(configError) : undefined;
+    return { amountKobo, balanceKobo, errorMessage, isPayable: false };
   }
-  if (!config || !amountKobo) return { balanceKobo, isPayable: false };
+  const limitsHint = formatLimitsHint(getAmountBounds(type, config, range), wallet);
+  if (!amountKobo) return { balanceKobo, limitsHint, isPayable: false };
 
   const feeKobo = calculateFee(type, amountKobo, config);
   const refusal = predictRefusal({ ...range, type, amountKobo, config, wallet });
   return {
+    amountKobo,
     feeKobo,
     totalKobo: amountKobo + feeKobo,
     balanceKobo,
-    errorMessage: refusal ? getErrorMessage(refusal) : undefined,
+    limitsHint,
+    errorMessage: refusal && !isSending ? getErrorMessage(refusal) : undefined,
+    isBelowMinimum: refusal?.code === "AMOUNT_BELOW_MINIMUM",
     isPayable: isOnline && !refusal,
   };
 }

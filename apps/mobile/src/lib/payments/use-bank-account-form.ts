@@ -2,6 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useState } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
+import type { Schemas } from "@/lib/api/types";
 import {
   ACCOUNT_NUMBER_LENGTH,
   type Bank,
@@ -18,10 +19,7 @@ interface BankAccount {
   accountNumber: string;
 }
 
-export interface VerifiedBankAccount extends BankAccount {
-  bankName: string;
-  accountName: string;
-}
+export type VerifiedBankAccount = Schemas["BankCounterparty"];
 
 export interface BankAccountForm {
   accountNumberText: string;
@@ -37,7 +35,9 @@ export interface BankAccountForm {
   fill: (account: BankAccount) => void;
 }
 
-function useBankAccountLookup(body: BankAccount | undefined): UseQueryResult<VerifiedBankAccount> {
+export function useBankAccountLookup(
+  body: BankAccount | undefined,
+): UseQueryResult<VerifiedBankAccount> {
   return useQuery({
     queryKey: queryKeys.lookup("bankAccount", { ...body }),
     queryFn: body

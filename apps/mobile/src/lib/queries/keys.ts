@@ -9,6 +9,8 @@ export const queryKeys = {
   transactionList: (filters: object = {}) => ["transactionList", filters] as const,
   statistics: (parameters: object = {}) => ["statistics", parameters] as const,
   beneficiaries: ["beneficiaries"],
+  plans: ["plans"],
+  billers: (category: string) => ["billers", category] as const,
   lookup: (kind: string, parameters: object) => ["lookup", kind, parameters] as const,
   paymentOutcome: (attempt: object | undefined) => ["paymentOutcome", attempt] as const,
 } as const;
@@ -16,8 +18,10 @@ export const queryKeys = {
 /** First elements of the keys that are saved for offline use. No such query may hold a secret. */
 export const PERSISTED_QUERY_ROOTS: readonly unknown[] = [
   "beneficiaries",
+  "billers",
   "config",
   "home",
+  "plans",
   "statistics",
   "supportMessages",
   "transaction",

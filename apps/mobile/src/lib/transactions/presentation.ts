@@ -57,10 +57,13 @@ export function getTransactionTitle(transaction: Transaction): string {
 }
 
 /** Banks return names in capitals. A list shows them in title case, and a receipt verbatim. */
+export function formatAccountName(name: string): string {
+  return name.toLowerCase().replace(/(^|[\s(./-])[^\s(]/g, (initial) => initial.toUpperCase());
+}
+
 export function getListTitle(transaction: Transaction): string {
   const title = getTransactionTitle(transaction);
-  if (transaction.counterparty.kind !== "bank") return title;
-  return title.toLowerCase().replace(/(^|[\s(./-])[^\s(]/g, (initial) => initial.toUpperCase());
+  return transaction.counterparty.kind === "bank" ? formatAccountName(title) : title;
 }
 
 function getTopUpTitle(network: string, planName: string | null): string {

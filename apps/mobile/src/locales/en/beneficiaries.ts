@@ -1,1 +1,18 @@
-export const beneficiaries = {} as const;
+export const beneficiaries = {
+  recent: "Recent",
+  saved: "Saved",
+  title: "Saved recipients",
+  search: "Search by name or number",
+  empty: "People you pay will show here for next time.",
+  noMatch: "No saved recipient matches that.",
+  loadFailed: "We couldn’t load your saved recipients",
+  loadMoreFailed: "We couldn’t load the rest of the list.",
+  edit: "Rename or remove {{name}}",
+  editTitle: "Edit recipient",
+  nickname: "Nickname",
+  nicknamePlaceholder: "Like Mum or Shop",
+  nicknameHint: "Only you can see it.",
+  remove: "Remove",
+  removalTitle: "Remove {{name}}?",
+  removalMessage: "Your past payments stay in your transactions.",
+} as const;

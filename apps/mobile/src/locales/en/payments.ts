@@ -1,5 +1,18 @@
 export const payments = {
   confirmation: "Confirm payment",
+  amount: "Amount",
+  balance: "Balance {{balance}}",
+  limits: {
+    range: "{{minimum}} to {{maximum}}",
+    maximum: "Up to {{maximum}}",
+    remainingToday: "{{range}} · {{remaining}} left today",
+  },
+  phone: {
+    label: "Phone number",
+    placeholder: "0803 000 0000",
+    clear: "Clear the number",
+  },
+  repeatLoadFailed: "We couldn’t load that payment",
   fee: "Fee",
   free: "Free",
   total: "Total",

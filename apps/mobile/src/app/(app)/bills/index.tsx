@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+
+import { PaymentRoute } from "@/components/payments/payment-route";
+import { BillStep } from "@/components/purchases/bill-step";
+import { BillerStep } from "@/components/purchases/biller-step";
+import type { Transaction } from "@/lib/api/types";
+
+function renderForm(payment?: Transaction) {
+  if (payment?.counterparty.kind !== "biller") return <BillerStep />;
+  const { billerCode, billerName, category, customerRef, planCode } = payment.counterparty;
+  return (
+    <BillStep
+      biller={{ code: billerCode, name: billerName, category }}
+      draft={{ customerRef, planCode, amountKobo: payment.amountKobo }}
+    />
+  );
+}
+
+export default function BillsScreen() {
+  const { t } = useTranslation();
+  return <PaymentRoute title={t("purchases.bills.title")} renderForm={renderForm} />;
+}

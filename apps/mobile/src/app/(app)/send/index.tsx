@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { PaymentRoute } from "@/components/payments/payment-route";
+import { AmountStep } from "@/components/send/amount-step";
+import { RecipientStep } from "@/components/send/recipient-step";
+import type { Transaction } from "@/lib/api/types";
+import { formatAmountText } from "@/lib/payments/use-amount-form";
+import type { TransferDraft } from "@/lib/send/recipients";
+
+export default function SendScreen() {
+  const { t } = useTranslation();
+  const { amountText, narrationText } = useLocalSearchParams<TransferDraft>();
+
+  function renderForm(payment?: Transaction) {
+    if (payment?.counterparty.kind !== "wallet" && payment?.counterparty.kind !== "bank") {
+      return <RecipientStep draft={{ amountText, narrationText }} />;
+    }
+    const draft = {
+      amountText: formatAmountText(payment.amountKobo),
+      narrationText: payment.narration ?? "",
+    };
+    return <AmountStep address={payment.counterparty} draft={draft} />;
+  }
+
+  return <PaymentRoute title={t("send.title")} renderForm={renderForm} />;
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Sheet } from "@/components/ui/sheet";
+import type { Beneficiary, BeneficiaryKind, RecipientPickerProps } from "@/lib/beneficiaries/types";
+
+import { BeneficiaryEditor } from "./beneficiary-editor";
+import { BeneficiaryList } from "./beneficiary-list";
+
+interface BeneficiarySheetProps<Kind extends BeneficiaryKind> extends RecipientPickerProps<Kind> {
+  /** Opens this recipient's editor instead of the list. */
+  initialBeneficiary?: Beneficiary;
+  onClose: () => void;
+}
+
+/** Shows the list and the editor in one sheet, because iOS presents one modal at a time. */
+export function BeneficiarySheet<Kind extends BeneficiaryKind>({
+  kind,
+  initialBeneficiary,
+  onSelect,
+  onClose,
+}: BeneficiarySheetProps<Kind>) {
+  const { t } = useTranslation();
+  const [editedBeneficiary, setEditedBeneficiary] = useState(initialBeneficiary);
+
+  return (
+    <Sheet
+      isOpen
+      isFullHeight={!editedBeneficiary}
+      title={t(editedBeneficiary ? "beneficiaries.editTitle" : "beneficiaries.title")}
+      onClose={onClose}
+    >
+      {editedBeneficiary ? (
+        <BeneficiaryEditor
+          beneficiary={editedBeneficiary}
+          onDone={initialBeneficiary ? onClose : () => setEditedBeneficiary(undefined)}
+        />
+      ) : (
+        <BeneficiaryList
+          kind={kind}
+          onEdit={setEditedBeneficiary}
+          onSelect={(recipient) => {
+            onClose();
+            onSelect(recipient);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,118 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { RecentRecipients } from "@/components/beneficiaries/recent-recipients";
+import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { Avatar } from "@/components/ui/avatar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useBeneficiaries } from "@/lib/beneficiaries/queries";
+import type { Recipient } from "@/lib/beneficiaries/types";
+import {
+  BILL_CATEGORIES,
+  type BillCategory,
+  type Biller,
+  useBillers,
+} from "@/lib/purchases/catalogue";
+import { spacing } from "@/lib/theme";
+
+import { OptionGrid, OptionTile } from "./option-tile";
+
+const MAX_RECENT_COUNT = 3;
+
+export type BillParameters = Pick<Recipient<"biller">, "category" | "billerCode"> &
+  Partial<Pick<Recipient<"biller">, "customerRef" | "planCode">>;
+
+function openBill({ category, billerCode, customerRef, planCode }: BillParameters): void {
+  router.navigate({
+    pathname: "/bills/[billerCode]",
+    params: { category, billerCode, customerRef, planCode },
+  });
+}
+
+export function BillerStep() {
+  const { t } = useTranslation();
+  const [category, setCategory] = useState<BillCategory>("electricity");
+  const billersQuery = useBillers(category);
+  const { beneficiaries } = useBeneficiaries("biller");
+  const recentBeneficiaries = beneficiaries
+    .filter(({ recipient }) => recipient.category === category)
+    .slice(0, MAX_RECENT_COUNT);
+
+  return (
+    <Screen onRefresh={billersQuery.refetch}>
+      <StaleDataBanner query={billersQuery} />
+      <OptionGrid label={t("purchases.bills.category")}>
+        {BILL_CATEGORIES.map((option) => (
+          <OptionTile
+            key={option}
+            label={t(`purchases.bills.categories.${option}`)}
+            isSelected={option === category}
+            columnCount={BILL_CATEGORIES.length}
+            style={{ paddingVertical: spacing.md }}
+            onSelect={() => setCategory(option)}
+          >
+            <Icon name={option} size={26} />
+            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`purchases.bills.categories.${option}`)}
+            </Text>
+          </OptionTile>
+        ))}
+      </OptionGrid>
+      <RecentRecipients kind="biller" beneficiaries={recentBeneficiaries} onSelect={openBill} />
+      <BillerList category={category} />
+    </Screen>
+  );
+}
+
+function BillerList({ category }: { category: BillCategory }) {
+  const { t } = useTranslation();
+  const query = useBillers(category);
+  const billers = query.data;
+
+  if (!billers) return <BillersFallback query={query} />;
+  if (billers.length === 0) {
+    return (
+      <EmptyState
+        icon={category}
+        message={t("purchases.bills.noBillers")}
+        action={{ label: t("common.tryAgain"), onPress: query.refetch }}
+      />
+    );
+  }
+  return (
+    <View>
+      <SectionHeader title={t("purchases.bills.billers")} />
+      {billers.map(({ code, name }, index) => (
+        <ListRow
+          key={code}
+          title={name}
+          accessibilityLabel={name}
+          leading={<Avatar name={name} tone="monogram" />}
+          hasChevron
+          hasDivider={index < billers.length - 1}
+          onPress={() => openBill({ category, billerCode: code })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function BillersFallback({ query }: { query: UseQueryResult<Biller[]> }) {
+  const { t } = useTranslation();
+  return (
+    <QueryFallback
+      query={query}
+      errorTitle={t("purchases.bills.loadFailed")}
+      skeleton={<SkeletonRows />}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { PropsWithChildren } from "react";
+import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
+
+import { Touchable } from "@/components/ui/touchable";
+import { radii, spacing, useTheme } from "@/lib/theme";
+
+const CELL_PADDING = spacing.xs;
+
+export function OptionGrid({ label, children }: PropsWithChildren<{ label: string }>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {children}
+    </View>
+  );
+}
+
+interface OptionTileProps extends PropsWithChildren {
+  label: string;
+  isSelected: boolean;
+  columnCount: number;
+  style?: ViewProps["style"];
+  onSelect: () => void;
+}
+
+/** A radio button in an `OptionGrid`, outlined while it is selected. */
+export function OptionTile({
+  label,
+  isSelected,
+  columnCount,
+  style,
+  onSelect,
+  children,
+}: OptionTileProps) {
+  const { colors } = useTheme();
+  const tileColors = isSelected
+    ? { backgroundColor: colors.background, borderColor: colors.text }
+    : { backgroundColor: colors.surface, borderColor: colors.surface };
+
+  return (
+    <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
+      <Touchable
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        style={[styles.tile, tileColors, style]}
+        onPress={() => {
+          Keyboard.dismiss();
+          onSelect();
+        }}
+      >
+        {children}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderWidth: 1.5,
+    borderRadius: radii.card,
+    borderCurve: "continuous",
+  },
+});

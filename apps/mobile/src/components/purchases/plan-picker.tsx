@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Field } from "@/components/ui/field";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
+import { formatNaira } from "@/lib/money";
+import {
+  describePlan,
+  formatValidity,
+  groupPlansByValidity,
+  type Plan,
+  type PlanGroup,
+} from "@/lib/purchases/plans";
+import type { PlanSelection } from "@/lib/purchases/use-plan-selection";
+import { spacing } from "@/lib/theme";
+
+import { OptionGrid, OptionTile } from "./option-tile";
+
+/** Shows one validity group at a time, starting with the group of the selected plan. */
+export function PlanPicker({ plans, selection }: { plans: Plan[]; selection: PlanSelection }) {
+  const { t } = useTranslation();
+  const [groupName, setGroupName] = useState<PlanGroup["name"]>();
+  const groups = groupPlansByValidity(plans);
+  const visibleGroup =
+    groups.find(({ name }) => name === groupName) ??
+    groups.find((group) => group.plans.some((plan) => plan === selection.plan)) ??
+    groups[0];
+
+  return (
+    <Field label={t("purchases.plans.label")}>
+      {selection.notice && <Banner tone="warning" message={selection.notice} />}
+      {groups.length > 1 && (
+        <ChipRow>
+          {groups.map(({ name }) => (
+            <Chip
+              key={name}
+              label={t(`purchases.plans.groups.${name}`)}
+              isSelected={name === visibleGroup.name}
+              onPress={() => setGroupName(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <OptionGrid label={t("purchases.plans.label")}>
+        {visibleGroup.plans.map((plan) => (
+          <PlanTile key={plan.code} plan={plan} selection={selection} />
+        ))}
+      </OptionGrid>
+    </Field>
+  );
+}
+
+function PlanTile({ plan, selection }: { plan: Plan; selection: PlanSelection }) {
+  const { t } = useTranslation();
+  const columnCount = useIsLargeText() ? 1 : 2;
+  const validity = formatValidity(plan);
+  const price =
+    plan.priceKobo === null ? t("purchases.plans.anyAmount") : formatNaira(plan.priceKobo);
+
+  return (
+    <OptionTile
+      label={`${describePlan(plan)}, ${price}`}
+      isSelected={plan === selection.plan}
+      columnCount={columnCount}
+      style={styles.tile}
+      onSelect={() => selection.select(plan)}
+    >
+      <View>
+        <Text variant="headline">{plan.name}</Text>
+        {validity && (
+          <Text variant="caption" color="textSecondary">
+            {validity}
+          </Text>
+        )}
+      </View>
+      <Text variant="detail" weight="semibold" color="accent" isTabular>
+        {price}
+      </Text>
+    </OptionTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: "stretch",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

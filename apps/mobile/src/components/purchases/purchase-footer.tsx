@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import { BalanceCaption } from "@/components/payments/balance-caption";
+import { PaymentAction } from "@/components/payments/payment-action";
+import { Text } from "@/components/ui/text";
+import { formatNaira } from "@/lib/money";
+import type { PaymentOrder } from "@/lib/payments/orders";
+import type { AmountCheck } from "@/lib/payments/use-amount-check";
+import { describePlan, type Plan } from "@/lib/purchases/plans";
+
+interface PurchaseFooterProps {
+  order: PaymentOrder | undefined;
+  check: AmountCheck;
+  plan?: Plan;
+}
+
+/** A plan with a fixed price has no amount field, so its price and its error are shown here. */
+export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
+  return (
+    <>
+      <View>
+        {plan?.priceKobo ? (
+          <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
+            {`${describePlan(plan)} · ${formatNaira(plan.priceKobo)}`}
+          </Text>
+        ) : null}
+        <BalanceCaption
+          balanceKobo={check.balanceKobo}
+          errorMessage={plan?.priceKobo ? check.errorMessage : undefined}
+        />
+      </View>
+      <PaymentAction order={order} check={check} />
+    </>
+  );
+}

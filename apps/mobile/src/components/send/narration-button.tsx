@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { NarrationField } from "@/components/payments/narration-field";
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { ErrorText } from "@/components/ui/error-text";
+import { Sheet } from "@/components/ui/sheet";
+import { getProblemMessage } from "@/lib/error-messages";
+import { parseNarration } from "@/lib/payments/narration";
+
+interface NarrationButtonProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Edits the narration in a sheet, so that the system keyboard and the keypad never overlap. */
+export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { value: narration, problem } = parseNarration(value);
+  const hasNarration = narration !== null;
+  const closeSheet = () => setIsOpen(false);
+
+  return (
+    <View style={styles.container}>
+      <Chip
+        icon="edit"
+        label={hasNarration ? value : t("send.addNarration")}
+        accessibilityLabel={
+          hasNarration ? t("send.editNarration", { narration: value }) : undefined
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      {!isOpen && <ErrorText message={getProblemMessage(problem)} align="center" />}
+      <Sheet
+        isOpen={isOpen}
+        accessibilityLabel={t("send.addNarration")}
+        footer={<Button label={t("common.done")} onPress={closeSheet} />}
+        onClose={closeSheet}
+      >
+        <NarrationField
+          autoFocus
+          value={value}
+          onChangeText={onChangeText}
+          onSubmitEditing={closeSheet}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: "center" },
+});

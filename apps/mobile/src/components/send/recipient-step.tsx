@@ -1,0 +1,113 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { RecentRecipients } from "@/components/beneficiaries/recent-recipients";
+import { OfflineBanner } from "@/components/offline-banner";
+import { BankAccountFields } from "@/components/payments/bank-account-fields";
+import { LookupStatus } from "@/components/payments/lookup-status";
+import { PhoneField } from "@/components/payments/phone-field";
+import { QueryFallback } from "@/components/query-state";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { matchesSearch } from "@/lib/beneficiaries/presentation";
+import { useBeneficiaries } from "@/lib/beneficiaries/queries";
+import type { RecipientPickerProps } from "@/lib/beneficiaries/types";
+import { useIsOnline } from "@/lib/connectivity";
+import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
+import { usePhoneForm } from "@/lib/payments/use-phone-form";
+import {
+  getTransferAddress,
+  type TransferAddress,
+  type TransferDraft,
+  useWalletLookup,
+} from "@/lib/send/recipients";
+import { spacing } from "@/lib/theme";
+
+type TransferKind = TransferAddress["kind"];
+
+const TRANSFER_KINDS = ["wallet", "bank"] as const;
+const MAX_RECENT_COUNT = 6;
+
+export function RecipientStep({ draft }: { draft: TransferDraft }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [kind, setKind] = useState<TransferKind>("wallet");
+  const phoneForm = usePhoneForm();
+  const walletLookup = useWalletLookup(phoneForm.phone);
+  const accountForm = useBankAccountForm();
+  const isWallet = kind === "wallet";
+  const recipient = isWallet ? walletLookup.data : accountForm.verifiedAccount;
+
+  function openAmountStep(selectedRecipient: TransferAddress) {
+    Keyboard.dismiss();
+    const params = { ...getTransferAddress(selectedRecipient), ...draft };
+    router.navigate({ pathname: "/send/amount", params });
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t("common.continue")}
+          disabled={!recipient || !isOnline}
+          onPress={() => recipient && openAmountStep(recipient)}
+        />
+      }
+    >
+      <OfflineBanner />
+      <SegmentedControl<TransferKind>
+        options={TRANSFER_KINDS.map((value) => ({ value, label: t(`send.kinds.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+      {isWallet ? (
+        <View style={styles.wallet}>
+          <PhoneField form={phoneForm} hint={phoneForm.phone ? undefined : t("send.walletHint")} />
+          <LookupStatus query={walletLookup} name={walletLookup.data?.fullName} />
+        </View>
+      ) : (
+        <BankAccountFields form={accountForm} />
+      )}
+      <MatchingRecipients
+        kind={kind}
+        searchText={isWallet ? phoneForm.text : accountForm.accountNumberText}
+        onSelect={openAmountStep}
+      />
+    </Screen>
+  );
+}
+
+/** The recent recipients whose number contains what has been typed so far. */
+function MatchingRecipients({
+  searchText,
+  ...pickerProps
+}: RecipientPickerProps<TransferKind> & { searchText: string }) {
+  const { t } = useTranslation();
+  const { query, beneficiaries } = useBeneficiaries(pickerProps.kind);
+  const matches = beneficiaries.filter((beneficiary) => matchesSearch(beneficiary, searchText));
+  const placeholder = query.data ? (
+    <EmptyState icon="people" message={t("beneficiaries.empty")} />
+  ) : (
+    <QueryFallback
+      query={query}
+      errorTitle={t("beneficiaries.loadFailed")}
+      skeleton={<SkeletonRows count={3} />}
+    />
+  );
+
+  return (
+    <>
+      <RecentRecipients {...pickerProps} beneficiaries={matches.slice(0, MAX_RECENT_COUNT)} />
+      {beneficiaries.length === 0 && searchText === "" && placeholder}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wallet: { gap: spacing.sm },
+});

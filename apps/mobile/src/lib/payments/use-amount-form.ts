@@ -1,0 +1,41 @@
+import { type Dispatch, type SetStateAction, useState } from "react";
+
+import { getProblemMessage } from "@/lib/error-messages";
+import { formatNairaShort, parseAmount } from "@/lib/money";
+import { useDebouncedValue } from "@/lib/use-debounced-value";
+
+import type { AmountRange, WalletPaymentType } from "./limits";
+import { type AmountCheck, useAmountCheck } from "./use-amount-check";
+
+const TYPING_DELAY_MS = 900;
+
+export interface AmountForm extends AmountCheck {
+  text: string;
+  setText: Dispatch<SetStateAction<string>>;
+}
+
+/** Formats 102435 as "1,024.35", the text of an amount field. */
+export function formatAmountText(amountKobo: number): string {
+  return formatNairaShort(amountKobo).replace("₦", "");
+}
+
+export function useAmountForm(
+  type: WalletPaymentType,
+  initialText = "",
+  range?: AmountRange,
+): AmountForm {
+  const [text, setText] = useState(initialText);
+  const isTyping = useDebouncedValue(text, TYPING_DELAY_MS) !== text;
+  const { value: amountKobo, problem } = parseAmount(text);
+  const check = useAmountCheck(type, amountKobo, range);
+  const errorMessage = (text && getProblemMessage(problem)) || check.errorMessage;
+  // "1,000" begins as an amount below the minimum and then has a misplaced comma.
+  const mayBeIncomplete = isTyping && (problem !== undefined || check.isBelowMinimum);
+
+  return {
+    ...check,
+    text,
+    errorMessage: mayBeIncomplete ? undefined : errorMessage,
+    setText,
+  };
+}

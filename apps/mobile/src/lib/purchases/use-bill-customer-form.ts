@@ -1,0 +1,72 @@
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { apiClient, callApi } from "@/lib/api/client";
+import type { Schemas } from "@/lib/api/types";
+import { getProblemMessage } from "@/lib/error-messages";
+import { queryKeys } from "@/lib/queries/keys";
+import { useDebouncedValue } from "@/lib/use-debounced-value";
+
+import type { Biller } from "./catalogue";
+import { parseCustomerRef } from "./customer-ref";
+
+// Lengths differ by biller. A shorter reference is looked up when its field loses focus.
+const TYPICAL_MIN_LENGTH = 10;
+const TYPING_DELAY_MS = 900;
+
+type CustomerDetails = Schemas["BillCustomerResponse"];
+
+export interface BillCustomer extends CustomerDetails {
+  biller: Biller;
+  customerRef: string;
+}
+
+export interface BillCustomerForm {
+  text: string;
+  error: string | undefined;
+  lookup: UseQueryResult<CustomerDetails>;
+  /** Defined only while the current text has a confirmed name. */
+  customer: BillCustomer | undefined;
+  setText: (text: string) => void;
+  validate: () => void;
+}
+
+function useCustomerLookup(
+  body: Schemas["BillAccount"] | undefined,
+): UseQueryResult<CustomerDetails> {
+  return useQuery({
+    queryKey: queryKeys.lookup("billCustomer", { ...body }),
+    queryFn: body
+      ? ({ signal }) => callApi(apiClient.POST("/lookups/bill-customer", { body, signal }))
+      : skipToken,
+  });
+}
+
+export function useBillCustomerForm(
+  biller: Biller,
+  planCode: string | undefined,
+  initialText = "",
+): BillCustomerForm {
+  const [text, setText] = useState(initialText);
+  const [isEditing, setIsEditing] = useState(false);
+  const isTyping = useDebouncedValue(text, TYPING_DELAY_MS) !== text;
+  const { value: customerRef, problem } = parseCustomerRef(text);
+  const isComplete = !isEditing || (!isTyping && text.length >= TYPICAL_MIN_LENGTH);
+  const lookup = useCustomerLookup(
+    isComplete && customerRef && planCode
+      ? { billerCode: biller.code, planCode, customerRef }
+      : undefined,
+  );
+
+  return {
+    text,
+    error: isComplete && text !== "" ? getProblemMessage(problem) : undefined,
+    lookup,
+    customer: lookup.data && customerRef ? { ...lookup.data, biller, customerRef } : undefined,
+    setText: (newText) => {
+      setText(newText);
+      setIsEditing(true);
+    },
+    validate: () => setIsEditing(false),
+  };
+}

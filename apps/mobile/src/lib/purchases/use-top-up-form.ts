@@ -1,0 +1,55 @@
+import { useState } from "react";
+
+import { COUNTRY_CODE } from "@/lib/auth/phone-input";
+import { useBeneficiaries } from "@/lib/beneficiaries/queries";
+import { detectNetwork, type Network } from "@/lib/networks";
+import { getNationalDigits, type PhoneForm, usePhoneForm } from "@/lib/payments/use-phone-form";
+import { useCurrentUser } from "@/lib/session/session";
+
+export interface PhoneLine {
+  phone: string;
+  network: Network;
+}
+
+export interface TopUpForm {
+  phoneForm: PhoneForm;
+  network: Network | undefined;
+  /** Undefined until the number is valid and its network is known. */
+  line: PhoneLine | undefined;
+  selectNetwork: (network: Network) => void;
+  fill: (phone: string) => void;
+}
+
+/** The number and the network of an airtime or data purchase. Defaults to the user's own number. */
+export function useTopUpForm(initialLine: PhoneLine | undefined): TopUpForm {
+  const ownPhone = useCurrentUser().phone;
+  const phoneForm = usePhoneForm(initialLine?.phone ?? ownPhone);
+  const [selectedNetwork, selectNetwork] = useState(initialLine?.network);
+  const { beneficiaries } = useBeneficiaries("phone");
+  const { phone, text } = phoneForm;
+  // A ported number keeps its prefix, so the network of its last purchase takes precedence.
+  const savedLine = beneficiaries.find(({ recipient }) => recipient.phone === phone)?.recipient;
+  const network = selectedNetwork ?? savedLine?.network ?? detectPrefixNetwork(text);
+
+  function changeText(newText: string): void {
+    phoneForm.setText(newText);
+    if (detectPrefixNetwork(newText) !== detectPrefixNetwork(text)) selectNetwork(undefined);
+  }
+
+  function fill(newPhone: string): void {
+    phoneForm.setText(newPhone);
+    selectNetwork(undefined);
+  }
+
+  return {
+    phoneForm: { ...phoneForm, setText: changeText },
+    network,
+    line: phone && network ? { phone, network } : undefined,
+    selectNetwork,
+    fill,
+  };
+}
+
+function detectPrefixNetwork(text: string): Network | undefined {
+  return detectNetwork(COUNTRY_CODE + getNationalDigits(text)) ?? undefined;
+}
