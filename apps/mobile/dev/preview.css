@@ -24,3 +24,13 @@ div:has(+ input[role="switch"]) {
 textarea {
   field-sizing: content;
 }
+
+/* Centres the app at phone width on a desktop. The transform also contains fixed-position modals. */
+@media (width > 480px) {
+  body {
+    width: 400px;
+    margin-inline: auto;
+    transform: translateZ(0);
+    box-shadow: 0 0 0 100vmax rgb(128 128 128 / 20%);
+  }
+}

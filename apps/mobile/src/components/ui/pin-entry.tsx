@@ -57,7 +57,7 @@ export function PinEntry({
     <View style={style}>
       <View style={styles.prompt}>
         {title ? (
-          <Text weight="medium" align="center">
+          <Text weight="medium" align="center" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         ) : null}
