@@ -24,7 +24,7 @@ export function Tabs({ tabs }: TabsProps) {
           name={routeName}
           options={{
             title: label,
-            tabBarAccessibilityLabel: label,
+            tabBarAccessibilityLabel: badge ? `${badge} ${label}` : label,
             tabBarBadge: badge,
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={26} color={focused ? "accent" : "textSecondary"} />
