@@ -6,6 +6,7 @@ import { OfflineBanner } from "@/components/offline-banner";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useIsOnline } from "@/lib/connectivity";
 import { formatLastUpdate } from "@/lib/dates";
 import { getErrorMessage } from "@/lib/error-messages";
