@@ -50,7 +50,7 @@ test("the picker finds a bank by name", async () => {
   await pressButton("Bank, Choose a bank");
   await fillField("Search banks", "zen");
 
-  await pressButton("Zenith Bank");
+  await pressButton(/Zenith Bank$/);
 
   expect(screen.getByRole("button", { name: "Bank, Zenith Bank" })).toBeVisible();
 });
