@@ -1,0 +1,166 @@
+"""The output of `python -m dev`, its /dev routes and its CORS headers."""
+
+import os
+import re
+import sys
+from uuid import uuid4
+
+import pytest
+import requests
+
+from dev.databases import create_temporary_database, delete_redis_keys, drop_database
+from dev.factories import Login
+from dev.processes import find_free_ports, is_listening, run_process, wait_until
+from dev.settings import SERVER_DIRECTORY, DevEnvironment
+from tests.helpers.agents import post_sale
+from tests.helpers.requests import post_airtime, post_bank_transfer, post_bill, post_card_lookup
+
+
+class DevServerClient(requests.Session):
+    def __init__(self, port, log_path):
+        super().__init__()
+        self.base_url = f"http://127.0.0.1:{port}"
+        self.log_path = log_path
+        self.headers["Connection"] = "close"
+
+    def request(self, method, url, **options):
+        return super().request(method, self.base_url + url, timeout=60, **options)
+
+
+@pytest.fixture(scope="module")
+def client(tmp_path_factory):
+    [port] = find_free_ports(1)
+    log_path = tmp_path_factory.mktemp("dev") / "server.log"
+    with create_temporary_database() as database_url:
+        # The entry point must create the database itself.
+        drop_database(database_url)
+        environment = os.environ | {"DATABASE_URL": database_url, "PORT": str(port)}
+        command = [sys.executable, "-m", "dev"]
+        with run_process(command, log_path, cwd=SERVER_DIRECTORY, env=environment):
+            wait_until(lambda: is_listening(port), f"the dev server; see {log_path}")
+            yield DevServerClient(port, log_path)
+        delete_redis_keys(DevEnvironment().redis_url, database_url)
+
+
+def post_user(client, role="customer", **fields):
+    user = client.post("/dev/users", json={"role": role, **fields}).json()
+    return Login(user["id"], None, user["phone"], None, user["accessToken"], user["transactionPin"])
+
+
+def post_card(client, status, **fields):
+    body = {"valueKobo": 50_000, "quantity": 1, "status": status, **fields}
+    [card] = client.post("/dev/cards", json=body).json()["items"]
+    return card
+
+
+def request_otp_code(client, phone):
+    client.post("/auth/otp", json={"phone": phone})
+    return client.get("/dev/sms", params={"phone": phone}).json()["otpCode"]
+
+
+@pytest.mark.parametrize(
+    ("label", "role"),
+    [("Customer", "customer"), ("Agent", "agent"), ("Super agent", "super_agent")],
+)
+def test_printed_login_signs_in_with_its_role(client, label, role):
+    [phone] = re.findall(rf"{label} +(\d{{4}} \d{{3}} \d{{4}})", client.log_path.read_text())
+
+    body = {"phone": phone, "otpCode": request_otp_code(client, phone)}
+
+    assert client.post("/auth/verify", json=body).json()["user"]["role"] == role
+
+
+def test_printed_card_pins_are_unused(client):
+    card_pins = re.findall(r"\d{4} \d{4} \d{4} \d{4}", client.log_path.read_text())
+    customer = post_user(client)
+
+    cards = [post_card_lookup(client, customer, card_pin).json() for card_pin in card_pins]
+
+    assert [card["valueKobo"] for card in cards] == [100_000, 200_000, 500_000, 500_000]
+
+
+def test_sms_code_is_printed(client):
+    otp_code = request_otp_code(client, "08030000001")
+
+    assert f"SMS to +2348030000001: {otp_code}" in client.log_path.read_text()
+
+
+def test_sms_route_answers_404_before_a_code_is_sent(client):
+    assert client.get("/dev/sms", params={"phone": "08030000002"}).status_code == 404
+
+
+@pytest.mark.parametrize("role", ["customer", "agent", "super_agent"])
+def test_new_user_is_signed_in_with_the_requested_role(client, role):
+    user = post_user(client, role)
+
+    assert client.get("/me", headers=user.headers).json()["role"] == role
+
+
+def test_new_user_has_the_requested_balance(client):
+    user = post_user(client, balanceKobo=123_400)
+
+    assert client.get("/wallet", headers=user.headers).json()["balanceKobo"] == 123_400
+
+
+def test_unknown_super_agent_is_404(client):
+    response = client.post("/dev/users", json={"role": "agent", "superAgentId": str(uuid4())})
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize("status", ["issued", "allocated"])
+def test_unsold_card_is_not_active(client, status):
+    card = post_card(client, status)
+
+    response = post_card_lookup(client, post_user(client), card["cardPin"])
+
+    assert response.json()["code"] == "CARD_NOT_ACTIVE"
+
+
+def test_sold_card_has_the_requested_value(client):
+    card = post_card(client, "sold")
+
+    response = post_card_lookup(client, post_user(client), card["cardPin"])
+
+    assert response.json()["valueKobo"] == 50_000
+
+
+def test_allocated_card_comes_from_the_batch_of_the_agents_super_agent(client):
+    super_agent = post_user(client, "super_agent")
+    agent = post_user(client, "agent", superAgentId=super_agent.id)
+    card = post_card(client, "allocated", agentId=agent.id)
+
+    sale = post_sale(client, agent, card["serial"]).json()
+
+    assert client.get(f"/transactions/{sale['id']}", headers=super_agent.headers).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("field", "post_payment"),
+    [("payout", post_bank_transfer), ("topUp", post_airtime), ("payBill", post_bill)],
+)
+def test_provider_mode_applies_to_new_payments(client, field, post_payment):
+    client.put("/dev/provider", json={field: "failed"})
+
+    response = post_payment(client, post_user(client, balanceKobo=100_000), 50_000)
+
+    assert response.json()["status"] == "reversed"
+
+
+def test_requery_settles_a_new_pending_payment(client):
+    customer = post_user(client, balanceKobo=100_000)
+    client.put("/dev/provider", json={"topUp": "timeout"})
+    payment = post_airtime(client, customer, 50_000).json()
+    client.put("/dev/provider", json={"topUp": "successful"})
+
+    client.post("/dev/requery")
+
+    settled_payment = client.get(f"/transactions/{payment['id']}", headers=customer.headers).json()
+    assert (payment["status"], settled_payment["status"]) == ("pending", "successful")
+
+
+def test_preview_can_read_the_date_header_of_a_refusal(client):
+    response = client.get("/me", headers={"Origin": "http://localhost:8082"})
+
+    assert response.headers["Access-Control-Allow-Origin"] == "http://localhost:8082"
+    assert response.headers["Access-Control-Expose-Headers"] == "Date"
