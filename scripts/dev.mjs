@@ -1,6 +1,7 @@
 // Prepares the dev database, then runs the server, the worker, Metro and the browser preview.
 import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
+import { PassThrough } from "node:stream";
 
 import { concurrently } from "concurrently";
 
@@ -18,15 +19,7 @@ const lanAddress = process.env.LAN_ADDRESS || findLanAddress();
 
 const databaseSummary = prepareDatabase();
 void printSummaryWhenReady();
-concurrently(listCommands(), {
-  killOthersOn: ["success", "failure"],
-  killTimeout: KILL_TIMEOUT_MS,
-  successCondition: "first",
-  prefixColors: "auto",
-}).result.then(
-  () => process.exit(0),
-  () => process.exit(1),
-);
+process.exit(await runCommands());
 
 async function readFreePort(variableName, defaultPort) {
   const value = process.env[variableName] || defaultPort;
@@ -52,12 +45,29 @@ function prepareDatabase() {
   return stdout;
 }
 
+/** Runs every command until one ends, then stops the others. Returns the exit code. */
+function runCommands() {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  // gunicorn and Celery print tracebacks when they are interrupted.
+  process.once("SIGINT", () => outputStream.unpipe().resume());
+
+  const { result } = concurrently(listCommands(), {
+    killOthersOn: ["success", "failure"],
+    killTimeout: KILL_TIMEOUT_MS,
+    successCondition: "first",
+    prefixColors: "auto",
+    outputStream,
+  });
+  return result.then(() => 0).catch(() => 1);
+}
+
 function listCommands() {
   const expoEnvironment = {
     // Needs no Expo account or internet connection.
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
-    // Skips the download of the standalone debugger, which then opens in the browser.
+    // Turns off the QR code, the key commands and the download of the desktop debugger.
     EXPO_UNSTABLE_HEADLESS: "1",
     KAADI_SUPPORT_PHONE: "+2348000000000",
     KAADI_SUPPORT_EMAIL: "support@kaadi.example",
@@ -75,12 +85,12 @@ function listCommands() {
     {
       name: "worker",
       cwd: "server",
-      command: "poetry run celery --quiet --app=dev.worker:celery worker --pool=solo",
+      command: "poetry run celery --quiet --app=dev.worker worker --pool=solo",
     },
     {
       name: "beat",
       cwd: "server",
-      command: "poetry run celery --quiet --app=dev.worker:celery beat",
+      command: "poetry run celery --quiet --app=dev.worker beat",
     },
     {
       name: "preview",
@@ -92,9 +102,9 @@ function listCommands() {
       name: "metro",
       cwd: "apps/mobile",
       command: `expo start --port ${metroPort}`,
-      env: expoEnvironment,
-      // Metro shows its QR code and takes key commands only when it has the terminal.
+      // This process gets the terminal, to show the QR code for a phone.
       raw: true,
+      env: { ...expoEnvironment, EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1" },
     },
   ];
 }
@@ -102,11 +112,19 @@ function listCommands() {
 async function printSummaryWhenReady() {
   await waitForUrl(`http://localhost:${serverPort}/health`);
   await waitForUrl(`http://localhost:${metroPort}/status`);
-  await waitForUrl(`http://localhost:${previewPort}`);
+  const previewPage = await waitForUrl(`http://localhost:${previewPort}`);
   console.log(`
 Kaadi is running. Press Ctrl-C to stop it.
-  Browser      http://localhost:${previewPort}
+  Browser      http://localhost:${previewPort} (the first build takes about a minute)
   Phone        exp://${lanAddress}:${metroPort} (in Expo Go, on the same network)
   API          http://${lanAddress}:${serverPort}
 ${databaseSummary}`);
+  await requestPreviewBundle(previewPage);
+}
+
+/** Makes Metro build the preview now, instead of when a browser first asks for it. */
+async function requestPreviewBundle(previewPage) {
+  const [, bundlePath] = (await previewPage.text()).match(/<script src="([^"]+)"/);
+  // Metro prints a build failure itself.
+  await fetch(new URL(bundlePath, previewPage.url), { method: "HEAD" }).catch(() => null);
 }

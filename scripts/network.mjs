@@ -27,6 +27,11 @@ export async function isPortInUse(port) {
   }
 }
 
+/** Returns the first 2xx response. */
 export async function waitForUrl(url) {
-  while (!(await fetch(url).catch(() => null))?.ok) await sleep(POLL_INTERVAL_MS);
+  while (true) {
+    const response = await fetch(url).catch(() => null);
+    if (response?.ok) return response;
+    await sleep(POLL_INTERVAL_MS);
+  }
 }

@@ -13,7 +13,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/global-setup.ts",
   webServer: {
     name: "server",
-    command: "poetry run python -m dev.e2e",
+    command: "poetry run python -m dev.e2e ../apps/mobile/test-results/server.log",
     cwd: SERVER_DIRECTORY,
     env: { PORT: String(API_PORT) },
     url: `${API_URL}/health`,

@@ -10,5 +10,5 @@ environment = DevEnvironment()
 prepare_dev_database(environment)
 
 # A new interpreter, because gevent must patch the standard library before psycopg is imported.
-os.environ["PORT"] = str(environment.port)
+os.environ["PORT"] = environment.port
 os.execv(sys.executable, [sys.executable, "-m", "gunicorn", "dev.wsgi:app", "--graceful-timeout=1"])

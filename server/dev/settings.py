@@ -21,7 +21,7 @@ class DevEnvironment(BaseSettings):
 
     database_url: str = "postgresql://localhost/kaadi_dev"
     redis_url: str = "redis://localhost:6379/0"
-    port: int = 8000
+    port: str = "8000"
 
 
 def build_dev_settings(database_url: str) -> Settings:
