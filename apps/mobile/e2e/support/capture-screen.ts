@@ -16,6 +16,8 @@ const VIEWPORTS = [
 
 /** Saves `screenshots/<scheme>-<size>/<name>.png` for each variant, and checks accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  // react-native-web's useColorScheme misses a change that arrives during a render.
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
