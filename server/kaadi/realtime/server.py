@@ -2,11 +2,11 @@
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room
-from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError
 
 from kaadi.auth.sessions import authenticate_token
 from kaadi.errors import ApiError
+from kaadi.realtime.redis_manager import BatchingRedisManager
 from kaadi.runtime import REDIS_TIMEOUTS
 
 # Clients send nothing but the handshake.
@@ -18,9 +18,7 @@ def create_socketio(
 ) -> SocketIO:
     socketio = SocketIO(
         app,
-        client_manager=RedisManager(
-            redis_url, f"{key_prefix}:events", redis_options=REDIS_TIMEOUTS
-        ),
+        client_manager=BatchingRedisManager(redis_url, f"{key_prefix}:events", REDIS_TIMEOUTS),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         # The type stubs omit None, which allows the server's own origin only.
         cors_allowed_origins=allowed_origins,  # type: ignore[arg-type]
