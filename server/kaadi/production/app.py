@@ -12,6 +12,7 @@ from kaadi.gateways.monnify.provider import MonnifyPaymentProvider
 from kaadi.gateways.smtp import SmtpMailSender
 from kaadi.production.logs import configure_logging, register_request_logging
 from kaadi.production.settings import InvalidSettingsError, load_production_settings
+from kaadi.settings import Settings
 
 # gunicorn shuts down when a worker exits with this code; after code 1, it would restart the worker.
 APP_LOAD_ERROR_EXIT_CODE = 4
@@ -24,11 +25,17 @@ def create_production_app() -> Flask:
         print(error, file=sys.stderr)
         sys.exit(APP_LOAD_ERROR_EXIT_CODE)
 
-    configure_logging()
     mail_sender = SmtpMailSender(settings)
     gateways = Gateways(MonnifyPaymentProvider(settings), KannelSmsSender(settings), mail_sender)
-    app = create_app(settings, gateways)
+    app = create_deployed_app(settings, gateways)
     mail_sender.init_app(app)
+    return app
+
+
+def create_deployed_app(settings: Settings, gateways: Gateways) -> Flask:
+    """Create the app with JSON logging, behind `settings.trusted_proxy_count` proxies."""
+    configure_logging()
+    app = create_app(settings, gateways)
     register_request_logging(app)
     _trust_proxies(app, settings.trusted_proxy_count)
     return app

@@ -1,16 +1,17 @@
 """Records the SQL that the app runs."""
 
+from collections.abc import Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import Engine, event
 
 
 @contextmanager
-def record_statements():
+def record_statements() -> Iterator[list[str]]:
     """Yield a list that receives the text of each statement run inside the block."""
-    statements = []
+    statements: list[str] = []
 
-    def record_statement(statement, **details):
+    def record_statement(statement: str, **details: object) -> None:
         statements.append(statement)
 
     event.listen(Engine, "before_cursor_execute", record_statement, named=True)
