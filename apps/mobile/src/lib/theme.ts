@@ -73,6 +73,14 @@ export const monogramColors = [
   "#4A5568",
 ];
 
+/** The colours by which people know the mobile networks. */
+export const networkColors = {
+  mtn: "#F5C518",
+  airtel: "#C62828",
+  glo: "#2E7D32",
+  "9mobile": "#0B5C55",
+};
+
 const secondaryChartColors = ["#3B7DD8", "#D79A2B", "#8B62C9", "#D9644A", "#2BA3B0", "#C75B93"];
 
 export const fonts = {

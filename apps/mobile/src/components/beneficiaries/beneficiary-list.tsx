@@ -2,11 +2,9 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { StaleDataBanner } from "@/components/query-state";
-import { Banner } from "@/components/ui/banner";
+import { NextPageStatus, StaleDataBanner } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { matchesSearch } from "@/lib/beneficiaries/presentation";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
@@ -48,13 +46,6 @@ export function BeneficiaryList<Kind extends BeneficiaryKind>({
           onChangeText={setSearchText}
         />
         <StaleDataBanner query={query} />
-        {query.isFetchNextPageError && (
-          <Banner
-            tone="danger"
-            message={t("beneficiaries.loadMoreFailed")}
-            action={{ label: t("common.tryAgain"), onPress: fetchNextPage }}
-          />
-        )}
       </View>
       <FlatList
         data={beneficiaries.filter((beneficiary) => matchesSearch(beneficiary, searchText))}
@@ -67,7 +58,7 @@ export function BeneficiaryList<Kind extends BeneficiaryKind>({
           />
         )}
         ListEmptyComponent={query.hasNextPage ? undefined : emptyState}
-        ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={2} /> : undefined}
+        ListFooterComponent={<NextPageStatus query={query} />}
         onEndReached={() => canLoadMore && fetchNextPage()}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -26,7 +26,6 @@ export function BeneficiaryRow({ beneficiary, onSelect, onEdit }: BeneficiaryRow
           title={name}
           subtitle={details}
           leading={<BeneficiaryAvatar beneficiary={beneficiary} />}
-          accessibilityLabel={`${name}, ${details}`}
           onPress={onSelect}
           onLongPress={onEdit}
         />

@@ -1,8 +1,10 @@
+import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "@/components/ui/sheet";
 import type { Beneficiary, BeneficiaryKind, RecipientPickerProps } from "@/lib/beneficiaries/types";
+import { queryKeys } from "@/lib/queries/keys";
 
 import { BeneficiaryEditor } from "./beneficiary-editor";
 import { BeneficiaryList } from "./beneficiary-list";
@@ -22,10 +24,12 @@ export function BeneficiarySheet<Kind extends BeneficiaryKind>({
 }: BeneficiarySheetProps<Kind>) {
   const { t } = useTranslation();
   const [editedBeneficiary, setEditedBeneficiary] = useState(initialBeneficiary);
+  const isSaving = useIsMutating({ mutationKey: queryKeys.beneficiaries }) > 0;
 
   return (
     <Sheet
       isOpen
+      isDismissable={!isSaving}
       isFullHeight={!editedBeneficiary}
       title={t(editedBeneficiary ? "beneficiaries.editTitle" : "beneficiaries.title")}
       onClose={onClose}

@@ -2,17 +2,17 @@ import { Avatar } from "@/components/ui/avatar";
 import { describeBeneficiary } from "@/lib/beneficiaries/presentation";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
 import { type Network, NETWORK_NAMES } from "@/lib/networks";
-
-// The theme's nearest tones to the colours by which people know the networks.
-const NETWORK_TONES = {
-  mtn: "warning",
-  airtel: "danger",
-  glo: "accent",
-  "9mobile": "monogram",
-} as const;
+import { networkColors } from "@/lib/theme";
 
 export function NetworkAvatar({ network, size }: { network: Network; size?: number }) {
-  return <Avatar name={NETWORK_NAMES[network]} tone={NETWORK_TONES[network]} size={size} />;
+  const foreground = network === "mtn" ? "onFoil" : "onBrand";
+  return (
+    <Avatar
+      name={NETWORK_NAMES[network]}
+      palette={{ foreground, backgroundColor: networkColors[network] }}
+      size={size}
+    />
+  );
 }
 
 interface BeneficiaryAvatarProps {

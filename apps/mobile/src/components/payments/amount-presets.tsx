@@ -1,39 +1,33 @@
-import { Keyboard, StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/ui/chip";
+import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
+import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { formatNairaShort } from "@/lib/money";
 import { type AmountForm, formatAmountText } from "@/lib/payments/use-amount-form";
 
 interface AmountPresetsProps {
   form: AmountForm;
   presetsKobo: number[];
-  columnCount: 3 | 4;
+  columnCount: number;
 }
-
-// Leaves room for the gaps. A chip grows to fill its row, and wraps when its text is larger.
-const MIN_WIDTHS = { 3: "30%", 4: "21%" } as const;
 
 export function AmountPresets({ form, presetsKobo, columnCount }: AmountPresetsProps) {
-  function selectPreset(presetKobo: number) {
-    Keyboard.dismiss();
-    form.setText(formatAmountText(presetKobo));
-  }
-
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.grid}>
+    <OptionGrid label={t("payments.presets")}>
       {presetsKobo.map((presetKobo) => (
-        <View key={presetKobo} style={{ flexGrow: 1, minWidth: MIN_WIDTHS[columnCount] }}>
-          <Chip
-            label={formatNairaShort(presetKobo)}
-            isSelected={presetKobo === form.amountKobo}
-            onPress={() => selectPreset(presetKobo)}
-          />
-        </View>
+        <OptionTile
+          key={presetKobo}
+          label={formatNairaShort(presetKobo)}
+          isSelected={presetKobo === form.amountKobo}
+          columnCount={isLargeText ? 2 : columnCount}
+          onSelect={() => form.setText(formatAmountText(presetKobo))}
+        >
+          <Text variant="label">{formatNairaShort(presetKobo)}</Text>
+        </OptionTile>
       ))}
-    </View>
+    </OptionGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-});

@@ -23,10 +23,12 @@ const INPUT_ERROR_CODES = [
 interface LookupStatusProps {
   query: UseQueryResult<unknown>;
   name: string | undefined;
+  /** Fills the row before the lookup starts, so that the controls below it do not move. */
+  placeholder?: string;
 }
 
-/** The result of a name lookup, or its progress or error. Renders nothing before it starts. */
-export function LookupStatus({ query, name }: LookupStatusProps) {
+/** The result of a name lookup, or its progress or error. */
+export function LookupStatus({ query, name, placeholder }: LookupStatusProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useAnnouncement(name);
@@ -52,7 +54,7 @@ export function LookupStatus({ query, name }: LookupStatusProps) {
     );
   }
   if (query.isPaused) return <Banner icon="clock" message={t("payments.lookup.offline")} />;
-  if (!query.error) return null;
+  if (!query.error) return placeholder ? <Banner icon="person" message={placeholder} /> : null;
 
   const retryAction = { label: t("common.tryAgain"), onPress: () => void query.refetch() };
   return (

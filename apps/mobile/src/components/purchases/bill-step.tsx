@@ -79,7 +79,11 @@ function CustomerFields({ form, category }: { form: BillForm; category: BillCate
           onChangeText={customerForm.setText}
           onBlur={customerForm.validate}
         />
-        <LookupStatus query={customerForm.lookup} name={customerForm.customer?.customerName} />
+        <LookupStatus
+          query={customerForm.lookup}
+          name={customerForm.customer?.customerName}
+          placeholder={t("purchases.bills.namePlaceholder")}
+        />
       </View>
     </>
   );

@@ -10,6 +10,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
@@ -23,8 +24,6 @@ import {
   useBillers,
 } from "@/lib/purchases/catalogue";
 import { spacing } from "@/lib/theme";
-
-import { OptionGrid, OptionTile } from "./option-tile";
 
 const MAX_RECENT_COUNT = 3;
 

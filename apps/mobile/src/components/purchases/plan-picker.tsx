@@ -5,9 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Field } from "@/components/ui/field";
 import { Chip, ChipRow } from "@/components/ui/chip";
+import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { formatNaira } from "@/lib/money";
+import { formatNairaShort } from "@/lib/money";
 import {
   describePlan,
   formatValidity,
@@ -18,12 +19,18 @@ import {
 import type { PlanSelection } from "@/lib/purchases/use-plan-selection";
 import { spacing } from "@/lib/theme";
 
-import { OptionGrid, OptionTile } from "./option-tile";
+const MAX_SHORT_NAME_LENGTH = 6;
+
+function useColumnCount(plans: Plan[]): number {
+  if (useIsLargeText()) return 1;
+  return plans.every(({ name }) => name.length <= MAX_SHORT_NAME_LENGTH) ? 3 : 2;
+}
 
 /** Shows one validity group at a time, starting with the group of the selected plan. */
 export function PlanPicker({ plans, selection }: { plans: Plan[]; selection: PlanSelection }) {
   const { t } = useTranslation();
   const [groupName, setGroupName] = useState<PlanGroup["name"]>();
+  const columnCount = useColumnCount(plans);
   const groups = groupPlansByValidity(plans);
   const visibleGroup =
     groups.find(({ name }) => name === groupName) ??
@@ -47,19 +54,24 @@ export function PlanPicker({ plans, selection }: { plans: Plan[]; selection: Pla
       )}
       <OptionGrid label={t("purchases.plans.label")}>
         {visibleGroup.plans.map((plan) => (
-          <PlanTile key={plan.code} plan={plan} selection={selection} />
+          <PlanTile key={plan.code} plan={plan} selection={selection} columnCount={columnCount} />
         ))}
       </OptionGrid>
     </Field>
   );
 }
 
-function PlanTile({ plan, selection }: { plan: Plan; selection: PlanSelection }) {
+interface PlanTileProps {
+  plan: Plan;
+  selection: PlanSelection;
+  columnCount: number;
+}
+
+function PlanTile({ plan, selection, columnCount }: PlanTileProps) {
   const { t } = useTranslation();
-  const columnCount = useIsLargeText() ? 1 : 2;
   const validity = formatValidity(plan);
   const price =
-    plan.priceKobo === null ? t("purchases.plans.anyAmount") : formatNaira(plan.priceKobo);
+    plan.priceKobo === null ? t("purchases.plans.anyAmount") : formatNairaShort(plan.priceKobo);
 
   return (
     <OptionTile
@@ -88,7 +100,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: "stretch",
     justifyContent: "space-between",
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
 });

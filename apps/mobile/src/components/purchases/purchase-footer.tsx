@@ -1,12 +1,14 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { BalanceCaption } from "@/components/payments/balance-caption";
 import { PaymentAction } from "@/components/payments/payment-action";
+import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/money";
 import type { PaymentOrder } from "@/lib/payments/orders";
 import type { AmountCheck } from "@/lib/payments/use-amount-check";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
+import { spacing } from "@/lib/theme";
 
 interface PurchaseFooterProps {
   order: PaymentOrder | undefined;
@@ -19,6 +21,7 @@ export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
   return (
     <>
       <View>
+        <Divider style={styles.divider} />
         {plan?.priceKobo ? (
           <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
             {`${describePlan(plan)} · ${formatNaira(plan.priceKobo)}`}
@@ -33,3 +36,8 @@ export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends through the footer's padding to its top edge.
+  divider: { marginHorizontal: -spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.sm },
+});

@@ -5,14 +5,13 @@ import { NetworkAvatar } from "@/components/beneficiaries/recipient-avatar";
 import { RecipientChips } from "@/components/beneficiaries/recipient-chips";
 import { PhoneField } from "@/components/payments/phone-field";
 import { Chip } from "@/components/ui/chip";
+import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { NETWORK_NAMES, NETWORKS } from "@/lib/networks";
 import type { TopUpForm } from "@/lib/purchases/use-top-up-form";
 import { useCurrentUser } from "@/lib/session/session";
 import { spacing } from "@/lib/theme";
-
-import { OptionGrid, OptionTile } from "./option-tile";
 
 export function TopUpFields({ form }: { form: TopUpForm }) {
   const { t } = useTranslation();

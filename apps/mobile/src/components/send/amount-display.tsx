@@ -10,7 +10,7 @@ import type { AmountForm } from "@/lib/payments/use-amount-form";
 import { applyTextEdit, getDisplayText } from "@/lib/send/amount-entry";
 import { fonts, spacing, typography } from "@/lib/theme";
 
-const MAX_FONT_SIZE = 56;
+const MAX_FONT_SIZE = 52;
 const MIN_FONT_SIZE = 24;
 const GLYPH_WIDTH_EM = 0.6;
 
@@ -56,7 +56,7 @@ function getSummary({ feeKobo, totalKobo, limitsHint }: AmountForm): string | un
 
 const styles = StyleSheet.create({
   display: { gap: spacing.xs },
-  inputRow: { flexDirection: "row", height: 68 },
+  inputRow: { flexDirection: "row", height: 64 },
   input: {
     fontFamily: fonts.semibold,
     letterSpacing: typography.amount.letterSpacing,

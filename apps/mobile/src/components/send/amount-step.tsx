@@ -48,7 +48,10 @@ export function AmountStep({ address, draft }: AmountStepProps) {
   const amountText = amountForm.text;
 
   const changeRecipient = () =>
-    router.dismissTo({ pathname: "/send", params: { amountText, narrationText } });
+    router.dismissTo({
+      pathname: "/send",
+      params: { kind: address.kind, amountText, narrationText },
+    });
 
   return (
     <Screen

@@ -33,10 +33,15 @@ type TransferKind = TransferAddress["kind"];
 const TRANSFER_KINDS = ["wallet", "bank"] as const;
 const MAX_RECENT_COUNT = 6;
 
-export function RecipientStep({ draft }: { draft: TransferDraft }) {
+interface RecipientStepProps {
+  initialKind: TransferKind;
+  draft: TransferDraft;
+}
+
+export function RecipientStep({ initialKind, draft }: RecipientStepProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [kind, setKind] = useState<TransferKind>("wallet");
+  const [kind, setKind] = useState(initialKind);
   const phoneForm = usePhoneForm();
   const walletLookup = useWalletLookup(phoneForm.phone);
   const accountForm = useBankAccountForm();

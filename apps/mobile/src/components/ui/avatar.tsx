@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/lib/icons";
 import { getInitials, getMonogramColor } from "@/lib/monogram";
-import { radii, sizes, type Tone, tones, useTheme } from "@/lib/theme";
+import { type ColorName, radii, sizes, type Tone, tones, useTheme } from "@/lib/theme";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -11,8 +11,10 @@ interface AvatarProps {
   /** Shown as initials when there is no `icon`. */
   name?: string;
   icon?: IconName;
-  /** `monogram` derives a colour from `name`, for banks, networks and billers. */
+  /** `monogram` derives a colour from `name`, for banks and billers. */
   tone?: Tone | "raised" | "monogram";
+  /** Replaces the colours of `tone`. */
+  palette?: { foreground: ColorName; backgroundColor: string };
   size?: number;
 }
 
@@ -26,11 +28,15 @@ export function Avatar({
   name = "",
   icon,
   tone = "neutral",
+  palette,
   size = sizes.touchTarget,
 }: AvatarProps) {
   const { colors } = useTheme();
-  const { foreground, background } = avatarTones[tone];
-  const backgroundColor = background ? colors[background] : getMonogramColor(name);
+  const toneColors = avatarTones[tone];
+  const { foreground, backgroundColor } = palette ?? {
+    foreground: toneColors.foreground,
+    backgroundColor: toneColors.background ? colors[toneColors.background] : getMonogramColor(name),
+  };
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       {icon ? (

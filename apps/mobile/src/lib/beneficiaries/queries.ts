@@ -51,6 +51,7 @@ function useCachedBeneficiariesUpdate() {
 export function useRenameBeneficiary(id: string) {
   const updateCache = useCachedBeneficiariesUpdate();
   return useMutation({
+    mutationKey: queryKeys.beneficiaries,
     mutationFn: (label: string) =>
       callApi(
         apiClient.PATCH("/beneficiaries/{id}", {
@@ -68,6 +69,7 @@ export function useRemoveBeneficiary(id: string) {
   // With a new reference, a retry after a lost response would answer NOT_FOUND.
   const [reference] = useState(randomUUID);
   return useMutation({
+    mutationKey: queryKeys.beneficiaries,
     mutationFn: () =>
       callApi(
         apiClient.DELETE("/beneficiaries/{id}", { params: { path: { id }, query: { reference } } }),

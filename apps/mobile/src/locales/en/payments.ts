@@ -1,6 +1,7 @@
 export const payments = {
   confirmation: "Confirm payment",
   amount: "Amount",
+  presets: "Common amounts",
   balance: "Balance {{balance}}",
   limits: {
     range: "{{minimum}} to {{maximum}}",
@@ -9,7 +10,7 @@ export const payments = {
   },
   phone: {
     label: "Phone number",
-    placeholder: "0803 000 0000",
+    placeholder: "11 digits",
     clear: "Clear the number",
   },
   repeatLoadFailed: "We couldn’t load that payment",

@@ -53,6 +53,7 @@ export const purchases = {
       tv: "On your decoder or its card",
       internet: "On your router or your bill",
     },
+    namePlaceholder: "The customer’s name will show here",
     confirmation: "Pay {{name}}",
   },
 } as const;

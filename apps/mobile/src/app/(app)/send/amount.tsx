@@ -4,11 +4,25 @@ import { useTranslation } from "react-i18next";
 import { AmountStep } from "@/components/send/amount-step";
 import type { TransferAddress, TransferDraft } from "@/lib/send/recipients";
 
+type AmountParameters = TransferDraft & {
+  phone?: string;
+  bankCode?: string;
+  accountNumber?: string;
+};
+
 export default function SendAmountScreen() {
   const { t } = useTranslation();
-  const { amountText, narrationText, ...address } = useLocalSearchParams<
-    TransferAddress & TransferDraft
-  >();
+  const {
+    phone,
+    bankCode = "",
+    accountNumber = "",
+    amountText,
+    narrationText,
+  } = useLocalSearchParams<AmountParameters>();
+  const address: TransferAddress = phone
+    ? { kind: "wallet", phone }
+    : { kind: "bank", bankCode, accountNumber };
+
   return (
     <>
       <Stack.Screen options={{ title: t("send.title") }} />

@@ -10,11 +10,18 @@ import type { TransferDraft } from "@/lib/send/recipients";
 
 export default function SendScreen() {
   const { t } = useTranslation();
-  const { amountText, narrationText } = useLocalSearchParams<TransferDraft>();
+  const { kind, amountText, narrationText } = useLocalSearchParams<
+    TransferDraft & { kind?: string }
+  >();
 
   function renderForm(payment?: Transaction) {
     if (payment?.counterparty.kind !== "wallet" && payment?.counterparty.kind !== "bank") {
-      return <RecipientStep draft={{ amountText, narrationText }} />;
+      return (
+        <RecipientStep
+          initialKind={kind === "bank" ? kind : "wallet"}
+          draft={{ amountText, narrationText }}
+        />
+      );
     }
     const draft = {
       amountText: formatAmountText(payment.amountKobo),

@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from "react";
 import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 
-import { Touchable } from "@/components/ui/touchable";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+
+import { Touchable } from "./touchable";
 
 const CELL_PADDING = spacing.xs;
 
@@ -36,8 +37,11 @@ export function OptionTile({
     ? { backgroundColor: colors.background, borderColor: colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.surface };
 
+  // Rounded down, because three cells of 100 / 3 percent can exceed their row and wrap.
+  const widthPercent = Math.floor(10_000 / columnCount) / 100;
+
   return (
-    <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
+    <View style={[styles.cell, { width: `${widthPercent}%` }]}>
       <Touchable
         role="radio"
         aria-label={label}
@@ -62,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderWidth: 1.5,
