@@ -1,0 +1,40 @@
+import { createUser, enterPin, expect, openApp, pressButton, test } from "./support";
+import { createBankTransfer, fillField, readBalanceKobo } from "./support/payments";
+
+test("Pay again takes three taps from Home and warns about the duplicate", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createBankTransfer(user);
+  await openApp(page, user);
+
+  await pressButton(page, /^Babatunde Bello/);
+  await pressButton(page, "Pay again");
+  await pressButton(page, "Continue");
+  await expect(page.getByText("You already sent ₦1,500.00 to this recipient")).toBeVisible();
+  await enterPin(page, user.transactionPin);
+
+  await expect(page.getByRole("button", { name: "Done" })).toBeVisible();
+  await expect(page.getByText("School fees")).toBeVisible();
+  expect(await readBalanceKobo(user)).toBe(198_000);
+});
+
+test("a recipient renamed in Send fills Deposit, where it can be removed", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createBankTransfer(user);
+  await openApp(page, user, "/send");
+  await page.getByRole("tab", { name: "To a bank account" }).click();
+  await pressButton(page, "Rename or remove Babatunde Bello");
+  await fillField(page, "Nickname", "Landlord");
+  await pressButton(page, "Save");
+  await pressButton(page, "Back");
+
+  await pressButton(page, "Deposit");
+  await pressButton(page, "Landlord, GTBank · 0123456785");
+  await expect(page.getByText("BABATUNDE BELLO", { exact: true })).toBeVisible();
+
+  await pressButton(page, "Saved recipients");
+  await pressButton(page, "Rename or remove Landlord");
+  await pressButton(page, "Remove");
+  await expect(page.getByText("Remove Landlord?")).toBeVisible();
+  await pressButton(page, "Remove");
+  await expect(page.getByText("People you pay will show here")).toBeVisible();
+});

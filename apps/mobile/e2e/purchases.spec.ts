@@ -1,0 +1,67 @@
+import { createUser, expect, openApp, pressButton, setProviderModes, test } from "./support";
+import { getBalanceButton } from "./support/cards";
+import { confirmPayment, fillField, readBalanceKobo, selectOption } from "./support/payments";
+
+test("acceptance 8: failed airtime is reversed and the balance is restored", async ({ page }) => {
+  await setProviderModes({ topUp: "failed" });
+  const user = await createUser({ balanceKobo: 100_000 });
+  await openApp(page, user);
+  await pressButton(page, "Airtime");
+  await selectOption(page, "₦500");
+
+  await confirmPayment(page, user);
+
+  await expect(page.getByText("We returned ₦500.00 to your wallet.")).toBeVisible();
+  await pressButton(page, "Done");
+  await expect(page.getByRole("button", { name: /airtime.*Reversed/ })).toBeVisible();
+  await expect(getBalanceButton(page)).toContainText("₦1,000.00");
+  expect(await readBalanceKobo(user)).toBe(100_000);
+});
+
+test("a data purchase for another number debits the plan's price", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await openApp(page, user);
+  await pressButton(page, "Data");
+  await fillField(page, "Phone number", "+234 (0) 802-000-0001");
+  await pressButton(page, "Monthly");
+  await selectOption(page, "3GB · 30 days, ₦2,000");
+
+  await confirmPayment(page, user);
+
+  await expect(page.getByText("Data sent to 0802 000 0001")).toBeVisible();
+  expect(await readBalanceKobo(user)).toBe(300_000);
+});
+
+test("a prepaid electricity receipt has a token that can be copied", async ({ page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  const user = await createUser({ balanceKobo: 500_000 });
+  await openApp(page, user);
+  await pressButton(page, "Bills");
+  await pressButton(page, "Ikeja Electric");
+  await fillField(page, "Meter number", "4501 2345 678");
+  await expect(page.getByText("ADAEZE ETIM")).toBeVisible();
+  await fillField(page, "Amount", "3,000");
+  await confirmPayment(page, user);
+
+  await pressButton(page, /^Copy token/);
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/^\d{20}$/);
+  expect(await readBalanceKobo(user)).toBe(200_000);
+});
+
+test("a TV subscription saves its smartcard as a recent recipient", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await openApp(page, user, "/bills");
+  await selectOption(page, "TV");
+  await pressButton(page, "DStv");
+  await fillField(page, "Smartcard number", "7023456781");
+  await selectOption(page, /^DStv Padi/);
+
+  await confirmPayment(page, user);
+
+  await expect(page.getByText("Paid to DStv")).toBeVisible();
+  await pressButton(page, "Done");
+  await pressButton(page, "Bills");
+  await selectOption(page, "TV");
+  await expect(page.getByText("DStv · 7023456781")).toBeVisible();
+});

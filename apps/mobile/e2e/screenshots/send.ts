@@ -1,0 +1,109 @@
+import {
+  API_URL,
+  captureScreen,
+  createUser,
+  enterPin,
+  openApp,
+  pressButton,
+  signInSeededUser,
+  test,
+} from "../support";
+import { fillBankAccount } from "../support/cards";
+import {
+  confirmPayment,
+  createBankTransfer,
+  fillField,
+  openConfirmation,
+  selectBankRecipient,
+  selectOption,
+} from "../support/payments";
+
+test("choosing a recipient", async ({ page }) => {
+  await openApp(page, await signInSeededUser("customer"), "/send");
+  await page.getByRole("heading", { name: "Recent" }).waitFor();
+  await captureScreen(page, "send-wallet");
+
+  await fillField(page, "Phone number", "0909 999 9999");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "send-wallet-not-found");
+
+  await page.getByRole("tab", { name: "To a bank account" }).click();
+  await page.getByRole("heading", { name: "Recent" }).waitFor();
+  await captureScreen(page, "send-bank");
+
+  await fillBankAccount(page);
+  await page.getByText("BABATUNDE BELLO", { exact: true }).waitFor();
+  await captureScreen(page, "send-bank-verified");
+});
+
+test("a first bank transfer", async ({ page, context }) => {
+  const user = await createUser({ balanceKobo: 2_435_000 });
+  await openApp(page, user, "/send");
+  await page.getByText("People you pay").waitFor();
+  await captureScreen(page, "send-no-recipients");
+
+  await selectBankRecipient(page);
+  await captureScreen(page, "send-amount-empty");
+
+  await fillField(page, "Amount", "24,350");
+  await captureScreen(page, "send-amount-insufficient");
+
+  await fillField(page, "Amount", "12,000");
+  await captureScreen(page, "send-amount");
+
+  await pressButton(page, "Add a narration");
+  await fillField(page, "Narration", "School fees");
+  await captureScreen(page, "send-narration");
+
+  await pressButton(page, "Done");
+  await context.setOffline(true);
+  await captureScreen(page, "send-amount-offline");
+
+  await context.setOffline(false);
+  await openConfirmation(page);
+  await enterPin(page, user.transactionPin.slice(0, 2));
+  await captureScreen(page, "send-confirmation");
+});
+
+test("a long name and the largest amount", async ({ page }) => {
+  const recipient = await createUser({ fullName: "Ọláolúwa Chukwuemeka Adébáyọ̀-Ɗanjuma Obi" });
+  await openApp(page, await createUser({ balanceKobo: 2_435_000 }), "/send");
+  await fillField(page, "Phone number", recipient.phone);
+  await pressButton(page, "Continue");
+  await fillField(page, "Amount", "9,999,999.99");
+  await captureScreen(page, "send-amount-above-maximum");
+});
+
+test("paying again while the bank is unavailable", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 2_435_000 });
+  await createBankTransfer(user);
+  const json = { code: "BANK_UNAVAILABLE", message: "The bank is unavailable" };
+  await page.route(`${API_URL}/lookups/*`, (route) => route.fulfill({ status: 424, json }));
+  await openApp(page, user);
+  await pressButton(page, /^Babatunde Bello/);
+  await pressButton(page, "Pay again");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "send-bank-unavailable");
+
+  await page.unrouteAll();
+  await pressButton(page, "Try again");
+  await openConfirmation(page);
+  await captureScreen(page, "confirmation-duplicate");
+});
+
+test("a transfer that never reached the server", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 2_435_000 });
+  await page.route(`${API_URL}/transfers`, (route) => route.abort());
+  // An empty lookup proves that nothing was sent once the server's clock has passed the expiry.
+  await page.route(`${API_URL}/transactions?reference=*`, async (route) => {
+    const response = await route.fetch();
+    const date = new Date(Date.now() + 600_000).toUTCString();
+    await route.fulfill({ response, headers: { ...response.headers(), date } });
+  });
+  await openApp(page, user, "/send");
+  await selectBankRecipient(page);
+  await selectOption(page, "₦5,000");
+  await confirmPayment(page, user);
+  await page.getByText("This payment wasn’t sent").waitFor();
+  await captureScreen(page, "confirmation-not-sent");
+});

@@ -1,0 +1,47 @@
+import type { Page } from "@playwright/test";
+
+import { createApiClient, readBody } from "./api";
+import { enterPin, pressButton } from "./app";
+import { fillBankAccount } from "./cards";
+import type { TestUser } from "./dev-routes";
+
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  await page.getByRole("textbox", { name }).fill(text);
+}
+
+export async function selectOption(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("radio", { name, exact: true }).click();
+}
+
+/** Goes from Send's first screen to the amount of a transfer to BABATUNDE BELLO. */
+export async function selectBankRecipient(page: Page): Promise<void> {
+  await page.getByRole("tab", { name: "To a bank account" }).click();
+  await fillBankAccount(page);
+  await pressButton(page, "Continue");
+}
+
+export async function openConfirmation(page: Page): Promise<void> {
+  await pressButton(page, "Continue");
+  await page.getByRole("dialog", { name: "Confirm payment" }).waitFor();
+}
+
+export async function confirmPayment(page: Page, user: TestUser): Promise<void> {
+  await openConfirmation(page);
+  await enterPin(page, user.transactionPin);
+}
+
+export async function readBalanceKobo(user: TestUser): Promise<number> {
+  return (await readBody(createApiClient(user).GET("/wallet"))).balanceKobo;
+}
+
+/** Sends ₦1,500 to BABATUNDE BELLO through the API, which also saves the recipient. */
+export async function createBankTransfer(user: TestUser): Promise<void> {
+  const body = {
+    reference: crypto.randomUUID(),
+    transactionPin: user.transactionPin,
+    amountKobo: 150_000,
+    narration: "School fees",
+    recipient: { kind: "bank", bankCode: "058", accountNumber: "0123456785" },
+  } as const;
+  await readBody(createApiClient(user).POST("/transfers", { body }));
+}

@@ -1,0 +1,18 @@
+import { parseCustomerRef } from "./customer-ref";
+
+test.each([
+  ["4501 2345 678\n", "45012345678"],
+  ["\u202A4501-2345–678\u202C", "45012345678"],
+  ["24/38/08/0123", "24/38/08/0123"],
+  ["amaka@example.com", "amaka@example.com"],
+])("%p is the reference %p", (text, expectedRef) => {
+  expect(parseCustomerRef(text)).toEqual({ value: expectedRef });
+});
+
+test.each([
+  ["123", "customerRefLength"],
+  ["1".repeat(51), "customerRefLength"],
+  ["Meter: 45012345678", "customerRefCharacters"],
+])("%p has the problem %s", (text, expectedProblem) => {
+  expect(parseCustomerRef(text)).toEqual({ problem: expectedProblem });
+});

@@ -1,0 +1,99 @@
+import { screen } from "@testing-library/react-native";
+
+import { PHONE_COUNTERPARTY } from "../support/fixtures";
+import { advanceTime, fillField, pressButton, renderApp } from "../support/render-app";
+import { buildBeneficiary } from "./payment-fixtures";
+import {
+  createPaymentApi,
+  getContinueButton,
+  PAYMENT_FIELDS,
+  selectOption,
+  submitPayment,
+} from "./payment-steps";
+
+function openAirtime(api = createPaymentApi()) {
+  return renderApp({ api, url: "/airtime" });
+}
+
+test("airtime goes to the user's own number by default", async () => {
+  const { api } = await openAirtime();
+  await selectOption("₦500");
+
+  expect(await submitPayment(api, "POST /airtime")).toEqual({
+    ...PAYMENT_FIELDS,
+    phone: "+2348030000001",
+    network: "mtn",
+    amountKobo: 50_000,
+  });
+});
+
+test.each([
+  ["0802", "Airtel"],
+  ["+234 (0) 805-000-0001", "Glo"],
+  ["8090000001", "9mobile"],
+])("the prefix of %p selects %s", async (text, expectedNetwork) => {
+  await openAirtime();
+
+  await fillField("Phone number", text);
+
+  expect(screen.getByRole("radio", { name: expectedNetwork })).toBeChecked();
+});
+
+test("a selected network is kept when the last digit is corrected", async () => {
+  const { api } = await openAirtime();
+  await selectOption("Glo");
+  await fillField("Phone number", "0803 000 0002");
+  await fillField("Amount", "₦1,024.35");
+
+  expect(await submitPayment(api, "POST /airtime")).toMatchObject({
+    phone: "+2348030000002",
+    network: "glo",
+    amountKobo: 102_435,
+  });
+});
+
+test("another network's prefix replaces the selected network", async () => {
+  await openAirtime();
+  await selectOption("Glo");
+
+  await fillField("Phone number", "0802 000 0001");
+
+  expect(screen.getByRole("radio", { name: "Airtel" })).toBeChecked();
+});
+
+test("a ported number uses the network of its last purchase", async () => {
+  const recipient = { ...PHONE_COUNTERPARTY, phone: "+2348030000009", network: "glo" } as const;
+  await openAirtime(createPaymentApi([buildBeneficiary(recipient, "Mum")]));
+
+  await pressButton(/^Mum/);
+
+  expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("0803 000 0009");
+  expect(screen.getByRole("radio", { name: "Glo" })).toBeChecked();
+});
+
+test("My number restores the user's own number", async () => {
+  await openAirtime();
+  await pressButton("Clear the number");
+
+  await pressButton("My number");
+
+  expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("0803 000 0001");
+});
+
+test("the minimum airtime can be bought", async () => {
+  const { api } = await openAirtime();
+
+  await fillField("Amount", "50");
+
+  expect(await submitPayment(api, "POST /airtime")).toMatchObject({ amountKobo: 5000 });
+});
+
+test("one kobo below the minimum is refused before the PIN", async () => {
+  await openAirtime();
+
+  await fillField("Amount", "49.99");
+
+  await advanceTime(1000);
+  expect(screen.getByRole("alert")).toHaveTextContent("The minimum is ₦50.00");
+  expect(getContinueButton()).toBeDisabled();
+});

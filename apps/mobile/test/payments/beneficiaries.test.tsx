@@ -1,0 +1,110 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+
+import { failWithNetworkError } from "../support/fake-api";
+import { BANK_COUNTERPARTY, WALLET_COUNTERPARTY } from "../support/fixtures";
+import { fillField, pressButton, renderApp } from "../support/render-app";
+import { buildBeneficiary } from "./payment-fixtures";
+import { createPaymentApi } from "./payment-steps";
+
+const EMPTY_MESSAGE = "People you pay will show here.";
+
+async function openEditor() {
+  const beneficiary = buildBeneficiary(WALLET_COUNTERPARTY);
+  const api = createPaymentApi([beneficiary]);
+  api.on("PATCH /beneficiaries/{id}", ({ body }) => ({ ...beneficiary, label: body.label }));
+  api.on("DELETE /beneficiaries/{id}", () => undefined);
+  await renderApp({ api, url: "/send" });
+  await pressButton("Rename or remove Tunde Adeyemi");
+  return api;
+}
+
+test("a renamed recipient is listed under its nickname", async () => {
+  await openEditor();
+  await fillField("Nickname", " Ẹ̀gbọ́n ");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Ẹ̀gbọ́n")).toBeVisible();
+  expect(screen.queryByLabelText("Nickname")).toBeNull();
+});
+
+test("a failed rename keeps the nickname and says why", async () => {
+  const api = await openEditor();
+  api.on("PATCH /beneficiaries/{id}", failWithNetworkError);
+  await fillField("Nickname", "Brother");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText(/^We couldn’t reach Kaadi/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Nickname")).toHaveDisplayValue("Brother");
+});
+
+test.each([
+  ["a".repeat(41), "Keep the nickname to 40 characters."],
+  ["  ", "Enter a nickname."],
+])("the nickname %p cannot be saved", async (text, expectedMessage) => {
+  await openEditor();
+
+  await fillField("Nickname", text);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("a recipient is removed only after a confirmation", async () => {
+  const api = await openEditor();
+  await pressButton("Remove");
+  expect(api.getRequests("DELETE /beneficiaries/{id}")).toEqual([]);
+
+  await pressButton("Remove");
+
+  expect(await screen.findByText(EMPTY_MESSAGE)).toBeVisible();
+});
+
+test("a retried removal reuses its reference", async () => {
+  const api = await openEditor();
+  api.on("DELETE /beneficiaries/{id}", failWithNetworkError);
+  await pressButton("Remove");
+  await pressButton("Remove");
+  await screen.findByRole("alert");
+  api.on("DELETE /beneficiaries/{id}", () => undefined);
+
+  await pressButton("Remove");
+
+  await screen.findByText(EMPTY_MESSAGE);
+  const [firstRequest, secondRequest] = api.getRequests("DELETE /beneficiaries/{id}");
+  expect(secondRequest.query.reference).toBe(firstRequest.query.reference);
+});
+
+test("a recent account fills the deposit form", async () => {
+  await renderApp({
+    api: createPaymentApi([buildBeneficiary(BANK_COUNTERPARTY)]),
+    url: "/deposit",
+  });
+
+  await pressButton("Musa Bello, GTBank · 0123456785");
+
+  expect(await screen.findByText("MUSA BELLO")).toBeVisible();
+  expect(screen.getByLabelText("Account number")).toHaveDisplayValue("0123456785");
+});
+
+test("a recipient on a later page can be found and selected", async () => {
+  const labels = ["Mum", "Driver", "Tailor"];
+  const api = createPaymentApi();
+  api.on("GET /beneficiaries", ({ query }) => {
+    const pageIndex = Number(query.cursor ?? 0);
+    return {
+      items: [buildBeneficiary(WALLET_COUNTERPARTY, labels[pageIndex])],
+      nextCursor: pageIndex < 2 ? String(pageIndex + 1) : null,
+    };
+  });
+  await renderApp({ api, url: "/send" });
+  await pressButton("See all");
+  await fillField("Search by name or number", "tail");
+
+  await fireEvent.press(
+    await within(screen.getByLabelText("Saved recipients")).findByText("Tailor"),
+  );
+
+  expect(await screen.findByLabelText("Amount")).toBeVisible();
+});

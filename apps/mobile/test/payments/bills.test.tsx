@@ -1,0 +1,122 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { refuse } from "../support/fake-api";
+import { BILLER_COUNTERPARTY } from "../support/fixtures";
+import { advanceTime, fillField, pressButton, renderApp } from "../support/render-app";
+import { buildBeneficiary } from "./payment-fixtures";
+import {
+  createPaymentApi,
+  getContinueButton,
+  PAYMENT_FIELDS,
+  selectOption,
+  selectTab,
+  submitPayment,
+} from "./payment-steps";
+
+async function openElectricityBill(api = createPaymentApi()) {
+  await renderApp({ api, url: "/bills" });
+  await pressButton("Ikeja Electric");
+  await screen.findByLabelText("Amount");
+  return api;
+}
+
+async function enterCustomerRef(label: string, text: string) {
+  await fillField(label, text);
+  await advanceTime(1000);
+}
+
+test("an electricity bill sends the meter type's plan and the entered amount", async () => {
+  const api = await openElectricityBill();
+  await selectTab("Postpaid");
+  await enterCustomerRef("Meter number", "4501-2345-678");
+  await fillField("Amount", "N3,500");
+
+  expect(await submitPayment(api, "POST /bills")).toEqual({
+    ...PAYMENT_FIELDS,
+    billerCode: "ikeja-electric",
+    planCode: "ikeja-postpaid",
+    customerRef: "45012345678",
+    amountKobo: 350_000,
+  });
+});
+
+test("a TV bill sends the plan's price after one name lookup", async () => {
+  const { api } = await renderApp({ api: createPaymentApi(), url: "/bills" });
+  await selectOption("TV");
+  await pressButton("DStv");
+  await enterCustomerRef("Smartcard number", "7023456781");
+  await screen.findByText("ADAEZE ETIM");
+  await selectOption(/^Yanga/);
+
+  const body = await submitPayment(api, "POST /bills");
+
+  expect(body).toMatchObject({ billerCode: "dstv", planCode: "dstv-yanga", amountKobo: 600_000 });
+  expect(api.getRequests("POST /lookups/bill-customer")).toHaveLength(1);
+});
+
+test("a short number is looked up only after its field loses focus", async () => {
+  const api = await openElectricityBill();
+  await enterCustomerRef("Meter number", "450123");
+  expect(api.getRequests("POST /lookups/bill-customer")).toEqual([]);
+
+  await fireEvent(screen.getByLabelText("Meter number"), "blur");
+
+  expect(await screen.findByText("ADAEZE ETIM")).toBeVisible();
+});
+
+test("editing a confirmed number removes its name at once", async () => {
+  await openElectricityBill();
+  await selectOption("₦1,000");
+  await enterCustomerRef("Meter number", "45012345678");
+  await screen.findByText("ADAEZE ETIM");
+
+  await fillField("Meter number", "45012345679");
+
+  expect(screen.queryByText("ADAEZE ETIM")).toBeNull();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test("an unknown customer cannot be paid", async () => {
+  const api = await openElectricityBill();
+  api.on("POST /lookups/bill-customer", () => refuse("CUSTOMER_NOT_FOUND"));
+  await selectOption("₦1,000");
+
+  await enterCustomerRef("Meter number", "45012340000");
+
+  expect(await screen.findByText(/^We couldn’t find this customer/)).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test("the customer's own minimum applies when it is above the biller's", async () => {
+  const api = await openElectricityBill();
+  api.on("POST /lookups/bill-customer", () => ({ customerName: "A ETIM", minimumKobo: 150_000 }));
+  await selectOption("₦1,000");
+
+  await enterCustomerRef("Meter number", "45012345678");
+
+  expect(await screen.findByText("The minimum is ₦1,500.00")).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test("a saved meter fills its number and its meter type", async () => {
+  const beneficiary = buildBeneficiary(
+    { ...BILLER_COUNTERPARTY, planCode: "ikeja-postpaid" },
+    "Shop",
+  );
+  await renderApp({ api: createPaymentApi([beneficiary]), url: "/bills" });
+
+  await pressButton(/Shop.*45012345678/);
+
+  expect(await screen.findByText("ADAEZE ETIM")).toBeVisible();
+  expect(screen.getByLabelText("Meter number")).toHaveDisplayValue("45012345678");
+  expect(screen.getByRole("tab", { name: "Postpaid" })).toBeSelected();
+});
+
+test("a biller that has left the catalogue leads back to the list", async () => {
+  await renderApp({ api: createPaymentApi(), url: "/bills/closed?category=electricity" });
+  await screen.findByText("This provider is no longer available.");
+
+  await pressButton("Choose your provider");
+
+  expect(await screen.findByRole("button", { name: "Ikeja Electric" })).toBeVisible();
+});
