@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { Tabs } from "@/device/native/tabs";
+
 import { createFakeApi, refuse } from "./support/fake-api";
+import { createFakeDevice } from "./support/fake-device";
 import { buildTransaction, buildUser } from "./support/fixtures";
 import { enterPin, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
 
@@ -66,6 +69,15 @@ test("a badly damaged card goes to Support straight from the serial", async () =
   await fillField("Serial number", "270100044196");
 
   await pressButton("More than 4 digits missing?");
+
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(SUPPORT_DRAFT);
+});
+
+test("the phone’s native tabs also deliver the serial to Support", async () => {
+  await renderApp({ device: { ...createFakeDevice(), Tabs }, url: "/fund/recover" });
+  await enterCard("?????");
+
+  await pressButton("Ask support");
 
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue(SUPPORT_DRAFT);
 });
