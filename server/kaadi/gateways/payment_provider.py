@@ -108,10 +108,13 @@ class PaymentKind(StrEnum):
 
 @dataclass(frozen=True)
 class StatusQuery:
+    """`stored_response` is the latest `ProviderResult.response_body` of the transaction."""
+
     transaction_id: UUID
     kind: PaymentKind
     amount_kobo: int
     provider_ref: str | None
+    stored_response: str | None = None
 
 
 class ProviderOutcome(StrEnum):

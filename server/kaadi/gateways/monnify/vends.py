@@ -3,7 +3,7 @@
 from dataclasses import replace
 from http import HTTPStatus
 
-from pydantic import Field
+from pydantic import AliasPath, Field, ValidationError
 
 from kaadi.gateways.monnify.accounts import check_recipient_found
 from kaadi.gateways.monnify.amounts import KoboFromNaira, convert_to_naira
@@ -49,20 +49,22 @@ class _Validation(MonnifyModel):
     vend_instruction: _VendInstruction | None = None
 
 
-class _VendMetadata(MonnifyModel):
-    token: str | None = None
-
-
 class _Vend(PaymentRecord):
     reference: str | None = Field(default=None, alias="vendReference")
     # The field named "status" describes the charge to the merchant, not the delivery.
     status: str | None = Field(default=None, alias="vendStatus")
     amount_kobo: KoboFromNaira | None = Field(default=None, alias="vendAmount")
-    meta_data: _VendMetadata | None = None
+    metadata_token: str | None = Field(
+        default=None, validation_alias=AliasPath("metaData", "token")
+    )
     token: str | None = None
 
     def get_token(self) -> str | None:
-        return (self.meta_data or _VendMetadata()).token or self.token or None
+        return self.metadata_token or self.token or None
+
+
+class _StoredResponse(MonnifyModel):
+    response_body: _Vend
 
 
 def validate_customer(client: MonnifyClient, product_code: str, customer_id: str) -> BillCustomer:
@@ -124,12 +126,35 @@ def _interpret_new_record(envelope: Envelope, query: StatusQuery) -> ProviderRes
 
 
 def _interpret_record(envelope: Envelope, query: StatusQuery, reference: str) -> ProviderResult:
+    """A status response can omit the token that an earlier response contained."""
     vend = envelope.parse_body(_Vend)
+    stored_vend = _parse_stored_vend(query.stored_response)
+    token = vend.get_token() or stored_vend.get_token()
+    response_body = envelope.text if _should_replace_stored_vend(vend, stored_vend) else None
+
     problem = find_record_problem(vend, query, reference, OUTCOMES_BY_STATUS)
-    if vend.status == "FAILED" and vend.get_token():
+    if vend.status == "FAILED" and token:
         problem = "a failed purchase that has an electricity token"
     if problem:
-        return create_review_result(envelope, query, reference, problem)
+        review = create_review_result(envelope, query, reference, problem)
+        return replace(review, response_body=response_body)
     outcome = OUTCOMES_BY_STATUS[vend.status]
-    token = vend.get_token() if outcome is ProviderOutcome.SUCCESSFUL else None
-    return ProviderResult(outcome, reference, token, envelope.text)
+    delivered_token = token if outcome is ProviderOutcome.SUCCESSFUL else None
+    return ProviderResult(outcome, reference, delivered_token, response_body)
+
+
+def _parse_stored_vend(stored_response: str | None) -> _Vend:
+    """Return an empty record if there is no response, or if it is a refusal."""
+    try:
+        return _StoredResponse.model_validate_json(stored_response or "").response_body
+    except ValidationError:
+        return _Vend()
+
+
+def _should_replace_stored_vend(vend: _Vend, stored_vend: _Vend) -> bool:
+    """Keep the first response with each status: it may hold a token in an unexpected field."""
+    if vend.get_token():
+        return True
+    if stored_vend.get_token():
+        return False
+    return stored_vend.status is None or vend.status != stored_vend.status
