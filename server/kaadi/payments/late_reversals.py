@@ -7,14 +7,17 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import Row, select, tuple_
 
+from kaadi.alerts.recording import record_alert
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.payments.requery import PAYMENT_KIND_BY_TYPE, run_requery
-from kaadi.runtime import open_connection
+from kaadi.runtime import begin_transaction, open_connection
 from kaadi.task_queue import enqueue_task
+from kaadi.transactions.schemas import TransactionResponse
 
 REVERSAL_WINDOW = timedelta(days=3)
+JOB_INTERVAL = timedelta(days=1)
 BATCH_SIZE = 50
 PAYOUT_TYPES = [
     transaction_type
@@ -31,6 +34,22 @@ def requery_recent_payouts() -> None:
 @shared_task
 def requery_next_payouts(last_completed_at: str, last_id: str) -> None:
     _enqueue_batch(datetime.fromisoformat(last_completed_at), UUID(last_id))
+
+
+def alert_if_outside_reversal_window(payment: TransactionResponse) -> None:
+    """If a webhook's status query fails, the nightly job repeats it for recent payouts only."""
+    if payment.status is not TransactionStatus.SUCCESSFUL or payment.completed_at is None:
+        return
+    if get_current_time() - payment.completed_at > REVERSAL_WINDOW - JOB_INTERVAL:
+        with begin_transaction() as connection:
+            record_alert(
+                connection,
+                f"late_payout_notification:{payment.id}",
+                f"The provider sent a notification about {payment.receipt_number} more than two "
+                "days after its success, which suggests a reversal. If it is still successful, run "
+                f"'transactions resolve {payment.receipt_number} failed', which refunds it only if "
+                "the provider reports the reversal.",
+            )
 
 
 def _enqueue_batch(last_completed_at: datetime, last_id: UUID) -> None:

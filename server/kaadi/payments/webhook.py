@@ -3,17 +3,19 @@
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import exists, select
 
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import InvalidSignatureError
+from kaadi.payments.late_reversals import alert_if_outside_reversal_window
 from kaadi.payments.monitoring import record_provider_alert
 from kaadi.payments.requery import run_requery
 from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
+from kaadi.transactions.records import SELECT_TRANSACTIONS
+from kaadi.transactions.schemas import TransactionResponse
 
 webhook_blueprint = create_blueprint("webhooks", requires_token=False)
 
@@ -30,12 +32,16 @@ def receive_provider_webhook() -> Response:
 
     if event.alert is not None:
         record_provider_alert(event.alert)
-    if event.transaction_id is not None and _is_external_payment(event.transaction_id):
-        enqueue_task(run_requery.name, str(event.transaction_id))
+    if event.transaction_id and (payment := _find_external_payment(event.transaction_id)):
+        alert_if_outside_reversal_window(payment)
+        enqueue_task(run_requery.name, str(payment.id))
     return Response()
 
 
-def _is_external_payment(transaction_id: UUID) -> bool:
-    payment = exists().where(Transaction.id == transaction_id, Transaction.type.in_(EXTERNAL_TYPES))
+def _find_external_payment(transaction_id: UUID) -> TransactionResponse | None:
+    statement = SELECT_TRANSACTIONS.where(
+        Transaction.id == transaction_id, Transaction.type.in_(EXTERNAL_TYPES)
+    )
     with open_connection() as connection:
-        return connection.execute(select(payment)).scalar_one()
+        row = connection.execute(statement).mappings().first()
+    return TransactionResponse.model_validate(row) if row else None
