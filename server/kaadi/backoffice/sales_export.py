@@ -7,13 +7,15 @@ from datetime import date
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import Connection, RowMapping, func, select
+from sqlalchemy import Connection, RowMapping, exists, func, select
 from sqlalchemy.orm import aliased
 
 from kaadi.api.fields import format_national_phone
+from kaadi.backoffice.account_lookup import require_account
+from kaadi.backoffice.errors import CommandError
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.agents import DailySale
-from kaadi.db.models.users import User
+from kaadi.db.models.users import Role, User
 from kaadi.runtime import begin_transaction
 from kaadi.wallets.amounts import to_decimal_naira
 
@@ -53,6 +55,15 @@ _sales = (
     .join(_agent, _agent.id == DailySale.agent_id)
     .subquery()
 )
+
+
+def require_super_agent_id(connection: Connection, phone: str) -> UUID:
+    """Accept a former super agent too, whose group's sales remain."""
+    account = require_account(connection, phone)
+    has_sales = select(exists().where(DailySale.super_agent_id == account.user_id))
+    if account.role is not Role.SUPER_AGENT and not connection.scalar(has_sales):
+        raise CommandError(f"Account {phone} has the role {account.role}, expected super_agent")
+    return account.user_id
 
 
 def write_sales_file(export: SalesExport, output_path: Path) -> int:

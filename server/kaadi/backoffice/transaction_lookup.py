@@ -12,17 +12,24 @@ from kaadi.transactions.receipt_numbers import format_receipt_number
 
 LATEST_TRANSACTION_COUNT = 5
 
+# A sequence number, which a receipt number encodes, or a transaction ID.
+TransactionKey = int | UUID
+
 _SELECT_WITH_OWNER = select(Transaction, User.full_name, User.phone).join(
     User, User.id == Transaction.user_id
 )
 
 
-def require_transaction(connection: Connection, sequence_number: int) -> RowMapping:
-    statement = _SELECT_WITH_OWNER.where(Transaction.sequence_number == sequence_number)
-    transaction = connection.execute(statement).mappings().first()
+def require_transaction(connection: Connection, key: TransactionKey) -> RowMapping:
+    if isinstance(key, UUID):
+        condition = Transaction.id == key
+        description = f"ID {key}"
+    else:
+        condition = Transaction.sequence_number == key
+        description = f"receipt number {format_receipt_number(key)}"
+    transaction = connection.execute(_SELECT_WITH_OWNER.where(condition)).mappings().first()
     if transaction is None:
-        receipt_number = format_receipt_number(sequence_number)
-        raise CommandError(f"No transaction has the receipt number {receipt_number}")
+        raise CommandError(f"No transaction has the {description}")
     return transaction
 
 

@@ -10,12 +10,7 @@ from uuid import UUID, uuid4
 import click
 
 from kaadi.backoffice.account_lookup import lock_account_by_phone, require_account
-from kaadi.backoffice.batches import (
-    MAX_BATCH_SIZE,
-    issue_batch_to_file,
-    read_serial_range,
-    recover_print_file,
-)
+from kaadi.backoffice.batches import issue_batch_to_file, read_serial_range, recover_print_file
 from kaadi.backoffice.card_changes import VoidSummary, redeem_damaged_card, void_card, void_range
 from kaadi.backoffice.card_history import read_card_history
 from kaadi.backoffice.errors import CommandError
@@ -25,7 +20,7 @@ from kaadi.cli.card_history import print_card_history
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.interruption import defer_stop_signals
 from kaadi.cli.output import format_user, print_fields
-from kaadi.cli.parameters import FILE_PATH, NAIRA_AS_KOBO, PHONE, SERIAL, require_reason
+from kaadi.cli.parameters import BATCH_SIZE, FILE_PATH, NAIRA_AS_KOBO, PHONE, SERIAL, require_reason
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.posting import emit_posting
 from kaadi.wallets.amounts import format_naira
@@ -44,9 +39,7 @@ card_commands = CommandGroup("cards", help="Issue, inspect, void and redeem scra
     required=True,
     help="The value of each card, in naira.",
 )
-@click.option(
-    "--quantity", type=click.IntRange(1, MAX_BATCH_SIZE), required=True, help="The card count."
-)
+@click.option("--quantity", type=BATCH_SIZE, required=True, help="The card count.")
 @click.option("--output", "output_path", type=FILE_PATH, required=True, help="A new CSV file.")
 def run_issue(
     super_agent_phone: str, denomination_kobo: int, quantity: int, output_path: Path

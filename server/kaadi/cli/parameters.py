@@ -5,11 +5,14 @@ from collections.abc import Callable
 from datetime import date
 from pathlib import Path
 from typing import TypeVar
+from uuid import UUID
 
 import click
 from stdnum import luhn
 
 from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
+from kaadi.backoffice.batches import MAX_BATCH_SIZE
+from kaadi.backoffice.transaction_lookup import TransactionKey
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 from kaadi.wallets.limits import KOBO_PER_NAIRA
 
@@ -19,7 +22,10 @@ _NAIRA_AMOUNT = re.compile(
     r"(?:₦|NGN|N)?\s*(?P<naira>[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{3}){1,3})(?:\.(?P<kobo>[0-9]{1,2}))?",
     re.IGNORECASE,
 )
+_QUANTITY = re.compile(r"[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{3}){1,3}")
 _SERIAL = re.compile(r"[0-9]{12}")
+# What the shell passes for an unquoted 0803 000 0001, +234 803 000 0001 or 2701 0000 0008.
+_FIRST_DIGIT_GROUP = re.compile(r"\+?[0-9]{3,4}")
 
 Value = TypeVar("Value")
 
@@ -50,7 +56,25 @@ def _parse_amount_kobo(text: str) -> int:
     return int(match["naira"].replace(",", "")) * KOBO_PER_NAIRA + kobo
 
 
+def _parse_batch_size(text: str) -> int:
+    quantity = int(text.replace(",", "")) if _QUANTITY.fullmatch(text) else 0
+    if not 1 <= quantity <= MAX_BATCH_SIZE:
+        raise ValueError(f"expected a whole number from 1 to {MAX_BATCH_SIZE:,}, got {text!r}")
+    return quantity
+
+
+def _check_not_split_by_shell(text: str) -> None:
+    if _FIRST_DIGIT_GROUP.fullmatch(text):
+        raise ValueError(f"{text!r} is incomplete; put quotes around a value that contains spaces")
+
+
+def _parse_phone(text: str) -> str:
+    _check_not_split_by_shell(text)
+    return normalize_phone(text)
+
+
 def _parse_serial(text: str) -> str:
+    _check_not_split_by_shell(text)
     serial = str(remove_separators(text))
     if not _SERIAL.fullmatch(serial):
         # The text is not repeated, because it may be a card PIN pasted by mistake.
@@ -67,11 +91,16 @@ def _parse_date(text: str) -> date:
         raise ValueError(f"expected a date as YYYY-MM-DD, got {text!r}") from None
 
 
-def _parse_sequence_number(text: str) -> int:
+def _parse_transaction_key(text: str) -> TransactionKey:
     sequence_number = parse_receipt_number(text)
-    if sequence_number is None:
-        raise ValueError(f"expected a receipt number such as KD-7Q4M-X2PA, got {text!r}")
-    return sequence_number
+    if sequence_number is not None:
+        return sequence_number
+    try:
+        return UUID(text)
+    except ValueError:
+        raise ValueError(
+            f"expected a receipt number such as KD-7Q4M-X2PA or a transaction ID, got {text!r}"
+        ) from None
 
 
 def _parse_line(text: str) -> str:
@@ -81,11 +110,12 @@ def _parse_line(text: str) -> str:
     return line
 
 
-PHONE = ParsedType("phone", normalize_phone)
+PHONE = ParsedType("phone", _parse_phone)
 NAIRA_AS_KOBO = ParsedType("naira", _parse_amount_kobo)
+BATCH_SIZE = ParsedType("integer", _parse_batch_size)
 SERIAL = ParsedType("serial", _parse_serial)
 LAGOS_DATE = ParsedType("YYYY-MM-DD", _parse_date)
-RECEIPT_AS_SEQUENCE_NUMBER = ParsedType("receipt_number", _parse_sequence_number)
+TRANSACTION_KEY = ParsedType("transaction", _parse_transaction_key)
 TEXT_LINE = ParsedType("text", _parse_line)
 FILE_PATH = click.Path(dir_okay=False, readable=False, path_type=Path)
 

@@ -16,6 +16,7 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
 )
 from kaadi.runtime import get_runtime
+from kaadi.wallets.amounts import format_naira
 
 provider_commands = CommandGroup("provider", help="Check the payment provider.")
 
@@ -62,7 +63,7 @@ def _run_check(
 
 
 def _check_credentials(provider: PaymentProvider) -> Iterator[Finding]:
-    yield Severity.OK, f"Accepted; the balance is {provider.get_balance_kobo()} kobo"
+    yield Severity.OK, f"Accepted; the balance is {format_naira(provider.get_balance_kobo())}"
 
 
 def _check_banks(provider: PaymentProvider) -> Iterator[Finding]:

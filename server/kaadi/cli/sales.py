@@ -5,8 +5,7 @@ from pathlib import Path
 
 import click
 
-from kaadi.backoffice.account_lookup import require_account
-from kaadi.backoffice.sales_export import SalesExport, write_sales_file
+from kaadi.backoffice.sales_export import SalesExport, require_super_agent_id, write_sales_file
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.parameters import FILE_PATH, LAGOS_DATE, PHONE
 from kaadi.runtime import open_connection
@@ -33,7 +32,7 @@ def run_export(
     super_agent_id = None
     if super_agent_phone is not None:
         with open_connection() as connection:
-            super_agent_id = require_account(connection, super_agent_phone).user_id
+            super_agent_id = require_super_agent_id(connection, super_agent_phone)
     export = SalesExport(start_date, end_date, super_agent_id, is_detailed)
     row_count = write_sales_file(export, output_path)
     click.echo(f"Wrote {row_count} row(s) to {output_path}.")

@@ -7,11 +7,15 @@ import click
 from sqlalchemy import RowMapping
 
 from kaadi.backoffice.resolution import FINAL_OUTCOMES, Resolution, resolve_payment
-from kaadi.backoffice.transaction_lookup import list_unresolved_transactions, require_transaction
+from kaadi.backoffice.transaction_lookup import (
+    TransactionKey,
+    list_unresolved_transactions,
+    require_transaction,
+)
 from kaadi.cli.auditing import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_user, print_fields, print_table
-from kaadi.cli.parameters import RECEIPT_AS_SEQUENCE_NUMBER, TEXT_LINE, require_reason
+from kaadi.cli.parameters import TEXT_LINE, TRANSACTION_KEY, require_reason
 from kaadi.db.models.transactions import TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome
 from kaadi.runtime import open_connection
@@ -33,11 +37,11 @@ def run_list_unresolved() -> None:
 
 
 @transaction_commands.command("show")
-@click.argument("sequence_number", metavar="RECEIPT_NUMBER", type=RECEIPT_AS_SEQUENCE_NUMBER)
-def run_show(sequence_number: int) -> None:
-    """Show a transaction and the provider's last answer."""
+@click.argument("transaction_key", metavar="RECEIPT_OR_ID", type=TRANSACTION_KEY)
+def run_show(transaction_key: TransactionKey) -> None:
+    """Show a transaction and the provider's stored response."""
     with open_connection() as connection:
-        transaction = require_transaction(connection, sequence_number)
+        transaction = require_transaction(connection, transaction_key)
     counterparty = transaction["counterparty"]
     print_fields(
         _summarize_transaction(transaction)
@@ -57,7 +61,7 @@ def run_show(sequence_number: int) -> None:
 
 
 @transaction_commands.command("resolve")
-@click.argument("sequence_number", metavar="RECEIPT_NUMBER", type=RECEIPT_AS_SEQUENCE_NUMBER)
+@click.argument("transaction_key", metavar="RECEIPT_OR_ID", type=TRANSACTION_KEY)
 @click.argument("outcome", type=click.Choice(FINAL_OUTCOMES, case_sensitive=False))
 @click.option("--token", type=TEXT_LINE, help="The token of a prepaid electricity payment.")
 @click.option(
@@ -68,7 +72,7 @@ def run_show(sequence_number: int) -> None:
 )
 @require_reason
 def run_resolve(
-    sequence_number: int,
+    transaction_key: TransactionKey,
     outcome: ProviderOutcome,
     token: str | None,
     is_confirmed: bool,
@@ -80,11 +84,11 @@ def run_resolve(
     outcome that contradicts its answer.
     """
     with open_connection() as connection:
-        payment = require_transaction(connection, sequence_number)
+        payment = require_transaction(connection, transaction_key)
     record_resolution = partial(
         record_audit,
         user_id=payment["user_id"],
-        receipt_number=format_receipt_number(sequence_number),
+        receipt_number=format_receipt_number(payment["sequence_number"]),
         outcome=outcome,
         has_token=token is not None,
         is_confirmed_by_provider=is_confirmed,

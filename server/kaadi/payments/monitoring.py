@@ -12,6 +12,7 @@ from kaadi.gateways.payment_provider import (
     create_daily_alert,
 )
 from kaadi.runtime import begin_transaction, get_runtime
+from kaadi.wallets.amounts import format_naira
 from kaadi.wallets.reconciliation import reconcile_ledger
 
 
@@ -33,8 +34,9 @@ def check_provider_balance() -> None:
     threshold_kobo = runtime.settings.low_provider_balance_kobo
     if balance_kobo < threshold_kobo:
         message = (
-            f"The balance at the payment provider is {balance_kobo} kobo, below "
-            f"LOW_PROVIDER_BALANCE_KOBO ({threshold_kobo}). Fund it before payments fail."
+            f"The balance at the payment provider is {format_naira(balance_kobo)}, below "
+            f"{format_naira(threshold_kobo)} (LOW_PROVIDER_BALANCE_KOBO). "
+            "Fund it before payments fail."
         )
         record_provider_alert(create_daily_alert(ProviderCondition.LOW_BALANCE, message))
 

@@ -5,7 +5,7 @@ from sqlalchemy import create_engine
 
 from kaadi.cli import accounts
 from kaadi.cli.output import format_cell
-from kaadi.cli.parameters import LAGOS_DATE, NAIRA_AS_KOBO, PHONE, SERIAL, TEXT_LINE
+from kaadi.cli.parameters import BATCH_SIZE, LAGOS_DATE, NAIRA_AS_KOBO, PHONE, SERIAL, TEXT_LINE
 from kaadi.cli.registry import COMMAND_GROUPS
 from tests.helpers.commands import run_command
 
@@ -20,6 +20,7 @@ from tests.helpers.commands import run_command
         (NAIRA_AS_KOBO, "₦1,024.35", 102_435),
         (NAIRA_AS_KOBO, "N500", 50_000),
         (NAIRA_AS_KOBO, "19.9", 1_990),
+        (BATCH_SIZE, "100,000", 100_000),
         (SERIAL, "2701-0000 0008\n", "270100000008"),
     ],
 )
@@ -31,6 +32,12 @@ def test_typed_value_is_normalized(parameter_type, text, expected):
     ("parameter_type", "text", "expected_message"),
     [
         (PHONE, "+44 7700 900123", "Nigerian mobile number"),
+        (PHONE, "0803", "put quotes around a value that contains spaces"),
+        (PHONE, "+234", "put quotes around a value that contains spaces"),
+        (SERIAL, "2701", "put quotes around a value that contains spaces"),
+        (BATCH_SIZE, "0", "from 1 to 1,000,000"),
+        (BATCH_SIZE, "1000001", "from 1 to 1,000,000"),
+        (BATCH_SIZE, "10,00", "expected a whole number"),
         (NAIRA_AS_KOBO, "99,99", "expected naira"),
         (NAIRA_AS_KOBO, "1.005", "at most two decimals"),
         (NAIRA_AS_KOBO, "-5", "expected naira"),

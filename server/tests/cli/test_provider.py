@@ -12,6 +12,12 @@ def test_matching_provider_passes_without_a_payment(payment_provider):
     assert payment_provider.list_payments() == []
 
 
+def test_balance_is_printed_in_naira(payment_provider):
+    payment_provider.balance_kobo = 123_456_789
+
+    assert "the balance is ₦1,234,567.89" in run_command("provider", "check").stdout
+
+
 def test_unavailable_provider_is_an_error(payment_provider):
     payment_provider.is_lookup_available = False
 

@@ -52,6 +52,25 @@ def test_export_totals_each_super_agent_and_denomination(client, output_path):
     ]
 
 
+def test_agent_given_as_super_agent_is_refused(output_path):
+    result = run_export(output_path, "--super-agent", create_group().agent.phone)
+
+    assert "has the role agent, expected super_agent" in result.stderr
+    assert not output_path.exists()
+
+
+def test_sales_of_a_former_super_agent_are_exported(client, output_path):
+    group = create_group()
+    sell_new_cards(client, group, 2)
+    run_command("accounts", "set-role", group.agent.phone, "customer")
+    role_change = run_command("accounts", "set-role", group.super_agent.phone, "customer")
+
+    run_export(output_path, "--super-agent", group.super_agent.phone)
+
+    assert role_change.exit_code == 0
+    assert read_columns(output_path, "card_count") == [("2",)]
+
+
 def test_range_includes_whole_lagos_days(client, output_path, time_machine):
     group = create_group()
     for sold_at, quantity in [

@@ -70,6 +70,25 @@ def test_show_prints_what_identifies_the_payment(new_payout):
     assert "0123456789" in fields["Counterparty"]
 
 
+def test_show_accepts_the_reference_in_the_provider_dashboard(new_payout):
+    result = run_command("transactions", "show", UUID(new_payout["id"]).hex)
+
+    assert parse_fields(result.stdout)["Receipt"] == new_payout["receiptNumber"]
+
+
+def test_resolve_accepts_the_transaction_id_of_an_alert(overdue_payout):
+    run_with_reason("transactions", "resolve", overdue_payout["id"], "failed", CONFIRMED)
+
+    assert get_transaction(overdue_payout["id"]).status == "reversed"
+    assert list_audit_records()[0].parameters["receipt_number"] == overdue_payout["receiptNumber"]
+
+
+def test_unknown_transaction_id_is_reported():
+    result = run_command("transactions", "show", UUID(int=1))
+
+    assert "No transaction has the ID 00000000-0000-0000-0000-000000000001" in result.stderr
+
+
 def test_unknown_receipt_number_is_reported():
     result = run_command("transactions", "show", "KD-7Q4M-X2PA")
 
