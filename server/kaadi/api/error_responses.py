@@ -5,6 +5,7 @@ from http import HTTPStatus
 
 import structlog
 from flask import Flask, Response
+from psycopg.errors import UniqueViolation
 from pydantic import ConfigDict, ValidationError
 from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException, MethodNotAllowed
@@ -74,6 +75,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, _render_http_error)
     app.register_error_handler(database_errors.OperationalError, _render_database_error)
     app.register_error_handler(database_errors.TimeoutError, _render_database_error)
+    app.register_error_handler(database_errors.IntegrityError, _render_integrity_error)
     app.register_error_handler(Exception, _render_unexpected_error)
 
 
@@ -109,6 +111,15 @@ def _render_http_error(error: HTTPException) -> Response:
 def _render_database_error(error: Exception) -> Response:
     logger.error("database_unavailable", error=str(error))
     return render_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"))
+
+
+def _render_integrity_error(error: database_errors.IntegrityError) -> Response:
+    """A reference that the server generated is never claimed, so only its row can reject it."""
+    cause = error.orig
+    constraint_name = cause.diag.constraint_name if isinstance(cause, UniqueViolation) else None
+    if constraint_name is None or not constraint_name.endswith("_reference"):
+        return _render_unexpected_error(error)
+    return render_api_error(ApiError(ErrorCode.REFERENCE_CONFLICT, "reference is already in use"))
 
 
 def _render_unexpected_error(error: Exception) -> Response:

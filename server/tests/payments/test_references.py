@@ -15,7 +15,7 @@ from tests.helpers.requests import (
     post_redemption,
     post_wallet_transfer,
 )
-from tests.helpers.state import freeze_wallet, get_balance_kobo
+from tests.helpers.state import freeze_wallet, get_balance_kobo, list_transactions
 
 REFERENCE = generate_reference()
 PAST_TIME = "2020-01-01T00:00:00Z"
@@ -112,6 +112,17 @@ def test_reference_of_another_user_is_conflict_without_data(client, customer):
         "code": "REFERENCE_CONFLICT",
         "message": "reference was used by a different request",
     }
+
+
+def test_server_generated_reference_is_conflict(client, customer):
+    recipient = create_customer()
+    post_wallet_transfer(client, customer, recipient.phone, 30_000)
+    [credit] = list_transactions(recipient)
+
+    response = post_airtime(client, recipient, 10_000, reference=credit.reference)
+
+    assert response.json["code"] == "REFERENCE_CONFLICT"
+    assert get_balance_kobo(recipient) == 30_000
 
 
 def test_expired_request_is_refused(client, customer):
