@@ -7,7 +7,7 @@ from uuid import UUID
 
 import structlog
 from celery import shared_task
-from sqlalchemy import RowMapping, select
+from sqlalchemy import Connection, RowMapping, select
 
 from kaadi.alerts.recording import record_alert
 from kaadi.clock import get_current_time
@@ -39,15 +39,19 @@ PAYMENT_KIND_BY_TYPE = {
 }
 
 
+class _PayoutReceivedError(Exception):
+    """A concurrent query found the payout."""
+
+
 def requery_transaction(transaction_id: UUID) -> TransactionResponse:
     """Query the status of one external payment and apply it."""
     with open_connection() as connection:
-        statement = select(Transaction).where(Transaction.id == transaction_id)
-        payment = connection.execute(statement).mappings().one()
+        payment = _read_payment(connection, transaction_id)
     result = query_provider_status(payment)
     if result.outcome is ProviderOutcome.NOT_FOUND and _is_unsent_payout(payment):
-        result = replace(result, outcome=ProviderOutcome.FAILED)
-    transaction = apply_provider_result(transaction_id, result)
+        transaction = _refund_unsent_payout(transaction_id, result)
+    else:
+        transaction = apply_provider_result(transaction_id, result)
     _alert_if_overdue(transaction)
     return transaction
 
@@ -100,6 +104,25 @@ def query_provider_status(payment: RowMapping) -> ProviderResult:
     except Exception as error:
         logger.warning("status_query_failed", transaction_id=str(payment["id"]), error=repr(error))
         return ProviderResult(ProviderOutcome.PENDING)
+
+
+def _read_payment(connection: Connection, transaction_id: UUID) -> RowMapping:
+    statement = select(Transaction).where(Transaction.id == transaction_id)
+    return connection.execute(statement).mappings().one()
+
+
+def _refund_unsent_payout(transaction_id: UUID, not_found: ProviderResult) -> TransactionResponse:
+    """Decide again under the account's lock, because the payout was read before the query."""
+
+    def check_still_unsent(connection: Connection) -> None:
+        if not _is_unsent_payout(_read_payment(connection, transaction_id)):
+            raise _PayoutReceivedError
+
+    failure = replace(not_found, outcome=ProviderOutcome.FAILED)
+    try:
+        return apply_provider_result(transaction_id, failure, check_still_unsent)
+    except _PayoutReceivedError:
+        return apply_provider_result(transaction_id, not_found)
 
 
 def _is_unsent_payout(payment: RowMapping) -> bool:

@@ -12,6 +12,7 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
 )
 from kaadi.payments.requery import requery_pending_transactions, requery_transaction
+from kaadi.payments.settlement import apply_provider_result
 from tests.helpers.requests import post_airtime, post_bank_transfer
 from tests.helpers.state import get_transaction, list_alert_causes
 
@@ -141,6 +142,23 @@ def test_acknowledged_payout_is_not_refunded_when_not_found(
     time_machine.shift(timedelta(minutes=11))
 
     assert {requery_transaction(transfer["id"]).status for _ in range(3)} == {"pending"}
+
+
+@pytest.mark.usefixtures("drop_orders")
+def test_stale_not_found_does_not_refund_payout_that_succeeded_meanwhile(
+    client, customer, payment_provider, time_machine, monkeypatch
+):
+    transfer = post_bank_transfer(client, customer, 10_000).json
+    time_machine.shift(timedelta(minutes=11))
+    requery_transaction(transfer["id"])
+
+    def answer_after_concurrent_success(query):
+        apply_provider_result(query.transaction_id, ProviderResult(ProviderOutcome.SUCCESSFUL))
+        return ProviderResult(ProviderOutcome.NOT_FOUND)
+
+    monkeypatch.setattr(payment_provider, "get_payment_status", answer_after_concurrent_success)
+
+    assert requery_transaction(transfer["id"]).status == "successful"
 
 
 @pytest.mark.usefixtures("drop_orders")
