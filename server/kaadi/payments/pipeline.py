@@ -3,6 +3,9 @@
 from collections.abc import Callable
 from uuid import UUID
 
+import structlog
+from sqlalchemy.exc import SQLAlchemyError
+
 from kaadi.auth.accounts import lock_account
 from kaadi.auth.references import is_replay
 from kaadi.db.models.transactions import TransactionType
@@ -17,6 +20,8 @@ from kaadi.transactions.counterparties import Recipient
 from kaadi.transactions.posting import emit_posting
 from kaadi.transactions.records import read_transaction_by_reference
 from kaadi.transactions.schemas import TransactionResponse
+
+logger = structlog.get_logger()
 
 
 def execute_payment(
@@ -45,7 +50,22 @@ def execute_payment(
             posting = pay_from_wallet(connection, account, request, transaction_type, recipient)
     emit_posting(posting)
 
-    result = send_order(posting.transaction)
-    transaction = apply_provider_result(posting.transaction.id, result)
+    transaction = _send_and_settle(posting.transaction)
     schedule_early_requery(transaction)
     return transaction
+
+
+def _send_and_settle(pending: TransactionResponse) -> TransactionResponse:
+    """The payment is accepted, so a database failure leaves it pending and is not raised."""
+    result = send_order(pending)
+    try:
+        return apply_provider_result(pending.id, result)
+    except SQLAlchemyError as error:
+        logger.error(
+            "provider_result_not_stored",
+            transaction_id=str(pending.id),
+            outcome=result.outcome,
+            provider_ref=result.provider_ref,
+            error=type(error).__name__,
+        )
+        return pending

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from dev.factories import create_customer
 from dev.fakes.payment_provider import FakeMode
@@ -107,6 +108,19 @@ def test_early_requeries_stop_when_payment_settles(
     run_enqueued_tasks()
 
     assert enqueued_tasks == []
+
+
+def test_database_failure_after_order_answers_pending_and_requeries(
+    client, run_enqueued_tasks, monkeypatch
+):
+    outage = OperationalError("SELECT 1", None, ConnectionError())
+    monkeypatch.setattr("kaadi.payments.pipeline.apply_provider_result", Mock(side_effect=outage))
+
+    airtime = post_airtime(client, create_customer(100_000), 10_000).json
+    run_enqueued_tasks()
+
+    assert airtime["status"] == "pending"
+    assert get_transaction(airtime["id"]).status == "successful"
 
 
 def test_broker_failure_does_not_fail_payment(client, customer, runtime, monkeypatch):
