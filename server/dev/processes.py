@@ -1,4 +1,4 @@
-"""Child processes that listen on loopback ports."""
+"""Child processes and servers that listen on loopback ports."""
 
 import socket
 import subprocess
@@ -8,7 +8,11 @@ from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from threading import Thread
 from typing import Any, TypeVar
+
+from flask import Flask
+from werkzeug.serving import make_server
 
 from dev.settings import SERVER_DIRECTORY
 
@@ -49,6 +53,11 @@ def wait_until(get_value: Callable[[], Value | None], description: str) -> Value
     return value
 
 
+def build_redis_command(port: int) -> list[str]:
+    """The server has no persistence, so a restart loses every queued task."""
+    return ["redis-server", "--bind", LOOPBACK_ADDRESS, "--port", str(port), "--save", ""]
+
+
 @contextmanager
 def run_process(
     command: Sequence[str | Path],
@@ -86,3 +95,14 @@ def run_gunicorn(
     with run_process(command, log_path, cwd=SERVER_DIRECTORY, env=env) as process:
         wait_until(lambda: is_listening(port), "gunicorn")
         yield WebServer(f"http://{address}", process)
+
+
+@contextmanager
+def serve_in_thread(app: Flask) -> Iterator[str]:
+    """Serve `app` from this process, and yield its URL."""
+    server = make_server(LOOPBACK_ADDRESS, 0, app, threaded=True)
+    Thread(target=server.serve_forever).start()
+    try:
+        yield f"http://{LOOPBACK_ADDRESS}:{server.port}"
+    finally:
+        server.shutdown()

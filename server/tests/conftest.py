@@ -4,7 +4,7 @@ from collections import namedtuple
 
 import pytest
 from flask.testing import FlaskClient
-from sqlalchemy import create_engine, text
+from sqlalchemy import create_engine
 
 from dev.databases import create_temporary_database
 from dev.fakes.mail_sender import FakeMailSender
@@ -15,10 +15,10 @@ from dev.settings import build_dev_settings
 from kaadi.api.rate_limits import limiter
 from kaadi.app import create_app
 from kaadi.db.database import parse_database_url
-from kaadi.db.models.base import Base
 from kaadi.gateways import Gateways
 from kaadi.payments import catalogue
-from kaadi.runtime import begin_transaction, get_runtime
+from kaadi.runtime import get_runtime
+from tests.helpers.state import delete_all_rows
 
 EmittedEvent = namedtuple("EmittedEvent", ["name", "payload", "room"])
 EnqueuedTask = namedtuple("EnqueuedTask", ["name", "args", "delay_seconds"])
@@ -127,11 +127,3 @@ def run_enqueued_tasks(runtime, enqueued_tasks):
             runtime.celery.tasks[task.name](*task.args)
 
     return run_tasks
-
-
-def delete_all_rows():
-    with begin_transaction() as connection:
-        connection.execute(text("ALTER TABLE ledger_entries DISABLE TRIGGER USER"))
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(table.delete())
-        connection.execute(text("ALTER TABLE ledger_entries ENABLE TRIGGER USER"))

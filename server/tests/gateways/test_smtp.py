@@ -4,10 +4,10 @@ from dataclasses import replace
 import pytest
 from flask import Flask
 
+from dev.fakes.smtp_server import SMTP_PASSWORD, SMTP_USERNAME, run_smtp_server
 from kaadi.gateways import smtp
 from kaadi.gateways.mail_sender import MailAttachment, MailMessage, MailNotSentError
 from kaadi.gateways.smtp import SmtpMailSender, SmtpSettings
-from tests.helpers.smtp_server import SMTP_PASSWORD, SMTP_USERNAME, run_smtp_server
 
 MESSAGE = MailMessage("operator@kaadi.test", "Message from Ọlá", "I sent ₦500 for <b>rent</b>")
 

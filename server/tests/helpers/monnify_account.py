@@ -1,7 +1,6 @@
 """The Monnify account and URLs that tests intercept with `responses`."""
 
-import hmac
-
+from dev.fakes.monnify_responses import build_signature_header
 from kaadi.gateways.monnify.provider import MonnifyPaymentProvider
 from kaadi.gateways.monnify.settings import MonnifySettings
 
@@ -34,4 +33,4 @@ def create_monnify_provider():
 
 
 def sign_webhook(body, secret_key=SECRET_KEY):
-    return {"monnify-signature": hmac.new(secret_key.encode(), body, "sha512").hexdigest()}
+    return build_signature_header(body, secret_key)

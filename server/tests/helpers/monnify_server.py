@@ -1,14 +1,13 @@
 """A loopback HTTP server for the part of Monnify's API that a payout uses."""
 
 from contextlib import contextmanager
-from threading import Event, Thread
+from threading import Event
 
 from flask import Flask, request
-from werkzeug.serving import make_server
 
-from dev.processes import LOOPBACK_ADDRESS, WAIT_TIMEOUT_SECONDS
+from dev.fakes.monnify_responses import build_account, build_error, build_login, build_success
+from dev.processes import WAIT_TIMEOUT_SECONDS, serve_in_thread
 from tests.helpers.monnify_account import API_KEY, SECRET_KEY
-from tests.helpers.monnify_responses import build_account, build_error, build_login, build_success
 
 ACCESS_TOKEN = "monnify-access-token"
 
@@ -18,16 +17,17 @@ class MonnifyServer:
 
     def __init__(self):
         self.can_answer = Event()
+        self.base_url = None
         self.reset()
 
+    def create_app(self):
         app = Flask(__name__)
         app.before_request(self._check_authorization)
         app.post("/api/v1/auth/login")(self._log_in)
         app.get("/api/v2/disbursements/account/validate")(self._look_up_account)
         app.post("/api/v2/disbursements/single")(self._create_payout)
         app.get("/api/v2/disbursements/single/summary")(self._get_payout)
-        self.http_server = make_server(LOOPBACK_ADDRESS, 0, app, threaded=True)
-        self.base_url = f"http://{LOOPBACK_ADDRESS}:{self.http_server.port}"
+        return app
 
     def reset(self):
         self.payouts_by_reference = {}
@@ -69,8 +69,5 @@ class MonnifyServer:
 @contextmanager
 def run_monnify_server():
     server = MonnifyServer()
-    Thread(target=server.http_server.serve_forever).start()
-    try:
+    with serve_in_thread(server.create_app()) as server.base_url:
         yield server
-    finally:
-        server.http_server.shutdown()

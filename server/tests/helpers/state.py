@@ -1,9 +1,10 @@
 """Reads and changes stored state without the API."""
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from kaadi.auth.accounts import lock_account, set_wallet_status
 from kaadi.db.models.alerts import OperatorAlert
+from kaadi.db.models.base import Base
 from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.wallets import LedgerEntry, Wallet, WalletStatus
 from kaadi.runtime import begin_transaction, open_connection
@@ -44,3 +45,11 @@ def list_alert_causes():
 def freeze_wallet(user):
     with begin_transaction() as connection:
         set_wallet_status(connection, lock_account(connection, user.id), WalletStatus.FROZEN)
+
+
+def delete_all_rows():
+    with begin_transaction() as connection:
+        connection.execute(text("ALTER TABLE ledger_entries DISABLE TRIGGER USER"))
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+        connection.execute(text("ALTER TABLE ledger_entries ENABLE TRIGGER USER"))

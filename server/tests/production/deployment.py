@@ -5,9 +5,9 @@ import re
 from contextlib import ExitStack, contextmanager
 
 import requests
-import socketio
 
 from dev.databases import delete_redis_keys
+from dev.fakes.smtp_server import run_smtp_server
 from dev.processes import (
     LOOPBACK_ADDRESS,
     WAIT_TIMEOUT_SECONDS,
@@ -18,7 +18,7 @@ from dev.processes import (
 from dev.settings import build_dev_settings
 from tests.helpers.kannel import run_kannel
 from tests.helpers.monnify_server import run_monnify_server
-from tests.helpers.smtp_server import run_smtp_server
+from tests.helpers.sockets import record_events
 from tests.production.environment import (
     CELERY_COMMAND,
     SERVER_DIRECTORY,
@@ -32,28 +32,15 @@ class WebInstance(WebServer):
     def send_request(self, method, path, **options):
         return requests.request(method, self.url + path, timeout=WAIT_TIMEOUT_SECONDS, **options)
 
-    @contextmanager
     def record_events(self, access_token):
         """Connect with the headers that React Native sends and that a TLS proxy adds."""
-        events = []
-        client = socketio.Client(
-            reconnection=False,
-            request_timeout=WAIT_TIMEOUT_SECONDS,
-            websocket_extra_options={"host": PUBLIC_HOST, "origin": f"https://{PUBLIC_HOST}"},
-        )
-        client.on("*", lambda name, payload: events.append((name, payload)))
-        client.on("disconnect", lambda reason: events.append(("disconnect", {"reason": reason})))
-        client.connect(
+        return record_events(
             self.url,
+            {"token": access_token},
             headers={"X-Forwarded-Proto": "https"},
-            auth={"token": access_token},
-            transports=["websocket"],
-            wait_timeout=WAIT_TIMEOUT_SECONDS,
+            host=PUBLIC_HOST,
+            origin=f"https://{PUBLIC_HOST}",
         )
-        try:
-            yield events
-        finally:
-            client.disconnect()
 
 
 class Deployment:

@@ -3,9 +3,9 @@
 import sys
 from pathlib import Path
 
+from dev.fakes.smtp_server import SMTP_PASSWORD, SMTP_USERNAME
 from tests.helpers.kannel import KANNEL_PASSWORD, KANNEL_USERNAME
 from tests.helpers.monnify_account import API_KEY, BASE_URL, SECRET_KEY
-from tests.helpers.smtp_server import SMTP_PASSWORD, SMTP_USERNAME
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "kaadi.wsgi:app"]

@@ -8,13 +8,14 @@ import pytest
 from pydantic import SecretStr
 
 from dev.factories import create_card
+from dev.fakes.monnify_responses import build_event
 from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from kaadi.auth.random_digits import generate_digits
 from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.monnify_account import sign_webhook
-from tests.helpers.monnify_responses import build_event
 from tests.helpers.monnify_server import ACCESS_TOKEN
 from tests.helpers.requests import BANK_ACCOUNT, generate_reference
+from tests.helpers.sockets import wait_for_event
 from tests.production.deployment import run_deployment
 from tests.production.environment import VALID_ENVIRONMENT
 
@@ -79,17 +80,6 @@ def card_pin(app, runtime, monkeypatch):
 def send_deposit(instance, customer, card_pin):
     deposit = {"reference": generate_reference(), "cardPin": card_pin, **BANK_ACCOUNT}
     return instance.send_request("POST", "/deposits", json=deposit, headers=customer.headers).json()
-
-
-def wait_for_event(events, event_name, **expected_fields):
-    def find_payloads():
-        return [
-            payload
-            for name, payload in events
-            if name == event_name and expected_fields.items() <= payload.items()
-        ]
-
-    return wait_until(find_payloads, f"{event_name} with {expected_fields}")[0]
 
 
 def test_code_sent_through_kannel_signs_the_user_in(deployment, customer):

@@ -1,8 +1,8 @@
 import pytest
 from responses import RequestsMock
 
+from dev.fakes.monnify_responses import build_login
 from tests.helpers.monnify_account import LOGIN_URL, create_monnify_provider
-from tests.helpers.monnify_responses import build_login
 
 
 @pytest.fixture

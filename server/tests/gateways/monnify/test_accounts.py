@@ -1,9 +1,9 @@
 import pytest
 import requests
 
+from dev.fakes.monnify_responses import build_account, build_error, build_success
 from kaadi.gateways.payment_provider import ProviderUnavailableError, RecipientNotFoundError
 from tests.helpers.monnify_account import ACCOUNT_URL, BALANCE_URL, BANKS_URL
-from tests.helpers.monnify_responses import build_account, build_error, build_success
 
 
 def test_lookup_returns_the_unmodified_name(provider, monnify_api):

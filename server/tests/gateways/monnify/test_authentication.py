@@ -4,9 +4,9 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 
+from dev.fakes.monnify_responses import build_error, build_login, build_success
 from kaadi.gateways.payment_provider import ProviderAccessDeniedError
 from tests.helpers.monnify_account import BANKS_URL, LOGIN_URL
-from tests.helpers.monnify_responses import build_error, build_login, build_success
 
 
 def test_login_uses_basic_authentication(provider, monnify_api):

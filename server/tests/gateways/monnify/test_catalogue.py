@@ -1,5 +1,6 @@
 import pytest
 
+from dev.fakes.monnify_responses import build_biller, build_page, build_product
 from kaadi.gateways.payment_provider import (
     BillCategory,
     Biller,
@@ -8,7 +9,6 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
 )
 from tests.helpers.monnify_account import BILLERS_URL, PRODUCTS_URL
-from tests.helpers.monnify_responses import build_biller, build_page, build_product
 
 IKEJA_ELECTRIC = Biller("biller-ikedc", "Ikeja Electric", BillCategory.ELECTRICITY)
 

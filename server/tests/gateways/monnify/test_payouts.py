@@ -6,6 +6,7 @@ import pytest
 import requests
 import time_machine
 
+from dev.fakes.monnify_responses import REFERENCE, TRANSACTION_ID, build_error, build_payout
 from kaadi.gateways.payment_provider import (
     PaymentKind,
     PayoutOrder,
@@ -13,7 +14,6 @@ from kaadi.gateways.payment_provider import (
     StatusQuery,
 )
 from tests.helpers.monnify_account import LOGIN_URL, PAYOUT_STATUS_URL, PAYOUT_URL
-from tests.helpers.monnify_responses import REFERENCE, TRANSACTION_ID, build_error, build_payout
 
 ORDER = PayoutOrder(TRANSACTION_ID, 100_000, "058", "0123456785", "ADAEZE OKAFOR", "Rent")
 QUERY = StatusQuery(TRANSACTION_ID, PaymentKind.PAYOUT, 100_000, provider_ref=None)

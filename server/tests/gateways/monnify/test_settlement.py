@@ -8,11 +8,7 @@ import pytest
 import requests
 
 from dev.factories import create_card, create_customer
-from kaadi.payments.requery import requery_transaction
-from kaadi.runtime import EXTENSION_NAME
-from kaadi.wallets.reconciliation import reconcile_ledger
-from tests.helpers import monnify_account as account
-from tests.helpers.monnify_responses import (
+from dev.fakes.monnify_responses import (
     build_account,
     build_biller,
     build_error,
@@ -23,6 +19,10 @@ from tests.helpers.monnify_responses import (
     build_validation,
     build_vend,
 )
+from kaadi.payments.requery import requery_transaction
+from kaadi.runtime import EXTENSION_NAME
+from kaadi.wallets.reconciliation import reconcile_ledger
+from tests.helpers import monnify_account as account
 from tests.helpers.requests import post_bill, post_deposit
 from tests.helpers.state import get_balance_kobo, get_transaction, list_alert_causes
 

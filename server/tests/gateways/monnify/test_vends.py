@@ -4,6 +4,16 @@ from dataclasses import replace
 import pytest
 import requests
 
+from dev.fakes.monnify_responses import (
+    REFERENCE,
+    TRANSACTION_ID,
+    build_error,
+    build_page,
+    build_product,
+    build_success,
+    build_validation,
+    build_vend,
+)
 from kaadi.gateways.payment_provider import (
     BillCustomer,
     BillOrder,
@@ -15,16 +25,6 @@ from kaadi.gateways.payment_provider import (
     TopUpOrder,
 )
 from tests.helpers.monnify_account import PRODUCTS_URL, VALIDATION_URL, VEND_STATUS_URL, VEND_URL
-from tests.helpers.monnify_responses import (
-    REFERENCE,
-    TRANSACTION_ID,
-    build_error,
-    build_page,
-    build_product,
-    build_success,
-    build_validation,
-    build_vend,
-)
 
 BILL = BillOrder(TRANSACTION_ID, 100_000, "product-ikedc-pre", "45012345678")
 AIRTIME = TopUpOrder(TRANSACTION_ID, 100_000, Network.MTN, "+2348031234567", plan_code=None)

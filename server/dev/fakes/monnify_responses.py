@@ -1,13 +1,16 @@
 """Response and webhook bodies in the shapes that Monnify documents."""
 
+import hmac
 import json
 from uuid import UUID
+
+JsonObject = dict[str, object]
 
 TRANSACTION_ID = UUID("5b0c9a3e-7d41-4f6a-9c58-2e1d3f4a6b70")
 REFERENCE = "5b0c9a3e7d414f6a9c582e1d3f4a6b70"
 
 
-def build_success(body):
+def build_success(body: object) -> JsonObject:
     return {
         "requestSuccessful": True,
         "responseCode": "0",
@@ -16,25 +19,25 @@ def build_success(body):
     }
 
 
-def build_error(code, message="An error occurred"):
+def build_error(code: str, message: str = "An error occurred") -> JsonObject:
     return {"requestSuccessful": False, "responseCode": code, "responseMessage": message}
 
 
-def build_login(access_token):
+def build_login(access_token: str) -> JsonObject:
     return build_success({"accessToken": access_token, "expiresIn": 3600})
 
 
-def build_account(account_name):
+def build_account(account_name: str) -> JsonObject:
     return build_success(
         {"accountNumber": "0123456785", "accountName": account_name, "bankCode": "058"}
     )
 
 
-def build_payout(status, **fields):
+def build_payout(status: str, **fields: object) -> JsonObject:
     return build_success({"amount": 1000, "reference": REFERENCE, "status": status, **fields})
 
 
-def build_vend(vend_status, **fields):
+def build_vend(vend_status: str, **fields: object) -> JsonObject:
     vend = {
         "vendReference": REFERENCE,
         "transactionReference": "MFBP2701080930001a2b",
@@ -45,11 +48,11 @@ def build_vend(vend_status, **fields):
     return build_success({**vend, **fields})
 
 
-def build_page(items, next_page=None):
+def build_page(items: list[JsonObject], next_page: int | None = None) -> JsonObject:
     return build_success({"content": items, "empty": not items, "nextPage": next_page})
 
 
-def build_product(code, category_code, **fields):
+def build_product(code: str, category_code: str, **fields: object) -> JsonObject:
     return {
         "code": code,
         "name": f"Product {code}",
@@ -63,7 +66,7 @@ def build_product(code, category_code, **fields):
     }
 
 
-def build_validation(**vend_instruction):
+def build_validation(**vend_instruction: object) -> JsonObject:
     return build_success(
         {
             "customerName": "Musa Bello",
@@ -73,9 +76,13 @@ def build_validation(**vend_instruction):
     )
 
 
-def build_biller(code, category_code):
+def build_biller(code: str, category_code: str) -> JsonObject:
     return {"code": code, "name": code.upper(), "categories": [{"code": category_code}]}
 
 
-def build_event(event_type, reference):
+def build_event(event_type: str, reference: str) -> bytes:
     return json.dumps({"eventType": event_type, "eventData": {"reference": reference}}).encode()
+
+
+def build_signature_header(body: bytes, secret_key: str) -> dict[str, str]:
+    return {"monnify-signature": hmac.new(secret_key.encode(), body, "sha512").hexdigest()}
