@@ -27,6 +27,8 @@ def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{key_prefix}:",
             "max_retries": 0,
+            # With it, a worker that holds a delayed task crashes when Redis disconnects.
+            "ack_emulation": False,
             **REDIS_TIMEOUTS,
         },
     )
