@@ -2,9 +2,9 @@
 
 import re
 
-from sqlalchemy import ColumnElement, Text, and_, func, literal_column
+from sqlalchemy import ColumnElement, Text, and_, case, func, literal_column
 
-from kaadi.db.models.transactions import Transaction
+from kaadi.db.models.transactions import Transaction, TransactionType
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 
 _NAME_KEYS = (
@@ -63,7 +63,11 @@ def _match_number(digits: str) -> ColumnElement[bool]:
 
 
 def _match_words(words: list[str]) -> ColumnElement[bool]:
-    names = func.concat_ws(" ", Transaction.narration, *_list_counterparty_fields(_NAME_KEYS))
+    # The app titles a purchase "MTN airtime", and no counterparty field has the second word.
+    airtime_label = case((Transaction.type == TransactionType.AIRTIME, "airtime"))
+    names = func.concat_ws(
+        " ", airtime_label, Transaction.narration, *_list_counterparty_fields(_NAME_KEYS)
+    )
     return and_(*(func.strpos(fold_text(names), fold_text(word)) > 0 for word in words))
 
 

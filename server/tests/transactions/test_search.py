@@ -57,6 +57,12 @@ def test_finds_a_phone_number_as_people_type_it(client, customer, search):
     assert list_history_ids(client, customer, search=search) == [transfer]
 
 
+def test_finds_airtime_by_its_title_in_the_app(client, customer):
+    airtime = post_airtime(client, customer, 10_000).json
+
+    assert list_history_ids(client, customer, search="MTN airtime") == [airtime["id"]]
+
+
 def test_finds_an_account_number(client, customer):
     transfer = post_bank_transfer(client, customer, 50_000).json
 
