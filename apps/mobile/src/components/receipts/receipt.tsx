@@ -1,3 +1,4 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -21,10 +22,10 @@ interface ReceiptProps {
   transaction: Transaction;
   /** Whether the receipt ends a payment flow. */
   isNew: boolean;
-  onRefresh(): Promise<unknown>;
+  query: UseQueryResult<Transaction>;
 }
 
-export function Receipt({ transaction, isNew, onRefresh }: ReceiptProps) {
+export function Receipt({ transaction, isNew, query }: ReceiptProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { status, token, isUnresolved } = transaction;
@@ -47,8 +48,8 @@ export function Receipt({ transaction, isNew, onRefresh }: ReceiptProps) {
   );
 
   return (
-    <Screen footer={footer} onRefresh={async () => isOnline && onRefresh()}>
-      <OfflineBanner />
+    <Screen footer={footer} onRefresh={async () => isOnline && query.refetch()}>
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
       <ReceiptSummary transaction={transaction} isNew={isNew} />
       {notice && <Banner tone={status === "pending" ? "warning" : "accent"} message={notice} />}
       {isSuccessful && isUnresolved && <PendingTokenCard />}

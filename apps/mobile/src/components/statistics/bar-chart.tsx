@@ -60,9 +60,9 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
             {bars.map(({ label, axisLabel, amountKobo }, index) => (
               <Pressable
                 key={label}
-                role="button"
+                role="img"
                 aria-label={`${label}, ${formatNaira(amountKobo)}`}
-                onPress={() => onSelect(index)}
+                onPressIn={() => onSelect(index)}
                 style={styles.column}
               >
                 {axisLabel && (

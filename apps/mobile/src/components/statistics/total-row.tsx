@@ -29,7 +29,7 @@ export function TotalRow({ label, countLabel, amountKobo, totalKobo, ...rowProps
         </>
       }
       hasChevron={rowProps.onPress !== undefined}
-      accessibilityLabel={[label, amount, percentage, countLabel].join(", ")}
+      accessibilityLabel={[label, countLabel, amount, percentage].join(", ")}
     />
   );
 }

@@ -37,7 +37,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
   const items = groupByDay(pages?.flatMap((page) => page.items) ?? []);
 
   return (
-    <>
+    <View testID="transaction-results" style={styles.results}>
       <View style={styles.padded}>
         <StaleDataBanner query={query} />
       </View>
@@ -71,7 +71,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
           contentContainerStyle={styles.content}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -115,6 +115,7 @@ function ListFallback({ query }: { query: UseInfiniteQueryResult }) {
 }
 
 const styles = StyleSheet.create({
+  results: { flex: 1 },
   padded: { paddingHorizontal: spacing.screen },
   placeholder: { flexGrow: 1 },
   content: { paddingBottom: spacing.lg },

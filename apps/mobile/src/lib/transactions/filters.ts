@@ -3,12 +3,12 @@ import type { DateRange } from "@/lib/date-range";
 
 export const WALLET_TYPES: readonly TransactionType[] = [
   "card_fund",
-  "transfer_bank",
-  "bill",
-  "data",
-  "airtime",
-  "transfer_wallet",
   "card_deposit",
+  "transfer_wallet",
+  "transfer_bank",
+  "airtime",
+  "data",
+  "bill",
 ];
 
 export const STATUSES: readonly Transaction["status"][] = [

@@ -26,7 +26,7 @@ export default function TransactionScreen() {
     <>
       <Stack.Screen options={{ title: t("receipt.title"), ...(isNew && CLOSE_BUTTON_OPTIONS) }} />
       {query.data ? (
-        <Receipt transaction={query.data} isNew={isNew} onRefresh={query.refetch} />
+        <Receipt transaction={query.data} isNew={isNew} query={query} />
       ) : (
         <ReceiptFallback query={query} />
       )}

@@ -1,0 +1,90 @@
+import type { Transaction } from "@/lib/api/types";
+
+import {
+  API_URL,
+  captureScreen,
+  createUser,
+  openApp,
+  pressButton,
+  setProviderModes,
+  test,
+} from "../support";
+import { captureRequestStates } from "../support/request-states";
+import {
+  createAirtimePurchase,
+  createBankTransfer,
+  createDeposit,
+  createElectricityPurchase,
+  createSale,
+  openReceipt,
+  readSharedFile,
+} from "../support/transactions";
+
+const OUTCOMES = [
+  ["transfer", createBankTransfer, "successful"],
+  ["pending", createBankTransfer, "pending"],
+  ["reversed", createAirtimePurchase, "failed"],
+  ["deposit", createDeposit, "successful"],
+  ["failed-deposit", createDeposit, "failed"],
+  ["token", createElectricityPurchase, "successful"],
+] as const;
+
+for (const [name, createPayment, mode] of OUTCOMES) {
+  test(`Receipt: ${name}`, async ({ page }) => {
+    const user = await createUser({ balanceKobo: 2_435_000 });
+    await setProviderModes({ payout: mode, topUp: mode });
+    await openReceipt(page, user, await createPayment(user, 200_000));
+    await captureScreen(page, `receipt-${name}`);
+  });
+}
+
+test("Receipt: awaiting its token", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 2_435_000 });
+  const bill = await createElectricityPurchase(user, 300_000);
+  const json: Transaction = { ...bill, token: null, isUnresolved: true };
+  await page.route(`${API_URL}/transactions/${bill.id}`, (route) => route.fulfill({ json }));
+  await openReceipt(page, user, bill);
+  await captureScreen(page, "receipt-awaiting-token");
+});
+
+test("Receipt: card sale", async ({ page }) => {
+  const agent = await createUser({ role: "agent" });
+  await openApp(page, agent, `/transaction/${(await createSale(agent, 50_000)).id}`);
+  await page.getByText("Scratch card sold").waitFor();
+  await captureScreen(page, "receipt-sale");
+});
+
+test("Receipt: sharing, then offline", async ({ page, context }) => {
+  const user = await createUser({ balanceKobo: 2_435_000 });
+  await openReceipt(page, user, await createBankTransfer(user, 1_200_000));
+  await pressButton(page, "Share");
+  await captureScreen(page, "receipt-share");
+
+  await context.setOffline(true);
+  await pressButton(page, "Copy as text");
+  await captureScreen(page, "receipt-share-offline-copied");
+
+  await page.keyboard.press("Escape");
+  await captureScreen(page, "receipt-offline");
+});
+
+test("Receipt: the document printed as a PDF", async ({ page }) => {
+  const fullName = "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor";
+  const user = await createUser({ fullName, balanceKobo: 2_435_000 });
+  await openReceipt(page, user, await createElectricityPurchase(user, 300_000));
+  const html = await readSharedFile(page, "Share as PDF");
+  await page.goto("about:blank");
+  await page.setContent(html.toString());
+  await captureScreen(page, "receipt-pdf");
+});
+
+test("Receipt: not found", async ({ page }) => {
+  await openApp(page, await createUser(), `/transaction/${crypto.randomUUID()}`);
+  await page.getByText("We can’t find this transaction").waitFor();
+  await captureScreen(page, "receipt-not-found");
+});
+
+test("Receipt: without data", async ({ page }) => {
+  const screenPath = `/transaction/${crypto.randomUUID()}`;
+  await captureRequestStates(page, { name: "receipt", screenPath, apiPath: "/transactions/" });
+});

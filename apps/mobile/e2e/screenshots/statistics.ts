@@ -1,0 +1,65 @@
+import type { Page } from "@playwright/test";
+
+import {
+  captureScreen,
+  createUser,
+  openApp,
+  pressButton,
+  signInSeededUser,
+  test,
+} from "../support";
+import { captureRequestStates } from "../support/request-states";
+
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+test("Statistics: wallet", async ({ page, context }) => {
+  await openApp(page, await signInSeededUser("customer"), "/statistics");
+  await page.getByText("Daily volume").waitFor();
+  await captureScreen(page, "statistics-week");
+
+  await page.getByRole("tab", { name: "This month" }).click();
+  await page.getByText("Daily volume").waitFor();
+  await captureScreen(page, "statistics-month");
+
+  await scrollToHeading(page, "By type");
+  await captureScreen(page, "statistics-by-type");
+
+  await page.getByRole("tab", { name: "Custom" }).click();
+  await page.getByLabel("From").fill("2020-01-01");
+  await captureScreen(page, "statistics-range-too-long");
+
+  await pressButton(page, "Last 12 months");
+  await pressButton(page, "Apply");
+  await page.getByText("Monthly volume").waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, "statistics-year-offline");
+});
+
+test("Statistics: no transactions, then one", async ({ page }) => {
+  await openApp(page, await createUser(), "/statistics");
+  await page.getByText("No successful transactions").waitFor();
+  await captureScreen(page, "statistics-empty");
+
+  await openApp(page, await createUser({ balanceKobo: 999_999_999 }), "/statistics");
+  await page.getByText("Daily volume").waitFor();
+  await captureScreen(page, "statistics-one-transaction");
+});
+
+test("Statistics: group sales", async ({ page }) => {
+  await openApp(page, await signInSeededUser("super_agent"), "/insights?scope=sales");
+  await page.getByText("Daily volume").waitFor();
+  await captureScreen(page, "statistics-sales");
+
+  await scrollToHeading(page, "By card value");
+  await captureScreen(page, "statistics-sales-by-agent");
+});
+
+test("Statistics: without data", async ({ page }) => {
+  await captureRequestStates(page, {
+    name: "statistics",
+    screenPath: "/statistics",
+    apiPath: "/stats",
+  });
+});

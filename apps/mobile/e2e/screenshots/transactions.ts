@@ -1,0 +1,69 @@
+import {
+  captureScreen,
+  createUser,
+  openApp,
+  pressButton,
+  signInSeededUser,
+  test,
+} from "../support";
+import { captureRequestStates } from "../support/request-states";
+import { getTransactionRows } from "../support/transactions";
+
+test("Transactions: filters", async ({ page }) => {
+  await openApp(page, await signInSeededUser("customer"), "/transactions");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions");
+
+  await pressButton(page, "Type");
+  await captureScreen(page, "transactions-type-sheet");
+
+  await page.getByRole("radio", { name: "Airtime" }).click();
+  await pressButton(page, "Dates");
+  await pressButton(page, "Last month");
+  await captureScreen(page, "transactions-date-sheet");
+
+  await pressButton(page, "Apply");
+  await captureScreen(page, "transactions-filtered");
+});
+
+test("Transactions: search, then offline", async ({ page, context }) => {
+  await openApp(page, await signInSeededUser("customer"), "/transactions");
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("Zubairu");
+  await page.getByText("Nothing matches").waitFor();
+  await captureScreen(page, "transactions-no-matches");
+
+  await page.getByRole("searchbox").fill("mtn");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions-search");
+
+  await pressButton(page, "Close search");
+  await getTransactionRows(page).filter({ hasText: "Scratch card" }).first().waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, "transactions-offline");
+});
+
+test("Transactions: empty", async ({ page }) => {
+  await openApp(page, await createUser(), "/transactions");
+  await page.getByRole("button", { name: "Fund wallet" }).waitFor();
+  await captureScreen(page, "transactions-empty");
+
+  await openApp(page, await createUser({ role: "agent" }), "/sales");
+  await page.getByText("No sales yet").waitFor();
+  await captureScreen(page, "transactions-sales-empty");
+});
+
+test("Transactions: sales", async ({ page }) => {
+  await openApp(page, await signInSeededUser("super_agent"), "/sales");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions-group-sales");
+
+  await openApp(page, await signInSeededUser("agent"), "/history?scope=sales");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions-agent-sales");
+});
+
+test("Transactions: without data", async ({ page }) => {
+  const path = "/transactions";
+  await captureRequestStates(page, { name: "transactions", screenPath: path, apiPath: path });
+});

@@ -1,0 +1,67 @@
+import { createUser, expect, openApp, pressButton, setProviderModes, test } from "./support";
+import {
+  createAirtimePurchase,
+  createBankTransfer,
+  createSale,
+  getTransactionRows,
+} from "./support/transactions";
+
+test("totals count only successful transactions", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createBankTransfer(user, 100_000);
+  await setProviderModes({ topUp: "failed" });
+  await createAirtimePurchase(user, 50_000);
+
+  await openApp(page, user, "/statistics");
+
+  await expect(page.getByLabel("Money in, ₦5,000.00")).toBeVisible();
+  await expect(page.getByLabel("Money out, ₦1,000.00")).toBeVisible();
+});
+
+test("a type opens the transactions that make up its total", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createAirtimePurchase(user, 20_000);
+  await createAirtimePurchase(user, 50_000);
+  await openApp(page, user, "/statistics");
+
+  await pressButton(page, /^Airtime, 2 transactions, ₦700\.00/);
+
+  await expect(getTransactionRows(page)).toHaveText([/−₦500\.00/, /−₦200\.00/]);
+});
+
+test("dragging across the bars moves the selection", async ({ page }) => {
+  await openApp(page, await createUser({ balanceKobo: 500_000 }), "/statistics");
+
+  for (const [start, end] of [
+    ["Mon", "Sun"],
+    ["Sat", "Tue"],
+  ]) {
+    const endBar = page.getByRole("img", { name: `${end}, ` });
+    await page.getByRole("img", { name: `${start}, ` }).dragTo(endBar, { steps: 10 });
+    await expect(page.getByText(new RegExp(`^${end}, .* · ₦`))).toBeVisible();
+  }
+});
+
+test("the empty state becomes one bar and one slice after the first sale", async ({ page }) => {
+  const agent = await createUser({ role: "agent" });
+  await openApp(page, agent, "/insights?scope=sales");
+  await expect(page.getByText("No cards were sold in this period.")).toBeVisible();
+
+  await createSale(agent, 50_000);
+
+  await expect(page.getByRole("img", { name: /^\w{3}, \d+ \w{3}, ₦500\.00$/ })).toHaveCount(1);
+  await expect(page.getByLabel("₦500 cards, 1 sold, ₦500.00, 100%")).toBeVisible();
+});
+
+test("a super agent opens one agent's sales from the group's statistics", async ({ page }) => {
+  const superAgent = await createUser({ role: "super_agent" });
+  const membership = { role: "agent", superAgentId: superAgent.id } as const;
+  await createSale(await createUser({ ...membership, fullName: "Bola Ade" }), 100_000);
+  await createSale(await createUser({ ...membership, balanceKobo: 900_000 }), 50_000);
+  await openApp(page, superAgent, "/sales");
+  await pressButton(page, "View statistics");
+
+  await pressButton(page, "Ifeanyi Eze, 1 sold, ₦500.00, 33%");
+
+  await expect(getTransactionRows(page)).toHaveText([/Ifeanyi Eze.*₦500\.00/]);
+});

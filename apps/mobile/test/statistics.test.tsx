@@ -1,0 +1,171 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { Statistics } from "@/lib/queries/statistics";
+import { createFakeApi, failWithServerError } from "./support/fake-api";
+import { advanceTime, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+
+const WALLET_STATISTICS: Statistics = {
+  totalKobo: 2_000_000,
+  count: 3,
+  moneyInKobo: 1_500_000,
+  moneyOutKobo: 500_000,
+  feeKobo: 0,
+  byType: [
+    { type: "card_fund", amountKobo: 1_500_000, count: 2 },
+    { type: "bill", amountKobo: 500_000, count: 1 },
+  ],
+  byDay: [
+    { date: "2027-01-04", amountKobo: 270_000, count: 1 },
+    { date: "2027-01-05", amountKobo: 1_730_000, count: 2 },
+  ],
+  byDenomination: [],
+  byAgent: [],
+};
+
+const GROUP_STATISTICS: Statistics = {
+  ...WALLET_STATISTICS,
+  count: 25,
+  byDenomination: [{ denominationKobo: 80_000, amountKobo: 2_000_000, count: 25 }],
+  byAgent: Array.from({ length: 25 }, (_, index) => ({
+    agentId: `agent-${index + 1}`,
+    fullName: `Agent ${index + 1}`,
+    amountKobo: 80_000,
+    count: 1,
+  })),
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-01-08T09:00:00Z") });
+});
+
+async function renderStatistics(statistics = WALLET_STATISTICS, url = "/statistics") {
+  const api = createFakeApi();
+  api.on("GET /stats", () => statistics);
+  const app = await renderApp({ api, url });
+  await advanceTime(100);
+  return app;
+}
+
+async function selectPeriod(name: string) {
+  await fireEvent.press(screen.getByRole("tab", { name }));
+  await advanceTime(100);
+}
+
+function touchBar(name: RegExp) {
+  return fireEvent(screen.getByRole("img", { name }), "pressIn");
+}
+
+test("requests this week, this month and a custom range", async () => {
+  const { api } = await renderStatistics();
+
+  await selectPeriod("This month");
+  await selectPeriod("Custom");
+  await pressButton("Last 12 months");
+  await pressButton("Apply");
+
+  await screen.findByText("Monthly volume");
+  expect(api.getRequests("GET /stats").map(({ query }) => query)).toEqual([
+    { scope: "wallet", startDate: "2027-01-04", endDate: "2027-01-10" },
+    { scope: "wallet", startDate: "2027-01-01", endDate: "2027-01-31" },
+    { scope: "wallet", startDate: "2026-02-01", endDate: "2027-01-08" },
+  ]);
+});
+
+test.each([
+  "Money in, ₦15,000.00",
+  "Money out, ₦5,000.00",
+  "Tue, 5 Jan, ₦17,300.00",
+  "Scratch cards, 2 transactions, ₦15,000.00, 75%",
+])("a screen reader gets the figure: %s", async (label) => {
+  await renderStatistics();
+
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test("touching a bar shows its value", async () => {
+  await renderStatistics();
+
+  await touchBar(/^Mon, 4 Jan/);
+
+  expect(screen.getByText("Mon, 4 Jan · ₦2,700.00")).toBeOnTheScreen();
+});
+
+test("changing the period selects its highest bar", async () => {
+  await renderStatistics();
+  await selectPeriod("This month");
+  await touchBar(/^Sun, 31 Jan/);
+
+  await selectPeriod("This week");
+
+  expect(screen.getByText("Tue, 5 Jan · ₦17,300.00")).toBeOnTheScreen();
+});
+
+test("a type opens its transactions for the same dates", async () => {
+  const app = await renderStatistics();
+
+  await pressButton(/^Bills/);
+
+  expect(app.getPathname()).toBe("/history");
+  expect(screen.getByRole("button", { name: "Remove filter: Bills" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Remove filter: 4–8 Jan" })).toBeOnTheScreen();
+});
+
+test("a range longer than a year cannot be applied", async () => {
+  await renderStatistics();
+
+  await selectPeriod("Custom");
+  await fillField("From", "2026-01-07");
+
+  expect(screen.getByText("Choose dates up to one year apart.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Apply" })).toBeDisabled();
+});
+
+test("a period without transactions shows an empty state instead of charts", async () => {
+  await renderStatistics({ ...WALLET_STATISTICS, count: 0, byType: [], byDay: [] });
+
+  expect(screen.getByText("No successful transactions in this period.")).toBeOnTheScreen();
+  expect(screen.queryByText("Daily volume")).toBeNull();
+});
+
+test("a failed request shows an error", async () => {
+  const { api } = await renderStatistics();
+  api.on("GET /stats", failWithServerError);
+
+  await selectPeriod("This month");
+  await advanceTime(2000);
+
+  expect(screen.getByText("We couldn’t load the statistics")).toBeOnTheScreen();
+});
+
+test("cached statistics show after an offline restart", async () => {
+  const { restart } = await renderStatistics();
+  await setOnline(false);
+
+  await restart("/statistics");
+
+  expect(await screen.findByLabelText("Money in, ₦15,000.00")).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline — last updated/)).toBeOnTheScreen();
+});
+
+test("sales are split by card value", async () => {
+  await renderStatistics(GROUP_STATISTICS, "/insights?scope=sales");
+
+  expect(screen.getByLabelText("₦800 cards, 25 sold, ₦20,000.00, 100%")).toBeOnTheScreen();
+});
+
+test("a large group shows its agents twenty at a time", async () => {
+  await renderStatistics(GROUP_STATISTICS, "/insights?scope=sales");
+  expect(screen.getAllByText(/^Agent \d/)).toHaveLength(20);
+
+  await pressButton("Show more agents");
+
+  expect(screen.getAllByText(/^Agent \d/)).toHaveLength(25);
+});
+
+test("an agent's total opens that agent's sales", async () => {
+  const app = await renderStatistics(GROUP_STATISTICS, "/insights?scope=sales");
+
+  await pressButton(/^Agent 2,/);
+
+  expect(app.getSearchParams()).toMatchObject({ agentId: "agent-2", startDate: "2027-01-04" });
+});
