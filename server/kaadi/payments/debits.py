@@ -25,8 +25,20 @@ def pay_from_wallet(
     request: WalletPaymentRequest,
     transaction_type: TransactionType,
     recipient: Recipient,
-    linked_transaction_id: UUID | None = None,
 ) -> Posting:
+    debit = authorize_wallet_debit(connection, account, request, transaction_type, recipient)
+    return post_transaction(connection, account, debit)
+
+
+def authorize_wallet_debit(
+    connection: Connection,
+    account: Account,
+    request: WalletPaymentRequest,
+    transaction_type: TransactionType,
+    recipient: Recipient,
+    linked_transaction_id: UUID | None = None,
+) -> NewTransaction:
+    """Check the PIN, the limits and the balance, and return the transaction to post."""
     verify_transaction_pin(connection, account, request.transaction_pin, request.reference)
     amount_kobo = request.amount_kobo
     fee_kobo = limits.calculate_fee(transaction_type, amount_kobo)
@@ -36,7 +48,7 @@ def pay_from_wallet(
         limits.check_daily_limit(account, amount_kobo)
         limits.check_balance(account, amount_kobo + fee_kobo)
 
-    debit = NewTransaction(
+    return NewTransaction(
         reference=request.reference,
         type=transaction_type,
         direction=Direction.DEBIT,
@@ -46,7 +58,6 @@ def pay_from_wallet(
         narration=request.narration if isinstance(request, TransferRequest) else None,
         linked_transaction_id=linked_transaction_id,
     )
-    return post_transaction(connection, account, debit)
 
 
 def pay_with_card(

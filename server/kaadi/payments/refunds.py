@@ -11,8 +11,7 @@ from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import NewTransaction, Posting, post_transaction
 from kaadi.transactions.records import update_transaction
 from kaadi.transactions.schemas import TransactionResponse
-from kaadi.wallets.balances import build_wallet_response
-from kaadi.wallets.ledger import CHANGE_WALLET, WalletChange
+from kaadi.wallets.ledger import WalletChange, change_wallet
 from kaadi.wallets.schemas import WalletResponse
 
 
@@ -78,12 +77,12 @@ def _undo_debit(
     today = max(to_lagos_date(now), account.outflow_date)
     was_made_today = to_lagos_date(payment.created_at) == today
     change = WalletChange(
-        change_wallet_id=account.wallet_id,
-        change_transaction_id=payment.id,
-        change_direction=Direction.CREDIT,
-        change_balance_kobo=credit_kobo,
-        change_outflow_kobo=-payment.amount_kobo if was_made_today else 0,
+        wallet_id=account.wallet_id,
+        transaction_id=payment.id,
+        direction=Direction.CREDIT,
+        balance_change_kobo=credit_kobo,
+        outflow_change_kobo=-payment.amount_kobo if was_made_today else 0,
         change_time=now,
         change_date=today,
     )
-    return build_wallet_response(connection.execute(CHANGE_WALLET, change).mappings().one())
+    return change_wallet(connection, change)

@@ -8,11 +8,11 @@ from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction, WalletStatus
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.payments.acceptance import claim_or_replay
-from kaadi.payments.debits import pay_from_wallet
+from kaadi.payments.debits import authorize_wallet_debit
 from kaadi.payments.schemas import TransferRequest
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import WalletCounterparty
-from kaadi.transactions.posting import NewTransaction, emit_posting, post_transaction
+from kaadi.transactions.posting import NewTransaction, emit_posting, post_transactions
 from kaadi.transactions.schemas import TransactionResponse
 
 
@@ -27,7 +27,7 @@ def transfer_to_wallet(
         recipient_details = _build_counterparty(recipient)
 
         credit_id = uuid4()
-        debit = pay_from_wallet(
+        new_debit = authorize_wallet_debit(
             connection,
             sender,
             request,
@@ -42,9 +42,11 @@ def transfer_to_wallet(
             amount_kobo=request.amount_kobo,
             counterparty=_build_counterparty(sender),
             narration=request.narration,
-            linked_transaction_id=debit.transaction.id,
+            linked_transaction_id=new_debit.id,
         )
-        credit = post_transaction(connection, recipient, new_credit)
+        debit, credit = post_transactions(
+            connection, [(sender, new_debit), (recipient, new_credit)]
+        )
         save_beneficiary(connection, sender_id, recipient_details)
     emit_posting(debit)
     emit_posting(credit)

@@ -1,12 +1,15 @@
 """Inserts a transaction together with its effect on the owner's wallet."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
+from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, bindparam, insert, true
+from sqlalchemy import Connection, Executable, RowMapping, insert, select
 
 from kaadi.auth.accounts import Account
 from kaadi.clock import get_current_time, to_lagos_date
+from kaadi.db.json_rows import encode_json_rows, select_json_rows
 from kaadi.db.models.transactions import (
     EXTERNAL_TYPES,
     Transaction,
@@ -19,7 +22,7 @@ from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.transactions.counterparties import BillerCounterparty, Counterparty
 from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.balances import build_wallet_response
-from kaadi.wallets.ledger import BALANCE_AFTER_ENTRY, CHANGE_WALLET, WalletChange
+from kaadi.wallets.ledger import WALLET_CHANGE_TYPES, WalletChange, build_ledger_writes
 from kaadi.wallets.schemas import WalletResponse
 
 
@@ -84,58 +87,88 @@ _INSERTED_COLUMN_NAMES = (
     "completed_at",
 )
 
-_inserted_transaction = (
-    insert(Transaction)
-    .values({name: bindparam(f"new_{name}") for name in _INSERTED_COLUMN_NAMES})
-    .values(balance_after_kobo=BALANCE_AFTER_ENTRY)
-    .returning(
-        Transaction.sequence_number, Transaction.balance_after_kobo, Transaction.is_unresolved
-    )
-    .cte("inserted_transaction")
-)
-_POST_TRANSACTION = CHANGE_WALLET.add_columns(_inserted_transaction).join(
-    _inserted_transaction, true()
-)
-
 
 def post_transaction(connection: Connection, account: Account, new: NewTransaction) -> Posting:
-    """Write the transaction, the wallet and the ledger entry in one statement.
+    [posting] = post_transactions(connection, [(account, new)])
+    return posting
 
-    An external payment starts as pending; any other transaction is successful at once.
-    """
-    now = get_current_time()
-    is_pending = new.type in EXTERNAL_TYPES
-    columns = vars(new) | {
-        "user_id": account.user_id,
-        "status": TransactionStatus.PENDING if is_pending else TransactionStatus.SUCCESSFUL,
-        "counterparty": new.counterparty.model_dump(mode="json"),
-        "requires_token": new.requires_token,
-        "created_at": now,
-        "completed_at": None if is_pending else now,
-    }
-    wallet_change = WalletChange(
-        change_wallet_id=account.wallet_id,
-        change_transaction_id=new.id,
-        change_direction=new.direction,
-        change_balance_kobo=new.balance_change_kobo,
-        change_outflow_kobo=new.outflow_kobo,
-        change_time=now,
-        change_date=to_lagos_date(now),
-    )
-    parameters = {f"new_{name}": value for name, value in columns.items()} | wallet_change
-    row = connection.execute(_POST_TRANSACTION, parameters).mappings().one()
-    transaction = TransactionResponse(
-        **columns,
-        sequence_number=row["sequence_number"],
-        balance_after_kobo=row["balance_after_kobo"],
-        is_unresolved=row["is_unresolved"],
-        token=None,
-        version=1,
-    )
-    return Posting(account.auth_id, transaction, build_wallet_response(row))
+
+def post_transactions(
+    connection: Connection, new_transactions: Sequence[tuple[Account, NewTransaction]]
+) -> list[Posting]:
+    """Write the transactions, the wallets and the ledger entries in one statement."""
+    # One UPDATE changes a row at most once.
+    if len({account.wallet_id for account, _ in new_transactions}) < len(new_transactions):
+        raise ValueError("new_transactions must belong to distinct accounts")
+    rows = [_build_row(account, new) for account, new in new_transactions]
+    results = connection.execute(_build_statement(len(rows)), encode_json_rows(rows))
+    results_by_id = {result["transaction_id"]: result for result in results.mappings().all()}
+    return [
+        _build_posting(account, row, results_by_id[new.id])
+        for (account, new), row in zip(new_transactions, rows, strict=True)
+    ]
 
 
 def emit_posting(posting: Posting) -> None:
     """Send the live updates for `posting`. Call after the commit."""
     emit_event(posting.auth_id, LiveEvent.TRANSACTION_UPDATED, posting.transaction)
     emit_event(posting.auth_id, LiveEvent.WALLET_UPDATED, posting.wallet)
+
+
+def _build_row(account: Account, new: NewTransaction) -> dict[str, object]:
+    """An external payment starts as pending; any other transaction is successful at once."""
+    now = get_current_time()
+    is_pending = new.type in EXTERNAL_TYPES
+    wallet_change = WalletChange(
+        wallet_id=account.wallet_id,
+        transaction_id=new.id,
+        direction=new.direction,
+        balance_change_kobo=new.balance_change_kobo,
+        outflow_change_kobo=new.outflow_kobo,
+        change_time=now,
+        change_date=to_lagos_date(now),
+    )
+    return {
+        **vars(new),
+        **wallet_change,
+        "user_id": account.user_id,
+        "status": TransactionStatus.PENDING if is_pending else TransactionStatus.SUCCESSFUL,
+        "requires_token": new.requires_token,
+        "created_at": now,
+        "completed_at": None if is_pending else now,
+    }
+
+
+@cache
+def _build_statement(row_count: int) -> Executable:
+    column_types = {name: getattr(Transaction, name).type for name in _INSERTED_COLUMN_NAMES}
+    rows = select_json_rows(column_types | WALLET_CHANGE_TYPES, row_count)
+    wallets, entries = build_ledger_writes(rows)
+    # balance_after_kobo is NULL if no ledger entry was written.
+    transactions = select(*rows.c[_INSERTED_COLUMN_NAMES], entries.c.balance_after_kobo).outerjoin(
+        entries, entries.c.transaction_id == rows.c.id
+    )
+    inserted = (
+        insert(Transaction)
+        .from_select(transactions.selected_columns.keys(), transactions)
+        .returning(
+            Transaction.id,
+            Transaction.sequence_number,
+            Transaction.balance_after_kobo,
+            Transaction.is_unresolved,
+        )
+        .cte("inserted_transactions")
+    )
+    return select(wallets, inserted).join(inserted, inserted.c.id == wallets.c.transaction_id)
+
+
+def _build_posting(account: Account, row: dict[str, object], result: RowMapping) -> Posting:
+    transaction = TransactionResponse(
+        **row,
+        sequence_number=result["sequence_number"],
+        balance_after_kobo=result["balance_after_kobo"],
+        is_unresolved=result["is_unresolved"],
+        token=None,
+        version=1,
+    )
+    return Posting(account.auth_id, transaction, build_wallet_response(result))

@@ -1,15 +1,16 @@
-"""The only statement that changes a balance. It also writes the ledger entry for the change."""
+"""The only statement that changes balances. It also writes the ledger entry for each change."""
 
 from datetime import date, datetime
-from typing import TypedDict
+from typing import NamedTuple, TypedDict
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     BigInteger,
+    Connection,
     Date,
     DateTime,
     Uuid,
-    bindparam,
     case,
     func,
     insert,
@@ -17,65 +18,86 @@ from sqlalchemy import (
     update,
 )
 
+from kaadi.db.json_rows import ColumnTypes, encode_json_rows, select_json_rows
 from kaadi.db.models.wallets import Direction, LedgerEntry, Wallet
-from kaadi.wallets.balances import WALLET_COLUMNS
+from kaadi.wallets.balances import WALLET_COLUMNS, build_wallet_response
+from kaadi.wallets.schemas import WalletResponse
 
 
 class WalletChange(TypedDict):
-    """The parameters of CHANGE_WALLET.
-
-    No key is a column name, because SQLAlchemy would add that column to the UPDATE or INSERT.
-    """
-
-    change_wallet_id: UUID
-    change_transaction_id: UUID
-    change_direction: Direction
-    # Both amounts are signed. No ledger entry is written if change_balance_kobo is 0.
-    change_balance_kobo: int
-    change_outflow_kobo: int
+    wallet_id: UUID
+    transaction_id: UUID
+    direction: Direction
+    # Both amounts are signed. No ledger entry is written if balance_change_kobo is 0.
+    balance_change_kobo: int
+    outflow_change_kobo: int
     change_time: datetime
     change_date: date
 
 
-_wallet_id = bindparam("change_wallet_id", type_=Uuid())
-_balance_change_kobo = bindparam("change_balance_kobo", type_=BigInteger())
-_change_time = bindparam("change_time", type_=DateTime(timezone=True))
-_change_date = bindparam("change_date", type_=Date())
-_outflow_today_kobo = case((Wallet.outflow_date >= _change_date, Wallet.outflow_kobo), else_=0)
+WALLET_CHANGE_TYPES: ColumnTypes = {
+    "wallet_id": Uuid(),
+    "transaction_id": Uuid(),
+    "direction": LedgerEntry.direction.type,
+    "balance_change_kobo": BigInteger(),
+    "outflow_change_kobo": BigInteger(),
+    "change_time": DateTime(timezone=True),
+    "change_date": Date(),
+}
 
-_updated_wallet = (
-    update(Wallet)
-    .where(Wallet.id == _wallet_id)
-    .values(
-        balance_kobo=Wallet.balance_kobo + _balance_change_kobo,
-        outflow_kobo=_outflow_today_kobo + bindparam("change_outflow_kobo", type_=BigInteger()),
-        # A server whose clock is behind at midnight must not move the date back.
-        outflow_date=func.greatest(Wallet.outflow_date, _change_date),
-        version=Wallet.version + 1,
-        updated_at=_change_time,
+
+class LedgerWrites(NamedTuple):
+    # Returns transaction_id and WALLET_COLUMNS.
+    updated_wallets: CTE
+    # Returns transaction_id and balance_after_kobo.
+    inserted_entries: CTE
+
+
+def build_ledger_writes(changes: CTE) -> LedgerWrites:
+    """Apply `changes`, which has at most one WalletChange for each locked account."""
+    change = changes.columns
+    is_same_day = Wallet.outflow_date >= change.change_date
+    outflow_today_kobo = case((is_same_day, Wallet.outflow_kobo), else_=0)
+    updated_wallets = (
+        update(Wallet)
+        .where(Wallet.id == change.wallet_id)
+        .values(
+            balance_kobo=Wallet.balance_kobo + change.balance_change_kobo,
+            outflow_kobo=outflow_today_kobo + change.outflow_change_kobo,
+            # A server whose clock is behind at midnight must not move the date back.
+            outflow_date=func.greatest(Wallet.outflow_date, change.change_date),
+            version=Wallet.version + 1,
+            updated_at=change.change_time,
+        )
+        .returning(change.transaction_id, *WALLET_COLUMNS)
+        .cte("updated_wallets")
     )
-    .returning(*WALLET_COLUMNS)
-    .cte("updated_wallet")
-)
+    entries = (
+        select(
+            change.wallet_id,
+            change.transaction_id,
+            change.direction,
+            func.abs(change.balance_change_kobo).label("amount_kobo"),
+            updated_wallets.c.balance_kobo.label("balance_after_kobo"),
+            change.change_time.label("created_at"),
+        )
+        .join(updated_wallets, updated_wallets.c.transaction_id == change.transaction_id)
+        .where(change.balance_change_kobo != 0)
+    )
+    inserted_entries = (
+        insert(LedgerEntry)
+        .from_select(entries.selected_columns.keys(), entries)
+        .returning(LedgerEntry.transaction_id, LedgerEntry.balance_after_kobo)
+        .cte("inserted_entries")
+    )
+    return LedgerWrites(updated_wallets, inserted_entries)
 
-_entry_values = select(
-    _wallet_id.label("wallet_id"),
-    bindparam("change_transaction_id", type_=Uuid()).label("transaction_id"),
-    bindparam("change_direction", type_=LedgerEntry.direction.type).label("direction"),
-    func.abs(_balance_change_kobo).label("amount_kobo"),
-    _updated_wallet.c.balance_kobo.label("balance_after_kobo"),
-    _change_time.label("created_at"),
-).where(_balance_change_kobo != 0)
 
-_inserted_entry = (
-    insert(LedgerEntry)
-    .from_select(_entry_values.selected_columns.keys(), _entry_values)
-    .returning(LedgerEntry.balance_after_kobo)
-    .cte("inserted_entry")
-)
+_writes = build_ledger_writes(select_json_rows(WALLET_CHANGE_TYPES, row_count=1))
+_CHANGE_WALLET = select(_writes.updated_wallets).add_cte(_writes.inserted_entries)
 
-# Takes a WalletChange and returns WALLET_COLUMNS. The caller must hold the account's lock.
-CHANGE_WALLET = select(_updated_wallet).add_cte(_inserted_entry)
 
-# For statements that extend CHANGE_WALLET. NULL if no ledger entry was written.
-BALANCE_AFTER_ENTRY = select(_inserted_entry.c.balance_after_kobo).scalar_subquery()
+def change_wallet(connection: Connection, change: WalletChange) -> WalletResponse:
+    """Apply a change for an existing transaction. The caller must hold the account's lock."""
+    row = connection.execute(_CHANGE_WALLET, encode_json_rows([change])).mappings().one()
+    return build_wallet_response(row)
