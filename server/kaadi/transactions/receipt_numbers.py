@@ -18,7 +18,8 @@ _CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 _TO_CROCKFORD = str.maketrans(_BASE32HEX_ALPHABET, _CROCKFORD_ALPHABET)
 # O, I and L are read as the digits that they resemble.
 _FROM_CROCKFORD = str.maketrans(_CROCKFORD_ALPHABET + "OIL", _BASE32HEX_ALPHABET + "011")
-_RECEIPT_NUMBER = re.compile(r"(?:KD)?([0-9A-TV-Z]{8})")
+# A line copied from a shared receipt has its label before the prefix.
+_RECEIPT_NUMBER = re.compile(r"(?:.*KD)?([0-9A-TV-Z]{8})")
 
 
 def format_receipt_number(sequence_number: int) -> str:
@@ -29,7 +30,7 @@ def format_receipt_number(sequence_number: int) -> str:
 
 def parse_receipt_number(text: str) -> int | None:
     """Return the sequence number, or None unless `text` has the form of a receipt number."""
-    match = _RECEIPT_NUMBER.fullmatch(re.sub(r"[\s-]", "", text).upper())
+    match = _RECEIPT_NUMBER.fullmatch(re.sub(r"\W", "", text).upper())
     if match is None:
         return None
     value = int.from_bytes(b32hexdecode(match[1].translate(_FROM_CROCKFORD)))

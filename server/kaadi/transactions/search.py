@@ -29,6 +29,16 @@ _PLAIN_LETTERS = "bbddkkyy"
 # Combining tone marks, dots above and below, and apostrophes.
 _IGNORED_CHARACTERS = "\u0300\u0301\u0302\u0303\u0304\u0307\u0308\u030c\u0323\u0329'’ʼ"
 
+# Words that the app shows for a transaction and that no counterparty field contains.
+_IS_CARD_FUND = Transaction.type == TransactionType.CARD_FUND
+_TYPE_LABEL = case(
+    (_IS_CARD_FUND & Transaction.linked_transaction_id.is_not(None), "deposit refund"),
+    (_IS_CARD_FUND, "scratch card"),
+    (Transaction.type == TransactionType.CARD_DEPOSIT, "deposit"),
+    (Transaction.type == TransactionType.AIRTIME, "airtime"),
+    (Transaction.type == TransactionType.DATA, "data"),
+)
+
 
 def is_receipt_number(search: str) -> bool:
     """Require the prefix, because an eight-letter name also parses as a receipt number."""
@@ -63,10 +73,8 @@ def _match_number(digits: str) -> ColumnElement[bool]:
 
 
 def _match_words(words: list[str]) -> ColumnElement[bool]:
-    # The app titles a purchase "MTN airtime", and no counterparty field has the second word.
-    airtime_label = case((Transaction.type == TransactionType.AIRTIME, "airtime"))
     names = func.concat_ws(
-        " ", airtime_label, Transaction.narration, *_list_counterparty_fields(_NAME_KEYS)
+        " ", _TYPE_LABEL, Transaction.narration, *_list_counterparty_fields(_NAME_KEYS)
     )
     return and_(*(func.strpos(fold_text(names), fold_text(word)) > 0 for word in words))
 

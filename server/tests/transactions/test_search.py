@@ -1,9 +1,17 @@
 import pytest
 
-from dev.factories import create_customer
+from dev.factories import create_card, create_customer
+from dev.fakes.payment_provider import FakeMode
+from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.transactions.counterparties import CardCounterparty, WalletCounterparty
-from tests.helpers.history import add_transaction, list_history_ids
-from tests.helpers.requests import post_airtime, post_bank_transfer, post_bill
+from tests.helpers.history import add_transaction, list_history_ids, list_history_values
+from tests.helpers.requests import (
+    post_airtime,
+    post_bank_transfer,
+    post_bill,
+    post_data,
+    post_deposit,
+)
 
 
 @pytest.fixture
@@ -57,10 +65,28 @@ def test_finds_a_phone_number_as_people_type_it(client, customer, search):
     assert list_history_ids(client, customer, search=search) == [transfer]
 
 
-def test_finds_airtime_by_its_title_in_the_app(client, customer):
-    airtime = post_airtime(client, customer, 10_000).json
+@pytest.mark.parametrize(
+    ("search", "expected_type"),
+    [
+        ("MTN airtime", "airtime"),
+        ("MTN data", "data"),
+        ("Scratch card", "card_fund"),
+        ("Deposit", "card_deposit"),
+    ],
+)
+def test_finds_a_type_by_its_label_in_the_app(client, customer, search, expected_type):
+    post_airtime(client, customer, 10_000)
+    post_data(client, customer)
+    post_deposit(client, customer, create_card().card_pin)
 
-    assert list_history_ids(client, customer, search="MTN airtime") == [airtime["id"]]
+    assert list_history_values(client, customer, "type", search=search) == [expected_type]
+
+
+def test_finds_the_refund_of_a_failed_deposit(client, customer, payment_provider):
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
+    refund_id = post_deposit(client, customer, create_card().card_pin).json["linkedTransactionId"]
+
+    assert list_history_ids(client, customer, search="Deposit refund") == [refund_id]
 
 
 def test_finds_an_account_number(client, customer):
@@ -91,6 +117,14 @@ def test_finds_a_receipt_number_in_lower_case_with_spaces(client, customer):
 def test_finds_a_receipt_number_without_its_prefix(client, customer):
     payment = post_airtime(client, customer, 10_000).json
     search = payment["receiptNumber"].removeprefix("KD-")
+
+    assert list_history_ids(client, customer, search=search) == [payment["id"]]
+
+
+@pytest.mark.parametrize("template", ["Receipt no.: {}", "{}.", "\u202a{}\u202c"])
+def test_finds_a_pasted_receipt_number(client, customer, template):
+    payment = post_airtime(client, customer, 10_000).json
+    search = template.format(payment["receiptNumber"])
 
     assert list_history_ids(client, customer, search=search) == [payment["id"]]
 
