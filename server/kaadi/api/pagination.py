@@ -42,7 +42,16 @@ def fetch_page(
         last_key = decode_cursor(TIME_CURSOR, query.cursor)
         statement = statement.where(tuple_(time_column, id_column) < last_key)
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
-    rows = connection.execute(statement).mappings().all()
+    return build_page(connection.execute(statement).mappings().all(), query, time_column, id_column)
+
+
+def build_page(
+    rows: Sequence[RowMapping],
+    query: PageQuery,
+    time_column: InstrumentedAttribute[datetime],
+    id_column: InstrumentedAttribute[UUID],
+) -> RowPage:
+    """`rows` has one row more than `query.limit` if there is a next page."""
     if len(rows) <= query.limit:
         return RowPage(rows, next_cursor=None)
     last_row = rows[query.limit - 1]

@@ -53,6 +53,7 @@ _SELECT_ACCOUNTS = select(
 # Rows are locked in wallet ID order to prevent deadlocks. FOR NO KEY UPDATE lets other
 # transactions insert rows that reference a locked user.
 _LOCK_ACCOUNTS = _SELECT_ACCOUNTS.order_by(Wallet.id).with_for_update(key_share=True)
+_LOCK_BY_ID = _LOCK_ACCOUNTS.where(User.id == bindparam("user_id"))
 _LOCK_BY_IDS = _LOCK_ACCOUNTS.where(User.id.in_(bindparam("user_ids")))
 _LOCK_BY_ID_OR_PHONE = _LOCK_ACCOUNTS.where(
     or_(User.id == bindparam("user_id"), User.phone == bindparam("phone"))
@@ -84,7 +85,7 @@ def lock_accounts(connection: Connection, user_ids: list[UUID]) -> dict[UUID, Ac
 
 
 def lock_account(connection: Connection, user_id: UUID) -> Account:
-    return lock_accounts(connection, [user_id])[user_id]
+    return Account(**connection.execute(_LOCK_BY_ID, {"user_id": user_id}).one()._asdict())
 
 
 def lock_transfer_accounts(

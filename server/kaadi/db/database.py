@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from pydantic_core import from_json
 from sqlalchemy import URL, Connection, Engine, create_engine, make_url, text
 
 from kaadi.settings import Settings
@@ -53,6 +54,8 @@ def _create_pooled_engine(settings: Settings, isolation_level: str) -> Engine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
+        skip_autocommit_rollback=True,
+        json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "client_encoding": "utf8",

@@ -9,7 +9,7 @@ from kaadi.home.schemas import HomeResponse
 from kaadi.runtime import open_connection
 from kaadi.support.read_receipts import count_unread_replies
 from kaadi.transactions.newest import select_newest_transactions
-from kaadi.transactions.schemas import TransactionResponse
+from kaadi.transactions.records import build_transaction_response
 from kaadi.transactions.scopes import WALLET_TYPES
 from kaadi.wallets.balances import read_wallet
 
@@ -20,7 +20,7 @@ _SELECT_RECENT_TRANSACTIONS = select_newest_transactions(
     types=WALLET_TYPES,
     statuses=TransactionStatus,
     limit=RECENT_TRANSACTION_COUNT,
-).order_by(Transaction.created_at.desc(), Transaction.id.desc())
+)
 
 
 def read_home_summary(user: SessionUser) -> HomeResponse:
@@ -30,6 +30,6 @@ def read_home_summary(user: SessionUser) -> HomeResponse:
         return HomeResponse(
             user=UserResponse.model_validate(user),
             wallet=read_wallet(connection, user.id),
-            recent_transactions=[TransactionResponse.model_validate(row) for row in rows],
+            recent_transactions=[build_transaction_response(row) for row in rows],
             unread_support_count=count_unread_replies(connection, user.id),
         )

@@ -1,20 +1,20 @@
 """Reads the transactions that a user may see."""
 
-from collections.abc import Iterator
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, bindparam, tuple_
+from sqlalchemy import Executable, bindparam, tuple_
 
-from kaadi.api.pagination import TIME_CURSOR, decode_cursor, fetch_page
+from kaadi.api.pagination import TIME_CURSOR, build_page, decode_cursor
 from kaadi.auth.accounts import wait_for_account_writes
 from kaadi.auth.sessions import SessionUser
 from kaadi.clock import get_day_start
-from kaadi.db.models.transactions import Transaction, TransactionStatus
+from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import open_connection
-from kaadi.transactions.newest import TransactionSelect, select_newest_transactions
-from kaadi.transactions.records import SELECT_TRANSACTIONS
+from kaadi.transactions.newest import select_newest_transactions
+from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.schemas import TransactionPage, TransactionQuery, TransactionResponse
 from kaadi.transactions.scopes import TYPES_BY_SCOPE, AuthorizedScope, authorize_scope
 from kaadi.transactions.search import build_search_condition, is_receipt_number
@@ -25,6 +25,18 @@ _IS_OWNER = Transaction.user_id == bindparam("user_id")
 _IS_SUPER_AGENT = Transaction.super_agent_id == bindparam("user_id")
 _SELECT_OWN = _SELECT_BY_ID.where(_IS_OWNER)
 _SELECT_VISIBLE = _SELECT_BY_ID.where(_IS_OWNER | _IS_SUPER_AGENT)
+
+_cursor_time = bindparam("cursor_time", type_=Transaction.created_at.type)
+_cursor = tuple_(_cursor_time, bindparam("cursor_id", type_=Transaction.id.type))
+_CONDITIONS_BY_PARAMETER = {
+    "user_id": _IS_OWNER,
+    "super_agent_id": Transaction.super_agent_id == bindparam("super_agent_id"),
+    "cursor_time": Transaction.created_at <= _cursor_time,
+    "cursor_id": tuple_(Transaction.created_at, Transaction.id) < _cursor,
+    "start_time": Transaction.created_at >= bindparam("start_time"),
+    "end_time": Transaction.created_at < bindparam("end_time"),
+    "reference": Transaction.reference == bindparam("reference"),
+}
 
 
 def read_own_transaction(user_id: UUID, transaction_id: UUID) -> TransactionResponse:
@@ -43,7 +55,7 @@ def _read_transaction(
         row = connection.execute(statement, parameters).mappings().one_or_none()
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Transaction {transaction_id} was not found")
-    return TransactionResponse.model_validate(row)
+    return build_transaction_response(row)
 
 
 def list_transactions(user: SessionUser, query: TransactionQuery) -> TransactionPage:
@@ -52,35 +64,54 @@ def list_transactions(user: SessionUser, query: TransactionQuery) -> Transaction
         if query.reference is not None:
             # A payment accepted just before it expired may not have committed yet.
             wait_for_account_writes(connection, user.id)
-        statement = _build_statement(scope, query)
-        page = fetch_page(connection, statement, query, Transaction.created_at, Transaction.id)
-    items = [TransactionResponse.model_validate(row) for row in page.rows]
+        parameters = {**scope.owner_ids, **_build_filter_parameters(query)}
+        statement = _build_statement(
+            tuple(parameters),
+            _filter_types(scope, query),
+            (query.status,) if query.status else tuple(TransactionStatus),
+            query.search,
+            query.limit + 1,
+        )
+        rows = connection.execute(statement, parameters).mappings().all()
+    page = build_page(rows, query, Transaction.created_at, Transaction.id)
+    items = [build_transaction_response(row) for row in page.rows]
     return TransactionPage(items=items, next_cursor=page.next_cursor)
 
 
-def _build_statement(scope: AuthorizedScope, query: TransactionQuery) -> TransactionSelect:
-    types = [value for value in TYPES_BY_SCOPE[scope.name] if not query.type or value in query.type]
-    statuses = [query.status] if query.status else list(TransactionStatus)
-    conditions = [getattr(Transaction, name) == value for name, value in scope.owner_ids.items()]
-    conditions += _build_filters(query)
-    if query.reference or (query.search and is_receipt_number(query.search)):
+def _filter_types(scope: AuthorizedScope, query: TransactionQuery) -> tuple[TransactionType, ...]:
+    types = TYPES_BY_SCOPE[scope.name]
+    return tuple(value for value in types if value in query.type) if query.type else types
+
+
+def _build_filter_parameters(query: TransactionQuery) -> dict[str, object]:
+    parameters: dict[str, object] = {}
+    if query.cursor:
+        cursor_time, cursor_id = decode_cursor(TIME_CURSOR, query.cursor)
+        parameters.update(cursor_time=cursor_time, cursor_id=cursor_id)
+    if query.start_date:
+        parameters["start_time"] = get_day_start(query.start_date)
+    if query.end_date:
+        parameters["end_time"] = get_day_start(query.end_date + timedelta(days=1))
+    if query.reference:
+        parameters["reference"] = query.reference
+    return parameters
+
+
+@lru_cache
+def _build_statement(
+    parameter_names: tuple[str, ...],
+    types: tuple[TransactionType, ...],
+    statuses: tuple[TransactionStatus, ...],
+    search: str | None,
+    limit: int,
+) -> Executable:
+    """Cached, because building the statement takes longer than PostgreSQL takes to run it."""
+    conditions = [_CONDITIONS_BY_PARAMETER[name] for name in parameter_names]
+    if search:
+        conditions.append(build_search_condition(search))
+    if "reference" in parameter_names or (search and is_receipt_number(search)):
         # A unique index finds the only possible match.
         return SELECT_TRANSACTIONS.where(
             *conditions, Transaction.type.in_(types), Transaction.status.in_(statuses)
         )
-    return select_newest_transactions(conditions, types, statuses, query.limit + 1)
-
-
-def _build_filters(query: TransactionQuery) -> Iterator[ColumnElement[bool]]:
-    if query.cursor:
-        yield tuple_(Transaction.created_at, Transaction.id) < decode_cursor(
-            TIME_CURSOR, query.cursor
-        )
-    if query.start_date:
-        yield Transaction.created_at >= get_day_start(query.start_date)
-    if query.end_date:
-        yield Transaction.created_at < get_day_start(query.end_date + timedelta(days=1))
-    if query.reference:
-        yield Transaction.reference == query.reference
-    if query.search:
-        yield build_search_condition(query.search)
+    return select_newest_transactions(conditions, types, statuses, limit)

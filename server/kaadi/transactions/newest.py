@@ -6,15 +6,14 @@ over every other row to find a rare type or status, such as an agent's few walle
 """
 
 from collections.abc import Iterable, Sequence
-from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Select, cast, func, select, true
+from sqlalchemy import ARRAY, ColumnElement, Executable, cast, func, select, true
+from sqlalchemy.dialects.postgresql import array
 
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 
-# Any: the columns are those of TransactionResponse.
-TransactionSelect = Select[*tuple[Any, ...]]
+_NEWEST_FIRST = (Transaction.created_at.desc(), Transaction.id.desc())
 
 
 def select_newest_transactions(
@@ -22,17 +21,18 @@ def select_newest_transactions(
     types: Iterable[TransactionType],
     statuses: Iterable[TransactionStatus],
     limit: int,
-) -> TransactionSelect:
-    """Select the newest `limit` matching transactions. The caller orders them."""
-    type_values = func.unnest(cast(list(types), ARRAY(Transaction.type.type)))
-    status_values = func.unnest(cast(list(statuses), ARRAY(Transaction.status.type)))
+) -> Executable:
+    """Select the newest `limit` matching transactions, newest first."""
+    # PostgreSQL reuses its plan only if the statement shows the length of each array.
+    type_values = func.unnest(cast(array(types), ARRAY(Transaction.type.type)))
+    status_values = func.unnest(cast(array(statuses), ARRAY(Transaction.status.type)))
     each_type = type_values.table_valued("value").render_derived("each_type")
     each_status = status_values.table_valued("value").render_derived("each_status")
     candidates = (
         select(Transaction.created_at, Transaction.id)
         .where(Transaction.type == each_type.c.value, Transaction.status == each_status.c.value)
         .where(*conditions)
-        .order_by(Transaction.created_at.desc(), Transaction.id.desc())
+        .order_by(*_NEWEST_FIRST)
         .limit(limit)
         .correlate(each_type, each_status)
         .lateral("candidates")
@@ -43,4 +43,4 @@ def select_newest_transactions(
         .order_by(candidates.c.created_at.desc(), candidates.c.id.desc())
         .limit(limit)
     )
-    return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids))
+    return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids)).order_by(*_NEWEST_FIRST)

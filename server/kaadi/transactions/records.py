@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, select, update
+from sqlalchemy import Connection, RowMapping, bindparam, select, update
 
 from kaadi.db.models.transactions import Transaction
 from kaadi.transactions.schemas import TransactionResponse
@@ -11,20 +11,22 @@ TRANSACTION_COLUMNS = [getattr(Transaction, name) for name in TransactionRespons
 SELECT_TRANSACTIONS = select(*TRANSACTION_COLUMNS)
 
 _SELECT_BY_REFERENCE = SELECT_TRANSACTIONS.where(Transaction.reference == bindparam("reference"))
+_UPDATE_TRANSACTIONS = update(Transaction).returning(*TRANSACTION_COLUMNS)
+
+
+def build_transaction_response(row: RowMapping) -> TransactionResponse:
+    """Convert a row that has TRANSACTION_COLUMNS."""
+    # Pydantic looks up each camelCase alias first, and a RowMapping raises on every missing key.
+    return TransactionResponse.model_validate(dict(row))
 
 
 def read_transaction_by_reference(connection: Connection, reference: UUID) -> TransactionResponse:
     row = connection.execute(_SELECT_BY_REFERENCE, {"reference": reference}).mappings().one()
-    return TransactionResponse.model_validate(row)
+    return build_transaction_response(row)
 
 
 def update_transaction(
     connection: Connection, transaction_id: UUID, **column_values: object
 ) -> TransactionResponse:
-    statement = (
-        update(Transaction)
-        .where(Transaction.id == transaction_id)
-        .values(**column_values)
-        .returning(*TRANSACTION_COLUMNS)
-    )
-    return TransactionResponse.model_validate(connection.execute(statement).mappings().one())
+    statement = _UPDATE_TRANSACTIONS.where(Transaction.id == transaction_id).values(**column_values)
+    return build_transaction_response(connection.execute(statement).mappings().one())
