@@ -12,6 +12,7 @@ export function Tabs({ tabs }: TabsProps) {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14, maxWidth: 80 },
         tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.background },

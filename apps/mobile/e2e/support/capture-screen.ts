@@ -1,20 +1,19 @@
 import path from "node:path";
 
 import { AxeBuilder } from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type ViewportSize } from "@playwright/test";
 
 import { REPOSITORY_DIRECTORY } from "./environment";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "screenshots");
 const LAYOUT_DELAY_MS = 250;
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 // Each list ends with the default, in which the test continues.
 const COLOR_SCHEMES = ["dark", "light"] as const;
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
+const VIEWPORTS = [SMALL_VIEWPORT, DEFAULT_VIEWPORT];
 
-/** Saves `screenshots/<scheme>-<size>/<name>.png` for each variant, and checks accessibility. */
+/** Saves `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   // react-native-web's useColorScheme misses a change that arrives during a render.
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -22,14 +21,26 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      // Charts and lists redraw over several frames after onLayout, and signal no completion.
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      const variant = `${colorScheme}-${viewport.width}x${viewport.height}`;
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
+      await saveScreenshot(page, `${colorScheme}-${viewport.width}x${viewport.height}`, name);
     }
     const violations = await listSeriousViolations(page);
     expect.soft(violations, `accessibility violations in ${name} (${colorScheme})`).toEqual([]);
   }
+  await setFontScale(page, 2, SMALL_VIEWPORT);
+  await saveScreenshot(page, "large-text", name);
+  await setFontScale(page, 1, DEFAULT_VIEWPORT);
+}
+
+async function saveScreenshot(page: Page, variant: string, name: string): Promise<void> {
+  // Charts and lists redraw over several frames after onLayout, and signal no completion.
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
+}
+
+/** The preview reads the root font size on a resize, so `viewport` must differ from the last. */
+async function setFontScale(page: Page, fontScale: number, viewport: ViewportSize): Promise<void> {
+  await page.addStyleTag({ content: `html { font-size: ${fontScale * 100}% }` });
+  await page.setViewportSize(viewport);
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {

@@ -20,7 +20,7 @@ export function Icon({ name, size = 22, color = "text" }: IconProps) {
       aria-hidden
       name={{ ios, android, web: android }}
       // Android draws the symbol as text, which the system font scale would push out of its box.
-      size={Platform.OS === "android" ? size / fontScale : size}
+      size={Platform.OS === "ios" ? size : size / fontScale}
       tintColor={colors[color]}
       style={[styles.icon, { width: size, height: size }]}
     />
