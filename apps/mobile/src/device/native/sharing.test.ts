@@ -8,11 +8,11 @@ import { sharing } from "./sharing";
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
-jest.mocked(printToFileAsync).mockImplementation(async (options) => {
-  const file = new File(Paths.cache, "print-output.pdf");
-  await file.write(`PDF of ${options?.html}`);
-  return { uri: file.uri, numberOfPages: 1 };
-});
+jest.mocked(printToFileAsync).mockImplementation(async (options) => ({
+  uri: "file:///unreadable/print-output.pdf",
+  numberOfPages: 1,
+  base64: options?.base64 ? btoa(`PDF of ${options.html}`) : undefined,
+}));
 
 test("shares text through the system share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockImplementation(jest.fn());

@@ -15,9 +15,11 @@ export const sharing: Sharing = {
   },
 
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    // In Expo Go on Android, the printed file is outside the directories that File may read.
+    const { base64 } = await printToFileAsync({ html, base64: true, ...A4_SIZE_POINTS });
+    if (!base64) throw new Error(`printToFileAsync returned no base64 content for ${fileName}`);
     const file = new File(Paths.cache, fileName);
-    await new File(uri).move(file, { overwrite: true });
+    await file.write(base64, { encoding: "base64" });
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 
