@@ -25,3 +25,12 @@ test("resolves to false when the user cancels", async () => {
 
   expect(await biometrics.authenticate("Show balance")).toBe(false);
 });
+
+test.each(["not_enrolled", "passcode_not_set"] as const)(
+  "resolves to true after the screen lock is removed (%s)",
+  async (error) => {
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
+
+    expect(await biometrics.authenticate("Show balance")).toBe(true);
+  },
+);
