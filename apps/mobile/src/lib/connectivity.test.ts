@@ -40,3 +40,13 @@ test("returning to the foreground refreshes the network state", () => {
 
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
+
+test("a server response overrides Android's failed reachability check", async () => {
+  monitorConnectivity();
+  const [{ reachabilityTest }] = jest.mocked(NetInfo.configure).mock.calls[0];
+  onlineManager.setOnline(false);
+
+  await reachabilityTest?.(new Response());
+
+  expect(onlineManager.isOnline()).toBe(true);
+});

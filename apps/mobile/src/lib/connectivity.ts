@@ -9,7 +9,12 @@ import { appConfig } from "./app-config";
 export function monitorConnectivity(): () => void {
   NetInfo.configure({
     reachabilityUrl: `${appConfig.apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: async (response) => {
+      // Android's events still carry its own check's result, and NetInfo corrects that only when
+      // this test's result changes.
+      if (response.ok) onlineManager.setOnline(true);
+      return response.ok;
+    },
     // Android's own check probes a Google host, and can fail while the Kaadi server answers.
     useNativeReachability: false,
   });
