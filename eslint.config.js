@@ -53,6 +53,18 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/no-explicit-any": "error" },
   },
   {
+    files: ["apps/mobile/src/**/*.{ts,tsx}"],
+    rules: {
+      // Node and Chromium have these, so no test would fail.
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes does not implement it." },
+        { object: "Array", property: "fromAsync", message: "Hermes does not implement it." },
+        { object: "Intl", message: "Hermes implements only part of Intl." },
+      ],
+    },
+  },
+  {
     files: ["**/*.config.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
