@@ -17,7 +17,7 @@ function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [...testMatch, `<rootDir>/src/**/*.test.${platform}.tsx`],
+    testMatch: [...testMatch, `<rootDir>/{src,test}/**/*.test.${platform}.tsx`],
     testEnvironment: "@shopify/react-native-skia/jestEnv.js",
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup.js"],

@@ -101,6 +101,9 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
 } satisfies Record<string, TextStyle>;
 
+/** Keeps a field and the button under it visible above the keyboard on a small phone. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 16 };
 export const radii = { foil: 14, banner: 16, card: 22, sheet: 32, capsule: 999 };
 export const sizes = { touchTarget: 44, control: 56, row: 64 };

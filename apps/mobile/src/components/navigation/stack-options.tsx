@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { typography } from "@/lib/theme";
 
 import { HeaderButton } from "./header-button";
+import { HeaderTitle } from "./header-title";
 
 function renderBackButton({ canGoBack }: { canGoBack?: boolean }) {
   return canGoBack ? <HeaderButton action="back" onPress={() => router.back()} /> : null;
@@ -18,6 +19,7 @@ export const stackOptions: NativeStackNavigationOptions = {
     fontFamily: typography.headline.fontFamily,
     fontSize: typography.headline.fontSize,
   },
+  headerTitle: Platform.OS === "ios" ? undefined : (props) => <HeaderTitle {...props} />,
   headerBackButtonDisplayMode: "minimal",
   // The system back button on iOS is already a round chevron.
   headerLeft: Platform.OS === "ios" ? undefined : renderBackButton,

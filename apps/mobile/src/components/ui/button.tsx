@@ -1,7 +1,14 @@
 import { ActivityIndicator, StyleSheet, type ViewProps } from "react-native";
 
 import type { IconName } from "@/lib/icons";
-import { type ColorName, radii, sizes, spacing, useTheme } from "@/lib/theme";
+import {
+  type ColorName,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from "@/lib/theme";
 
 import { Icon } from "./icon";
 import { Text, type TextVariant } from "./text";
@@ -74,6 +81,7 @@ export function Button({
         weight={shape === "capsule" ? "semibold" : "medium"}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { useDevice } from "@/device/device-services";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
@@ -9,6 +9,7 @@ import { radii, spacing, useTheme } from "@/lib/theme";
 import type { ButtonAction } from "./button";
 import { ErrorText } from "./error-text";
 import { Keypad } from "./keypad";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 const PIN_LENGTH = 4;
@@ -33,8 +34,6 @@ export function PinEntry({
   onComplete,
   style,
 }: PinEntryProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const { playHaptic } = useDevice();
   // A ref, so that two presses in one frame cannot both complete the same PIN.
   const pinRef = useRef("");
@@ -63,7 +62,7 @@ export function PinEntry({
         ) : null}
         <View style={styles.progress}>
           {isSubmitting ? (
-            <ActivityIndicator aria-label={t("common.loading")} color={colors.text} />
+            <Spinner />
           ) : (
             <PinDots enteredCount={enteredCount} hasError={Boolean(visibleError)} />
           )}

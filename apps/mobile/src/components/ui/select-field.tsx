@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import type { IconName } from "@/lib/icons";
-import { spacing } from "@/lib/theme";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/theme";
 
 import { Field, type FieldProps, useControlStyle } from "./field";
 import { Icon } from "./icon";
@@ -34,7 +34,11 @@ export function SelectField({
         onPress={onPress}
         style={controlStyle}
       >
-        <Text color={value ? "text" : "textSecondary"} style={styles.value}>
+        <Text
+          color={value ? "text" : "textSecondary"}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.value}
+        >
           {text}
         </Text>
         <Icon name={icon} size={20} />

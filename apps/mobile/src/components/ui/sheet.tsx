@@ -1,6 +1,6 @@
-import { type PropsWithChildren, type ReactNode, useLayoutEffect } from "react";
+import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
@@ -9,8 +9,12 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import { radii, spacing, useTheme } from "@/lib/theme";
 
+import { CanAutoFocusContext } from "./input";
 import { Text } from "./text";
 import { useSheetMotion } from "./use-sheet-motion";
+
+// An Android Modal's window gets the input focus shortly after onShow, with no event of its own.
+const WINDOW_FOCUS_DELAY_MS = 250;
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -28,10 +32,7 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/**
- * A bottom sheet whose content is mounted only while it is open. It is built on Modal because the
- * cross-platform BottomSheet of @expo/ui has no prop that disables swipe dismissal.
- */
+/** A bottom sheet whose content is mounted only while it is open. */
 export function Sheet(props: SheetProps) {
   if (!props.isOpen) return null;
   return props.isSecure ? <SecureSheetModal {...props} /> : <SheetModal {...props} />;
@@ -56,6 +57,7 @@ function SheetModal({
   const { colors } = useTheme();
   const { dismiss, dragGesture, panelStyle, scrimStyle } = useSheetMotion(isDismissable, onClose);
   const panelColors = { backgroundColor: colors.background, outlineColor: colors.border };
+  const [canAutoFocus, setCanAutoFocus] = useState(Platform.OS !== "android");
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
@@ -65,6 +67,7 @@ function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={accessibilityLabel}
+      onShow={() => void setTimeout(() => setCanAutoFocus(true), WINDOW_FOCUS_DELAY_MS)}
       onRequestClose={dismiss}
     >
       <GestureHandlerRootView>
@@ -89,8 +92,10 @@ function SheetModal({
                     <SheetHeader title={title} />
                   </View>
                 </GestureDetector>
-                <SheetBody isFullHeight={isFullHeight}>{children}</SheetBody>
-                <SafeAreaView edges={["bottom"]}>
+                <CanAutoFocusContext value={canAutoFocus}>
+                  <SheetBody isFullHeight={isFullHeight}>{children}</SheetBody>
+                </CanAutoFocusContext>
+                <SafeAreaView edges={["bottom"]} style={styles.bottomEdge}>
                   {footer ? <View style={styles.footer}>{footer}</View> : null}
                 </SafeAreaView>
               </Animated.View>
@@ -143,6 +148,7 @@ const styles = StyleSheet.create({
   fullHeight: { flex: 1, marginTop: 48 },
   header: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.capsule },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  bottomEdge: { paddingTop: spacing.sm },
   footer: { gap: 10, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
 });

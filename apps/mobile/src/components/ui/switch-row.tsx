@@ -17,7 +17,7 @@ export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: Switc
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={onValueChange}

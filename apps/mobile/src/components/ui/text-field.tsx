@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Mask } from "react-native-mask-input";
 
 import { applyMask } from "@/lib/mask";
-import { spacing } from "@/lib/theme";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/theme";
 
 import { Field, type FieldProps, useControlStyle } from "./field";
 import { Input, type InputProps } from "./input";
@@ -33,7 +33,7 @@ export function TextField({
     <Field label={label} error={error} hint={hint}>
       <View style={controlStyle}>
         {prefix ? (
-          <Text weight="medium" maxFontSizeMultiplier={1.6}>
+          <Text weight="medium" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {prefix}
           </Text>
         ) : null}

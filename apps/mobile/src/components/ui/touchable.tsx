@@ -13,6 +13,8 @@ export function Touchable({ style, disabled, onPress, ...pressableProps }: Touch
     <Pressable
       role="button"
       disabled={disabled}
+      // Android otherwise applies the opacity to the background and the label separately.
+      needsOffscreenAlphaCompositing
       onPress={() => onPress?.()}
       {...pressableProps}
       style={({ pressed }) => [

@@ -1,13 +1,19 @@
-import { notificationAsync, selectionAsync } from "expo-haptics";
+import { notificationAsync, performAndroidHapticsAsync, selectionAsync } from "expo-haptics";
+import { Platform } from "react-native";
 
 import { playHaptic } from "./haptics";
 
 jest.mock("expo-haptics");
 
-test("plays the selection effect", () => {
+test("plays the platform's key press effect", () => {
+  const expectedEffect = Platform.select({
+    android: performAndroidHapticsAsync,
+    ios: selectionAsync,
+  });
+
   playHaptic("selection");
 
-  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(expectedEffect).toHaveBeenCalledTimes(1);
 });
 
 test.each(["success", "error"] as const)("plays the %s notification effect", (kind) => {
