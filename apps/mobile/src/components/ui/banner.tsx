@@ -8,6 +8,7 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { useAnnouncement } from "./use-announcement";
+import { useIsLargeText } from "./use-is-large-text";
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: "info",
@@ -25,26 +26,33 @@ interface BannerProps {
 
 export function Banner({ message, tone = "neutral", icon, action }: BannerProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = tone === "neutral" ? "textSecondary" : tones[tone].foreground;
   useAnnouncement(tone === "danger" || tone === "accent" ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[tones[tone].background] }]}>
       <Icon name={icon ?? defaultIcons[tone]} size={20} color={color} />
-      <Text
-        role={tone === "danger" ? "alert" : undefined}
-        variant="label"
-        color={color}
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="label" weight="semibold" color={color} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={[styles.fill, !isLargeText && styles.columns]}>
+        <Text
+          role={tone === "danger" ? "alert" : undefined}
+          variant="label"
+          color={color}
+          style={[styles.message, !isLargeText && styles.fill]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={action.onPress}
+            style={[styles.action, isLargeText ? styles.stackedAction : styles.inlineAction]}
+          >
+            <Text variant="label" weight="semibold" color={color} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -58,7 +66,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.banner,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: "40%", minHeight: sizes.touchTarget, justifyContent: "center" },
+  fill: { flex: 1 },
+  columns: { flexDirection: "row", alignItems: "center", gap: 10 },
+  message: { paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, justifyContent: "center" },
+  inlineAction: { maxWidth: "40%" },
+  stackedAction: { marginTop: -spacing.sm, marginBottom: spacing.sm },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import type { IconName } from "@/lib/icons";
-import { gradients, radii, spacing } from "@/lib/theme";
+import { gradients, MAX_CONTROL_FONT_SCALE, radii, spacing } from "@/lib/theme";
 
 import type { ButtonAction } from "./button";
 import { Icon } from "./icon";
@@ -27,11 +27,21 @@ export function FoilButton({ label, icon, detail, ...pressProps }: FoilButtonPro
       <FoilStrip>
         {icon ? <Icon name={icon} size={20} color="onFoil" /> : <Logo size={20} color="onFoil" />}
         <View style={styles.text}>
-          <Text variant="detail" weight="semibold" color="onFoil">
+          <Text
+            variant="detail"
+            weight="semibold"
+            color="onFoil"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {label}
           </Text>
           {detail ? (
-            <Text variant="caption" weight="medium" color="onFoil">
+            <Text
+              variant="caption"
+              weight="medium"
+              color="onFoil"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {detail}
             </Text>
           ) : null}
