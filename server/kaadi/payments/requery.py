@@ -98,6 +98,7 @@ def query_provider_status(payment: RowMapping) -> ProviderResult:
         kind=PAYMENT_KIND_BY_TYPE[payment["type"]],
         amount_kobo=payment["amount_kobo"],
         provider_ref=payment["provider_ref"],
+        stored_response=payment["provider_response"],
     )
     try:
         return get_runtime().gateways.payment_provider.get_payment_status(query)

@@ -178,3 +178,16 @@ def test_prepaid_purchase_without_a_token_is_queried_again(client, monnify_api, 
 
     assert (bill["status"], bill["token"]) == ("successful", None)
     assert get_transaction(bill["id"]).token == "1234-5678"
+
+
+def test_failed_purchase_with_a_token_is_not_refunded_by_later_queries(client, monnify_api):
+    vend_with_token = build_vend("FAILED", vendReference=None, metaData={"token": "1234-5678"})
+    monnify_api.post(account.VEND_URL, json=vend_with_token)
+    monnify_api.get(account.VEND_STATUS_URL, json=build_vend("FAILED", vendReference=None))
+    bill_id = UUID(post_bill(client, create_customer(balance_kobo=100_000), 100_000).json["id"])
+
+    for _ in range(3):
+        requery_transaction(bill_id)
+
+    assert get_transaction(bill_id).status == "pending"
+    assert "1234-5678" in get_transaction(bill_id).provider_response
