@@ -24,7 +24,7 @@ import {
 async function openBankTransfer(wallet = buildWallet()) {
   const api = createPaymentApi();
   api.home.wallet = wallet;
-  const url = "/send/amount?kind=bank&bankCode=058&accountNumber=0123456785";
+  const url = "/send/amount?bankCode=058&accountNumber=0123456785";
   const app = await renderApp({ api, url });
   await screen.findByText("Musa Bello");
   return app;
@@ -176,6 +176,7 @@ test("changing the recipient keeps the amount and the narration", async () => {
   await addNarration("100% =1+1");
 
   await pressButton("Change");
+  await selectTab("To a wallet user");
   await fillField("Phone number", "0803 000 0002");
   await pressButton("Continue");
 

@@ -25,7 +25,9 @@ export function AmountPresets({ form, presetsKobo, columnCount }: AmountPresetsP
           columnCount={isLargeText ? 2 : columnCount}
           onSelect={() => form.setText(formatAmountText(presetKobo))}
         >
-          <Text variant="label">{formatNairaShort(presetKobo)}</Text>
+          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            {formatNairaShort(presetKobo)}
+          </Text>
         </OptionTile>
       ))}
     </OptionGrid>

@@ -94,7 +94,6 @@ function BillerList({ category }: { category: BillCategory }) {
         <ListRow
           key={code}
           title={name}
-          accessibilityLabel={name}
           leading={<Avatar name={name} tone="monogram" />}
           hasChevron
           hasDivider={index < billers.length - 1}

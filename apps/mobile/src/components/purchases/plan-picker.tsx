@@ -89,7 +89,14 @@ function PlanTile({ plan, selection, columnCount }: PlanTileProps) {
           </Text>
         )}
       </View>
-      <Text variant="detail" weight="semibold" color="accent" isTabular>
+      <Text
+        variant="detail"
+        weight="semibold"
+        color="accent"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {price}
       </Text>
     </OptionTile>

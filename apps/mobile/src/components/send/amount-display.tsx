@@ -31,7 +31,6 @@ export function AmountDisplay({ form }: { form: AmountForm }) {
           placeholder={formatNairaShort(0)}
           keyboardType="decimal-pad"
           showSoftInputOnFocus={false}
-          selectTextOnFocus
           autoComplete="off"
           allowFontScaling={false}
           style={[styles.input, { fontSize }]}
