@@ -100,6 +100,7 @@ export function createFakeApi() {
       handleRequest(new Request(input)).then(resolve, reject);
     });
 
+  api.on("GET /health", () => ({ status: "ok" }));
   api.on("GET /home", () => api.home);
   api.on("GET /config", () => buildConfig());
   api.on("GET /transactions", () => ({ items: [], nextCursor: null }));

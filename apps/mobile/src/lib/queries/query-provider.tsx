@@ -6,6 +6,7 @@ import { useBalanceAutoHide } from "@/lib/balance-privacy";
 import { monitorConnectivity } from "@/lib/connectivity";
 import { connectLiveUpdates } from "@/lib/live-updates";
 import { PaymentProvider } from "@/lib/payments/payment-provider";
+import { restoreServerClock } from "@/lib/server-clock";
 import { useSession } from "@/lib/session/session";
 
 import { createPersistOptions } from "./persistence";
@@ -16,6 +17,7 @@ export function QueryProvider({ children }: { children: ReactNode }) {
   const { session } = useSession();
   const [signedOutClient] = useState(createQueryClient);
   useEffect(() => monitorConnectivity(), []);
+  useEffect(() => void restoreServerClock().catch(console.warn), []);
   useBalanceAutoHide();
 
   if (!session) {
