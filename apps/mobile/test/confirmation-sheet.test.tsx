@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { findConfirmation } from "./payments/payment-steps";
 import {
   createFakeApi,
   failWithServerError,
@@ -23,8 +24,8 @@ const REDEEM = "POST /cards/redeem";
 
 const refuseAsLocked = () => refuse("PIN_LOCKED", { lockedUntil: "2027-01-08T09:29:50Z" });
 
-async function continueToSheet() {
-  await fillField("Card PIN", "1234567890123456");
+async function continueToSheet(cardPin = "1234567890123456") {
+  await fillField("Card PIN", cardPin);
   await pressButton("Continue");
 }
 
@@ -101,6 +102,16 @@ test("Back from the receipt does not return to the form", async () => {
   expect(app.getPathname()).toBe("/");
 });
 
+test("Home shows the payment's balance when the network fails after its response", async () => {
+  const { api } = await openSheet(() => buildTransaction({ balanceAfterKobo: 2_535_000 }));
+  api.on("GET /home", neverRespond);
+
+  await enterPin("2468");
+  await pressButton("Done");
+
+  expect(await screen.findByRole("button", { name: "Wallet balance, ₦25,350.00" })).toBeVisible();
+});
+
 describe("after a refusal", () => {
   test("a wrong PIN shows the remaining attempts", async () => {
     await submitPayment(() => refuse("PIN_INVALID", { attemptsRemaining: 2 }));
@@ -139,6 +150,7 @@ describe("after a refusal", () => {
 
     expect(await screen.findByText("No money was moved")).toBeVisible();
     expect(screen.getByText("This card has already been used")).toBeVisible();
+    expect(screen.queryByText("Balance after")).toBeNull();
   });
 });
 
@@ -164,6 +176,25 @@ describe("with an unknown outcome", () => {
 
     const [firstRequest, secondRequest] = api.getRequests(REDEEM);
     expect(secondRequest.body.reference).toBe(firstRequest.body.reference);
+  });
+
+  test("an unchanged form resumes its payment", async () => {
+    await submitPayment(failWithServerError);
+    await pressButton("Close");
+
+    await continueToSheet();
+
+    expect(await screen.findByText("Checking your payment")).toBeVisible();
+  });
+
+  test("an edited form is not told that it may have been paid", async () => {
+    await submitPayment(failWithServerError);
+    await pressButton("Close");
+
+    await continueToSheet("9999888877776666");
+
+    expect(await screen.findByText(/Your new payment hasn’t been sent\.$/)).toBeVisible();
+    expect(screen.queryByText("Add to your wallet")).toBeNull();
   });
 
   test("a refused retry does not claim that no money moved", async () => {
@@ -205,6 +236,18 @@ describe("after the app is terminated during the request", () => {
 
     expect(await screen.findByText("Checking your last payment")).toBeVisible();
     expect(screen.queryByRole("button", { name: "1" })).toBeNull();
+  });
+
+  test("a new payment first reports that the earlier one was not sent", async () => {
+    const app = await submitPayment(neverRespond);
+    await app.restart("/fund");
+    await continueToSheet();
+
+    await advanceTime(140_000);
+
+    expect(await screen.findByText("Your last payment wasn’t sent")).toBeVisible();
+    await fireEvent.press((await findConfirmation()).getByRole("button", { name: "Continue" }));
+    expect(screen.getByText("Enter your transaction PIN")).toBeVisible();
   });
 
   test("Home reports an expired request as not sent", async () => {

@@ -6,6 +6,7 @@ import { RecipientChips } from "@/components/beneficiaries/recipient-chips";
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { CardPinField } from "@/components/cards/card-pin-field";
 import { DepositAction } from "@/components/cards/deposit-action";
+import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
 import { OfflineBanner } from "@/components/offline-banner";
 import { BankAccountFields } from "@/components/payments/bank-account-fields";
 import { NarrationField } from "@/components/payments/narration-field";
@@ -13,12 +14,14 @@ import { Screen } from "@/components/ui/screen";
 import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
 import { useCardPinForm } from "@/lib/payments/use-card-pin-form";
 
+type DepositParameters = { bankCode?: string; accountNumber?: string; narration?: string };
+
 export default function DepositScreen() {
   const { t } = useTranslation();
-  const initialAccount = useLocalSearchParams<{ bankCode?: string; accountNumber?: string }>();
+  const { narration = "", ...initialAccount } = useLocalSearchParams<DepositParameters>();
   const account = useBankAccountForm(initialAccount);
   const card = useCardPinForm();
-  const [narrationText, setNarrationText] = useState("");
+  const [narrationText, setNarrationText] = useState(narration);
 
   return (
     <Screen
@@ -43,6 +46,7 @@ export default function DepositScreen() {
       <CardPinField form={card} autoFocus={initialAccount.accountNumber !== undefined} />
       <CardLockBanner />
       <NarrationField value={narrationText} onChangeText={setNarrationText} />
+      <DiscardCardPinSheet form={card} />
     </Screen>
   );
 }

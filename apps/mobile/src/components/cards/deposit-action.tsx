@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
+import { FooterDivider } from "@/components/payments/footer-divider";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { apiClient, callApi } from "@/lib/api/client";
+import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import { formatNaira } from "@/lib/money";
 import { parseNarration } from "@/lib/payments/narration";
 import type { VerifiedBankAccount } from "@/lib/payments/use-bank-account-form";
@@ -27,6 +30,7 @@ export function DepositAction({ account, card, narrationText }: DepositActionPro
     narration,
   };
   const payment = usePayment({
+    formValues: details,
     send:
       details &&
       (({ reference, expiresAt }) =>
@@ -35,9 +39,12 @@ export function DepositAction({ account, card, narrationText }: DepositActionPro
 
   return (
     <>
-      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-        {t("cards.deposit.note")}
-      </Text>
+      <View>
+        <FooterDivider />
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          {t("cards.deposit.note")}
+        </Text>
+      </View>
       <Button
         label={t("common.continue")}
         disabled={!account || !card.canLookUp || narrationProblem !== undefined}
@@ -47,15 +54,15 @@ export function DepositAction({ account, card, narrationText }: DepositActionPro
       {account && card.valueKobo !== undefined && (
         <ConfirmationSheet
           payment={payment}
-          title={t("cards.deposit.confirmation", { name: account.accountName })}
+          title={t("cards.deposit.confirmation", { name: describeRecipient(account).name })}
           amountKobo={card.valueKobo}
           balanceEffect="none"
-          recipient={{ type: "card_deposit", identifier: account.accountNumber }}
+          recipient={account}
           confirmLabel={t("cards.deposit.confirm", { amount: formatNaira(card.valueKobo) })}
           rows={[
             {
               label: t("cards.deposit.account"),
-              value: `${account.bankName} · ${account.accountNumber}`,
+              value: describeRecipient(account).details,
             },
             ...(narration ? [{ label: t("cards.deposit.narration"), value: narration }] : []),
             { label: t("cards.paidWith"), value: t("cards.cardName") },

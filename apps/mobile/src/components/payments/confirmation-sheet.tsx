@@ -16,10 +16,13 @@ interface ConfirmationSheetProps extends PaymentSummaryProps {
 export function ConfirmationSheet({
   payment,
   confirmLabel,
+  balanceEffect,
   ...summaryProps
 }: ConfirmationSheetProps) {
   const { t } = useTranslation();
   const isAuthorizing = payment.step === "confirming" || payment.step === "submitting";
+  // This payment's amount above an earlier payment's status would read as one payment.
+  const hasSummary = payment.step !== "previousUnknown" && payment.step !== "previousNotSent";
 
   return (
     <Sheet
@@ -36,7 +39,9 @@ export function ConfirmationSheet({
         )
       }
     >
-      <PaymentSummary {...summaryProps} />
+      {hasSummary && (
+        <PaymentSummary {...summaryProps} balanceEffect={isAuthorizing ? balanceEffect : "none"} />
+      )}
     </Sheet>
   );
 }

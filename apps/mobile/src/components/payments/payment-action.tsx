@@ -27,6 +27,7 @@ export function PaymentAction({ order, check }: PaymentActionProps) {
   const [snapshot, setSnapshot] = useState<OrderSnapshot>();
   const payment = usePayment({
     send: snapshot && ((request) => snapshot.send({ ...request, amountKobo: snapshot.amountKobo })),
+    formValues: { order, amountKobo: check.amountKobo },
     onRefused: (error) => {
       if (!hasErrorCode(error, "PRICE_CHANGED", "PLAN_NOT_FOUND")) return;
       void queryClient.invalidateQueries({ queryKey: queryKeys.plans });

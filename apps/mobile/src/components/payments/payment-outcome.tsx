@@ -14,9 +14,18 @@ interface OutcomeProps {
 
 /** The confirmation sheet's footer for a payment that has no receipt. */
 export function PaymentOutcome({ payment }: OutcomeProps) {
-  if (payment.step === "refused") return <RefusedOutcome payment={payment} />;
-  if (payment.step === "notSent") return <NotSentOutcome payment={payment} />;
-  return <UnknownOutcome payment={payment} />;
+  switch (payment.step) {
+    case "refused":
+      return <RefusedOutcome payment={payment} />;
+    case "notSent":
+    case "previousNotSent":
+      return <NotSentOutcome payment={payment} step={payment.step} />;
+    case "unknown":
+    case "previousUnknown":
+      return <UnknownOutcome payment={payment} step={payment.step} />;
+    default:
+      return null;
+  }
 }
 
 function RefusedOutcome({ payment }: OutcomeProps) {
@@ -36,30 +45,32 @@ function RefusedOutcome({ payment }: OutcomeProps) {
   );
 }
 
-function NotSentOutcome({ payment }: OutcomeProps) {
+function NotSentOutcome({ payment, step }: OutcomeProps & { step: "notSent" | "previousNotSent" }) {
   const { t } = useTranslation();
   return (
     <>
       <SheetNotice
         icon="undo"
         tone="neutral"
-        title={t("payments.notSent.title")}
-        message={t("payments.notSent.message")}
+        title={t(`payments.${step}.title`)}
+        message={t(`payments.${step}.message`)}
       />
-      <Button label={t("common.tryAgain")} onPress={payment.retry} />
+      <Button
+        label={t(step === "notSent" ? "common.tryAgain" : "common.continue")}
+        onPress={payment.retry}
+      />
     </>
   );
 }
 
-function UnknownOutcome({ payment }: OutcomeProps) {
+function UnknownOutcome({ payment, step }: OutcomeProps & { step: "unknown" | "previousUnknown" }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const remainingSeconds = useCountdown(payment.resolutionDeadline);
-  const step = payment.step === "blocked" ? "blocked" : "unknown";
   const message =
     isOnline && remainingSeconds > 0
       ? t(`payments.${step}.message`, { time: formatCountdown(remainingSeconds) })
-      : t("payments.unknown.overdueMessage");
+      : t(`payments.${step}.overdueMessage`);
 
   return (
     <>

@@ -1,14 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { BalanceCaption } from "@/components/payments/balance-caption";
+import { FooterDivider } from "@/components/payments/footer-divider";
 import { PaymentAction } from "@/components/payments/payment-action";
-import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/money";
 import type { PaymentOrder } from "@/lib/payments/orders";
 import type { AmountCheck } from "@/lib/payments/use-amount-check";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
-import { spacing } from "@/lib/theme";
 
 interface PurchaseFooterProps {
   order: PaymentOrder | undefined;
@@ -21,7 +20,7 @@ export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
   return (
     <>
       <View>
-        <Divider style={styles.divider} />
+        <FooterDivider />
         {plan?.priceKobo ? (
           <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
             {`${describePlan(plan)} · ${formatNaira(plan.priceKobo)}`}
@@ -36,8 +35,3 @@ export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Extends through the footer's padding to its top edge.
-  divider: { marginHorizontal: -spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.sm },
-});

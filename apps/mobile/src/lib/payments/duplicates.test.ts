@@ -1,4 +1,4 @@
-import { buildTransaction, WALLET_COUNTERPARTY } from "@test/support/fixtures";
+import { BANK_COUNTERPARTY, buildTransaction, WALLET_COUNTERPARTY } from "@test/support/fixtures";
 
 import type { Transaction } from "@/lib/api/types";
 
@@ -19,7 +19,24 @@ test.each<[string, Partial<Transaction>, boolean]>([
 ])("a transfer %s (%j) is a duplicate: %s", (_description, overrides, expected) => {
   jest.useFakeTimers({ now: new Date("2027-01-08T09:00:00Z") });
   const transaction = buildTransaction({ type: "transfer_wallet", ...overrides });
-  const recipient = { type: "transfer_wallet", identifier: "+2348030000002" } as const;
 
-  expect(findRecentDuplicate([transaction], recipient, 100_000) === transaction).toBe(expected);
+  expect(findRecentDuplicate([transaction], WALLET_COUNTERPARTY, 100_000) === transaction).toBe(
+    expected,
+  );
 });
+
+test("the same account number at another bank is another recipient", () => {
+  const transfer = buildTransaction({ type: "transfer_bank" });
+  const recipient = { ...BANK_COUNTERPARTY, bankCode: "057" };
+
+  expect(findRecentDuplicate([transfer], recipient, 100_000)).toBeUndefined();
+});
+
+test.each(["card_deposit", "transfer_bank"] as const)(
+  "a %s counts for its bank account",
+  (type) => {
+    const payment = buildTransaction({ type });
+
+    expect(findRecentDuplicate([payment], BANK_COUNTERPARTY, 100_000)).toBe(payment);
+  },
+);

@@ -1,26 +1,38 @@
-import type { Transaction, TransactionType } from "@/lib/api/types";
+import type { Transaction } from "@/lib/api/types";
 import { getServerTime } from "@/lib/server-clock";
 
 const DUPLICATE_WINDOW_MS = 5 * 60_000;
 
-export interface PaymentRecipient {
-  type: TransactionType;
-  /** An E.164 phone number, a bank account number or a biller's customer reference. */
-  identifier: string;
-}
+/** The fields that identify a transaction's counterparty. */
+export type PaymentRecipient =
+  | { kind: "wallet" | "phone"; phone: string }
+  | { kind: "bank"; bankCode: string; accountNumber: string }
+  | { kind: "biller"; billerCode: string; customerRef: string };
 
-function getRecipientIdentifier({ counterparty }: Transaction): string | null {
-  switch (counterparty.kind) {
-    case "bank":
-      return counterparty.accountNumber;
+function getRecipientKey(recipient: PaymentRecipient): string {
+  switch (recipient.kind) {
     case "wallet":
     case "phone":
-      return counterparty.phone;
+      return `${recipient.kind}|${recipient.phone}`;
+    case "bank":
+      return `bank|${recipient.bankCode}|${recipient.accountNumber}`;
     case "biller":
-      return counterparty.customerRef;
-    case "card":
-      return null;
+      return `biller|${recipient.billerCode}|${recipient.customerRef}`;
   }
+}
+
+/** Returns the pending and successful payments to `recipient`, in the order of `transactions`. */
+export function filterPayments(
+  transactions: Transaction[],
+  recipient: PaymentRecipient,
+): Transaction[] {
+  return transactions.filter(
+    ({ direction, status, counterparty }) =>
+      direction === "debit" &&
+      (status === "pending" || status === "successful") &&
+      counterparty.kind !== "card" &&
+      getRecipientKey(counterparty) === getRecipientKey(recipient),
+  );
 }
 
 /** Returns the latest payment of `amountKobo` to `recipient` in the last five minutes. */
@@ -30,13 +42,7 @@ export function findRecentDuplicate(
   amountKobo: number,
 ): Transaction | undefined {
   const windowStart = getServerTime() - DUPLICATE_WINDOW_MS;
-  return transactions.find(
-    (transaction) =>
-      transaction.type === recipient.type &&
-      transaction.direction === "debit" &&
-      transaction.amountKobo === amountKobo &&
-      (transaction.status === "pending" || transaction.status === "successful") &&
-      getRecipientIdentifier(transaction) === recipient.identifier &&
-      Date.parse(transaction.createdAt) >= windowStart,
+  return filterPayments(transactions, recipient).find(
+    (payment) => payment.amountKobo === amountKobo && Date.parse(payment.createdAt) >= windowStart,
   );
 }

@@ -8,7 +8,7 @@ import { formatPhone } from "@/lib/phone";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
 import type { BillCustomer } from "@/lib/purchases/use-bill-customer-form";
 import type { PhoneLine } from "@/lib/purchases/use-top-up-form";
-import { getTransferAddress, TRANSFER_TYPES } from "@/lib/send/recipients";
+import { getTransferAddress } from "@/lib/send/recipients";
 
 import type { PaymentRecipient } from "./duplicates";
 import type { PaymentRequest } from "./use-payment";
@@ -34,10 +34,7 @@ export function buildTransferOrder(
       { label: i18n.t(isBank ? "send.account" : "send.wallet"), value: details },
       ...(narration ? [{ label: i18n.t("send.narration"), value: narration }] : []),
     ],
-    recipient: {
-      type: TRANSFER_TYPES[recipient.kind],
-      identifier: isBank ? recipient.accountNumber : recipient.phone,
-    },
+    recipient,
     send: (request) => callApi(apiClient.POST("/transfers", { body: { ...request, ...fields } })),
   };
 }
@@ -46,7 +43,7 @@ export function buildAirtimeOrder(line: PhoneLine): PaymentOrder {
   return {
     title: i18n.t("purchases.airtime.confirmation", { phone: formatPhone(line.phone) }),
     rows: [{ label: i18n.t("purchases.network"), value: NETWORK_NAMES[line.network] }],
-    recipient: { type: "airtime", identifier: line.phone },
+    recipient: { kind: "phone", phone: line.phone },
     send: (request) => callApi(apiClient.POST("/airtime", { body: { ...request, ...line } })),
   };
 }
@@ -59,7 +56,7 @@ export function buildDataOrder(line: PhoneLine, plan: Plan): PaymentOrder {
       { label: i18n.t("purchases.network"), value: NETWORK_NAMES[line.network] },
       { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
     ],
-    recipient: { type: "data", identifier: line.phone },
+    recipient: { kind: "phone", phone: line.phone },
     send: (request) => callApi(apiClient.POST("/data", { body: { ...request, ...fields } })),
   };
 }
@@ -74,7 +71,7 @@ export function buildBillOrder(customer: BillCustomer, plan: Plan): PaymentOrder
       { label: i18n.t(`receipt.rows.${biller.category}`), value: customerRef },
       { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
     ],
-    recipient: { type: "bill", identifier: customerRef },
+    recipient: { kind: "biller", billerCode: biller.code, customerRef },
     send: (request) => callApi(apiClient.POST("/bills", { body: { ...request, ...fields } })),
   };
 }

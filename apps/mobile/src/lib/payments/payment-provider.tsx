@@ -10,9 +10,9 @@ import {
 } from "react";
 
 import type { Transaction } from "@/lib/api/types";
-import { storeTransaction } from "@/lib/queries/cache-updates";
 import { queryKeys } from "@/lib/queries/keys";
 
+import { storePayment } from "./payment-cache";
 import { createPaymentStore, type PaymentState, type PaymentStore } from "./payment-store";
 
 const OUTCOME_POLL_INTERVAL_MS = 3000;
@@ -36,7 +36,7 @@ export function PaymentProvider({ userId, children }: { userId: string; children
   const queryClient = useQueryClient();
   const [store] = useState(() =>
     createPaymentStore(userId, (transaction) => {
-      storeTransaction(queryClient, transaction);
+      storePayment(queryClient, transaction);
       showReceipt(transaction);
     }),
   );
@@ -44,6 +44,7 @@ export function PaymentProvider({ userId, children }: { userId: string; children
 
   useEffect(() => {
     void store.restore();
+    return store.deactivate;
   }, [store]);
 
   useQuery({

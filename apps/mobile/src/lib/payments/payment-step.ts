@@ -2,9 +2,16 @@ import { hasErrorCode } from "@/lib/api/api-error";
 
 import type { PaymentState } from "./payment-store";
 
-/** `blocked`: an earlier payment's outcome is unknown, so this one could pay a second time. */
+/** The `previous` steps report an earlier payment, whose outcome must be seen before paying again. */
 export type PaymentStep =
-  "confirming" | "submitting" | "accepted" | "refused" | "unknown" | "notSent" | "blocked";
+  | "confirming"
+  | "submitting"
+  | "accepted"
+  | "refused"
+  | "unknown"
+  | "notSent"
+  | "previousUnknown"
+  | "previousNotSent";
 
 interface PaymentStepInput {
   state: PaymentState;
@@ -22,12 +29,12 @@ export function getPaymentStep({
 }: PaymentStepInput): PaymentStep {
   const isOwnAttempt = state.attempt?.reference === reference;
   if (state.status === "sending") return "submitting";
-  if (state.status === "unknown") {
-    if (!isOwnAttempt) return "blocked";
-    return isRetrying ? "confirming" : "unknown";
+  if (state.status === "unknown" && !isOwnAttempt) return "previousUnknown";
+  if (state.status === "notSent" && !isOwnAttempt) return "previousNotSent";
+  if (state.status === "unknown" || state.status === "notSent") {
+    return isRetrying ? "confirming" : state.status;
   }
   if (state.status === "accepted" && isOwnAttempt) return "accepted";
-  if (state.status === "notSent" && isOwnAttempt && !isRetrying) return "notSent";
   // The keypad shows PIN errors itself.
   return error && !hasErrorCode(error, "PIN_INVALID", "PIN_LOCKED") ? "refused" : "confirming";
 }

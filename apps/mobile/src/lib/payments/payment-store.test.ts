@@ -61,6 +61,28 @@ describe("submit", () => {
     });
   });
 
+  test("reads the server's time again after the device clock is set", async () => {
+    const { store, api } = await launchStore();
+    jest.setSystemTime(new Date("2028-01-08T09:00:00Z"));
+    const headers = { Date: "Fri, 08 Jan 2027 09:00:00 GMT" };
+    api.on("GET /health", () => new Response("{}", { headers }));
+
+    await store.submit("reference-1", timeOutRequest);
+
+    expect(store.getState().attempt).toEqual(FIRST_ATTEMPT);
+  });
+
+  test("sends nothing if the server's time cannot be read", async () => {
+    const { store, api } = await launchStore();
+    jest.setSystemTime(new Date("2028-01-08T09:00:00Z"));
+    api.on("GET /health", failWithNetworkError);
+    const send = jest.fn(acceptRequest);
+
+    await expect(store.submit("reference-1", send)).rejects.toThrow("Network request failed");
+
+    expect(send).not.toHaveBeenCalled();
+  });
+
   test("sends nothing if the reference cannot be saved", async () => {
     const { store } = await launchStore();
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("disk is full"));
@@ -199,6 +221,56 @@ describe("checkOutcome", () => {
     await store.checkOutcome();
 
     expect(store.getState().status).toBe("unknown");
+  });
+});
+
+describe("an unsent payment", () => {
+  async function expirePayment() {
+    const { store } = await launchStoreWithUnknownOutcome();
+    jest.advanceTimersByTime(600_000);
+    await store.checkOutcome();
+    return store;
+  }
+
+  test("stays saved for the next launch until the user has seen it", async () => {
+    await expirePayment();
+
+    expect(await loadUnresolvedPayment("user-1")).toEqual(FIRST_ATTEMPT);
+  });
+
+  test("is deleted once it is acknowledged", async () => {
+    const store = await expirePayment();
+
+    store.acknowledgeNotSent();
+
+    expect(await loadUnresolvedPayment("user-1")).toBeNull();
+  });
+});
+
+describe("after sign-out", () => {
+  test("a late response is left for the next sign-in", async () => {
+    const { store, onAccepted } = await launchStore();
+
+    await store.submit("reference-1", async () => {
+      store.deactivate();
+      return TRANSACTION;
+    });
+
+    expect(onAccepted).not.toHaveBeenCalled();
+    expect(await loadUnresolvedPayment("user-1")).toEqual(FIRST_ATTEMPT);
+  });
+
+  test("a late lookup is left for the next sign-in", async () => {
+    const { store, api, onAccepted } = await launchStoreWithUnknownOutcome();
+    api.on("GET /transactions", () => {
+      store.deactivate();
+      return { items: [TRANSACTION], nextCursor: null };
+    });
+
+    await store.checkOutcome();
+
+    expect(onAccepted).not.toHaveBeenCalled();
+    expect(await loadUnresolvedPayment("user-1")).toEqual(FIRST_ATTEMPT);
   });
 });
 

@@ -1,7 +1,7 @@
 import { isRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
-import { getServerTime } from "@/lib/server-clock";
+import { getServerTime, isServerClockSynchronized } from "@/lib/server-clock";
 import { createStore, type Store } from "@/lib/store";
 
 import {
@@ -16,7 +16,7 @@ const REQUEST_LIFETIME_MS = 120_000;
 const COMMIT_MARGIN_MS = 15_000;
 
 export type PaymentState =
-  | { status: "restoring" | "idle" | "sending"; attempt?: undefined }
+  | { status: "inactive" | "idle" | "sending"; attempt?: undefined }
   | { status: "unknown" | "accepted" | "notSent"; attempt: PaymentAttempt };
 
 type SendRequest = (attempt: PaymentAttempt) => Promise<Transaction>;
@@ -25,13 +25,16 @@ type SendRequest = (attempt: PaymentAttempt) => Promise<Transaction>;
 export interface PaymentStore extends Store<PaymentState> {
   /** Loads the payment that an earlier launch left unresolved. */
   restore: () => Promise<void>;
+  /** Ignores responses that arrive after sign-out, so that the next sign-in reports the outcome. */
+  deactivate: () => void;
   /**
-   * Saves `reference`, then calls `send` once. Rejects if this request was refused or not saved.
+   * Saves `reference`, then calls `send` once. Rejects if this request was refused or never sent.
    * Does nothing while a request is in flight or another reference is unresolved.
    */
   submit: (reference: string, send: SendRequest) => Promise<void>;
   /** Reads the unresolved payment by its reference. Never sends it again. */
   checkOutcome: () => Promise<void>;
+  /** Until this is called, every launch reports the unsent payment again. */
   acknowledgeNotSent: () => void;
 }
 
@@ -40,13 +43,22 @@ export function getResolutionDeadline(attempt: PaymentAttempt): number {
   return Date.parse(attempt.expiresAt) + COMMIT_MARGIN_MS;
 }
 
-function createAttempt(reference: string, previousAttempt?: PaymentAttempt): PaymentAttempt {
+/** Gives `reference` an expiry on the server's clock, and saves both. */
+async function startAttempt(
+  userId: string,
+  reference: string,
+  previousAttempt: PaymentAttempt | undefined,
+): Promise<PaymentAttempt> {
+  // An expiry from a fast device clock would let a lost request block payments until that time.
+  if (!isServerClockSynchronized()) await callApi(apiClient.GET("/health"));
   // A clock correction between two attempts must not shorten the earlier one's deadline.
   const expiryTime = Math.max(
     getServerTime() + REQUEST_LIFETIME_MS,
     previousAttempt ? Date.parse(previousAttempt.expiresAt) : 0,
   );
-  return { reference, expiresAt: new Date(expiryTime).toISOString() };
+  const attempt = { reference, expiresAt: new Date(expiryTime).toISOString() };
+  await saveUnresolvedPayment(userId, attempt);
+  return attempt;
 }
 
 async function lookUpOutcome(
@@ -64,7 +76,7 @@ export function createPaymentStore(
   userId: string,
   onAccepted: (transaction: Transaction) => void,
 ): PaymentStore {
-  const { getState, setState, subscribe } = createStore<PaymentState>({ status: "restoring" });
+  const { getState, setState, subscribe } = createStore<PaymentState>({ status: "inactive" });
 
   function finishPayment(state: PaymentState, transaction?: Transaction): void {
     setState(state);
@@ -78,25 +90,34 @@ export function createPaymentStore(
     setState(attempt ? { status: "unknown", attempt } : { status: "idle" });
   }
 
+  function deactivate(): void {
+    setState({ status: "inactive" });
+  }
+
   async function submit(reference: string, send: SendRequest): Promise<void> {
     const previousState = getState();
-    const isRetry = previousState.status === "unknown";
-    if (previousState.status === "restoring" || previousState.status === "sending") return;
-    if (isRetry && previousState.attempt.reference !== reference) return;
+    const previousAttempt = previousState.status === "unknown" ? previousState.attempt : undefined;
+    if (previousState.status === "inactive" || previousState.status === "sending") return;
+    if (previousAttempt && previousAttempt.reference !== reference) return;
 
     setState({ status: "sending" });
-    const attempt = createAttempt(reference, isRetry ? previousState.attempt : undefined);
-    await saveUnresolvedPayment(userId, attempt).catch((error: unknown) => {
-      setState(previousState);
-      throw error;
-    });
+    const attempt = await startAttempt(userId, reference, previousAttempt).catch(
+      (error: unknown) => {
+        setState(previousState);
+        throw error;
+      },
+    );
+    if (getState().status === "inactive") return;
 
     await send(attempt).then(
-      (transaction) => finishPayment({ status: "accepted", attempt }, transaction),
+      (transaction) => {
+        if (getState().status === "inactive") return;
+        finishPayment({ status: "accepted", attempt }, transaction);
+      },
       (error: unknown) => {
         if (!isRefusal(error)) return setState({ status: "unknown", attempt });
         // A refused retry proves nothing about the first request, which may still be in flight.
-        if (isRetry) setState(previousState);
+        if (previousAttempt) setState(previousState);
         else finishPayment({ status: "idle" });
         throw error;
       },
@@ -107,15 +128,15 @@ export function createPaymentStore(
     const state = getState();
     if (state.status !== "unknown") return;
     const { transaction, isExpired } = await lookUpOutcome(state.attempt);
-    // A retry that started during the lookup has a later deadline.
+    // A retry or a sign-out during the lookup makes its result obsolete.
     if (getState() !== state) return;
     if (transaction) finishPayment({ status: "accepted", attempt: state.attempt }, transaction);
-    else if (isExpired) finishPayment({ status: "notSent", attempt: state.attempt });
+    else if (isExpired) setState({ status: "notSent", attempt: state.attempt });
   }
 
   function acknowledgeNotSent(): void {
-    if (getState().status === "notSent") setState({ status: "idle" });
+    if (getState().status === "notSent") finishPayment({ status: "idle" });
   }
 
-  return { getState, subscribe, restore, submit, checkOutcome, acknowledgeNotSent };
+  return { getState, subscribe, restore, deactivate, submit, checkOutcome, acknowledgeNotSent };
 }

@@ -20,6 +20,8 @@ export interface PaymentRequest extends PaymentAttempt {
 interface PaymentOptions {
   /** Undefined while the form is incomplete. */
   send: ((request: PaymentRequest) => Promise<Transaction>) | undefined;
+  /** The form's values. While they are unchanged, `open` resumes their unresolved payment. */
+  formValues?: object;
   /** Called when the server has refused the payment and no money has moved. */
   onRefused?: (error: ApiError) => void;
 }
@@ -39,19 +41,23 @@ export interface Payment {
 }
 
 /** Connects a form to `ConfirmationSheet`. An accepted payment replaces the form with its receipt. */
-export function usePayment({ send, onRefused }: PaymentOptions): Payment {
+export function usePayment({ send, formValues, onRefused }: PaymentOptions): Payment {
   const queryClient = useQueryClient();
   const { store, state } = usePaymentStore();
   const [reference, setReference] = useState(randomUUID);
+  const [confirmedValuesKey, setConfirmedValuesKey] = useState<string>();
   const [isOpen, setIsOpen] = useState(false);
   const [isRetrying, setIsRetrying] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const step = getPaymentStep({ state, reference, isRetrying, error });
 
   function open(): void {
-    // An unresolved reference is kept even if the form has changed: at most one request can use it.
-    const isUnresolved = state.status === "unknown" && state.attempt.reference === reference;
-    if (!isUnresolved) setReference(randomUUID());
+    // An edited form is another payment, to which the earlier request's outcome does not apply.
+    const valuesKey = formValues && JSON.stringify(formValues);
+    const isUnchanged = valuesKey !== undefined && valuesKey === confirmedValuesKey;
+    const isUnfinished = state.status !== "accepted" && state.attempt?.reference === reference;
+    if (!isUnchanged || !isUnfinished) setReference(randomUUID());
+    setConfirmedValuesKey(valuesKey);
     Keyboard.dismiss();
     setError(null);
     setIsRetrying(false);
@@ -60,7 +66,7 @@ export function usePayment({ send, onRefused }: PaymentOptions): Payment {
 
   function close(): void {
     if (store.getState().status === "sending") return;
-    if (step === "notSent") store.acknowledgeNotSent();
+    if (step === "notSent" || step === "previousNotSent") store.acknowledgeNotSent();
     setIsOpen(false);
   }
 

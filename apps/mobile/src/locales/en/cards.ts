@@ -6,6 +6,11 @@ export const cards = {
   entryLocked: "Too many wrong card PINs. Try again in {{time}}.",
   paste: "Paste",
   paidWith: "Paid with",
+  discard: {
+    title: "Discard this card PIN?",
+    message: "The digits you typed won’t be saved. Keep your card.",
+    confirm: "Discard",
+  },
   fund: {
     title: "Fund wallet",
     heading: "Enter the card PIN",

@@ -33,13 +33,19 @@ export const payments = {
     message: "It may have gone through. We’ll know within {{time}}. Trying again won’t pay twice.",
     overdueMessage: "It may have gone through. We’ll tell you as soon as we can reach Kaadi.",
   },
-  blocked: {
+  previousUnknown: {
     title: "Checking your last payment",
-    message: "So you don’t pay twice, wait until we know if it went through (up to {{time}}).",
+    message: "We’ll know within {{time}} if it went through. Your new payment hasn’t been sent.",
+    overdueMessage:
+      "We’ll know if it went through as soon as we can reach Kaadi. Your new payment hasn’t been sent.",
   },
   notSent: {
     title: "This payment wasn’t sent",
     message: "It never reached us, so no money was moved.",
+  },
+  previousNotSent: {
+    title: "Your last payment wasn’t sent",
+    message: "No money was moved. You can go on with your new payment.",
   },
   lastPayment: {
     unknown: "We’re checking if your last payment went through. Don’t pay again yet.",

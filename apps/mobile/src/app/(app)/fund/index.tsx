@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
+import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
 import { ScratchCardInput } from "@/components/cards/scratch-card-input";
 import { OfflineBanner } from "@/components/offline-banner";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
@@ -19,6 +20,7 @@ export default function FundScreen() {
   const { t } = useTranslation();
   const card = useCardPinForm();
   const payment = usePayment({
+    formValues: { cardPin: card.digits },
     send: (request) =>
       callApi(apiClient.POST("/cards/redeem", { body: { ...request, cardPin: card.digits } })),
   });
@@ -52,6 +54,7 @@ export default function FundScreen() {
           />
         </View>
       </Screen>
+      <DiscardCardPinSheet form={card} />
       {card.valueKobo !== undefined && (
         <ConfirmationSheet
           payment={payment}

@@ -1,0 +1,37 @@
+import { useIsFocused } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { usePaymentStore } from "@/lib/payments/payment-provider";
+import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
+
+/** Asks before Back discards a typed card PIN. */
+export function DiscardCardPinSheet({ form }: { form: CardPinForm }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { state } = usePaymentStore();
+  const [stateAtMount] = useState(state);
+  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void }>();
+  // A payment accepted while the form is open replaces the form with its receipt.
+  const isOpeningReceipt = state.status === "accepted" && state !== stateAtMount;
+  usePreventRemove(form.digits !== "" && isFocused && !isOpeningReceipt, setBlockedNavigation);
+
+  function discardCardPin() {
+    form.setText("");
+    setBlockedNavigation(undefined);
+    blockedNavigation?.repeat();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedNavigation !== undefined}
+      title={t("cards.discard.title")}
+      message={t("cards.discard.message")}
+      confirmLabel={t("cards.discard.confirm")}
+      onConfirm={discardCardPin}
+      onClose={() => setBlockedNavigation(undefined)}
+    />
+  );
+}
