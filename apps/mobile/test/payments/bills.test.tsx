@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { refuse } from "../support/fake-api";
-import { BILLER_COUNTERPARTY } from "../support/fixtures";
+import { BILLER_COUNTERPARTY, buildTransaction } from "../support/fixtures";
 import { advanceTime, fillField, pressButton, renderApp } from "../support/render-app";
 import { buildBeneficiary } from "./payment-fixtures";
 import {
@@ -110,6 +110,16 @@ test("a saved meter fills its number and its meter type", async () => {
   expect(await screen.findByText("ADAEZE ETIM")).toBeVisible();
   expect(screen.getByLabelText("Meter number")).toHaveDisplayValue("45012345678");
   expect(screen.getByRole("tab", { name: "Postpaid" })).toBeSelected();
+});
+
+test("a saved meter fills the amount last paid", async () => {
+  const api = createPaymentApi([buildBeneficiary(BILLER_COUNTERPARTY, "Shop")]);
+  api.home.recentTransactions = [buildTransaction({ type: "bill", amountKobo: 750_000 })];
+  await renderApp({ api, url: "/bills" });
+
+  await pressButton(/Shop.*45012345678/);
+
+  expect(await screen.findByLabelText("Amount")).toHaveDisplayValue("7,500");
 });
 
 test("a biller that has left the catalogue leads back to the list", async () => {

@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { radii, typography } from "@/lib/theme";
+import { radii, typography, useTheme } from "@/lib/theme";
 
 /** Replaces a brand card's amount while it loads and after a failure. */
 export function MissingAmount({ isLoading }: { isLoading: boolean }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
-    <View style={[styles.placeholder, isLoading && styles.skeleton]}>
+    <View style={styles.placeholder}>
       {isLoading ? (
-        <Skeleton width={184} height={36} radius={radii.foil} />
+        <View style={[styles.skeleton, { backgroundColor: colors.onBrand }]} />
       ) : (
         <Text variant="title" color="onBrand">
           {t("home.balanceUnavailable")}
@@ -23,5 +23,5 @@ export function MissingAmount({ isLoading }: { isLoading: boolean }) {
 
 const styles = StyleSheet.create({
   placeholder: { minHeight: typography.amount.lineHeight, justifyContent: "center" },
-  skeleton: { opacity: 0.35 },
+  skeleton: { width: 184, height: 36, borderRadius: radii.foil, opacity: 0.2 },
 });

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,38 +17,34 @@ import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import type { Recipient } from "@/lib/beneficiaries/types";
+import { filterPayments } from "@/lib/payments/duplicates";
 import {
   BILL_CATEGORIES,
   type BillCategory,
   type Biller,
   useBillers,
 } from "@/lib/purchases/catalogue";
+import { getCachedTransactions } from "@/lib/queries/cache-updates";
 import { spacing } from "@/lib/theme";
 
 const MAX_RECENT_COUNT = 3;
 
 export type BillParameters = Pick<Recipient<"biller">, "category" | "billerCode"> &
-  Partial<Pick<Recipient<"biller">, "customerRef" | "planCode">>;
+  Partial<Pick<Recipient<"biller">, "customerRef" | "planCode">> & { amountKobo?: string };
 
-function openBill({ category, billerCode, customerRef, planCode }: BillParameters): void {
-  router.navigate({
-    pathname: "/bills/[billerCode]",
-    params: { category, billerCode, customerRef, planCode },
-  });
+function openBill(params: BillParameters): void {
+  router.navigate({ pathname: "/bills/[billerCode]", params });
 }
 
 export function BillerStep() {
   const { t } = useTranslation();
   const [category, setCategory] = useState<BillCategory>("electricity");
   const billersQuery = useBillers(category);
-  const { beneficiaries } = useBeneficiaries("biller");
-  const recentBeneficiaries = beneficiaries
-    .filter(({ recipient }) => recipient.category === category)
-    .slice(0, MAX_RECENT_COUNT);
 
   return (
     <Screen onRefresh={billersQuery.refetch}>
       <StaleDataBanner query={billersQuery} />
+      <RecentBills />
       <OptionGrid label={t("purchases.bills.category")}>
         {BILL_CATEGORIES.map((option) => (
           <OptionTile
@@ -66,9 +62,31 @@ export function BillerStep() {
           </OptionTile>
         ))}
       </OptionGrid>
-      <RecentRecipients kind="biller" beneficiaries={recentBeneficiaries} onSelect={openBill} />
       <BillerList category={category} />
     </Screen>
+  );
+}
+
+/** The latest saved bills of every category. Each opens with the amount last paid, if cached. */
+function RecentBills() {
+  const queryClient = useQueryClient();
+  const { beneficiaries } = useBeneficiaries("biller");
+
+  function openSavedBill(recipient: Recipient<"biller">) {
+    const { category, billerCode, customerRef, planCode } = recipient;
+    const lastPayment = filterPayments(getCachedTransactions(queryClient), recipient).find(
+      ({ counterparty }) => counterparty.kind === "biller" && counterparty.planCode === planCode,
+    );
+    const amountKobo = lastPayment?.amountKobo.toString();
+    openBill({ category, billerCode, customerRef, planCode, amountKobo });
+  }
+
+  return (
+    <RecentRecipients
+      kind="biller"
+      beneficiaries={beneficiaries.slice(0, MAX_RECENT_COUNT)}
+      onSelect={openSavedBill}
+    />
   );
 }
 
@@ -94,6 +112,7 @@ function BillerList({ category }: { category: BillCategory }) {
         <ListRow
           key={code}
           title={name}
+          accessibilityLabel={name}
           leading={<Avatar name={name} tone="monogram" />}
           hasChevron
           hasDivider={index < billers.length - 1}

@@ -9,7 +9,8 @@ import { useBillers } from "@/lib/purchases/catalogue";
 
 export default function BillScreen() {
   const { t } = useTranslation();
-  const { category, billerCode, customerRef, planCode } = useLocalSearchParams<BillParameters>();
+  const { category, billerCode, customerRef, planCode, amountKobo } =
+    useLocalSearchParams<BillParameters>();
   const billersQuery = useBillers(category);
   const biller = billersQuery.data?.find(({ code }) => code === billerCode);
   const fallback = billersQuery.data ? (
@@ -26,7 +27,10 @@ export default function BillScreen() {
     <>
       <Stack.Screen options={{ title: t("purchases.bills.title") }} />
       {biller ? (
-        <BillStep biller={biller} draft={{ customerRef, planCode }} />
+        <BillStep
+          biller={biller}
+          draft={{ customerRef, planCode, amountKobo: Number(amountKobo) || undefined }}
+        />
       ) : (
         <Screen>{fallback}</Screen>
       )}
