@@ -11,7 +11,7 @@ import {
 } from "./support";
 import { getBalanceButton, submitCardPin } from "./support/cards";
 
-test("acceptance 2: redeeming a sold ₦1,000 card funds the wallet", async ({ page }) => {
+test("acceptance check 2: redeeming a sold ₦1,000 card funds the wallet", async ({ page }) => {
   const user = await createUser();
   const { cardPin } = await createCard({ valueKobo: 100_000 });
   await openApp(page, user);
@@ -28,7 +28,9 @@ test("acceptance 2: redeeming a sold ₦1,000 card funds the wallet", async ({ p
   expect(items).toMatchObject([{ type: "card_fund", status: "successful" }]);
 });
 
-test("acceptance 3: a reused card is refused and the balance does not change", async ({ page }) => {
+test("acceptance check 3: a reused card is refused and the balance does not change", async ({
+  page,
+}) => {
   const user = await createUser();
   const client = createApiClient(user);
   const { cardPin } = await createCard({ valueKobo: 100_000 });
@@ -43,7 +45,7 @@ test("acceptance 3: a reused card is refused and the balance does not change", a
   expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 100_000 });
 });
 
-test("acceptance 4: an allocated but unsold card is not activated", async ({ page }) => {
+test("acceptance check 4: an allocated but unsold card is not activated", async ({ page }) => {
   const { cardPin } = await createCard({ valueKobo: 100_000, status: "allocated" });
   await openApp(page, await createUser(), "/fund");
 

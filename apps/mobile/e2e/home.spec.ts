@@ -11,7 +11,7 @@ import { getBalanceButton, submitCardPin } from "./support/cards";
 
 const OFFLINE_LABEL = /^Offline — last updated \d\d:\d\d$/;
 
-test("acceptance 12: offline, Home shows the cached balance and disables Send", async ({
+test("acceptance check 12: offline, Home shows the cached balance and disables Send", async ({
   page,
   context,
 }) => {

@@ -32,7 +32,7 @@ async function openBankTransfer(page: Page, amountDigits: string) {
   return user;
 }
 
-test("acceptance 7: with ₦1,000, a bank transfer of ₦995 is refused and ₦990 leaves ₦0", async ({
+test("acceptance check 7: with ₦1,000, a bank transfer of ₦995 is refused and ₦990 leaves ₦0", async ({
   page,
 }) => {
   const user = await openBankTransfer(page, "995");
@@ -49,7 +49,7 @@ test("acceptance 7: with ₦1,000, a bank transfer of ₦995 is refused and ₦9
   await expect(getBalanceButton(page)).toContainText("₦0.00");
 });
 
-test("acceptance 9: three wrong PINs block outflows for 30 minutes with a countdown", async ({
+test("acceptance check 9: three wrong PINs block outflows for 30 minutes with a countdown", async ({
   page,
 }) => {
   const user = await openBankTransfer(page, "500");

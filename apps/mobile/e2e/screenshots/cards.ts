@@ -9,16 +9,25 @@ import {
   test,
 } from "../support";
 import { fillBankAccount, submitCardPin } from "../support/cards";
+import { expireUnresolvedPayment } from "../support/payments";
 
 const WRONG_PIN = "0001";
 
-test("Fund wallet", async ({ page }) => {
+test("Fund wallet", async ({ page, context }) => {
   const user = await createUser({ balanceKobo: 1_935_000 });
   const { cardPin } = await createCard({ valueKobo: 500_000 });
   await openApp(page, user, "/fund");
   await page.getByRole("textbox", { name: "Card PIN" }).fill(cardPin.slice(0, 10));
   await captureScreen(page, "fund");
 
+  await pressButton(page, "Back");
+  await captureScreen(page, "fund-discard");
+
+  await pressButton(page, "Cancel");
+  await context.setOffline(true);
+  await captureScreen(page, "fund-offline");
+
+  await context.setOffline(false);
   await submitCardPin(page, cardPin);
   await enterPin(page, user.transactionPin.slice(0, 2));
   await captureScreen(page, "fund-confirmation");
@@ -74,7 +83,15 @@ test("a payment without a response", async ({ page }) => {
   await pressButton(page, "Fund wallet");
   await submitCardPin(page, cardPin);
   await page.getByText("Checking your last payment").waitFor();
-  await captureScreen(page, "confirmation-blocked");
+  await captureScreen(page, "confirmation-previous-unknown");
+
+  await expireUnresolvedPayment(page);
+  await page.getByRole("heading", { name: "Your last payment wasn’t sent" }).waitFor();
+  await captureScreen(page, "confirmation-previous-not-sent");
+
+  await page.goto("/");
+  await page.getByText("Your last payment wasn’t sent").waitFor();
+  await captureScreen(page, "home-payment-not-sent");
 });
 
 test("Deposit to bank", async ({ page }) => {

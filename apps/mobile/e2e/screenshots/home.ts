@@ -1,5 +1,6 @@
 import { API_URL, captureScreen, createUser, openApp, signInSeededUser, test } from "../support";
 import { getBalanceButton } from "../support/cards";
+import { overrideWallet } from "../support/payments";
 
 test("Home with activity", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("customer"));
@@ -22,12 +23,7 @@ test("Home of a new user", async ({ page }) => {
 });
 
 test("Home of a frozen wallet with a long name and a large balance", async ({ page }) => {
-  await page.route(`${API_URL}/home`, async (route) => {
-    const response = await route.fetch();
-    const home = await response.json();
-    const wallet = { ...home.wallet, status: "frozen", balanceKobo: 999_999_999 };
-    await route.fulfill({ response, json: { ...home, wallet } });
-  });
+  await overrideWallet(page, { status: "frozen", balanceKobo: 999_999_999 });
   await openApp(page, await createUser({ fullName: "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okoro" }));
   await getBalanceButton(page).waitFor();
   await captureScreen(page, "home-frozen");

@@ -12,8 +12,10 @@ import { fillBankAccount } from "../support/cards";
 import {
   confirmPayment,
   createBankTransfer,
+  expireUnresolvedPayment,
   fillField,
   openConfirmation,
+  overrideWallet,
   selectBankRecipient,
   selectOption,
 } from "../support/payments";
@@ -67,11 +69,19 @@ test("a first bank transfer", async ({ page, context }) => {
 
 test("a long name and the largest amount", async ({ page }) => {
   const recipient = await createUser({ fullName: "Ọláolúwa Chukwuemeka Adébáyọ̀-Ɗanjuma Obi" });
-  await openApp(page, await createUser({ balanceKobo: 2_435_000 }), "/send");
+  await overrideWallet(page, { balanceKobo: 999_999_999 });
+  await openApp(page, await createUser(), "/send");
   await fillField(page, "Phone number", recipient.phone);
+  await page.getByText("Ọláolúwa").waitFor();
+  await captureScreen(page, "send-wallet-long-name");
+
   await pressButton(page, "Continue");
   await fillField(page, "Amount", "9,999,999.99");
   await captureScreen(page, "send-amount-above-maximum");
+
+  await fillField(page, "Amount", "199,999.99");
+  await openConfirmation(page);
+  await captureScreen(page, "confirmation-long-name");
 });
 
 test("paying again while the bank is unavailable", async ({ page }) => {
@@ -94,12 +104,7 @@ test("paying again while the bank is unavailable", async ({ page }) => {
 test("a transfer that never reached the server", async ({ page }) => {
   const user = await createUser({ balanceKobo: 2_435_000 });
   await page.route(`${API_URL}/transfers`, (route) => route.abort());
-  // An empty lookup proves that nothing was sent once the server's clock has passed the expiry.
-  await page.route(`${API_URL}/transactions?reference=*`, async (route) => {
-    const response = await route.fetch();
-    const date = new Date(Date.now() + 600_000).toUTCString();
-    await route.fulfill({ response, headers: { ...response.headers(), date } });
-  });
+  await expireUnresolvedPayment(page);
   await openApp(page, user, "/send");
   await selectBankRecipient(page);
   await selectOption(page, "₦5,000");

@@ -1,9 +1,12 @@
 import type { Page } from "@playwright/test";
 
+import type { Wallet } from "@/lib/api/types";
+
 import { createApiClient, readBody } from "./api";
 import { enterPin, pressButton } from "./app";
 import { fillBankAccount } from "./cards";
 import type { TestUser } from "./dev-routes";
+import { API_URL } from "./environment";
 
 export async function fillField(page: Page, name: string, text: string): Promise<void> {
   await page.getByRole("textbox", { name }).fill(text);
@@ -44,4 +47,22 @@ export async function createBankTransfer(user: TestUser): Promise<void> {
     recipient: { kind: "bank", bankCode: "058", accountNumber: "0123456785" },
   } as const;
   await readBody(createApiClient(user).POST("/transfers", { body }));
+}
+
+/** Dates each lookup by reference after the request's expiry, so an empty one means "not sent". */
+export async function expireUnresolvedPayment(page: Page): Promise<void> {
+  await page.route(`${API_URL}/transactions?reference=*`, async (route) => {
+    const response = await route.fetch();
+    const date = new Date(Date.now() + 600_000).toUTCString();
+    await route.fulfill({ response, headers: { ...response.headers(), date } });
+  });
+}
+
+/** Changes the wallet in each response of GET /home. */
+export async function overrideWallet(page: Page, changes: Partial<Wallet>): Promise<void> {
+  await page.route(`${API_URL}/home`, async (route) => {
+    const response = await route.fetch();
+    const home = await response.json();
+    await route.fulfill({ response, json: { ...home, wallet: { ...home.wallet, ...changes } } });
+  });
 }
