@@ -1,0 +1,71 @@
+"""Sends requests to the API, and compares each answer with the model's prediction."""
+
+from collections import namedtuple
+from contextlib import nullcontext
+from functools import partial
+from unittest.mock import Mock, patch
+
+from dev.fakes.payment_provider import FakeMode
+from dev.gateways import get_fake_payment_provider
+from kaadi.gateways.payment_provider import PaymentKind, ProviderUnavailableError
+from tests.helpers.requests import (
+    WRONG_PIN,
+    generate_reference,
+    post_airtime,
+    post_bank_transfer,
+    post_bill,
+    post_data,
+    post_redemption,
+    post_with_pin,
+)
+from tests.state_machine.model import RefusalError
+
+AcceptedRequest = namedtuple("AcceptedRequest", ["transaction_id", "transaction", "resend"])
+
+POST_PURCHASE_BY_TYPE = {
+    "transfer_bank": post_bank_transfer,
+    "airtime": post_airtime,
+    "data": lambda client, user, price_kobo, **fields: post_data(
+        client, user, amountKobo=price_kobo, **fields
+    ),
+    "bill": post_bill,
+}
+
+
+def post_funding(client, user, card, is_damaged, **fields):
+    if not is_damaged:
+        return post_redemption(client, user, card.card_pin, **fields)
+    damaged_card = {"serial": card.serial, "partialCardPin": f"?{card.card_pin[1:]}"}
+    return post_with_pin(client, user, "/cards/recover", damaged_card | fields)
+
+
+def choose_pin(post_request, is_pin_valid):
+    return post_request if is_pin_valid else partial(post_request, transactionPin=WRONG_PIN)
+
+
+def use_provider_outcome(outcome):
+    """Return a context manager in which every order and status query has `outcome`."""
+    provider = get_fake_payment_provider()
+    if outcome == "lost":
+        drop_order = Mock(side_effect=ProviderUnavailableError)
+        return patch.multiple(provider, payout=drop_order, top_up=drop_order, pay_bill=drop_order)
+    for kind in PaymentKind:
+        provider.set_mode(kind, FakeMode(outcome))
+    return nullcontext()
+
+
+def compare_request(post_request, apply_to_model):
+    """Return an AcceptedRequest, or None if the API and the model both refuse."""
+    send_request = partial(post_request, reference=generate_reference())
+    answer = send_request().json
+    try:
+        expected = apply_to_model()
+    except RefusalError as refusal:
+        expected_code = str(refusal)
+        assert answer.get("code") == expected_code, (answer, expected_code)
+        return None
+    assert "code" not in answer, (answer, expected)
+    assert answer["type"] == expected.type, (answer, expected)
+    assert answer["status"] == expected.status, (answer, expected)
+    assert answer["amountKobo"] + answer["feeKobo"] == expected.total_kobo, (answer, expected)
+    return AcceptedRequest(answer["id"], expected, send_request)

@@ -1,0 +1,172 @@
+"""The money rules in memory. It imports nothing from the product, so its figures are literals."""
+
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+DAILY_LIMIT_KOBO = 50_000_000
+MAXIMUM_KOBO = 20_000_000
+MINIMUM_KOBO_BY_TYPE = {"airtime": 5_000, "transfer_wallet": 10_000, "transfer_bank": 10_000}
+PAYOUT_TYPES = ("card_deposit", "transfer_bank")
+CODE_BY_CARD_STATUS = {"allocated": "CARD_NOT_ACTIVE", "redeemed": "CARD_USED", "void": "CARD_VOID"}
+
+
+class RefusalError(Exception):
+    """Its message is the error code that the API must answer."""
+
+
+def refuse_if(condition, code):
+    if condition:
+        raise RefusalError(code)
+
+
+def get_lagos_time():
+    return datetime.now(ZoneInfo("Africa/Lagos"))
+
+
+@dataclass
+class Card:
+    serial: str
+    card_pin: str
+    value_kobo: int
+    status: str
+
+    def redeem(self):
+        self.check_redeemable()
+        self.status = "redeemed"
+
+    def check_redeemable(self):
+        refuse_if(self.status != "sold", CODE_BY_CARD_STATUS.get(self.status))
+
+    def sell(self):
+        refuse_if(self.status == "void", "CARD_VOID")
+        refuse_if(self.status != "allocated", "CARD_ALREADY_SOLD")
+        self.status = "sold"
+        return Transaction(None, "card_sale", self.value_kobo)
+
+    def void(self):
+        if self.status != "redeemed":
+            self.status = "void"
+
+
+@dataclass
+class Transaction:
+    wallet: "Wallet | None"
+    type: str
+    amount_kobo: int
+    status: str = "successful"
+    created_at: datetime = field(default_factory=get_lagos_time)
+    is_received_by_provider: bool = False
+    was_not_found: bool = False
+
+    @property
+    def total_kobo(self):
+        if self.type != "transfer_bank":
+            return self.amount_kobo
+        if self.amount_kobo <= 500_000:
+            return self.amount_kobo + 1_000
+        return self.amount_kobo + (2_500 if self.amount_kobo <= 5_000_000 else 5_000)
+
+    @property
+    def is_overdue(self):
+        age = get_lagos_time() - self.created_at
+        return self.status == "pending" and age > timedelta(minutes=10)
+
+    def send_order(self, outcome):
+        self.status = "pending"
+        self.is_received_by_provider = outcome != "lost"
+        self.apply_outcome(outcome)
+        return self
+
+    def query_status(self, outcome):
+        """A payout that two consecutive queries do not find has failed, once it is overdue."""
+        is_not_found = outcome != "timeout" and not self.is_received_by_provider
+        if not is_not_found:
+            self.apply_outcome(outcome)
+        elif self.was_not_found and self.is_overdue and self.type in PAYOUT_TYPES:
+            self.apply_outcome("failed")
+        self.was_not_found = is_not_found
+
+    def apply_outcome(self, outcome):
+        if self.status in ("failed", "reversed"):
+            return
+        if outcome == "successful":
+            self.status = "successful"
+        elif outcome == "failed":
+            self.status = "failed" if self.type == "card_deposit" else "reversed"
+            self.wallet.balance_kobo += self.total_kobo
+
+
+@dataclass(eq=False)
+class Wallet:
+    balance_kobo: int
+    is_frozen: bool = False
+    pin_failure_count: int = 0
+    locked_until: datetime = field(default_factory=get_lagos_time)
+    outflows: list[Transaction] = field(default_factory=list, repr=False)
+
+    @property
+    def remaining_daily_limit_kobo(self):
+        return DAILY_LIMIT_KOBO - sum(
+            outflow.amount_kobo
+            for outflow in self.outflows
+            if outflow.status in ("pending", "successful")
+            and outflow.created_at.date() == get_lagos_time().date()
+        )
+
+    def fund_with_card(self, card, is_pin_valid):
+        self._verify_pin(is_pin_valid)
+        return self.credit_card(card)
+
+    def credit_card(self, card):
+        refuse_if(self.is_frozen, "WALLET_FROZEN")
+        card.redeem()
+        self.balance_kobo += card.value_kobo
+        return Transaction(self, "card_fund", card.value_kobo)
+
+    def deposit_card(self, card):
+        self._check_not_blocked()
+        card.check_redeemable()
+        refuse_if(card.value_kobo > self.remaining_daily_limit_kobo, "DAILY_LIMIT_EXCEEDED")
+        card.redeem()
+        self.outflows.append(Transaction(self, "card_deposit", card.value_kobo))
+        return self.outflows[-1]
+
+    def transfer_to_wallet(self, recipient, amount_kobo, is_pin_valid):
+        refuse_if(recipient is self, "RECIPIENT_IS_SELF")
+        refuse_if(recipient.is_frozen, "RECIPIENT_FROZEN")
+        debit = self.pay_amount("transfer_wallet", amount_kobo, is_pin_valid)
+        recipient.balance_kobo += amount_kobo
+        return debit
+
+    def pay_amount(self, transaction_type, amount_kobo, is_pin_valid):
+        debit = Transaction(self, transaction_type, amount_kobo)
+        self._verify_pin(is_pin_valid)
+        refuse_if(amount_kobo < MINIMUM_KOBO_BY_TYPE.get(debit.type, 0), "AMOUNT_BELOW_MINIMUM")
+        refuse_if(amount_kobo > MAXIMUM_KOBO, "AMOUNT_ABOVE_MAXIMUM")
+        refuse_if(amount_kobo > self.remaining_daily_limit_kobo, "DAILY_LIMIT_EXCEEDED")
+        refuse_if(debit.total_kobo > self.balance_kobo, "INSUFFICIENT_BALANCE")
+        self.balance_kobo -= debit.total_kobo
+        self.outflows.append(debit)
+        return debit
+
+    def unfreeze(self):
+        self.is_frozen = False
+        self.pin_failure_count = 0
+        self.locked_until = get_lagos_time()
+
+    def _check_not_blocked(self):
+        refuse_if(self.is_frozen, "WALLET_FROZEN")
+        refuse_if(get_lagos_time() < self.locked_until, "PIN_LOCKED")
+
+    def _verify_pin(self, is_pin_valid):
+        self._check_not_blocked()
+        if is_pin_valid:
+            self.pin_failure_count = 0
+            return
+        self.pin_failure_count += 1
+        self.is_frozen = self.pin_failure_count == 15
+        if self.pin_failure_count % 3 == 0:
+            self.locked_until = get_lagos_time() + timedelta(minutes=30)
+        self._check_not_blocked()
+        raise RefusalError("PIN_INVALID")
