@@ -1,0 +1,119 @@
+"""The rules of the fault run. Each check yields a description of every violation."""
+
+from collections import Counter
+from collections.abc import Callable, Iterable, Iterator
+
+from fault_run.balances import calculate_expected_balances
+from fault_run.provider.orders import Behaviour
+from fault_run.records import Records
+from kaadi.db.models.transactions import EXTERNAL_TYPES, TransactionStatus, TransactionType
+from kaadi.payments.late_reversals import PAYOUT_TYPES
+from kaadi.payments.settlement import REFUNDED_STATUSES
+from kaadi.transactions.receipt_numbers import format_receipt_number
+
+
+def check_balances(records: Records) -> Iterator[str]:
+    yield from records.server.ledger_discrepancies
+    for phone, expected_kobo in calculate_expected_balances(records).items():
+        balance_kobo = records.server.balances_by_phone[phone]
+        if balance_kobo != expected_kobo:
+            yield f"The balance of {phone} is {balance_kobo} kobo, expected {expected_kobo}"
+
+
+def check_orders_are_unique(records: Records) -> Iterator[str]:
+    for transaction_id, count in Counter(order.transaction_id for order in records.orders).items():
+        if count > 1:
+            yield f"The provider received transaction {transaction_id} {count} times"
+
+
+def check_orders_were_requested(records: Records) -> Iterator[str]:
+    requested_orders = {
+        (transaction_id, payment.instruction.amount_kobo, payment.instruction.destination)
+        for transaction_id, payment in records.accepted_payments_by_id.items()
+    }
+    for order in records.orders:
+        if (order.transaction_id, order.amount_kobo, order.destination) not in requested_orders:
+            yield f"No client has a receipt that matches order {order.transaction_id}"
+
+
+def check_cards_are_used_once(records: Records) -> Iterator[str]:
+    payments = records.accepted_payments_by_id.values()
+    card_pins = Counter(payment.instruction.fields.get("cardPin") for payment in payments)
+    for card_pin, count in card_pins.items():
+        if card_pin is not None and count > 1:
+            yield f"One card paid for {count} transactions"
+
+
+def check_deliveries_are_not_refunded(records: Records) -> Iterator[str]:
+    for transaction in records.server.transactions_by_id.values():
+        if transaction.status in REFUNDED_STATUSES and transaction.id in records.delivered_ids:
+            yield f"Transaction {transaction.id} was delivered and refunded"
+
+
+def check_successes_were_delivered(records: Records) -> Iterator[str]:
+    tokens_by_id = {order.transaction_id: order.token for order in records.orders}
+    for transaction in records.server.transactions_by_id.values():
+        payment = records.accepted_payments_by_id.get(transaction.id)
+        if payment is None or transaction.status is not TransactionStatus.SUCCESSFUL:
+            continue
+        if payment.type in EXTERNAL_TYPES and transaction.id not in records.delivered_ids:
+            yield f"Transaction {transaction.id} is successful but was not delivered"
+        elif (
+            payment.type is TransactionType.BILL
+            and transaction.token != tokens_by_id[transaction.id]
+        ):
+            yield f"Transaction {transaction.id} does not have the provider's token"
+
+
+def check_receipts(records: Records) -> Iterator[str]:
+    reversed_ids = {
+        order.transaction_id
+        for order in records.orders
+        if order.behaviour is Behaviour.LATE_REVERSAL
+    }
+    for outcome in records.outcomes:
+        for receipt in outcome.receipts:
+            stored = records.server.transactions_by_id.get(receipt.id)
+            may_change = receipt.status is TransactionStatus.PENDING or receipt.id in reversed_ids
+            if stored is None or stored.reference != outcome.payment.reference:
+                yield f"Transaction {receipt.id} was acknowledged but is not stored"
+            elif stored.status is not receipt.status and not may_change:
+                yield f"Transaction {receipt.id} was {receipt.status} and is now {stored.status}"
+
+
+def check_refusals(records: Records) -> Iterator[str]:
+    stored_references = {row.reference for row in records.server.transactions_by_id.values()}
+    for outcome in records.outcomes:
+        if not outcome.receipts and outcome.payment.reference in stored_references:
+            yield f"Reference {outcome.payment.reference} is stored despite {outcome.answers}"
+
+
+def check_unresolved_transactions(records: Records) -> Iterator[str]:
+    """Only a purchase that the provider has no record of may be left to the operator."""
+    received_ids = {order.transaction_id for order in records.orders}
+    for transaction in records.unresolved_transactions:
+        payment = records.accepted_payments_by_id.get(transaction.id)
+        receipt_number = format_receipt_number(transaction.sequence_number)
+        if transaction.id in received_ids or (payment and payment.type in PAYOUT_TYPES):
+            yield f"Transaction {transaction.id} was not settled by a re-query"
+        elif receipt_number not in records.server.unresolved_listing:
+            yield f"Transaction {transaction.id} is not listed for the operator"
+        elif receipt_number not in records.server.email_text:
+            yield f"Transaction {transaction.id} was not emailed to the operator"
+
+
+CHECKS_BY_RULE: dict[str, Callable[[Records], Iterable[str]]] = {
+    "No kobo is lost or created": check_balances,
+    "No order is sent twice": check_orders_are_unique,
+    "Every order has the requested amount and destination": check_orders_were_requested,
+    "No card is used twice": check_cards_are_used_once,
+    "No payment is both delivered and refunded": check_deliveries_are_not_refunded,
+    "Every successful payment was delivered": check_successes_were_delivered,
+    "Every receipt stays true": check_receipts,
+    "No refused payment is stored": check_refusals,
+    "Every transaction is final or reported to the operator": check_unresolved_transactions,
+}
+
+
+def find_violations(records: Records) -> dict[str, list[str]]:
+    return {rule: list(check(records)) for rule, check in CHECKS_BY_RULE.items()}

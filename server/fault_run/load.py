@@ -1,0 +1,72 @@
+"""Runs the clients, the provider's webhooks and the faults at the same time."""
+
+import time
+from concurrent.futures import Future, ThreadPoolExecutor
+from random import Random
+from threading import Event
+
+from dev.processes import POLL_INTERVAL_SECONDS
+from fault_run.client import Outcome, PaymentClient, Strategy
+from fault_run.deployment import Deployment
+from fault_run.faults import Fault, generate_faults
+from fault_run.provider.server import Provider
+from fault_run.provider.webhooks import send_reversal_webhooks
+from fault_run.report import print_progress
+from fault_run.workload import Workload
+
+CLIENT_COUNT = 48
+# Counted in payments and not in seconds, so that a faster machine gets as many faults.
+ACCEPTED_PAYMENTS_PER_FAULT = 400
+STRATEGY_WEIGHTS = {Strategy.LOOK_UP: 45, Strategy.RESEND: 45, Strategy.SEND_TWICE_AT_ONCE: 10}
+
+
+class Load:
+    def __init__(self, deployment: Deployment, workload: Workload, random: Random) -> None:
+        self.outcomes: list[Outcome] = []
+        self.faults: list[Fault] = []
+        self._deployment = deployment
+        self._payments = iter(workload.payments)
+        self._random = random
+        self._accepted_outcomes: list[Outcome] = []
+        self._abort_event = Event()
+
+    def run(self, provider: Provider, target_count: int) -> None:
+        """Return when `target_count` payments are accepted, or the workload has no more."""
+        api_url = self._deployment.api_url
+        with ThreadPoolExecutor(CLIENT_COUNT + 1) as executor:
+            try:
+                executor.submit(send_reversal_webhooks, provider.orders, api_url, self._abort_event)
+                clients = [
+                    executor.submit(self._run_client, target_count) for _ in range(CLIENT_COUNT)
+                ]
+                self._inject_faults(clients)
+                for client in clients:
+                    client.result()
+            finally:
+                self._abort_event.set()
+
+    def inject_fault(self, fault: Fault) -> None:
+        self._deployment.check_running()
+        print_progress(f"{len(self._accepted_outcomes):,} accepted; killing {fault.description}")
+        fault.inject(self._deployment, self._random)
+        self.faults.append(fault)
+
+    def _run_client(self, target_count: int) -> None:
+        for payment in self._payments:
+            [strategy] = self._random.choices(
+                list(STRATEGY_WEIGHTS), list(STRATEGY_WEIGHTS.values())
+            )
+            client = PaymentClient(self._deployment.api_url, payment, self._abort_event)
+            outcome = client.make_payment(strategy)
+            self.outcomes.append(outcome)
+            if outcome.receipts:
+                self._accepted_outcomes.append(outcome)
+            if len(self._accepted_outcomes) >= target_count or self._abort_event.is_set():
+                return
+
+    def _inject_faults(self, clients: list[Future[None]]) -> None:
+        faults = generate_faults(self._random)
+        while not any(client.done() for client in clients):
+            if len(self._accepted_outcomes) // ACCEPTED_PAYMENTS_PER_FAULT > len(self.faults):
+                self.inject_fault(next(faults))
+            time.sleep(POLL_INTERVAL_SECONDS)

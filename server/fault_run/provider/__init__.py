@@ -1,0 +1,1 @@
+"""An unreliable payment provider that keeps its own record, outside the deployment."""
