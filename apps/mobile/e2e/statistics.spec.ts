@@ -22,11 +22,45 @@ test("a type opens the transactions that make up its total", async ({ page }) =>
   const user = await createUser({ balanceKobo: 500_000 });
   await createAirtimePurchase(user, 20_000);
   await createAirtimePurchase(user, 50_000);
+  await setProviderModes({ topUp: "failed" });
+  await createAirtimePurchase(user, 10_000);
   await openApp(page, user, "/statistics");
 
-  await pressButton(page, /^Airtime, 2 transactions, ₦700\.00/);
+  await pressButton(page, /^Airtime 2 transactions ₦700\.00/);
 
   await expect(getTransactionRows(page)).toHaveText([/−₦500\.00/, /−₦200\.00/]);
+});
+
+test("this month has a bar for each of its days", async ({ page }) => {
+  await openApp(page, await createUser({ balanceKobo: 500_000 }), "/statistics");
+
+  await page.getByRole("tab", { name: "This month" }).click();
+
+  await expect(page.getByRole("img", { name: /^\w{3}, (1|14|28) / })).toHaveCount(3);
+  await expect(page.getByRole("img", { name: /, ₦5,000\.00$/ })).toHaveCount(1);
+});
+
+test("a custom range of a year has a bar for each month", async ({ page }) => {
+  await openApp(page, await createUser({ balanceKobo: 500_000 }), "/statistics");
+
+  await page.getByRole("tab", { name: "Custom" }).click();
+  await pressButton(page, "Last 12 months");
+  await pressButton(page, "Apply");
+
+  await expect(page.getByRole("img", { name: /, ₦0\.00$/ })).toHaveCount(11);
+  await expect(page.getByRole("img", { name: /, ₦5,000\.00$/ })).toHaveCount(1);
+});
+
+test("touching a bar shows its value", async ({ page }) => {
+  await openApp(page, await createUser({ balanceKobo: 500_000 }), "/statistics");
+  await expect(page.getByText(/ · ₦5,000\.00$/)).toBeVisible();
+
+  await page
+    .getByRole("img", { name: /, ₦0\.00$/ })
+    .first()
+    .tap();
+
+  await expect(page.getByText(/ · ₦0\.00$/)).toBeVisible();
 });
 
 test("dragging across the bars moves the selection", async ({ page }) => {
@@ -50,7 +84,9 @@ test("the empty state becomes one bar and one slice after the first sale", async
   await createSale(agent, 50_000);
 
   await expect(page.getByRole("img", { name: /^\w{3}, \d+ \w{3}, ₦500\.00$/ })).toHaveCount(1);
-  await expect(page.getByLabel("₦500 cards, 1 sold, ₦500.00, 100%")).toBeVisible();
+  await expect(page.getByRole("group").filter({ hasText: "₦500 cards" })).toHaveText(
+    /1 sold.*₦500\.00.*100%/,
+  );
 });
 
 test("a super agent opens one agent's sales from the group's statistics", async ({ page }) => {
@@ -61,7 +97,7 @@ test("a super agent opens one agent's sales from the group's statistics", async 
   await openApp(page, superAgent, "/sales");
   await pressButton(page, "View statistics");
 
-  await pressButton(page, "Ifeanyi Eze, 1 sold, ₦500.00, 33%");
+  await pressButton(page, "Ifeanyi Eze 1 sold ₦500.00 33%");
 
   await expect(getTransactionRows(page)).toHaveText([/Ifeanyi Eze.*₦500\.00/]);
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { Statistics } from "@/lib/queries/statistics";
 import { createFakeApi, failWithServerError } from "./support/fake-api";
@@ -51,8 +52,13 @@ async function selectPeriod(name: string) {
   await advanceTime(100);
 }
 
-function touchBar(name: RegExp) {
-  return fireEvent(screen.getByRole("img", { name }), "pressIn");
+async function touchBar(name: RegExp) {
+  const columnWidth = 10;
+  const bars = screen.getAllByRole("img", { name: /, ₦/ });
+  const layout = { width: bars.length * columnWidth };
+  await fireEvent(screen.getByTestId("bar-plot"), "layout", { nativeEvent: { layout } });
+  const x = bars.indexOf(screen.getByRole("img", { name })) * columnWidth;
+  await act(() => fireGestureHandler(getByGestureTestId("bar-selection"), [{ x }]));
 }
 
 test("requests this week, this month and a custom range", async () => {
@@ -71,15 +77,21 @@ test("requests this week, this month and a custom range", async () => {
   ]);
 });
 
-test.each([
-  "Money in, ₦15,000.00",
-  "Money out, ₦5,000.00",
-  "Tue, 5 Jan, ₦17,300.00",
-  "Scratch cards, 2 transactions, ₦15,000.00, 75%",
-])("a screen reader gets the figure: %s", async (label) => {
+test.each(["Money in, ₦15,000.00", "Money out, ₦5,000.00", "Tue, 5 Jan, ₦17,300.00"])(
+  "a screen reader gets the figure: %s",
+  async (label) => {
+    await renderStatistics();
+
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  },
+);
+
+test("a screen reader gets a type's count, amount and percentage", async () => {
   await renderStatistics();
 
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Scratch cards/ })).toHaveAccessibleName(
+    /2 transactions.*₦15,000\.00.*75%/,
+  );
 });
 
 test("touching a bar shows its value", async () => {
@@ -100,14 +112,15 @@ test("changing the period selects its highest bar", async () => {
   expect(screen.getByText("Tue, 5 Jan · ₦17,300.00")).toBeOnTheScreen();
 });
 
-test("a type opens its transactions for the same dates", async () => {
+test("a type opens its successful transactions for the same dates", async () => {
   const app = await renderStatistics();
 
   await pressButton(/^Bills/);
 
   expect(app.getPathname()).toBe("/history");
-  expect(screen.getByRole("button", { name: "Remove filter: Bills" })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Remove filter: 4–8 Jan" })).toBeOnTheScreen();
+  for (const filter of ["Bills", "Successful", "4–8 Jan"]) {
+    expect(screen.getByRole("button", { name: `Remove filter: ${filter}` })).toBeOnTheScreen();
+  }
 });
 
 test("a range longer than a year cannot be applied", async () => {
@@ -150,7 +163,9 @@ test("cached statistics show after an offline restart", async () => {
 test("sales are split by card value", async () => {
   await renderStatistics(GROUP_STATISTICS, "/insights?scope=sales");
 
-  expect(screen.getByLabelText("₦800 cards, 25 sold, ₦20,000.00, 100%")).toBeOnTheScreen();
+  expect(screen.getByRole("group", { name: /^₦800 cards/ })).toHaveTextContent(
+    /25 sold.*₦20,000\.00.*100%/,
+  );
 });
 
 test("a large group shows its agents twenty at a time", async () => {
@@ -165,7 +180,7 @@ test("a large group shows its agents twenty at a time", async () => {
 test("an agent's total opens that agent's sales", async () => {
   const app = await renderStatistics(GROUP_STATISTICS, "/insights?scope=sales");
 
-  await pressButton(/^Agent 2,/);
+  await pressButton(/Agent 9/);
 
-  expect(app.getSearchParams()).toMatchObject({ agentId: "agent-2", startDate: "2027-01-04" });
+  expect(app.getSearchParams()).toMatchObject({ agentId: "agent-9", startDate: "2027-01-04" });
 });

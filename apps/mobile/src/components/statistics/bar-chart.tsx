@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Bar, CartesianChart } from "victory-native";
 
@@ -24,18 +24,22 @@ interface BarChartProps {
   onSelect(index: number): void;
 }
 
-/** The labels and touch targets are native views, because a screen reader cannot read a canvas. */
+/** The labels and columns are native views, because a screen reader cannot read a canvas. */
 export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
   const [plotWidth, setPlotWidth] = useState(0);
   const columnWidth = plotWidth / bars.length;
   const maxKobo = getAxisMaximum(Math.max(...bars.map(({ amountKobo }) => amountKobo)));
+  const selectBarAt = ({ x }: { x: number }) =>
+    onSelect(Math.min(Math.max(Math.floor(x / columnWidth), 0), bars.length - 1));
   // A month's bars are narrower than a finger, so a sideways drag also moves the selection.
-  const dragGesture = usePanGesture({
+  const selectionGesture = usePanGesture({
+    enabled: plotWidth > 0,
     runOnJS: true,
     activeOffsetX: [-6, 6],
     failOffsetY: [-12, 12],
-    onUpdate: ({ x }) =>
-      onSelect(Math.min(Math.max(Math.floor(x / columnWidth), 0), bars.length - 1)),
+    onBegin: selectBarAt,
+    onUpdate: selectBarAt,
+    testID: "bar-selection",
   });
 
   return (
@@ -46,6 +50,7 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
         ))}
       </View>
       <View
+        testID="bar-plot"
         style={styles.fill}
         onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
       >
@@ -55,14 +60,14 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
           maxKobo={maxKobo}
           columnWidth={columnWidth}
         />
-        <GestureDetector gesture={dragGesture} touchAction="pan-y">
+        <GestureDetector gesture={selectionGesture} touchAction="pan-y">
           <View collapsable={false} style={styles.columns}>
             {bars.map(({ label, axisLabel, amountKobo }, index) => (
-              <Pressable
+              <View
                 key={label}
+                accessible
                 role="img"
                 aria-label={`${label}, ${formatNaira(amountKobo)}`}
-                onPressIn={() => onSelect(index)}
                 style={styles.column}
               >
                 {axisLabel && (
@@ -70,7 +75,7 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
                     <AxisLabel text={axisLabel} />
                   </View>
                 )}
-              </Pressable>
+              </View>
             ))}
           </View>
         </GestureDetector>

@@ -78,8 +78,9 @@ export function StatisticsScreen({ source, isTab }: StatisticsScreenProps) {
           />
         </ChipRow>
       )}
-      <StaleDataBanner query={query} />
-      {!query.data && (
+      {query.data ? (
+        <StaleDataBanner query={query} />
+      ) : (
         <QueryFallback
           query={query}
           errorTitle={t("statistics.loadFailed")}

@@ -11,8 +11,6 @@ interface TotalRowProps extends Pick<ListRowProps, "leading" | "hasDivider" | "o
 }
 
 export function TotalRow({ label, countLabel, amountKobo, totalKobo, ...rowProps }: TotalRowProps) {
-  const amount = formatNaira(amountKobo);
-  const percentage = formatPercentage(amountKobo, totalKobo);
   return (
     <ListRow
       {...rowProps}
@@ -21,15 +19,14 @@ export function TotalRow({ label, countLabel, amountKobo, totalKobo, ...rowProps
       value={
         <>
           <Text variant="detail" weight="semibold" isTabular>
-            {amount}
+            {formatNaira(amountKobo)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {percentage}
+            {formatPercentage(amountKobo, totalKobo)}
           </Text>
         </>
       }
       hasChevron={rowProps.onPress !== undefined}
-      accessibilityLabel={[label, countLabel, amount, percentage].join(", ")}
     />
   );
 }

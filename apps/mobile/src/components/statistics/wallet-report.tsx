@@ -19,7 +19,7 @@ export function WalletReport({ statistics, range, onOpenHistory }: ReportProps) 
     countLabel: t("statistics.transactionCount", { count }),
     amountKobo,
     color: chartColors[WALLET_TYPES.indexOf(type)],
-    onPress: () => onOpenHistory({ type }),
+    onPress: () => onOpenHistory({ type, status: "successful" }),
   }));
 
   return (

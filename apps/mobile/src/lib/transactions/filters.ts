@@ -31,7 +31,7 @@ export interface TransactionFilters {
 }
 
 export type HistoryParameters = Partial<
-  Record<"scope" | "agentId" | "type" | "startDate" | "endDate", string>
+  Record<"scope" | "agentId" | "type" | "status" | "startDate" | "endDate", string>
 >;
 
 function isDate(text: string | undefined): text is string {
@@ -43,10 +43,12 @@ export function parseSource({ scope, agentId }: HistoryParameters): TransactionS
 }
 
 /** Ignores invalid values, because route parameters can come from any link. */
-export function parseFilters({ type, startDate, endDate }: HistoryParameters): TransactionFilters {
+export function parseFilters(parameters: HistoryParameters): TransactionFilters {
+  const { type, status, startDate, endDate } = parameters;
   const hasRange = isDate(startDate) && isDate(endDate) && startDate <= endDate;
   return {
     type: WALLET_TYPES.find((walletType) => walletType === type),
+    status: STATUSES.find((knownStatus) => knownStatus === status),
     dateRange: hasRange ? { startDate, endDate } : undefined,
   };
 }
