@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import {
   createUser,
@@ -8,13 +8,55 @@ import {
   setProviderModes,
   test,
 } from "./support";
-import { createBankTransfer, openReceipt, readSharedFile } from "./support/transactions";
+import {
+  createBankTransfer,
+  createDeposit,
+  createElectricityPurchase,
+  createWalletTransfer,
+  openHtml,
+  openReceipt,
+  readSharedFile,
+} from "./support/transactions";
 
 /** Leaves a balance of ₦3,990.00. */
 async function openTransferReceipt(page: Page): Promise<void> {
   const user = await createUser({ fullName: "Ọláolúwa Adébáyọ̀", balanceKobo: 500_000 });
   await openReceipt(page, user, await createBankTransfer(user, 100_000));
 }
+
+function getTimelineSteps(page: Page): Locator {
+  return page.getByRole("list", { name: "Progress" }).getByRole("listitem");
+}
+
+function readClipboard(page: Page): Promise<string> {
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+test("a successful transfer shows its fee, balance, receipt number and timeline", async ({
+  page,
+}) => {
+  await openTransferReceipt(page);
+
+  await expect(page.getByText(/^Fee₦10\.00$/)).toBeVisible();
+  await expect(page.getByText(/^Balance after₦3,990\.00$/)).toBeVisible();
+  await expect(page.getByText(/^KD-\w{4}-\w{4}$/)).toBeVisible();
+  await expect(getTimelineSteps(page)).toContainText([
+    "Paid from your wallet",
+    "Received by GTBank",
+  ]);
+});
+
+test("a pending receipt shows the success by itself", async ({ page }) => {
+  await setProviderModes({ payout: "pending" });
+  await openTransferReceipt(page);
+  await expect(page.getByText("Waiting for GTBank")).toBeVisible();
+
+  await setProviderModes({ payout: "successful" });
+  await requeryPendingTransactions();
+
+  await expect(page.getByText("Sent to CHINEDU ETIM")).toBeVisible();
+  await expect(page.getByText("Please don’t pay again")).toBeHidden();
+});
 
 test("a pending receipt shows the reversal by itself", async ({ page }) => {
   await setProviderModes({ payout: "pending" });
@@ -28,6 +70,41 @@ test("a pending receipt shows the reversal by itself", async ({ page }) => {
   await expect(page.getByText("New balance ₦5,000.00")).toBeVisible();
 });
 
+test("a failed deposit's timeline ends with the refund", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 50_000 });
+  await setProviderModes({ payout: "failed" });
+
+  await openReceipt(page, user, await createDeposit(user, 200_000));
+
+  await expect(getTimelineSteps(page)).toContainText([
+    "Card accepted",
+    "GTBank did not accept the deposit",
+    "New balance ₦2,500.00",
+  ]);
+});
+
+test("copies an electricity token", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  const bill = await createElectricityPurchase(user, 300_000);
+  await openReceipt(page, user, bill);
+
+  await pressButton(page, /^Copy token/);
+
+  await expect(page.getByText("Copied")).toBeVisible();
+  expect(await readClipboard(page)).toBe(bill.token);
+});
+
+test("the copy of a pending receipt states that it is not confirmed", async ({ page }) => {
+  await setProviderModes({ payout: "pending" });
+  await openTransferReceipt(page);
+
+  await pressButton(page, "Share");
+  await pressButton(page, "Copy as text");
+
+  await expect(page.getByText("Receipt copied")).toBeVisible();
+  expect(await readClipboard(page)).toContain("Status: Pending — not confirmed yet");
+});
+
 for (const format of ["text", "PDF"]) {
   test(`a receipt shared as ${format} has the sender's name and no balance`, async ({ page }) => {
     await openTransferReceipt(page);
@@ -38,6 +115,16 @@ for (const format of ["text", "PDF"]) {
     expect(content).not.toContain("3,990");
   });
 }
+
+test("markup in a narration stays text in the PDF", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  const transfer = await createWalletTransfer(user, await createUser(), 100_000, "<b>rent</b>");
+  await openReceipt(page, user, transfer);
+
+  await openHtml(page, (await readSharedFile(page, "Share as PDF")).toString());
+
+  await expect(page.getByRole("cell", { name: "<b>rent</b>" })).toBeVisible();
+});
 
 test("shares the image drawn by the server", async ({ page }) => {
   await openTransferReceipt(page);

@@ -10,6 +10,7 @@ import {
 import {
   createAirtimePurchase,
   createBankTransfer,
+  createSale,
   getTransactionRows,
 } from "./support/transactions";
 
@@ -24,6 +25,48 @@ test("filters the history by status", async ({ page }) => {
   await page.getByRole("radio", { name: "Reversed" }).click();
 
   await expect(getTransactionRows(page)).toHaveText([/MTN airtime.*Reversed/]);
+});
+
+test("filters the history by type", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createBankTransfer(user, 100_000);
+  await openApp(page, user, "/transactions");
+
+  await pressButton(page, "Type");
+  await page.getByRole("radio", { name: "Bank transfers" }).click();
+
+  await expect(getTransactionRows(page)).toHaveText([/Chinedu Etim/]);
+});
+
+test("dates without transactions offer to clear the filters", async ({ page }) => {
+  await openApp(page, await createUser({ balanceKobo: 500_000 }), "/transactions");
+  await pressButton(page, "Dates");
+  await page.getByLabel("From").fill("2024-03-01");
+  await page.getByLabel("To", { exact: true }).fill("2024-03-08");
+  await pressButton(page, "Apply");
+
+  await pressButton(page, "Clear filters");
+
+  await expect(getTransactionRows(page)).toHaveText([/Scratch card/]);
+});
+
+test("an agent finds a sale by its serial and opens its receipt", async ({ page }) => {
+  const agent = await createUser({ role: "agent", balanceKobo: 900_000 });
+  const { receiptNumber } = await createSale(agent, 50_000);
+  await createSale(agent, 100_000);
+  await openApp(page, agent, "/sales");
+  await expect(getTransactionRows(page)).toHaveText([/₦1,000\.00/, /₦500\.00/]);
+  const serial = await getTransactionRows(page)
+    .last()
+    .getByText(/^[\d ]{14}$/)
+    .innerText();
+
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill(serial);
+  await expect(getTransactionRows(page)).toHaveText([/₦500\.00/]);
+  await getTransactionRows(page).click();
+
+  await expect(page.getByText(receiptNumber)).toBeVisible();
 });
 
 test("searches by name, phone number and receipt number", async ({ page }) => {
@@ -53,6 +96,54 @@ test("a listed transaction opens offline", async ({ page, context }) => {
   await pressButton(page, /^Chinedu Etim/);
 
   await expect(page.getByText(receiptNumber)).toBeVisible();
+});
+
+// At any time, at least one of these zones is on a different day from Lagos.
+for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
+  test.describe(`a French device in ${timezoneId}`, () => {
+    test.use({ locale: "fr-FR", timezoneId });
+
+    test("lists today's transaction with its Lagos time and naira amount", async ({ page }) => {
+      const user = await createUser({ balanceKobo: 500_000 });
+      const { createdAt } = await createBankTransfer(user, 100_000);
+      const timeFormat = { timeZone: "Africa/Lagos", timeStyle: "short" } as const;
+      const lagosTime = new Date(createdAt).toLocaleTimeString("en-GB", timeFormat);
+      await openApp(page, user, "/transactions");
+
+      await pressButton(page, "Dates");
+      await pressButton(page, "Today");
+      await pressButton(page, "Apply");
+
+      await expect(getTransactionRows(page).first()).toContainText(
+        `${lagosTime} · GTBank−₦1,000.00`,
+      );
+      await expect(page.getByRole("heading", { name: "Today" })).toBeVisible();
+    });
+  });
+}
+
+test("paging while transactions arrive skips and repeats none", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 9_000_000 });
+  const expectedAmounts = Array.from({ length: 100 }, (_, index) => `−₦${100 + index}.00`);
+  for (const index of expectedAmounts.keys())
+    await createAirtimePurchase(user, (100 + index) * 100);
+  await openApp(page, user, "/transactions");
+  await getTransactionRows(page).first().hover();
+
+  // The list is virtualized, so each scroll step records the rows that are mounted.
+  const snapshots: string[][] = [];
+  await expect(async () => {
+    const amounts = await getTransactionRows(page)
+      .getByText(/^−₦1\d\d\.00$/)
+      .allTextContents();
+    snapshots.push(amounts);
+    await createAirtimePurchase(user, 5000);
+    await page.mouse.wheel(0, 300);
+    expect(amounts).toContain("−₦100.00");
+  }).toPass({ intervals: [200] });
+
+  expect([...new Set(snapshots.flat())].sort()).toEqual(expectedAmounts);
+  expect(snapshots.filter((amounts) => new Set(amounts).size < amounts.length)).toEqual([]);
 });
 
 test.describe("a history of five pages, scrolled to its end", () => {

@@ -51,6 +51,15 @@ test("shares the image from the server", async () => {
   });
 });
 
+test("the sheet cannot be dismissed while the system's share dialog is open", async () => {
+  const { device } = await renderReceipt({ type: "transfer_bank" });
+  device.sharing.sharePdf.mockReturnValue(Promise.withResolvers<void>().promise);
+
+  await shareReceipt("Share as PDF");
+
+  expect(screen.getByLabelText("Close", { includeHiddenElements: true })).toBeDisabled();
+});
+
 test("a failed image download is reported in the sheet", async () => {
   const { api } = await renderReceipt({ type: "transfer_bank" });
   api.on("GET /transactions/{id}/receipt", failWithNetworkError);

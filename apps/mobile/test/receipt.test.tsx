@@ -107,12 +107,16 @@ test("a failed deposit offers to send from the wallet instead", async () => {
 });
 
 test("a deposit offers another card to the same account", async () => {
-  const app = await renderReceipt({ type: "card_deposit" });
+  const app = await renderReceipt({ type: "card_deposit", narration: "Rice" });
 
   await pressButton("Deposit another card");
 
   expect(app.getPathname()).toBe("/deposit");
-  expect(app.getSearchParams()).toMatchObject({ bankCode: "058", accountNumber: "0123456785" });
+  expect(app.getSearchParams()).toMatchObject({
+    bankCode: "058",
+    accountNumber: "0123456785",
+    narration: "Rice",
+  });
 });
 
 test("a received transfer cannot be paid again", async () => {

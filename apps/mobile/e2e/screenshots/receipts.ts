@@ -16,6 +16,9 @@ import {
   createDeposit,
   createElectricityPurchase,
   createSale,
+  createWalletTransfer,
+  LONG_NAME,
+  openHtml,
   openReceipt,
   readSharedFile,
 } from "../support/transactions";
@@ -37,6 +40,15 @@ for (const [name, createPayment, mode] of OUTCOMES) {
     await captureScreen(page, `receipt-${name}`);
   });
 }
+
+test("Receipt: long name and large balance", async ({ page }) => {
+  const sender = await createUser({ fullName: LONG_NAME, balanceKobo: 20_000_000 });
+  const recipient = await createUser({ balanceKobo: 979_999_999 });
+  await createWalletTransfer(sender, recipient, 20_000_000, "Balance for forty bags of Ofada rice");
+  await openApp(page, recipient, "/transactions");
+  await pressButton(page, new RegExp(LONG_NAME));
+  await captureScreen(page, "receipt-long-name");
+});
 
 test("Receipt: awaiting its token", async ({ page }) => {
   const user = await createUser({ balanceKobo: 2_435_000 });
@@ -69,13 +81,23 @@ test("Receipt: sharing, then offline", async ({ page, context }) => {
 });
 
 test("Receipt: the document printed as a PDF", async ({ page }) => {
-  const fullName = "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor";
-  const user = await createUser({ fullName, balanceKobo: 2_435_000 });
+  const user = await createUser({ fullName: LONG_NAME, balanceKobo: 2_435_000 });
   await openReceipt(page, user, await createElectricityPurchase(user, 300_000));
-  const html = await readSharedFile(page, "Share as PDF");
-  await page.goto("about:blank");
-  await page.setContent(html.toString());
+  await openHtml(page, (await readSharedFile(page, "Share as PDF")).toString());
   await captureScreen(page, "receipt-pdf");
+});
+
+test("Receipt: the image drawn by the server", async ({ page }) => {
+  const user = await createUser({ fullName: LONG_NAME, balanceKobo: 999_999_999 });
+  await setProviderModes({ payout: "pending" });
+  await openReceipt(page, user, await createBankTransfer(user, 20_000_000));
+  const image = await readSharedFile(page, "Share as image");
+  const source = `data:image/png;base64,${image.toString("base64")}`;
+  await openHtml(
+    page,
+    `<html lang="en"><title>Receipt</title><img alt="Receipt" width="100%" src="${source}">`,
+  );
+  await captureScreen(page, "receipt-image");
 });
 
 test("Receipt: not found", async ({ page }) => {

@@ -3,11 +3,19 @@ import {
   createUser,
   openApp,
   pressButton,
+  setProviderModes,
   signInSeededUser,
   test,
 } from "../support";
 import { captureRequestStates } from "../support/request-states";
-import { getTransactionRows } from "../support/transactions";
+import {
+  createAirtimePurchase,
+  createBankTransfer,
+  createDeposit,
+  createWalletTransfer,
+  getTransactionRows,
+  LONG_NAME,
+} from "../support/transactions";
 
 test("Transactions: filters", async ({ page }) => {
   await openApp(page, await signInSeededUser("customer"), "/transactions");
@@ -41,6 +49,22 @@ test("Transactions: search, then offline", async ({ page, context }) => {
   await getTransactionRows(page).filter({ hasText: "Scratch card" }).first().waitFor();
   await context.setOffline(true);
   await captureScreen(page, "transactions-offline");
+});
+
+test("Transactions: every status, a long name and a large amount", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 999_999_999 });
+  await createWalletTransfer(user, await createUser({ fullName: LONG_NAME }), 20_000_000);
+  await setProviderModes({ payout: "failed", topUp: "failed" });
+  await createDeposit(user, 200_000);
+  await createAirtimePurchase(user, 50_000);
+  await setProviderModes({ payout: "pending" });
+  await createBankTransfer(user, 250_000);
+  await openApp(page, user, "/transactions");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions-statuses");
+
+  await pressButton(page, "Status");
+  await captureScreen(page, "transactions-status-sheet");
 });
 
 test("Transactions: empty", async ({ page }) => {

@@ -8,6 +8,8 @@ import { createApiClient, readBody } from "./api";
 import { openApp, pressButton } from "./app";
 import { createCard, type TestUser } from "./dev-routes";
 
+export const LONG_NAME = "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor";
+
 /** Belongs to CHINEDU ETIM. */
 const BANK_ACCOUNT = { bankCode: "058", accountNumber: "0123456789" };
 
@@ -25,6 +27,17 @@ export function createBankTransfer(user: TestUser, amountKobo: number): Promise<
   const recipient = { kind: "bank", ...BANK_ACCOUNT } as const;
   const body = { ...buildPaymentFields(user, amountKobo), recipient, narration: "School fees" };
   return readBody(createApiClient(user).POST("/transfers", { body }));
+}
+
+export function createWalletTransfer(
+  sender: TestUser,
+  { phone }: TestUser,
+  amountKobo: number,
+  narration?: string,
+): Promise<Transaction> {
+  const recipient = { kind: "wallet", phone } as const;
+  const body = { ...buildPaymentFields(sender, amountKobo), recipient, narration };
+  return readBody(createApiClient(sender).POST("/transfers", { body }));
 }
 
 export function createElectricityPurchase(
@@ -63,4 +76,10 @@ export async function readSharedFile(page: Page, methodLabel: string): Promise<B
   const download = page.waitForEvent("download");
   await pressButton(page, methodLabel);
   return readFile(await (await download).path());
+}
+
+/** Replaces the app with a static document. */
+export async function openHtml(page: Page, html: string): Promise<void> {
+  await page.goto("about:blank");
+  await page.setContent(html);
 }

@@ -37,7 +37,12 @@ export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
   }
 
   return (
-    <Sheet isOpen title={t("receipt.share.title")} onClose={onClose}>
+    <Sheet
+      isOpen
+      isDismissable={!mutation.isPending}
+      title={t("receipt.share.title")}
+      onClose={onClose}
+    >
       <View>
         {methods.map((method, index) => {
           const needsConnection = method === "image" && !isOnline;

@@ -31,6 +31,7 @@ export function HistoryScreen({ source, initialFilters = {}, isTab }: HistoryScr
   const search = useDebouncedValue(searchText?.trim() || undefined);
   const parameters = { ...source, ...filters, search };
   const isFiltered = [search, ...Object.values(filters)].some(Boolean);
+  const isGroupSales = role === "super_agent" && source.scope === "sales" && !source.agentId;
   const Frame = isTab ? TabScreen : StackScreen;
 
   function clearFilters() {
@@ -72,7 +73,9 @@ export function HistoryScreen({ source, initialFilters = {}, isTab }: HistoryScr
           <SearchField
             autoFocus
             value={searchText}
-            placeholder={t(`transactions.searchHints.${source.scope}`)}
+            placeholder={t(
+              `transactions.searchHints.${isGroupSales ? "groupSales" : source.scope}`,
+            )}
             onChangeText={setSearchText}
           />
         )}

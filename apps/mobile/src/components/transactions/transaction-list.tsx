@@ -38,9 +38,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
 
   return (
     <View testID="transaction-results" style={styles.results}>
-      <View style={styles.padded}>
-        <StaleDataBanner query={query} />
-      </View>
+      <View style={styles.padded}>{pages && <StaleDataBanner query={query} />}</View>
       {items.length === 0 ? (
         <ScrollView
           refreshControl={refreshControl}

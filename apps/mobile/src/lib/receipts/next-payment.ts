@@ -15,9 +15,10 @@ export function getNextPayment(transaction: Transaction): NextPayment | null {
   // Another card is a separate deposit, so it is offered even while this one is pending.
   if (type === "card_deposit" && status !== "failed" && counterparty.kind === "bank") {
     const { bankCode, accountNumber } = counterparty;
+    const narration = transaction.narration ?? undefined;
     return {
       label: i18n.t("receipt.actions.depositAnother"),
-      href: { pathname: "/deposit", params: { bankCode, accountNumber } },
+      href: { pathname: "/deposit", params: { bankCode, accountNumber, narration } },
     };
   }
   const href = getRepeatHref(transaction);

@@ -22,7 +22,7 @@ export interface ReceiptRow {
 /** A field without a value is omitted. */
 type Field = [name: keyof typeof receipt.rows, value: string | false | null, color?: ColorName];
 
-function toRows(fields: Field[]): ReceiptRow[] {
+function buildRows(fields: Field[]): ReceiptRow[] {
   return fields.flatMap(([name, value, color]) =>
     value ? { label: i18n.t(`receipt.rows.${name}`), value, color } : [],
   );
@@ -72,7 +72,7 @@ export function getDetailRows(transaction: Transaction): ReceiptRow[] {
   const { status, amountKobo, feeKobo, balanceAfterKobo } = transaction;
   // The timeline shows the balance after a refund.
   const isRefunded = status === "failed" || status === "reversed";
-  return toRows([
+  return buildRows([
     ["status", getStatusLabel(status), STATUS_COLORS[status]],
     ...getCounterpartyFields(transaction),
     ["narration", transaction.narration],
@@ -87,7 +87,7 @@ export function getDetailRows(transaction: Transaction): ReceiptRow[] {
 /** The rows that other people see, which never include the balance. */
 export function getSharedRows(transaction: Transaction, ownerName: string | null): ReceiptRow[] {
   const { token, feeKobo } = transaction;
-  return toRows([
+  return buildRows([
     ...getNameFields(transaction, ownerName),
     ...getCounterpartyFields(transaction),
     ["token", token && groupDigits(token)],

@@ -6,7 +6,7 @@ import { getSharedRows } from "./rows";
 
 // Printing may omit backgrounds, so the document uses only borders and text colours.
 const PRINT_STYLES = `
-  body { margin: 0; color: #161816; font: 17px/1.45 -apple-system, Roboto, sans-serif; }
+  body { margin: 0; background: white; color: #161816; font: 17px/1.45 -apple-system, Roboto, sans-serif; }
   main { max-width: 520px; margin: 0 auto; padding: 56px 24px; text-align: center; }
   h1 { margin: 0 0 36px; padding-bottom: 20px; border-bottom: 3px solid; color: #0A6B4A; font-size: 26px; }
   p { margin: 0; }
@@ -15,7 +15,7 @@ const PRINT_STYLES = `
   th { width: 32%; font-weight: 400; text-align: left; }
   td { font-weight: 500; text-align: right; overflow-wrap: break-word; }
   th, footer, .type { color: #62655F; }
-  footer { font-size: 13px; }
+  footer { font-size: 12px; }
   .amount { margin-bottom: 8px; font-size: 46px; font-weight: 600; letter-spacing: -1px; }
   .status { display: inline-block; padding: 4px 18px; border: 2px solid; border-radius: 99px; font-weight: 600; }
   .successful { color: #0A6B4A; }

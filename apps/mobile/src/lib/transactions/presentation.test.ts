@@ -10,7 +10,7 @@ import {
 
 test.each([
   ["card_fund", ["Scratch card", null, "card", "+₦1,000.00"]],
-  ["card_deposit", ["MUSA BELLO", "GTBank", "bank", "₦1,000.00"]],
+  ["card_deposit", ["MUSA BELLO", "GTBank deposit", "bank", "₦1,000.00"]],
   ["transfer_wallet", ["Tunde Adeyemi", "Wallet", "person", "−₦1,000.00"]],
   ["transfer_bank", ["MUSA BELLO", "GTBank", "send", "−₦1,000.00"]],
   ["airtime", ["MTN airtime", "0803 000 0001", "airtime", "−₦1,000.00"]],

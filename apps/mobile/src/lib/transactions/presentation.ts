@@ -73,12 +73,14 @@ function getTopUpTitle(network: string, planName: string | null): string {
 }
 
 /** Returns what distinguishes the counterparty beyond its title, such as its bank or number. */
-export function getTransactionSubtitle({ counterparty }: Transaction): string | null {
+export function getTransactionSubtitle({ type, counterparty }: Transaction): string | null {
   switch (counterparty.kind) {
     case "card":
       return null;
     case "bank":
-      return counterparty.bankName;
+      return type === "card_deposit"
+        ? i18n.t("transactionRow.deposit", { bank: counterparty.bankName })
+        : counterparty.bankName;
     case "wallet":
       return i18n.t("transactionRow.wallet");
     case "phone":

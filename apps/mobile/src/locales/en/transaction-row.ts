@@ -1,5 +1,6 @@
 export const transactionRow = {
   scratchCard: "Scratch card",
+  deposit: "{{bank}} deposit",
   depositRefund: "Deposit refund",
   wallet: "Wallet",
   airtime: "{{network}} airtime",

@@ -5,6 +5,7 @@ export const transactions = {
   searchHints: {
     wallet: "Name, number or receipt no.",
     sales: "Serial or receipt no.",
+    groupSales: "Agent, serial or receipt no.",
   },
   invalidSearch: "That search is too long. Try just the name or the number.",
   viewStatistics: "View statistics",
