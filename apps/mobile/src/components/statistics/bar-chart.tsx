@@ -62,7 +62,7 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
         />
         <GestureDetector gesture={selectionGesture} touchAction="pan-y">
           <View collapsable={false} style={styles.columns}>
-            {bars.map(({ label, axisLabel, amountKobo }, index) => (
+            {bars.map(({ label, axisLabel, amountKobo }) => (
               <View
                 key={label}
                 accessible
