@@ -15,7 +15,7 @@ import {
 
 async function openElectricityBill(api = createPaymentApi()) {
   await renderApp({ api, url: "/bills" });
-  await pressButton("Ikeja Electric");
+  await pressButton(/Ikeja Electric$/);
   await screen.findByLabelText("Amount");
   return api;
 }
@@ -43,7 +43,7 @@ test("an electricity bill sends the meter type's plan and the entered amount", a
 test("a TV bill sends the plan's price after one name lookup", async () => {
   const { api } = await renderApp({ api: createPaymentApi(), url: "/bills" });
   await selectOption("TV");
-  await pressButton("DStv");
+  await pressButton(/DStv$/);
   await enterCustomerRef("Smartcard number", "7023456781");
   await screen.findByText("ADAEZE ETIM");
   await selectOption(/^Yanga/);
@@ -128,5 +128,5 @@ test("a biller that has left the catalogue leads back to the list", async () => 
 
   await pressButton("Choose your provider");
 
-  expect(await screen.findByRole("button", { name: "Ikeja Electric" })).toBeVisible();
+  expect(await screen.findByRole("button", { name: /Ikeja Electric$/ })).toBeVisible();
 });

@@ -56,7 +56,12 @@ export function BillerStep() {
             onSelect={() => setCategory(option)}
           >
             <Icon name={option} size={26} />
-            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              adjustsFontSizeToFit
+            >
               {t(`purchases.bills.categories.${option}`)}
             </Text>
           </OptionTile>
@@ -112,7 +117,6 @@ function BillerList({ category }: { category: BillCategory }) {
         <ListRow
           key={code}
           title={name}
-          accessibilityLabel={name}
           leading={<Avatar name={name} tone="monogram" />}
           hasChevron
           hasDivider={index < billers.length - 1}
