@@ -8,6 +8,7 @@ from unittest.mock import Mock, patch
 from dev.fakes.payment_provider import FakeMode
 from dev.gateways import get_fake_payment_provider
 from kaadi.gateways.payment_provider import PaymentKind, ProviderUnavailableError
+from kaadi.payments.requery import requery_transaction
 from tests.helpers.requests import (
     WRONG_PIN,
     generate_reference,
@@ -69,3 +70,17 @@ def compare_request(post_request, apply_to_model):
     assert answer["status"] == expected.status, (answer, expected)
     assert answer["amountKobo"] + answer["feeKobo"] == expected.total_kobo, (answer, expected)
     return AcceptedRequest(answer["id"], expected, send_request)
+
+
+def compare_replay(request):
+    answer = request.resend().json
+    assert answer["id"] == request.transaction_id, (answer, request)
+    assert answer["status"] == request.transaction.status, (answer, request)
+    return answer
+
+
+def compare_requery(order, outcome):
+    with use_provider_outcome(outcome):
+        transaction = requery_transaction(order.transaction_id)
+    order.transaction.query_status(outcome)
+    assert transaction.status == order.transaction.status, (transaction, order)

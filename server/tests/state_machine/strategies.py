@@ -20,9 +20,11 @@ purchases = st.one_of(
     st.sampled_from([("data", 150_000), ("bill", 50_000), ("bill", 15_000_000)]),
 )
 
-query_outcomes = st.sampled_from([mode.value for mode in FakeMode])
+QUERY_OUTCOMES = [mode.value for mode in FakeMode]
 # A lost order never reaches the provider, which then answers "not found".
-order_outcomes = st.sampled_from(["lost", *(mode.value for mode in FakeMode)])
+ORDER_OUTCOMES = ["lost", *QUERY_OUTCOMES]
+query_outcomes = st.sampled_from(QUERY_OUTCOMES)
+order_outcomes = st.sampled_from(ORDER_OUTCOMES)
 final_outcomes = st.sampled_from(["successful", "failed"])
 
 durations = st.sampled_from([timedelta(minutes=minutes) for minutes in (11, 9, 29, 30, 720)])
