@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
@@ -69,10 +70,16 @@ def _define_services(redis_port: int, web_port: int, log_directory: Path) -> lis
     beat = [*CELERY_COMMAND, "beat", f"--schedule={log_directory / 'beat-schedule'}"]
     return [
         Service("redis", redis, log_directory, lambda: is_listening(redis_port), log_directory),
-        Service("worker", worker, log_directory),
+        Service("worker", worker, log_directory, _is_worker_consuming),
         Service("beat", beat, log_directory),
         Service("gunicorn", gunicorn, log_directory, lambda: _is_serving(web_address)),
     ]
+
+
+def _is_worker_consuming() -> bool:
+    """Until it consumes, Celery exits when a pool process dies instead of replacing it."""
+    probe = subprocess.run([*CELERY_COMMAND, "inspect", "ping"], capture_output=True)
+    return probe.returncode == 0
 
 
 def _is_serving(web_address: str) -> bool:
