@@ -20,7 +20,7 @@ TIME_CURSOR: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetim
 
 
 class PageQuery(QueryModel):
-    cursor: str | None = Field(default=None, max_length=200)
+    cursor: str | None = Field(default=None, min_length=1, max_length=200)
     limit: int = Field(default=30, ge=1, le=100)
 
 
