@@ -1,4 +1,15 @@
-import { createUser, enterPin, expect, openApp, pressButton, test } from "./support";
+import {
+  createApiClient,
+  createCards,
+  createUser,
+  enterPin,
+  expect,
+  openApp,
+  pressButton,
+  readBody,
+  test,
+} from "./support";
+import { fillBankAccount, submitCardPin } from "./support/cards";
 import { createBankTransfer, fillField, readBalanceKobo } from "./support/payments";
 
 test("Pay again takes three taps from Home and warns about the duplicate", async ({ page }) => {
@@ -37,4 +48,23 @@ test("a recipient renamed in Send fills Deposit, where it can be removed", async
   await expect(page.getByText("Remove Landlord?")).toBeVisible();
   await pressButton(page, "Remove");
   await expect(page.getByText("People you pay will show here")).toBeVisible();
+});
+
+test("five cards go to one supplier with the account and narration typed once", async ({
+  page,
+}) => {
+  const user = await createUser();
+  const cards = await createCards({ valueKobo: 200_000, quantity: 5 });
+  await openApp(page, user, "/deposit");
+  await fillBankAccount(page);
+  await fillField(page, "Narration", "Rice, 2 bags");
+
+  for (const { cardPin } of cards) {
+    await submitCardPin(page, cardPin);
+    await pressButton(page, "Deposit ₦2,000.00");
+    await pressButton(page, /another card/);
+  }
+
+  const { items } = await readBody(createApiClient(user).GET("/transactions"));
+  expect(items).toMatchObject(Array(5).fill({ status: "successful", narration: "Rice, 2 bags" }));
 });
