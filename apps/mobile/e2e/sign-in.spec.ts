@@ -1,9 +1,9 @@
-import { createUser, enterPin, expect, pressButton, test } from "./support";
+import { createUser, enterPin, expect, openApp, pressButton, test } from "./support";
 import { enterWrongCodes, generatePhone, requestOtpCode } from "./support/sign-in";
 
 test.beforeEach(({ page }) => page.goto("/"));
 
-test("acceptance 1: a new account signs in, sets a PIN and sees an empty wallet", async ({
+test("acceptance check 1: a new account signs in, sets a PIN and sees an empty wallet", async ({
   page,
 }) => {
   await page.getByLabel("SMS code").fill(await requestOtpCode(page, generatePhone()));
@@ -45,4 +45,18 @@ test("five wrong codes lock the number, also after a restart", async ({ page }) 
   await pressButton(page, "Continue");
 
   await expect(page.getByRole("button", { name: /Try again in 14:\d\d/ })).toBeDisabled();
+});
+
+test("signing in on a second phone signs the first out and tells it why", async ({
+  page,
+  secondPage,
+}) => {
+  const user = await createUser();
+  await openApp(secondPage, user);
+  await page.getByLabel("SMS code").fill(await requestOtpCode(page, user.phone));
+  await expect(page.getByText("Amaka Obi")).toBeVisible();
+
+  await secondPage.reload();
+
+  await expect(secondPage.getByText(/opened on another phone/)).toBeVisible();
 });

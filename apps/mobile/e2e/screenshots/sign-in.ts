@@ -1,4 +1,13 @@
-import { API_URL, captureScreen, enterPin, pressButton, test } from "../support";
+import {
+  API_URL,
+  captureScreen,
+  createApiClient,
+  createUser,
+  enterPin,
+  openApp,
+  pressButton,
+  test,
+} from "../support";
 import { enterWrongCodes, generatePhone, requestOtpCode } from "../support/sign-in";
 
 test.beforeEach(async ({ page }) => {
@@ -9,11 +18,40 @@ test.beforeEach(async ({ page }) => {
 test("welcome", async ({ page }) => {
   await captureScreen(page, "sign-in-welcome");
 
+  await page.getByLabel("Phone number").fill("0803000000");
+  await pressButton(page, "Continue");
+  await captureScreen(page, "sign-in-welcome-invalid");
+
   await page.route(`${API_URL}/auth/otp`, (route) => route.abort());
   await page.getByLabel("Phone number").fill("08030000001");
   await pressButton(page, "Continue");
   await page.getByRole("button", { name: "Try again" }).waitFor();
   await captureScreen(page, "sign-in-welcome-error");
+
+  await page.route(`${API_URL}/auth/otp`, () => undefined);
+  await pressButton(page, "Try again");
+  await captureScreen(page, "sign-in-welcome-submitting");
+});
+
+test("offline", async ({ page, context }) => {
+  await requestOtpCode(page, generatePhone());
+  await context.setOffline(true);
+  await page.getByLabel("SMS code").fill("482913");
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+  await captureScreen(page, "sign-in-code-offline");
+
+  await pressButton(page, "Change number");
+  await captureScreen(page, "sign-in-welcome-offline");
+});
+
+test("revoked session", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer);
+  await page.getByText("₦0.00").waitFor();
+  await createApiClient(customer).POST("/auth/sign-out");
+  await page.reload();
+  await page.getByText(/^Your sign-in expired/).waitFor();
+  await captureScreen(page, "sign-in-welcome-revoked");
 });
 
 test("SMS code", async ({ page }) => {
@@ -30,7 +68,10 @@ test("SMS code", async ({ page }) => {
 
 test("name and PIN", async ({ page }) => {
   await page.getByLabel("SMS code").fill(await requestOtpCode(page, generatePhone()));
-  await page.getByLabel("Full name").fill("Sa'adatu Ɗanjuma");
+  await page.getByLabel("Full name").press("Enter");
+  await captureScreen(page, "sign-in-name-error");
+
+  await page.getByLabel("Full name").fill("Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor");
   await captureScreen(page, "sign-in-name");
 
   await pressButton(page, "Continue");
@@ -38,8 +79,15 @@ test("name and PIN", async ({ page }) => {
   await captureScreen(page, "sign-in-pin");
 
   await enterPin(page, "80");
+  await captureScreen(page, "sign-in-pin-confirm");
+
   await enterPin(page, "2581");
   await captureScreen(page, "sign-in-pin-mismatch");
+
+  await page.route(`${API_URL}/me/profile`, (route) => route.abort());
+  await enterPin(page, "25802580");
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+  await captureScreen(page, "sign-in-pin-error");
 });
 
 test("unknown link", async ({ page }) => {

@@ -3,19 +3,25 @@ import { StyleSheet, View } from "react-native";
 
 import { CardIllustration } from "@/components/auth/card-illustration";
 import { PhoneForm } from "@/components/auth/phone-form";
+import { OfflineBanner } from "@/components/offline-banner";
+import { Banner } from "@/components/ui/banner";
 import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useSession } from "@/lib/session/session";
 import { sizes, spacing } from "@/lib/theme";
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();
+  const { wasTokenRejected } = useSession();
   return (
     <Screen edges={["top", "bottom"]} contentStyle={styles.content} footer={<PhoneForm />}>
       <View style={styles.wordmark}>
         <Logo />
         <Text variant="title">{t("common.appName")}</Text>
       </View>
+      <OfflineBanner />
+      {wasTokenRejected() && <Banner tone="warning" message={t("auth.welcome.signedOut")} />}
       <CardIllustration />
       <Text role="heading" variant="largeTitle" style={styles.title}>
         {t("auth.welcome.title")}

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { neverRespond, refuse } from "@test/support/fake-api";
-import { advanceTime } from "@test/support/render-app";
+import { advanceTime, setOnline } from "@test/support/render-app";
 
 import { getTimestampAfter, openWelcome, submitPhone } from "./sign-in-steps";
 
@@ -62,4 +62,12 @@ test("disables Continue for a locked number until the lock ends", async () => {
   await advanceTime(47_000);
 
   expect(screen.getByRole("button", { name: "Continue" })).toBeEnabled();
+});
+
+test("shows the offline label", async () => {
+  await openWelcome();
+
+  await setOnline(false);
+
+  expect(screen.getByText("You’re offline. Connect to continue.")).toBeOnTheScreen();
 });

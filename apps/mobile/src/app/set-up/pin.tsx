@@ -2,6 +2,7 @@ import { Redirect, Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { FirstPinForm } from "@/components/auth/first-pin-form";
+import { OfflineBanner } from "@/components/offline-banner";
 import { Screen } from "@/components/ui/screen";
 
 export default function PinScreen() {
@@ -11,6 +12,7 @@ export default function PinScreen() {
   return (
     <Screen>
       <Stack.Screen options={{ title: t("auth.pin.step") }} />
+      <OfflineBanner />
       <FirstPinForm fullName={fullName} />
     </Screen>
   );

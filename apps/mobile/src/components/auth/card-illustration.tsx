@@ -63,7 +63,7 @@ function ScratchedCard() {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 110,
+    minHeight: 88,
     maxHeight: 330,
     alignItems: "center",
     justifyContent: "center",

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { OfflineBanner } from "@/components/offline-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -36,6 +37,7 @@ export function OtpForm({ phone }: { phone: string }) {
         />
       }
     >
+      <OfflineBanner />
       <Heading
         title={t("auth.verify.title")}
         description={t("auth.verify.description", { phone: unbreakablePhone })}

@@ -28,8 +28,9 @@ export function PhoneForm() {
   }
 
   function getButtonLabel() {
-    if (lockSeconds > 0)
+    if (lockSeconds > 0) {
       return t("auth.locked.retryIn", { countdown: formatCountdown(lockSeconds) });
+    }
     return t(hasFailed ? "common.tryAgain" : "common.continue");
   }
 

@@ -11,6 +11,10 @@ test("collapses whitespace", () => {
   expect(parseFullName("  Amaka \u00A0 Obi\n")).toEqual({ value: "Amaka Obi" });
 });
 
+test("replaces a pasted control character, which the server refuses", () => {
+  expect(parseFullName("Amaka\u0085Obi")).toEqual({ value: "Amaka Obi" });
+});
+
 test.each(["", "   ", "A", "08030000001"])("rejects %j as missing", (text) => {
   expect(parseFullName(text)).toEqual({ problem: "nameMissing" });
 });

@@ -50,7 +50,7 @@ export function useOtpForm(phone: string) {
     resend.mutate(phone, { onSuccess: () => setResendDeadline(getResendDeadline()) });
   }
 
-  function getMessage(): string | undefined {
+  function getFieldError(): string | undefined {
     if (isTooLong) return i18n.t("auth.verify.codeTooLong");
     // The server discards the code when it locks the number.
     if (lockDeadline) return i18n.t("auth.verify.newCodeRequired");
@@ -59,7 +59,7 @@ export function useOtpForm(phone: string) {
 
   return {
     otpCode,
-    errorMessage: getMessage(),
+    errorMessage: getFieldError(),
     lockSeconds,
     resendSeconds,
     isVerifying: verification.isPending,

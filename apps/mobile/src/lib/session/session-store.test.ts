@@ -61,6 +61,16 @@ test("UNAUTHENTICATED signs out", async () => {
   expect(store.getState()).toBeNull();
 });
 
+test("a rejected token is reported until the next sign-in", async () => {
+  const { store } = await createSignedInStore();
+
+  await receiveResponse(refuse("UNAUTHENTICATED", {}, 401));
+  expect(store.wasTokenRejected()).toBe(true);
+  await store.signIn({ accessToken: "token-2", user: buildUser() });
+
+  expect(store.wasTokenRejected()).toBe(false);
+});
+
 test("a 401 with another code keeps the session", async () => {
   const { store } = await createSignedInStore();
 

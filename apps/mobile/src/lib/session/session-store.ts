@@ -28,6 +28,8 @@ export interface SessionStore extends Store<Session | null | undefined> {
   restore: () => Promise<void>;
   signIn: (credentials: Pick<Session, "accessToken" | "user">) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Whether the last session ended because the server rejected its token. */
+  wasTokenRejected: () => boolean;
   updateUser: (user: User) => void;
   updateBalancePrivacy: (changes: BalancePrivacy) => void;
 }
@@ -53,11 +55,13 @@ function writeSession(secureStorage: SecureStorage, session: Session | null): Pr
 export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   const { getState, setState, subscribe } = createStore<Session | null | undefined>(undefined);
   let lastWrite: Promise<unknown> = Promise.resolve();
+  let isTokenRejected = false;
 
   async function setSession(session: Session | null): Promise<void> {
     if (!session || session.accessToken !== getState()?.accessToken) {
       setApiSession(session && { accessToken: session.accessToken, onRefusal: handleRefusal });
     }
+    if (session) isTokenRejected = false;
     setState(session);
     // Writes are chained so that a slow update cannot recreate a deleted session.
     lastWrite = lastWrite.then(() => writeSession(secureStorage, session)).catch(console.warn);
@@ -78,7 +82,10 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   function handleRefusal({ code, details: { lockedUntil = null } }: ApiError): void {
     const user = getState()?.user;
     if (!user) return;
-    if (code === "UNAUTHENTICATED") void setSession(null);
+    if (code === "UNAUTHENTICATED") {
+      isTokenRejected = true;
+      void setSession(null);
+    }
     if (code === "PIN_LOCKED") updateUser({ ...user, pinLockedUntil: lockedUntil });
     if (code === "CARD_ENTRY_LOCKED") updateUser({ ...user, cardEntryLockedUntil: lockedUntil });
   }
@@ -95,6 +102,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     restore: async () => setSession(await readSession(secureStorage)),
     signIn: ({ accessToken, user }) => setSession({ accessToken, user }),
     signOut,
+    wasTokenRejected: () => isTokenRejected,
     updateUser,
     updateBalancePrivacy: updateSession,
   };

@@ -6,6 +6,7 @@ export const auth = {
     phoneLabel: "Phone number",
     phonePlaceholder: "803 000 0000",
     footnote: "We’ll text you a 6-digit code.",
+    signedOut: "Your sign-in expired, or your account was opened on another phone.",
   },
   verify: {
     header: "Sign in",
