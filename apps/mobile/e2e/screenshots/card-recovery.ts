@@ -11,7 +11,7 @@ import { enterPartialCardPin, submitSerial } from "../support/card-recovery";
 
 const SERIAL = "270100044196";
 
-test("entering a damaged card", async ({ page }) => {
+test("entering a damaged card", async ({ page, context }) => {
   await openApp(page, await createUser(), "/fund/recover");
   await expect(page.getByText("Enter the serial number")).toBeVisible();
   await captureScreen(page, "recovery-serial");
@@ -23,6 +23,10 @@ test("entering a damaged card", async ({ page }) => {
   await enterPartialCardPin(page, "48210??755");
   await captureScreen(page, "recovery-digits");
 
+  await context.setOffline(true);
+  await captureScreen(page, "recovery-offline");
+
+  await context.setOffline(false);
   await enterPartialCardPin(page, "???");
   await captureScreen(page, "recovery-too-many");
 });

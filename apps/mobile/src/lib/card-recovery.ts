@@ -19,6 +19,7 @@ export function useCardRecovery() {
   const payment = usePayment({
     send: (request) =>
       callApi(apiClient.POST("/cards/recover", { body: { ...request, serial, partialCardPin } })),
+    formValues: { serial, partialCardPin },
   });
   const unreadableCount = [...partialCardPin].filter((digit) => digit === UNREADABLE_DIGIT).length;
 
