@@ -26,6 +26,9 @@ test("profile and limits", async ({ page }) => {
   await expect(page.getByText(/left today/)).toBeVisible();
   await captureScreen(page, "profile");
 
+  await page.getByText(/^Kaadi \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "profile-account-actions");
+
   await pressButton(page, "Close account");
   await captureScreen(page, "profile-close-account");
 
@@ -77,6 +80,19 @@ test("change PIN", async ({ page }) => {
   await pressButton(page, "Try again");
   await expect(page.getByText("Your PIN has been changed")).toBeVisible();
   await captureScreen(page, "pin-change-success");
+});
+
+test("change PIN without a connection", async ({ page, context }) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/change-pin");
+  await enterPin(page, customer.transactionPin);
+  await context.setOffline(true);
+  await captureScreen(page, "pin-change-offline");
+
+  await context.setOffline(false);
+  await page.route(`${API_URL}/me/pin`, () => undefined);
+  await enterPin(page, "73917391");
+  await captureScreen(page, "pin-change-submitting");
 });
 
 test("wrong current PIN", async ({ page }) => {
