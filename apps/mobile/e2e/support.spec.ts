@@ -1,3 +1,6 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+
 import {
   API_URL,
   createUser,
@@ -13,6 +16,7 @@ import {
   createSupportMessage,
   DAMAGED_PHOTO,
   fillArea,
+  getMessageField,
   readMessageBodies,
   sendMessage,
   sendStaffReply,
@@ -31,6 +35,40 @@ test("a missing-cards message reaches the operator with its area", async ({ page
   expect(await runOperatorCommand("support", "show", customer.phone)).toContain(
     "User (Can't find scratch cards)\nArea: Nsukka, Enugu\n> No agent has cards today.",
   );
+});
+
+test("the worker emails a message to the support address as text", async ({ page }) => {
+  const serverLogPath = path.join(test.info().project.outputDir, "server.log");
+  await openApp(page, await createUser(), "/support");
+
+  await sendMessage(page, "<b>rent</b> =1+1 100%");
+
+  await expect.poll(() => readFile(serverLogPath, "utf8")).toContain("> <b>rent</b> =1+1 100%");
+});
+
+test("the server accepts a message that the counter shows as 1,000 characters", async ({
+  page,
+}) => {
+  const customer = await createUser();
+  const body = "ọ̀₦🙏".normalize("NFC").repeat(250);
+  await openApp(page, customer, "/support");
+  await getMessageField(page).fill(body.normalize("NFD"));
+  await expect(page.getByText("1000/1000")).toBeVisible();
+
+  await pressButton(page, "Send message");
+
+  await expect.poll(() => readMessageBodies(customer)).toEqual([body]);
+});
+
+test("the contact buttons open the configured phone number and email address", async ({ page }) => {
+  const openedUrls: string[] = [];
+  await page.exposeFunction("open", (url: string) => openedUrls.push(url));
+  await openApp(page, await createUser(), "/support");
+
+  await pressButton(page, "Call support");
+  await pressButton(page, "Email support");
+
+  await expect.poll(() => openedUrls).toEqual(["tel:+2348000000000", "mailto:support@kaadi.test"]);
 });
 
 test("a reply appears live in the open thread", async ({ page }) => {
@@ -131,6 +169,7 @@ test("a message with an unreadable photo keeps its text and can be sent without 
   await attachPhoto(page, DAMAGED_PHOTO);
   await sendMessage(page, "My card is torn");
   await expect(page.getByText(/^Not sent. We couldn’t read that photo/)).toBeVisible();
+  await expect(page.getByText("Photo can’t be shown")).toBeVisible();
 
   await pressButton(page, "Edit");
   await pressButton(page, "Remove photo");

@@ -88,6 +88,27 @@ test("a chosen transaction is attached to one message only", async () => {
   ]);
 });
 
+test("the transaction picker shows each status", async () => {
+  const { api } = createSupportApi();
+  api.home.recentTransactions = [buildTransaction({ status: "pending" })];
+  await renderApp({ api, url: "/support" });
+
+  await pressButton("Problem with a transaction");
+
+  expect(screen.getByText(/^Pending · /)).toBeOnTheScreen();
+});
+
+test("the transaction picker reports a failed load, not an empty history", async () => {
+  const { api } = createSupportApi();
+  api.on("GET /home", failWithNetworkError);
+  await renderApp({ api, url: "/support" });
+
+  await pressButton("Problem with a transaction");
+  await advanceTime(5000);
+
+  expect(screen.getByText("We couldn’t load your transactions")).toBeOnTheScreen();
+});
+
 test("a linked draft is added after the text already typed", async () => {
   await openSupportScreen();
   await fillField("Message", "Good morning.");

@@ -5,6 +5,7 @@ import {
   DAMAGED_PHOTO,
   fillArea,
   getMessageField,
+  pickPhoto,
   sendMessage,
   sendStaffReply,
 } from "../support/support-thread";
@@ -43,6 +44,11 @@ test("conversation", async ({ page, context }) => {
   await expect(page.getByText(/^Kaadi Support · /)).toBeVisible();
   await captureScreen(page, "support-thread");
 
+  await page.route(MESSAGES_URL, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText("We couldn’t check for new replies.")).toBeVisible();
+  await captureScreen(page, "support-refresh-error");
+
   await getMessageField(page).fill("The kiosk was closed when I got there. ".repeat(26));
   await captureScreen(page, "support-too-long");
 
@@ -75,6 +81,10 @@ test("attachments", async ({ page }) => {
 
 test("unsent messages", async ({ page }) => {
   await openApp(page, await createUser(), "/support");
+  await pickPhoto(page, { ...DAMAGED_PHOTO, buffer: Buffer.alloc(10 * 1024 * 1024 + 1) });
+  await expect(page.getByText(/^That photo is over 10 MB/)).toBeVisible();
+  await captureScreen(page, "support-photo-too-large");
+
   await attachPhoto(page, DAMAGED_PHOTO);
   await sendMessage(page, "Here is the card.");
   await expect(page.getByText(/^Not sent\./)).toBeVisible();

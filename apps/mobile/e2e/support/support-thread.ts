@@ -17,6 +17,8 @@ export const DAMAGED_PHOTO = {
   buffer: Buffer.from("not an image"),
 };
 
+type PhotoFile = string | typeof DAMAGED_PHOTO;
+
 export function getMessageField(page: Page) {
   return page.getByRole("textbox", { name: "Message" });
 }
@@ -26,13 +28,17 @@ export async function sendMessage(page: Page, body: string): Promise<void> {
   await pressButton(page, "Send message");
 }
 
-export async function attachPhoto(page: Page, file: string | typeof DAMAGED_PHOTO = PHOTO_PATH) {
+export async function pickPhoto(page: Page, file: PhotoFile): Promise<void> {
   await pressButton(page, "Add to your message");
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     pressButton(page, "Add a photo"),
   ]);
   await fileChooser.setFiles(file);
+}
+
+export async function attachPhoto(page: Page, file: PhotoFile = PHOTO_PATH): Promise<void> {
+  await pickPhoto(page, file);
   await page.getByRole("button", { name: "Remove photo" }).waitFor();
 }
 

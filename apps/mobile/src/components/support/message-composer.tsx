@@ -5,6 +5,7 @@ import { ErrorText } from "@/components/ui/error-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { canSendDraft, countCharacters, isDraftEmpty, MAX_BODY_LENGTH } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
 import { radii, sizes, spacing, useTheme } from "@/lib/theme";
@@ -56,11 +57,12 @@ export function MessageComposer({ composer, onSend }: MessageComposerProps) {
 
 function CharacterCounter({ characterCount }: { characterCount: number }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isTooLong = characterCount > MAX_BODY_LENGTH;
   const values = { characterCount, limit: MAX_BODY_LENGTH };
   return (
-    <View style={styles.counter}>
-      {isTooLong && <ErrorText message={t("support.composer.tooLong")} style={styles.error} />}
+    <View style={[styles.counter, !isLargeText && styles.counterInset]}>
+      {isTooLong && <ErrorText message={t("support.composer.tooLong")} />}
       <Text
         isTabular
         variant="caption"
@@ -87,11 +89,11 @@ const styles = StyleSheet.create({
   },
   counter: {
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "flex-end",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
-    paddingHorizontal: sizes.touchTarget + spacing.lg,
   },
-  error: { flex: 1 },
+  counterInset: { paddingHorizontal: sizes.touchTarget + spacing.lg },
 });

@@ -1,17 +1,20 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
+import { Spinner } from "@/components/ui/spinner";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import type { ThreadItem } from "@/lib/support/thread-items";
 import type { OutboxMessage } from "@/lib/support/types";
-import { spacing, useTheme } from "@/lib/theme";
+import { spacing } from "@/lib/theme";
 
 import { ContactDetails } from "./contact-details";
 import { MessageRow } from "./message-row";
+import { SafetyNotice } from "./thread-notice";
 
 const ESTIMATED_ROW_HEIGHT = 96;
 
@@ -24,6 +27,7 @@ interface MessageListProps {
 
 export function MessageList({ ref, items, query, onEdit }: MessageListProps) {
   const refreshControl = useRefreshControl(query.refetch);
+  const isLargeText = useIsLargeText();
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -47,6 +51,7 @@ export function MessageList({ ref, items, query, onEdit }: MessageListProps) {
       onStartReached={loadOlderMessages}
       ListHeaderComponent={
         <View style={styles.header}>
+          {isLargeText && <SafetyNotice />}
           <ThreadStart query={query} />
         </View>
       }
@@ -57,10 +62,7 @@ export function MessageList({ ref, items, query, onEdit }: MessageListProps) {
 
 function ThreadStart({ query }: { query: SupportMessagesQuery }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t("common.loading")} color={colors.textSecondary} />;
-  }
+  if (query.isFetchingNextPage) return <Spinner color="textSecondary" />;
   if (query.isFetchNextPageError) {
     const action = { label: t("common.tryAgain"), onPress: query.fetchNextPage };
     return <Banner tone="warning" message={t("support.olderFailed")} action={action} />;
@@ -70,5 +72,5 @@ function ThreadStart({ query }: { query: SupportMessagesQuery }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  header: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { Image, type ImageSource } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -40,13 +40,27 @@ export function MessagePhoto({ message }: { message: SupportMessage | OutboxMess
 
   // A disk cache would keep the photo after sign-out.
   const imageProps = { source: getPhotoSource(message), cachePolicy: "memory" } as const;
-  const height = getThumbnailHeight(message.photo);
+  const thumbnailStyle = [
+    styles.thumbnail,
+    { height: getThumbnailHeight(message.photo), backgroundColor: colors.surface },
+  ];
+  // Unlike a download, a local file that failed to decode fails again.
+  if (hasFailed && !("id" in message)) {
+    return (
+      <View style={thumbnailStyle}>
+        <Icon name="image" color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          {t("support.photo.unreadable")}
+        </Text>
+      </View>
+    );
+  }
   return (
     <>
       <Touchable
         aria-label={t(hasFailed ? "support.photo.reload" : "support.photo.open")}
         onPress={() => (hasFailed ? setHasFailed(false) : setIsOpen(true))}
-        style={[styles.thumbnail, { height, backgroundColor: colors.surface }]}
+        style={thumbnailStyle}
       >
         <Icon name={hasFailed ? "refresh" : "image"} color="textSecondary" />
         {hasFailed ? (

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { OfflineBanner } from "@/components/offline-banner";
 import { Banner } from "@/components/ui/banner";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useIsOnline } from "@/lib/connectivity";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 
@@ -14,6 +15,7 @@ interface ThreadNoticeProps {
 export function ThreadNotice({ query, hasMessages }: ThreadNoticeProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   // Without content, the placeholder reports these states itself.
   const hasContent = hasMessages || query.data !== undefined;
 
@@ -22,5 +24,11 @@ export function ThreadNotice({ query, hasMessages }: ThreadNoticeProps) {
     const action = { label: t("common.tryAgain"), onPress: query.refetch };
     return <Banner tone="warning" message={t("support.refreshFailed")} action={action} />;
   }
+  return isLargeText ? null : <SafetyNotice />;
+}
+
+/** Fixed above the thread, except with large text, when it scrolls with the content. */
+export function SafetyNotice() {
+  const { t } = useTranslation();
   return <Banner icon="lock" message={t("support.safetyNotice")} />;
 }

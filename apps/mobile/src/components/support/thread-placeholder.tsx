@@ -5,10 +5,12 @@ import { QueryFallback } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { GroupedSection } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import { spacing } from "@/lib/theme";
 
 import { ContactDetails } from "./contact-details";
+import { SafetyNotice } from "./thread-notice";
 import { TopicRows, type TopicRowsProps } from "./topic-rows";
 
 interface ThreadPlaceholderProps extends TopicRowsProps {
@@ -18,8 +20,10 @@ interface ThreadPlaceholderProps extends TopicRowsProps {
 
 /** Replaces the list while it has no message: loading, failed, offline or empty. */
 export function ThreadPlaceholder(props: ThreadPlaceholderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {isLargeText && <SafetyNotice />}
       <PlaceholderContent {...props} />
     </ScrollView>
   );

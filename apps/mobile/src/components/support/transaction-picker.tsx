@@ -1,22 +1,35 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { QueryFallback } from "@/components/query-state";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Transaction } from "@/lib/api/types";
 import { formatRelativeDateTime } from "@/lib/dates";
 import { useHome } from "@/lib/queries/home";
 import {
   formatSignedAmount,
+  getStatusLabel,
   getTransactionIcon,
   getTransactionTitle,
 } from "@/lib/transactions/presentation";
 
 export function TransactionPicker({ onSelect }: { onSelect: (transaction: Transaction) => void }) {
   const { t } = useTranslation();
-  const transactions = useHome().data?.recentTransactions ?? [];
+  const home = useHome();
+  if (!home.data) {
+    return (
+      <QueryFallback
+        query={home}
+        errorTitle={t("support.transactions.loadFailed")}
+        skeleton={<SkeletonRows count={3} />}
+      />
+    );
+  }
+  const transactions = home.data.recentTransactions;
   if (transactions.length === 0) {
     return <EmptyState icon="bill" message={t("support.transactions.empty")} />;
   }
@@ -29,7 +42,7 @@ export function TransactionPicker({ onSelect }: { onSelect: (transaction: Transa
             key={transaction.id}
             leading={<Avatar icon={getTransactionIcon(transaction)} />}
             title={getTransactionTitle(transaction)}
-            subtitle={formatRelativeDateTime(transaction.createdAt)}
+            subtitle={`${getStatusLabel(transaction.status)} · ${formatRelativeDateTime(transaction.createdAt)}`}
             value={formatSignedAmount(transaction)}
             hasDivider={index < transactions.length - 1}
             onPress={() => onSelect(transaction)}

@@ -35,6 +35,7 @@ export const support = {
     label: "Attached photo",
     open: "View photo",
     title: "Photo",
+    unreadable: "Photo can’t be shown",
     reload: "Load photo again",
     tooLarge: "That photo is over 10 MB. Choose a smaller one.",
     tooManyPixels: "That photo is over 50 megapixels. Choose a smaller one.",
@@ -53,6 +54,7 @@ export const support = {
   },
   transactions: {
     hint: "For an older one, open its receipt and choose “Report a problem”.",
+    loadFailed: "We couldn’t load your transactions",
     empty: "You have no recent transactions. Tell us what happened in a message.",
   },
   delivery: {
