@@ -5,6 +5,7 @@ import {
   createApiClient,
   createCard,
   createUser,
+  dropNextResponse,
   expect,
   openApp,
   pressButton,
@@ -69,9 +70,7 @@ test("a deposit that times out at the provider succeeds later without a wallet c
 test("Try again after a lost response shows the first deposit's receipt", async ({ page }) => {
   const client = await openDepositConfirmation(page);
   await page.route(`${API_URL}/transactions?reference=*`, (route) => route.abort());
-  await page.route(`${API_URL}/deposits`, (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropNextResponse(page, "/deposits");
   await pressButton(page, "Deposit ₦2,000.00");
 
   await pressButton(page, "Try again");

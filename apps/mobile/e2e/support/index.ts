@@ -6,5 +6,6 @@ export * from "./capture-screen";
 export * from "./dev-routes";
 export { API_URL } from "./environment";
 export * from "./fixtures";
+export * from "./network";
 export * from "./operator";
 export * from "./seeded-logins";
