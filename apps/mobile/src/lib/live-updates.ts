@@ -1,6 +1,7 @@
 import { focusManager, type QueryClient } from "@tanstack/react-query";
 import { io } from "socket.io-client";
 
+import { invalidateStockQueries } from "./agents/queries";
 import type { Transaction, Wallet } from "./api/types";
 import { appConfig } from "./app-config";
 import { storeTransaction, storeWallet } from "./queries/cache-updates";
@@ -17,6 +18,7 @@ export function connectLiveUpdates(queryClient: QueryClient, accessToken: string
     reconnectionDelayMax: 30_000,
   });
 
+  socket.on("stock.moved", () => void invalidateStockQueries(queryClient));
   socket.on("wallet.updated", (wallet: Wallet) => storeWallet(queryClient, wallet));
   socket.on("transaction.updated", (transaction: Transaction) =>
     storeTransaction(queryClient, transaction),

@@ -11,3 +11,5 @@ export function applyMask(text: string, mask: Mask): string {
 export function createDigitMask(pattern: string): MaskArray {
   return [...pattern].map((character) => (character === "#" ? /\d/ : character));
 }
+
+export const SERIAL_MASK = createDigitMask("#### #### ####");

@@ -1,16 +1,30 @@
 import { Stack } from "expo-router";
 
 import { stackOptions } from "@/components/navigation/stack-options";
+import { useCurrentUser } from "@/lib/session/session";
 import { OutboxProvider } from "@/lib/support/outbox-provider";
 
 // Keeps the tabs under a screen opened by a link, so that Back has a destination.
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function AppLayout() {
+  const { role } = useCurrentUser();
   return (
     <OutboxProvider>
       <Stack screenOptions={stackOptions}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Protected guard={role !== "customer"} redirectTo="/">
+          <Stack.Screen name="stock" />
+          <Stack.Screen name="stock-movements" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === "agent"} redirectTo="/">
+          <Stack.Screen name="record-sale" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === "super_agent"} redirectTo="/">
+          <Stack.Screen name="agents/[id]" />
+          <Stack.Screen name="allocate" />
+          <Stack.Screen name="recall" />
+        </Stack.Protected>
       </Stack>
     </OutboxProvider>
   );

@@ -11,6 +11,7 @@ const DEPENDENT_QUERY_KEYS = [
   queryKeys.home,
   queryKeys.transactionList(),
   queryKeys.statistics(),
+  queryKeys.agentOverviews,
   queryKeys.beneficiaries,
 ];
 

@@ -53,7 +53,7 @@ export const errors = {
     SERIAL_INVALID: "That serial number isn’t right. Check each digit.",
     CARD_NOT_IN_STOCK: "This card isn’t in your stock.",
     CARD_ALREADY_SOLD: "This card has already been sold.",
-    INSUFFICIENT_STOCK: "Not enough cards: {{availableCount}} available.",
+    INSUFFICIENT_STOCK: "Not enough cards: {{availableCount, number}} available.",
     STOCK_CHANGED: "The stock has changed. Check the serial numbers again.",
 
     IMAGE_INVALID: "We couldn’t read that photo. Choose another.",

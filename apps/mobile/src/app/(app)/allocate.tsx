@@ -1,0 +1,54 @@
+import { router, Stack, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AgentPicker } from "@/components/agents/agent-picker";
+import { EmptyStock } from "@/components/agents/empty-stock";
+import { MovementScreen } from "@/components/agents/movement-screen";
+import { StockFallback } from "@/components/agents/stock-fallback";
+import { Screen } from "@/components/ui/screen";
+import { useAgent, useOwnStock } from "@/lib/agents/queries";
+import type { AgentSummary } from "@/lib/agents/types";
+import { useMovementForm } from "@/lib/agents/use-movement-form";
+
+export default function AllocateScreen() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Stack.Screen options={{ title: t("agents.allocation.title") }} />
+      <AllocationSteps />
+    </>
+  );
+}
+
+/** The form's state is held above both steps, so it carries over from one agent to the next. */
+function AllocationSteps() {
+  const { agentId } = useLocalSearchParams<{ agentId?: string }>();
+  const linkedAgent = useAgent(agentId).data;
+  const [pickedAgent, setPickedAgent] = useState<AgentSummary>();
+  const [suppliedAgentIds, setSuppliedAgentIds] = useState<string[]>([]);
+  const stock = useOwnStock();
+  const form = useMovementForm("allocation", stock.data?.items);
+  const agent = pickedAgent ?? linkedAgent;
+
+  function clearAgent() {
+    setPickedAgent(undefined);
+    router.setParams({ agentId: undefined });
+  }
+
+  if (!stock.data) return <StockFallback query={stock} />;
+  if (agent) {
+    const markSupplied = () => setSuppliedAgentIds((agentIds) => [...agentIds, agent.id]);
+    return (
+      <MovementScreen agent={agent} form={form} onMoved={markSupplied} onChangeAgent={clearAgent} />
+    );
+  }
+  if (stock.data.items.length === 0) {
+    return (
+      <Screen>
+        <EmptyStock holder="superAgent" />
+      </Screen>
+    );
+  }
+  return <AgentPicker suppliedAgentIds={suppliedAgentIds} onSelect={setPickedAgent} />;
+}

@@ -1,0 +1,16 @@
+import { Stack, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { MovementList } from "@/components/agents/movement-list";
+import { Screen } from "@/components/ui/screen";
+
+export default function StockMovementsScreen() {
+  const { t } = useTranslation();
+  const { agentId } = useLocalSearchParams<{ agentId?: string }>();
+  return (
+    <Screen isScrollable={false}>
+      <Stack.Screen options={{ title: t("agents.movements.title") }} />
+      <MovementList agentId={agentId} />
+    </Screen>
+  );
+}

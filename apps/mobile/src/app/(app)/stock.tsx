@@ -1,0 +1,41 @@
+import { Stack, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { AgentLoader } from "@/components/agents/agent-loader";
+import { StockFallback } from "@/components/agents/stock-fallback";
+import { StockList } from "@/components/agents/stock-list";
+import { useOwnStock } from "@/lib/agents/queries";
+import { useCurrentUser } from "@/lib/session/session";
+
+export default function StockScreen() {
+  const { t } = useTranslation();
+  const { agentId } = useLocalSearchParams<{ agentId?: string }>();
+  const isAgent = useCurrentUser().role === "agent";
+  const title = isAgent || agentId ? t("agents.stock.title") : t("agents.stock.unallocated");
+  return (
+    <>
+      <Stack.Screen options={{ title }} />
+      {agentId ? (
+        <AgentLoader agentId={agentId}>
+          {(agent, query) => (
+            <StockList
+              holder="groupMember"
+              agentId={agentId}
+              items={agent.stockItems}
+              query={query}
+            />
+          )}
+        </AgentLoader>
+      ) : (
+        <OwnStock isAgent={isAgent} />
+      )}
+    </>
+  );
+}
+
+function OwnStock({ isAgent }: { isAgent: boolean }) {
+  const query = useOwnStock();
+  if (!query.data) return <StockFallback query={query} />;
+  const holder = isAgent ? "agent" : "superAgent";
+  return <StockList holder={holder} items={query.data.items} query={query} />;
+}

@@ -1,0 +1,85 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StaleDataBanner } from "@/components/query-state";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useStockMovements } from "@/lib/agents/queries";
+import { describeMovement, formatCardsOfValue } from "@/lib/agents/stock";
+import type { Movement } from "@/lib/agents/types";
+import { formatDateTime, formatRelativeDateTime } from "@/lib/dates";
+import { useCurrentUser } from "@/lib/session/session";
+import { useClockValue } from "@/lib/use-clock-value";
+
+import { MovementRanges, MovementTotal } from "./movement-summary";
+import { PagedList } from "./paged-list";
+
+export function MovementList({ agentId }: { agentId: string | undefined }) {
+  const { t } = useTranslation();
+  const query = useStockMovements(agentId);
+  const [openMovement, setOpenMovement] = useState<Movement>();
+  return (
+    <>
+      <PagedList
+        testID="movement-list"
+        query={query}
+        header={<StaleDataBanner query={query} />}
+        emptyState={<EmptyState icon="history" message={t("agents.movements.empty")} />}
+        errorTitle={t("agents.movements.loadFailed")}
+        renderRow={(movement) => (
+          <MovementRow movement={movement} onPress={() => setOpenMovement(movement)} />
+        )}
+      />
+      {openMovement && (
+        <MovementDetailSheet movement={openMovement} onClose={() => setOpenMovement(undefined)} />
+      )}
+    </>
+  );
+}
+
+function MovementRow({ movement, onPress }: { movement: Movement; onPress(): void }) {
+  const { otherPartyName, status } = describeMovement(movement, useCurrentUser().id);
+  const time = useClockValue(() => formatRelativeDateTime(movement.createdAt));
+  const cards = formatCardsOfValue(movement.quantity, movement.denominationKobo);
+  const isRecall = movement.kind === "recall";
+  return (
+    <ListRow
+      title={otherPartyName}
+      subtitle={time}
+      leading={<Avatar icon={isRecall ? "undo" : "stock"} tone={isRecall ? "warning" : "accent"} />}
+      value={
+        <>
+          <Text variant="row" weight="semibold" isTabular>
+            {cards}
+          </Text>
+          <Text variant="caption" weight="medium" color={isRecall ? "warning" : "accent"}>
+            {status}
+          </Text>
+        </>
+      }
+      accessibilityLabel={[otherPartyName, time, cards, status].join(", ")}
+      hasDivider
+      onPress={onPress}
+    />
+  );
+}
+
+function MovementDetailSheet({ movement, onClose }: { movement: Movement; onClose(): void }) {
+  const { t } = useTranslation();
+  const { title } = describeMovement(movement, useCurrentUser().id);
+  return (
+    <Sheet
+      isOpen
+      title={title}
+      footer={<Button variant="secondary" label={t("common.done")} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <MovementTotal {...movement} />
+      <MovementRanges title={formatDateTime(movement.createdAt)} ranges={movement.serialRanges} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,123 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { OfflineBanner } from "@/components/offline-banner";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { SuccessMark } from "@/components/ui/success-mark";
+import { useAnnouncement } from "@/components/ui/use-announcement";
+import { getMovementErrorMessage } from "@/lib/agents/error-messages";
+import { formatCardCount } from "@/lib/agents/stock";
+import type { MovementKind, StockSelection } from "@/lib/agents/types";
+import { useMovement, type MovementAttempt } from "@/lib/agents/use-movement";
+import { useIsOnline } from "@/lib/connectivity";
+
+import { MovementRanges, MovementTotal } from "./movement-summary";
+
+interface MovementSheetProps {
+  kind: MovementKind;
+  agentName: string;
+  selection: StockSelection;
+  onMoved(): void;
+  onClose(): void;
+  onNextAgent?(): void;
+}
+
+/** Shows the exact serials of an allocation or a recall, before and after its confirmation. */
+export function MovementSheet(props: MovementSheetProps) {
+  const { kind, agentName: name, selection, onMoved, onClose } = props;
+  const { t } = useTranslation();
+  const attempt = useMovement(kind, selection, onMoved);
+  const { preview, mutation, isUnconfirmed } = attempt;
+  const completedTitle = mutation.isSuccess ? t(`agents.${kind}.completed`, { name }) : undefined;
+  const error = preview.error ?? mutation.error;
+  useAnnouncement(completedTitle);
+
+  function exitFlow() {
+    onClose();
+    router.back();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={completedTitle ?? t(`agents.${kind}.reviewTitle`, { name })}
+      // Another review after an unconfirmed attempt would select the next cards and move them too.
+      isDismissable={!mutation.isPending && !isUnconfirmed}
+      onClose={mutation.isSuccess ? exitFlow : onClose}
+      footer={
+        mutation.isSuccess ? (
+          <CompletionButtons onDone={exitFlow} onNextAgent={props.onNextAgent} />
+        ) : (
+          <ConfirmationButtons {...props} attempt={attempt} />
+        )
+      }
+    >
+      {mutation.isSuccess ? <SuccessMark /> : <OfflineBanner />}
+      {error && (
+        <Banner
+          tone="danger"
+          message={
+            isUnconfirmed ? t("agents.movement.unconfirmed") : getMovementErrorMessage(error, kind)
+          }
+        />
+      )}
+      <MovementTotal {...selection} />
+      {!preview.isError && (
+        <MovementRanges title={t(`agents.${kind}.ranges`)} ranges={preview.data?.serialRanges} />
+      )}
+    </Sheet>
+  );
+}
+
+function ConfirmationButtons(props: MovementSheetProps & { attempt: MovementAttempt }) {
+  const { kind, selection, onClose } = props;
+  const { preview, mutation, isUnconfirmed } = props.attempt;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  function openMovements() {
+    onClose();
+    router.replace(`/stock-movements?agentId=${selection.agentId}`);
+  }
+
+  if (props.attempt.isSelectionRefused) {
+    return <Button variant="secondary" label={t("common.change")} onPress={onClose} />;
+  }
+  if (preview.isError) {
+    return <Button label={t("common.tryAgain")} disabled={!isOnline} onPress={preview.refetch} />;
+  }
+  const cardCount = formatCardCount(selection.quantity);
+  return (
+    <>
+      {isUnconfirmed && (
+        <Button
+          variant="secondary"
+          label={t("agents.movement.checkMovements")}
+          onPress={openMovements}
+        />
+      )}
+      <Button
+        label={isUnconfirmed ? t("common.tryAgain") : t(`agents.${kind}.confirm`, { cardCount })}
+        isLoading={mutation.isPending}
+        disabled={!isOnline || !preview.data}
+        onPress={() => preview.data && mutation.mutate(preview.data.serialRanges)}
+      />
+    </>
+  );
+}
+
+function CompletionButtons({ onDone, onNextAgent }: { onDone(): void; onNextAgent?(): void }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        variant={onNextAgent ? "secondary" : "primary"}
+        label={t("common.done")}
+        onPress={onDone}
+      />
+      {onNextAgent && <Button label={t("agents.movement.nextAgent")} onPress={onNextAgent} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { NextPageStatus, QueryFallback } from "@/components/query-state";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { useRefreshStock } from "@/lib/agents/queries";
+import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
+import { sizes, spacing } from "@/lib/theme";
+
+interface PagedListProps<Item> {
+  testID: string;
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  header: ReactNode;
+  emptyState: ReactNode;
+  errorTitle: string;
+  renderRow(item: Item): ReactElement;
+}
+
+/** A virtualized list whose header scrolls with it and stays mounted in every state. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
+  const { testID, query, header, emptyState, errorTitle, renderRow } = props;
+  const refreshControl = useRefreshControl(useRefreshStock());
+  const requestNextPage = useNextPageRequest(query);
+  const fallback = (
+    <QueryFallback query={query} errorTitle={errorTitle} skeleton={<SkeletonRows />} />
+  );
+  return (
+    <LegendList
+      testID={testID}
+      data={query.data?.pages.flatMap((page) => page.items) ?? []}
+      renderItem={({ item }) => <View style={styles.padded}>{renderRow(item)}</View>}
+      // LegendList renders a mounted row again only if its item or extraData changes.
+      extraData={renderRow}
+      keyExtractor={(item) => item.id}
+      estimatedItemSize={sizes.row}
+      recycleItems
+      onEndReached={requestNextPage}
+      ListHeaderComponent={<View style={[styles.padded, styles.header]}>{header}</View>}
+      ListEmptyComponent={<View style={styles.padded}>{query.data ? emptyState : fallback}</View>}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponentStyle={styles.footer}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: spacing.screen },
+  header: { gap: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+});

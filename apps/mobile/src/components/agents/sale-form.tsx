@@ -1,0 +1,77 @@
+import { usePreventRemove } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { OfflineBanner } from "@/components/offline-banner";
+import { Button } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { useCardSale, type CardSale } from "@/lib/agents/use-card-sale";
+import { useIsOnline } from "@/lib/connectivity";
+
+import { SaleGuidance } from "./sale-guidance";
+import { SaleStatus } from "./sale-status";
+import { SerialField } from "./serial-field";
+import { SerialScanner } from "./serial-scanner";
+
+export function SaleForm() {
+  const { t } = useTranslation();
+  const sale = useCardSale();
+  const [isTyping, setIsTyping] = useState(false);
+  usePreventRemove(sale.step.name === "submitting");
+
+  const footer = (
+    <>
+      {!isTyping && (
+        <Button
+          variant="secondary"
+          label={t("agents.scanner.type")}
+          disabled={sale.isSelectionLocked}
+          onPress={() => setIsTyping(true)}
+        />
+      )}
+      <SaleButton sale={sale} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <OfflineBanner />
+      {isTyping ? (
+        <SerialField
+          autoFocus
+          label={t("agents.sale.serialLabel")}
+          value={sale.serialText}
+          onChangeText={sale.typeSerial}
+          onScanPress={() => setIsTyping(false)}
+        />
+      ) : (
+        <SerialScanner
+          isPaused={sale.isSelectionLocked}
+          onSerial={sale.scanSerial}
+          style={styles.scanner}
+        />
+      )}
+      <SaleStatus step={sale.step} />
+      <SaleGuidance step={sale.step} soldCards={sale.soldCards} />
+    </Screen>
+  );
+}
+
+function SaleButton({ sale }: { sale: CardSale }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const stepName = sale.step.name;
+  const isRetry = stepName === "checkFailed" || stepName === "unconfirmed";
+  return (
+    <Button
+      label={isRetry ? t("common.tryAgain") : t("agents.sale.title")}
+      isLoading={stepName === "submitting"}
+      disabled={!isOnline || !(isRetry || stepName === "ready")}
+      onPress={stepName === "checkFailed" ? sale.retryCheck : sale.submitSale}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { flexGrow: 1 },
+});

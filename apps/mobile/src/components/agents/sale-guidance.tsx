@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Text } from "@/components/ui/text";
+import { formatCardCount } from "@/lib/agents/stock";
+import type { CardSale } from "@/lib/agents/use-card-sale";
+import { formatNaira } from "@/lib/money";
+import { spacing, typography } from "@/lib/theme";
+
+/** What the agent does next. After several sales it adds their total, for a customer who buys many. */
+export function SaleGuidance({ step, soldCards }: Pick<CardSale, "step" | "soldCards">) {
+  const { t } = useTranslation();
+  if (step.name === "unconfirmed") {
+    return <Banner tone="danger" message={t("agents.sale.unconfirmed")} />;
+  }
+  const totalKobo = soldCards.reduce((total, { valueKobo }) => total + valueKobo, 0);
+  return (
+    <View style={styles.guidance}>
+      <Text variant="detail" color="textSecondary" align="center">
+        {(step.name === "ready" || step.name === "submitting") && t("agents.sale.collectCash")}
+        {step.name === "sold" && t("agents.sale.nextCard")}
+      </Text>
+      {step.name === "sold" && soldCards.length > 1 && (
+        <Text variant="detail" weight="medium" align="center">
+          {t("agents.sale.total", {
+            cardCount: formatCardCount(soldCards.length),
+            amount: formatNaira(totalKobo),
+          })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two lines are reserved, so that the camera above keeps its size from one step to the next.
+  guidance: { minHeight: 2 * typography.detail.lineHeight, paddingHorizontal: spacing.md },
+});

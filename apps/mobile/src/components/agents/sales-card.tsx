@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { MissingAmount } from "@/components/home/missing-amount";
+import { AmountText } from "@/components/ui/amount-text";
+import { BrandCard } from "@/components/ui/brand-card";
+import { Text } from "@/components/ui/text";
+import { formatCardCount } from "@/lib/agents/stock";
+import type { SalesTotal } from "@/lib/agents/types";
+import { formatDayAndMonth, getToday } from "@/lib/dates";
+import { spacing } from "@/lib/theme";
+import { useClockValue } from "@/lib/use-clock-value";
+
+interface SalesCardProps extends PropsWithChildren {
+  seller: "agent" | "group";
+  /** Undefined while loading and after a failure, which must never read as ₦0.00. */
+  sales: SalesTotal | undefined;
+  isLoading?: boolean;
+}
+
+export function SalesCard({ seller, sales, isLoading = false, children }: SalesCardProps) {
+  const { t } = useTranslation();
+  const today = useClockValue(getToday);
+  // Figures from the offline copy can be those of an earlier day.
+  const label =
+    sales && sales.saleDate < today
+      ? t(`agents.salesCard.${seller}.earlier`, { date: formatDayAndMonth(sales.saleDate) })
+      : t(`agents.salesCard.${seller}.today`);
+
+  return (
+    <BrandCard style={styles.card}>
+      <View accessible style={styles.figures}>
+        <Text variant="detail" color="onBrandSecondary">
+          {sales ? `${label} · ${formatCardCount(sales.cardCount)}` : label}
+        </Text>
+        {sales ? (
+          <AmountText amountKobo={sales.amountKobo} color="onBrand" testID="sales-today" />
+        ) : (
+          <MissingAmount isLoading={isLoading} />
+        )}
+      </View>
+      {children}
+    </BrandCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xl },
+  figures: { gap: 2 },
+});

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { TextField, type TextFieldProps } from "@/components/ui/text-field";
+import { parseSerial, SERIAL_LENGTH } from "@/lib/cards";
+import { removeNonDigits } from "@/lib/digits";
+import { getProblemMessage } from "@/lib/error-messages";
+import { SERIAL_MASK } from "@/lib/mask";
+import { spacing } from "@/lib/theme";
+
+interface SerialFieldProps extends TextFieldProps {
+  onScanPress(): void;
+}
+
+/** Reports a mistyped serial as soon as it has all its digits. */
+export function SerialField({ error, onScanPress, ...fieldProps }: SerialFieldProps) {
+  const { t } = useTranslation();
+  const isComplete = removeNonDigits(fieldProps.value).length >= SERIAL_LENGTH;
+  const problem = isComplete ? parseSerial(fieldProps.value).problem : undefined;
+  return (
+    <TextField
+      {...fieldProps}
+      error={error ?? getProblemMessage(problem)}
+      mask={SERIAL_MASK}
+      placeholder="0000 0000 0000"
+      inputMode="numeric"
+      autoComplete="off"
+      trailing={
+        <View style={styles.scanButton}>
+          <IconButton
+            icon="scan"
+            variant="plain"
+            label={t("agents.scanner.scan")}
+            onPress={onScanPress}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scanButton: { marginRight: -spacing.md },
+});

@@ -1,0 +1,61 @@
+import { groupDigits } from "@/lib/digits";
+import { i18n } from "@/lib/i18n";
+import { formatNaira, formatNairaShort } from "@/lib/money";
+
+import type { Movement, SerialRange, StockItem, StockLevel } from "./types";
+
+export function countCards(levels: readonly StockLevel[]): number {
+  return levels.reduce((total, { cardCount }) => total + cardCount, 0);
+}
+
+/** Serials have a fixed length, so their string order is their numeric order. */
+export function findItemBySerial(
+  items: readonly StockItem[],
+  serial: string,
+): StockItem | undefined {
+  return items.find(({ serialRanges }) =>
+    serialRanges.some((range) => range.firstSerial <= serial && serial <= range.lastSerial),
+  );
+}
+
+export function formatCardCount(count: number): string {
+  return i18n.t("agents.cardCount", { count });
+}
+
+export function formatStockTotal(levels: readonly StockLevel[]): string {
+  if (levels.length === 0) return i18n.t("agents.stock.none");
+  const valueKobo = levels.reduce(
+    (total, level) => total + level.cardCount * level.denominationKobo,
+    0,
+  );
+  return i18n.t("agents.stock.total", {
+    cardCount: formatCardCount(countCards(levels)),
+    amount: formatNaira(valueKobo),
+  });
+}
+
+/** Formats 50 cards of 50000 kobo as "50 × ₦500". */
+export function formatCardsOfValue(quantity: number, denominationKobo: number): string {
+  return i18n.t("agents.cardsOfValue", {
+    quantity,
+    denomination: formatNairaShort(denominationKobo),
+  });
+}
+
+export function formatSerialRange(range: SerialRange): string {
+  const firstSerial = groupDigits(range.firstSerial);
+  if (range.cardCount === 1) return firstSerial;
+  return i18n.t("agents.stock.range", { firstSerial, lastSerial: groupDigits(range.lastSerial) });
+}
+
+/** Words a movement from the side of `userId`, who is its agent or its super agent. */
+export function describeMovement(movement: Movement, userId: string) {
+  const isAgent = movement.agentId === userId;
+  const otherPartyName = isAgent ? movement.superAgentName : movement.agentName;
+  const suffix = isAgent ? "ForAgent" : "";
+  return {
+    otherPartyName,
+    status: i18n.t(`agents.${movement.kind}.status${suffix}`),
+    title: i18n.t(`agents.${movement.kind}.completed${suffix}`, { name: otherPartyName }),
+  };
+}

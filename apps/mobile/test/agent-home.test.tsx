@@ -1,0 +1,130 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  buildAgentHome,
+  buildMovement,
+  buildSalesTotal,
+  createAgentApi,
+} from "./support/agent-fixtures";
+import { failWithServerError, neverRespond } from "./support/fake-api";
+import { buildTransaction, buildWallet } from "./support/fixtures";
+import {
+  advanceTime,
+  emitLiveEvent,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "./support/render-app";
+
+test("Home shows today's sales and the latest sales", async () => {
+  const api = createAgentApi();
+  const recentSales = [buildTransaction({ type: "card_sale" })];
+  api.on("GET /agent/home", () => buildAgentHome({ recentSales }));
+
+  await renderApp({ api });
+
+  expect(await screen.findByText("Today’s sales · 14 cards")).toBeVisible();
+  expect(screen.getByTestId("sales-today")).toHaveTextContent("₦21,500.00");
+  expect(screen.getByText("2701 0004 4191")).toBeVisible();
+});
+
+test("only a low denomination has the low-stock mark", async () => {
+  await renderApp({ api: createAgentApi() });
+
+  expect(await screen.findByRole("button", { name: "₦500, 1,200 cards" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "₦5,000, 2, Low stock" })).toBeVisible();
+});
+
+test("an agent without cards is told whom to ask", async () => {
+  const api = createAgentApi();
+  api.on("GET /agent/home", () => buildAgentHome({ stockLevels: [] }));
+
+  await renderApp({ api });
+
+  expect(await screen.findByText(/Ask your super agent/)).toBeVisible();
+});
+
+test("a failed request shows an error and never ₦0.00", async () => {
+  const api = createAgentApi();
+  api.on("GET /agent/home", failWithServerError);
+  await renderApp({ api });
+
+  await advanceTime(2000);
+
+  expect(await screen.findByText("We couldn’t load your sales")).toBeVisible();
+  expect(screen.queryByTestId("sales-today")).toBeNull();
+});
+
+test("Home paints from the saved copy after a restart", async () => {
+  const app = await renderApp({ api: createAgentApi() });
+  await screen.findByTestId("sales-today");
+  app.api.on("GET /agent/home", neverRespond);
+
+  await app.restart();
+
+  expect(await screen.findByTestId("sales-today")).toHaveTextContent("₦21,500.00");
+});
+
+test("sales of an earlier day are labelled with their date", async () => {
+  const api = createAgentApi();
+  const salesToday = buildSalesTotal({ saleDate: "2025-03-04" });
+  api.on("GET /agent/home", () => buildAgentHome({ salesToday }));
+
+  await renderApp({ api });
+
+  expect(await screen.findByText("Sales on 4 Mar · 14 cards")).toBeVisible();
+});
+
+test("Record sale is disabled offline", async () => {
+  await renderApp({ api: createAgentApi() });
+  await screen.findByTestId("sales-today");
+
+  await setOnline(false);
+
+  expect(screen.getByText(/^Offline — last updated/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Record sale" })).toBeDisabled();
+});
+
+test("Record sale is disabled for a frozen account", async () => {
+  const api = createAgentApi();
+  api.home.wallet = buildWallet({ status: "frozen" });
+
+  await renderApp({ api });
+
+  expect(await screen.findByText(/Your account is frozen/)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Record sale" })).toBeDisabled();
+});
+
+test("a stock movement event refreshes the stock", async () => {
+  const { api } = await renderApp({ api: createAgentApi() });
+  await screen.findByTestId("sales-today");
+  const stockLevels = [{ denominationKobo: 50_000, cardCount: 0, isLow: true }];
+  api.on("GET /agent/home", () => buildAgentHome({ stockLevels }));
+
+  await emitLiveEvent("stock.moved", buildMovement({ kind: "recall" }));
+
+  expect(await screen.findByRole("button", { name: "₦500, 0, Sold out" })).toBeVisible();
+});
+
+test("See serials lists the ranges in stock", async () => {
+  await renderApp({ api: createAgentApi() });
+  await screen.findByTestId("sales-today");
+
+  await pressButton("See serials");
+
+  expect(await screen.findByText("2701 0004 4188 – 2701 0004 4196")).toBeVisible();
+});
+
+test.each([
+  ["customer", "/record-sale"],
+  ["customer", "/stock"],
+  ["customer", "/stock-movements"],
+  ["agent", "/allocate"],
+  ["agent", "/recall"],
+  ["agent", "/agents/agent-2"],
+  ["super_agent", "/record-sale"],
+] as const)("role %s is redirected from %s to Home", async (role, url) => {
+  const app = await renderApp({ role, url });
+
+  expect(app.getPathname()).toBe("/");
+});

@@ -1,0 +1,246 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { createAgentApi } from "./support/agent-fixtures";
+import { emitAppState } from "./support/app-state";
+import {
+  failWithNetworkError,
+  neverRespond,
+  refuse,
+  type RecordedRequest,
+} from "./support/fake-api";
+import { createFakeDevice } from "./support/fake-device";
+import { buildTransaction } from "./support/fixtures";
+import { advanceTime, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+
+const FIRST_SERIAL = "270100000008";
+const SECOND_SERIAL = "270100000016";
+
+function respondWithCard({ pathParameters }: RecordedRequest) {
+  return { serial: pathParameters.serial, valueKobo: 50_000 };
+}
+
+function respondWithSale() {
+  return buildTransaction({ type: "card_sale", amountKobo: 50_000 });
+}
+
+function renderSaleScreen(device = createFakeDevice()) {
+  const api = createAgentApi();
+  api.on("GET /agent/cards/{serial}", respondWithCard);
+  api.on("POST /agent/sales", respondWithSale);
+  return renderApp({ api, device, url: "/record-sale" });
+}
+
+function scanBarcode(barcode: string) {
+  return fillField("Simulated barcode", barcode);
+}
+
+async function sellCard(serial: string) {
+  await scanBarcode(serial);
+  await pressButton("Record sale");
+  await screen.findByText("₦500 card sold");
+}
+
+describe("scanning", () => {
+  test("a scan shows the card's value and sells nothing", async () => {
+    const { api } = await renderSaleScreen();
+
+    await scanBarcode(FIRST_SERIAL);
+
+    expect(await screen.findByText("₦500.00")).toBeVisible();
+    expect(screen.getByText("Serial 2701 0000 0008 · in your stock")).toBeVisible();
+    expect(api.getRequests("POST /agent/sales")).toHaveLength(0);
+  });
+
+  test("five barcode callbacks give one check and one sale", async () => {
+    const { api } = await renderSaleScreen();
+    for (let frameIndex = 0; frameIndex < 4; frameIndex++) await scanBarcode(FIRST_SERIAL);
+
+    await sellCard(FIRST_SERIAL);
+
+    expect(api.getRequests("GET /agent/cards/{serial}")).toHaveLength(1);
+    expect(api.getRequests("POST /agent/sales")).toHaveLength(1);
+  });
+
+  test("each sale takes one scan and one tap, and has its own reference", async () => {
+    const { api } = await renderSaleScreen();
+
+    await sellCard(FIRST_SERIAL);
+    await sellCard(SECOND_SERIAL);
+
+    const [first, second] = api.getRequests("POST /agent/sales").map(({ body }) => body);
+    expect([first.serial, second.serial]).toEqual([FIRST_SERIAL, SECOND_SERIAL]);
+    expect(second.reference).not.toBe(first.reference);
+    expect(screen.getByText("2 cards sold so far · ₦1,000.00")).toBeVisible();
+  });
+
+  test("the card just sold raises no error when the camera reads it again", async () => {
+    const { api } = await renderSaleScreen();
+    await sellCard(FIRST_SERIAL);
+    api.on("GET /agent/cards/{serial}", () => refuse("CARD_ALREADY_SOLD"));
+    await advanceTime(10_000);
+
+    await scanBarcode(FIRST_SERIAL);
+    await advanceTime(100);
+
+    expect(screen.getByText("₦500 card sold")).toBeVisible();
+  });
+
+  test("a foreign barcode is reported and keeps the selected card", async () => {
+    await renderSaleScreen();
+    await scanBarcode(FIRST_SERIAL);
+
+    await scanBarcode("PARCEL-4471");
+
+    expect(screen.getByText("That isn’t a Kaadi card barcode")).toBeVisible();
+    expect(await screen.findByText("Serial 2701 0000 0008 · in your stock")).toBeVisible();
+  });
+
+  test("the torch button turns the torch on", async () => {
+    await renderSaleScreen();
+
+    await pressButton("Turn on the torch");
+
+    expect(screen.getByTestId("scanner-torch-on")).toBeVisible();
+  });
+});
+
+describe("typing", () => {
+  test("a typed serial is sold, and the field is cleared for the next card", async () => {
+    const { api } = await renderSaleScreen();
+    await pressButton("Type the serial number");
+    await fillField("Serial number", "2701-0000-0008 ");
+
+    await pressButton("Record sale");
+
+    await screen.findByText("₦500 card sold");
+    expect(api.getRequests("POST /agent/sales")[0].body.serial).toBe(FIRST_SERIAL);
+    expect(screen.getByLabelText("Serial number")).toHaveDisplayValue("");
+  });
+
+  test("a mistyped serial gets its message without a request", async () => {
+    const { api } = await renderSaleScreen();
+    await pressButton("Type the serial number");
+
+    await fillField("Serial number", "270100000018");
+
+    expect(screen.getByText("That serial number isn’t right. Check each digit.")).toBeVisible();
+    expect(api.getRequests("GET /agent/cards/{serial}")).toHaveLength(0);
+  });
+});
+
+describe("failures", () => {
+  test.each([
+    ["CARD_NOT_IN_STOCK", "This card isn’t in your stock."],
+    ["CARD_ALREADY_SOLD", "This card has already been sold."],
+    ["CARD_VOID", "This card was cancelled. Don’t sell it; return it to your super agent."],
+  ] as const)("%s has its own message and blocks the sale", async (code, expectedMessage) => {
+    const { api } = await renderSaleScreen();
+    api.on("GET /agent/cards/{serial}", () => refuse(code));
+
+    await scanBarcode(FIRST_SERIAL);
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Record sale" })).toBeDisabled();
+  });
+
+  test("a failed check can be repeated without another scan", async () => {
+    const { api } = await renderSaleScreen();
+    api.on("GET /agent/cards/{serial}", failWithNetworkError);
+    await scanBarcode(FIRST_SERIAL);
+    await screen.findByText(/We couldn’t reach Kaadi/);
+    api.on("GET /agent/cards/{serial}", respondWithCard);
+
+    await pressButton("Try again");
+
+    expect(await screen.findByText("₦500.00")).toBeVisible();
+  });
+
+  test("a lost response is retried with the same request, whatever is scanned meanwhile", async () => {
+    const { api } = await renderSaleScreen();
+    api.on("POST /agent/sales", failWithNetworkError);
+    await scanBarcode(FIRST_SERIAL);
+    await pressButton("Record sale");
+    await screen.findByText(/We couldn’t confirm this sale/);
+    await scanBarcode(SECOND_SERIAL);
+    api.on("POST /agent/sales", respondWithSale);
+
+    await pressButton("Try again");
+
+    await screen.findByText("₦500 card sold");
+    const [firstRequest, retry] = api.getRequests("POST /agent/sales");
+    expect(retry.body).toEqual(firstRequest.body);
+  });
+
+  test("two taps in one frame send one reference", async () => {
+    const { api } = await renderSaleScreen();
+    await scanBarcode(FIRST_SERIAL);
+    const button = await screen.findByRole("button", { name: "Record sale", disabled: false });
+
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
+
+    await screen.findByText("₦500 card sold");
+    const references = api.getRequests("POST /agent/sales").map(({ body }) => body.reference);
+    expect(new Set(references).size).toBe(1);
+  });
+
+  test("the screen cannot be closed while the sale is being sent", async () => {
+    const app = await renderSaleScreen();
+    app.api.on("POST /agent/sales", neverRespond);
+    await scanBarcode(FIRST_SERIAL);
+    await pressButton("Record sale");
+    await screen.findByRole("button", { name: "Record sale", busy: true });
+
+    await act(() => router.back());
+
+    expect(app.getPathname()).toBe("/record-sale");
+  });
+
+  test("a checked card cannot be sold offline", async () => {
+    await renderSaleScreen();
+    await scanBarcode(FIRST_SERIAL);
+    await screen.findByText("₦500.00");
+
+    await setOnline(false);
+
+    expect(screen.getByRole("button", { name: "Record sale" })).toBeDisabled();
+  });
+});
+
+describe("camera permission", () => {
+  test("the scanner starts once the permission is granted", async () => {
+    const device = createFakeDevice();
+    device.camera.getPermission.mockResolvedValue("requestable");
+    await renderSaleScreen(device);
+
+    await pressButton("Turn on the camera");
+
+    expect(await screen.findByLabelText("Simulated barcode")).toBeVisible();
+  });
+
+  test("a blocked permission offers Settings and typing", async () => {
+    const device = createFakeDevice();
+    device.camera.getPermission.mockResolvedValue("blocked");
+    await renderSaleScreen(device);
+
+    await pressButton("Open Settings");
+
+    expect(device.openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole("button", { name: "Type the serial number" })).toBeEnabled();
+  });
+
+  test("a permission granted in Settings applies on return to the app", async () => {
+    const device = createFakeDevice();
+    device.camera.getPermission.mockResolvedValueOnce("blocked");
+    await renderSaleScreen(device);
+    await screen.findByRole("button", { name: "Open Settings" });
+
+    await act(() => emitAppState("background"));
+    await act(() => emitAppState("active"));
+
+    expect(await screen.findByLabelText("Simulated barcode")).toBeVisible();
+  });
+});

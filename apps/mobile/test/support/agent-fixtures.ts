@@ -1,0 +1,96 @@
+import type { AgentDetail, Movement, SalesTotal, StockItem } from "@/lib/agents/types";
+import type { Schemas } from "@/lib/api/types";
+import { getToday } from "@/lib/dates";
+
+import { createFakeApi } from "./fake-api";
+import { buildUser } from "./fixtures";
+
+export const FIRST_TEN_CARDS = {
+  firstSerial: "270100000008",
+  lastSerial: "270100000099",
+  cardCount: 10,
+};
+
+const SMALL_CARDS: StockItem = {
+  denominationKobo: 50_000,
+  cardCount: 1200,
+  isLow: false,
+  serialRanges: [{ firstSerial: "270100000008", lastSerial: "270100011997", cardCount: 1200 }],
+};
+
+const LARGE_CARDS: StockItem = {
+  denominationKobo: 500_000,
+  cardCount: 2,
+  isLow: true,
+  serialRanges: [{ firstSerial: "270100044188", lastSerial: "270100044196", cardCount: 2 }],
+};
+
+export const STOCK_ITEMS = [SMALL_CARDS, LARGE_CARDS];
+
+export function buildSalesTotal(overrides: Partial<SalesTotal> = {}): SalesTotal {
+  return { saleDate: getToday(), cardCount: 14, amountKobo: 2_150_000, ...overrides };
+}
+
+type AgentHome = Schemas["AgentHomeResponse"];
+
+export function buildAgentHome(overrides: Partial<AgentHome> = {}): AgentHome {
+  return { salesToday: buildSalesTotal(), stockLevels: STOCK_ITEMS, recentSales: [], ...overrides };
+}
+
+export function buildAgent(overrides: Partial<AgentDetail> = {}): AgentDetail {
+  return {
+    id: "agent-1",
+    name: "Bisi Afolabi",
+    phone: "+2348030000005",
+    isFrozen: false,
+    stock: { cardCount: 1202, isLow: false },
+    stockItems: STOCK_ITEMS,
+    salesToday: buildSalesTotal(),
+    ...overrides,
+  };
+}
+
+export function buildMovement(overrides: Partial<Movement> = {}): Movement {
+  return {
+    id: "movement-1",
+    reference: "reference-1",
+    kind: "allocation",
+    agentId: "agent-1",
+    agentName: "Bisi Afolabi",
+    superAgentName: "Hauwa Yusuf",
+    denominationKobo: 50_000,
+    quantity: 10,
+    serialRanges: [FIRST_TEN_CARDS],
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function createAgentApi() {
+  const api = createFakeApi();
+  api.home.user = buildUser({ id: "agent-1", role: "agent", fullName: "Bisi Afolabi" });
+  api.on("GET /agent/home", () => buildAgentHome());
+  api.on("GET /stock", () => ({ items: STOCK_ITEMS }));
+  return api;
+}
+
+export function createSuperAgentApi() {
+  const api = createFakeApi();
+  const agents = [
+    buildAgent(),
+    buildAgent({ id: "agent-2", name: "Sani Danjuma", stock: { cardCount: 6, isLow: true } }),
+  ];
+  api.home.user = buildUser({ role: "super_agent", fullName: "Hauwa Yusuf" });
+  api.on("GET /superagent/home", () => ({
+    salesToday: buildSalesTotal({ cardCount: 212, amountKobo: 34_800_000 }),
+    stockLevels: STOCK_ITEMS,
+    agentCount: agents.length,
+  }));
+  api.on("GET /superagent/agents", ({ query }) => ({
+    items: agents.filter(({ name }) => name.includes(query.search)),
+    nextCursor: null,
+  }));
+  api.on("GET /superagent/agents/{id}", () => buildAgent());
+  api.on("GET /stock", () => ({ items: STOCK_ITEMS }));
+  return api;
+}
