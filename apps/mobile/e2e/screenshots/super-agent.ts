@@ -1,0 +1,154 @@
+import {
+  API_URL,
+  captureScreen,
+  createApiClient,
+  createUser,
+  expect,
+  openApp,
+  pressButton,
+  runOperatorCommand,
+  signInSeededUser,
+  test,
+} from "../support";
+import { createGroup } from "../support/agents";
+
+const LONG_NAME = "Ọláolúwa Chukwuemeka Adébáyọ̀-Okonkwo Jnr";
+
+test("super agent Home and agent detail", async ({ page, context }) => {
+  await openApp(page, await signInSeededUser("super_agent"));
+  await expect(page.getByText("in stock").first()).toBeVisible();
+  await captureScreen(page, "group-home");
+
+  await page.getByRole("searchbox").fill("Zzz");
+  await expect(page.getByText("No agent matches")).toBeVisible();
+  await captureScreen(page, "group-search-empty");
+  await pressButton(page, "Show all agents");
+
+  await context.setOffline(true);
+  await expect(page.getByText("Offline — last updated")).toBeVisible();
+  await captureScreen(page, "group-home-offline");
+  await context.setOffline(false);
+
+  await page.getByText("in stock").first().click();
+  await expect(page.getByRole("button", { name: "Recall cards" })).toBeEnabled();
+  await captureScreen(page, "group-agent");
+});
+
+test("super agent without agents or cards", async ({ page }) => {
+  await openApp(page, await createUser({ role: "super_agent", fullName: LONG_NAME }));
+  await expect(page.getByText("You have no agents yet")).toBeVisible();
+  await captureScreen(page, "group-home-empty");
+
+  await pressButton(page, "Allocate cards, 0 left");
+  await expect(page.getByText("You have no cards to allocate")).toBeVisible();
+  await captureScreen(page, "allocate-empty");
+});
+
+test("super agent Home while loading and after a failure", async ({ page }) => {
+  const failure = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/superagent/**`, (route) =>
+    failure.promise.then(() => route.abort()),
+  );
+  await openApp(page, await createUser({ role: "super_agent" }));
+  await expect(page.getByText("Group sales today")).toBeVisible();
+  await captureScreen(page, "group-home-loading");
+
+  failure.resolve();
+  await expect(page.getByText("We couldn’t load your agents")).toBeVisible();
+  await captureScreen(page, "group-home-error");
+});
+
+test("frozen agent", async ({ page }) => {
+  const superAgent = await createUser({ role: "super_agent" });
+  const agent = await createUser({
+    role: "agent",
+    superAgentId: superAgent.id,
+    fullName: LONG_NAME,
+  });
+  await runOperatorCommand("accounts", "freeze", agent.phone, "--reason=Phone stolen");
+  await openApp(page, superAgent, `/agents/${agent.id}`);
+  await expect(page.getByText("This agent’s account is frozen")).toBeVisible();
+  await captureScreen(page, "group-agent-frozen");
+});
+
+test("allocation form", async ({ page }) => {
+  await openApp(page, await signInSeededUser("super_agent"), "/allocate");
+  const firstAgent = page.getByRole("button", { name: "in stock" }).first();
+  await expect(firstAgent).toBeVisible();
+  await captureScreen(page, "allocate-agents");
+
+  await firstAgent.click();
+  await page.getByRole("radio").first().click();
+  await pressButton(page, "50");
+  await captureScreen(page, "allocate-form");
+
+  await page.getByLabel("Number of cards").fill("9999");
+  await pressButton(page, "Review serials");
+  await captureScreen(page, "allocate-too-few-cards");
+
+  await pressButton(page, "Scan the barcode");
+  await captureScreen(page, "allocate-scanner");
+});
+
+test("allocation confirmation", async ({ page }) => {
+  const { superAgent, agent, addCards } = await createGroup();
+  await addCards("issued", 30);
+  await addCards("allocated", 5);
+  await addCards("issued", 100);
+  await openApp(page, superAgent, `/allocate?agentId=${agent.id}`);
+  await pressButton(page, "50");
+  await pressButton(page, "Review serials");
+  await expect(page.getByText("30 cards")).toBeVisible();
+  await captureScreen(page, "allocate-review");
+
+  const failure = Promise.withResolvers<void>();
+  await page.route(
+    `${API_URL}/superagent/allocations`,
+    (route) => failure.promise.then(() => route.abort()),
+    { times: 1 },
+  );
+  await pressButton(page, "Allocate 50 cards");
+  await captureScreen(page, "allocate-submitting");
+
+  failure.resolve();
+  await expect(page.getByText("We couldn’t confirm this")).toBeVisible();
+  await captureScreen(page, "allocate-unconfirmed");
+
+  await pressButton(page, "Try again");
+  await expect(page.getByText("Allocated to Ifeanyi Eze")).toBeVisible();
+  await captureScreen(page, "allocate-success");
+});
+
+test("recall", async ({ page }) => {
+  const { superAgent, agent, addCards } = await createGroup();
+  const cards = await addCards("allocated", 24);
+  await openApp(page, superAgent, `/recall?agentId=${agent.id}`);
+  await pressButton(page, "10");
+  await captureScreen(page, "recall-form");
+
+  await pressButton(page, "Review serials");
+  await expect(page.getByRole("button", { name: "Recall 10 cards" })).toBeEnabled();
+  const body = { reference: crypto.randomUUID(), serial: cards[1].serial };
+  await createApiClient(agent).POST("/agent/sales", { body });
+  await pressButton(page, "Recall 10 cards");
+  await expect(page.getByText("9 cards")).toBeVisible();
+  await captureScreen(page, "recall-stock-changed");
+
+  await pressButton(page, "Recall 10 cards");
+  await expect(page.getByText("Recalled from Ifeanyi Eze")).toBeVisible();
+  await captureScreen(page, "recall-success");
+});
+
+test("unallocated stock and its movements", async ({ page }) => {
+  await openApp(page, await signInSeededUser("super_agent"), "/stock");
+  await expect(page.getByText("Allocations and recalls")).toBeVisible();
+  await captureScreen(page, "group-stock");
+
+  await pressButton(page, /^Stock movements/);
+  const firstAllocation = page.getByRole("button", { name: /Allocated$/ }).first();
+  await expect(firstAllocation).toBeVisible();
+  await captureScreen(page, "group-stock-movements");
+
+  await firstAllocation.click();
+  await captureScreen(page, "group-stock-movement");
+});
