@@ -106,7 +106,7 @@ describe("scanning", () => {
 });
 
 describe("typing", () => {
-  test("a typed serial is sold, and the field is cleared for the next card", async () => {
+  test("a typed serial is sold, and its prefix stays for the next card", async () => {
     const { api } = await renderSaleScreen();
     await pressButton("Type the serial number");
     await fillField("Serial number", "2701-0000-0008 ");
@@ -115,7 +115,16 @@ describe("typing", () => {
 
     await screen.findByText("₦500 card sold");
     expect(api.getRequests("POST /agent/sales")[0].body.serial).toBe(FIRST_SERIAL);
-    expect(screen.getByLabelText("Serial number")).toHaveDisplayValue("");
+    expect(screen.getByLabelText("Serial number")).toHaveDisplayValue("2701 0000");
+  });
+
+  test("a prefix from the stock leaves four digits to type", async () => {
+    await renderSaleScreen();
+    await pressButton("Type the serial number");
+
+    await pressButton("2701 0004 …");
+
+    expect(screen.getByLabelText("Serial number")).toHaveDisplayValue("2701 0004");
   });
 
   test("a mistyped serial gets its message without a request", async () => {

@@ -106,6 +106,13 @@ test("sales that cannot be recorded", async ({ page, context }) => {
   await captureScreen(page, "sale-offline");
 });
 
+test("typing a serial", async ({ page }) => {
+  await openApp(page, await signInSeededUser("agent"), "/record-sale");
+  await pressButton(page, "Type the serial number");
+  await page.getByRole("button", { name: "…" }).first().click();
+  await captureScreen(page, "sale-typing");
+});
+
 test("camera permission denied", async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem("preview.cameraPermission", "blocked"));
   await openApp(page, (await createGroup()).agent, "/record-sale");

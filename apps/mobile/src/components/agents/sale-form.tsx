@@ -10,8 +10,8 @@ import { useCardSale, type CardSale } from "@/lib/agents/use-card-sale";
 import { useIsOnline } from "@/lib/connectivity";
 
 import { SaleGuidance } from "./sale-guidance";
+import { SaleSerialField } from "./sale-serial-field";
 import { SaleStatus } from "./sale-status";
-import { SerialField } from "./serial-field";
 import { SerialScanner } from "./serial-scanner";
 
 export function SaleForm() {
@@ -37,13 +37,7 @@ export function SaleForm() {
     <Screen footer={footer}>
       <OfflineBanner />
       {isTyping ? (
-        <SerialField
-          autoFocus
-          label={t("agents.sale.serialLabel")}
-          value={sale.serialText}
-          onChangeText={sale.typeSerial}
-          onScanPress={() => setIsTyping(false)}
-        />
+        <SaleSerialField sale={sale} onScanPress={() => setIsTyping(false)} />
       ) : (
         <SerialScanner
           isPaused={sale.isSelectionLocked}

@@ -4,6 +4,8 @@ import { formatNaira, formatNairaShort } from "@/lib/money";
 
 import type { Movement, SerialRange, StockItem, StockLevel } from "./types";
 
+const SERIAL_PREFIX_LENGTH = 8;
+
 export function countCards(levels: readonly StockLevel[]): number {
   return levels.reduce((total, { cardCount }) => total + cardCount, 0);
 }
@@ -16,6 +18,18 @@ export function findItemBySerial(
   return items.find(({ serialRanges }) =>
     serialRanges.some((range) => range.firstSerial <= serial && serial <= range.lastSerial),
   );
+}
+
+/** Returns the leading digits that 1,000 consecutive serials share. */
+export function getSerialPrefix(serial: string): string {
+  return serial.slice(0, SERIAL_PREFIX_LENGTH);
+}
+
+/** Lists the distinct prefixes of the first and last serial of each range. */
+export function listSerialPrefixes(items: readonly StockItem[]): string[] {
+  const ranges = items.flatMap(({ serialRanges }) => serialRanges);
+  const serials = ranges.flatMap(({ firstSerial, lastSerial }) => [firstSerial, lastSerial]);
+  return [...new Set(serials.map(getSerialPrefix))];
 }
 
 export function formatCardCount(count: number): string {

@@ -10,6 +10,7 @@ import { storeTransaction } from "@/lib/queries/cache-updates";
 import { queryKeys } from "@/lib/queries/keys";
 
 import { getSaleErrorMessage } from "./error-messages";
+import { getSerialPrefix } from "./stock";
 
 type SaleRequest = Schemas["SaleRequest"];
 export type SellableCard = Schemas["SellableCardResponse"];
@@ -97,7 +98,8 @@ export function useCardSale() {
     mutation.mutate(request, {
       onSuccess: ({ amountKobo }) => {
         setSoldCards([...soldCards, { serial: request.serial, valueKobo: amountKobo }]);
-        setSerialText("");
+        // The next card usually comes from the same pack.
+        setSerialText(getSerialPrefix(request.serial));
       },
     });
   }

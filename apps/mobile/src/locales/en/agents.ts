@@ -74,6 +74,7 @@ export const agents = {
     title: "Record sale",
     serialLabel: "Serial number",
     serial: "Serial {{serial}}",
+    serialPrefix: "{{prefix}} …",
     serialInStock: "Serial {{serial}} · in your stock",
     idleTitle: "No card yet",
     idleDetail: "The serial is under the barcode",
