@@ -23,7 +23,7 @@ describe("Home", () => {
   test("lists each agent with stock and sales", async () => {
     await renderHome();
 
-    const name = "Sani Danjuma, 6 cards in stock, ₦21,500.00, Low stock";
+    const name = /Sani Danjuma.*6 cards in stock.*₦21,500.00.*Low stock/;
     expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
   });
 
@@ -95,7 +95,7 @@ describe("Home", () => {
   test("opens an agent from the row", async () => {
     const app = await renderHome();
 
-    await pressListRow("agent-list", /^Bisi Afolabi/);
+    await pressListRow("agent-list", /Bisi Afolabi/);
 
     expect(app.getPathname()).toBe("/agents/agent-1");
     expect(await screen.findByRole("button", { name: "₦5,000, 2, Low stock" })).toBeVisible();

@@ -38,7 +38,7 @@ test("agent without cards", async ({ page }) => {
   await captureScreen(page, "agent-stock-empty");
 
   await pressButton(page, /^Stock movements/);
-  await expect(page.getByText("No cards have been allocated")).toBeVisible();
+  await expect(page.getByText("You haven’t received any cards")).toBeVisible();
   await captureScreen(page, "agent-stock-movements-empty");
 });
 

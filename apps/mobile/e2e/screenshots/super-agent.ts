@@ -98,7 +98,7 @@ test("allocation confirmation", async ({ page }) => {
   await openApp(page, superAgent, `/allocate?agentId=${agent.id}`);
   await pressButton(page, "50");
   await pressButton(page, "Review serials");
-  await expect(page.getByText("30 cards")).toBeVisible();
+  await expect(page.getByText("30 cards", { exact: true })).toBeVisible();
   await captureScreen(page, "allocate-review");
 
   const failure = Promise.withResolvers<void>();

@@ -90,7 +90,9 @@ export function createSuperAgentApi() {
     items: agents.filter(({ name }) => name.includes(query.search)),
     nextCursor: null,
   }));
-  api.on("GET /superagent/agents/{id}", () => buildAgent());
+  api.on("GET /superagent/agents/{id}", ({ pathParameters }) =>
+    agents.find(({ id }) => id === pathParameters.id),
+  );
   api.on("GET /stock", () => ({ items: STOCK_ITEMS }));
   return api;
 }

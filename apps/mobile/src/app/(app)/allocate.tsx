@@ -24,12 +24,11 @@ export default function AllocateScreen() {
 /** The form's state is held above both steps, so it carries over from one agent to the next. */
 function AllocationSteps() {
   const { agentId } = useLocalSearchParams<{ agentId?: string }>();
-  const linkedAgent = useAgent(agentId).data;
   const [pickedAgent, setPickedAgent] = useState<AgentSummary>();
   const [suppliedAgentIds, setSuppliedAgentIds] = useState<string[]>([]);
   const stock = useOwnStock();
   const form = useMovementForm("allocation", stock.data?.items);
-  const agent = pickedAgent ?? linkedAgent;
+  const agent = useAgent(pickedAgent?.id ?? agentId).data ?? pickedAgent;
 
   function clearAgent() {
     setPickedAgent(undefined);

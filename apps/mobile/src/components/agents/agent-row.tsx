@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { formatAgentStock } from "@/lib/agents/stock";
 import type { AgentSummary } from "@/lib/agents/types";
 import { formatNaira } from "@/lib/money";
 
@@ -25,30 +26,25 @@ export function AgentRow(props: AgentRowProps) {
   const { agent, isSupplied, ...pressProps } = props;
   const { t } = useTranslation();
   const status = getStatus(props);
-  const statusLabel = status && t(status.labelKey);
-  const stock = t("agents.group.inStock", { count: agent.stock.cardCount });
-  const amount = formatNaira(agent.salesToday.amountKobo);
-  const spokenParts = [agent.name, stock, amount, statusLabel];
 
   return (
     <ListRow
       {...pressProps}
       title={agent.name}
-      subtitle={stock}
+      subtitle={formatAgentStock(agent)}
       leading={isSupplied ? <Avatar icon="check" tone="accent" /> : <Avatar name={agent.name} />}
       value={
         <>
           <Text variant="row" weight="semibold" isTabular>
-            {amount}
+            {formatNaira(agent.salesToday.amountKobo)}
           </Text>
           {status && (
             <Text variant="caption" weight="medium" color={status.color}>
-              {statusLabel}
+              {t(status.labelKey)}
             </Text>
           )}
         </>
       }
-      accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
       hasDivider
     />
   );

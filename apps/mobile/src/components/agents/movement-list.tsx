@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -28,7 +29,7 @@ export function MovementList({ agentId }: { agentId: string | undefined }) {
         testID="movement-list"
         query={query}
         header={<StaleDataBanner query={query} />}
-        emptyState={<EmptyState icon="history" message={t("agents.movements.empty")} />}
+        emptyState={<EmptyMovements agentId={agentId} />}
         errorTitle={t("agents.movements.loadFailed")}
         renderRow={(movement) => (
           <MovementRow movement={movement} onPress={() => setOpenMovement(movement)} />
@@ -39,6 +40,18 @@ export function MovementList({ agentId }: { agentId: string | undefined }) {
       )}
     </>
   );
+}
+
+function EmptyMovements({ agentId }: { agentId: string | undefined }) {
+  const { t } = useTranslation();
+  if (useCurrentUser().role === "agent") {
+    return <EmptyState icon="history" message={t("agents.movements.emptyForAgent")} />;
+  }
+  const action = {
+    label: t("agents.allocation.title"),
+    onPress: () => router.navigate({ pathname: "/allocate", params: { agentId } }),
+  };
+  return <EmptyState icon="history" message={t("agents.movements.empty")} action={action} />;
 }
 
 function MovementRow({ movement, onPress }: { movement: Movement; onPress(): void }) {

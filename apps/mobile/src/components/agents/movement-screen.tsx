@@ -8,7 +8,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { GroupedSection } from "@/components/ui/section";
 import { useRefreshStock } from "@/lib/agents/queries";
-import type { AgentSummary, StockSelection } from "@/lib/agents/types";
+import { formatAgentStock } from "@/lib/agents/stock";
+import type { AgentDetail, AgentSummary, StockSelection } from "@/lib/agents/types";
 import type { MovementForm } from "@/lib/agents/use-movement-form";
 import { useIsOnline } from "@/lib/connectivity";
 
@@ -17,7 +18,7 @@ import { MovementFields } from "./movement-fields";
 import { MovementSheet } from "./movement-sheet";
 
 interface MovementScreenProps {
-  agent: AgentSummary;
+  agent: AgentSummary | AgentDetail;
   form: MovementForm;
   onMoved?(): void;
   onChangeAgent?(): void;
@@ -46,7 +47,7 @@ export function MovementScreen({ agent, form, onMoved, onChangeAgent }: Movement
       }
     >
       <OfflineBanner />
-      <SelectedAgent agent={agent} onChange={onChangeAgent} />
+      <SelectedAgent agent={agent} form={form} onChangeAgent={onChangeAgent} />
       {hasStock ? (
         <MovementFields form={form} />
       ) : (
@@ -69,21 +70,21 @@ export function MovementScreen({ agent, form, onMoved, onChangeAgent }: Movement
   );
 }
 
-function SelectedAgent({ agent, onChange }: { agent: AgentSummary; onChange?(): void }) {
+function SelectedAgent({ agent, form, onChangeAgent }: MovementScreenProps) {
   const { t } = useTranslation();
   return (
     <GroupedSection>
       <ListRow
         title={agent.name}
-        subtitle={t("agents.group.inStock", { count: agent.stock.cardCount })}
+        subtitle={formatAgentStock(agent, form.item?.denominationKobo)}
         leading={<Avatar name={agent.name} tone="raised" size={40} />}
         trailing={
-          onChange && (
+          onChangeAgent && (
             <Button
               variant="link"
               label={t("common.change")}
               accessibilityLabel={t("agents.form.changeAgent")}
-              onPress={onChange}
+              onPress={onChangeAgent}
             />
           )
         }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/offline-banner";
 import { Banner } from "@/components/ui/banner";
@@ -12,6 +13,7 @@ import { formatCardCount } from "@/lib/agents/stock";
 import type { MovementKind, StockSelection } from "@/lib/agents/types";
 import { useMovement, type MovementAttempt } from "@/lib/agents/use-movement";
 import { useIsOnline } from "@/lib/connectivity";
+import { spacing } from "@/lib/theme";
 
 import { MovementRanges, MovementTotal } from "./movement-summary";
 
@@ -48,7 +50,7 @@ export function MovementSheet(props: MovementSheetProps) {
       onClose={mutation.isSuccess ? exitFlow : onClose}
       footer={
         mutation.isSuccess ? (
-          <CompletionButtons onDone={exitFlow} onNextAgent={props.onNextAgent} />
+          <CompletionButtons {...props} onDone={exitFlow} />
         ) : (
           <ConfirmationButtons {...props} attempt={attempt} />
         )
@@ -108,16 +110,31 @@ function ConfirmationButtons(props: MovementSheetProps & { attempt: MovementAtte
   );
 }
 
-function CompletionButtons({ onDone, onNextAgent }: { onDone(): void; onNextAgent?(): void }) {
+function CompletionButtons(props: MovementSheetProps & { onDone(): void }) {
+  const { kind, onClose, onDone, onNextAgent } = props;
   const { t } = useTranslation();
   return (
     <>
-      <Button
-        variant={onNextAgent ? "secondary" : "primary"}
-        label={t("common.done")}
-        onPress={onDone}
-      />
+      <View style={styles.buttonRow}>
+        <Button
+          variant="secondary"
+          label={t(`agents.${kind}.repeat`)}
+          onPress={onClose}
+          style={styles.rowButton}
+        />
+        <Button
+          variant={onNextAgent ? "secondary" : "primary"}
+          label={t("common.done")}
+          onPress={onDone}
+          style={styles.rowButton}
+        />
+      </View>
       {onNextAgent && <Button label={t("agents.movement.nextAgent")} onPress={onNextAgent} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  rowButton: { flexGrow: 1, minWidth: "45%" },
+});

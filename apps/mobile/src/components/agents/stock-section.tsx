@@ -54,7 +54,7 @@ function StockTile({ level, tileCount, onPress }: StockTileProps) {
   const { t } = useTranslation();
   const backgroundColor = useTheme().colors.surface;
   // In three columns, a fourth tile would be alone in its row.
-  const flexBasis = useIsLargeText() || tileCount === 4 ? "45%" : "30%";
+  const isWide = useIsLargeText() || tileCount <= 2 || tileCount === 4;
   const { cardCount, isLow } = level;
   const denomination = formatNairaShort(level.denominationKobo);
   const quantity = t("agents.stock.quantity", { quantity: cardCount });
@@ -64,19 +64,21 @@ function StockTile({ level, tileCount, onPress }: StockTileProps) {
     <Touchable
       aria-label={`${denomination}, ${quantity}${isLow ? "," : ""} ${caption}`}
       onPress={onPress}
-      style={[styles.tile, { flexBasis, backgroundColor }]}
+      style={[styles.tile, { flexBasis: isWide ? "45%" : "30%", backgroundColor }]}
     >
       <Text variant="caption" weight="medium" color="textSecondary">
         {denomination}
       </Text>
-      <Text variant="title">{quantity}</Text>
-      <Text
-        variant="caption"
-        weight={isLow ? "medium" : "regular"}
-        color={isLow ? "warning" : "textSecondary"}
-      >
-        {caption}
-      </Text>
+      <View style={isWide && styles.inlineCount}>
+        <Text variant="title">{quantity}</Text>
+        <Text
+          variant="caption"
+          weight={isLow ? "medium" : "regular"}
+          color={isLow ? "warning" : "textSecondary"}
+        >
+          {caption}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -84,6 +86,12 @@ function StockTile({ level, tileCount, onPress }: StockTileProps) {
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.md },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  inlineCount: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
   tile: {
     flexGrow: 1,
     paddingVertical: spacing.md,

@@ -2,7 +2,14 @@ import { groupDigits } from "@/lib/digits";
 import { i18n } from "@/lib/i18n";
 import { formatNaira, formatNairaShort } from "@/lib/money";
 
-import type { Movement, SerialRange, StockItem, StockLevel } from "./types";
+import type {
+  AgentDetail,
+  AgentSummary,
+  Movement,
+  SerialRange,
+  StockItem,
+  StockLevel,
+} from "./types";
 
 const SERIAL_PREFIX_LENGTH = 8;
 
@@ -54,6 +61,19 @@ export function formatCardsOfValue(quantity: number, denominationKobo: number): 
     quantity,
     denomination: formatNairaShort(denominationKobo),
   });
+}
+
+/** Counts the cards of `denominationKobo` if `agent` has that detail, and otherwise all cards. */
+export function formatAgentStock(
+  agent: AgentSummary | AgentDetail,
+  denominationKobo?: number,
+): string {
+  if (denominationKobo === undefined || !("stockItems" in agent)) {
+    return i18n.t("agents.group.inStock", { count: agent.stock.cardCount });
+  }
+  const items = agent.stockItems.filter((item) => item.denominationKobo === denominationKobo);
+  const cards = formatCardsOfValue(countCards(items), denominationKobo);
+  return i18n.t("agents.form.denominationInStock", { cards });
 }
 
 export function formatSerialRange(range: SerialRange): string {

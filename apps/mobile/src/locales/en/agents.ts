@@ -91,6 +91,7 @@ export const agents = {
   form: {
     chooseAgent: "Who gets the cards?",
     changeAgent: "Change agent",
+    denominationInStock: "{{cards}} in stock",
     denomination: "Card value",
     quantity: "Number of cards",
     all: "All {{quantity, number}}",
@@ -116,6 +117,7 @@ export const agents = {
     reviewTitle: "Allocate to {{name}}",
     ranges: "Hand over these cards",
     confirm: "Allocate {{cardCount}}",
+    repeat: "Allocate more",
     completed: "Allocated to {{name}}",
     completedForAgent: "Received from {{name}}",
     status: "Allocated",
@@ -127,6 +129,7 @@ export const agents = {
     reviewTitle: "Recall from {{name}}",
     ranges: "Collect these cards",
     confirm: "Recall {{cardCount}}",
+    repeat: "Recall more",
     completed: "Recalled from {{name}}",
     completedForAgent: "Recalled by {{name}}",
     status: "Recalled",
@@ -138,5 +141,6 @@ export const agents = {
     description: "Allocations and recalls",
     loadFailed: "We couldn’t load the stock movements",
     empty: "No cards have been allocated or recalled yet.",
+    emptyForAgent: "You haven’t received any cards yet. Ask your super agent.",
   },
 } as const;
