@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { createPaymentApi, enterTransactionPin, selectOption } from "./payments/payment-steps";
 import {
   buildAgentHome,
   buildMovement,
@@ -94,6 +95,22 @@ test("Record sale is disabled for a frozen account", async () => {
   expect(await screen.findByText(/Your account is frozen/)).toBeVisible();
   expect(screen.getByRole("button", { name: "Record sale" })).toBeDisabled();
 });
+
+test.each(["agent", "super_agent"] as const)(
+  "Home of role %s reports a payment with an unknown outcome after a restart",
+  async (role) => {
+    const api = createPaymentApi();
+    api.on("POST /airtime", neverRespond);
+    const app = await renderApp({ api, role, url: "/airtime" });
+    await selectOption("₦500");
+    await pressButton("Continue");
+    await enterTransactionPin();
+
+    await app.restart();
+
+    expect(await screen.findByText(/We’re checking if your last payment/)).toBeVisible();
+  },
+);
 
 test("a stock movement event refreshes the stock", async () => {
   const { api } = await renderApp({ api: createAgentApi() });
