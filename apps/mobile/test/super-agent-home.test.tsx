@@ -114,7 +114,11 @@ describe("agent detail", () => {
     await pressButton(label);
 
     expect(app.getPathname()).toBe(expectedPathname);
-    expect(app.getSearchParams()).toMatchObject({ scope: "sales", agentId: "agent-1" });
+    expect(app.getSearchParams()).toMatchObject({
+      scope: "sales",
+      agentId: "agent-1",
+      agentName: "Bisi Afolabi",
+    });
   });
 
   test("the call button dials the agent", async () => {

@@ -35,7 +35,7 @@ export function AgentDetails({ agent }: { agent: AgentDetail }) {
           onPress={() => router.navigate(`/allocate?agentId=${agent.id}`)}
         />
       </SalesCard>
-      <SalesLinks agentId={agent.id} />
+      <SalesLinks agent={agent} />
       <StockSection
         levels={agent.stockItems}
         emptyMessage={t("agents.stock.empty.groupMember")}
@@ -76,22 +76,23 @@ function AgentContact({ agent: { name, phone } }: { agent: AgentDetail }) {
   );
 }
 
-function SalesLinks({ agentId }: { agentId: string }) {
+function SalesLinks({ agent }: { agent: AgentDetail }) {
   const { t } = useTranslation();
+  const params = { scope: "sales", agentId: agent.id, agentName: agent.name };
   return (
     <View style={styles.salesLinks}>
       <Button
         variant="pill"
         icon="transactions"
         label={t("common.tabs.transactions")}
-        onPress={() => router.navigate(`/history?scope=sales&agentId=${agentId}`)}
+        onPress={() => router.navigate({ pathname: "/history", params })}
         style={styles.salesLink}
       />
       <Button
         variant="pill"
         icon="chart"
         label={t("common.tabs.statistics")}
-        onPress={() => router.navigate(`/insights?scope=sales&agentId=${agentId}`)}
+        onPress={() => router.navigate({ pathname: "/insights", params })}
         style={styles.salesLink}
       />
     </View>
