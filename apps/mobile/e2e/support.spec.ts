@@ -169,7 +169,7 @@ test("a message with an unreadable photo keeps its text and can be sent without 
   await attachPhoto(page, DAMAGED_PHOTO);
   await sendMessage(page, "My card is torn");
   await expect(page.getByText(/^Not sent. We couldn’t read that photo/)).toBeVisible();
-  await expect(page.getByText("Photo can’t be shown")).toBeVisible();
+  await expect(page.getByText("No preview")).toBeVisible();
 
   await pressButton(page, "Edit");
   await pressButton(page, "Remove photo");

@@ -35,7 +35,7 @@ export const support = {
     label: "Attached photo",
     open: "View photo",
     title: "Photo",
-    unreadable: "Photo can’t be shown",
+    unreadable: "No preview",
     reload: "Load photo again",
     tooLarge: "That photo is over 10 MB. Choose a smaller one.",
     tooManyPixels: "That photo is over 50 megapixels. Choose a smaller one.",
