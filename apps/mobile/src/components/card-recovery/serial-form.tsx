@@ -9,10 +9,8 @@ import { Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { parseSerial } from "@/lib/cards";
 import { getProblemMessage } from "@/lib/error-messages";
-import { createDigitMask } from "@/lib/mask";
+import { SERIAL_MASK } from "@/lib/mask";
 import { openSupport } from "@/lib/support/support-link";
-
-const SERIAL_MASK = createDigitMask("#### #### ####");
 
 interface SerialFormProps {
   initialSerial: string;
