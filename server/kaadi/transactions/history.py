@@ -15,6 +15,7 @@ from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import open_connection
 from kaadi.transactions.newest import select_newest_transactions
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
+from kaadi.transactions.sale_search import build_sale_time_condition
 from kaadi.transactions.schemas import TransactionPage, TransactionQuery, TransactionResponse
 from kaadi.transactions.scopes import TYPES_BY_SCOPE, AuthorizedScope, authorize_scope
 from kaadi.transactions.search import build_search_condition, is_receipt_number
@@ -109,6 +110,8 @@ def _build_statement(
     conditions = [_CONDITIONS_BY_PARAMETER[name] for name in parameter_names]
     if search:
         conditions.append(build_search_condition(search))
+        if types == (TransactionType.CARD_SALE,):
+            conditions.append(build_sale_time_condition(search))
     if "reference" in parameter_names or (search and is_receipt_number(search)):
         # A unique index finds the only possible match.
         return SELECT_TRANSACTIONS.where(
