@@ -4,6 +4,7 @@ import {
   createBankTransfer,
   createSale,
   getTransactionRows,
+  LONG_NAME,
 } from "./support/transactions";
 
 test("totals count only successful transactions", async ({ page }) => {
@@ -100,4 +101,18 @@ test("a super agent opens one agent's sales from the group's statistics", async 
   await pressButton(page, "Ifeanyi Eze 1 sold ₦500.00 33%");
 
   await expect(getTransactionRows(page)).toHaveText([/Ifeanyi Eze.*₦500\.00/]);
+});
+
+test("one agent's statistics show that agent's name", async ({ page }) => {
+  const superAgent = await createUser({ role: "super_agent" });
+  const membership = { role: "agent", superAgentId: superAgent.id } as const;
+  await createSale(await createUser(membership), 100_000);
+  await createSale(await createUser({ ...membership, fullName: LONG_NAME }), 50_000);
+  await openApp(page, superAgent, "/insights?scope=sales");
+
+  await pressButton(page, new RegExp(LONG_NAME));
+  await pressButton(page, "View statistics");
+
+  await expect(page.getByRole("group", { name: "Sales, ₦500.00" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: LONG_NAME })).toBeVisible();
 });

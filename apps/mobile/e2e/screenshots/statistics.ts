@@ -9,6 +9,7 @@ import {
   test,
 } from "../support";
 import { captureRequestStates } from "../support/request-states";
+import { createSale, getTransactionRows, LONG_NAME } from "../support/transactions";
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
@@ -54,6 +55,20 @@ test("Statistics: group sales", async ({ page }) => {
 
   await scrollToHeading(page, "By card value");
   await captureScreen(page, "statistics-sales-by-agent");
+});
+
+test("Statistics: one agent with a long name", async ({ page }) => {
+  const superAgent = await createUser({ role: "super_agent" });
+  const membership = { role: "agent", superAgentId: superAgent.id } as const;
+  await createSale(await createUser({ ...membership, fullName: LONG_NAME }), 500_000);
+  await openApp(page, superAgent, "/insights?scope=sales");
+  await pressButton(page, new RegExp(LONG_NAME));
+  await getTransactionRows(page).waitFor();
+  await captureScreen(page, "transactions-one-agent");
+
+  await pressButton(page, "View statistics");
+  await page.getByRole("heading", { name: "Daily volume" }).waitFor();
+  await captureScreen(page, "statistics-one-agent");
 });
 
 test("Statistics: without data", async ({ page }) => {

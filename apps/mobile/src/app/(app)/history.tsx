@@ -6,6 +6,10 @@ import { type HistoryParameters, parseFilters, parseSource } from "@/lib/transac
 export default function HistoryRoute() {
   const parameters = useLocalSearchParams<HistoryParameters>();
   return (
-    <HistoryScreen source={parseSource(parameters)} initialFilters={parseFilters(parameters)} />
+    <HistoryScreen
+      source={parseSource(parameters)}
+      agentName={parameters.agentName}
+      initialFilters={parseFilters(parameters)}
+    />
   );
 }

@@ -4,5 +4,6 @@ import { StatisticsScreen } from "@/components/statistics/statistics-screen";
 import { type HistoryParameters, parseSource } from "@/lib/transactions/filters";
 
 export default function InsightsRoute() {
-  return <StatisticsScreen source={parseSource(useLocalSearchParams<HistoryParameters>())} />;
+  const parameters = useLocalSearchParams<HistoryParameters>();
+  return <StatisticsScreen source={parseSource(parameters)} agentName={parameters.agentName} />;
 }

@@ -1,16 +1,16 @@
 import type { MutationStatus } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
+import { Spinner } from "@/components/ui/spinner";
 import type { Transaction } from "@/lib/api/types";
 import { useIsOnline } from "@/lib/connectivity";
 import type { IconName } from "@/lib/icons";
 import { type ShareMethod, useShareReceipt } from "@/lib/receipts/use-share-receipt";
-import { useTheme } from "@/lib/theme";
 
 const METHOD_ICONS: Record<ShareMethod, IconName> = {
   image: "image",
@@ -26,7 +26,6 @@ interface ShareSheetProps {
 
 export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { methods, mutation } = useShareReceipt(transaction);
   const pendingMethod = mutation.isPending ? mutation.variables : null;
@@ -52,11 +51,7 @@ export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
               title={t(`receipt.share.${method}`)}
               subtitle={needsConnection ? t("receipt.share.needsConnection") : undefined}
               leading={<Avatar icon={METHOD_ICONS[method]} />}
-              trailing={
-                method === pendingMethod && (
-                  <ActivityIndicator aria-label={t("common.loading")} color={colors.text} />
-                )
-              }
+              trailing={method === pendingMethod && <Spinner />}
               disabled={needsConnection || mutation.isPending}
               hasDivider={index < methods.length - 1}
               onPress={() => shareReceipt(method)}

@@ -6,5 +6,5 @@ export interface ReportProps {
   statistics: Statistics;
   range: DateRange;
   /** Opens the transactions behind one total, for the same dates. */
-  onOpenHistory(filter: Pick<HistoryParameters, "type" | "status" | "agentId">): void;
+  onOpenHistory(filter: Pick<HistoryParameters, "type" | "status" | "agentId" | "agentName">): void;
 }

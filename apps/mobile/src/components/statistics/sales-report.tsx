@@ -62,7 +62,7 @@ function AgentTotals({ statistics, onOpenHistory }: Omit<ReportProps, "range">) 
           totalKobo={totalKobo}
           leading={<Avatar name={fullName} tone="raised" size={36} />}
           hasDivider={index < byAgent.length - 1}
-          onPress={() => onOpenHistory({ agentId })}
+          onPress={() => onOpenHistory({ agentId, agentName: fullName })}
         />
       ))}
       {visibleCount < byAgent.length && (

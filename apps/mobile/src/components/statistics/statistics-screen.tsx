@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { StackScreen } from "@/components/navigation/stack-screen";
 import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { AgentHeading } from "@/components/transactions/agent-heading";
 import { DateRangeSheet } from "@/components/transactions/date-range-sheet";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -33,10 +34,12 @@ const PERIOD_RANGE_GETTERS = { week: getWeekRange, month: getMonthRange };
 
 interface StatisticsScreenProps {
   source: TransactionSource;
+  /** The name of `source.agentId`. */
+  agentName?: string;
   isTab?: boolean;
 }
 
-export function StatisticsScreen({ source, isTab }: StatisticsScreenProps) {
+export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const today = useClockValue(getToday);
@@ -62,6 +65,7 @@ export function StatisticsScreen({ source, isTab }: StatisticsScreenProps) {
       onRefresh={async () => isOnline && query.refetch()}
       contentStyle={styles.sections}
     >
+      {agentName ? <AgentHeading name={agentName} /> : null}
       <SegmentedControl
         options={PERIODS.map((value) => ({ value, label: t(`statistics.periods.${value}`) }))}
         value={isCustom ? "custom" : period}

@@ -13,16 +13,24 @@ import { spacing } from "@/lib/theme";
 import type { TransactionFilters, TransactionSource } from "@/lib/transactions/filters";
 import { useDebouncedValue } from "@/lib/use-debounced-value";
 
+import { AgentHeading } from "./agent-heading";
 import { FilterBar } from "./filter-bar";
 import { TransactionList } from "./transaction-list";
 
 interface HistoryScreenProps {
   source: TransactionSource;
+  /** The name of `source.agentId`. */
+  agentName?: string;
   initialFilters?: TransactionFilters;
   isTab?: boolean;
 }
 
-export function HistoryScreen({ source, initialFilters = {}, isTab }: HistoryScreenProps) {
+export function HistoryScreen({
+  source,
+  agentName,
+  initialFilters = {},
+  isTab,
+}: HistoryScreenProps) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const [filters, setFilters] = useState(initialFilters);
@@ -46,7 +54,9 @@ export function HistoryScreen({ source, initialFilters = {}, isTab }: HistoryScr
         <IconButton
           icon="chart"
           label={t("transactions.viewStatistics")}
-          onPress={() => router.navigate({ pathname: "/insights", params: { ...source } })}
+          onPress={() =>
+            router.navigate({ pathname: "/insights", params: { ...source, agentName } })
+          }
         />
       )}
       <IconButton
@@ -69,6 +79,7 @@ export function HistoryScreen({ source, initialFilters = {}, isTab }: HistoryScr
   return (
     <Frame title={t(`transactions.titles.${source.scope}`)} actions={actions} isScrollable={false}>
       <View style={styles.controls}>
+        {agentName ? <AgentHeading name={agentName} /> : null}
         {searchText !== null && (
           <SearchField
             autoFocus

@@ -31,7 +31,7 @@ export interface TransactionFilters {
 }
 
 export type HistoryParameters = Partial<
-  Record<"scope" | "agentId" | "type" | "status" | "startDate" | "endDate", string>
+  Record<"scope" | "agentId" | "agentName" | "type" | "status" | "startDate" | "endDate", string>
 >;
 
 function isDate(text: string | undefined): text is string {
