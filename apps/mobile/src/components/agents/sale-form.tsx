@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { OfflineBanner } from "@/components/offline-banner";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useCardSale, type CardSale } from "@/lib/agents/use-card-sale";
@@ -18,11 +19,13 @@ export function SaleForm() {
   const { t } = useTranslation();
   const sale = useCardSale();
   const [isTyping, setIsTyping] = useState(false);
+  const isUnconfirmed = sale.step.name === "unconfirmed";
   usePreventRemove(sale.step.name === "submitting");
 
   const footer = (
     <>
-      {!isTyping && (
+      {isUnconfirmed && <Banner tone="danger" message={t("agents.sale.unconfirmed")} />}
+      {!isTyping && !isUnconfirmed && (
         <Button
           variant="secondary"
           label={t("agents.scanner.type")}

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "@/components/ui/banner";
 import { Text } from "@/components/ui/text";
 import { formatCardCount } from "@/lib/agents/stock";
 import type { CardSale } from "@/lib/agents/use-card-sale";
@@ -11,9 +10,6 @@ import { spacing, typography } from "@/lib/theme";
 /** What the agent does next. After several sales it adds their total, for a customer who buys many. */
 export function SaleGuidance({ step, soldCards }: Pick<CardSale, "step" | "soldCards">) {
   const { t } = useTranslation();
-  if (step.name === "unconfirmed") {
-    return <Banner tone="danger" message={t("agents.sale.unconfirmed")} />;
-  }
   const totalKobo = soldCards.reduce((total, { valueKobo }) => total + valueKobo, 0);
   return (
     <View style={styles.guidance}>
