@@ -48,8 +48,6 @@ describe("allocation", () => {
     await reviewCards();
     await pressButton("Allocate 10 cards");
     await pressButton("Next agent");
-    await layOutList("agent-list");
-    await screen.findByRole("button", { name: /Bisi Afolabi.*Supplied/ });
 
     await pressListRow("agent-list", /Sani Danjuma/);
     await pressButton("Review serials");
@@ -59,6 +57,18 @@ describe("allocation", () => {
     const [first, second] = api.getRequests("POST /superagent/allocations").map(({ body }) => body);
     expect(second).toMatchObject({ agentId: "agent-2", denominationKobo: 50_000, quantity: 10 });
     expect(second.reference).not.toBe(first.reference);
+  });
+
+  test("a supplied agent is marked and listed last", async () => {
+    await renderAllocation();
+    await reviewCards();
+    await pressButton("Allocate 10 cards");
+
+    await pressButton("Next agent");
+
+    await layOutList("agent-list");
+    const rows = await screen.findAllByRole("button", { name: /in stock/ });
+    expect(rows[1]).toHaveTextContent(/Bisi Afolabi.*Supplied/);
   });
 
   test("Allocate more keeps the agent for another card value", async () => {

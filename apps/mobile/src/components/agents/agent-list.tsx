@@ -11,6 +11,7 @@ import { PagedList } from "./paged-list";
 interface AgentListProps {
   search: AgentSearch;
   header: ReactNode;
+  compareItems?(first: AgentSummary, second: AgentSummary): number;
   renderRow(agent: AgentSummary): ReactElement;
 }
 

@@ -19,6 +19,7 @@ interface AgentPickerProps {
 export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
   const { t } = useTranslation();
   const search = useAgentSearch();
+  const isSupplied = ({ id }: AgentSummary) => suppliedAgentIds.includes(id);
   const header = (
     <>
       <OfflineBanner />
@@ -42,10 +43,11 @@ export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
       <AgentList
         search={search}
         header={header}
+        compareItems={(first, second) => Number(isSupplied(first)) - Number(isSupplied(second))}
         renderRow={(agent) => (
           <AgentRow
             agent={agent}
-            isSupplied={suppliedAgentIds.includes(agent.id)}
+            isSupplied={isSupplied(agent)}
             disabled={agent.isFrozen}
             onPress={() => onSelect(agent)}
           />

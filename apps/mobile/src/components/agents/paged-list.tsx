@@ -16,12 +16,15 @@ interface PagedListProps<Item> {
   header: ReactNode;
   emptyState: ReactNode;
   errorTitle: string;
+  /** Reorders the loaded items. Equal items keep the order of the server. */
+  compareItems?(first: Item, second: Item): number;
   renderRow(item: Item): ReactElement;
 }
 
 /** A virtualized list whose header scrolls with it and stays mounted in every state. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { testID, query, header, emptyState, errorTitle, renderRow } = props;
+  const { testID, query, header, emptyState, errorTitle, compareItems, renderRow } = props;
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   const refreshControl = useRefreshControl(useRefreshStock());
   const requestNextPage = useNextPageRequest(query);
   const fallback = (
@@ -30,7 +33,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   return (
     <LegendList
       testID={testID}
-      data={query.data?.pages.flatMap((page) => page.items) ?? []}
+      data={compareItems ? [...items].sort(compareItems) : items}
       renderItem={({ item }) => <View style={styles.padded}>{renderRow(item)}</View>}
       // LegendList renders a mounted row again only if its item or extraData changes.
       extraData={renderRow}
