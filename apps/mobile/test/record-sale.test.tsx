@@ -74,6 +74,15 @@ describe("scanning", () => {
     expect(screen.getByText("2 cards sold so far · ₦1,000.00")).toBeVisible();
   });
 
+  test("a sale does not reload the wallet", async () => {
+    const { api } = await renderSaleScreen();
+
+    await sellCard(FIRST_SERIAL);
+    await advanceTime(1000);
+
+    expect(api.getRequests("GET /home")).toHaveLength(1);
+  });
+
   test("the card just sold raises no error when the camera reads it again", async () => {
     const { api } = await renderSaleScreen();
     await sellCard(FIRST_SERIAL);

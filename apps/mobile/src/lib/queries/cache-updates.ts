@@ -6,14 +6,10 @@ import { queryKeys } from "./keys";
 
 const RECENT_TRANSACTION_COUNT = 5;
 
-/** Queries whose results the server derives from transactions. */
-const DEPENDENT_QUERY_KEYS = [
-  queryKeys.home,
-  queryKeys.transactionList(),
-  queryKeys.statistics(),
-  queryKeys.agentOverviews,
-  queryKeys.beneficiaries,
-];
+// Queries whose results the server derives from transactions.
+const HISTORY_QUERY_KEYS = [queryKeys.transactionList(), queryKeys.statistics()];
+const CARD_SALE_QUERY_KEYS = [...HISTORY_QUERY_KEYS, queryKeys.agentOverviews];
+const PAYMENT_QUERY_KEYS = [...HISTORY_QUERY_KEYS, queryKeys.home, queryKeys.beneficiaries];
 
 type TransactionPages = InfiniteData<{ items: Transaction[] }>;
 
@@ -80,10 +76,10 @@ export function storeTransaction(queryClient: QueryClient, incoming: Transaction
 
   queryClient.setQueryData(detailKey, transaction);
   replaceInLists(queryClient, transaction);
-  if (transaction.type !== "card_sale") {
-    updateHome(queryClient, { recentTransactions: [transaction] });
-  }
-  for (const queryKey of DEPENDENT_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+  const isCardSale = transaction.type === "card_sale";
+  if (!isCardSale) updateHome(queryClient, { recentTransactions: [transaction] });
+  const dependentKeys = isCardSale ? CARD_SALE_QUERY_KEYS : PAYMENT_QUERY_KEYS;
+  for (const queryKey of dependentKeys) void queryClient.invalidateQueries({ queryKey });
 }
 
 function getTransactionCopies(queryClient: QueryClient): Transaction[] {
