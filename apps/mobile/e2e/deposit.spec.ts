@@ -27,7 +27,7 @@ async function openDepositConfirmation(page: Page) {
   return createApiClient(user);
 }
 
-test("acceptance 5: a deposit pays the named account and leaves the wallet unchanged", async ({
+test("acceptance check 5: a deposit pays the named account and leaves the wallet unchanged", async ({
   page,
 }) => {
   const client = await openDepositConfirmation(page);
@@ -40,7 +40,9 @@ test("acceptance 5: a deposit pays the named account and leaves the wallet uncha
   expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 50_000 });
 });
 
-test("acceptance 6: a failed payout adds the card's value to the wallet", async ({ page }) => {
+test("acceptance check 6: a failed payout adds the card's value to the wallet", async ({
+  page,
+}) => {
   await setProviderModes({ payout: "failed" });
   await openDepositConfirmation(page);
 
