@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./e2e/support/chromium";
-import { API_PORT, API_URL, PREVIEW_URL, SERVER_DIRECTORY } from "./e2e/support/environment";
+import { findChromium } from "./e2e/helpers/chromium";
+import { API_PORT, API_URL, PREVIEW_URL, SERVER_DIRECTORY } from "./e2e/helpers/environment";
 
 export default defineConfig({
   // The fake provider's mode applies to the whole server, so tests cannot overlap.
@@ -10,7 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
-  globalSetup: "./e2e/support/global-setup.ts",
+  globalSetup: "./e2e/helpers/global-setup.ts",
   webServer: {
     name: "server",
     command: "poetry run python -m dev.e2e ../apps/mobile/test-results/server.log",

@@ -11,9 +11,9 @@ import {
   pressButton,
   runOperatorCommand,
   test,
-} from "./support";
-import { createGroup, recordSale, scanBarcode } from "./support/agents";
-import { submitCardPin } from "./support/cards";
+} from "./helpers";
+import { createGroup, recordSale, scanBarcode } from "./helpers/agents";
+import { submitCardPin } from "./helpers/cards";
 
 function formatRange(firstCard: { serial: string }, lastCard: { serial: string }): string {
   return `${groupDigits(firstCard.serial)} – ${groupDigits(lastCard.serial)}`;

@@ -8,9 +8,9 @@ import {
   pressButton,
   readBody,
   test,
-} from "./support";
-import { fillBankAccount, submitCardPin } from "./support/cards";
-import { createBankTransfer, fillField, readBalanceKobo } from "./support/payments";
+} from "./helpers";
+import { fillBankAccount, submitCardPin } from "./helpers/cards";
+import { createBankTransfer, fillField, readBalanceKobo } from "./helpers/payments";
 
 test("Pay again takes three taps from Home and warns about the duplicate", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });

@@ -8,9 +8,9 @@ import {
   pressButton,
   readBody,
   test,
-} from "./support";
-import { enterPartialCardPin, submitSerial } from "./support/card-recovery";
-import { getMessageField } from "./support/support-thread";
+} from "./helpers";
+import { enterPartialCardPin, submitSerial } from "./helpers/card-recovery";
+import { getMessageField } from "./helpers/support-thread";
 
 test("a card with four unreadable digits funds the wallet", async ({ page }) => {
   const customer = await createUser();

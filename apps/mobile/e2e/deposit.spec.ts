@@ -13,8 +13,8 @@ import {
   requeryPendingTransactions,
   setProviderModes,
   test,
-} from "./support";
-import { fillBankAccount, getBalanceButton, submitCardPin } from "./support/cards";
+} from "./helpers";
+import { fillBankAccount, getBalanceButton, submitCardPin } from "./helpers/cards";
 
 /** Opens the confirmation of a ₦2,000 deposit for a new user whose balance is ₦500. */
 async function openDepositConfirmation(page: Page) {

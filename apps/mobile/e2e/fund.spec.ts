@@ -8,8 +8,8 @@ import {
   pressButton,
   readBody,
   test,
-} from "./support";
-import { getBalanceButton, submitCardPin } from "./support/cards";
+} from "./helpers";
+import { getBalanceButton, submitCardPin } from "./helpers/cards";
 
 test("acceptance check 2: redeeming a sold ₦1,000 card funds the wallet", async ({ page }) => {
   const user = await createUser();

@@ -6,8 +6,8 @@ import {
   openApp,
   pressButton,
   test,
-} from "./support";
-import { getBalanceButton, submitCardPin } from "./support/cards";
+} from "./helpers";
+import { getBalanceButton, submitCardPin } from "./helpers/cards";
 
 const OFFLINE_LABEL = /^Offline — last updated \d\d:\d\d$/;
 

@@ -9,8 +9,8 @@ import {
   runOperatorCommand,
   test,
   type TestUser,
-} from "./support";
-import { getMessageField, readMessageBodies } from "./support/support-thread";
+} from "./helpers";
+import { getMessageField, readMessageBodies } from "./helpers/support-thread";
 
 async function buyAirtime(user: TestUser, transactionPin: string) {
   const { data } = await createApiClient(user).POST("/airtime", {

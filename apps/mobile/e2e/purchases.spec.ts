@@ -6,9 +6,9 @@ import {
   requeryPendingTransactions,
   setProviderModes,
   test,
-} from "./support";
-import { getBalanceButton } from "./support/cards";
-import { confirmPayment, fillField, readBalanceKobo, selectOption } from "./support/payments";
+} from "./helpers";
+import { getBalanceButton } from "./helpers/cards";
+import { confirmPayment, fillField, readBalanceKobo, selectOption } from "./helpers/payments";
 
 test("acceptance check 8: failed airtime is reversed and the balance is restored", async ({
   page,

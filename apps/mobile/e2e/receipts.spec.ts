@@ -7,7 +7,7 @@ import {
   requeryPendingTransactions,
   setProviderModes,
   test,
-} from "./support";
+} from "./helpers";
 import {
   createBankTransfer,
   createDeposit,
@@ -16,7 +16,7 @@ import {
   openHtml,
   openReceipt,
   readSharedFile,
-} from "./support/transactions";
+} from "./helpers/transactions";
 
 /** Leaves a balance of ₦3,990.00. */
 async function openTransferReceipt(page: Page): Promise<void> {

@@ -9,8 +9,8 @@ import {
   pressButton,
   setProviderModes,
   test,
-} from "./support";
-import { getBalanceButton } from "./support/cards";
+} from "./helpers";
+import { getBalanceButton } from "./helpers/cards";
 import {
   confirmPayment,
   fillField,
@@ -18,7 +18,7 @@ import {
   readBalanceKobo,
   selectBankRecipient,
   selectOption,
-} from "./support/payments";
+} from "./helpers/payments";
 
 const WRONG_PIN = "0001";
 

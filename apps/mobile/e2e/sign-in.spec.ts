@@ -1,5 +1,5 @@
-import { createUser, enterPin, expect, openApp, pressButton, test } from "./support";
-import { enterWrongCodes, generatePhone, requestOtpCode } from "./support/sign-in";
+import { createUser, enterPin, expect, openApp, pressButton, test } from "./helpers";
+import { enterWrongCodes, generatePhone, requestOtpCode } from "./helpers/sign-in";
 
 test.beforeEach(({ page }) => page.goto("/"));
 

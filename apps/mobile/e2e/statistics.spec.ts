@@ -1,11 +1,11 @@
-import { createUser, expect, openApp, pressButton, setProviderModes, test } from "./support";
+import { createUser, expect, openApp, pressButton, setProviderModes, test } from "./helpers";
 import {
   createAirtimePurchase,
   createBankTransfer,
   createSale,
   getTransactionRows,
   LONG_NAME,
-} from "./support/transactions";
+} from "./helpers/transactions";
 
 test("totals count only successful transactions", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });

@@ -9,8 +9,8 @@ import {
   pressButton,
   runOperatorCommand,
   test,
-} from "./support";
-import { requestOtpCode } from "./support/sign-in";
+} from "./helpers";
+import { requestOtpCode } from "./helpers/sign-in";
 import {
   attachPhoto,
   createSupportMessage,
@@ -20,7 +20,7 @@ import {
   readMessageBodies,
   sendMessage,
   sendStaffReply,
-} from "./support/support-thread";
+} from "./helpers/support-thread";
 
 test("a missing-cards message reaches the operator with its area", async ({ page }) => {
   const customer = await createUser();

@@ -6,13 +6,13 @@ import {
   setProviderModes,
   test,
   type TestUser,
-} from "./support";
+} from "./helpers";
 import {
   createAirtimePurchase,
   createBankTransfer,
   createSale,
   getTransactionRows,
-} from "./support/transactions";
+} from "./helpers/transactions";
 
 test("filters the history by status", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });

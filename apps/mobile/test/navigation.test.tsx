@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeApi, refuse } from "@test/support/fake-api";
-import { createFakeDevice } from "@test/support/fake-device";
-import { fillField, pressButton, renderApp } from "@test/support/render-app";
+import { createFakeApi, refuse } from "@test/helpers/fake-api";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { fillField, pressButton, renderApp } from "@test/helpers/render-app";
 
-import { acceptSignIn, submitPhone } from "./auth/sign-in-steps";
+import { acceptSignIn, submitPhone } from "@test/helpers/sign-in-steps";
 
 test.each([
   ["customer", ["Home", "Transactions", "Statistics", "Support", "Profile"]],

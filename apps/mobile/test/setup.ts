@@ -24,7 +24,7 @@ jest.mock("expo-symbols", () => ({
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
-jest.mock("socket.io-client", () => jest.requireActual("./support/fake-socket"));
+jest.mock("socket.io-client", () => jest.requireActual("@test/helpers/fake-socket"));
 
 jest.mock("expo-constants", () => {
   const actualModule = jest.requireActual("expo-constants");

@@ -6,8 +6,8 @@ import {
   pressButton,
   signInSeededUser,
   test,
-} from "../support";
-import { createGroup, scanBarcode } from "../support/agents";
+} from "../helpers";
+import { createGroup, scanBarcode } from "../helpers/agents";
 
 test("agent Home and stock", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("agent"));

@@ -6,8 +6,8 @@ import {
   pressButton,
   signInSeededUser,
   test,
-} from "../support";
-import { fillField } from "../support/payments";
+} from "../helpers";
+import { fillField } from "../helpers/payments";
 
 test("saved recipients", async ({ page }) => {
   await openApp(page, await signInSeededUser("customer"), "/deposit");

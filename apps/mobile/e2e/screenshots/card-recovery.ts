@@ -6,8 +6,8 @@ import {
   openApp,
   pressButton,
   test,
-} from "../support";
-import { enterPartialCardPin, submitSerial } from "../support/card-recovery";
+} from "../helpers";
+import { enterPartialCardPin, submitSerial } from "../helpers/card-recovery";
 
 const SERIAL = "270100044196";
 

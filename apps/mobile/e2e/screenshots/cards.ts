@@ -7,9 +7,9 @@ import {
   openApp,
   pressButton,
   test,
-} from "../support";
-import { fillBankAccount, submitCardPin } from "../support/cards";
-import { expireUnresolvedPayment } from "../support/payments";
+} from "../helpers";
+import { fillBankAccount, submitCardPin } from "../helpers/cards";
+import { expireUnresolvedPayment } from "../helpers/payments";
 
 const WRONG_PIN = "0001";
 

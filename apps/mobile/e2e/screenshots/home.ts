@@ -1,6 +1,6 @@
-import { API_URL, captureScreen, createUser, openApp, signInSeededUser, test } from "../support";
-import { getBalanceButton } from "../support/cards";
-import { overrideWallet } from "../support/payments";
+import { API_URL, captureScreen, createUser, openApp, signInSeededUser, test } from "../helpers";
+import { getBalanceButton } from "../helpers/cards";
+import { overrideWallet } from "../helpers/payments";
 
 test("Home with activity", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("customer"));

@@ -8,8 +8,8 @@ import {
   openApp,
   pressButton,
   test,
-} from "../support";
-import { sendMessage, sendStaffReply } from "../support/support-thread";
+} from "../helpers";
+import { sendMessage, sendStaffReply } from "../helpers/support-thread";
 
 test("profile and limits", async ({ page }) => {
   const customer = await createUser({ balanceKobo: 20_000_000 });

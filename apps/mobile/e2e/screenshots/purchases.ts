@@ -7,8 +7,8 @@ import {
   pressButton,
   signInSeededUser,
   test,
-} from "../support";
-import { fillField, openConfirmation, selectOption } from "../support/payments";
+} from "../helpers";
+import { fillField, openConfirmation, selectOption } from "../helpers/payments";
 
 const CATALOGUES = [
   { name: "data", path: "/data/plans" },

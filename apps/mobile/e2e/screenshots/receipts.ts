@@ -8,8 +8,8 @@ import {
   pressButton,
   setProviderModes,
   test,
-} from "../support";
-import { captureRequestStates } from "../support/request-states";
+} from "../helpers";
+import { captureRequestStates } from "../helpers/request-states";
 import {
   createAirtimePurchase,
   createBankTransfer,
@@ -21,7 +21,7 @@ import {
   openHtml,
   openReceipt,
   readSharedFile,
-} from "../support/transactions";
+} from "../helpers/transactions";
 
 const OUTCOMES = [
   ["transfer", createBankTransfer, "successful"],

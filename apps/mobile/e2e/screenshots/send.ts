@@ -7,8 +7,8 @@ import {
   pressButton,
   signInSeededUser,
   test,
-} from "../support";
-import { fillBankAccount } from "../support/cards";
+} from "../helpers";
+import { fillBankAccount } from "../helpers/cards";
 import {
   confirmPayment,
   createBankTransfer,
@@ -18,7 +18,7 @@ import {
   overrideWallet,
   selectBankRecipient,
   selectOption,
-} from "../support/payments";
+} from "../helpers/payments";
 
 test("choosing a recipient", async ({ page }) => {
   await openApp(page, await signInSeededUser("customer"), "/send");

@@ -7,8 +7,8 @@ import {
   openApp,
   pressButton,
   test,
-} from "../support";
-import { enterWrongCodes, generatePhone, requestOtpCode } from "../support/sign-in";
+} from "../helpers";
+import { enterWrongCodes, generatePhone, requestOtpCode } from "../helpers/sign-in";
 
 test.beforeEach(async ({ page }) => {
   await page.goto("/");

@@ -7,9 +7,9 @@ import {
   pressButton,
   signInSeededUser,
   test,
-} from "../support";
-import { captureRequestStates } from "../support/request-states";
-import { createSale, getTransactionRows, LONG_NAME } from "../support/transactions";
+} from "../helpers";
+import { captureRequestStates } from "../helpers/request-states";
+import { createSale, getTransactionRows, LONG_NAME } from "../helpers/transactions";
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());

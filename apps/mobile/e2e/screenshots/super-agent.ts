@@ -9,8 +9,8 @@ import {
   runOperatorCommand,
   signInSeededUser,
   test,
-} from "../support";
-import { createGroup } from "../support/agents";
+} from "../helpers";
+import { createGroup } from "../helpers/agents";
 
 const LONG_NAME = "Ọláolúwa Chukwuemeka Adébáyọ̀-Okonkwo Jnr";
 

@@ -1,4 +1,4 @@
-import { API_URL, captureScreen, createUser, expect, openApp, pressButton, test } from "../support";
+import { API_URL, captureScreen, createUser, expect, openApp, pressButton, test } from "../helpers";
 import {
   attachPhoto,
   createSupportMessage,
@@ -8,7 +8,7 @@ import {
   pickPhoto,
   sendMessage,
   sendStaffReply,
-} from "../support/support-thread";
+} from "../helpers/support-thread";
 
 const MESSAGES_URL = `${API_URL}/support/messages`;
 

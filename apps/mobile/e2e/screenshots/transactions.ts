@@ -6,8 +6,8 @@ import {
   setProviderModes,
   signInSeededUser,
   test,
-} from "../support";
-import { captureRequestStates } from "../support/request-states";
+} from "../helpers";
+import { captureRequestStates } from "../helpers/request-states";
 import {
   createAirtimePurchase,
   createBankTransfer,
@@ -15,7 +15,7 @@ import {
   createWalletTransfer,
   getTransactionRows,
   LONG_NAME,
-} from "../support/transactions";
+} from "../helpers/transactions";
 
 test("Transactions: filters", async ({ page }) => {
   await openApp(page, await signInSeededUser("customer"), "/transactions");

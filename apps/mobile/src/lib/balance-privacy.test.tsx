@@ -9,9 +9,9 @@ import {
 import { SessionProvider } from "@/lib/session/session";
 import { SESSION_KEY } from "@/lib/session/session-store";
 
-import { emitAppState } from "@test/support/app-state";
-import { createFakeDevice } from "@test/support/fake-device";
-import { buildUser } from "@test/support/fixtures";
+import { emitAppState } from "@test/helpers/app-state";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { buildUser } from "@test/helpers/fixtures";
 
 function useBalancePrivacy() {
   useBalanceAutoHide();

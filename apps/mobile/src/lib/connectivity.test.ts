@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
-import { emitAppState } from "@test/support/app-state";
+import { emitAppState } from "@test/helpers/app-state";
 
 import { monitorConnectivity } from "./connectivity";
 

@@ -1,6 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
-import { getSocket, io } from "@test/support/fake-socket";
-import { buildHome } from "@test/support/fixtures";
+import { getSocket, io } from "@test/helpers/fake-socket";
+import { buildHome } from "@test/helpers/fixtures";
 
 import { connectLiveUpdates } from "./live-updates";
 import { queryKeys } from "./queries/keys";

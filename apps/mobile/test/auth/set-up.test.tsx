@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { failWithNetworkError, refuse } from "@test/support/fake-api";
-import { advanceTime, enterPin, fillField, pressButton } from "@test/support/render-app";
+import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
+import { advanceTime, enterPin, fillField, pressButton } from "@test/helpers/render-app";
 
-import { openCodeScreen } from "./sign-in-steps";
+import { openCodeScreen } from "@test/helpers/sign-in-steps";
 
 async function openNameScreen() {
   const app = await openCodeScreen();

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { failWithNetworkError, refuse } from "@test/support/fake-api";
-import { advanceTime, fillField, pressButton } from "@test/support/render-app";
+import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
+import { advanceTime, fillField, pressButton } from "@test/helpers/render-app";
 
-import { getTimestampAfter, openCodeScreen } from "./sign-in-steps";
+import { getTimestampAfter, openCodeScreen } from "@test/helpers/sign-in-steps";
 
 test("names the number that received the code", async () => {
   await openCodeScreen();

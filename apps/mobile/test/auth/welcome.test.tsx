@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { neverRespond, refuse } from "@test/support/fake-api";
-import { advanceTime, setOnline } from "@test/support/render-app";
+import { neverRespond, refuse } from "@test/helpers/fake-api";
+import { advanceTime, setOnline } from "@test/helpers/render-app";
 
-import { getTimestampAfter, openWelcome, submitPhone } from "./sign-in-steps";
+import { getTimestampAfter, openWelcome, submitPhone } from "@test/helpers/sign-in-steps";
 
 test.each([
   "0803 000 0001",

@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { PHONE_COUNTERPARTY } from "../support/fixtures";
-import { advanceTime, fillField, pressButton, renderApp } from "../support/render-app";
-import { buildBeneficiary } from "./payment-fixtures";
+import { PHONE_COUNTERPARTY } from "@test/helpers/fixtures";
+import { advanceTime, fillField, pressButton, renderApp } from "@test/helpers/render-app";
+import { buildBeneficiary } from "@test/helpers/payment-fixtures";
 import {
   createPaymentApi,
   getContinueButton,
   PAYMENT_FIELDS,
   selectOption,
   submitPayment,
-} from "./payment-steps";
+} from "@test/helpers/payment-steps";
 
 function openAirtime(api = createPaymentApi()) {
   return renderApp({ api, url: "/airtime" });

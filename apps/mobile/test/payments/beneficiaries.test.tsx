@@ -1,10 +1,10 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
-import { failWithNetworkError } from "../support/fake-api";
-import { BANK_COUNTERPARTY, WALLET_COUNTERPARTY } from "../support/fixtures";
-import { fillField, pressButton, renderApp } from "../support/render-app";
-import { buildBeneficiary } from "./payment-fixtures";
-import { createPaymentApi } from "./payment-steps";
+import { failWithNetworkError } from "@test/helpers/fake-api";
+import { BANK_COUNTERPARTY, WALLET_COUNTERPARTY } from "@test/helpers/fixtures";
+import { fillField, pressButton, renderApp } from "@test/helpers/render-app";
+import { buildBeneficiary } from "@test/helpers/payment-fixtures";
+import { createPaymentApi } from "@test/helpers/payment-steps";
 
 const EMPTY_MESSAGE = "People you pay will show here.";
 

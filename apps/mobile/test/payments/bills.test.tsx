@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { refuse } from "../support/fake-api";
-import { BILLER_COUNTERPARTY, buildTransaction } from "../support/fixtures";
-import { advanceTime, fillField, pressButton, renderApp } from "../support/render-app";
-import { buildBeneficiary } from "./payment-fixtures";
+import { refuse } from "@test/helpers/fake-api";
+import { BILLER_COUNTERPARTY, buildTransaction } from "@test/helpers/fixtures";
+import { advanceTime, fillField, pressButton, renderApp } from "@test/helpers/render-app";
+import { buildBeneficiary } from "@test/helpers/payment-fixtures";
 import {
   createPaymentApi,
   getContinueButton,
@@ -11,7 +11,7 @@ import {
   selectOption,
   selectTab,
   submitPayment,
-} from "./payment-steps";
+} from "@test/helpers/payment-steps";
 
 async function openElectricityBill(api = createPaymentApi()) {
   await renderApp({ api, url: "/bills" });

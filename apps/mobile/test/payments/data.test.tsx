@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { neverRespond, refuse } from "../support/fake-api";
-import { buildWallet } from "../support/fixtures";
-import { advanceTime, pressButton, renderApp, setOnline } from "../support/render-app";
-import { buildPlan, PLANS } from "./payment-fixtures";
+import { neverRespond, refuse } from "@test/helpers/fake-api";
+import { buildWallet } from "@test/helpers/fixtures";
+import { advanceTime, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import { buildPlan, PLANS } from "@test/helpers/payment-fixtures";
 import {
   createPaymentApi,
   enterTransactionPin,
@@ -11,7 +11,7 @@ import {
   PAYMENT_FIELDS,
   selectOption,
   submitPayment,
-} from "./payment-steps";
+} from "@test/helpers/payment-steps";
 
 const PRICE_NOTICE = "The price of 3 GB has changed from ₦1,500.00 to ₦1,800.00.";
 const REPRICED_PLANS = { items: [buildPlan({ priceKobo: 180_000 })] };

@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import type { Transaction } from "@/lib/api/types";
 
-import { buildTransaction } from "../support/fixtures";
-import { pressButton, renderApp } from "../support/render-app";
-import { createPaymentApi, submitPayment } from "./payment-steps";
+import { buildTransaction } from "@test/helpers/fixtures";
+import { pressButton, renderApp } from "@test/helpers/render-app";
+import { createPaymentApi, submitPayment } from "@test/helpers/payment-steps";
 
 async function openReceipt(overrides: Partial<Transaction>) {
   const transaction = buildTransaction({ amountKobo: 150_000, ...overrides });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { neverRespond } from "../support/fake-api";
-import { buildWallet } from "../support/fixtures";
+import { neverRespond } from "@test/helpers/fake-api";
+import { buildWallet } from "@test/helpers/fixtures";
 import {
   advanceTime,
   emitLiveEvent,
@@ -9,7 +9,7 @@ import {
   pressButton,
   renderApp,
   setOnline,
-} from "../support/render-app";
+} from "@test/helpers/render-app";
 import {
   createPaymentApi,
   enterTransactionPin,
@@ -19,7 +19,7 @@ import {
   selectOption,
   selectTab,
   submitPayment,
-} from "./payment-steps";
+} from "@test/helpers/payment-steps";
 
 async function openBankTransfer(wallet = buildWallet()) {
   const api = createPaymentApi();

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { refuse } from "../support/fake-api";
-import { BANK_COUNTERPARTY, WALLET_COUNTERPARTY } from "../support/fixtures";
-import { fillField, pressButton, renderApp, setOnline } from "../support/render-app";
-import { buildBeneficiary } from "./payment-fixtures";
-import { createPaymentApi, getContinueButton, selectTab } from "./payment-steps";
+import { refuse } from "@test/helpers/fake-api";
+import { BANK_COUNTERPARTY, WALLET_COUNTERPARTY } from "@test/helpers/fixtures";
+import { fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import { buildBeneficiary } from "@test/helpers/payment-fixtures";
+import { createPaymentApi, getContinueButton, selectTab } from "@test/helpers/payment-steps";
 
 const INVALID_PHONE_MESSAGE = /^Enter a Nigerian mobile number/;
 

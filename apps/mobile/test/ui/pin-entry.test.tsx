@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { PinEntry } from "@/components/ui/pin-entry";
-import { enterPin, pressButton } from "@test/support/render-app";
-import { renderWithDevice } from "@test/support/render-with-device";
+import { enterPin, pressButton } from "@test/helpers/render-app";
+import { renderWithDevice } from "@test/helpers/render-with-device";
 
 const onComplete = jest.fn();
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { Input } from "@/components/ui/input";
 import { Sheet } from "@/components/ui/sheet";
-import { renderWithDevice } from "@test/support/render-with-device";
+import { renderWithDevice } from "@test/helpers/render-with-device";
 
 jest.useFakeTimers();
 

@@ -3,8 +3,8 @@ import { Text } from "react-native";
 
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
-import { createFakeDevice } from "@test/support/fake-device";
-import { renderWithDevice } from "@test/support/render-with-device";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { renderWithDevice } from "@test/helpers/render-with-device";
 
 async function renderSheet(props: Partial<SheetProps> = {}, device = createFakeDevice()) {
   const onClose = jest.fn();

@@ -1,4 +1,4 @@
-import { STOCK_ITEMS } from "@test/support/agent-fixtures";
+import { STOCK_ITEMS } from "@test/helpers/agent-fixtures";
 
 import { listQuantityPresets, parseQuantity, validateMovementForm } from "./movement-form";
 

@@ -1,4 +1,4 @@
-import { createFakeApi, failWithServerError, neverRespond, refuse } from "@test/support/fake-api";
+import { createFakeApi, failWithServerError, neverRespond, refuse } from "@test/helpers/fake-api";
 
 import { getServerTime } from "@/lib/server-clock";
 

@@ -1,10 +1,10 @@
-import { buildBeneficiary } from "@test/payments/payment-fixtures";
+import { buildBeneficiary } from "@test/helpers/payment-fixtures";
 import {
   BANK_COUNTERPARTY,
   BILLER_COUNTERPARTY,
   PHONE_COUNTERPARTY,
   WALLET_COUNTERPARTY,
-} from "@test/support/fixtures";
+} from "@test/helpers/fixtures";
 
 import { describeBeneficiary, matchesSearch } from "./presentation";
 

@@ -1,4 +1,4 @@
-import { BANK_COUNTERPARTY, buildTransaction, WALLET_COUNTERPARTY } from "@test/support/fixtures";
+import { BANK_COUNTERPARTY, buildTransaction, WALLET_COUNTERPARTY } from "@test/helpers/fixtures";
 
 import type { Transaction } from "@/lib/api/types";
 

@@ -1,4 +1,4 @@
-import { buildConfig, buildWallet } from "@test/support/fixtures";
+import { buildConfig, buildWallet } from "@test/helpers/fixtures";
 
 import { type AmountCheckInput, calculateFee, predictRefusal } from "./limits";
 

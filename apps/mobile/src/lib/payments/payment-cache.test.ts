@@ -1,4 +1,4 @@
-import { buildHome, buildTransaction } from "@test/support/fixtures";
+import { buildHome, buildTransaction } from "@test/helpers/fixtures";
 
 import type { Home } from "@/lib/api/types";
 import { queryKeys } from "@/lib/queries/keys";

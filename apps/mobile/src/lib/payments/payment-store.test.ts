@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createFakeApi, failWithNetworkError, neverRespond } from "@test/support/fake-api";
-import { buildTransaction } from "@test/support/fixtures";
+import { createFakeApi, failWithNetworkError, neverRespond } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
 
 import { ApiError } from "@/lib/api/api-error";
 import { synchronizeServerClock } from "@/lib/server-clock";

@@ -1,4 +1,4 @@
-import { buildPlan } from "@test/payments/payment-fixtures";
+import { buildPlan } from "@test/helpers/payment-fixtures";
 
 import { groupPlansByValidity } from "./plans";
 

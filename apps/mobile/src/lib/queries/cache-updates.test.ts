@@ -1,4 +1,4 @@
-import { buildHome, buildTransaction, buildWallet } from "@test/support/fixtures";
+import { buildHome, buildTransaction, buildWallet } from "@test/helpers/fixtures";
 
 import type { Home, Transaction } from "@/lib/api/types";
 

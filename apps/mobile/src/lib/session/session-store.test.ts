@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createFakeApi, neverRespond, refuse } from "@test/support/fake-api";
-import { createFakeDevice } from "@test/support/fake-device";
-import { buildUser } from "@test/support/fixtures";
+import { createFakeApi, neverRespond, refuse } from "@test/helpers/fake-api";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { buildUser } from "@test/helpers/fixtures";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import {

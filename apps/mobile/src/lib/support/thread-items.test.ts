@@ -1,4 +1,4 @@
-import { buildOutboxMessage, buildSupportMessage } from "@test/support/support-thread";
+import { buildOutboxMessage, buildSupportMessage } from "@test/helpers/support-thread";
 
 import { buildThreadItems } from "./thread-items";
 

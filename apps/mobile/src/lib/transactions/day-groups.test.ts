@@ -1,4 +1,4 @@
-import { buildTransaction } from "@test/support/fixtures";
+import { buildTransaction } from "@test/helpers/fixtures";
 
 import { groupByDay } from "./day-groups";
 

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { fillField, pressButton, renderApp } from "../support/render-app";
+import { fillField, pressButton, renderApp } from "@test/helpers/render-app";
 
 describe.each(["/fund", "/deposit"])("Back from %s", (url) => {
   async function goBackWithCardPin(text: string) {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Transaction, User } from "@/lib/api/types";
-import { createFakeApi, failWithServerError, type FakeApi, refuse } from "./support/fake-api";
-import { buildTransaction } from "./support/fixtures";
-import { layOutList } from "./support/lists";
+import { createFakeApi, failWithServerError, type FakeApi, refuse } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
+import { layOutList } from "@test/helpers/lists";
 import {
   advanceTime,
   emitLiveEvent,
@@ -11,7 +11,7 @@ import {
   pressButton,
   renderApp,
   setOnline,
-} from "./support/render-app";
+} from "@test/helpers/render-app";
 
 const TRANSFER = buildTransaction({ type: "transfer_wallet" });
 

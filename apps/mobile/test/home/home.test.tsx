@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeApi, failWithNetworkError, neverRespond } from "./support/fake-api";
-import { buildTransaction, buildWallet } from "./support/fixtures";
+import { createFakeApi, failWithNetworkError, neverRespond } from "@test/helpers/fake-api";
+import { buildTransaction, buildWallet } from "@test/helpers/fixtures";
 import {
   advanceTime,
   emitLiveEvent,
   pressButton,
   renderApp,
   setOnline,
-} from "./support/render-app";
+} from "@test/helpers/render-app";
 
 const ACTION_NAMES = ["Deposit", "Fund wallet", "Send", "Airtime", "Data", "Bills"];
 

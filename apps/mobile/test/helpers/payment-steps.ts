@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 
 import type { Beneficiary } from "@/lib/beneficiaries/types";
 
-import { createFakeApi, type FakeApi, type Route } from "../support/fake-api";
-import { BANK_COUNTERPARTY, buildTransaction, WALLET_COUNTERPARTY } from "../support/fixtures";
-import { pressButton } from "../support/render-app";
+import { createFakeApi, type FakeApi, type Route } from "./fake-api";
+import { BANK_COUNTERPARTY, buildTransaction, WALLET_COUNTERPARTY } from "./fixtures";
+import { pressButton } from "./render-app";
 import { BILLERS, PLANS } from "./payment-fixtures";
 
 export const PAYMENT_FIELDS = {

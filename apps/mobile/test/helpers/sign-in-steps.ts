@@ -1,5 +1,5 @@
-import { createFakeApi, type FakeApi } from "@test/support/fake-api";
-import { advanceTime, fillField, pressButton, renderApp } from "@test/support/render-app";
+import { createFakeApi, type FakeApi } from "./fake-api";
+import { advanceTime, fillField, pressButton, renderApp } from "./render-app";
 
 export function acceptSignIn(api: FakeApi) {
   api.on("POST /auth/otp", () => undefined);

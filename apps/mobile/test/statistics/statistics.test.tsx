@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { Statistics } from "@/lib/queries/statistics";
-import { createFakeApi, failWithServerError } from "./support/fake-api";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+import { createFakeApi, failWithServerError } from "@test/helpers/fake-api";
+import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const WALLET_STATISTICS: Statistics = {
   totalKobo: 2_000_000,

@@ -2,15 +2,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { findConfirmation } from "./payments/payment-steps";
+import { findConfirmation } from "@test/helpers/payment-steps";
 import {
   createFakeApi,
   failWithServerError,
   type FakeApi,
   neverRespond,
   refuse,
-} from "./support/fake-api";
-import { buildTransaction } from "./support/fixtures";
+} from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
 import {
   advanceTime,
   enterPin,
@@ -18,7 +18,7 @@ import {
   pressButton,
   renderApp,
   setOnline,
-} from "./support/render-app";
+} from "@test/helpers/render-app";
 
 const REDEEM = "POST /cards/redeem";
 

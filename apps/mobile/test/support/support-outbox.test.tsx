@@ -6,9 +6,9 @@ import {
   failWithServerError,
   neverRespond,
   refuse,
-} from "./support/fake-api";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
-import { createSupportApi, getPostedMessages } from "./support/support-thread";
+} from "@test/helpers/fake-api";
+import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import { createSupportApi, getPostedMessages } from "@test/helpers/support-thread";
 
 // LegendList accepts no touches until its initial scroll finishes, which needs native layout.
 jest.mock("@legendapp/list/react-native", () => ({

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeApi, refuse } from "./support/fake-api";
-import { buildTransaction } from "./support/fixtures";
-import { enterPin, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+import { createFakeApi, refuse } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
+import { enterPin, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 async function openFundScreen() {
   const api = createFakeApi();

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createFakeApi, neverRespond, refuse } from "./support/fake-api";
-import { BANK_COUNTERPARTY, buildTransaction } from "./support/fixtures";
-import { fillField, pressButton, renderApp } from "./support/render-app";
+import { createFakeApi, neverRespond, refuse } from "@test/helpers/fake-api";
+import { BANK_COUNTERPARTY, buildTransaction } from "@test/helpers/fixtures";
+import { fillField, pressButton, renderApp } from "@test/helpers/render-app";
 
 const PREFILLED_URL = "/deposit?bankCode=058&accountNumber=0123456785";
 

@@ -2,16 +2,16 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { openSupport } from "@/lib/support/support-link";
 
-import { failWithNetworkError } from "./support/fake-api";
-import { buildTransaction } from "./support/fixtures";
+import { failWithNetworkError } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
 import {
   advanceTime,
   emitLiveEvent,
   fillField,
   pressButton,
   renderApp,
-} from "./support/render-app";
-import { buildSupportMessage, createSupportApi, getPostedMessages } from "./support/support-thread";
+} from "@test/helpers/render-app";
+import { buildSupportMessage, createSupportApi, getPostedMessages } from "@test/helpers/support-thread";
 
 // LegendList accepts no touches until its initial scroll finishes, which needs native layout.
 jest.mock("@legendapp/list/react-native", () => ({

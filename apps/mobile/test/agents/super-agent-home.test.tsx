@@ -1,9 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildAgent, createSuperAgentApi } from "./support/agent-fixtures";
-import { failWithServerError, neverRespond, refuse } from "./support/fake-api";
-import { layOutList, layOutRows, pressListRow } from "./support/lists";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+import { buildAgent, createSuperAgentApi } from "@test/helpers/agent-fixtures";
+import { failWithServerError, neverRespond, refuse } from "@test/helpers/fake-api";
+import { layOutList, layOutRows, pressListRow } from "@test/helpers/lists";
+import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 async function renderHome(api = createSuperAgentApi()) {
   const app = await renderApp({ api });

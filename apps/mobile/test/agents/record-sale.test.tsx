@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { createAgentApi } from "./support/agent-fixtures";
-import { emitAppState } from "./support/app-state";
+import { createAgentApi } from "@test/helpers/agent-fixtures";
+import { emitAppState } from "@test/helpers/app-state";
 import {
   failWithNetworkError,
   neverRespond,
   refuse,
   type RecordedRequest,
-} from "./support/fake-api";
-import { createFakeDevice } from "./support/fake-device";
-import { buildTransaction } from "./support/fixtures";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+} from "@test/helpers/fake-api";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { buildTransaction } from "@test/helpers/fixtures";
+import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const FIRST_SERIAL = "270100000008";
 const SECOND_SERIAL = "270100000016";

@@ -1,16 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Transaction } from "@/lib/api/types";
-import { createFakeApi, failWithServerError } from "./support/fake-api";
-import { buildTransaction } from "./support/fixtures";
-import { renderReceipt } from "./support/receipts";
+import { createFakeApi, failWithServerError } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
+import { renderReceipt } from "@test/helpers/receipts";
 import {
   advanceTime,
   emitLiveEvent,
   pressButton,
   renderApp,
   setOnline,
-} from "./support/render-app";
+} from "@test/helpers/render-app";
 
 const TOKEN = "55312208914766300412";
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { createFakeApi } from "./support/fake-api";
-import { createFakeDevice } from "./support/fake-device";
-import { buildWallet } from "./support/fixtures";
-import { fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+import { createFakeApi } from "@test/helpers/fake-api";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { buildWallet } from "@test/helpers/fixtures";
+import { fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const BIOMETRIC_LABEL = "Fingerprint or face unlock";
 

@@ -1,21 +1,21 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPaymentApi, enterTransactionPin, selectOption } from "./payments/payment-steps";
+import { createPaymentApi, enterTransactionPin, selectOption } from "@test/helpers/payment-steps";
 import {
   buildAgentHome,
   buildMovement,
   buildSalesTotal,
   createAgentApi,
-} from "./support/agent-fixtures";
-import { failWithServerError, neverRespond } from "./support/fake-api";
-import { buildTransaction, buildWallet } from "./support/fixtures";
+} from "@test/helpers/agent-fixtures";
+import { failWithServerError, neverRespond } from "@test/helpers/fake-api";
+import { buildTransaction, buildWallet } from "@test/helpers/fixtures";
 import {
   advanceTime,
   emitLiveEvent,
   pressButton,
   renderApp,
   setOnline,
-} from "./support/render-app";
+} from "@test/helpers/render-app";
 
 test("Home shows today's sales and the latest sales", async () => {
   const api = createAgentApi();

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { failWithNetworkError } from "./support/fake-api";
-import { renderReceipt } from "./support/receipts";
-import { advanceTime, pressButton, setOnline } from "./support/render-app";
+import { failWithNetworkError } from "@test/helpers/fake-api";
+import { renderReceipt } from "@test/helpers/receipts";
+import { advanceTime, pressButton, setOnline } from "@test/helpers/render-app";
 
 async function shareReceipt(methodLabel: string) {
   await pressButton("Share");

@@ -5,10 +5,10 @@ import {
   createAgentApi,
   createSuperAgentApi,
   FIRST_TEN_CARDS,
-} from "./support/agent-fixtures";
-import { failWithNetworkError, refuse } from "./support/fake-api";
-import { layOutList, pressListRow } from "./support/lists";
-import { fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+} from "@test/helpers/agent-fixtures";
+import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
+import { layOutList, pressListRow } from "@test/helpers/lists";
+import { fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const NEXT_TEN_CARDS = { firstSerial: "270100000016", lastSerial: "270100000107", cardCount: 10 };
 

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { Tabs } from "@/device/native/tabs";
 
-import { createFakeApi, refuse } from "./support/fake-api";
-import { createFakeDevice } from "./support/fake-device";
-import { buildTransaction, buildUser } from "./support/fixtures";
-import { enterPin, fillField, pressButton, renderApp, setOnline } from "./support/render-app";
+import { createFakeApi, refuse } from "@test/helpers/fake-api";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { buildTransaction, buildUser } from "@test/helpers/fixtures";
+import { enterPin, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const SUPPORT_DRAFT =
   "I can’t read the PIN on my scratch card. Its serial number is 2701 0004 4196.";

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "./support/fake-api";
-import { buildUser } from "./support/fixtures";
+import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
+import { buildUser } from "@test/helpers/fixtures";
 import {
   advanceTime,
   enterPin,
@@ -10,7 +10,7 @@ import {
   pressButton,
   renderApp,
   setOnline,
-} from "./support/render-app";
+} from "@test/helpers/render-app";
 
 async function enterNewPin() {
   await enterPin("7391");
