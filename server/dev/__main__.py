@@ -4,6 +4,7 @@ import os
 import sys
 
 from dev.preparation import prepare_dev_database
+from dev.processes import build_gunicorn_command
 from dev.settings import DevEnvironment
 
 environment = DevEnvironment()
@@ -11,4 +12,4 @@ prepare_dev_database(environment)
 
 # A new interpreter, because gevent must patch the standard library before psycopg is imported.
 os.environ["PORT"] = environment.port
-os.execv(sys.executable, [sys.executable, "-m", "gunicorn", "dev.wsgi:app", "--graceful-timeout=1"])
+os.execv(sys.executable, build_gunicorn_command("dev.wsgi:app", "--graceful-timeout=1"))

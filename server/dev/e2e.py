@@ -10,13 +10,13 @@ from contextlib import suppress
 from pathlib import Path
 
 from dev.databases import create_temporary_database, delete_redis_keys
-from dev.processes import run_gunicorn, run_process
+from dev.processes import build_celery_command, run_gunicorn, run_process
 from dev.seed.runner import seed_database
 from dev.services import check_services
 from dev.settings import DevEnvironment
 
-WORKER_COMMAND = [sys.executable, "-m", "celery", "--app=dev.worker", "worker", "--pool=solo"]
-# Outlasts a test, so that no client reuses a connection just as gunicorn closes it.
+WORKER_COMMAND = build_celery_command("dev.worker", "worker", "--pool=solo")
+# Longer than a test, so that no client reuses a connection just as gunicorn closes it.
 GUNICORN_ENVIRONMENT = {"GUNICORN_CMD_ARGS": "--keep-alive=300"}
 
 

@@ -53,6 +53,14 @@ def wait_until(get_value: Callable[[], Value | None], description: str) -> Value
     return value
 
 
+def build_gunicorn_command(app: str, *options: str) -> list[str]:
+    return [sys.executable, "-m", "gunicorn", app, *options]
+
+
+def build_celery_command(app: str, *arguments: str) -> list[str]:
+    return [sys.executable, "-m", "celery", f"--app={app}", *arguments]
+
+
 def build_redis_command(port: int) -> list[str]:
     """The server has no persistence, so a restart loses every queued task."""
     return ["redis-server", "--bind", LOOPBACK_ADDRESS, "--port", str(port), "--save", ""]
@@ -90,8 +98,7 @@ def run_gunicorn(
     """Serve `app` with gunicorn.conf.py. Requests wait in the backlog until a worker has booted."""
     port = port or find_free_ports(1)[0]
     address = f"{LOOPBACK_ADDRESS}:{port}"
-    options = [f"--bind={address}", f"--workers={worker_count}"]
-    command = [sys.executable, "-m", "gunicorn", app, *options]
+    command = build_gunicorn_command(app, f"--bind={address}", f"--workers={worker_count}")
     with run_process(command, log_path, cwd=SERVER_DIRECTORY, env=env) as process:
         wait_until(lambda: is_listening(port), "gunicorn")
         yield WebServer(f"http://{address}", process)

@@ -2,11 +2,11 @@
 
 from textwrap import wrap
 
-import phonenumbers
 from sqlalchemy import select
 
 from dev.factories import TRANSACTION_PIN, create_cards
 from dev.logins import LOGINS_BY_ROLE
+from kaadi.api.fields import format_national_phone
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role, User
 from kaadi.runtime import open_connection
@@ -26,8 +26,7 @@ def print_summary() -> None:
 def _print_logins() -> None:
     print(f"Test logins (transaction PIN {TRANSACTION_PIN}; each SMS code is printed here)")
     for role, login in LOGINS_BY_ROLE.items():
-        number = phonenumbers.parse(login.phone)
-        phone = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
+        phone = format_national_phone(login.phone)
         _print_row(role.replace("_", " ").capitalize(), f"{phone}  {login.full_name}")
 
 

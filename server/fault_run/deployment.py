@@ -3,7 +3,6 @@
 import os
 import secrets
 import subprocess
-import sys
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
@@ -16,6 +15,8 @@ from dev.fakes.smtp_server import SMTP_PASSWORD, SMTP_USERNAME, SmtpServer, run_
 from dev.processes import (
     LOOPBACK_ADDRESS,
     WAIT_TIMEOUT_SECONDS,
+    build_celery_command,
+    build_gunicorn_command,
     build_redis_command,
     find_free_ports,
     is_listening,
@@ -27,8 +28,8 @@ from kaadi.production.app import create_production_app
 
 WEB_WORKER_COUNT = 3
 CELERY_CONCURRENCY = 3
-GUNICORN_COMMAND = (sys.executable, "-m", "gunicorn", "kaadi.wsgi:app")
-CELERY_COMMAND = (sys.executable, "-m", "celery", "--app=kaadi.worker")
+GUNICORN_COMMAND = build_gunicorn_command("kaadi.wsgi:app")
+CELERY_COMMAND = build_celery_command("kaadi.worker")
 
 
 @dataclass(frozen=True)
@@ -77,7 +78,7 @@ def _define_services(redis_port: int, web_port: int, log_directory: Path) -> lis
 
 
 def _is_worker_consuming() -> bool:
-    """Until it consumes, Celery exits when a pool process dies instead of replacing it."""
+    """Until it consumes, Celery exits when a pool process is killed instead of replacing it."""
     probe = subprocess.run([*CELERY_COMMAND, "inspect", "ping"], capture_output=True)
     return probe.returncode == 0
 

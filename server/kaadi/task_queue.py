@@ -1,4 +1,4 @@
-"""The Celery app. Every task has a scheduled job behind it, so a lost task only delays work."""
+"""The Celery app. A scheduled job repeats the work of each task, so a lost task only delays it."""
 
 from typing import Any
 
@@ -6,6 +6,7 @@ import structlog
 from celery import Celery, Task
 from flask import Flask
 
+from kaadi.clock import LAGOS
 from kaadi.runtime import REDIS_TIMEOUTS, get_runtime
 
 logger = structlog.get_logger()
@@ -20,7 +21,7 @@ def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
 
     celery: Celery[Any] = Celery(app.name, broker=redis_url, task_cls=AppContextTask)
     celery.conf.update(
-        timezone="Africa/Lagos",
+        timezone=LAGOS.key,
         task_ignore_result=True,
         task_publish_retry=False,
         broker_connection_max_retries=None,

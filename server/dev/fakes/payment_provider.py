@@ -1,15 +1,15 @@
-"""A payment provider that moves no money and answers as its current mode says."""
+"""A payment provider that moves no money and returns the outcome set by its current mode."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Connection, Engine, delete, select, update
+from sqlalchemy import Connection, Engine, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from dev.fakes import catalogue
-from dev.fakes.tables import create_fake_tables, provider_modes, provider_payments
+from dev.fakes.tables import provider_modes, provider_payments
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import (
     BillCategory,
@@ -45,12 +45,11 @@ class FakeMode(StrEnum):
 
 @dataclass(frozen=True)
 class FakePayment:
-    """`is_delivered` reflects the last answer; `call_count` counts orders, not status queries."""
+    """`call_count` counts orders, not status queries."""
 
     transaction_id: UUID
     kind: PaymentKind
     amount_kobo: int
-    is_delivered: bool
     call_count: int
 
 
@@ -59,10 +58,6 @@ class FakePaymentProvider:
         self._engine = engine
         self.is_lookup_available = True
         self.balance_kobo = DEFAULT_BALANCE_KOBO
-
-    def create_tables(self) -> None:
-        """Create the tables of every fake gateway, unless they exist."""
-        create_fake_tables(self._engine)
 
     def reset(self) -> None:
         self.is_lookup_available = True
@@ -87,7 +82,6 @@ class FakePaymentProvider:
                     row.transaction_id,
                     PaymentKind(row.kind),
                     row.amount_kobo,
-                    row.is_delivered,
                     row.call_count,
                 )
                 for row in rows
@@ -126,10 +120,9 @@ class FakePaymentProvider:
             mode = _read_mode(connection, query.kind)
             _check_not_timeout(mode)
             payment = connection.execute(
-                update(provider_payments)
-                .where(provider_payments.c.transaction_id == query.transaction_id)
-                .values(is_delivered=mode is FakeMode.SUCCESSFUL)
-                .returning(provider_payments.c.token)
+                select(provider_payments.c.token).where(
+                    provider_payments.c.transaction_id == query.transaction_id
+                )
             ).one_or_none()
         if payment is None:
             return ProviderResult(ProviderOutcome.NOT_FOUND)
@@ -163,7 +156,6 @@ class FakePaymentProvider:
                     kind=kind,
                     amount_kobo=order.amount_kobo,
                     token=token,
-                    is_delivered=mode is FakeMode.SUCCESSFUL,
                     call_count=1,
                 )
                 .on_conflict_do_update(

@@ -2,7 +2,6 @@
 
 from sqlalchemy import (
     BigInteger,
-    Boolean,
     Column,
     Engine,
     Identity,
@@ -35,7 +34,6 @@ provider_payments = Table(
     Column("kind", Text, nullable=False),
     Column("amount_kobo", BigInteger, nullable=False),
     Column("token", Text),
-    Column("is_delivered", Boolean, nullable=False),
     Column("call_count", Integer, nullable=False),
 )
 

@@ -47,7 +47,7 @@ _PHONE_SEARCH = re.compile(r"[\W\d]*\d[\W\d]*")
 # Without a plus sign, 234 is the calling code only before a complete number.
 _CALLING_CODE = re.compile(r"^\+2340?|^2340?(?=\d{10})")
 
-_IS_GROUP_MEMBER = (User.super_agent_id == bindparam("super_agent_id")) & User.closed_at.is_(None)
+_IS_GROUP_MEMBER = User.super_agent_id == bindparam("super_agent_id")
 _COUNT_AGENTS = select(func.count()).where(_IS_GROUP_MEMBER)
 
 _sales = (
@@ -63,8 +63,7 @@ _agents = (
     select(
         User.id,
         User.phone,
-        # full_name is NULL until the agent's first sign-in.
-        func.coalesce(User.full_name, User.phone).label("name"),
+        User.full_name.label("name"),
         func.coalesce(_sales.c.card_count, 0).label("sold_count"),
         func.coalesce(_sales.c.amount_kobo, 0).label("sold_kobo"),
     )

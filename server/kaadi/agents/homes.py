@@ -13,8 +13,7 @@ from kaadi.clock import get_lagos_today
 from kaadi.db.models.agents import DailySale
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.runtime import open_connection
-from kaadi.transactions.records import SELECT_TRANSACTIONS
-from kaadi.transactions.schemas import TransactionResponse
+from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 
 RECENT_SALE_COUNT = 5
 # A sold-out denomination is listed for this long after its last sale.
@@ -38,7 +37,7 @@ def read_agent_home(agent_id: UUID) -> AgentHomeResponse:
         return AgentHomeResponse(
             sales_today=sum_sales_today(connection, DailySale.agent_id == agent_id),
             stock_levels=_list_agent_stock_levels(connection, agent_id),
-            recent_sales=[TransactionResponse.model_validate(row) for row in rows],
+            recent_sales=[build_transaction_response(row) for row in rows],
         )
 
 

@@ -17,8 +17,7 @@ def get_group_member(
     accounts: dict[UUID, Account], super_agent_id: UUID, agent_id: UUID
 ) -> Account:
     agent = accounts.get(agent_id)
-    # A closed account has no phone number.
-    if agent is None or agent.super_agent_id != super_agent_id or agent.phone is None:
+    if agent is None or agent.super_agent_id != super_agent_id:
         raise build_agent_not_found_error(agent_id)
     return agent
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Connection, RowMapping, cast, func, select
+from sqlalchemy import BigInteger, Connection, RowMapping, cast, select
 from sqlalchemy.orm import aliased
 
 from kaadi.agents.schemas import MovementPage, MovementQuery, MovementResponse
@@ -20,7 +20,7 @@ _super_agent = aliased(User)
 _SELECT_MOVEMENTS = (
     select(
         StockMovement,
-        func.coalesce(_agent.full_name, _agent.phone, "").label("agent_name"),
+        _agent.full_name.label("agent_name"),
         _super_agent.full_name.label("super_agent_name"),
     )
     .join(_agent, _agent.id == StockMovement.agent_id)

@@ -21,7 +21,11 @@ from kaadi.errors import ApiError, ErrorCode
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import CardCounterparty
-from kaadi.transactions.records import TRANSACTION_COLUMNS, read_transaction_by_reference
+from kaadi.transactions.records import (
+    TRANSACTION_COLUMNS,
+    build_transaction_response,
+    read_transaction_by_reference,
+)
 from kaadi.transactions.schemas import TransactionResponse
 
 
@@ -101,7 +105,7 @@ def _insert_sale(
         )
         .returning(*TRANSACTION_COLUMNS)
     )
-    return TransactionResponse.model_validate(connection.execute(statement).mappings().one())
+    return build_transaction_response(connection.execute(statement).mappings().one())
 
 
 def _read_own_card(connection: Connection, agent_id: UUID, serial: str) -> tuple[int, CardStatus]:

@@ -29,6 +29,13 @@ def match_unallocated_stock(super_agent_id: UUID) -> ColumnElement[bool]:
     return (ScratchCard.super_agent_id == super_agent_id) & _match_status(CardStatus.ISSUED)
 
 
+def match_own_stock(role: Role, user_id: UUID) -> ColumnElement[bool]:
+    """Match a super agent's unallocated cards, or an agent's unsold cards."""
+    if role is Role.SUPER_AGENT:
+        return match_unallocated_stock(user_id)
+    return match_agent_stock(user_id)
+
+
 def list_stock_levels(connection: Connection, condition: ColumnElement[bool]) -> list[StockLevel]:
     rows = connection.execute(_SELECT_LEVELS.where(condition)).mappings()
     return [StockLevel.model_validate(row) for row in rows]
@@ -43,8 +50,7 @@ def list_stock_items(connection: Connection, condition: ColumnElement[bool]) -> 
 
 
 def read_own_stock(user: SessionUser) -> StockResponse:
-    is_agent = user.role is Role.AGENT
-    condition = match_agent_stock(user.id) if is_agent else match_unallocated_stock(user.id)
+    condition = match_own_stock(user.role, user.id)
     with open_connection() as connection:
         return StockResponse(items=list_stock_items(connection, condition))
 

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kaadi.clock import get_current_time
 from kaadi.db.models.alerts import OperatorAlert
+from kaadi.runtime import begin_transaction
 
 
 def record_alert(connection: Connection, cause: str, message: str) -> None:
@@ -14,3 +15,9 @@ def record_alert(connection: Connection, cause: str, message: str) -> None:
         .values(cause=cause, message=message, created_at=get_current_time())
         .on_conflict_do_nothing()
     )
+
+
+def commit_alert(cause: str, message: str) -> None:
+    """Like `record_alert`, in a database transaction of its own."""
+    with begin_transaction() as connection:
+        record_alert(connection, cause, message)

@@ -63,3 +63,9 @@ def create_blueprint(name: str, *, requires_token: bool = True) -> APIBlueprint:
         abp_responses={422: ErrorResponse, "default": ErrorResponse},
         operation_id_callback=lambda name, path, method: name,
     )
+
+
+def describe_file_response(content_type: str) -> dict[str, object]:
+    """Return the OpenAPI response object of a route that returns a file."""
+    schema = {"type": "string", "format": "binary"}
+    return {"description": "OK", "content": {content_type: {"schema": schema}}}

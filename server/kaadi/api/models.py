@@ -34,7 +34,7 @@ class QueryModel(ApiModel):
     def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
         """Cache the schema, which flask-openapi otherwise rebuilds for every request.
 
-        The suppression is needed because `cache` does not preserve the signature.
+        Any and the suppression are needed because `cache` does not preserve the signature.
         """
         return super().model_json_schema(*args, **kwargs)
 

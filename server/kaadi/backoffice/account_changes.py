@@ -1,6 +1,5 @@
 """Freezes, renumbers, closes and reopens accounts. An `account` argument must be locked."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import Connection, func, select
@@ -14,11 +13,8 @@ from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction, TransactionStatus
 from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import WalletStatus
+from kaadi.payments.late_reversals import REVERSAL_WINDOW
 from kaadi.wallets.amounts import format_naira
-
-# The provider states no limit on how late it can reverse a payment that it reported as successful.
-# A refund after this period reaches the closed wallet, and `reopen_account` makes it accessible.
-REVERSAL_PERIOD = timedelta(days=3)
 
 
 def freeze_account(connection: Connection, account: Account) -> None:
@@ -90,6 +86,7 @@ def _assign_phone(connection: Connection, account: Account, phone: str) -> None:
 
 
 def _check_no_reversible_payment(connection: Connection, account: Account) -> None:
+    """A refund after REVERSAL_WINDOW credits the closed wallet, and requires `reopen_account`."""
     last_completed_at = connection.scalar(
         select(func.max(Transaction.completed_at)).where(
             Transaction.user_id == account.user_id,
@@ -97,8 +94,8 @@ def _check_no_reversible_payment(connection: Connection, account: Account) -> No
             Transaction.status == TransactionStatus.SUCCESSFUL,
         )
     )
-    if last_completed_at is not None and get_current_time() < last_completed_at + REVERSAL_PERIOD:
+    if last_completed_at is not None and get_current_time() < last_completed_at + REVERSAL_WINDOW:
         raise CommandError(
             f"Account {account.phone} has a recent payment that the provider can still reverse; "
-            f"close it after {to_lagos_date(last_completed_at + REVERSAL_PERIOD)}"
+            f"close it after {to_lagos_date(last_completed_at + REVERSAL_WINDOW)}"
         )

@@ -2,7 +2,8 @@
 
 from sqlalchemy import Connection, func, select
 
-from kaadi.agents.stock import match_agent_stock, match_unallocated_stock
+from kaadi.agents.group import count_agents
+from kaadi.agents.stock import match_own_stock
 from kaadi.auth.accounts import Account, update_user
 from kaadi.backoffice.account_lookup import (
     check_profile_complete,
@@ -11,7 +12,7 @@ from kaadi.backoffice.account_lookup import (
 )
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.issuing import lock_batches
-from kaadi.db.models.users import Role, User
+from kaadi.db.models.users import Role
 
 
 def assign_role(
@@ -48,7 +49,7 @@ def check_no_stock_or_agents(connection: Connection, account: Account) -> None:
     """The account's lock excludes new allocations and agents; `lock_batches` excludes issuing."""
     if account.role is Role.SUPER_AGENT:
         lock_batches(connection)
-    if agent_count := count_agents(connection, account):
+    if agent_count := count_agents(connection, account.user_id):
         raise CommandError(
             f"Account {account.phone} has {agent_count} agent(s); move them to another super agent"
         )
@@ -59,15 +60,8 @@ def check_no_stock_or_agents(connection: Connection, account: Account) -> None:
         )
 
 
-def count_agents(connection: Connection, account: Account) -> int:
-    statement = select(func.count()).where(User.super_agent_id == account.user_id)
-    return connection.execute(statement).scalar_one()
-
-
 def count_stock(connection: Connection, account: Account) -> int:
-    """Count a super agent's unallocated cards, or an agent's unsold cards."""
-    match_stock = match_unallocated_stock if account.role is Role.SUPER_AGENT else match_agent_stock
-    statement = select(func.count()).where(match_stock(account.user_id))
+    statement = select(func.count()).where(match_own_stock(account.role, account.user_id))
     return connection.execute(statement).scalar_one()
 
 

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from kaadi.api.fields import WITHOUT_SEPARATORS
 from kaadi.api.models import ApiModel
 from kaadi.cards.pins import MAX_UNREADABLE_DIGITS, UNREADABLE_DIGIT
+from kaadi.cards.serials import SERIAL_PATTERN
 
 
 def _limit_unreadable_digits(partial_card_pin: str) -> str:
@@ -15,7 +16,7 @@ def _limit_unreadable_digits(partial_card_pin: str) -> str:
     return partial_card_pin
 
 
-Serial = Annotated[str, StringConstraints(pattern=r"^[0-9]{12}$"), WITHOUT_SEPARATORS]
+Serial = Annotated[str, StringConstraints(pattern=SERIAL_PATTERN), WITHOUT_SEPARATORS]
 CardPin = Annotated[
     str, StringConstraints(pattern=r"^[0-9]{16}$"), WITHOUT_SEPARATORS, Field(repr=False)
 ]

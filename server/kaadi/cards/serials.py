@@ -4,6 +4,7 @@ from stdnum import luhn
 
 from kaadi.errors import ApiError, ErrorCode
 
+SERIAL_PATTERN = r"^[0-9]{12}$"
 SEQUENCE_DIGIT_COUNT = 11
 FIRST_SEQUENCE_NUMBER = 27_010_000_000
 

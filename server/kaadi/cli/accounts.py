@@ -6,6 +6,7 @@ from uuid import UUID
 import click
 from sqlalchemy import select
 
+from kaadi.agents.group import count_agents
 from kaadi.auth.accounts import Account
 from kaadi.auth.pin_reset import MAX_RESET_ATTEMPTS, RESET_CODE_LIFETIME, issue_pin_reset_code
 from kaadi.backoffice.account_changes import (
@@ -21,7 +22,7 @@ from kaadi.backoffice.account_lookup import (
     lock_account_by_phone,
     require_account,
 )
-from kaadi.backoffice.roles import assign_role, count_agents, count_stock, move_agent
+from kaadi.backoffice.roles import assign_role, count_stock, move_agent
 from kaadi.backoffice.transaction_lookup import list_latest_transactions
 from kaadi.cli.auditing import record_audit
 from kaadi.cli.command_group import CommandGroup
@@ -53,7 +54,7 @@ def run_show(phone: str) -> None:
             "Super agent": connection.scalar(
                 select(User.phone).where(User.id == account.super_agent_id)
             ),
-            "Agents": count_agents(connection, account),
+            "Agents": count_agents(connection, account.user_id),
             "Cards in stock": count_stock(connection, account),
             "Wallet": account.wallet_status,
             "Balance": format_naira(account.balance_kobo),

@@ -13,6 +13,7 @@ from stdnum import luhn
 from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
 from kaadi.backoffice.batches import MAX_BATCH_SIZE
 from kaadi.backoffice.transaction_lookup import TransactionKey
+from kaadi.cards.serials import SERIAL_PATTERN
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 from kaadi.wallets.limits import KOBO_PER_NAIRA
 
@@ -23,7 +24,6 @@ _NAIRA_AMOUNT = re.compile(
     re.IGNORECASE,
 )
 _QUANTITY = re.compile(r"[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{3}){1,3}")
-_SERIAL = re.compile(r"[0-9]{12}")
 # What the shell passes for an unquoted 0803 000 0001, +234 803 000 0001 or 2701 0000 0008.
 _FIRST_DIGIT_GROUP = re.compile(r"\+?[0-9]{3,4}")
 
@@ -76,7 +76,7 @@ def _parse_phone(text: str) -> str:
 def _parse_serial(text: str) -> str:
     _check_not_split_by_shell(text)
     serial = str(remove_separators(text))
-    if not _SERIAL.fullmatch(serial):
+    if not re.fullmatch(SERIAL_PATTERN, serial):
         # The text is not repeated, because it may be a card PIN pasted by mistake.
         raise ValueError("serial must have 12 digits")
     if not luhn.is_valid(serial):

@@ -3,18 +3,15 @@
 from pathlib import Path
 
 from pydantic import BaseModel, ConfigDict, TypeAdapter
-from pydantic.alias_generators import to_camel
 
 
 class Bank(BaseModel):
-    """`code` identifies the bank to the provider; `nuban_code` is an input of the check digit."""
+    """`code` identifies the bank to the provider. Only the app reads the table's other fields."""
 
-    model_config = ConfigDict(frozen=True, alias_generator=to_camel)
+    model_config = ConfigDict(frozen=True)
 
     code: str
     name: str
-    nuban_code: str | None
-    uses_phone_numbers: bool
 
 
 _BANKS = TypeAdapter(list[Bank]).validate_json(Path(__file__).with_suffix(".json").read_bytes())

@@ -7,15 +7,16 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import Row, select, tuple_
 
-from kaadi.alerts.recording import record_alert
+from kaadi.alerts.recording import commit_alert
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.payments.requery import PAYMENT_KIND_BY_TYPE, run_requery
-from kaadi.runtime import begin_transaction, open_connection
+from kaadi.runtime import open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.schemas import TransactionResponse
 
+# An assumption: the provider states no limit on how late it can reverse a successful payout.
 REVERSAL_WINDOW = timedelta(days=3)
 JOB_INTERVAL = timedelta(days=1)
 BATCH_SIZE = 50
@@ -41,19 +42,17 @@ def alert_if_outside_reversal_window(payment: TransactionResponse) -> None:
     if payment.status is not TransactionStatus.SUCCESSFUL or payment.completed_at is None:
         return
     if get_current_time() - payment.completed_at > REVERSAL_WINDOW - JOB_INTERVAL:
-        with begin_transaction() as connection:
-            record_alert(
-                connection,
-                f"late_payout_notification:{payment.id}",
-                f"The provider sent a notification about {payment.receipt_number} more than two "
-                "days after its success, which suggests a reversal. If it is still successful, run "
-                f"'transactions resolve {payment.receipt_number} failed', which refunds it only if "
-                "the provider reports the reversal.",
-            )
+        commit_alert(
+            f"late_payout_notification:{payment.id}",
+            f"The provider sent a notification about {payment.receipt_number} more than two "
+            "days after its success, which suggests a reversal. If it is still successful, run "
+            f"'transactions resolve {payment.receipt_number} failed', which refunds it only if "
+            "the provider reports the reversal.",
+        )
 
 
 def _enqueue_batch(last_completed_at: datetime, last_id: UUID) -> None:
-    """Queue one batch at a time, so that pending payments never wait behind days of payouts."""
+    """Enqueue one batch at a time, so that the job does not starve other status queries."""
     payouts = _list_successful_payouts(last_completed_at, last_id)
     for payout in payouts:
         enqueue_task(run_requery.name, str(payout.id))

@@ -3,22 +3,16 @@
 from celery import shared_task
 from sqlalchemy.exc import SQLAlchemyError
 
-from kaadi.alerts.recording import record_alert
+from kaadi.alerts.recording import commit_alert
 from kaadi.clock import get_lagos_today
 from kaadi.gateways.payment_provider import (
     ProviderAccessDeniedError,
-    ProviderAlert,
     ProviderCondition,
     create_daily_alert,
 )
-from kaadi.runtime import begin_transaction, get_runtime
+from kaadi.runtime import get_runtime
 from kaadi.wallets.amounts import format_naira
 from kaadi.wallets.reconciliation import reconcile_ledger
-
-
-def record_provider_alert(alert: ProviderAlert) -> None:
-    with begin_transaction() as connection:
-        record_alert(connection, alert.cause, alert.message)
 
 
 @shared_task
@@ -29,7 +23,7 @@ def check_provider_balance() -> None:
         balance_kobo = runtime.gateways.payment_provider.get_balance_kobo()
     except ProviderAccessDeniedError as error:
         message = f"The payment provider rejects the configured credentials: {error}."
-        record_provider_alert(create_daily_alert(ProviderCondition.ACCESS_DENIED, message))
+        _commit_daily_alert(ProviderCondition.ACCESS_DENIED, message)
         return
     threshold_kobo = runtime.settings.low_provider_balance_kobo
     if balance_kobo < threshold_kobo:
@@ -38,7 +32,7 @@ def check_provider_balance() -> None:
             f"{format_naira(threshold_kobo)} (LOW_PROVIDER_BALANCE_KOBO). "
             "Fund it before payments fail."
         )
-        record_provider_alert(create_daily_alert(ProviderCondition.LOW_BALANCE, message))
+        _commit_daily_alert(ProviderCondition.LOW_BALANCE, message)
 
 
 @shared_task
@@ -48,6 +42,9 @@ def check_ledger() -> None:
     except SQLAlchemyError as error:
         problems = [f"The reconciliation did not finish: it raised {type(error).__name__}"]
     if problems:
-        cause = f"reconciliation_failed:{get_lagos_today()}"
-        with begin_transaction() as connection:
-            record_alert(connection, cause, "\n".join(problems))
+        commit_alert(f"reconciliation_failed:{get_lagos_today()}", "\n".join(problems))
+
+
+def _commit_daily_alert(condition: ProviderCondition, message: str) -> None:
+    alert = create_daily_alert(condition, message)
+    commit_alert(alert.cause, alert.message)

@@ -9,7 +9,7 @@ import structlog
 from celery import shared_task
 from sqlalchemy import Connection, RowMapping, select
 
-from kaadi.alerts.recording import record_alert
+from kaadi.alerts.recording import commit_alert
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.gateways.payment_provider import (
@@ -19,7 +19,7 @@ from kaadi.gateways.payment_provider import (
     StatusQuery,
 )
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.runtime import begin_transaction, get_runtime, open_connection
+from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.schemas import TransactionResponse
 
@@ -143,10 +143,8 @@ def _is_unsent_payout(payment: RowMapping) -> bool:
 
 def _alert_if_overdue(transaction: TransactionResponse) -> None:
     if transaction.is_unresolved and get_current_time() - transaction.created_at > ALERT_MIN_AGE:
-        with begin_transaction() as connection:
-            record_alert(
-                connection,
-                f"unresolved_transaction:{transaction.id}",
-                f"Transaction {transaction.receipt_number} ({transaction.type}, "
-                f"{transaction.amount_kobo} kobo) is pending or has no token after one hour.",
-            )
+        commit_alert(
+            f"unresolved_transaction:{transaction.id}",
+            f"Transaction {transaction.receipt_number} ({transaction.type}, "
+            f"{transaction.amount_kobo} kobo) is pending or has no token after one hour.",
+        )

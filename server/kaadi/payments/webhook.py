@@ -4,17 +4,17 @@ from uuid import UUID
 
 from flask import Response, request
 
+from kaadi.alerts.recording import commit_alert
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import InvalidSignatureError
 from kaadi.payments.late_reversals import alert_if_outside_reversal_window
-from kaadi.payments.monitoring import record_provider_alert
 from kaadi.payments.requery import run_requery
 from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
-from kaadi.transactions.records import SELECT_TRANSACTIONS
+from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.schemas import TransactionResponse
 
 webhook_blueprint = create_blueprint("webhooks", requires_token=False)
@@ -23,7 +23,7 @@ webhook_blueprint = create_blueprint("webhooks", requires_token=False)
 @webhook_blueprint.post("/webhooks/payment-provider", doc_ui=False)
 @allow_anonymous
 def receive_provider_webhook() -> Response:
-    """Enqueue a status query. Only its answer moves money, so a replayed event is harmless."""
+    """Enqueue a status query. Only its result moves money, so a replayed event is harmless."""
     headers = {name.lower(): value for name, value in request.headers}
     try:
         event = get_runtime().gateways.payment_provider.parse_webhook(request.get_data(), headers)
@@ -31,7 +31,7 @@ def receive_provider_webhook() -> Response:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The webhook signature is invalid") from None
 
     if event.alert is not None:
-        record_provider_alert(event.alert)
+        commit_alert(event.alert.cause, event.alert.message)
     if event.transaction_id and (payment := _find_external_payment(event.transaction_id)):
         alert_if_outside_reversal_window(payment)
         enqueue_task(run_requery.name, str(payment.id))
@@ -44,4 +44,4 @@ def _find_external_payment(transaction_id: UUID) -> TransactionResponse | None:
     )
     with open_connection() as connection:
         row = connection.execute(statement).mappings().first()
-    return TransactionResponse.model_validate(row) if row else None
+    return build_transaction_response(row) if row else None

@@ -4,7 +4,7 @@ from io import BytesIO
 
 from flask import Response, request, send_file
 
-from kaadi.api.application import MAX_BODY_BYTES, create_blueprint
+from kaadi.api.application import MAX_BODY_BYTES, create_blueprint, describe_file_response
 from kaadi.api.models import IdPath
 from kaadi.api.pagination import PageQuery
 from kaadi.api.rate_limits import limiter
@@ -29,10 +29,7 @@ support_blueprint = create_blueprint("support")
 limit_text_messages = limiter.limit("20/minute;200/day", key_func=get_user_rate_limit_key)
 limit_photo_messages = limiter.limit("5/minute;30/day", key_func=get_user_rate_limit_key)
 
-_PHOTO_RESPONSE = {
-    "description": "OK",
-    "content": {PHOTO_CONTENT_TYPE: {"schema": {"type": "string", "format": "binary"}}},
-}
+_PHOTO_RESPONSE = describe_file_response(PHOTO_CONTENT_TYPE)
 
 
 @support_blueprint.before_request

@@ -2,7 +2,7 @@
 
 from flask import Response
 
-from kaadi.api.application import create_blueprint
+from kaadi.api.application import create_blueprint, describe_file_response
 from kaadi.api.models import IdPath
 from kaadi.api.rate_limits import limiter
 from kaadi.auth.access import allow_any_role, get_current_user, get_user_rate_limit_key
@@ -20,10 +20,7 @@ from kaadi.transactions.statistics import read_statistics
 
 transactions_blueprint = create_blueprint("transactions")
 
-_PNG_RESPONSE = {
-    "description": "OK",
-    "content": {"image/png": {"schema": {"type": "string", "format": "binary"}}},
-}
+_PNG_RESPONSE = describe_file_response("image/png")
 
 
 @transactions_blueprint.get("/transactions", responses={200: TransactionPage})

@@ -2,15 +2,18 @@
 
 import os
 import re
-import sys
 from contextlib import contextmanager
 
 import requests
 
-from dev.processes import WAIT_TIMEOUT_SECONDS, run_gunicorn, run_process, wait_until
+from dev.processes import (
+    WAIT_TIMEOUT_SECONDS,
+    build_celery_command,
+    run_gunicorn,
+    run_process,
+    wait_until,
+)
 from dev.settings import SERVER_DIRECTORY
-
-WORKER_COMMAND = [sys.executable, "-m", "celery", "--app=dev.worker:celery", "worker"]
 
 
 class HttpClient(requests.Session):
@@ -38,7 +41,7 @@ class DevServices:
             yield HttpClient(server.url)
 
     def run_worker(self):
-        command = [*WORKER_COMMAND, "--concurrency=1", "--loglevel=info"]
+        command = build_celery_command("dev.worker", "worker", "--concurrency=1", "--loglevel=info")
         return run_process(command, self._log_path, cwd=SERVER_DIRECTORY, env=self._environment)
 
     def wait_for_log_line(self, pattern):

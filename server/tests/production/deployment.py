@@ -15,15 +15,11 @@ from dev.processes import (
     run_gunicorn,
     run_process,
 )
-from dev.settings import build_dev_settings
+from dev.settings import SERVER_DIRECTORY, build_dev_settings
 from tests.helpers.kannel import run_kannel
 from tests.helpers.monnify_server import run_monnify_server
 from tests.helpers.sockets import record_events
-from tests.production.environment import (
-    CELERY_COMMAND,
-    SERVER_DIRECTORY,
-    VALID_ENVIRONMENT,
-)
+from tests.production.environment import CELERY_COMMAND, VALID_ENVIRONMENT
 
 PUBLIC_HOST = "api.kaadi.test"
 

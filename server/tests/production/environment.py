@@ -1,15 +1,12 @@
 """A complete set of production environment variables, and the commands that read it."""
 
-import sys
-from pathlib import Path
-
 from dev.fakes.smtp_server import SMTP_PASSWORD, SMTP_USERNAME
+from dev.processes import build_celery_command, build_gunicorn_command
 from tests.helpers.kannel import KANNEL_PASSWORD, KANNEL_USERNAME
 from tests.helpers.monnify_account import API_KEY, BASE_URL, SECRET_KEY
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
-GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "kaadi.wsgi:app"]
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "kaadi.worker"]
+GUNICORN_COMMAND = build_gunicorn_command("kaadi.wsgi:app")
+CELERY_COMMAND = build_celery_command("kaadi.worker")
 
 VALID_ENVIRONMENT = {
     "DATABASE_URL": "postgresql://database.test/kaadi",

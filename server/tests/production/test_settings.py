@@ -6,18 +6,13 @@ from unittest.mock import patch
 import pytest
 
 from dev.processes import WAIT_TIMEOUT_SECONDS
-from dev.settings import build_dev_settings
+from dev.settings import SERVER_DIRECTORY, build_dev_settings
 from kaadi.production.settings import (
     InvalidSettingsError,
     ProductionSettings,
     load_production_settings,
 )
-from tests.production.environment import (
-    CELERY_COMMAND,
-    GUNICORN_COMMAND,
-    SERVER_DIRECTORY,
-    VALID_ENVIRONMENT,
-)
+from tests.production.environment import CELERY_COMMAND, GUNICORN_COMMAND, VALID_ENVIRONMENT
 
 DEV_SETTINGS = build_dev_settings(VALID_ENVIRONMENT["DATABASE_URL"])
 
