@@ -85,7 +85,7 @@ def check_refusals(records: Records) -> Iterator[str]:
     stored_references = {row.reference for row in records.server.transactions_by_id.values()}
     for outcome in records.outcomes:
         if not outcome.receipts and outcome.payment.reference in stored_references:
-            yield f"Reference {outcome.payment.reference} is stored despite {outcome.answers}"
+            yield f"Reference {outcome.payment.reference} is stored despite {outcome.results}"
 
 
 def check_unresolved_transactions(records: Records) -> Iterator[str]:

@@ -39,20 +39,20 @@ class Receipt(BaseModel):
 
 
 # A string is the reason for a refusal.
-Answer = Receipt | str
+RequestResult = Receipt | str
 
 
 @dataclass(frozen=True)
 class Outcome:
-    """What the client was told. Without a receipt, it was told that no money moved."""
+    """The results that the client received. Without a receipt, the payment was not made."""
 
     payment: Payment
-    answers: list[Answer]
-    unanswered_count: int = 0
+    results: list[RequestResult]
+    lost_response_count: int = 0
 
     @property
     def receipts(self) -> list[Receipt]:
-        return [answer for answer in self.answers if isinstance(answer, Receipt)]
+        return [result for result in self.results if isinstance(result, Receipt)]
 
 
 class PaymentClient:
@@ -61,22 +61,22 @@ class PaymentClient:
         self._payment = payment
         self._abort_event = abort_event
         self._deadline = time.monotonic() + PAYMENT_TIMEOUT_SECONDS
-        self._answers: list[Answer] = []
-        self._unanswered_expiry_times: list[datetime] = []
+        self._results: list[RequestResult] = []
+        self._unconfirmed_expiry_times: list[datetime] = []
 
     def make_payment(self, strategy: Strategy) -> Outcome:
         if strategy is Strategy.SEND_TWICE_AT_ONCE:
             self._send_twice()
         else:
             self._send_payment()
-        while strategy is Strategy.RESEND and not self._answers:
+        while strategy is Strategy.RESEND and not self._results:
             self._wait_before_retry()
             self._send_payment()
-        # A refusal of one request proves nothing about another that was not answered.
-        has_receipt = any(isinstance(answer, Receipt) for answer in self._answers)
-        if self._unanswered_expiry_times and not has_receipt:
-            self._answers.append(self._look_up_reference())
-        return Outcome(self._payment, self._answers, len(self._unanswered_expiry_times))
+        # A refusal of one request proves nothing about another whose response was lost.
+        has_receipt = any(isinstance(result, Receipt) for result in self._results)
+        if self._unconfirmed_expiry_times and not has_receipt:
+            self._results.append(self._look_up_reference())
+        return Outcome(self._payment, self._results, len(self._unconfirmed_expiry_times))
 
     def _send_twice(self) -> None:
         with ThreadPoolExecutor(1) as executor:
@@ -96,16 +96,16 @@ class PaymentClient:
         }
         response = self._send_request("POST", instruction.path, body)
         if response is None:
-            self._unanswered_expiry_times.append(expires_at)
+            self._unconfirmed_expiry_times.append(expires_at)
         elif response.ok:
-            self._answers.append(Receipt.model_validate_json(response.content))
+            self._results.append(Receipt.model_validate_json(response.content))
         else:
-            self._answers.append(response.json()["code"])
+            self._results.append(response.json()["code"])
 
-    def _look_up_reference(self) -> Answer:
+    def _look_up_reference(self) -> RequestResult:
         path = f"/transactions?reference={self._payment.reference}"
         while True:
-            has_expired = get_current_time() > max(self._unanswered_expiry_times)
+            has_expired = get_current_time() > max(self._unconfirmed_expiry_times)
             response = self._send_request("GET", path)
             if response is not None:
                 if transactions := response.json()["items"]:

@@ -14,7 +14,7 @@ MAX_OUTAGE_SECONDS = 5
 
 @dataclass(frozen=True)
 class ChildCrash:
-    """One child of the service dies, and the service must replace it."""
+    """One child of the service is killed, and the service must replace it."""
 
     description: str
     service_name: str
@@ -27,7 +27,7 @@ class ChildCrash:
 
 @dataclass(frozen=True)
 class Outage:
-    """Every process of the services dies, and they are restarted after a random delay."""
+    """Every process of the services is killed, and they are restarted after a random delay."""
 
     description: str
     service_names: tuple[str, ...]

@@ -23,13 +23,13 @@ def print_figures(records: Records, faults: Sequence[Fault]) -> None:
     _print_counts("Faults", (fault.description for fault in faults))
     _print_counts("Accepted payments", (payment.type for payment in payments.values()))
     _print_counts("Final statuses", (transaction.status for transaction in transactions))
-    _print_counts("Payments not made", (str(outcome.answers[-1]) for outcome in refused_outcomes))
+    _print_counts("Payments not made", (str(outcome.results[-1]) for outcome in refused_outcomes))
     _print_counts(
-        "Payments with an unanswered request",
+        "Payments with a lost response",
         (
             "accepted" if outcome.receipts else "not made"
             for outcome in records.outcomes
-            if outcome.unanswered_count > 0
+            if outcome.lost_response_count > 0
         ),
     )
     _print_counts("Orders at the provider", (order.behaviour for order in records.orders))

@@ -20,14 +20,14 @@ class HealthResponse(ApiModel):
 @health_blueprint.get("/health", responses={200: HealthResponse})
 @allow_anonymous
 def check_liveness() -> HealthResponse:
-    """Check that the process answers requests."""
+    """Check that the process responds to requests."""
     return HealthResponse()
 
 
 @health_blueprint.get("/ready", doc_ui=False)
 @allow_anonymous
 def check_readiness() -> HealthResponse:
-    """Check that the database answers. Redis is not checked, because no payment needs it."""
+    """Check that the database responds. Redis is not checked, because no payment needs it."""
     with open_connection() as connection:
         connection.execute(select(Wallet.id).limit(1))
     return HealthResponse()

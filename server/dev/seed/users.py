@@ -1,4 +1,4 @@
-"""The test logins and the people they deal with."""
+"""The test logins and their counterparties."""
 
 from dataclasses import dataclass
 from uuid import UUID

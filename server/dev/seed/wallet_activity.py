@@ -1,4 +1,4 @@
-"""Payments of every type and status. Each row is (days ago, hour, action)."""
+"""Payments of every type and status. Each event is (days ago, hour, action)."""
 
 from functools import partial
 
@@ -18,19 +18,19 @@ METER = {"biller_code": "ikedc", "plan_code": "ikedc-prepaid", "customer_ref": "
 DECODER = {"biller_code": "gotv", "plan_code": "gotv-jinja", "customer_ref": "7023418865"}
 ROUTER = {"biller_code": "smile", "plan_code": "smile-5gb", "customer_ref": "1402558371"}
 
-Row = tuple[int, float, Action]
+SeedEvent = tuple[int, float, Action]
 
 
 def schedule_wallet_activity(timeline: Timeline, inventory: Inventory, users: SeedUsers) -> None:
-    for row in _list_customer_rows(inventory, users) + _list_other_rows(inventory, users):
-        timeline.add_event(*row)
+    for event in _list_customer_events(inventory, users) + _list_other_events(inventory, users):
+        timeline.add_event(*event)
 
 
-def _list_customer_rows(inventory: Inventory, users: SeedUsers) -> list[Row]:
+def _list_customer_events(inventory: Inventory, users: SeedUsers) -> list[SeedEvent]:
     payer = Payer(users.customer, users.agent, inventory)
     own_phone = {"phone": users.customer.phone, "network": "mtn"}
     relative_phone = {"phone": users.relative.phone, "network": "airtel"}
-    friend, relative = _get_wallet(users.friend), _get_wallet(users.relative)
+    friend, relative = _build_recipient(users.friend), _build_recipient(users.relative)
     failed_deposit = partial(payer.deposit_card, 200_000, TAILOR, "Balance for the dress")
     failed_airtime = partial(payer.buy_airtime, 50_000, relative_phone)
     pending_transfer = partial(payer.send_money, 250_000, TAILOR, "School uniform")
@@ -68,7 +68,7 @@ def _list_customer_rows(inventory: Inventory, users: SeedUsers) -> list[Row]:
     ]
 
 
-def _list_other_rows(inventory: Inventory, users: SeedUsers) -> list[Row]:
+def _list_other_events(inventory: Inventory, users: SeedUsers) -> list[SeedEvent]:
     friend, agent, super_agent = (
         Payer(user, users.agent, inventory)
         for user in (users.friend, users.agent, users.super_agent)
@@ -76,17 +76,29 @@ def _list_other_rows(inventory: Inventory, users: SeedUsers) -> list[Row]:
     agent_phone = {"phone": users.agent.phone, "network": "mtn"}
     return [
         (19, 10.2, partial(friend.fund_wallet, 500_000)),
-        (16, 15.5, partial(friend.send_money, 150_000, _get_wallet(users.customer), "Foodstuff")),
-        (1, 13.2, partial(friend.send_money, 250_000, _get_wallet(users.customer), "Thank you")),
+        (
+            16,
+            15.5,
+            partial(friend.send_money, 150_000, _build_recipient(users.customer), "Foodstuff"),
+        ),
+        (
+            1,
+            13.2,
+            partial(friend.send_money, 250_000, _build_recipient(users.customer), "Thank you"),
+        ),
         (10, 8.6, partial(agent.fund_wallet, 500_000)),
         (7, 12.9, partial(agent.buy_data, 150_000, agent_phone, "mtn-2gb-30d")),
         (3, 8.4, partial(agent.fund_wallet, 500_000)),
-        (2, 18.1, partial(agent.send_money, 500_000, _get_wallet(users.super_agent), "Delivery")),
+        (
+            2,
+            18.1,
+            partial(agent.send_money, 500_000, _build_recipient(users.super_agent), "Delivery"),
+        ),
         (1, 11.5, partial(super_agent.pay_bill, 200_000, METER)),
     ]
 
 
-def _get_wallet(user: Login) -> RecipientFields:
+def _build_recipient(user: Login) -> RecipientFields:
     return {"kind": "wallet", "phone": user.phone}
 
 

@@ -16,9 +16,9 @@ class Behaviour(StrEnum):
     FAILURE = "failed"
     DELAYED_SUCCESS = "pending, then paid"
     DELAYED_FAILURE = "pending, then failed"
-    TIMEOUT_AFTER_PAYING = "paid, then no answer before the timeout"
+    TIMEOUT_AFTER_PAYING = "paid, then no response before the timeout"
     ERROR_AFTER_PAYING = "paid, then HTTP 504"
-    TRUNCATED_ANSWER = "paid, then a truncated answer"
+    TRUNCATED_RESPONSE = "paid, then a truncated response"
     LATE_REVERSAL = "paid, then reversed by the bank"
 
 
@@ -32,7 +32,7 @@ VEND_WEIGHTS = {
     Behaviour.DELAYED_FAILURE: 3,
     Behaviour.TIMEOUT_AFTER_PAYING: 2,
     Behaviour.ERROR_AFTER_PAYING: 2,
-    Behaviour.TRUNCATED_ANSWER: 1,
+    Behaviour.TRUNCATED_RESPONSE: 1,
 }
 PAYOUT_WEIGHTS = VEND_WEIGHTS | {Behaviour.LATE_REVERSAL: 3}
 

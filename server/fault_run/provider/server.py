@@ -44,10 +44,10 @@ class Provider:
             abort(HTTPStatus.SERVICE_UNAVAILABLE)
 
     def _create_payout(self) -> ResponseReturnValue:
-        return _answer_order(self._record_order("destinationAccountNumber", PAYOUT_WEIGHTS))
+        return _respond_to_order(self._record_order("destinationAccountNumber", PAYOUT_WEIGHTS))
 
     def _create_vend(self) -> ResponseReturnValue:
-        return _answer_order(self._record_order("customerId", VEND_WEIGHTS))
+        return _respond_to_order(self._record_order("customerId", VEND_WEIGHTS))
 
     def _record_order(self, destination_field: str, weights: dict[Behaviour, int]) -> Order:
         body = request.get_json()
@@ -65,11 +65,11 @@ class Provider:
         return _describe_order(order)
 
 
-def _answer_order(order: Order) -> ResponseReturnValue:
+def _respond_to_order(order: Order) -> ResponseReturnValue:
     match order.behaviour:
         case Behaviour.ERROR_AFTER_PAYING:
             abort(HTTPStatus.GATEWAY_TIMEOUT)
-        case Behaviour.TRUNCATED_ANSWER:
+        case Behaviour.TRUNCATED_RESPONSE:
             return '{"requestSuccessful": tr'
         case Behaviour.TIMEOUT_AFTER_PAYING:
             time.sleep(ORDER_READ_TIMEOUT_SECONDS + 5)

@@ -1,4 +1,4 @@
-"""Announces each reversal once, so that some announcements are lost in an outage."""
+"""Sends each reversal's webhook once, so that some webhooks are lost in an outage."""
 
 import secrets
 from collections.abc import Sequence
@@ -16,12 +16,12 @@ TIMEOUT_SECONDS = 5
 
 
 def send_reversal_webhooks(orders: Sequence[Order], api_url: str, stop_event: Event) -> None:
-    announced_orders: set[Order] = set()
+    notified_orders: set[Order] = set()
     while not stop_event.wait(POLL_INTERVAL_SECONDS):
         reversed_orders = {order for order in orders if order.get_status() == "REVERSED"}
-        for order in reversed_orders - announced_orders:
+        for order in reversed_orders - notified_orders:
             _send_webhook(order, api_url)
-        announced_orders = reversed_orders
+        notified_orders = reversed_orders
 
 
 def _send_webhook(order: Order, api_url: str) -> None:

@@ -1,1 +1,1 @@
-"""Emails to the operator about conditions that need a person."""
+"""Emails to the operator about conditions that need manual action."""

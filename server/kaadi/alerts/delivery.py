@@ -28,7 +28,7 @@ def send_operator_alerts() -> None:
 def _send_oldest_alert() -> bool:
     """Return whether there was an alert to send. Its row lock excludes a concurrent run."""
     with begin_transaction() as connection:
-        # The SMTP session can outlast the idle transaction timeout.
+        # The SMTP session can exceed the idle transaction timeout.
         disable_timeouts(connection)
         alert = connection.execute(
             select(OperatorAlert.cause, OperatorAlert.message)

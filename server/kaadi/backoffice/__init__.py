@@ -1,1 +1,1 @@
-"""The rules and queries behind the operator commands."""
+"""The rules and queries of the operator commands."""

@@ -1,4 +1,4 @@
-"""Settles a payment on the operator's decision, when the provider's API gives no final answer."""
+"""Settles a payment on the operator's decision, when the provider's API gives no final status."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, field, replace

@@ -23,7 +23,7 @@ def check_card_entry_allowed(account: Account) -> None:
 
 
 def reject_card_pin(connection: Connection, account: Account, reference: UUID | None) -> NoReturn:
-    """Count a wrong card PIN, commit, and raise. A right PIN does not reset the count."""
+    """Count a wrong card PIN, commit, and raise. A correct PIN does not reset the count."""
     now = get_current_time()
     earlier_times = connection.execute(
         select(User.card_failure_times).where(User.id == account.user_id)

@@ -45,7 +45,7 @@ def verify_card_pin(
 def verify_partial_card_pin(
     connection: Connection, account: Account, serial: str, partial_card_pin: str, reference: UUID
 ) -> Card:
-    """Like verify_card_pin, for a PIN with unreadable digits. A miss reveals nothing."""
+    """Like verify_card_pin, for a PIN with unreadable digits. A mismatch reveals nothing."""
     check_card_entry_allowed(account)
     check_serial(serial)
     # Every candidate is hashed, so that the response time does not show whether serial exists.

@@ -24,7 +24,7 @@ from kaadi.backoffice.account_lookup import (
 )
 from kaadi.backoffice.roles import assign_role, count_stock, move_agent
 from kaadi.backoffice.transaction_lookup import list_latest_transactions
-from kaadi.cli.auditing import record_audit
+from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_user, print_fields
 from kaadi.cli.parameters import PHONE, require_reason
@@ -42,7 +42,7 @@ account_commands = CommandGroup("accounts", help="Show and change accounts and t
 
 @account_commands.command("show")
 @click.argument("phone", type=PHONE)
-def run_show(phone: str) -> None:
+def run_show_command(phone: str) -> None:
     """Show an account and its latest transactions."""
     with open_connection() as connection:
         account = require_account(connection, phone)
@@ -74,7 +74,7 @@ def run_show(phone: str) -> None:
 @click.argument("phone", type=PHONE)
 @click.argument("role", type=click.Choice(Role, case_sensitive=False))
 @click.option("--super-agent", "super_agent_phone", type=PHONE, help="Required for an agent.")
-def run_set_role(phone: str, role: Role, super_agent_phone: str | None) -> None:
+def run_set_role_command(phone: str, role: Role, super_agent_phone: str | None) -> None:
     """Change the role of an account.
 
     The account must hold no unsold cards and have no agents.
@@ -97,7 +97,7 @@ def run_set_role(phone: str, role: Role, super_agent_phone: str | None) -> None:
 @click.option(
     "--super-agent", "super_agent_phone", type=PHONE, required=True, help="The new super agent."
 )
-def run_move_agent(phone: str, super_agent_phone: str) -> None:
+def run_move_agent_command(phone: str, super_agent_phone: str) -> None:
     """Move an agent who holds no cards to another super agent.
 
     Earlier sales stay with the previous super agent.
@@ -117,7 +117,7 @@ def run_move_agent(phone: str, super_agent_phone: str) -> None:
 @account_commands.command("freeze")
 @click.argument("phone", type=PHONE)
 @require_reason
-def run_freeze(phone: str, reason: str) -> None:
+def run_freeze_command(phone: str, reason: str) -> None:
     """Freeze an account and sign the user out.
 
     A frozen account cannot pay, sell or allocate, but still receives refunds.
@@ -132,7 +132,7 @@ def run_freeze(phone: str, reason: str) -> None:
 @account_commands.command("unfreeze")
 @click.argument("phone", type=PHONE)
 @require_reason
-def run_unfreeze(phone: str, reason: str) -> None:
+def run_unfreeze_command(phone: str, reason: str) -> None:
     """Unfreeze an account and clear its count of wrong PINs."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
@@ -147,7 +147,7 @@ def run_unfreeze(phone: str, reason: str) -> None:
 @click.argument("phone", type=PHONE)
 @click.argument("new_phone", type=PHONE)
 @require_reason
-def run_change_phone(phone: str, new_phone: str, reason: str) -> None:
+def run_change_phone_command(phone: str, new_phone: str, reason: str) -> None:
     """Change the phone number and sign the user out."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
@@ -159,7 +159,7 @@ def run_change_phone(phone: str, new_phone: str, reason: str) -> None:
 @account_commands.command("close")
 @click.argument("phone", type=PHONE)
 @require_reason
-def run_close(phone: str, reason: str) -> None:
+def run_close_command(phone: str, reason: str) -> None:
     """Close an empty account and release its phone number.
 
     The account must have no balance, cards, agents, or unresolved or recent payments. Its
@@ -176,7 +176,7 @@ def run_close(phone: str, reason: str) -> None:
 @click.argument("user_id", type=click.UUID)
 @click.argument("phone", type=PHONE)
 @require_reason
-def run_reopen(user_id: UUID, phone: str, reason: str) -> None:
+def run_reopen_command(user_id: UUID, phone: str, reason: str) -> None:
     """Reopen a closed account that received a late refund.
 
     PHONE is any unused number. The alert about the refund states USER_ID.
@@ -192,7 +192,7 @@ def run_reopen(user_id: UUID, phone: str, reason: str) -> None:
 
 @account_commands.command("issue-reset-code")
 @click.argument("phone", type=PHONE)
-def run_issue_reset_code(phone: str) -> None:
+def run_issue_reset_code_command(phone: str) -> None:
     """Issue a single-use code that replaces a forgotten PIN.
 
     Verify the user's identity first: possession of the phone proves nothing.

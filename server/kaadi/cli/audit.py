@@ -20,7 +20,7 @@ audit_commands = CommandGroup("audit", help="Read the audit records of operator 
 @audit_commands.command("list")
 @click.option("--phone", type=PHONE, help="Only the records of this account.")
 @click.option("--limit", type=click.IntRange(1, MAX_RECORD_COUNT), default=50, show_default=True)
-def run_list(phone: str | None, limit: int) -> None:
+def run_list_command(phone: str | None, limit: int) -> None:
     """List the commands that changed data, newest first."""
     statement = select(AuditRecord).order_by(AuditRecord.id.desc()).limit(limit)
     with open_connection() as connection:

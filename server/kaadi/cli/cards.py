@@ -15,7 +15,7 @@ from kaadi.backoffice.card_changes import VoidSummary, redeem_damaged_card, void
 from kaadi.backoffice.card_history import read_card_history
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.issuing import BatchOrder, PrintedCard
-from kaadi.cli.auditing import record_audit
+from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.card_history import print_card_history
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.interruption import defer_stop_signals
@@ -41,7 +41,7 @@ card_commands = CommandGroup("cards", help="Issue, inspect, void and redeem scra
 )
 @click.option("--quantity", type=BATCH_SIZE, required=True, help="The card count.")
 @click.option("--output", "output_path", type=FILE_PATH, required=True, help="A new CSV file.")
-def run_issue(
+def run_issue_command(
     super_agent_phone: str, denomination_kobo: int, quantity: int, output_path: Path
 ) -> None:
     """Issue a batch to a super agent and write its print file.
@@ -80,7 +80,7 @@ def run_issue(
 
 @card_commands.command("recover-file")
 @click.argument("output_path", type=FILE_PATH)
-def run_recover_file(output_path: Path) -> None:
+def run_recover_file_command(output_path: Path) -> None:
     """Complete or clean up after an `issue` that was killed.
 
     Renames OUTPUT_PATH.partial to OUTPUT_PATH if its batch exists, and deletes it otherwise.
@@ -93,7 +93,7 @@ def run_recover_file(output_path: Path) -> None:
 
 @card_commands.command("show")
 @click.argument("serial", type=SERIAL)
-def run_show(serial: str) -> None:
+def run_show_command(serial: str) -> None:
     """Show a card's status, batch and history."""
     with open_connection() as connection:
         history = read_card_history(connection, serial)
@@ -104,7 +104,7 @@ def run_show(serial: str) -> None:
 @click.argument("serial", type=SERIAL)
 @click.option("--allow-sold", is_flag=True, help="Void the card even if a customer paid for it.")
 @require_reason
-def run_void(serial: str, allow_sold: bool, reason: str) -> None:
+def run_void_command(serial: str, allow_sold: bool, reason: str) -> None:
     """Void one card permanently."""
     with begin_transaction() as connection:
         void_card(connection, serial, allow_sold=allow_sold)
@@ -116,7 +116,7 @@ def run_void(serial: str, allow_sold: bool, reason: str) -> None:
 @click.argument("first_serial", type=SERIAL)
 @click.argument("last_serial", type=SERIAL)
 @require_reason
-def run_void_range(first_serial: str, last_serial: str, reason: str) -> None:
+def run_void_range_command(first_serial: str, last_serial: str, reason: str) -> None:
     """Void the unsold cards of a range, and list the sold ones.
 
     The range includes both serials. Voiding is permanent.
@@ -137,7 +137,7 @@ def run_void_range(first_serial: str, last_serial: str, reason: str) -> None:
 @card_commands.command("void-batch")
 @click.argument("batch_id", type=click.UUID)
 @require_reason
-def run_void_batch(batch_id: UUID, reason: str) -> None:
+def run_void_batch_command(batch_id: UUID, reason: str) -> None:
     """Void the unsold cards of a batch, and list the sold ones.
 
     `cards show` prints a card's batch ID. Voiding is permanent.
@@ -154,7 +154,7 @@ def run_void_batch(batch_id: UUID, reason: str) -> None:
 @click.argument("serial", type=SERIAL)
 @click.option("--customer", "phone", type=PHONE, required=True, help="Whose wallet to credit.")
 @require_reason
-def run_redeem(serial: str, phone: str, reason: str) -> None:
+def run_redeem_command(serial: str, phone: str, reason: str) -> None:
     """Redeem a damaged, sold card into a wallet without its PIN.
 
     A serial is not secret, so first verify the customer and that they hold the card.

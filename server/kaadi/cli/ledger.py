@@ -10,7 +10,7 @@ ledger_commands = CommandGroup("ledger", help="Check the ledger.")
 
 
 @ledger_commands.command("reconcile")
-def run_reconciliation() -> None:
+def run_reconcile_command() -> None:
     """Check that no money was created or lost.
 
     Lists each discrepancy and exits with code 1 if there is any.

@@ -31,7 +31,7 @@ Finding = tuple[Severity, str]
 
 
 @provider_commands.command("check")
-def check_provider() -> None:
+def run_check_command() -> None:
     """Check the credentials, and compare the bank list and billers with the provider's.
 
     Moves no money. Exits with code 1 if any line is an error.

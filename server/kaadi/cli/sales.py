@@ -19,7 +19,7 @@ sales_commands = CommandGroup("sales", help="Export card sales.")
 @click.option("--super-agent", "super_agent_phone", type=PHONE, help="Only this super agent.")
 @click.option("--detailed", "is_detailed", is_flag=True, help="Split the rows by day and agent.")
 @click.option("--output", "output_path", type=FILE_PATH, required=True, help="A new CSV file.")
-def run_export(
+def run_export_command(
     start_date: date,
     end_date: date,
     super_agent_phone: str | None,

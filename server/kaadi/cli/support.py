@@ -10,7 +10,7 @@ from kaadi.api.fields import normalize_text
 from kaadi.api.pagination import PageQuery
 from kaadi.backoffice.account_lookup import lock_account_by_phone, require_account
 from kaadi.backoffice.errors import CommandError
-from kaadi.cli.auditing import record_audit
+from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_cell, print_fields, print_table
 from kaadi.cli.parameters import PHONE, ParsedType
@@ -35,7 +35,7 @@ def _parse_reply(text: str) -> str:
 
 
 @support_commands.command("list")
-def list_threads() -> None:
+def run_list_command() -> None:
     """List unanswered threads, longest wait first."""
     with open_connection() as connection:
         threads = list_unanswered_threads(connection)
@@ -64,7 +64,7 @@ def list_threads() -> None:
     help="Save the photos of the messages shown in this directory.",
 )
 @click.option("--all", "shows_all", is_flag=True, help="Show the whole thread.")
-def show_thread(phone: str, output_directory: Path | None, shows_all: bool) -> None:
+def run_show_command(phone: str, output_directory: Path | None, shows_all: bool) -> None:
     """Show the latest messages of a thread, oldest first."""
     with open_connection() as connection:
         account = require_account(connection, phone)
@@ -86,7 +86,7 @@ def show_thread(phone: str, output_directory: Path | None, shows_all: bool) -> N
 @support_commands.command("reply")
 @click.argument("phone", type=PHONE)
 @click.argument("body", type=ParsedType("text", _parse_reply))
-def reply_to_thread(phone: str, body: str) -> None:
+def run_reply_command(phone: str, body: str) -> None:
     """Send a reply, and mark the thread as answered."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
@@ -98,7 +98,7 @@ def reply_to_thread(phone: str, body: str) -> None:
 
 @support_commands.command("mark-answered")
 @click.argument("phone", type=PHONE)
-def mark_answered_without_reply(phone: str) -> None:
+def run_mark_answered_command(phone: str) -> None:
     """Remove a thread that needs no reply from the list."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)

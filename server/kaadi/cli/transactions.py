@@ -12,7 +12,7 @@ from kaadi.backoffice.transaction_lookup import (
     list_unresolved_transactions,
     require_transaction,
 )
-from kaadi.cli.auditing import record_audit
+from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_user, print_fields, print_table
 from kaadi.cli.parameters import TEXT_LINE, TRANSACTION_KEY, require_reason
@@ -26,7 +26,7 @@ transaction_commands = CommandGroup("transactions", help="Inspect and resolve tr
 
 
 @transaction_commands.command("list-unresolved")
-def run_list_unresolved() -> None:
+def run_list_unresolved_command() -> None:
     """List payments that are pending or have no token, oldest first."""
     with open_connection() as connection:
         transactions = list_unresolved_transactions(connection)
@@ -38,7 +38,7 @@ def run_list_unresolved() -> None:
 
 @transaction_commands.command("show")
 @click.argument("transaction_key", metavar="RECEIPT_OR_ID", type=TRANSACTION_KEY)
-def run_show(transaction_key: TransactionKey) -> None:
+def run_show_command(transaction_key: TransactionKey) -> None:
     """Show a transaction and the provider's stored response."""
     with open_connection() as connection:
         transaction = require_transaction(connection, transaction_key)
@@ -71,7 +71,7 @@ def run_show(transaction_key: TransactionKey) -> None:
     help="The provider confirmed the outcome, although its API gives no final answer.",
 )
 @require_reason
-def run_resolve(
+def run_resolve_command(
     transaction_key: TransactionKey,
     outcome: ProviderOutcome,
     token: str | None,

@@ -49,6 +49,6 @@ class KannelSmsSender:
             # The message of `error` contains the URL, and so the password and the text.
             raise SmsNotSentError(f"The Kannel request raised {type(error).__name__}") from None
         if response.status_code != HTTPStatus.ACCEPTED:
-            raise SmsNotSentError(f"Kannel answered HTTP {response.status_code}")
+            raise SmsNotSentError(f"Kannel returned HTTP {response.status_code}")
         if response.text.startswith(QUEUED_RESPONSE_PREFIX):
             logger.warning("sms_queued_while_network_link_is_down")

@@ -10,7 +10,7 @@ from kaadi.clock import get_lagos_today
 
 
 class ProviderUnavailableError(Exception):
-    """The provider gave no usable answer. After a payment call, the outcome is unknown."""
+    """The provider returned no usable response. After a payment call, the outcome is unknown."""
 
 
 class ProviderAccessDeniedError(ProviderUnavailableError):

@@ -34,7 +34,7 @@ def use_provider_for_lookup(
         yield get_runtime().gateways.payment_provider
     except ProviderUnavailableError as error:
         logger.warning("provider_lookup_failed", error=str(error))
-        raise ApiError(unavailable_code, "The payment provider did not answer the lookup") from None
+        raise ApiError(unavailable_code, "The payment provider's lookup is unavailable") from None
 
 
 @cached(TTLCache(CACHE_MAX_ENTRIES, CACHE_TTL_SECONDS), lock=Lock())

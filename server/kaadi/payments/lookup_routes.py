@@ -22,7 +22,7 @@ from kaadi.transactions.counterparties import BankCounterparty, WalletCounterpar
 
 lookups_blueprint = create_blueprint("lookups")
 
-# Stops one account from collecting the names behind phone and account numbers.
+# Prevents one user from enumerating the holders of phone and account numbers.
 limit_name_lookups = limiter.shared_limit(
     "30/minute;500/day", scope="name_lookups", key_func=get_user_rate_limit_key
 )

@@ -35,7 +35,9 @@ def send_order(transaction: TransactionResponse) -> ProviderResult:
     try:
         return _call_provider(transaction)
     except ProviderUnavailableError as error:
-        logger.warning("order_unanswered", transaction_id=str(transaction.id), error=str(error))
+        logger.warning(
+            "order_outcome_unknown", transaction_id=str(transaction.id), error=str(error)
+        )
     except Exception:
         logger.exception("order_raised_error", transaction_id=str(transaction.id))
     return ProviderResult(ProviderOutcome.PENDING)

@@ -30,10 +30,10 @@ def execute_payment(
     transaction_type: TransactionType,
     resolve_recipient: Callable[[], Recipient],
 ) -> TransactionResponse:
-    """Take the money, send the order once, and apply the provider's answer.
+    """Debit the wallet or redeem the card, send the order once, and apply the provider's result.
 
     No lock or database connection is held during `resolve_recipient` or the provider call. If the
-    process dies after the commit, the transaction stays pending until the re-query job settles it.
+    process exits after the commit, the transaction stays pending until the re-query job settles it.
     """
     with open_connection() as connection:
         if is_replay(connection, user_id, request):

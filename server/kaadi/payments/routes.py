@@ -1,4 +1,4 @@
-"""Routes that move money. An accepted request answers 200 whatever the transaction's status."""
+"""Routes that move money. An accepted request returns 200 whatever the transaction's status."""
 
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_any_role, get_current_user

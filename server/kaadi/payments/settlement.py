@@ -1,4 +1,4 @@
-"""Applies the provider's answer to a transaction."""
+"""Applies the provider's result to a transaction."""
 
 from collections.abc import Callable
 from uuid import UUID

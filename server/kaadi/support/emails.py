@@ -45,7 +45,7 @@ def email_support_messages() -> None:
 def _email_next_message() -> bool:
     """Return whether an email was sent."""
     with begin_transaction() as connection:
-        # The SMTP session can outlast the idle transaction timeout.
+        # The SMTP session can exceed the idle transaction timeout.
         disable_timeouts(connection)
         row = connection.execute(_LOCK_NEXT_MESSAGE).first()
         if row is None:

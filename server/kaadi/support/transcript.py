@@ -12,7 +12,7 @@ TOPIC_LABELS = {
 
 
 def format_message_lines(message: SupportMessageResponse) -> list[str]:
-    """Every line of the body is quoted, so that it cannot pose as a heading or a staff reply."""
+    """Every line of the body is quoted, so that it cannot spoof a heading or a staff reply."""
     author = "Support" if message.from_staff else f"User ({TOPIC_LABELS[message.topic]})"
     lines = [f"{message.created_at.astimezone(LAGOS):%Y-%m-%d %H:%M} {author}"]
     if message.area:

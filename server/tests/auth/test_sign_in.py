@@ -149,7 +149,7 @@ def test_gateway_failure_is_reported(client, sms_sender):
     assert post_otp(client).json["code"] == "SMS_NOT_SENT"
 
 
-def test_gateway_failure_does_not_use_send_allowance(client, sms_sender):
+def test_gateway_failure_does_not_count_toward_send_limit(client, sms_sender):
     sms_sender.is_available = False
     for _ in range(5):
         post_otp(client)

@@ -45,7 +45,7 @@ def test_third_wrong_pin_locks_for_thirty_minutes(client, customer):
 
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_status"), [(1799, 423), (1800, 200)])
-def test_right_pin_is_refused_until_lock_ends(
+def test_correct_pin_is_refused_until_lock_ends(
     client, customer, time_machine, elapsed_seconds, expected_status
 ):
     enter_wrong_pins(client, customer, 3)
@@ -54,14 +54,14 @@ def test_right_pin_is_refused_until_lock_ends(
     assert pay_with_pin(client, customer, customer.transaction_pin).status_code == expected_status
 
 
-def test_right_pin_resets_failure_count(client, customer):
+def test_correct_pin_resets_failure_count(client, customer):
     enter_wrong_pins(client, customer, 2)
     pay_with_pin(client, customer, customer.transaction_pin)
 
     assert pay_with_pin(client, customer, WRONG_PIN).json["attemptsRemaining"] == 2
 
 
-def test_right_pin_resets_failure_count_when_payment_is_refused(client, customer):
+def test_correct_pin_resets_failure_count_when_payment_is_refused(client, customer):
     enter_wrong_pins(client, customer, 2)
     post_airtime(client, customer, 100_001)
 

@@ -52,7 +52,7 @@ def test_failures_older_than_one_hour_do_not_count(client, customer, time_machin
     assert enter_unknown_pins(client, customer, 1)[0]["attemptsRemaining"] == 3
 
 
-def test_right_pin_does_not_reset_count(client, customer):
+def test_correct_pin_does_not_reset_count(client, customer):
     enter_unknown_pins(client, customer, 4)
     post_card_lookup(client, customer, create_card().card_pin)
 

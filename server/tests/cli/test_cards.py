@@ -142,7 +142,7 @@ def test_range_across_super_agents_is_refused():
     assert count_cards_by_status() == {"issued": 2}
 
 
-def test_voiding_a_batch_spares_sold_cards_and_other_batches(client):
+def test_voiding_a_batch_skips_sold_cards_and_other_batches(client):
     group = create_group()
     serials = add_cards(group, 3, CardStatus.ALLOCATED)
     [batch] = fetch_rows(select(CardBatch))

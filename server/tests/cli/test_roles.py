@@ -111,7 +111,7 @@ def test_agent_with_stock_does_not_move():
     assert get_user_row(group.agent).super_agent_id == group.super_agent.id
 
 
-def test_concurrent_allocation_and_move_strand_no_card(app, client):
+def test_concurrent_allocation_and_move_are_mutually_exclusive(app, client):
     group, new_super_agent = create_group(), create_super_agent()
     add_cards(group, 1, CardStatus.ISSUED)
 

@@ -140,7 +140,7 @@ def test_recent_payment_is_not_refunded(new_payout):
 
 
 @pytest.mark.parametrize("mode", [FakeMode.PENDING, FakeMode.TIMEOUT])
-def test_refund_without_a_final_answer_needs_confirmation(overdue_payout, payment_provider, mode):
+def test_refund_without_a_final_status_needs_confirmation(overdue_payout, payment_provider, mode):
     payment_provider.set_mode(PaymentKind.PAYOUT, mode)
 
     assert CONFIRMED in run_resolve(overdue_payout, "failed").stderr

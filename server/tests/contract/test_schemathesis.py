@@ -1,4 +1,4 @@
-"""Every operation, called by every role, answers within openapi.json and never with a 5xx."""
+"""Every operation, called by every role, conforms to openapi.json and never returns a 5xx."""
 
 import pytest
 from hypothesis import HealthCheck, given, seed, settings

@@ -1,4 +1,4 @@
-"""Values with which each operation succeeds, so that a test reaches the code behind validation."""
+"""Values with which each operation succeeds, so that a test reaches the code after validation."""
 
 from dev.factories import add_funds, create_card, create_customer
 from dev.gateways import get_fake_sms_sender

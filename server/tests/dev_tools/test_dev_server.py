@@ -85,7 +85,7 @@ def test_sms_code_is_printed(client):
     assert f"SMS to +2348030000001: {otp_code}" in client.log_path.read_text()
 
 
-def test_sms_route_answers_404_before_a_code_is_sent(client):
+def test_sms_route_returns_404_before_a_code_is_sent(client):
     assert client.get("/dev/sms", params={"phone": "08030000002"}).status_code == 404
 
 

@@ -13,10 +13,10 @@ ACCESS_TOKEN = "monnify-access-token"
 
 
 class MonnifyServer:
-    """Every payout has `payout_status`. A new one is answered once `can_answer` is set."""
+    """Every payout has `payout_status`. A new one gets its response once `can_respond` is set."""
 
     def __init__(self):
-        self.can_answer = Event()
+        self.can_respond = Event()
         self.base_url = None
         self.reset()
 
@@ -32,7 +32,7 @@ class MonnifyServer:
     def reset(self):
         self.payouts_by_reference = {}
         self.payout_status = "SUCCESS"
-        self.can_answer.set()
+        self.can_respond.set()
 
     def _check_authorization(self):
         credentials = request.authorization
@@ -53,7 +53,7 @@ class MonnifyServer:
         if reference in self.payouts_by_reference:
             return build_error("D05"), 400
         self.payouts_by_reference[reference] = request.json
-        self.can_answer.wait(WAIT_TIMEOUT_SECONDS)
+        self.can_respond.wait(WAIT_TIMEOUT_SECONDS)
         return self._build_payout_response(reference)
 
     def _get_payout(self):

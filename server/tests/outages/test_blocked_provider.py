@@ -25,15 +25,15 @@ PAYMENTS_BY_PROVIDER_METHOD = {
 
 
 @pytest.fixture(params=PAYMENTS_BY_PROVIDER_METHOD)
-def waiting_customer(request, client, payment_provider, monkeypatch):
+def blocked_payer(request, client, payment_provider, monkeypatch):
     """A customer whose payments are all inside one provider method until the test ends."""
     customer = create_customer(balance_kobo=1_000_000)
     call_provider = getattr(payment_provider, request.param)
-    all_calls_started, can_answer = Barrier(BLOCKED_PAYMENT_COUNT + 1), Event()
+    all_calls_started, can_respond = Barrier(BLOCKED_PAYMENT_COUNT + 1), Event()
 
     def call_after_release(*arguments):
         all_calls_started.wait(WAIT_TIMEOUT_SECONDS)
-        can_answer.wait()
+        can_respond.wait()
         return call_provider(*arguments)
 
     monkeypatch.setattr(payment_provider, request.param, call_after_release)
@@ -42,18 +42,18 @@ def waiting_customer(request, client, payment_provider, monkeypatch):
             executor.submit(PAYMENTS_BY_PROVIDER_METHOD[request.param], client, customer, 50_000)
         all_calls_started.wait(WAIT_TIMEOUT_SECONDS)
         yield customer
-        can_answer.set()
+        can_respond.set()
 
 
-def test_reads_are_answered(client, waiting_customer):
+def test_reads_are_not_blocked(client, blocked_payer):
     paths = ["/wallet", "/home", "/transactions", f"/transactions?reference={generate_reference()}"]
 
-    responses = [client.get(path, headers=waiting_customer.headers) for path in paths]
+    responses = [client.get(path, headers=blocked_payer.headers) for path in paths]
 
     assert [response.status_code for response in responses] == [200] * 4
 
 
-def test_wallet_is_not_locked(client, waiting_customer):
-    response = post_wallet_transfer(client, waiting_customer, create_customer().phone, 10_000)
+def test_wallet_is_not_locked(client, blocked_payer):
+    response = post_wallet_transfer(client, blocked_payer, create_customer().phone, 10_000)
 
     assert response.json["status"] == "successful"

@@ -12,7 +12,7 @@ from tests.helpers.state import list_alert_causes
 
 @pytest.fixture
 def send_deposit_and_webhook(client, payment_provider, monkeypatch, time_machine):
-    def send_both(delay_hours):
+    def send_requests(delay_hours):
         time_machine.move_to(datetime(2027, 1, 8, tzinfo=UTC))
         deposit = post_deposit(client, create_customer(), create_card(100_000).card_pin).json
         event = WebhookEvent(transaction_id=UUID(deposit["id"]))
@@ -21,7 +21,7 @@ def send_deposit_and_webhook(client, payment_provider, monkeypatch, time_machine
         assert client.post("/webhooks/payment-provider").status_code == 200
         return deposit
 
-    return send_both
+    return send_requests
 
 
 def test_webhook_that_the_nightly_job_may_not_repeat_alerts_the_operator(send_deposit_and_webhook):

@@ -15,7 +15,7 @@ from tests.helpers.state import list_alert_causes
 
 
 @pytest.fixture(autouse=True)
-def _set_clock(time_machine):
+def set_current_time(time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 9, tzinfo=UTC))
 
 

@@ -69,7 +69,7 @@ def test_replay_compares_normalized_parameters(client, customer):
     assert replay.json == original.json
 
 
-def test_wrong_pin_then_right_pin_then_other_amount(client, customer):
+def test_reference_is_consumed_by_success_and_not_by_wrong_pin(client, customer):
     responses = [
         post_airtime(client, customer, 5_000, reference=REFERENCE, transactionPin=WRONG_PIN),
         post_airtime(client, customer, 5_000, reference=REFERENCE),

@@ -166,11 +166,11 @@ def test_stale_not_found_does_not_refund_payout_that_succeeded_meanwhile(
     time_machine.shift(timedelta(minutes=11))
     requery_transaction(transfer["id"])
 
-    def answer_after_concurrent_success(query):
+    def respond_after_concurrent_success(query):
         apply_provider_result(query.transaction_id, ProviderResult(ProviderOutcome.SUCCESSFUL))
         return ProviderResult(ProviderOutcome.NOT_FOUND)
 
-    monkeypatch.setattr(payment_provider, "get_payment_status", answer_after_concurrent_success)
+    monkeypatch.setattr(payment_provider, "get_payment_status", respond_after_concurrent_success)
 
     assert requery_transaction(transfer["id"]).status == "successful"
 

@@ -42,7 +42,7 @@ def pending_id(client, customer, payment_provider):
 
 
 @pytest.mark.parametrize("mode", [FakeMode.PENDING, FakeMode.TIMEOUT])
-def test_unanswered_payment_stays_pending_and_debited(client, customer, payment_provider, mode):
+def test_unconfirmed_payment_stays_pending_and_debited(client, customer, payment_provider, mode):
     payment_provider.set_mode(PaymentKind.PAYOUT, mode)
 
     response = post_bank_transfer(client, customer, 50_000)

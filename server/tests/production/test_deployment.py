@@ -122,20 +122,20 @@ def test_worker_refunds_a_reversal_after_its_webhook(deployment, monnify, custom
 
 def test_shutdown_finishes_a_payment_in_progress(deployment, monnify, customer, card_pin):
     instance = deployment.start_web_instance()
-    monnify.can_answer.clear()
+    monnify.can_respond.clear()
 
     with ThreadPoolExecutor() as executor, instance.record_events(customer.access_token) as events:
         deposit = executor.submit(send_deposit, instance, customer, card_pin)
         wait_until(lambda: monnify.payouts_by_reference, "the payout request")
         instance.process.terminate()
         wait_for_event(events, "disconnect")
-        monnify.can_answer.set()
+        monnify.can_respond.set()
 
         assert deposit.result()["status"] == "successful"
         assert instance.process.wait(WAIT_TIMEOUT_SECONDS) == 0
 
 
-def test_refused_sms_does_not_use_up_the_resend_allowance(deployment):
+def test_refused_sms_does_not_count_toward_the_send_limit(deployment):
     instance = deployment.start_web_instance(KANNEL_PASSWORD="wrong-password")
 
     responses = [

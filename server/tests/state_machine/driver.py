@@ -1,4 +1,4 @@
-"""Sends requests to the API, and compares each answer with the model's prediction."""
+"""Sends requests to the API, and compares each response with the model's prediction."""
 
 from collections import namedtuple
 from contextlib import nullcontext
@@ -58,25 +58,25 @@ def use_provider_outcome(outcome):
 def compare_request(post_request, apply_to_model):
     """Return an AcceptedRequest, or None if the API and the model both refuse."""
     send_request = partial(post_request, reference=generate_reference())
-    answer = send_request().json
+    actual = send_request().json
     try:
         expected = apply_to_model()
     except RefusalError as refusal:
         expected_code = str(refusal)
-        assert answer.get("code") == expected_code, (answer, expected_code)
+        assert actual.get("code") == expected_code, (actual, expected_code)
         return None
-    assert "code" not in answer, (answer, expected)
-    assert answer["type"] == expected.type, (answer, expected)
-    assert answer["status"] == expected.status, (answer, expected)
-    assert answer["amountKobo"] + answer["feeKobo"] == expected.total_kobo, (answer, expected)
-    return AcceptedRequest(answer["id"], expected, send_request)
+    assert "code" not in actual, (actual, expected)
+    assert actual["type"] == expected.type, (actual, expected)
+    assert actual["status"] == expected.status, (actual, expected)
+    assert actual["amountKobo"] + actual["feeKobo"] == expected.total_kobo, (actual, expected)
+    return AcceptedRequest(actual["id"], expected, send_request)
 
 
 def compare_replay(request):
-    answer = request.resend().json
-    assert answer["id"] == request.transaction_id, (answer, request)
-    assert answer["status"] == request.transaction.status, (answer, request)
-    return answer
+    actual = request.resend().json
+    assert actual["id"] == request.transaction_id, (actual, request)
+    assert actual["status"] == request.transaction.status, (actual, request)
+    return actual
 
 
 def compare_requery(order, outcome):

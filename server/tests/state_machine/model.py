@@ -12,7 +12,7 @@ CODE_BY_CARD_STATUS = {"allocated": "CARD_NOT_ACTIVE", "redeemed": "CARD_USED", 
 
 
 class RefusalError(Exception):
-    """Its message is the error code that the API must answer."""
+    """Its message is the error code that the API must return."""
 
 
 def refuse_if(condition, code):

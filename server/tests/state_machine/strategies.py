@@ -21,7 +21,7 @@ purchases = st.one_of(
 )
 
 QUERY_OUTCOMES = [mode.value for mode in FakeMode]
-# A lost order never reaches the provider, which then answers "not found".
+# A lost order never reaches the provider, which then returns "not found".
 ORDER_OUTCOMES = ["lost", *QUERY_OUTCOMES]
 query_outcomes = st.sampled_from(QUERY_OUTCOMES)
 order_outcomes = st.sampled_from(ORDER_OUTCOMES)

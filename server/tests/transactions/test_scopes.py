@@ -92,10 +92,10 @@ def test_agent_is_not_found_outside_their_group(client, group, send_request, cre
     assert (response.status_code, response.json["code"]) == (404, "NOT_FOUND")
 
 
-def test_agent_cannot_list_a_colleagues_sales(client, group):
-    colleague = add_agent(group, "Bola Ade").agent
+def test_agent_cannot_list_another_agents_sales(client, group):
+    other_agent = add_agent(group, "Bola Ade").agent
 
-    assert get_history(client, colleague, agentId=group.agent.id).status_code == 404
+    assert get_history(client, other_agent, agentId=group.agent.id).status_code == 404
 
 
 def test_sales_stay_with_the_super_agent_of_their_batch_after_a_move(client, group):

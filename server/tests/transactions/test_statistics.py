@@ -119,9 +119,9 @@ def test_sales_are_split_by_denomination(client):
 
 def test_group_sales_are_split_by_agent(client):
     group = create_group()
-    colleague = add_agent(group, "Bola Ade")
+    other_agent = add_agent(group, "Bola Ade")
     sell_new_cards(client, group, 1)
-    sell_new_cards(client, colleague, 2)
+    sell_new_cards(client, other_agent, 2)
     sell_new_cards(client, create_group(), 1)
 
     totals = get_statistics(client, group.super_agent, scope="sales").json["byAgent"]

@@ -70,7 +70,7 @@ def parse_envelope(response: requests.Response) -> Envelope:
 
 
 def _create_error(http_status: int, detail: str) -> ProviderUnavailableError:
-    message = f"Monnify answered HTTP {http_status} with {detail}"
+    message = f"Monnify returned HTTP {http_status} with {detail}"
     if http_status in ACCESS_DENIED_STATUSES:
         return ProviderAccessDeniedError(message)
     return ProviderUnavailableError(message)

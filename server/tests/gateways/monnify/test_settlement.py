@@ -30,7 +30,7 @@ WEBHOOK_PATH = "/webhooks/payment-provider"
 
 
 @pytest.fixture(autouse=True)
-def _use_monnify(app, runtime, provider, monnify_api, monkeypatch, time_machine):
+def use_monnify(app, runtime, provider, monnify_api, monkeypatch, time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 9, tzinfo=UTC))
     gateways = replace(runtime.gateways, payment_provider=provider)
     monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, gateways=gateways))

@@ -34,7 +34,7 @@ TOKEN = "01234567890123456789"
 
 
 @pytest.fixture(autouse=True)
-def _register_validation(monnify_api):
+def register_validation(monnify_api):
     monnify_api.post(VALIDATION_URL, json=build_validation())
 
 
