@@ -1,10 +1,9 @@
-import time
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
-from sqlalchemy import text, update
+from sqlalchemy import update
 
 from dev.factories import create_super_agent
 from kaadi.db.models.cards import CardStatus
@@ -23,14 +22,9 @@ from tests.helpers.agents import (
     post_recall,
     post_sale,
 )
-from tests.helpers.concurrency import run_concurrently
+from tests.helpers.concurrency import run_concurrently, wait_until_blocked_or_done
 from tests.helpers.requests import generate_reference
-from tests.helpers.state import fetch_rows, list_transactions
-
-SELECT_BLOCKED_SESSIONS = text(
-    "SELECT pid FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.helpers.state import list_transactions
 
 
 @pytest.fixture(autouse=True)
@@ -44,8 +38,7 @@ def send_during_write(statement, send_request):
     with ThreadPoolExecutor(1) as executor, begin_transaction() as connection:
         connection.execute(statement)
         response = executor.submit(send_request)
-        while not response.done() and not fetch_rows(SELECT_BLOCKED_SESSIONS):
-            time.sleep(0.01)
+        wait_until_blocked_or_done(response)
     return response.result()
 
 

@@ -100,7 +100,14 @@ def test_super_agent_home_totals_sales_of_own_group(client):
     home = get_super_agent_home(client, group.super_agent)
 
     assert (home["salesToday"]["cardCount"], home["salesToday"]["amountKobo"]) == (3, 300_000)
-    assert home["agentCount"] == 2
+
+
+def test_super_agent_home_counts_own_agents(client):
+    group = create_group()
+    add_agent(group, "Bisi Afolabi")
+    create_group()
+
+    assert get_super_agent_home(client, group.super_agent)["agentCount"] == 2
 
 
 def test_super_agent_home_counts_own_unallocated_cards(client):

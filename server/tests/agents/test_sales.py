@@ -166,7 +166,7 @@ def test_frozen_agent_cannot_sell(client):
     assert count_cards_by_status() == {"allocated": 1}
 
 
-def test_repeated_reference_returns_same_sale_and_counts_once(client):
+def test_repeated_reference_returns_same_sale(client):
     group = create_group()
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
     sale = post_sale(client, group.agent, serial).json
@@ -174,6 +174,15 @@ def test_repeated_reference_returns_same_sale_and_counts_once(client):
     replay = post_sale(client, group.agent, serial, reference=sale["reference"])
 
     assert replay.json == sale
+
+
+def test_replayed_sale_is_counted_once(client):
+    group = create_group()
+    [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
+    reference = post_sale(client, group.agent, serial).json["reference"]
+
+    post_sale(client, group.agent, serial, reference=reference)
+
     home = client.get("/agent/home", headers=group.agent.headers).json
     assert home["salesToday"]["cardCount"] == 1
 

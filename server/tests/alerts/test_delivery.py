@@ -1,13 +1,11 @@
 from kaadi.alerts.delivery import send_operator_alerts
-from kaadi.alerts.recording import record_alert
+from kaadi.alerts.recording import commit_alert
 from kaadi.gateways.mail_sender import MailMessage
-from kaadi.runtime import begin_transaction
 from tests.helpers.concurrency import run_concurrently
 
 
 def store_alert(cause):
-    with begin_transaction() as connection:
-        record_alert(connection, cause, "Check the dashboard.")
+    commit_alert(cause, "Check the dashboard.")
 
 
 def test_alert_is_emailed_to_the_operator(mail_sender):

@@ -5,9 +5,8 @@ import pytest
 
 from dev.factories import create_customer
 from kaadi.auth.access import get_access_rule
-from kaadi.auth.accounts import update_user
 from kaadi.db.models.users import Role
-from kaadi.runtime import begin_transaction
+from tests.helpers.state import set_user_columns
 
 
 def test_every_route_declares_who_may_call_it(app):
@@ -67,8 +66,7 @@ def test_sign_out_revokes_token(client):
 
 def test_role_is_read_from_database_on_each_request(client):
     customer = create_customer()
-    with begin_transaction() as connection:
-        update_user(connection, customer.id, role=Role.SUPER_AGENT)
+    set_user_columns(customer, role=Role.SUPER_AGENT)
 
     assert client.get("/me", headers=customer.headers).json["role"] == "super_agent"
 

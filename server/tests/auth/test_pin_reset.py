@@ -5,7 +5,13 @@ import pytest
 from dev.factories import create_customer
 from kaadi.auth.pin_reset import issue_pin_reset_code
 from kaadi.runtime import begin_transaction
-from tests.helpers.requests import WRONG_PIN, generate_reference, post_airtime, post_write
+from tests.helpers.requests import (
+    WRONG_PIN,
+    build_wrong_code,
+    generate_reference,
+    post_airtime,
+    post_write,
+)
 from tests.helpers.state import freeze_wallet
 
 NEW_PIN = "7391"
@@ -28,13 +34,17 @@ def post_pin_reset(client, user, reset_code, **overrides):
     )
 
 
-def test_reset_sets_new_pin_and_clears_lock(client, customer, reset_code):
-    for _ in range(3):
-        post_airtime(client, customer, 5_000, transactionPin=WRONG_PIN)
-
+def test_reset_sets_new_pin(client, customer, reset_code):
     post_pin_reset(client, customer, reset_code)
 
     assert post_airtime(client, customer, 5_000, transactionPin=NEW_PIN).status_code == 200
+
+
+def test_reset_clears_pin_lock(client, customer, reset_code):
+    for _ in range(3):
+        post_airtime(client, customer, 5_000, transactionPin=WRONG_PIN)
+
+    assert post_pin_reset(client, customer, reset_code).json["pinLockedUntil"] is None
 
 
 def test_reset_does_not_unfreeze_wallet(client, customer, reset_code):
@@ -68,9 +78,8 @@ def test_code_expires_after_fifteen_minutes(client, customer, reset_code, time_m
 def test_code_allows_five_attempts(
     client, customer, reset_code, wrong_attempt_count, expected_status
 ):
-    wrong_code = "000000" if reset_code != "000000" else "111111"
     for _ in range(wrong_attempt_count):
-        post_pin_reset(client, customer, wrong_code)
+        post_pin_reset(client, customer, build_wrong_code(reset_code))
 
     assert post_pin_reset(client, customer, reset_code).status_code == expected_status
 

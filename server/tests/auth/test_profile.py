@@ -3,16 +3,14 @@ import unicodedata
 import pytest
 
 from dev.factories import create_card, create_customer
-from kaadi.auth.accounts import update_user
-from kaadi.runtime import begin_transaction
 from tests.helpers.requests import generate_reference, post_deposit, post_redemption
+from tests.helpers.state import set_user_columns
 
 
 @pytest.fixture
 def new_user():
     user = create_customer()
-    with begin_transaction() as connection:
-        update_user(connection, user.id, full_name=None, pin_hash=None)
+    set_user_columns(user, full_name=None, pin_hash=None)
     return user
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dev.factories import create_customer
 from kaadi.db.models.users import OtpChallenge
 from tests.helpers.concurrency import run_concurrently
+from tests.helpers.requests import build_wrong_code
 from tests.helpers.state import fetch_rows
 
 PHONE = "+2348030000001"
@@ -32,10 +33,6 @@ def post_otp(client, phone=PHONE):
 
 def post_verify(client, otp_code, phone=PHONE):
     return client.post("/auth/verify", json={"phone": phone, "otpCode": otp_code})
-
-
-def build_wrong_code(otp_code):
-    return "000000" if otp_code != "000000" else "111111"
 
 
 def post_wrong_codes(client, otp_code, attempt_count):

@@ -6,24 +6,22 @@ import pytest
 
 from dev.factories import create_customer, create_user
 from dev.fakes.payment_provider import FakeMode
-from kaadi.auth.accounts import update_user
 from kaadi.clock import get_current_time
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.runtime import begin_transaction
 from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.agents import add_cards, create_group
-from tests.helpers.commands import (
-    get_user_row,
-    list_audit_records,
-    parse_fields,
-    run_command,
-    run_with_reason,
-)
+from tests.helpers.commands import list_audit_records, parse_fields, run_command, run_with_reason
 from tests.helpers.requests import WRONG_PIN, post_airtime, post_bank_transfer, post_write
-from tests.helpers.state import freeze_wallet, list_alert_causes, list_ledger_entries
+from tests.helpers.state import (
+    freeze_wallet,
+    get_user_row,
+    list_alert_causes,
+    list_ledger_entries,
+    set_user_columns,
+)
 
 NEW_PHONE = "+2348030000002"
 
@@ -87,8 +85,7 @@ def test_unfreeze_clears_pin_failures(client):
     customer = create_customer(100_000)
     freeze_wallet(customer)
     locked_until = get_current_time() + timedelta(minutes=30)
-    with begin_transaction() as connection:
-        update_user(connection, customer.id, pin_fail_count=15, pin_locked_until=locked_until)
+    set_user_columns(customer, pin_fail_count=15, pin_locked_until=locked_until)
 
     run_with_reason("accounts", "unfreeze", customer.phone)
 

@@ -107,13 +107,23 @@ def issue_with_unknown_outcome(group, output_path, replace_next_commit, monkeypa
 
 
 def test_print_file_lists_serial_pin_and_value(group, output_path):
-    result = run_issue(group.super_agent, output_path, quantity=2, denomination="₦1,000")
+    run_issue(group.super_agent, output_path, quantity=2, denomination="₦1,000")
 
-    assert "270100000008 to 270100000016" in result.stdout
     assert [(row["serial"], len(row["pin"]), row["value"]) for row in read_rows(output_path)] == [
         ("270100000008", 16, "1000.00"),
         ("270100000016", 16, "1000.00"),
     ]
+
+
+def test_output_states_the_serial_range(group, output_path):
+    result = run_issue(group.super_agent, output_path, quantity=2)
+
+    assert "270100000008 to 270100000016" in result.stdout
+
+
+def test_success_leaves_no_partial_file(group, output_path):
+    run_issue(group.super_agent, output_path)
+
     assert list_file_names(output_path) == ["batch.csv"]
 
 

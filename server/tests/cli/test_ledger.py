@@ -2,8 +2,8 @@ from sqlalchemy import update
 
 from dev.factories import create_customer
 from kaadi.db.models.wallets import Wallet
-from kaadi.runtime import begin_transaction
 from tests.helpers.commands import run_command
+from tests.helpers.state import execute_statement
 
 
 def test_balanced_ledger_exits_with_code_0():
@@ -16,8 +16,7 @@ def test_balanced_ledger_exits_with_code_0():
 
 def test_discrepancy_is_listed_with_exit_code_1():
     create_customer(100_000)
-    with begin_transaction() as connection:
-        connection.execute(update(Wallet).values(balance_kobo=Wallet.balance_kobo * 2))
+    execute_statement(update(Wallet).values(balance_kobo=Wallet.balance_kobo * 2))
 
     result = run_command("ledger", "reconcile")
 

@@ -9,8 +9,9 @@ from kaadi.backoffice.roles import move_agent
 from kaadi.db.models.cards import CardStatus
 from kaadi.runtime import begin_transaction
 from tests.helpers.agents import add_cards, create_group, list_agent_serials, post_allocation
-from tests.helpers.commands import get_user_row, run_command
+from tests.helpers.commands import run_command
 from tests.helpers.concurrency import run_concurrently
+from tests.helpers.state import get_user_row
 
 
 def run_set_role(user, role, *options):

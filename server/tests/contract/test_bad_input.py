@@ -132,9 +132,12 @@ def test_extreme_date_fails_validation(send_overrides, date):
 
 
 @parametrize_operations(lambda operation: "expiresAt" in list_json_field_names(operation))
-def test_extreme_expiry_times_are_compared_without_overflow(send_overrides):
-    assert send_overrides(expiresAt=EARLIEST_TIME) == (422, "REQUEST_EXPIRED")
-    assert send_overrides(expiresAt=LATEST_TIME) == (200, None)
+@pytest.mark.parametrize(
+    ("time", "expected_result"),
+    [(EARLIEST_TIME, (422, "REQUEST_EXPIRED")), (LATEST_TIME, (200, None))],
+)
+def test_extreme_expiry_time_is_compared_without_overflow(send_overrides, time, expected_result):
+    assert send_overrides(expiresAt=time) == expected_result
 
 
 @parametrize_operations(lambda operation: "cursor" in list_parameter_names(operation))

@@ -2,7 +2,6 @@
 
 from dev.factories import add_funds, create_card, create_customer
 from dev.gateways import get_fake_sms_sender
-from kaadi.auth.accounts import update_user
 from kaadi.auth.otp import send_otp
 from kaadi.auth.pin_reset import issue_pin_reset_code
 from kaadi.clock import get_lagos_today
@@ -12,6 +11,7 @@ from kaadi.runtime import begin_transaction
 from tests.contract.operations import list_input_names
 from tests.helpers.agents import add_cards, create_group, post_allocation, post_sale
 from tests.helpers.requests import BANK_ACCOUNT, generate_reference, post_bank_transfer
+from tests.helpers.state import set_user_columns
 from tests.helpers.support import encode_image, post_support_message, post_support_photo
 
 CARD_VALUE_KOBO = 50_000
@@ -92,8 +92,7 @@ class Caller:
                 with begin_transaction() as connection:
                     return {"resetCode": issue_pin_reset_code(connection, self.user.id)}
             case ["me", "profile"]:
-                with begin_transaction() as connection:
-                    update_user(connection, self.user.id, full_name=None, pin_hash=None)
+                set_user_columns(self.user, full_name=None, pin_hash=None)
                 return {"fullName": "Amaka Obi"}
             case ["superagent", *_]:
                 return {"id": agent_id, "agentId": agent_id}

@@ -6,31 +6,24 @@ import sys
 from uuid import uuid4
 
 import pytest
-import requests
 
 from dev.databases import create_temporary_database, delete_redis_keys, drop_database
 from dev.factories import Login
-from dev.processes import find_free_ports, is_listening, run_process, wait_until
+from dev.processes import LOOPBACK_ADDRESS, find_free_ports, is_listening, run_process, wait_until
 from dev.settings import SERVER_DIRECTORY, DevEnvironment
 from tests.helpers.agents import post_sale
+from tests.helpers.dev_services import HttpClient
 from tests.helpers.requests import post_airtime, post_bank_transfer, post_bill, post_card_lookup
 
 
-class DevServerClient(requests.Session):
-    def __init__(self, port, log_path):
-        super().__init__()
-        self.base_url = f"http://127.0.0.1:{port}"
-        self.log_path = log_path
-        self.headers["Connection"] = "close"
-
-    def request(self, method, url, **options):
-        return super().request(method, self.base_url + url, timeout=60, **options)
+@pytest.fixture(scope="module")
+def log_path(tmp_path_factory):
+    return tmp_path_factory.mktemp("dev") / "server.log"
 
 
 @pytest.fixture(scope="module")
-def client(tmp_path_factory):
+def client(log_path):
     [port] = find_free_ports(1)
-    log_path = tmp_path_factory.mktemp("dev") / "server.log"
     with create_temporary_database() as database_url:
         # The entry point must create the database itself.
         drop_database(database_url)
@@ -38,7 +31,7 @@ def client(tmp_path_factory):
         command = [sys.executable, "-m", "dev"]
         with run_process(command, log_path, cwd=SERVER_DIRECTORY, env=environment):
             wait_until(lambda: is_listening(port), f"the dev server; see {log_path}")
-            yield DevServerClient(port, log_path)
+            yield HttpClient(f"http://{LOOPBACK_ADDRESS}:{port}")
         delete_redis_keys(DevEnvironment().redis_url, database_url)
 
 
@@ -62,16 +55,16 @@ def request_otp_code(client, phone):
     ("label", "role"),
     [("Customer", "customer"), ("Agent", "agent"), ("Super agent", "super_agent")],
 )
-def test_printed_login_signs_in_with_its_role(client, label, role):
-    [phone] = re.findall(rf"{label} +(\d{{4}} \d{{3}} \d{{4}})", client.log_path.read_text())
+def test_printed_login_signs_in_with_its_role(client, log_path, label, role):
+    [phone] = re.findall(rf"{label} +(\d{{4}} \d{{3}} \d{{4}})", log_path.read_text())
 
     body = {"phone": phone, "otpCode": request_otp_code(client, phone)}
 
     assert client.post("/auth/verify", json=body).json()["user"]["role"] == role
 
 
-def test_printed_card_pins_are_unused(client):
-    card_pins = re.findall(r"\d{4} \d{4} \d{4} \d{4}", client.log_path.read_text())
+def test_printed_card_pins_are_unused(client, log_path):
+    card_pins = re.findall(r"\d{4} \d{4} \d{4} \d{4}", log_path.read_text())
     customer = post_user(client)
 
     cards = [post_card_lookup(client, customer, card_pin).json() for card_pin in card_pins]
@@ -79,10 +72,10 @@ def test_printed_card_pins_are_unused(client):
     assert [card["valueKobo"] for card in cards] == [100_000, 200_000, 500_000, 500_000]
 
 
-def test_sms_code_is_printed(client):
+def test_sms_code_is_printed(client, log_path):
     otp_code = request_otp_code(client, "08030000001")
 
-    assert f"SMS to +2348030000001: {otp_code}" in client.log_path.read_text()
+    assert f"SMS to +2348030000001: {otp_code}" in log_path.read_text()
 
 
 def test_sms_route_returns_404_before_a_code_is_sent(client):

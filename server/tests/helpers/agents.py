@@ -5,11 +5,9 @@ from collections import Counter, namedtuple
 from sqlalchemy import select, update
 
 from dev.factories import create_agent, create_cards, create_super_agent
-from kaadi.auth.accounts import update_user
 from kaadi.db.models.cards import CardStatus, ScratchCard
-from kaadi.runtime import begin_transaction
 from tests.helpers.requests import post_write
-from tests.helpers.state import fetch_rows
+from tests.helpers.state import execute_statement, fetch_rows, set_user_columns
 
 Group = namedtuple("Group", ["super_agent", "agent"])
 
@@ -68,10 +66,8 @@ def build_void_statement(serial):
 
 
 def void_card(serial):
-    with begin_transaction() as connection:
-        connection.execute(build_void_statement(serial))
+    execute_statement(build_void_statement(serial))
 
 
 def move_agent(agent, super_agent):
-    with begin_transaction() as connection:
-        update_user(connection, agent.id, super_agent_id=super_agent.id)
+    set_user_columns(agent, super_agent_id=super_agent.id)

@@ -6,7 +6,6 @@ from flask import current_app
 from sqlalchemy import select
 
 from kaadi.db.models.audit import AuditRecord
-from kaadi.db.models.users import User
 from tests.helpers.state import fetch_rows
 
 
@@ -23,10 +22,6 @@ def run_with_reason(*arguments):
 def parse_fields(output):
     """Return the values that `print_fields` printed, by label."""
     return dict(re.findall(r"^([\w -]+): +(.*)$", output, re.MULTILINE))
-
-
-def get_user_row(user):
-    return fetch_rows(select(User).where(User.id == user.id))[0]
 
 
 def list_audit_records():

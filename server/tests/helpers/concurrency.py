@@ -3,6 +3,16 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
+from sqlalchemy import text
+
+from dev.processes import wait_until
+from tests.helpers.state import fetch_rows
+
+SELECT_BLOCKED_SESSIONS = text(
+    "SELECT pid FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
 
 def run_concurrently(calls):
     """Start every call at once, each in its own thread, and return their results in order."""
@@ -14,3 +24,10 @@ def run_concurrently(calls):
 
     with ThreadPoolExecutor(len(calls)) as executor:
         return list(executor.map(run_call, calls))
+
+
+def wait_until_blocked_or_done(future):
+    wait_until(
+        lambda: future.done() or fetch_rows(SELECT_BLOCKED_SESSIONS),
+        "the call to block on a row lock or return",
+    )

@@ -11,6 +11,10 @@ def generate_reference():
     return str(uuid4())
 
 
+def build_wrong_code(correct_code):
+    return "000000" if correct_code != "000000" else "111111"
+
+
 def post_write(client, user, path, **fields):
     return client.post(
         path, json={"reference": generate_reference(), **fields}, headers=user.headers

@@ -2,10 +2,11 @@
 
 from sqlalchemy import select, text
 
-from kaadi.auth.accounts import lock_account, set_wallet_status
+from kaadi.auth.accounts import lock_account, set_wallet_status, update_user
 from kaadi.db.models.alerts import OperatorAlert
 from kaadi.db.models.base import Base
 from kaadi.db.models.transactions import Transaction
+from kaadi.db.models.users import User
 from kaadi.db.models.wallets import LedgerEntry, Wallet, WalletStatus
 from kaadi.runtime import begin_transaction, open_connection
 
@@ -13,6 +14,20 @@ from kaadi.runtime import begin_transaction, open_connection
 def fetch_rows(statement):
     with open_connection() as connection:
         return connection.execute(statement).all()
+
+
+def execute_statement(statement):
+    with begin_transaction() as connection:
+        connection.execute(statement)
+
+
+def set_user_columns(user, **column_values):
+    with begin_transaction() as connection:
+        update_user(connection, user.id, **column_values)
+
+
+def get_user_row(user):
+    return fetch_rows(select(User).where(User.id == user.id))[0]
 
 
 def get_balance_kobo(user):

@@ -10,8 +10,7 @@ from kaadi.db.models.wallets import Wallet
 from kaadi.gateways.payment_provider import ProviderAccessDeniedError
 from kaadi.payments import monitoring
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
-from kaadi.runtime import begin_transaction
-from tests.helpers.state import list_alert_causes
+from tests.helpers.state import execute_statement, list_alert_causes
 
 
 @pytest.fixture(autouse=True)
@@ -60,8 +59,7 @@ def test_balanced_ledger_raises_no_alert():
 
 def test_ledger_discrepancy_raises_an_alert():
     create_customer(balance_kobo=100_000)
-    with begin_transaction() as connection:
-        connection.execute(update(Wallet).values(balance_kobo=Wallet.balance_kobo + 1))
+    execute_statement(update(Wallet).values(balance_kobo=Wallet.balance_kobo + 1))
 
     check_ledger()
 

@@ -27,12 +27,18 @@ def customer():
     return create_customer(balance_kobo=100_000)
 
 
-def test_replay_returns_stored_transaction_and_pays_once(client, customer, payment_provider):
+def test_replay_returns_stored_transaction(client, customer):
     original = post_bank_transfer(client, customer, 20_000, reference=REFERENCE)
 
     replay = post_bank_transfer(client, customer, 20_000, reference=REFERENCE)
 
     assert replay.json == original.json
+
+
+def test_replay_sends_no_second_order(client, customer, payment_provider):
+    for _ in range(2):
+        post_bank_transfer(client, customer, 20_000, reference=REFERENCE)
+
     assert [payment.call_count for payment in payment_provider.list_payments()] == [1]
 
 

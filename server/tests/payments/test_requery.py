@@ -46,6 +46,12 @@ def drop_orders(payment_provider, monkeypatch):
         )
 
 
+@pytest.fixture
+def fail_database_after_order(monkeypatch):
+    outage = OperationalError("SELECT 1", None, ConnectionError())
+    monkeypatch.setattr("kaadi.payments.pipeline.apply_provider_result", Mock(side_effect=outage))
+
+
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(9, "pending"), (11, "successful")])
 def test_job_settles_payments_older_than_ten_minutes(
     client,
@@ -110,16 +116,17 @@ def test_early_requeries_stop_when_payment_settles(
     assert enqueued_tasks == []
 
 
-def test_database_failure_after_order_answers_pending_and_requeries(
-    client, run_enqueued_tasks, monkeypatch
-):
-    outage = OperationalError("SELECT 1", None, ConnectionError())
-    monkeypatch.setattr("kaadi.payments.pipeline.apply_provider_result", Mock(side_effect=outage))
+@pytest.mark.usefixtures("fail_database_after_order")
+def test_payment_whose_result_is_not_stored_is_returned_as_pending(client):
+    assert post_airtime(client, create_customer(100_000), 10_000).json["status"] == "pending"
 
+
+@pytest.mark.usefixtures("fail_database_after_order")
+def test_payment_whose_result_is_not_stored_is_requeried(client, run_enqueued_tasks):
     airtime = post_airtime(client, create_customer(100_000), 10_000).json
+
     run_enqueued_tasks()
 
-    assert airtime["status"] == "pending"
     assert get_transaction(airtime["id"]).status == "successful"
 
 

@@ -59,13 +59,21 @@ def test_mark_answered_removes_the_thread_without_a_reply(client):
     assert len(list_support_messages(client, customer)) == 1
 
 
-def test_reply_is_stored_and_emitted_to_the_user(client, emitted_events):
+def test_reply_is_listed_as_a_staff_message(client):
     customer = create_customer()
 
     send_staff_reply(customer, "Cards arrive at noon.")
 
     [reply] = list_support_messages(client, customer)
     assert (reply["body"], reply["fromStaff"]) == ("Cards arrive at noon.", True)
+
+
+def test_reply_is_emitted_to_the_user(client, emitted_events):
+    customer = create_customer()
+
+    send_staff_reply(customer)
+
+    [reply] = list_support_messages(client, customer)
     assert emitted_events == [("support.message", reply, str(customer.auth_id))]
 
 

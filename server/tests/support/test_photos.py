@@ -169,12 +169,19 @@ def test_reference_with_another_photo_is_a_conflict(client):
     assert response.json["code"] == "REFERENCE_CONFLICT"
 
 
-def test_rate_limit_refuses_a_sixth_photo_but_not_a_replay(client):
+def test_sixth_photo_in_a_minute_is_rate_limited(client):
     customer = create_customer()
+
     responses = [post_support_photo(client, customer, encode_image()) for _ in range(6)]
 
+    assert [response.status_code for response in responses] == [200] * 5 + [429]
+
+
+def test_replay_succeeds_after_the_rate_limit_is_reached(client):
+    customer = create_customer()
+    responses = [post_support_photo(client, customer, encode_image()) for _ in range(5)]
     reference = responses[0].json["reference"]
+
     replay = post_support_photo(client, customer, encode_image(), reference=reference)
 
-    assert responses[-1].json["code"] == "RATE_LIMITED"
     assert replay.json == responses[0].json

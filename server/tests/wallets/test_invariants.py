@@ -5,20 +5,14 @@ from sqlalchemy.exc import IntegrityError
 from dev.factories import create_customer
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.wallets import LedgerEntry, Wallet
-from kaadi.runtime import begin_transaction
 from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.requests import post_bank_transfer
-from tests.helpers.state import fetch_rows
+from tests.helpers.state import execute_statement, fetch_rows
 
 
 @pytest.fixture(autouse=True)
 def customer():
     return create_customer(balance_kobo=100_000)
-
-
-def execute_statement(statement):
-    with begin_transaction() as connection:
-        connection.execute(statement)
 
 
 def test_database_rejects_negative_balance():
