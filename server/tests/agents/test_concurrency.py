@@ -1,5 +1,4 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
@@ -9,7 +8,6 @@ from dev.factories import create_super_agent
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
-from kaadi.runtime import begin_transaction
 from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.agents import (
     add_agent,
@@ -22,7 +20,10 @@ from tests.helpers.agents import (
     post_recall,
     post_sale,
 )
-from tests.helpers.concurrency import run_concurrently, wait_until_blocked_or_done
+from tests.helpers.concurrency import (
+    run_concurrently,
+    send_during_write,
+)
 from tests.helpers.requests import generate_reference
 from tests.helpers.state import list_transactions
 
@@ -31,15 +32,6 @@ from tests.helpers.state import list_transactions
 def check_ledger(runtime):
     yield
     assert reconcile_ledger() == []
-
-
-def send_during_write(statement, send_request):
-    """Commit `statement` only once the request waits for its row lock; return the response."""
-    with ThreadPoolExecutor(1) as executor, begin_transaction() as connection:
-        connection.execute(statement)
-        response = executor.submit(send_request)
-        wait_until_blocked_or_done(response)
-    return response.result()
 
 
 def count_outcomes(responses):

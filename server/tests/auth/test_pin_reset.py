@@ -88,3 +88,11 @@ def test_code_of_another_user_is_invalid(client, reset_code):
     response = post_pin_reset(client, create_customer(), reset_code)
 
     assert response.json["code"] == "RESET_CODE_INVALID"
+
+
+def test_attempts_of_another_user_do_not_cancel_code(client, customer, reset_code):
+    other_customer = create_customer()
+    for _ in range(5):
+        post_pin_reset(client, other_customer, reset_code)
+
+    assert post_pin_reset(client, customer, reset_code).status_code == 200

@@ -1,12 +1,13 @@
+from collections import Counter
 from datetime import UTC, datetime, timedelta
 from functools import partial
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dev.factories import create_card, create_customer
 from kaadi.db.models.users import User
-from tests.helpers.concurrency import run_concurrently
+from tests.helpers.concurrency import run_concurrently, send_during_write
 from tests.helpers.requests import WRONG_PIN, generate_reference, post_airtime, post_redemption
 from tests.helpers.state import fetch_rows, get_balance_kobo
 
@@ -87,9 +88,19 @@ def test_fifteenth_wrong_pin_freezes_wallet(client, customer, time_machine):
 
 
 def test_twenty_concurrent_wrong_pins_get_three_checks(client, customer):
-    run_concurrently([partial(pay_with_pin, client, customer, WRONG_PIN)] * 20)
+    responses = run_concurrently([partial(pay_with_pin, client, customer, WRONG_PIN)] * 20)
 
-    assert fetch_rows(select(User.pin_fail_count).where(User.id == customer.id)) == [(3,)]
+    codes = Counter(response.json["code"] for response in responses)
+    assert codes == {"PIN_INVALID": 2, "PIN_LOCKED": 18}
+
+
+def test_correct_pin_is_refused_when_account_is_locked_concurrently(client, customer):
+    locked_until = datetime(2027, 1, 8, 9, 30, tzinfo=UTC)
+    set_lock = update(User).where(User.id == customer.id).values(pin_locked_until=locked_until)
+
+    response = send_during_write(set_lock, partial(post_airtime, client, customer, 5_000))
+
+    assert response.json.get("code") == "PIN_LOCKED"
 
 
 def test_signing_in_again_keeps_lock(client, customer, sms_sender):

@@ -6,6 +6,7 @@ from threading import Barrier
 from sqlalchemy import text
 
 from dev.processes import wait_until
+from kaadi.runtime import begin_transaction
 from tests.helpers.state import fetch_rows
 
 SELECT_BLOCKED_SESSIONS = text(
@@ -24,6 +25,15 @@ def run_concurrently(calls):
 
     with ThreadPoolExecutor(len(calls)) as executor:
         return list(executor.map(run_call, calls))
+
+
+def send_during_write(statement, send_request):
+    """Commit `statement` only once the request waits for its row lock; return the response."""
+    with ThreadPoolExecutor(1) as executor, begin_transaction() as connection:
+        connection.execute(statement)
+        response = executor.submit(send_request)
+        wait_until_blocked_or_done(response)
+    return response.result()
 
 
 def wait_until_blocked_or_done(future):

@@ -8,6 +8,7 @@ from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import (
     BillCustomer,
     PaymentKind,
+    Plan,
     ProviderOutcome,
     ProviderResult,
 )
@@ -56,6 +57,15 @@ def test_amount_below_plan_minimum_is_refused(client, customer):
     error = post_bill(client, customer, 49_999).json
 
     assert (error["code"], error["limitKobo"]) == ("AMOUNT_BELOW_MINIMUM", 50_000)
+
+
+def test_amount_above_plan_maximum_is_refused(client, customer, payment_provider, monkeypatch):
+    plan = Plan("ikedc-prepaid", "Prepaid", maximum_kobo=200_000)
+    monkeypatch.setattr(payment_provider, "list_plans", Mock(return_value=[plan]))
+
+    error = post_bill(client, customer, 200_001).json
+
+    assert (error["code"], error["limitKobo"]) == ("AMOUNT_ABOVE_MAXIMUM", 200_000)
 
 
 def test_amount_below_customer_minimum_is_refused(client, customer, payment_provider, monkeypatch):

@@ -6,7 +6,7 @@ from dev.factories import create_customer
 from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import post_wallet_transfer
-from tests.helpers.state import freeze_wallet, get_balance_kobo, list_transactions
+from tests.helpers.state import freeze_wallet, get_balance_kobo, list_transactions, set_user_columns
 
 
 @pytest.fixture
@@ -52,6 +52,14 @@ def test_unknown_recipient_is_refused(client, sender):
 
     assert response.json["code"] == "RECIPIENT_NOT_FOUND"
     assert get_balance_kobo(sender) == 100_000
+
+
+def test_recipient_without_profile_is_refused(client, sender, recipient):
+    set_user_columns(recipient, full_name=None, pin_hash=None)
+
+    response = post_wallet_transfer(client, sender, recipient.phone, 30_000)
+
+    assert response.json["code"] == "RECIPIENT_NOT_FOUND"
 
 
 def test_own_number_is_refused(client, sender):

@@ -47,3 +47,13 @@ def test_receipt_for_another_users_message_is_not_found(client):
 
     assert response.status_code == 404
     assert get_unread_count(client, owner) == 1
+
+
+def test_receipt_leaves_another_users_reply_unread(client):
+    other_customer, customer = create_customer(), create_customer()
+    send_staff_reply(other_customer)
+    send_staff_reply(customer)
+
+    post_read_receipt(client, customer, list_support_messages(client, customer)[0])
+
+    assert get_unread_count(client, other_customer) == 1
