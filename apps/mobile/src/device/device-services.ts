@@ -26,6 +26,8 @@ export interface BarcodeScannerProps {
   isTorchOn: boolean;
   /** Called for every frame that contains a barcode, so one card fires it many times. */
   onScan(barcode: string): void;
+  /** Called if the camera cannot start, as when another app is using it. */
+  onError(): void;
 }
 
 /** Dates are calendar dates in the format YYYY-MM-DD. */

@@ -11,7 +11,13 @@ import {
 } from "@test/helpers/fake-api";
 import { createFakeDevice } from "@test/helpers/fake-device";
 import { buildTransaction } from "@test/helpers/fixtures";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 const FIRST_SERIAL = "270100000008";
 const SECOND_SERIAL = "270100000016";
@@ -103,6 +109,16 @@ describe("scanning", () => {
 
     expect(screen.getByText("That isn’t a Kaadi card barcode")).toBeVisible();
     expect(await screen.findByText("Serial 2701 0000 0008 · in your stock")).toBeVisible();
+  });
+
+  test("a camera that fails to start can be restarted", async () => {
+    await renderSaleScreen();
+    await fireEvent(await screen.findByLabelText("Simulated barcode"), "error");
+    await screen.findByText(/^The camera didn’t start/);
+
+    await pressButton("Restart the camera");
+
+    expect(screen.getByLabelText("Simulated barcode")).toBeVisible();
   });
 
   test("the torch button turns the torch on", async () => {

@@ -55,6 +55,7 @@ function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
   const [isNewScan] = useState(createScanFilter);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [warning, setWarning] = useState<string>();
+  const [hasFailed, setHasFailed] = useState(false);
   useAnnouncement(warning);
 
   function handleScan(barcode: string) {
@@ -66,9 +67,23 @@ function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
     onSerial(serial);
   }
 
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="camera"
+        tone="warning"
+        message={t("agents.scanner.startFailed")}
+        action={{ label: t("agents.scanner.restart"), onPress: () => setHasFailed(false) }}
+      />
+    );
+  }
   return (
     <>
-      <BarcodeScanner isTorchOn={isTorchOn} onScan={handleScan} />
+      <BarcodeScanner
+        isTorchOn={isTorchOn}
+        onScan={handleScan}
+        onError={() => setHasFailed(true)}
+      />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={[styles.frame, { borderColor: warning ? colors.warning : colors.accent }]} />
         {warning && (

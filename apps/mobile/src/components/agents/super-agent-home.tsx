@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Banner } from "@/components/ui/banner";
 import { FoilButton } from "@/components/ui/foil-strip";
@@ -34,14 +35,16 @@ export function SuperAgentHome() {
   const { t } = useTranslation();
   const query = useSuperAgentHome();
   const search = useAgentSearch();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isSearching = isKeyboardVisible || search.text !== "";
   const count = query.data?.agentCount;
   useRefreshOnFocus(queryKeys.agentOverviews);
 
   const header = (
     <>
       <SalesHomeHeader caption={t("agents.home.superAgent")} query={query} />
-      {/* Without the summary, search results fit above the keyboard. */}
-      {search.text === "" && <GroupSummary query={query} />}
+      {/* Without the summary, the search field and its results fit above the keyboard. */}
+      {!isSearching && <GroupSummary query={query} />}
       <View style={styles.search}>
         <SearchField
           value={search.text}

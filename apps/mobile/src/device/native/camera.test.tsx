@@ -38,7 +38,7 @@ test("returns the result of the permission prompt", async () => {
 
 test("reports the text of a scanned barcode", async () => {
   const onScan = jest.fn();
-  await render(<BarcodeScanner isTorchOn={false} onScan={onScan} />);
+  await render(<BarcodeScanner isTorchOn={false} onScan={onScan} onError={jest.fn()} />);
 
   await fireEvent(screen.getByTestId("camera"), "barcodeScanned", { data: "270100044191" });
 
@@ -46,7 +46,16 @@ test("reports the text of a scanned barcode", async () => {
 });
 
 test("turns the torch on", async () => {
-  await render(<BarcodeScanner isTorchOn onScan={jest.fn()} />);
+  await render(<BarcodeScanner isTorchOn onScan={jest.fn()} onError={jest.fn()} />);
 
   expect(screen.getByTestId("camera")).toHaveProp("enableTorch", true);
+});
+
+test("reports a camera that cannot start", async () => {
+  const onError = jest.fn();
+  await render(<BarcodeScanner isTorchOn={false} onScan={jest.fn()} onError={onError} />);
+
+  await fireEvent(screen.getByTestId("camera"), "mountError", { message: "In use" });
+
+  expect(onError).toHaveBeenCalledTimes(1);
 });

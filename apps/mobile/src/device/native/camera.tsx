@@ -13,7 +13,7 @@ export const camera: Camera = {
   requestPermission: () => ExpoCamera.requestCameraPermissionsAsync().then(toCameraPermission),
 };
 
-export function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
+export function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerProps) {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
@@ -21,6 +21,7 @@ export function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ["code128"] }}
       onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={onError}
     />
   );
 }

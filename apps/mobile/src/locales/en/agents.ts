@@ -67,6 +67,8 @@ export const agents = {
     permissionBlocked:
       "Kaadi isn’t allowed to use the camera. Allow it, or type the serial number.",
     requestPermission: "Turn on the camera",
+    startFailed: "The camera didn’t start. Restart it, or type the serial number.",
+    restart: "Restart the camera",
     scan: "Scan the barcode",
     type: "Type the serial number",
   },
