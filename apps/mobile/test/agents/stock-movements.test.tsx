@@ -6,9 +6,15 @@ import {
   createSuperAgentApi,
   FIRST_TEN_CARDS,
 } from "@test/helpers/agent-fixtures";
-import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
+import { failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { layOutList, pressListRow } from "@test/helpers/lists";
-import { fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 const NEXT_TEN_CARDS = { firstSerial: "270100000016", lastSerial: "270100000107", cardCount: 10 };
 
@@ -202,6 +208,32 @@ describe("allocation", () => {
     await setOnline(false);
 
     expect(screen.getByRole("button", { name: "Allocate 10 cards" })).toBeDisabled();
+  });
+});
+
+describe("after the app is terminated during an allocation", () => {
+  async function restartDuringAllocation(respondWithMovements: () => unknown) {
+    const { api, restart } = await renderAllocation();
+    api.on("POST /superagent/allocations", neverRespond);
+    await reviewCards();
+    await pressButton("Allocate 10 cards");
+    api.on("GET /stock/movements", respondWithMovements);
+    await restart("/allocate?agentId=agent-1");
+    await advanceTime(2000);
+  }
+
+  test("the form shows the allocated serials", async () => {
+    await restartDuringAllocation(() => ({ items: [buildMovement()], nextCursor: null }));
+
+    await pressButton(/^Last allocation: 10 × ₦500/);
+
+    expect(screen.getByText("2701 0000 0008 – 2701 0000 0099")).toBeVisible();
+  });
+
+  test("the form reports a failed check instead of the cached movements", async () => {
+    await restartDuringAllocation(failWithNetworkError);
+
+    expect(await screen.findByText("We couldn’t load the stock movements")).toBeVisible();
   });
 });
 

@@ -93,6 +93,7 @@ export function createSuperAgentApi() {
   api.on("GET /superagent/agents/{id}", ({ pathParameters }) =>
     agents.find(({ id }) => id === pathParameters.id),
   );
+  api.on("GET /stock/movements", () => ({ items: [], nextCursor: null }));
   api.on("GET /stock", () => ({ items: STOCK_ITEMS }));
   return api;
 }

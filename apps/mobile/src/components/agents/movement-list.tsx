@@ -4,19 +4,17 @@ import { useTranslation } from "react-i18next";
 
 import { StaleDataBanner } from "@/components/query-state";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useStockMovements } from "@/lib/agents/queries";
 import { describeMovement, formatCardsOfValue } from "@/lib/agents/stock";
 import type { Movement } from "@/lib/agents/types";
-import { formatDateTime, formatRelativeDateTime } from "@/lib/dates";
+import { formatRelativeDateTime } from "@/lib/dates";
 import { useCurrentUser } from "@/lib/session/session";
 import { useClockValue } from "@/lib/use-clock-value";
 
-import { MovementRanges, MovementTotal } from "./movement-summary";
+import { MovementDetailSheet } from "./movement-detail-sheet";
 import { PagedList } from "./paged-list";
 
 export function MovementList({ agentId }: { agentId: string | undefined }) {
@@ -78,21 +76,5 @@ function MovementRow({ movement, onPress }: { movement: Movement; onPress(): voi
       hasDivider
       onPress={onPress}
     />
-  );
-}
-
-function MovementDetailSheet({ movement, onClose }: { movement: Movement; onClose(): void }) {
-  const { t } = useTranslation();
-  const { title } = describeMovement(movement, useCurrentUser().id);
-  return (
-    <Sheet
-      isOpen
-      title={title}
-      footer={<Button variant="secondary" label={t("common.done")} onPress={onClose} />}
-      onClose={onClose}
-    >
-      <MovementTotal {...movement} />
-      <MovementRanges title={formatDateTime(movement.createdAt)} ranges={movement.serialRanges} />
-    </Sheet>
   );
 }

@@ -14,6 +14,7 @@ import type { MovementForm } from "@/lib/agents/use-movement-form";
 import { useIsOnline } from "@/lib/connectivity";
 
 import { EmptyStock } from "./empty-stock";
+import { LastMovementRow } from "./last-movement-row";
 import { MovementFields } from "./movement-fields";
 import { MovementSheet } from "./movement-sheet";
 
@@ -88,7 +89,9 @@ function SelectedAgent({ agent, form, onChangeAgent }: MovementScreenProps) {
             />
           )
         }
+        hasDivider
       />
+      <LastMovementRow agentId={agent.id} />
     </GroupedSection>
   );
 }
