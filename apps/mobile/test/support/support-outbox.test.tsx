@@ -7,7 +7,13 @@ import {
   neverRespond,
   refuse,
 } from "@test/helpers/fake-api";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 import { createSupportApi, getPostedMessages } from "@test/helpers/support-thread";
 
 // LegendList accepts no touches until its initial scroll finishes, which needs native layout.
@@ -130,5 +136,5 @@ test("a response that arrives after sign-out sends and saves nothing more", asyn
   await advanceTime(10_000);
 
   expect(getPostedMessages(api)).toMatchObject([{ body: "First" }]);
-  expect((await AsyncStorage.getAllKeys()).join()).not.toContain("supportOutbox");
+  expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(/supportOutbox|supportDraft/);
 });

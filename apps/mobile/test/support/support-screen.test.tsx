@@ -11,7 +11,11 @@ import {
   pressButton,
   renderApp,
 } from "@test/helpers/render-app";
-import { buildSupportMessage, createSupportApi, getPostedMessages } from "@test/helpers/support-thread";
+import {
+  buildSupportMessage,
+  createSupportApi,
+  getPostedMessages,
+} from "@test/helpers/support-thread";
 
 // LegendList accepts no touches until its initial scroll finishes, which needs native layout.
 jest.mock("@legendapp/list/react-native", () => ({
@@ -119,6 +123,29 @@ test("a linked draft is added after the text already typed", async () => {
     "value",
     "Good morning.\nPlease close my Kaadi account.",
   );
+});
+
+test.each([
+  ["/support", "Good morning."],
+  ["/support?draft=close_account", "Good morning.\nPlease close my Kaadi account."],
+])("an unsent draft is restored by a launch at %s", async (url, expectedText) => {
+  const app = await openSupportScreen();
+  await fillField("Message", "Good morning.");
+
+  await app.restart(url);
+
+  expect(await screen.findByDisplayValue(/^Good morning/)).toHaveProp("value", expectedText);
+});
+
+test("a sent draft is not restored", async () => {
+  const app = await openSupportScreen();
+  await fillField("Message", "Good morning.");
+  await pressButton("Send message");
+
+  await app.restart("/support");
+
+  await screen.findByText("Good morning.");
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
 });
 
 test("the same link fills the draft a second time", async () => {

@@ -9,6 +9,7 @@ import { EMPTY_DRAFT, findPhotoProblem, mergeDrafts, normalizeBody } from "./dra
 import { useOutbox } from "./outbox-provider";
 import { createLinkedDraft, type SupportLink } from "./support-link";
 import type { AttachedTransaction, Draft, OutboxMessage } from "./types";
+import { usePersistedDraft } from "./use-persisted-draft";
 
 export type AttachmentStep = "menu" | "no_cards" | "transaction";
 
@@ -41,7 +42,7 @@ export function useComposer() {
   const { photos } = useDevice();
   const { outbox } = useOutbox();
   const queryClient = useQueryClient();
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [draft, setDraft] = usePersistedDraft();
   const [attachmentStep, setAttachmentStep] = useState<AttachmentStep | null>(null);
   const [photoError, setPhotoError] = useState<string>();
   const sentDraftRef = useRef<Draft>(null);
