@@ -33,7 +33,7 @@ test("Profile shows the account, and the limits reflect today’s payments", asy
 
   await pressButton(page, /^Limits and fees/);
 
-  await expect(page.getByText("₦500 of ₦500,000 used. Resets at midnight.")).toBeVisible();
+  await expect(page.getByText("₦500.00 of ₦500,000.00 used. Resets at midnight.")).toBeVisible();
 });
 
 test("a changed PIN approves the next payment", async ({ page }) => {

@@ -34,7 +34,7 @@ test("a data purchase for another number debits the plan's price", async ({ page
   await pressButton(page, "Data");
   await fillField(page, "Phone number", "+234 (0) 802-000-0001");
   await pressButton(page, "Monthly");
-  await selectOption(page, "3GB · 30 days, ₦2,000");
+  await selectOption(page, "3GB · 30 days, ₦2,000.00");
 
   await confirmPayment(page, user);
 

@@ -19,7 +19,7 @@ const REPRICED_PLANS = { items: [buildPlan({ priceKobo: 180_000 })] };
 async function selectMonthlyPlan(api = createPaymentApi()) {
   await renderApp({ api, url: "/data" });
   await pressButton("Monthly");
-  await selectOption("3 GB · 30 days, ₦1,500");
+  await selectOption("3 GB · 30 days, ₦1,500.00");
   return api;
 }
 
@@ -38,7 +38,7 @@ test("a data purchase sends the plan with its displayed price", async () => {
 test("the plans of the shortest validity are shown first", async () => {
   await renderApp({ api: createPaymentApi(), url: "/data" });
 
-  expect(await screen.findByRole("radio", { name: "1 GB · 1 day, ₦500" })).toBeVisible();
+  expect(await screen.findByRole("radio", { name: "1 GB · 1 day, ₦500.00" })).toBeVisible();
   expect(screen.queryByText("3 GB")).toBeNull();
 });
 

@@ -78,7 +78,7 @@ test("a bank transfer sends a preset amount with its narration", async () => {
 test("the limits and the balance are shown before an amount is entered", async () => {
   await openBankTransfer(buildWallet({ remainingDailyLimitKobo: 3_000_000 }));
 
-  expect(screen.getByText("₦100 to ₦200,000 · ₦30,000 left today")).toBeVisible();
+  expect(screen.getByText("₦100.00 to ₦200,000.00 · ₦30,000.00 left today")).toBeVisible();
   expect(screen.getByText("Balance ₦24,350.00")).toBeVisible();
 });
 

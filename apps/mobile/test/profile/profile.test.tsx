@@ -23,13 +23,15 @@ test("the limits screen shows how much of today’s limit is used", async () => 
 
   await pressButton(/₦372,500.00 left today/);
 
-  expect(await screen.findByText("₦127,500 of ₦500,000 used. Resets at midnight.")).toBeVisible();
+  expect(
+    await screen.findByText("₦127,500.00 of ₦500,000.00 used. Resets at midnight."),
+  ).toBeVisible();
 });
 
 test.each([
-  ["Up to ₦5,000", /₦10\.00$/],
-  ["Up to ₦50,000", /₦25\.00$/],
-  ["Above ₦50,000", /₦50\.00$/],
+  ["Up to ₦5,000.00", /₦10\.00$/],
+  ["Up to ₦50,000.00", /₦25\.00$/],
+  ["Above ₦50,000.00", /₦50\.00$/],
 ])("the fee tier %s shows the server’s fee", async (label, expectedFee) => {
   await renderApp({ url: "/limits" });
 

@@ -8,7 +8,7 @@ import { SectionHeader } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Config } from "@/lib/api/types";
-import { formatNairaShort } from "@/lib/money";
+import { formatNaira } from "@/lib/money";
 import { listLimitSections } from "@/lib/profile/limit-sections";
 import { gradients, radii, spacing, useTheme } from "@/lib/theme";
 
@@ -22,8 +22,8 @@ export function LimitsOverview({ config, remainingKobo }: LimitsOverviewProps) {
   const { colors } = useTheme();
   const limitKobo = config.dailyLimitKobo;
   const usage = {
-    used: formatNairaShort(limitKobo - remainingKobo),
-    limit: formatNairaShort(limitKobo),
+    used: formatNaira(limitKobo - remainingKobo),
+    limit: formatNaira(limitKobo),
   };
 
   return (

@@ -8,7 +8,7 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { formatNairaShort } from "@/lib/money";
+import { formatNaira } from "@/lib/money";
 import {
   describePlan,
   formatValidity,
@@ -19,18 +19,11 @@ import {
 import type { PlanSelection } from "@/lib/purchases/use-plan-selection";
 import { spacing } from "@/lib/theme";
 
-const MAX_SHORT_NAME_LENGTH = 6;
-
-function useColumnCount(plans: Plan[]): number {
-  if (useIsLargeText()) return 1;
-  return plans.every(({ name }) => name.length <= MAX_SHORT_NAME_LENGTH) ? 3 : 2;
-}
-
 /** Shows one validity group at a time, starting with the group of the selected plan. */
 export function PlanPicker({ plans, selection }: { plans: Plan[]; selection: PlanSelection }) {
   const { t } = useTranslation();
   const [groupName, setGroupName] = useState<PlanGroup["name"]>();
-  const columnCount = useColumnCount(plans);
+  const columnCount = useIsLargeText() ? 1 : 2;
   const groups = groupPlansByValidity(plans);
   const visibleGroup =
     groups.find(({ name }) => name === groupName) ??
@@ -71,7 +64,7 @@ function PlanTile({ plan, selection, columnCount }: PlanTileProps) {
   const { t } = useTranslation();
   const validity = formatValidity(plan);
   const price =
-    plan.priceKobo === null ? t("purchases.plans.anyAmount") : formatNairaShort(plan.priceKobo);
+    plan.priceKobo === null ? t("purchases.plans.anyAmount") : formatNaira(plan.priceKobo);
 
   return (
     <OptionTile

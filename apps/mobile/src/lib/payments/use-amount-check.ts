@@ -3,7 +3,7 @@ import { useBalanceVisibility } from "@/lib/balance-privacy";
 import { useIsOnline } from "@/lib/connectivity";
 import { getErrorMessage } from "@/lib/error-messages";
 import { i18n } from "@/lib/i18n";
-import { formatNairaShort } from "@/lib/money";
+import { formatNaira } from "@/lib/money";
 import { useConfig } from "@/lib/queries/config";
 import { useWallet } from "@/lib/queries/home";
 
@@ -35,11 +35,11 @@ function formatLimitsHint(
   wallet: Wallet | undefined,
 ): string {
   const range = i18n.t(minimumKobo > 0 ? "payments.limits.range" : "payments.limits.maximum", {
-    minimum: formatNairaShort(minimumKobo),
-    maximum: formatNairaShort(maximumKobo),
+    minimum: formatNaira(minimumKobo),
+    maximum: formatNaira(maximumKobo),
   });
   if (!wallet || wallet.remainingDailyLimitKobo >= maximumKobo) return range;
-  const remaining = formatNairaShort(wallet.remainingDailyLimitKobo);
+  const remaining = formatNaira(wallet.remainingDailyLimitKobo);
   return i18n.t("payments.limits.remainingToday", { range, remaining });
 }
 

@@ -1,6 +1,6 @@
 import type { Config } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
-import { formatNaira, formatNairaShort } from "@/lib/money";
+import { formatNaira } from "@/lib/money";
 
 interface LimitSection {
   title: string;
@@ -22,7 +22,7 @@ function listLimitRows(config: Config): LimitSection["rows"] {
 
 function listFeeRows({ bankTransferFeeTiers: tiers }: Config): LimitSection["rows"] {
   return tiers.map(({ upToKobo, feeKobo }, index) => {
-    const amount = formatNairaShort(upToKobo ?? tiers[index - 1]?.upToKobo ?? 0);
+    const amount = formatNaira(upToKobo ?? tiers[index - 1]?.upToKobo ?? 0);
     const key = upToKobo === null ? "tierAbove" : "tierUpTo";
     return { label: i18n.t(`profile.limits.${key}`, { amount }), value: formatNaira(feeKobo) };
   });
