@@ -6,7 +6,6 @@ const brandColors = {
   onBrand: "#FFFFFF",
   onBrandSecondary: "#B9DCCB",
   onFoil: "#10231B",
-  onFoilSecondary: "#46544D",
 };
 
 const lightColors = {

@@ -11,21 +11,21 @@ export const FIRST_TEN_CARDS = {
   cardCount: 10,
 };
 
-const SMALL_CARDS: StockItem = {
+const ITEM_500_NAIRA: StockItem = {
   denominationKobo: 50_000,
   cardCount: 1200,
   isLow: false,
   serialRanges: [{ firstSerial: "270100000008", lastSerial: "270100011997", cardCount: 1200 }],
 };
 
-const LARGE_CARDS: StockItem = {
+const ITEM_5000_NAIRA: StockItem = {
   denominationKobo: 500_000,
   cardCount: 2,
   isLow: true,
   serialRanges: [{ firstSerial: "270100044188", lastSerial: "270100044196", cardCount: 2 }],
 };
 
-export const STOCK_ITEMS = [SMALL_CARDS, LARGE_CARDS];
+export const STOCK_ITEMS = [ITEM_500_NAIRA, ITEM_5000_NAIRA];
 
 export function buildSalesTotal(overrides: Partial<SalesTotal> = {}): SalesTotal {
   return { saleDate: getToday(), cardCount: 14, amountKobo: 2_150_000, ...overrides };

@@ -22,7 +22,7 @@ interface SalesCardProps extends PropsWithChildren {
 export function SalesCard({ seller, sales, isLoading = false, children }: SalesCardProps) {
   const { t } = useTranslation();
   const today = useClockValue(getToday);
-  // Figures from the offline copy can be those of an earlier day.
+  // The persisted cache can hold the sales of an earlier day.
   const label =
     sales && sales.saleDate < today
       ? t(`agents.salesCard.${seller}.earlier`, { date: formatDayAndMonth(sales.saleDate) })
@@ -30,7 +30,7 @@ export function SalesCard({ seller, sales, isLoading = false, children }: SalesC
 
   return (
     <BrandCard style={styles.card}>
-      <View accessible style={styles.figures}>
+      <View accessible style={styles.total}>
         <Text variant="detail" color="onBrandSecondary">
           {sales ? `${label} · ${formatCardCount(sales.cardCount)}` : label}
         </Text>
@@ -47,5 +47,5 @@ export function SalesCard({ seller, sales, isLoading = false, children }: SalesC
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xl },
-  figures: { gap: 2 },
+  total: { gap: 2 },
 });

@@ -2,10 +2,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { FrozenBanner } from "@/components/home/frozen-banner";
 import { HomeHeader } from "@/components/home/home-header";
 import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
 import { StaleDataBanner } from "@/components/query-state";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
@@ -24,14 +24,7 @@ export function SalesHomeHeader({ caption, query }: SalesHomeHeaderProps) {
     <>
       <HomeHeader caption={caption} accessory={<StatisticsButton />} />
       <StaleDataBanner query={query} />
-      {isFrozen && (
-        <Banner
-          tone="danger"
-          icon="lock"
-          message={t("agents.home.frozen")}
-          action={{ label: t("home.getHelp"), onPress: () => router.navigate("/support") }}
-        />
-      )}
+      {isFrozen && <FrozenBanner message={t("agents.home.frozen")} />}
       <LastPaymentBanner />
     </>
   );

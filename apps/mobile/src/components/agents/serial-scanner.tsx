@@ -96,7 +96,7 @@ function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
       </View>
       <View style={styles.torch}>
         <IconButton
-          icon="torchOn"
+          icon="torch"
           label={isTorchOn ? t("agents.scanner.torchOff") : t("agents.scanner.torchOn")}
           variant={isTorchOn ? "primary" : "surface"}
           onPress={() => setIsTorchOn(!isTorchOn)}

@@ -1,9 +1,7 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
 import { QueryFallback, StaleDataBanner } from "@/components/query-state";
-import { Banner } from "@/components/ui/banner";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useIsOnline } from "@/lib/connectivity";
@@ -16,6 +14,7 @@ import { useClockValue } from "@/lib/use-clock-value";
 
 import { ActionTiles } from "./action-tiles";
 import { BalanceCard } from "./balance-card";
+import { FrozenBanner } from "./frozen-banner";
 import { HomeHeader } from "./home-header";
 import { RecentTransactions } from "./recent-transactions";
 
@@ -35,14 +34,7 @@ export function CustomerHome() {
     <TabScreen onRefresh={query.refetch}>
       <HomeHeader caption={t(`home.greetings.${isNewUser ? "newUser" : dayPeriod}`)} />
       <StaleDataBanner query={query} />
-      {isFrozen && (
-        <Banner
-          tone="danger"
-          icon="lock"
-          message={t("home.frozen")}
-          action={{ label: t("home.getHelp"), onPress: () => router.navigate("/support") }}
-        />
-      )}
+      {isFrozen && <FrozenBanner message={t("home.frozen")} />}
       <LastPaymentBanner />
       <BalanceCard
         balanceKobo={query.data?.wallet.balanceKobo}

@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeader } from "@/components/ui/section";
 import type { Transaction } from "@/lib/api/types";
 import { useCurrentUser } from "@/lib/session/session";
+import { openSupport } from "@/lib/support/support-link";
 import { spacing } from "@/lib/theme";
 
 export function RecentTransactions({ transactions }: { transactions: Transaction[] }) {
@@ -14,12 +15,11 @@ export function RecentTransactions({ transactions }: { transactions: Transaction
   const { role } = useCurrentUser();
 
   if (transactions.length === 0) {
-    const openSupport = () => router.navigate("/support?topic=no_cards");
     return (
       <EmptyState
         icon="card"
         message={t("home.empty")}
-        action={{ label: t("home.findCards"), onPress: openSupport }}
+        action={{ label: t("home.findCards"), onPress: () => openSupport({ topic: "no_cards" }) }}
       />
     );
   }

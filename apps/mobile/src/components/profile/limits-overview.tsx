@@ -5,7 +5,7 @@ import { AmountText } from "@/components/ui/amount-text";
 import { BrandCard } from "@/components/ui/brand-card";
 import { DetailRows } from "@/components/ui/detail-rows";
 import { SectionHeader } from "@/components/ui/section";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Config } from "@/lib/api/types";
 import { formatNaira } from "@/lib/money";
@@ -51,15 +51,14 @@ export function LimitsOverview({ config, remainingKobo }: LimitsOverviewProps) {
 }
 
 export function LimitsSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={160} />
       <Skeleton width="25%" height={20} />
       <Skeleton height={160} />
       <Skeleton width="45%" height={20} />
       <Skeleton height={124} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

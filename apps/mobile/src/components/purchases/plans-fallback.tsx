@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { QueryFallback } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import type { Plan } from "@/lib/purchases/plans";
 import { spacing } from "@/lib/theme";
 
@@ -28,13 +28,13 @@ export function PlansFallback({ query, sellerName }: PlansFallbackProps) {
     );
   }
   const skeleton = (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: 4 }, (_, index) => (
         <View key={index} style={styles.tile}>
           <Skeleton height={TILE_HEIGHT} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
   return (
     <QueryFallback query={query} errorTitle={t("purchases.plans.loadFailed")} skeleton={skeleton} />

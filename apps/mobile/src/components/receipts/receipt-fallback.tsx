@@ -1,12 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { QueryFallback } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { radii, spacing } from "@/lib/theme";
 
@@ -32,15 +32,14 @@ export function ReceiptFallback({ query }: { query: UseQueryResult<unknown> }) {
 }
 
 function ReceiptSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton width={64} height={64} radius={radii.capsule} />
       <Skeleton width={200} height={42} />
       <Skeleton width={150} height={14} />
       <Skeleton width={250} height={44} />
       <Skeleton height={232} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

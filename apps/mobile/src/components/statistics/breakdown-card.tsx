@@ -50,7 +50,7 @@ function PieChart({ slices, totalKobo }: Omit<BreakdownCardProps, "title">) {
   const { t } = useTranslation();
   const data = slices.map(({ label, amountKobo, color }) => ({ label, amountKobo, color }));
   return (
-    <View aria-hidden testID="pie-chart" style={styles.pie}>
+    <View aria-hidden style={styles.pie}>
       <PolarChart data={data} labelKey="label" valueKey="amountKobo" colorKey="color">
         <Pie.Chart innerRadius="68%" startAngle={-90} />
       </PolarChart>

@@ -10,7 +10,7 @@ import { DateRangeSheet } from "@/components/transactions/date-range-sheet";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useIsOnline } from "@/lib/connectivity";
 import {
@@ -119,16 +119,15 @@ export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenP
 }
 
 function ReportSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.sections}>
+    <SkeletonGroup style={styles.sections}>
       <View style={styles.tiles}>
         <Skeleton width="49%" height={70} />
         <Skeleton width="49%" height={70} />
       </View>
       <Skeleton height={252} />
       <Skeleton height={240} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { QueryFallback } from "@/components/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { GroupedSection } from "@/components/ui/section";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import { spacing } from "@/lib/theme";
@@ -71,9 +71,8 @@ function PlaceholderContent({ query, showsTopics, onSelectTopic }: ThreadPlaceho
 }
 
 function ThreadSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <View style={styles.ownMessage}>
         <Skeleton width="68%" height={64} />
       </View>
@@ -81,7 +80,7 @@ function ThreadSkeleton() {
       <View style={styles.ownMessage}>
         <Skeleton width="48%" height={42} />
       </View>
-    </View>
+    </SkeletonGroup>
   );
 }
 

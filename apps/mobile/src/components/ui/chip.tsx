@@ -14,7 +14,6 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
-  disabled?: boolean;
   accessibilityLabel?: string;
 }
 

@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "./banner";
 import { Button } from "./button";
 import { Heading } from "./heading";
 import { Sheet } from "./sheet";
@@ -11,9 +10,6 @@ interface ConfirmSheetProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmLabel: string;
-  isDestructive?: boolean;
-  isSubmitting?: boolean;
-  error?: string;
   onConfirm(): void;
   onClose(): void;
 }
@@ -23,9 +19,6 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
-  isDestructive = true,
-  isSubmitting = false,
-  error,
   onConfirm,
   onClose,
   children,
@@ -36,27 +29,15 @@ export function ConfirmSheet({
       isOpen={isOpen}
       onClose={onClose}
       accessibilityLabel={title}
-      isDismissable={!isSubmitting}
       footer={
         <>
-          <Button
-            variant={isDestructive ? "danger" : "primary"}
-            label={confirmLabel}
-            isLoading={isSubmitting}
-            onPress={onConfirm}
-          />
-          <Button
-            variant="secondary"
-            label={t("common.cancel")}
-            disabled={isSubmitting}
-            onPress={onClose}
-          />
+          <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+          <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
         </>
       }
     >
       <Heading title={title} description={message} align="center" />
       {children}
-      {error ? <Banner tone="danger" message={error} /> : null}
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { Logo } from "./logo";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-/** The silver panel of a card. Its content uses the colours `onFoil` and `onFoilSecondary`. */
+/** The silver panel of a card. Its content uses the colour `onFoil`. */
 export function FoilStrip({ style, ...viewProps }: ViewProps) {
   return <View {...viewProps} style={[styles.strip, style]} />;
 }

@@ -1,36 +1,26 @@
-import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { IconName } from "@/lib/icons";
 
-import { Icon } from "./icon";
 import { ListRow } from "./list-row";
 import { Sheet } from "./sheet";
 
-export interface SheetOption<Value> {
+interface SheetOption<Value> {
   value: Value;
   label: string;
-  description?: string;
   icon?: IconName;
-  leading?: ReactNode;
 }
 
 interface OptionSheetProps<Value> {
   isOpen: boolean;
   title: string;
   options: readonly SheetOption<Value>[];
-  value?: Value;
   onSelect(value: Value): void;
   onClose(): void;
 }
 
 /** A single choice from a short list. Selecting an option also closes the sheet. */
-export function OptionSheet<Value>({
-  options,
-  value,
-  onSelect,
-  ...sheetProps
-}: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({ options, onSelect, ...sheetProps }: OptionSheetProps<Value>) {
   return (
     <Sheet {...sheetProps}>
       <View role="radiogroup">
@@ -38,12 +28,9 @@ export function OptionSheet<Value>({
           <ListRow
             key={option.label}
             role="radio"
-            aria-checked={option.value === value}
+            aria-checked={false}
             title={option.label}
-            subtitle={option.description}
             icon={option.icon}
-            leading={option.leading}
-            trailing={option.value === value && <Icon name="check" color="accent" />}
             hasDivider={index < options.length - 1}
             onPress={() => {
               sheetProps.onClose();

@@ -12,7 +12,6 @@ interface SelectFieldProps extends FieldProps {
   value: string | undefined;
   placeholder?: string;
   icon?: IconName;
-  disabled?: boolean;
   onPress(): void;
 }
 
@@ -20,7 +19,6 @@ export function SelectField({
   value,
   placeholder,
   icon = "chevronDown",
-  disabled,
   onPress,
   ...fieldProps
 }: SelectFieldProps) {
@@ -30,7 +28,6 @@ export function SelectField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={[fieldProps.label, text].filter(Boolean).join(", ")}
-        disabled={disabled}
         onPress={onPress}
         style={controlStyle}
       >

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { type DimensionValue, StyleSheet, View } from "react-native";
+import { type DimensionValue, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -32,11 +32,16 @@ export function Skeleton({ width = "100%", height = 16, radius = radii.card }: S
   );
 }
 
+/** Presents its skeletons to a screen reader as one loading indicator. */
+export function SkeletonGroup(viewProps: ViewProps) {
+  const { t } = useTranslation();
+  return <View accessible role="progressbar" aria-label={t("common.loading")} {...viewProps} />;
+}
+
 /** Placeholders in the layout of `ListRow`. */
 export function SkeletonRows({ count = 5 }: { count?: number }) {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")}>
+    <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} />
@@ -47,7 +52,7 @@ export function SkeletonRows({ count = 5 }: { count?: number }) {
           <Skeleton width={72} height={14} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

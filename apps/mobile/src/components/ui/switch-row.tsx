@@ -4,13 +4,12 @@ import { useTheme } from "@/lib/theme";
 
 import { ListRow, type ListRowProps } from "./list-row";
 
-interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "hasDivider"> {
+interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "icon"> {
   value: boolean;
-  disabled?: boolean;
   onValueChange(value: boolean): void;
 }
 
-export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -19,7 +18,6 @@ export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: Switc
         <Switch
           accessibilityLabel={rowProps.title}
           value={value}
-          disabled={disabled}
           onValueChange={onValueChange}
           hitSlop={10}
           trackColor={{ false: colors.textSecondary, true: colors.accent }}

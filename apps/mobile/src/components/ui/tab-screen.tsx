@@ -10,29 +10,26 @@ import { Text } from "./text";
 // bar's height in the bottom inset.
 const TAB_EDGES: ScreenProps["edges"] = Platform.OS === "ios" ? ["top", "bottom"] : ["top"];
 
-interface TabScreenProps extends Omit<ScreenProps, "edges"> {
+interface TabScreenProps extends Omit<ScreenProps, "edges" | "header"> {
   title?: string;
   /** Buttons beside the title. */
   actions?: ReactNode;
 }
 
-export function TabScreen({ title, actions, header, ...screenProps }: TabScreenProps) {
+export function TabScreen({ title, actions, ...screenProps }: TabScreenProps) {
   return (
     <Screen
       {...screenProps}
       edges={TAB_EDGES}
       header={
-        <>
-          {title ? (
-            <View style={styles.titleBar}>
-              <Text role="heading" variant="largeTitle" style={styles.title}>
-                {title}
-              </Text>
-              {actions}
-            </View>
-          ) : null}
-          {header}
-        </>
+        title ? (
+          <View style={styles.titleBar}>
+            <Text role="heading" variant="largeTitle" style={styles.title}>
+              {title}
+            </Text>
+            {actions}
+          </View>
+        ) : null
       }
     />
   );

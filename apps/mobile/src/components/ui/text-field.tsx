@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Mask } from "react-native-mask-input";
 
 import { applyMask } from "@/lib/mask";
-import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/theme";
+import { MAX_CONTROL_FONT_SCALE } from "@/lib/theme";
 
 import { Field, type FieldProps, useControlStyle } from "./field";
 import { Input, type InputProps } from "./input";
@@ -49,14 +49,9 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={inputProps.multiline && styles.multiline}
         />
         {trailing}
       </View>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  multiline: { minHeight: 104, paddingVertical: spacing.lg, verticalAlign: "top" },
-});

@@ -82,7 +82,7 @@ export function formatSerialRange(range: SerialRange): string {
   return i18n.t("agents.stock.range", { firstSerial, lastSerial: groupDigits(range.lastSerial) });
 }
 
-/** Words a movement from the side of `userId`, who is its agent or its super agent. */
+/** Returns the labels of `movement` for `userId`, who is its agent or its super agent. */
 export function describeMovement(movement: Movement, userId: string) {
   const isAgent = movement.agentId === userId;
   const otherPartyName = isAgent ? movement.superAgentName : movement.agentName;
