@@ -3,7 +3,6 @@ import { readFile } from "node:fs/promises";
 import { groupDigits } from "@/lib/digits";
 
 import {
-  createApiClient,
   createUser,
   dropNextResponse,
   expect,
@@ -14,6 +13,7 @@ import {
 } from "./helpers";
 import { createGroup, recordSale, scanBarcode } from "./helpers/agents";
 import { submitCardPin } from "./helpers/cards";
+import { sellCard } from "./helpers/transactions";
 
 function formatRange(firstCard: { serial: string }, lastCard: { serial: string }): string {
   return `${groupDigits(firstCard.serial)} – ${groupDigits(lastCard.serial)}`;
@@ -39,13 +39,12 @@ test("acceptance check 11: only the agent's own super agent sees the sale", asyn
 }) => {
   const { superAgent, agent, addCards } = await createGroup();
   const [{ serial }] = await addCards("allocated", 1);
-  const body = { reference: crypto.randomUUID(), serial };
-  await createApiClient(agent).POST("/agent/sales", { body });
+  await sellCard(agent, serial);
 
   await openApp(page, superAgent);
   await pressButton(page, /^Ifeanyi Eze/);
   await pressButton(page, "Transactions");
-  await expect(page.getByRole("button", { name: groupDigits(serial) })).toBeVisible();
+  await expect(page.getByRole("button", { name: groupDigits(serial) })).toContainText("₦500.00");
 
   const otherSuperAgent = await createUser({ role: "super_agent" });
   await openApp(secondPage, otherSuperAgent, `/history?scope=sales&agentId=${agent.id}`);

@@ -10,14 +10,15 @@ import {
   test,
 } from "./helpers";
 import { fillBankAccount, submitCardPin } from "./helpers/cards";
-import { createBankTransfer, fillField, readBalanceKobo } from "./helpers/payments";
+import { fillField, readBalanceKobo } from "./helpers/payments";
+import { createBankTransfer } from "./helpers/transactions";
 
 test("Pay again takes three taps from Home and warns about the duplicate", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });
-  await createBankTransfer(user);
+  await createBankTransfer(user, 150_000);
   await openApp(page, user);
 
-  await pressButton(page, /^Babatunde Bello/);
+  await pressButton(page, /^Chinedu Etim/);
   await pressButton(page, "Pay again");
   await pressButton(page, "Continue");
   await expect(page.getByText("You already sent ₦1,500.00 to this recipient")).toBeVisible();
@@ -28,24 +29,30 @@ test("Pay again takes three taps from Home and warns about the duplicate", async
   expect(await readBalanceKobo(user)).toBe(198_000);
 });
 
-test("a recipient renamed in Send fills Deposit, where it can be removed", async ({ page }) => {
+test("a recipient renamed in Send fills Deposit", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });
-  await createBankTransfer(user);
+  await createBankTransfer(user, 150_000);
   await openApp(page, user, "/send");
   await page.getByRole("tab", { name: "To a bank account" }).click();
-  await pressButton(page, "Rename or remove Babatunde Bello");
+  await pressButton(page, "Rename or remove Chinedu Etim");
   await fillField(page, "Nickname", "Landlord");
   await pressButton(page, "Save");
   await pressButton(page, "Back");
 
   await pressButton(page, "Deposit");
-  await pressButton(page, "Landlord, GTBank · 0123456785");
-  await expect(page.getByText("BABATUNDE BELLO", { exact: true })).toBeVisible();
+  await pressButton(page, "Landlord, GTBank · 0123456789");
+  await expect(page.getByText("CHINEDU ETIM", { exact: true })).toBeVisible();
+});
+
+test("a recipient can be removed in Deposit", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createBankTransfer(user, 150_000);
+  await openApp(page, user, "/deposit");
 
   await pressButton(page, "Saved recipients");
-  await pressButton(page, "Rename or remove Landlord");
+  await pressButton(page, "Rename or remove Chinedu Etim");
   await pressButton(page, "Remove");
-  await expect(page.getByText("Remove Landlord?")).toBeVisible();
+  await expect(page.getByText("Remove Chinedu Etim?")).toBeVisible();
   await pressButton(page, "Remove");
   await expect(page.getByText("People you pay will show here")).toBeVisible();
 });

@@ -1,15 +1,6 @@
-import {
-  createApiClient,
-  createCard,
-  createUser,
-  enterPin,
-  expect,
-  openApp,
-  pressButton,
-  readBody,
-  test,
-} from "./helpers";
+import { createCard, createUser, enterPin, expect, openApp, pressButton, test } from "./helpers";
 import { enterPartialCardPin, submitSerial } from "./helpers/card-recovery";
+import { readBalanceKobo } from "./helpers/payments";
 import { getMessageField } from "./helpers/support-thread";
 
 test("a card with four unreadable digits funds the wallet", async ({ page }) => {
@@ -24,8 +15,7 @@ test("a card with four unreadable digits funds the wallet", async ({ page }) => 
   await enterPin(page, customer.transactionPin);
 
   await expect(page.getByText("Added to your wallet")).toBeVisible();
-  const wallet = await readBody(createApiClient(customer).GET("/wallet"));
-  expect(wallet.balanceKobo).toBe(200_000);
+  expect(await readBalanceKobo(customer)).toBe(200_000);
 });
 
 test("wrong digits use one card entry attempt", async ({ page }) => {

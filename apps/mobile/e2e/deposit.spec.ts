@@ -15,6 +15,7 @@ import {
   test,
 } from "./helpers";
 import { fillBankAccount, getBalanceButton, submitCardPin } from "./helpers/cards";
+import { readBalanceKobo } from "./helpers/payments";
 
 /** Opens the confirmation of a ₦2,000 deposit for a new user whose balance is ₦500. */
 async function openDepositConfirmation(page: Page) {
@@ -24,20 +25,20 @@ async function openDepositConfirmation(page: Page) {
   await pressButton(page, "Deposit");
   await fillBankAccount(page);
   await submitCardPin(page, cardPin);
-  return createApiClient(user);
+  return user;
 }
 
 test("acceptance check 5: a deposit pays the named account and leaves the wallet unchanged", async ({
   page,
 }) => {
-  const client = await openDepositConfirmation(page);
-  await expect(page.getByText("Deposit to BABATUNDE BELLO")).toBeVisible();
+  const user = await openDepositConfirmation(page);
+  await expect(page.getByText("Deposit to Babatunde Bello", { exact: true })).toBeVisible();
 
   await pressButton(page, "Deposit ₦2,000.00");
 
   await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
   await expect(page.getByText("Successful", { exact: true })).toBeVisible();
-  expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 50_000 });
+  expect(await readBalanceKobo(user)).toBe(50_000);
 });
 
 test("acceptance check 6: a failed payout adds the card's value to the wallet", async ({
@@ -49,6 +50,7 @@ test("acceptance check 6: a failed payout adds the card's value to the wallet", 
   await pressButton(page, "Deposit ₦2,000.00");
 
   await expect(page.getByText("Deposit to BABATUNDE BELLO failed")).toBeVisible();
+  await expect(page.getByText(/^StatusFailed$/)).toBeVisible();
   await expect(page.getByText("We added the card’s ₦2,000.00 to your wallet")).toBeVisible();
   await pressButton(page, "Done");
   await expect(getBalanceButton(page)).toContainText("₦2,500.00");
@@ -58,7 +60,7 @@ test("a deposit that times out at the provider succeeds later without a wallet c
   page,
 }) => {
   await setProviderModes({ payout: "timeout" });
-  const client = await openDepositConfirmation(page);
+  const user = await openDepositConfirmation(page);
   await pressButton(page, "Deposit ₦2,000.00");
   await expect(page.getByText("BABATUNDE BELLO is on its way")).toBeVisible();
 
@@ -66,11 +68,11 @@ test("a deposit that times out at the provider succeeds later without a wallet c
   await requeryPendingTransactions();
 
   await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
-  expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 50_000 });
+  expect(await readBalanceKobo(user)).toBe(50_000);
 });
 
 test("Try again after a lost response shows the first deposit's receipt", async ({ page }) => {
-  const client = await openDepositConfirmation(page);
+  const user = await openDepositConfirmation(page);
   await page.route(`${API_URL}/transactions?reference=*`, (route) => route.abort());
   await dropNextResponse(page, "/deposits");
   await pressButton(page, "Deposit ₦2,000.00");
@@ -79,6 +81,6 @@ test("Try again after a lost response shows the first deposit's receipt", async 
   await pressButton(page, "Deposit ₦2,000.00");
 
   await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
-  const { items } = await readBody(client.GET("/transactions"));
+  const { items } = await readBody(createApiClient(user).GET("/transactions"));
   expect(items.filter(({ type }) => type === "card_deposit")).toHaveLength(1);
 });

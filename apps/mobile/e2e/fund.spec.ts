@@ -10,11 +10,13 @@ import {
   test,
 } from "./helpers";
 import { getBalanceButton, submitCardPin } from "./helpers/cards";
+import { readBalanceKobo } from "./helpers/payments";
 
 test("acceptance check 2: redeeming a sold ₦1,000 card funds the wallet", async ({ page }) => {
   const user = await createUser();
   const { cardPin } = await createCard({ valueKobo: 100_000 });
   await openApp(page, user);
+  await expect(getBalanceButton(page)).toContainText("₦0.00");
 
   await pressButton(page, "Fund wallet");
   await submitCardPin(page, cardPin);
@@ -32,9 +34,8 @@ test("acceptance check 3: a reused card is refused and the balance does not chan
   page,
 }) => {
   const user = await createUser();
-  const client = createApiClient(user);
   const { cardPin } = await createCard({ valueKobo: 100_000 });
-  await client.POST("/cards/redeem", {
+  await createApiClient(user).POST("/cards/redeem", {
     body: { reference: crypto.randomUUID(), cardPin, transactionPin: user.transactionPin },
   });
   await openApp(page, user, "/fund");
@@ -42,7 +43,7 @@ test("acceptance check 3: a reused card is refused and the balance does not chan
   await submitCardPin(page, cardPin);
 
   await expect(page.getByRole("alert")).toHaveText("This card has already been used");
-  expect(await readBody(client.GET("/wallet"))).toMatchObject({ balanceKobo: 100_000 });
+  expect(await readBalanceKobo(user)).toBe(100_000);
 });
 
 test("acceptance check 4: an allocated but unsold card is not activated", async ({ page }) => {

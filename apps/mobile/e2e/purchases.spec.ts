@@ -42,8 +42,7 @@ test("a data purchase for another number debits the plan's price", async ({ page
   expect(await readBalanceKobo(user)).toBe(300_000);
 });
 
-test("a prepaid electricity receipt has a token that can be copied", async ({ page, context }) => {
-  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+test("a prepaid electricity receipt has a token that can be copied", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });
   await openApp(page, user);
   await pressButton(page, "Bills");

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import {
   API_URL,
   createUser,
+  dropNextResponse,
   enterPin,
   expect,
   openApp,
@@ -45,6 +46,7 @@ test("acceptance check 7: with ₦1,000, a bank transfer of ₦995 is refused an
   await confirmPayment(page, user);
 
   await expect(page.getByText("Sent to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Successful", { exact: true })).toBeVisible();
   await pressButton(page, "Done");
   await expect(getBalanceButton(page)).toContainText("₦0.00");
 });
@@ -102,7 +104,7 @@ test("after a lost response and a restart, the receipt opens and the wallet is d
   page,
 }) => {
   await page.routeWebSocket(/socket\.io/, () => undefined);
-  await page.route(`${API_URL}/transfers`, (route) => route.fetch().then(() => route.abort()));
+  await dropNextResponse(page, "/transfers");
   await page.route(`${API_URL}/transactions?reference=*`, (route) => route.abort());
   const user = await openBankTransfer(page, "300");
   await confirmPayment(page, user);

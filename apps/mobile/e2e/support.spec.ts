@@ -4,6 +4,7 @@ import path from "node:path";
 import {
   API_URL,
   createUser,
+  dropNextResponse,
   expect,
   openApp,
   pressButton,
@@ -116,18 +117,12 @@ test("a message whose response is lost is stored and shown once", async ({ page 
   const customer = await createUser();
   await openApp(page, customer, "/support");
   await expect(page.getByText("How can we help?")).toBeVisible();
-  await page.route(
-    `${API_URL}/support/messages`,
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await dropNextResponse(page, "/support/messages");
 
   await sendMessage(page, "First");
   await sendMessage(page, "Second");
 
-  await expect
-    .poll(() => readMessageBodies(customer), { timeout: 15_000 })
-    .toEqual(["First", "Second"]);
+  await expect.poll(() => readMessageBodies(customer)).toEqual(["First", "Second"]);
   await expect(page.getByText("First")).toHaveCount(1);
 });
 

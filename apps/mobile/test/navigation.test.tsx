@@ -55,6 +55,20 @@ test("signing in after a revoked session starts at Home", async () => {
   expect(getPathname()).toBe("/");
 });
 
+test.each([
+  ["empty", () => Promise.resolve(null)],
+  ["unreadable", () => Promise.reject(new Error("Could not decrypt the value"))],
+])("a launch with an %s secure store shows sign-in and no cached data", async (_state, getItem) => {
+  const { device, restart } = await renderApp();
+  await screen.findByText("₦24,350.00");
+  device.secureStorage.getItem.mockImplementation(getItem);
+
+  await restart();
+
+  expect(await screen.findByLabelText("Phone number")).toBeOnTheScreen();
+  expect(screen.queryByText("₦24,350.00", { includeHiddenElements: true })).toBeNull();
+});
+
 test("an unknown link offers Home", async () => {
   await renderApp({ url: "/unknown" });
 

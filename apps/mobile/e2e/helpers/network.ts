@@ -8,3 +8,14 @@ export async function dropNextResponse(page: Page, path: string): Promise<void> 
     times: 1,
   });
 }
+
+/** Leaves the requests to `path` pending. Returns the function that fails them and later ones. */
+export async function suspendRequests(
+  page: Page,
+  path: string,
+  options?: { times: number },
+): Promise<() => void> {
+  const { promise, resolve } = Promise.withResolvers<void>();
+  await page.route(`${API_URL}${path}`, (route) => promise.then(() => route.abort()), options);
+  return resolve;
+}

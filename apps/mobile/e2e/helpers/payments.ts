@@ -37,18 +37,6 @@ export async function readBalanceKobo(user: TestUser): Promise<number> {
   return (await readBody(createApiClient(user).GET("/wallet"))).balanceKobo;
 }
 
-/** Sends ₦1,500 to BABATUNDE BELLO through the API, which also saves the recipient. */
-export async function createBankTransfer(user: TestUser): Promise<void> {
-  const body = {
-    reference: crypto.randomUUID(),
-    transactionPin: user.transactionPin,
-    amountKobo: 150_000,
-    narration: "School fees",
-    recipient: { kind: "bank", bankCode: "058", accountNumber: "0123456785" },
-  } as const;
-  await readBody(createApiClient(user).POST("/transfers", { body }));
-}
-
 /** Dates each lookup by reference after the request's expiry, so an empty one means "not sent". */
 export async function expireUnresolvedPayment(page: Page): Promise<void> {
   await page.route(`${API_URL}/transactions?reference=*`, async (route) => {

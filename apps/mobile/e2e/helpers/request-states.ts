@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { openApp } from "./app";
 import { captureScreen } from "./capture-screen";
 import { createUser } from "./dev-routes";
-import { API_URL } from "./environment";
+import { suspendRequests } from "./network";
 
 interface RequestStateOptions {
   name: string;
@@ -16,16 +16,12 @@ export async function captureRequestStates(
   page: Page,
   { name, screenPath, apiPath }: RequestStateOptions,
 ): Promise<void> {
-  const loadingCapture = Promise.withResolvers<void>();
-  await page.route(`${API_URL}${apiPath}*`, async (route) => {
-    await loadingCapture.promise;
-    await route.abort();
-  });
+  const failRequests = await suspendRequests(page, `${apiPath}*`);
   await openApp(page, await createUser(), screenPath);
   await page.getByRole("progressbar").waitFor();
   await captureScreen(page, `${name}-loading`);
 
-  loadingCapture.resolve();
+  failRequests();
   await page.getByRole("button", { name: "Try again" }).waitFor();
   await captureScreen(page, `${name}-error`);
 

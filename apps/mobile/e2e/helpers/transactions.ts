@@ -57,6 +57,10 @@ export async function createDeposit(user: TestUser, valueKobo: number): Promise<
 
 export async function createSale(agent: TestUser, valueKobo: number): Promise<Transaction> {
   const { serial } = await createCard({ valueKobo, status: "allocated", agentId: agent.id });
+  return sellCard(agent, serial);
+}
+
+export function sellCard(agent: TestUser, serial: string): Promise<Transaction> {
   const body = { reference: crypto.randomUUID(), serial };
   return readBody(createApiClient(agent).POST("/agent/sales", { body }));
 }

@@ -1,10 +1,10 @@
 import {
-  API_URL,
   captureScreen,
   expect,
   openApp,
   pressButton,
   signInSeededUser,
+  suspendRequests,
   test,
 } from "../helpers";
 import { createGroup, scanBarcode } from "../helpers/agents";
@@ -43,13 +43,12 @@ test("agent without cards", async ({ page }) => {
 });
 
 test("agent Home while loading and after a failure", async ({ page }) => {
-  const failure = Promise.withResolvers<void>();
-  await page.route(`${API_URL}/agent/home`, (route) => failure.promise.then(() => route.abort()));
+  const failRequests = await suspendRequests(page, "/agent/home");
   await openApp(page, (await createGroup()).agent);
   await expect(page.getByText("Recent sales")).toBeVisible();
   await captureScreen(page, "agent-home-loading");
 
-  failure.resolve();
+  failRequests();
   await expect(page.getByText("We couldn’t load your sales")).toBeVisible();
   await captureScreen(page, "agent-home-error");
 });
@@ -65,14 +64,11 @@ test("recording sales", async ({ page }) => {
   await expect(page.getByText("in your stock")).toBeVisible();
   await captureScreen(page, "sale-ready");
 
-  const failure = Promise.withResolvers<void>();
-  await page.route(`${API_URL}/agent/sales`, (route) => failure.promise.then(() => route.abort()), {
-    times: 1,
-  });
+  const failRequests = await suspendRequests(page, "/agent/sales", { times: 1 });
   await pressButton(page, "Record sale");
   await captureScreen(page, "sale-submitting");
 
-  failure.resolve();
+  failRequests();
   await expect(page.getByText("We couldn’t confirm this sale")).toBeVisible();
   await captureScreen(page, "sale-unconfirmed");
 

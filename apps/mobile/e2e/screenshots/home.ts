@@ -1,6 +1,7 @@
 import { API_URL, captureScreen, createUser, openApp, signInSeededUser, test } from "../helpers";
 import { getBalanceButton } from "../helpers/cards";
 import { overrideWallet } from "../helpers/payments";
+import { LONG_NAME } from "../helpers/transactions";
 
 test("Home with activity", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("customer"));
@@ -24,7 +25,7 @@ test("Home of a new user", async ({ page }) => {
 
 test("Home of a frozen wallet with a long name and a large balance", async ({ page }) => {
   await overrideWallet(page, { status: "frozen", balanceKobo: 999_999_999 });
-  await openApp(page, await createUser({ fullName: "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okoro" }));
+  await openApp(page, await createUser({ fullName: LONG_NAME }));
   await getBalanceButton(page).waitFor();
   await captureScreen(page, "home-frozen");
 });

@@ -1,7 +1,6 @@
 import {
   API_URL,
   captureScreen,
-  createApiClient,
   createUser,
   enterPin,
   expect,
@@ -10,17 +9,11 @@ import {
   test,
 } from "../helpers";
 import { sendMessage, sendStaffReply } from "../helpers/support-thread";
+import { createWalletTransfer, LONG_NAME } from "../helpers/transactions";
 
 test("profile and limits", async ({ page }) => {
   const customer = await createUser({ balanceKobo: 20_000_000 });
-  await createApiClient(customer).POST("/transfers", {
-    body: {
-      reference: crypto.randomUUID(),
-      transactionPin: customer.transactionPin,
-      amountKobo: 12_750_000,
-      recipient: { kind: "wallet", phone: (await createUser()).phone },
-    },
-  });
+  await createWalletTransfer(customer, await createUser(), 12_750_000);
   await sendStaffReply(customer, "Your transfer has arrived.");
   await openApp(page, customer, "/profile");
   await expect(page.getByText(/left today/)).toBeVisible();
@@ -51,8 +44,7 @@ test("limits without data", async ({ page }) => {
 });
 
 test("offline with a long name", async ({ page, context }) => {
-  const fullName = "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor";
-  await openApp(page, await createUser({ role: "super_agent", fullName }), "/support");
+  await openApp(page, await createUser({ role: "super_agent", fullName: LONG_NAME }), "/support");
   await expect(page.getByText("How can we help?")).toBeVisible();
   await context.setOffline(true);
   await sendMessage(page, "Hello");

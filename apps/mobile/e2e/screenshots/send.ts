@@ -11,7 +11,6 @@ import {
 import { fillBankAccount } from "../helpers/cards";
 import {
   confirmPayment,
-  createBankTransfer,
   expireUnresolvedPayment,
   fillField,
   openConfirmation,
@@ -19,6 +18,7 @@ import {
   selectBankRecipient,
   selectOption,
 } from "../helpers/payments";
+import { createBankTransfer, LONG_NAME } from "../helpers/transactions";
 
 test("choosing a recipient", async ({ page }) => {
   await openApp(page, await signInSeededUser("customer"), "/send");
@@ -68,7 +68,7 @@ test("a first bank transfer", async ({ page, context }) => {
 });
 
 test("a long name and the largest amount", async ({ page }) => {
-  const recipient = await createUser({ fullName: "Ọláolúwa Chukwuemeka Adébáyọ̀-Ɗanjuma Obi" });
+  const recipient = await createUser({ fullName: LONG_NAME });
   await overrideWallet(page, { balanceKobo: 999_999_999 });
   await openApp(page, await createUser(), "/send");
   await fillField(page, "Phone number", recipient.phone);
@@ -86,11 +86,11 @@ test("a long name and the largest amount", async ({ page }) => {
 
 test("paying again while the bank is unavailable", async ({ page }) => {
   const user = await createUser({ balanceKobo: 2_435_000 });
-  await createBankTransfer(user);
+  await createBankTransfer(user, 150_000);
   const json = { code: "BANK_UNAVAILABLE", message: "The bank is unavailable" };
   await page.route(`${API_URL}/lookups/*`, (route) => route.fulfill({ status: 424, json }));
   await openApp(page, user);
-  await pressButton(page, /^Babatunde Bello/);
+  await pressButton(page, /^Chinedu Etim/);
   await pressButton(page, "Pay again");
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "send-bank-unavailable");

@@ -9,6 +9,7 @@ import {
   test,
 } from "../helpers";
 import { enterWrongCodes, generatePhone, requestOtpCode } from "../helpers/sign-in";
+import { LONG_NAME } from "../helpers/transactions";
 
 test.beforeEach(async ({ page }) => {
   await page.goto("/");
@@ -71,7 +72,7 @@ test("name and PIN", async ({ page }) => {
   await page.getByLabel("Full name").press("Enter");
   await captureScreen(page, "sign-in-name-error");
 
-  await page.getByLabel("Full name").fill("Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor");
+  await page.getByLabel("Full name").fill(LONG_NAME);
   await captureScreen(page, "sign-in-name");
 
   await pressButton(page, "Continue");

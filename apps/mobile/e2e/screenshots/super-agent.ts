@@ -1,18 +1,16 @@
 import {
-  API_URL,
   captureScreen,
-  createApiClient,
   createUser,
   expect,
   openApp,
   pressButton,
   runOperatorCommand,
   signInSeededUser,
+  suspendRequests,
   test,
 } from "../helpers";
 import { createGroup } from "../helpers/agents";
-
-const LONG_NAME = "Ọláolúwa Chukwuemeka Adébáyọ̀-Okonkwo Jnr";
+import { LONG_NAME, sellCard } from "../helpers/transactions";
 
 test("super agent Home and agent detail", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("super_agent"));
@@ -45,15 +43,12 @@ test("super agent without agents or cards", async ({ page }) => {
 });
 
 test("super agent Home while loading and after a failure", async ({ page }) => {
-  const failure = Promise.withResolvers<void>();
-  await page.route(`${API_URL}/superagent/**`, (route) =>
-    failure.promise.then(() => route.abort()),
-  );
+  const failRequests = await suspendRequests(page, "/superagent/**");
   await openApp(page, await createUser({ role: "super_agent" }));
   await expect(page.getByText("Group sales today")).toBeVisible();
   await captureScreen(page, "group-home-loading");
 
-  failure.resolve();
+  failRequests();
   await expect(page.getByText("We couldn’t load your agents")).toBeVisible();
   await captureScreen(page, "group-home-error");
 });
@@ -101,16 +96,11 @@ test("allocation confirmation", async ({ page }) => {
   await expect(page.getByText("30 cards", { exact: true })).toBeVisible();
   await captureScreen(page, "allocate-review");
 
-  const failure = Promise.withResolvers<void>();
-  await page.route(
-    `${API_URL}/superagent/allocations`,
-    (route) => failure.promise.then(() => route.abort()),
-    { times: 1 },
-  );
+  const failRequests = await suspendRequests(page, "/superagent/allocations", { times: 1 });
   await pressButton(page, "Allocate 50 cards");
   await captureScreen(page, "allocate-submitting");
 
-  failure.resolve();
+  failRequests();
   await expect(page.getByText("We couldn’t confirm this")).toBeVisible();
   await captureScreen(page, "allocate-unconfirmed");
 
@@ -128,8 +118,7 @@ test("recall", async ({ page }) => {
 
   await pressButton(page, "Review serials");
   await expect(page.getByRole("button", { name: "Recall 10 cards" })).toBeEnabled();
-  const body = { reference: crypto.randomUUID(), serial: cards[1].serial };
-  await createApiClient(agent).POST("/agent/sales", { body });
+  await sellCard(agent, cards[1].serial);
   await pressButton(page, "Recall 10 cards");
   await expect(page.getByText("9 cards")).toBeVisible();
   await captureScreen(page, "recall-stock-changed");

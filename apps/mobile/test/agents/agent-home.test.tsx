@@ -56,7 +56,7 @@ test("a failed request shows an error and never ₦0.00", async () => {
   expect(screen.queryByTestId("sales-today")).toBeNull();
 });
 
-test("Home paints from the saved copy after a restart", async () => {
+test("Home shows the cached data after a restart", async () => {
   const app = await renderApp({ api: createAgentApi() });
   await screen.findByTestId("sales-today");
   app.api.on("GET /agent/home", neverRespond);

@@ -3,7 +3,13 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { buildAgent, createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { failWithServerError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { layOutList, layOutRows, pressListRow } from "@test/helpers/lists";
-import { advanceTime, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 async function renderHome(api = createSuperAgentApi()) {
   const app = await renderApp({ api });
@@ -61,7 +67,7 @@ describe("Home", () => {
     expect(await screen.findByText("Bisi Afolabi")).toBeOnTheScreen();
   });
 
-  test("paints from the saved copy after a restart", async () => {
+  test("shows the cached data after a restart", async () => {
     const app = await renderHome();
     await screen.findByText("Bisi Afolabi");
     app.api.on("GET /superagent/home", neverRespond);

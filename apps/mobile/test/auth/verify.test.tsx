@@ -1,9 +1,10 @@
+import { getTimestampAfter } from "@test/helpers/fixtures";
 import { screen } from "@testing-library/react-native";
 
 import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
 import { advanceTime, fillField, pressButton } from "@test/helpers/render-app";
 
-import { getTimestampAfter, openCodeScreen } from "@test/helpers/sign-in-steps";
+import { openCodeScreen } from "@test/helpers/sign-in-steps";
 
 test("names the number that received the code", async () => {
   await openCodeScreen();

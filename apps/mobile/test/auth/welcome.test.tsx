@@ -1,9 +1,10 @@
+import { getTimestampAfter } from "@test/helpers/fixtures";
 import { screen } from "@testing-library/react-native";
 
 import { neverRespond, refuse } from "@test/helpers/fake-api";
 import { advanceTime, setOnline } from "@test/helpers/render-app";
 
-import { getTimestampAfter, openWelcome, submitPhone } from "@test/helpers/sign-in-steps";
+import { openWelcome, submitPhone } from "@test/helpers/sign-in-steps";
 
 test.each([
   "0803 000 0001",

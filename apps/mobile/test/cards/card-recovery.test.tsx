@@ -4,7 +4,7 @@ import { Tabs } from "@/device/native/tabs";
 
 import { createFakeApi, refuse } from "@test/helpers/fake-api";
 import { createFakeDevice } from "@test/helpers/fake-device";
-import { buildTransaction, buildUser } from "@test/helpers/fixtures";
+import { buildTransaction, buildUser, getTimestampAfter } from "@test/helpers/fixtures";
 import { enterPin, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const SUPPORT_DRAFT =
@@ -94,7 +94,7 @@ test("Delete removes the last digit", async () => {
 test("a card entry lock disables Continue", async () => {
   const api = createFakeApi();
   api.home.user = buildUser({
-    cardEntryLockedUntil: new Date(Date.now() + 3_600_000).toISOString(),
+    cardEntryLockedUntil: getTimestampAfter(3_600_000),
   });
   await renderApp({ api, url: "/fund/recover" });
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeApi, neverRespond, refuse } from "@test/helpers/fake-api";
-import { BANK_COUNTERPARTY, buildTransaction } from "@test/helpers/fixtures";
+import { BANK_COUNTERPARTY, buildTransaction, getTimestampAfter } from "@test/helpers/fixtures";
 import { fillField, pressButton, renderApp } from "@test/helpers/render-app";
 
 const PREFILLED_URL = "/deposit?bankCode=058&accountNumber=0123456785";
@@ -110,7 +110,7 @@ test("the confirmation warns about the same deposit in the last five minutes", a
 
 test("a PIN lock blocks a deposit", async () => {
   const api = createDepositApi();
-  api.home.user.pinLockedUntil = new Date(Date.now() + 600_000).toISOString();
+  api.home.user.pinLockedUntil = getTimestampAfter(600_000);
   await renderApp({ api, url: PREFILLED_URL });
 
   await continueWithCard();

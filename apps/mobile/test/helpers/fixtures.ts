@@ -125,3 +125,7 @@ export function buildConfig(): Config {
     dailyLimitKobo: 50_000_000,
   };
 }
+
+export function getTimestampAfter(durationMs: number): string {
+  return new Date(Date.now() + durationMs).toISOString();
+}

@@ -23,7 +23,3 @@ export async function openCodeScreen() {
   await submitPhone();
   return app;
 }
-
-export function getTimestampAfter(durationMs: number): string {
-  return new Date(Date.now() + durationMs).toISOString();
-}

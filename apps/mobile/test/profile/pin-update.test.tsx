@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
-import { buildUser } from "@test/helpers/fixtures";
+import { buildUser, getTimestampAfter } from "@test/helpers/fixtures";
 import {
   advanceTime,
   enterPin,
@@ -26,10 +26,6 @@ async function submitPinReset(resetCode: string) {
   await pressButton("I have a reset code");
   await fillField("Reset code", resetCode);
   await enterNewPin();
-}
-
-function getLockDeadline() {
-  return new Date(Date.now() + 30 * 60_000).toISOString();
 }
 
 test("changing the PIN sends the current and the new PIN", async () => {
@@ -56,7 +52,9 @@ test("a wrong current PIN returns to the first step with the attempts left", asy
 
 test("a PIN lock replaces the keypad with a countdown", async () => {
   const { api } = await renderApp({ url: "/change-pin" });
-  api.on("PUT /me/pin", () => refuse("PIN_LOCKED", { lockedUntil: getLockDeadline() }));
+  api.on("PUT /me/pin", () =>
+    refuse("PIN_LOCKED", { lockedUntil: getTimestampAfter(30 * 60_000) }),
+  );
 
   await submitPinChange();
 
@@ -131,7 +129,7 @@ test("a wrong reset code returns to the code field with the attempts left", asyn
 
 test("a reset ends the PIN lock", async () => {
   const api = createFakeApi();
-  api.home.user = buildUser({ pinLockedUntil: getLockDeadline() });
+  api.home.user = buildUser({ pinLockedUntil: getTimestampAfter(30 * 60_000) });
   api.on("POST /me/pin-reset", () => buildUser());
   await renderApp({ api, url: "/change-pin" });
   await pressButton("Forgot PIN?");
