@@ -59,13 +59,13 @@ export interface Sharing {
   shareImage(image: { pngBytes: Uint8Array<ArrayBuffer>; fileName: string }): Promise<void>;
 }
 
-export interface Clipboard {
+interface Clipboard {
   getText(): Promise<string>;
   setText(text: string): Promise<unknown>;
 }
 
 /** Capture stays blocked until every key that blocked it has been allowed again. */
-export interface ScreenCapture {
+interface ScreenCapture {
   block(key: string): Promise<void>;
   allow(key: string): Promise<void>;
 }

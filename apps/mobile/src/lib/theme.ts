@@ -25,7 +25,7 @@ const lightColors = {
   scrim: "rgba(0, 0, 0, 0.48)",
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Config, Home, Transaction, TransactionType, User, Wallet } from "@/lib/api/types";
 
-export const CARD_COUNTERPARTY = { kind: "card", serial: "270100044191", agentName: null } as const;
+const CARD_COUNTERPARTY = { kind: "card", serial: "270100044191", agentName: null } as const;
 
 export const BANK_COUNTERPARTY = {
   kind: "bank",

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
@@ -7,7 +6,6 @@ import { parseSerial, SERIAL_LENGTH } from "@/lib/cards";
 import { removeNonDigits } from "@/lib/digits";
 import { getProblemMessage } from "@/lib/error-messages";
 import { SERIAL_MASK } from "@/lib/mask";
-import { spacing } from "@/lib/theme";
 
 interface SerialFieldProps extends TextFieldProps {
   onScanPress(): void;
@@ -27,19 +25,13 @@ export function SerialField({ error, onScanPress, ...fieldProps }: SerialFieldPr
       inputMode="numeric"
       autoComplete="off"
       trailing={
-        <View style={styles.scanButton}>
-          <IconButton
-            icon="scan"
-            variant="plain"
-            label={t("agents.scanner.scan")}
-            onPress={onScanPress}
-          />
-        </View>
+        <IconButton
+          icon="scan"
+          variant="plain"
+          label={t("agents.scanner.scan")}
+          onPress={onScanPress}
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  scanButton: { marginRight: -spacing.md },
-});

@@ -1,12 +1,11 @@
 import { type ComponentRef, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput, View } from "react-native";
+import { type TextInput } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField } from "@/components/ui/text-field";
 import { getPhoneMask } from "@/lib/auth/phone-input";
 import type { PhoneForm } from "@/lib/payments/use-phone-form";
-import { spacing } from "@/lib/theme";
 
 export function PhoneField({ form, hint }: { form: PhoneForm; hint?: string }) {
   const { t } = useTranslation();
@@ -32,20 +31,14 @@ export function PhoneField({ form, hint }: { form: PhoneForm; hint?: string }) {
       onBlur={form.validate}
       trailing={
         form.text !== "" && (
-          <View style={styles.clearButton}>
-            <IconButton
-              icon="close"
-              variant="plain"
-              label={t("payments.phone.clear")}
-              onPress={clearText}
-            />
-          </View>
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t("payments.phone.clear")}
+            onPress={clearText}
+          />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  clearButton: { marginRight: -spacing.md },
-});

@@ -11,7 +11,7 @@ import { TotalRow } from "./total-row";
 
 const PIE_SIZE = 148;
 
-export interface Slice {
+interface Slice {
   label: string;
   countLabel: string;
   amountKobo: number;

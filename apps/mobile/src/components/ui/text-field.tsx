@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Mask } from "react-native-mask-input";
 
 import { applyMask } from "@/lib/mask";
-import { MAX_CONTROL_FONT_SCALE } from "@/lib/theme";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/theme";
 
 import { Field, type FieldProps, useControlStyle } from "./field";
 import { Input, type InputProps } from "./input";
@@ -50,8 +50,12 @@ export function TextField({
             inputProps.onBlur?.(event);
           }}
         />
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { marginRight: -spacing.md },
+});

@@ -12,7 +12,7 @@ import { clearUserStorage } from "./user-storage";
 // SecureStore keys may contain only letters, digits, ".", "-" and "_".
 export const SESSION_KEY = `kaadi.session.${appConfig.apiUrl.replace(/[^\w.-]/g, "_")}`;
 
-export interface BalancePrivacy {
+interface BalancePrivacy {
   isBalanceHidden?: boolean;
   isBiometricUnlockEnabled?: boolean;
 }
