@@ -12,7 +12,6 @@ from sqlalchemy import (
     Connection,
     FromClause,
     RowMapping,
-    and_,
     bindparam,
     func,
     literal,
@@ -38,7 +37,7 @@ from kaadi.db.models.agents import DailySale
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet, WalletStatus
 from kaadi.runtime import open_connection
-from kaadi.transactions.search import fold_text
+from kaadi.transactions.search import fold_text, match_words
 
 _CURSOR_ADAPTER: TypeAdapter[tuple[int, UUID]] = TypeAdapter(
     tuple[Annotated[int, Field(ge=0, le=MAX_JSON_INTEGER)], UUID]
@@ -148,5 +147,4 @@ def _match_search(search: str) -> ColumnElement[bool]:
     if _PHONE_SEARCH.fullmatch(search):
         digits = _CALLING_CODE.sub("0", re.sub(r"[^\d+]", "", search))
         return func.strpos(func.replace(_agents.c.phone, "+234", "0"), digits) > 0
-    name = fold_text(_agents.c.name)
-    return and_(*(func.strpos(name, fold_text(word)) > 0 for word in search.split()))
+    return match_words(_agents.c.name, search)

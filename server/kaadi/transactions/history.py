@@ -15,10 +15,10 @@ from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import open_connection
 from kaadi.transactions.newest import select_newest_transactions
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
-from kaadi.transactions.sale_search import build_sale_time_condition
+from kaadi.transactions.sale_search import build_sale_time_condition, select_matching_agent_ids
 from kaadi.transactions.schemas import TransactionPage, TransactionQuery, TransactionResponse
 from kaadi.transactions.scopes import TYPES_BY_SCOPE, AuthorizedScope, authorize_scope
-from kaadi.transactions.search import build_search_condition, is_receipt_number
+from kaadi.transactions.search import build_search_condition, is_receipt_number, parse_digits
 
 _SELECT_BY_ID = SELECT_TRANSACTIONS.where(Transaction.id == bindparam("transaction_id"))
 _IS_OWNER = Transaction.user_id == bindparam("user_id")
@@ -117,4 +117,8 @@ def _build_statement(
         return SELECT_TRANSACTIONS.where(
             *conditions, Transaction.type.in_(types), Transaction.status.in_(statuses)
         )
+    is_whole_group = "user_id" not in parameter_names
+    if is_whole_group and search and not parse_digits(search):
+        agent_ids = select_matching_agent_ids(search)
+        return select_newest_transactions(conditions, types, statuses, limit, agent_ids)
     return select_newest_transactions(conditions, types, statuses, limit)

@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, Text, and_, case, func, literal_column
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, case, func, literal_column
 
 from kaadi.db.models.transactions import Transaction, TransactionType
 from kaadi.transactions.receipt_numbers import parse_receipt_number
@@ -45,18 +45,24 @@ def is_receipt_number(search: str) -> bool:
     return search.upper().startswith("KD") and parse_receipt_number(search) is not None
 
 
+def parse_digits(search: str) -> str | None:
+    """Return the digits of `search`, or None if it is not a number."""
+    digits = _NUMBER_PUNCTUATION.sub("", search)
+    return digits if digits.isdecimal() else None
+
+
 def build_search_condition(search: str) -> ColumnElement[bool]:
     sequence_number = parse_receipt_number(search)
     if is_receipt_number(search):
         return Transaction.sequence_number == sequence_number
-    digits = _NUMBER_PUNCTUATION.sub("", search)
-    condition = _match_number(digits) if digits.isdecimal() else _match_words(search.split())
+    digits = parse_digits(search)
+    condition = _match_number(digits) if digits else _match_names(search)
     if sequence_number is None:
         return condition
     return condition | (Transaction.sequence_number == sequence_number)
 
 
-def fold_text(text: ColumnElement[str] | str) -> ColumnElement[str]:
+def fold_text(text: SQLColumnExpression[str | None] | str) -> ColumnElement[str]:
     """Convert to lower case without diacritics, so that "adebayo" equals "Adébáyọ̀"."""
     decomposed_text = func.normalize(text, literal_column("NFD"))
     # translate deletes the characters that have no counterpart in its last argument.
@@ -66,17 +72,22 @@ def fold_text(text: ColumnElement[str] | str) -> ColumnElement[str]:
     )
 
 
+def match_words(text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
+    """Require that `text` contains each word of `search`, in any order."""
+    return and_(*(func.strpos(fold_text(text), fold_text(word)) > 0 for word in search.split()))
+
+
 def _match_number(digits: str) -> ColumnElement[bool]:
     national_phone = func.replace(Transaction.counterparty["phone"].astext, "+234", "0")
     numbers = func.concat_ws(" ", national_phone, *_list_counterparty_fields(_NUMBER_KEYS))
     return func.strpos(numbers, digits) > 0
 
 
-def _match_words(words: list[str]) -> ColumnElement[bool]:
+def _match_names(search: str) -> ColumnElement[bool]:
     names = func.concat_ws(
         " ", _TYPE_LABEL, Transaction.narration, *_list_counterparty_fields(_NAME_KEYS)
     )
-    return and_(*(func.strpos(fold_text(names), fold_text(word)) > 0 for word in words))
+    return match_words(names, search)
 
 
 def _list_counterparty_fields(keys: tuple[str, ...]) -> list[ColumnElement[str]]:

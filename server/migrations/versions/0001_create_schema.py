@@ -162,6 +162,12 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_daily_sales_super_agent_id_agent_id"),
+        "daily_sales",
+        ["super_agent_id", "agent_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_daily_sales_super_agent_id_sale_date"),
         "daily_sales",
         ["super_agent_id", "sale_date"],

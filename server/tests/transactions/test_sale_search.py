@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers.agents import create_group, sell_new_cards
+from tests.helpers.agents import add_agent, create_group, move_agent, sell_new_cards
 from tests.helpers.history import list_history_values
 from tests.helpers.statements import record_statements
 
@@ -40,3 +40,42 @@ def test_whole_serial_restricts_the_statement_to_the_time_of_sale(client, group)
         list_serials(client, group.super_agent, search="270100044191")
 
     assert "created_at = (SELECT scratch_cards.sold_at" in statements[-1]
+
+
+def list_agent_names(client, user, search):
+    counterparties = list_history_values(client, user, "counterparty", scope="sales", search=search)
+    return [counterparty["agentName"] for counterparty in counterparties]
+
+
+def test_name_finds_the_sales_of_each_matching_agent_newest_first(client, group):
+    first_agent, second_agent = add_agent(group, "Bisi Adébáyọ̀"), add_agent(group, "Kola Adebayo")
+    for seller in (first_agent, second_agent, first_agent):
+        sell_new_cards(client, seller, 1)
+
+    names = list_agent_names(client, group.super_agent, "adebayo")
+
+    assert names == ["Bisi Adébáyọ̀", "Kola Adebayo", "Bisi Adébáyọ̀"]
+
+
+def test_name_of_a_moved_agent_finds_only_the_sales_made_for_the_group(client, group):
+    new_group = create_group()._replace(agent=group.agent)
+    move_agent(group.agent, new_group.super_agent)
+    sell_new_cards(client, new_group, 1)
+
+    assert list_agent_names(client, group.super_agent, "ifeanyi") == ["Ifeanyi Eze"] * 2
+    assert list_agent_names(client, new_group.super_agent, "ifeanyi") == ["Ifeanyi Eze"]
+
+
+def test_receipt_number_without_its_prefix_finds_a_sale_of_the_group(client, group):
+    receipt_number = list_history_values(client, group.agent, "receiptNumber")[0]
+    serial = list_serials(client, group.agent)[0]
+    search = receipt_number.removeprefix("KD-")
+
+    assert list_serials(client, group.super_agent, search=search) == [serial]
+
+
+def test_name_restricts_the_statement_to_the_matching_agents(client, group):
+    with record_statements() as statements:
+        list_agent_names(client, group.super_agent, "zainab")
+
+    assert "transactions.user_id = matching_agents.id" in statements[-1]

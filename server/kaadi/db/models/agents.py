@@ -15,7 +15,10 @@ class DailySale(Base):
     """The cards sold on one Lagos day, incremented in the database transaction of each sale."""
 
     __tablename__ = "daily_sales"
-    __table_args__ = (Index(None, "super_agent_id", "sale_date"),)
+    __table_args__ = (
+        Index(None, "super_agent_id", "sale_date"),
+        Index(None, "super_agent_id", "agent_id"),
+    )
 
     agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     sale_date: Mapped[date] = mapped_column(primary_key=True)
