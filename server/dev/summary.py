@@ -9,6 +9,7 @@ from dev.logins import LOGINS_BY_ROLE
 from kaadi.api.fields import format_national_phone
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role, User
+from kaadi.money import KOBO_PER_NAIRA
 from kaadi.runtime import open_connection
 
 UNUSED_CARD_VALUES_KOBO = (100_000, 200_000, 500_000, 500_000)
@@ -55,7 +56,7 @@ def _print_stock_serials() -> None:
 
 
 def _print_card_row(value_kobo: int, digits: str) -> None:
-    _print_row(f"₦{value_kobo // 100:,}", " ".join(wrap(digits, width=4)))
+    _print_row(f"₦{value_kobo // KOBO_PER_NAIRA:,}", " ".join(wrap(digits, width=4)))
 
 
 def _print_row(label: str, value: str) -> None:

@@ -8,7 +8,8 @@ from dev.factories import Login, create_cards, create_customer
 from fault_run.provider import catalogue
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.transactions import TransactionType
-from kaadi.wallets.limits import KOBO_PER_NAIRA, calculate_fee
+from kaadi.money import KOBO_PER_NAIRA
+from kaadi.wallets.limits import calculate_fee
 
 OPENING_BALANCE_KOBO = 2_000_000
 CARD_VALUE_KOBO = 500_000

@@ -43,7 +43,7 @@ def get_access_rule(view: Callable[..., object]) -> AccessRule | None:
 
 def enforce_access_rule() -> None:
     """Authenticate and authorize the current request, before its parameters are validated."""
-    # Flask answers an unmatched URL and OPTIONS without calling a view.
+    # Flask handles an unmatched URL and OPTIONS without calling a view.
     if request.endpoint is None or request.method == "OPTIONS":
         return
     rule = get_access_rule(current_app.view_functions[request.endpoint])

@@ -8,7 +8,7 @@ from sqlalchemy import Connection, delete, insert, update
 from kaadi.auth.accounts import lock_account
 from kaadi.auth.hashing import HashPurpose, hash_secret, matches_hash
 from kaadi.auth.random_digits import generate_digits
-from kaadi.auth.references import claim_reference, commit_failed_attempt
+from kaadi.auth.references import claim_reference, commit_failure_count
 from kaadi.auth.schemas import PinResetRequest
 from kaadi.auth.transaction_pin import store_transaction_pin
 from kaadi.clock import get_current_time
@@ -59,7 +59,7 @@ def _verify_reset_code(connection: Connection, user_id: UUID, request: PinResetR
     ).first()
     code_hash, attempts_remaining = stored_code or (None, 0)
     if not matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, request.reset_code, user_id):
-        commit_failed_attempt(connection, request.reference)
+        commit_failure_count(connection, request.reference)
         raise ApiError(
             ErrorCode.RESET_CODE_INVALID,
             "resetCode is wrong, expired or already used",

@@ -48,7 +48,7 @@ def is_replay(
     return True
 
 
-def commit_failed_attempt(connection: Connection, reference: UUID | None) -> None:
+def commit_failure_count(connection: Connection, reference: UUID | None) -> None:
     """Commit an updated failure counter, and release the `reference` that the caller claimed."""
     if reference is not None:
         connection.execute(delete(RequestReference).where(RequestReference.reference == reference))

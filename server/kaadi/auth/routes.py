@@ -28,7 +28,7 @@ from kaadi.auth.schemas import (
 from kaadi.auth.sessions import issue_access_token, read_session_user, rotate_auth_id
 from kaadi.runtime import begin_transaction, open_connection
 
-# Generous, because a mobile carrier puts many subscribers behind one IP address.
+# High, because carrier-grade NAT gives many subscribers the same IP address.
 SIGN_IN_LIMIT_PER_IP = "300/minute"
 
 sign_in_blueprint = create_blueprint("sign_in", requires_token=False)

@@ -24,7 +24,6 @@ class SessionUser:
     phone: str
     full_name: str | None
     role: Role
-    super_agent_id: UUID | None
     pin_locked_until: datetime | None
     card_entry_locked_until: datetime | None
     created_at: datetime
@@ -40,7 +39,6 @@ _SELECT_SESSION_USER = select(
     User.phone,
     User.full_name,
     User.role,
-    User.super_agent_id,
     User.pin_locked_until,
     User.card_entry_locked_until,
     User.created_at,

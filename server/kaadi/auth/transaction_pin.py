@@ -11,7 +11,7 @@ from sqlalchemy import Connection
 from kaadi.auth.accounts import Account, check_not_frozen, set_wallet_status, update_user
 from kaadi.auth.hashing import HashPurpose, hash_secret, matches_hash
 from kaadi.auth.lockouts import check_not_locked
-from kaadi.auth.references import commit_failed_attempt
+from kaadi.auth.references import commit_failure_count
 from kaadi.clock import get_current_time
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ApiError, ErrorCode
@@ -29,7 +29,7 @@ def check_outflow_allowed(account: Account) -> None:
 def verify_transaction_pin(
     connection: Connection, account: Account, transaction_pin: str, reference: UUID
 ) -> None:
-    """Raise unless the PIN is right and the account is neither locked nor frozen.
+    """Raise unless the PIN is correct and the account is neither locked nor frozen.
 
     A wrong PIN commits the database transaction, so call this before any write other than
     claiming `reference`.
@@ -45,13 +45,13 @@ def verify_transaction_pin(
 
 @contextmanager
 def commit_pin_check_on_refusal(connection: Connection, reference: UUID) -> Iterator[None]:
-    """Wrap the read-only checks after a right PIN, so that a refusal still resets its count."""
+    """Wrap the read-only checks after a correct PIN, so that a refusal still resets its count."""
     try:
         yield
     except ApiError:
         # A wrong card PIN has committed already.
         if connection.in_transaction():
-            commit_failed_attempt(connection, reference)
+            commit_failure_count(connection, reference)
         raise
 
 
@@ -69,7 +69,7 @@ def _reject_pin(connection: Connection, account: Account, reference: UUID) -> No
     )
     if fail_count >= FAILURES_TO_FREEZE:
         set_wallet_status(connection, account, WalletStatus.FROZEN)
-    commit_failed_attempt(connection, reference)
+    commit_failure_count(connection, reference)
 
     if fail_count >= FAILURES_TO_FREEZE:
         raise ApiError(ErrorCode.WALLET_FROZEN, "Too many wrong PINs; contact support")

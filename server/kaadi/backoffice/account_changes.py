@@ -13,8 +13,8 @@ from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction, TransactionStatus
 from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import WalletStatus
+from kaadi.money import format_naira
 from kaadi.payments.late_reversals import REVERSAL_WINDOW
-from kaadi.wallets.amounts import format_naira
 
 
 def freeze_account(connection: Connection, account: Account) -> None:

@@ -10,7 +10,7 @@ from pathlib import Path
 
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.issuing import PrintedCard
-from kaadi.wallets.amounts import to_decimal_naira
+from kaadi.money import to_decimal_naira
 
 COLUMN_NAMES = ["serial", "pin", "value"]
 FILE_MODE = 0o600

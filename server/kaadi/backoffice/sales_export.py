@@ -16,8 +16,8 @@ from kaadi.backoffice.errors import CommandError
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.agents import DailySale
 from kaadi.db.models.users import Role, User
+from kaadi.money import to_decimal_naira
 from kaadi.runtime import begin_transaction
-from kaadi.wallets.amounts import to_decimal_naira
 
 FETCH_ROW_COUNT = 1_000
 FORMULA_PREFIXES = ("=", "+", "-", "@")

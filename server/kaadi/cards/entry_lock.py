@@ -8,7 +8,7 @@ from sqlalchemy import Connection, select
 
 from kaadi.auth.accounts import Account, update_user
 from kaadi.auth.lockouts import check_not_locked
-from kaadi.auth.references import commit_failed_attempt
+from kaadi.auth.references import commit_failure_count
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import User
 from kaadi.errors import ApiError, ErrorCode
@@ -36,7 +36,7 @@ def reject_card_pin(connection: Connection, account: Account, reference: UUID | 
         card_failure_times=failure_times,
         card_entry_locked_until=locked_until,
     )
-    commit_failed_attempt(connection, reference)
+    commit_failure_count(connection, reference)
 
     check_not_locked(locked_until, ErrorCode.CARD_ENTRY_LOCKED)
     raise ApiError(

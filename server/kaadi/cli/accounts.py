@@ -32,9 +32,9 @@ from kaadi.cli.transactions import print_transactions
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import WalletStatus
+from kaadi.money import format_naira
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
-from kaadi.wallets.amounts import format_naira
 from kaadi.wallets.balances import read_wallet
 
 account_commands = CommandGroup("accounts", help="Show and change accounts and their roles.")

@@ -8,8 +8,8 @@ import click
 from kaadi.backoffice.card_history import CardHistory
 from kaadi.cli.output import format_user, print_fields, print_table
 from kaadi.db.models.agents import MovementKind
+from kaadi.money import format_naira
 from kaadi.transactions.receipt_numbers import format_receipt_number
-from kaadi.wallets.amounts import format_naira
 
 MOVEMENT_LABELS = {MovementKind.ALLOCATION: "Allocated to", MovementKind.RECALL: "Recalled from"}
 

@@ -21,9 +21,9 @@ from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.interruption import defer_stop_signals
 from kaadi.cli.output import format_user, print_fields
 from kaadi.cli.parameters import BATCH_SIZE, FILE_PATH, NAIRA_AS_KOBO, PHONE, SERIAL, require_reason
+from kaadi.money import format_naira
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.posting import emit_posting
-from kaadi.wallets.amounts import format_naira
 
 card_commands = CommandGroup("cards", help="Issue, inspect, void and redeem scratch cards.")
 

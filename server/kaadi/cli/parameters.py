@@ -14,8 +14,8 @@ from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
 from kaadi.backoffice.batches import MAX_BATCH_SIZE
 from kaadi.backoffice.transaction_lookup import TransactionKey
 from kaadi.cards.serials import SERIAL_PATTERN
+from kaadi.money import KOBO_PER_NAIRA
 from kaadi.transactions.receipt_numbers import parse_receipt_number
-from kaadi.wallets.limits import KOBO_PER_NAIRA
 
 MAX_LINE_LENGTH = 200
 

@@ -15,8 +15,8 @@ from kaadi.gateways.payment_provider import (
     PaymentProvider,
     ProviderUnavailableError,
 )
+from kaadi.money import format_naira
 from kaadi.runtime import get_runtime
-from kaadi.wallets.amounts import format_naira
 
 provider_commands = CommandGroup("provider", help="Check the payment provider.")
 

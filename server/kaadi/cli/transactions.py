@@ -18,9 +18,9 @@ from kaadi.cli.output import format_user, print_fields, print_table
 from kaadi.cli.parameters import TEXT_LINE, TRANSACTION_KEY, require_reason
 from kaadi.db.models.transactions import TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome
+from kaadi.money import format_naira
 from kaadi.runtime import open_connection
 from kaadi.transactions.receipt_numbers import format_receipt_number
-from kaadi.wallets.amounts import format_naira
 
 transaction_commands = CommandGroup("transactions", help="Inspect and resolve transactions.")
 

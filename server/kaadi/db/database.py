@@ -35,7 +35,7 @@ def create_database_pools(settings: Settings) -> Database:
 
 
 def disable_timeouts(connection: Connection) -> None:
-    """Lift the statement and idle timeouts until the current transaction ends, for bulk work."""
+    """Disable the statement and idle timeouts until the current transaction ends."""
     connection.execute(text("SET LOCAL statement_timeout = 0"))
     connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
 

@@ -10,8 +10,8 @@ from kaadi.gateways.payment_provider import (
     ProviderCondition,
     create_daily_alert,
 )
+from kaadi.money import format_naira
 from kaadi.runtime import get_runtime
-from kaadi.wallets.amounts import format_naira
 from kaadi.wallets.reconciliation import reconcile_ledger
 
 

@@ -88,8 +88,10 @@ _INSERTED_COLUMN_NAMES = (
 )
 
 
-def post_transaction(connection: Connection, account: Account, new: NewTransaction) -> Posting:
-    [posting] = post_transactions(connection, [(account, new)])
+def post_transaction(
+    connection: Connection, account: Account, new_transaction: NewTransaction
+) -> Posting:
+    [posting] = post_transactions(connection, [(account, new_transaction)])
     return posting
 
 
@@ -100,12 +102,12 @@ def post_transactions(
     # One UPDATE changes a row at most once.
     if len({account.wallet_id for account, _ in new_transactions}) < len(new_transactions):
         raise ValueError("new_transactions must belong to distinct accounts")
-    rows = [_build_row(account, new) for account, new in new_transactions]
+    rows = [_build_row(account, new_transaction) for account, new_transaction in new_transactions]
     results = connection.execute(_build_statement(len(rows)), encode_json_rows(rows))
     results_by_id = {result["transaction_id"]: result for result in results.mappings().all()}
     return [
-        _build_posting(account, row, results_by_id[new.id])
-        for (account, new), row in zip(new_transactions, rows, strict=True)
+        _build_posting(account, row, results_by_id[new_transaction.id])
+        for (account, new_transaction), row in zip(new_transactions, rows, strict=True)
     ]
 
 
@@ -115,25 +117,25 @@ def emit_posting(posting: Posting) -> None:
     emit_event(posting.auth_id, LiveEvent.WALLET_UPDATED, posting.wallet)
 
 
-def _build_row(account: Account, new: NewTransaction) -> dict[str, object]:
+def _build_row(account: Account, new_transaction: NewTransaction) -> dict[str, object]:
     """An external payment starts as pending; any other transaction is successful at once."""
     now = get_current_time()
-    is_pending = new.type in EXTERNAL_TYPES
+    is_pending = new_transaction.type in EXTERNAL_TYPES
     wallet_change = WalletChange(
         wallet_id=account.wallet_id,
-        transaction_id=new.id,
-        direction=new.direction,
-        balance_change_kobo=new.balance_change_kobo,
-        outflow_change_kobo=new.outflow_kobo,
+        transaction_id=new_transaction.id,
+        direction=new_transaction.direction,
+        balance_change_kobo=new_transaction.balance_change_kobo,
+        outflow_change_kobo=new_transaction.outflow_kobo,
         change_time=now,
         change_date=to_lagos_date(now),
     )
     return {
-        **vars(new),
+        **vars(new_transaction),
         **wallet_change,
         "user_id": account.user_id,
         "status": TransactionStatus.PENDING if is_pending else TransactionStatus.SUCCESSFUL,
-        "requires_token": new.requires_token,
+        "requires_token": new_transaction.requires_token,
         "created_at": now,
         "completed_at": None if is_pending else now,
     }

@@ -7,6 +7,7 @@ from kaadi.api.fields import format_national_phone
 from kaadi.clock import LAGOS
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
+from kaadi.money import format_naira
 from kaadi.transactions.counterparties import (
     BankCounterparty,
     BillerCounterparty,
@@ -15,7 +16,6 @@ from kaadi.transactions.counterparties import (
     WalletCounterparty,
 )
 from kaadi.transactions.schemas import TransactionResponse
-from kaadi.wallets.amounts import format_naira
 
 _TYPE_LABELS = {
     TransactionType.CARD_FUND: "Wallet funding",

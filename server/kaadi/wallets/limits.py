@@ -6,9 +6,8 @@ from kaadi.auth.accounts import Account
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.transactions import TransactionType
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.money import KOBO_PER_NAIRA
 from kaadi.wallets.schemas import FeeTier
-
-KOBO_PER_NAIRA = 100
 
 MIN_AIRTIME_KOBO = 50 * KOBO_PER_NAIRA
 MIN_TRANSFER_KOBO = 100 * KOBO_PER_NAIRA

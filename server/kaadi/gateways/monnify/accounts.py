@@ -6,10 +6,10 @@ from http import HTTPStatus
 
 from pydantic import Field, RootModel
 
-from kaadi.gateways.monnify.amounts import KOBO_PER_NAIRA
 from kaadi.gateways.monnify.client import MonnifyClient
 from kaadi.gateways.monnify.envelope import Envelope, MonnifyModel
 from kaadi.gateways.payment_provider import RecipientNotFoundError
+from kaadi.money import KOBO_PER_NAIRA
 
 # A wrong number and an outage of the bank or biller share one code; only the message differs.
 OUTAGE_PATTERN = re.compile(r"unavailable|not available|inoperative|timed? ?out", re.IGNORECASE)

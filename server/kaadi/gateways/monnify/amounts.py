@@ -5,7 +5,7 @@ from typing import Annotated
 
 from pydantic import BeforeValidator, TypeAdapter
 
-KOBO_PER_NAIRA = 100
+from kaadi.money import KOBO_PER_NAIRA
 
 _decimal_adapter = TypeAdapter(Decimal)
 

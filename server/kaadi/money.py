@@ -1,6 +1,8 @@
-"""Converts kobo to naira for display."""
+"""The units of money, and the conversion of kobo to naira for display."""
 
 from decimal import Decimal
+
+KOBO_PER_NAIRA = 100
 
 
 def to_decimal_naira(amount_kobo: int) -> Decimal:
