@@ -115,9 +115,9 @@ def test_worker_refunds_a_reversal_after_its_webhook(deployment, monnify, custom
             "POST", "/webhooks/payment-provider", data=body, headers=sign_webhook(body)
         )
 
-        wallet = wait_for_event(events, "wallet.updated")
+        refund = wait_for_event(events, "transaction.updated", type="card_fund")
 
-    assert wallet["balanceKobo"] == 100_000
+    assert refund["balanceAfterKobo"] == 100_000
 
 
 def test_shutdown_finishes_a_payment_in_progress(deployment, monnify, customer, card_pin):
