@@ -11,8 +11,8 @@ async function getPermission(): Promise<CameraPermission> {
 
 export const camera: Camera = { getPermission, requestPermission: getPermission };
 
-/** Reports the typed text as a scanned barcode when Enter is pressed. */
-export function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
+/** Enter reports the typed text as a scanned barcode, or "error" as a camera failure. */
+export function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerProps) {
   const [barcode, setBarcode] = useState("");
   return (
     <TextInput
@@ -22,7 +22,8 @@ export function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
       value={barcode}
       onChangeText={setBarcode}
       onSubmitEditing={() => {
-        onScan(barcode);
+        if (barcode === "error") onError();
+        else onScan(barcode);
         setBarcode("");
       }}
       style={[

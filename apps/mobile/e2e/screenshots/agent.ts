@@ -115,3 +115,10 @@ test("camera permission denied", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
   await captureScreen(page, "sale-permission-denied");
 });
+
+test("a camera that fails to start", async ({ page }) => {
+  await openApp(page, (await createGroup()).agent, "/record-sale");
+  await scanBarcode(page, "error");
+  await expect(page.getByRole("button", { name: "Restart the camera" })).toBeVisible();
+  await captureScreen(page, "sale-camera-error");
+});

@@ -19,7 +19,7 @@ interface OptionSheetProps<Value> {
   onClose(): void;
 }
 
-/** A single choice from a short list. Selecting an option also closes the sheet. */
+/** A single choice from a short list. It opens without a selection and closes on one. */
 export function OptionSheet<Value>({ options, onSelect, ...sheetProps }: OptionSheetProps<Value>) {
   return (
     <Sheet {...sheetProps}>
