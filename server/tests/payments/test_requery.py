@@ -166,6 +166,17 @@ def test_acknowledged_payout_is_not_refunded_when_not_found(
 
 
 @pytest.mark.usefixtures("drop_orders")
+def test_successful_payout_without_provider_ref_is_not_refunded_when_not_found(
+    client, customer, time_machine
+):
+    transfer = post_bank_transfer(client, customer, 10_000).json
+    time_machine.shift(timedelta(minutes=11))
+    apply_provider_result(transfer["id"], ProviderResult(ProviderOutcome.SUCCESSFUL))
+
+    assert {requery_transaction(transfer["id"]).status for _ in range(3)} == {"successful"}
+
+
+@pytest.mark.usefixtures("drop_orders")
 def test_stale_not_found_does_not_refund_payout_that_succeeded_meanwhile(
     client, customer, payment_provider, time_machine, monkeypatch
 ):
