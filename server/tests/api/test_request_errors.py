@@ -25,6 +25,13 @@ def test_oversized_body_is_coded_413(client):
     assert (response.status_code, response.json["code"]) == (413, "PAYLOAD_TOO_LARGE")
 
 
+def test_oversized_webhook_body_is_coded_413(client):
+    """The webhook is not in openapi.json, so the contract tests do not call it."""
+    response = client.post("/webhooks/payment-provider", data=" " * 100_000)
+
+    assert (response.status_code, response.json["code"]) == (413, "PAYLOAD_TOO_LARGE")
+
+
 @pytest.mark.parametrize(
     "body",
     [b"", b"{", b"[]", b"null", b"\xff", b"[" * 50_000, b'{"phone": "\\ud800"}'],
