@@ -21,3 +21,18 @@ export async function pressListRow(testID: string, name: string | RegExp): Promi
   await layOutRows(testID);
   await fireEvent.press(row);
 }
+
+export async function scrollList(testID: string, offset: number): Promise<void> {
+  await fireEvent.scroll(screen.getByTestId(testID), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 360, height: 10_000 },
+      layoutMeasurement: { width: 360, height: 640 },
+    },
+  });
+}
+
+export async function scrollToListEnd(testID: string): Promise<void> {
+  await scrollList(testID, 2000);
+  await fireEvent(screen.getByTestId(testID), "endReached");
+}

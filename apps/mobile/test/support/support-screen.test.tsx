@@ -39,6 +39,16 @@ test("a sent message moves from the field to the thread", async () => {
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
 });
 
+test("a sent message does not refetch the thread", async () => {
+  const { api } = await openSupportScreen();
+
+  await fillField("Message", "Hello");
+  await pressButton("Send message");
+
+  await screen.findByText("Sent · 09:26");
+  expect(api.getRequests("GET /support/messages")).toHaveLength(1);
+});
+
 test("text over the limit is counted and cannot be sent", async () => {
   await openSupportScreen();
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { Transaction, User } from "@/lib/api/types";
 import { createFakeApi, failWithServerError, type FakeApi, refuse } from "@test/helpers/fake-api";
 import { buildTransaction } from "@test/helpers/fixtures";
-import { layOutList } from "@test/helpers/lists";
+import { layOutList, scrollToListEnd } from "@test/helpers/lists";
 import {
   advanceTime,
   emitLiveEvent,
@@ -139,7 +139,7 @@ test("a page that fails to load keeps the list and can be tried again", async ()
   );
   await renderApp({ api, url: "/transactions" });
   await layOutList("transaction-list");
-  await fireEvent(screen.getByTestId("transaction-list"), "endReached");
+  await scrollToListEnd("transaction-list");
   await advanceTime(2000);
   api.on("GET /transactions", () => buildPage([buildTransaction({ type: "airtime" })]));
 

@@ -35,14 +35,15 @@ function AllocationSteps() {
     router.setParams({ agentId: undefined });
   }
 
-  if (!stock.data) return <StockFallback query={stock} />;
+  const canPickWithoutStock = stock.isLoading && !agentId && !pickedAgent;
+  if (!stock.data && !canPickWithoutStock) return <StockFallback query={stock} />;
   if (agent) {
     const markSupplied = () => setSuppliedAgentIds((agentIds) => [...agentIds, agent.id]);
     return (
       <MovementScreen agent={agent} form={form} onMoved={markSupplied} onChangeAgent={clearAgent} />
     );
   }
-  if (stock.data.items.length === 0) {
+  if (stock.data?.items.length === 0) {
     return (
       <Screen>
         <EmptyStock holder="superAgent" />

@@ -18,7 +18,7 @@ interface AgentLoaderProps {
 }
 
 /** Renders a screen about one agent, or the reason why that agent cannot be shown. */
-export function AgentLoader({ agentId, skeleton = <SkeletonRows />, children }: AgentLoaderProps) {
+export function AgentLoader({ agentId, skeleton, children }: AgentLoaderProps) {
   const { t } = useTranslation();
   const query = useAgent(agentId);
 
@@ -37,7 +37,11 @@ export function AgentLoader({ agentId, skeleton = <SkeletonRows />, children }: 
   if (query.data) return children(query.data, query);
   return (
     <Screen>
-      <QueryFallback query={query} errorTitle={t("agents.detail.loadFailed")} skeleton={skeleton} />
+      <QueryFallback
+        query={query}
+        errorTitle={t("agents.detail.loadFailed")}
+        skeleton={skeleton ?? <SkeletonRows />}
+      />
     </Screen>
   );
 }

@@ -20,7 +20,11 @@ import { useClockValue } from "@/lib/use-clock-value";
 
 import { TransactionRow } from "./transaction-row";
 
-const NEAR_START_OFFSET = 30 * sizes.row;
+// The gap between the offsets keeps a short scroll from loading and dropping a page repeatedly.
+const NEAR_START_ENTRY_OFFSET = sizes.row;
+const NEAR_START_EXIT_OFFSET = 6 * sizes.row;
+// On slow 3G a page takes about as long to load as two screens take to scroll.
+const PREFETCH_SCREEN_COUNT = 2;
 
 interface TransactionListProps {
   parameters: TransactionListParameters;
@@ -31,10 +35,15 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
   const isOnline = useIsOnline();
   const [isNearStart, setIsNearStart] = useState(true);
   const query = useTransactionList(parameters, isNearStart);
-  const requestNextPage = useNextPageRequest(query);
+  const requestNextPage = useNextPageRequest(query, !isNearStart);
   const refreshControl = useRefreshControl(async () => isOnline && query.refetch());
   const pages = query.data?.pages;
   const items = groupByDay(pages?.flatMap((page) => page.items) ?? []);
+
+  function handleScroll(offset: number) {
+    if (offset < NEAR_START_ENTRY_OFFSET) setIsNearStart(true);
+    if (offset > NEAR_START_EXIT_OFFSET) setIsNearStart(false);
+  }
 
   return (
     <View testID="transaction-results" style={styles.results}>
@@ -56,11 +65,9 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
           getItemType={(item) => item.kind}
           estimatedItemSize={sizes.row}
           recycleItems
-          onScroll={({ nativeEvent }) =>
-            setIsNearStart(nativeEvent.contentOffset.y < NEAR_START_OFFSET)
-          }
+          onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
           onEndReached={requestNextPage}
-          onEndReachedThreshold={1}
+          onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
           ListFooterComponent={<NextPageStatus query={query} />}
           ListFooterComponentStyle={styles.padded}
           refreshControl={refreshControl}

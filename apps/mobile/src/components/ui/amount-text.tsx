@@ -1,7 +1,7 @@
 import { Text as NativeText, useWindowDimensions } from "react-native";
 
 import { splitNaira } from "@/lib/money";
-import { type ColorName, typography, useTheme } from "@/lib/theme";
+import { typography, useTheme } from "@/lib/theme";
 
 import { Text, type TextProps } from "./text";
 
@@ -11,21 +11,16 @@ const HORIZONTAL_INSET = 72;
 
 interface AmountTextProps extends Pick<TextProps, "color" | "align" | "testID"> {
   amountKobo: number;
-  fractionColor?: ColorName;
 }
 
 /** A headline amount with smaller kobo. A long amount shrinks to stay on one line. */
-export function AmountText({
-  amountKobo,
-  color = "text",
-  fractionColor = color === "onBrand" ? "onBrandSecondary" : "textSecondary",
-  ...textProps
-}: AmountTextProps) {
+export function AmountText({ amountKobo, color = "text", ...textProps }: AmountTextProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const { whole, fraction } = splitNaira(amountKobo);
   const widthEm = (whole.length + fraction.length * FRACTION_SCALE) * GLYPH_WIDTH_EM;
   const fontSize = Math.min(typography.amount.fontSize, (width - HORIZONTAL_INSET) / widthEm);
+  const fractionColor = color === "onBrand" ? "onBrandSecondary" : "textSecondary";
   return (
     <Text
       variant="amount"

@@ -6,10 +6,19 @@ import { queryKeys } from "./keys";
 
 const RECENT_TRANSACTION_COUNT = 5;
 
-// Queries whose results the server derives from transactions.
-const HISTORY_QUERY_KEYS = [queryKeys.transactionList(), queryKeys.statistics()];
-const CARD_SALE_QUERY_KEYS = [...HISTORY_QUERY_KEYS, queryKeys.agentOverviews];
-const PAYMENT_QUERY_KEYS = [...HISTORY_QUERY_KEYS, queryKeys.home, queryKeys.beneficiaries];
+/** Queries whose results the server derives from transactions. */
+const DEPENDENT_QUERY_KEYS = {
+  wallet: [
+    queryKeys.home,
+    queryKeys.transactionList({ scope: "wallet" }),
+    queryKeys.statistics({ scope: "wallet" }),
+  ],
+  sales: [
+    queryKeys.agentOverviews,
+    queryKeys.transactionList({ scope: "sales" }),
+    queryKeys.statistics({ scope: "sales" }),
+  ],
+};
 
 type TransactionPages = InfiniteData<{ items: Transaction[] }>;
 
@@ -76,10 +85,13 @@ export function storeTransaction(queryClient: QueryClient, incoming: Transaction
 
   queryClient.setQueryData(detailKey, transaction);
   replaceInLists(queryClient, transaction);
-  const isCardSale = transaction.type === "card_sale";
-  if (!isCardSale) updateHome(queryClient, { recentTransactions: [transaction] });
-  const dependentKeys = isCardSale ? CARD_SALE_QUERY_KEYS : PAYMENT_QUERY_KEYS;
-  for (const queryKey of dependentKeys) void queryClient.invalidateQueries({ queryKey });
+  const scope = transaction.type === "card_sale" ? "sales" : "wallet";
+  if (scope === "wallet") updateHome(queryClient, { recentTransactions: [transaction] });
+  for (const queryKey of DEPENDENT_QUERY_KEYS[scope]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+  // Only payment forms show the saved recipients, and a payment closes its form.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.beneficiaries, refetchType: "none" });
 }
 
 function getTransactionCopies(queryClient: QueryClient): Transaction[] {

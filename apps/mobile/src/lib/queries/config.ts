@@ -1,17 +1,19 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Config } from "@/lib/api/types";
 
 import { queryKeys } from "./keys";
 
+export const configQueryOptions = queryOptions({
+  queryKey: queryKeys.config,
+  queryFn: ({ signal }) => callApi(apiClient.GET("/config", { signal })),
+  staleTime: 3_600_000,
+  // A payment form cannot continue without the fees.
+  refetchInterval: (query) => (query.state.data ? false : 5000),
+});
+
 /** Reads the server's fees and limits. */
 export function useConfig(): UseQueryResult<Config> {
-  return useQuery({
-    queryKey: queryKeys.config,
-    queryFn: ({ signal }) => callApi(apiClient.GET("/config", { signal })),
-    staleTime: 3_600_000,
-    // A payment form cannot continue without the fees.
-    refetchInterval: (query) => (query.state.data ? false : 5000),
-  });
+  return useQuery(configQueryOptions);
 }

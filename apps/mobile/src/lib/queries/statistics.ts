@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
@@ -6,17 +7,16 @@ import type { DateRange } from "@/lib/date-range";
 import type { TransactionSource } from "@/lib/transactions/filters";
 
 import { queryKeys } from "./keys";
-import { useRefreshOnFocus } from "./use-refresh-on-focus";
 
 export const MAX_STATISTICS_DAY_COUNT = 366;
 
 export type Statistics = Schemas["StatisticsResponse"];
 
 export function useStatistics(query: TransactionSource & DateRange): UseQueryResult<Statistics> {
-  const queryKey = queryKeys.statistics(query);
-  useRefreshOnFocus(queryKey);
   return useQuery({
-    queryKey,
+    queryKey: queryKeys.statistics(query),
     queryFn: ({ signal }) => callApi(apiClient.GET("/stats", { params: { query }, signal })),
+    // A hidden screen neither refetches nor redraws its charts until it regains focus.
+    subscribed: useIsFocused(),
   });
 }

@@ -1,4 +1,5 @@
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
@@ -7,29 +8,23 @@ import { useIsOnline } from "@/lib/connectivity";
 import type { TransactionFilters, TransactionSource } from "@/lib/transactions/filters";
 
 import { queryKeys } from "./keys";
-import { useRefreshOnFocus } from "./use-refresh-on-focus";
-
-const MAX_REFETCHED_PAGE_COUNT = 3;
 
 export type TransactionListParameters = TransactionSource &
   TransactionFilters & { search?: string };
 
 type TransactionPages = InfiniteData<Schemas["TransactionPage"]>;
 
-function exceedsRefetchLimit(data: TransactionPages | undefined): boolean {
-  return data !== undefined && data.pages.length > MAX_REFETCHED_PAGE_COUNT;
+function hasLaterPages(data: TransactionPages | undefined): boolean {
+  return data !== undefined && data.pages.length > 1;
 }
 
-function limitPages({ pages, pageParams }: TransactionPages): TransactionPages {
-  return {
-    pages: pages.slice(0, MAX_REFETCHED_PAGE_COUNT),
-    pageParams: pageParams.slice(0, MAX_REFETCHED_PAGE_COUNT),
-  };
+function dropLaterPages(data: TransactionPages | undefined): TransactionPages | undefined {
+  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
 /**
- * A refetch requests every loaded page in turn, so a long list is not refetched. New transactions
- * appear only at its start: once `isNearStart`, it drops its later pages and refreshes.
+ * A refetch requests every loaded page in turn, so only a single page is refetched. New transactions
+ * appear at the start of a list: once `isNearStart`, it drops its later pages and refreshes.
  */
 export function useTransactionList(parameters: TransactionListParameters, isNearStart: boolean) {
   const { type, dateRange, ...otherParameters } = parameters;
@@ -37,6 +32,7 @@ export function useTransactionList(parameters: TransactionListParameters, isNear
   const queryKey = queryKeys.transactionList(filters);
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
 
   const query = useInfiniteQuery({
     queryKey,
@@ -49,19 +45,20 @@ export function useTransactionList(parameters: TransactionListParameters, isNear
       ),
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
-    enabled: ({ state }) => !exceedsRefetchLimit(state.data),
+    enabled: ({ state }) => !hasLaterPages(state.data),
     // Old search results would push the unfiltered list out of the offline copy.
     gcTime: filters.search ? 0 : Infinity,
+    // A hidden list waits for focus to refresh. A search needs its subscription to stay cached.
+    subscribed: isFocused || Boolean(filters.search),
   });
-  useRefreshOnFocus(queryKey);
 
-  const refreshFirstPages = useEffectEvent(() => {
-    queryClient.setQueryData<TransactionPages>(queryKey, (data) => data && limitPages(data));
-    void query.refetch();
+  const refreshFirstPage = useEffectEvent(() => {
+    queryClient.setQueryData(queryKey, dropLaterPages, { updatedAt: query.dataUpdatedAt });
+    void queryClient.invalidateQueries({ queryKey, exact: true });
   });
-  const needsRefresh = isOnline && isNearStart && exceedsRefetchLimit(query.data);
+  const needsRefresh = isOnline && isNearStart && hasLaterPages(query.data);
   useEffect(() => {
-    if (needsRefresh) refreshFirstPages();
+    if (needsRefresh) refreshFirstPage();
   }, [needsRefresh]);
 
   return query;

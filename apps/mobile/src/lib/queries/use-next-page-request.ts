@@ -1,12 +1,14 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
 /**
  * Returns a list's `onEndReached`. `fetchNextPage` and a refresh cancel each other, so a requested
- * page waits until the query is idle and stays requested until it has loaded.
+ * page waits for an idle query and for `isEnabled`, and stays requested until it has loaded.
  */
 export function useNextPageRequest(
   query: UseInfiniteQueryResult<InfiniteData<unknown>>,
+  isEnabled = true,
 ): () => void {
   const { data, hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = query;
   const pageCount = data?.pages.length ?? 0;
@@ -14,7 +16,9 @@ export function useNextPageRequest(
   const isRequested = pageCountAtRequest === pageCount;
   if (pageCountAtRequest !== null && !isRequested) setPageCountAtRequest(null);
 
-  const shouldFetch = isRequested && hasNextPage && fetchStatus === "idle" && !isFetchNextPageError;
+  const canFetch = isEnabled && hasNextPage && fetchStatus === "idle" && !isFetchNextPageError;
+  // A list that has no size while its screen is hidden reports its end after every page.
+  const shouldFetch = useIsFocused() && isRequested && canFetch;
   useEffect(() => {
     if (shouldFetch) void fetchNextPage();
   }, [shouldFetch, pageCount, fetchNextPage]);

@@ -12,7 +12,8 @@ const EMPTY_PAGES: MessagePages = { pages: [{ items: [], nextCursor: null }], pa
 /** Writes a message from a response or a live event into the thread. */
 export function storeSupportMessage(queryClient: QueryClient, message: SupportMessage): void {
   const queryKey = queryKeys.supportMessages;
-  const { pages, pageParams } = queryClient.getQueryData<MessagePages>(queryKey) ?? EMPTY_PAGES;
+  const state = queryClient.getQueryState<MessagePages>(queryKey);
+  const { pages, pageParams } = state?.data ?? EMPTY_PAGES;
   if (pages.some((page) => page.items.some(({ id }) => id === message.id))) return;
 
   const [newestPage, ...olderPages] = pages;
@@ -20,7 +21,8 @@ export function storeSupportMessage(queryClient: QueryClient, message: SupportMe
     pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages],
     pageParams,
   });
-  // Also cancels a fetch that started before the message existed, whose result would remove it.
-  void queryClient.invalidateQueries({ queryKey });
+  // A fetch that started before the message existed would remove it, so that fetch is restarted.
+  const isLoaded = state?.status === "success" && state.fetchStatus === "idle";
+  void queryClient.invalidateQueries({ queryKey, refetchType: isLoaded ? "none" : "active" });
   if (message.fromStaff) void queryClient.invalidateQueries({ queryKey: queryKeys.home });
 }

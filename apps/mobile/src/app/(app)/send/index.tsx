@@ -1,3 +1,4 @@
+import { usePrefetchQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +7,7 @@ import { AmountStep } from "@/components/send/amount-step";
 import { RecipientStep } from "@/components/send/recipient-step";
 import type { Transaction } from "@/lib/api/types";
 import { formatAmountText } from "@/lib/payments/use-amount-form";
+import { configQueryOptions } from "@/lib/queries/config";
 import type { TransferDraft } from "@/lib/send/recipients";
 
 export default function SendScreen() {
@@ -13,6 +15,8 @@ export default function SendScreen() {
   const { kind, amountText, narrationText } = useLocalSearchParams<
     TransferDraft & { kind?: string }
   >();
+  // The amount step needs the fees, which load while the user enters the recipient.
+  usePrefetchQuery(configQueryOptions);
 
   function renderForm(payment?: Transaction) {
     if (payment?.counterparty.kind !== "wallet" && payment?.counterparty.kind !== "bank") {

@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { type Href, router } from "expo-router";
+
+import { createSuperAgentApi } from "@test/helpers/agent-fixtures";
+import { createFakeApi, type FakeApi, neverRespond } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
+import { layOutList, scrollList, scrollToListEnd } from "@test/helpers/lists";
+import { advanceTime, emitLiveEvent, pressButton, renderApp } from "@test/helpers/render-app";
+
+const LIST_TEST_ID = "transaction-list";
+
+async function navigateTo(href: Href) {
+  await act(() => router.navigate(href));
+  await advanceTime(0);
+}
+
+function receiveTransaction() {
+  return emitLiveEvent("transaction.updated", buildTransaction());
+}
+
+function getRequestedCursors(api: FakeApi) {
+  return api.getRequests("GET /transactions").map(({ query }) => query.cursor ?? "first");
+}
+
+async function renderTwoPageHistory() {
+  const api = createFakeApi();
+  api.on("GET /transactions", ({ query }) => ({
+    items: [buildTransaction()],
+    nextCursor: query.cursor ? null : "second",
+  }));
+  await renderApp({ api, url: "/transactions" });
+  await layOutList(LIST_TEST_ID);
+  return api;
+}
+
+async function loadSecondPage() {
+  await scrollToListEnd(LIST_TEST_ID);
+  await advanceTime(100);
+}
+
+describe.each([
+  ["/transactions", "GET /transactions"],
+  ["/statistics", "GET /stats"],
+] as const)("after a new transaction, the hidden tab %s", (url, route) => {
+  async function receiveTransactionOnHome() {
+    const api = createFakeApi();
+    api.on("GET /stats", () => ({ count: 0 }));
+    await renderApp({ api, url });
+    await navigateTo("/");
+    await receiveTransaction();
+    return api;
+  }
+
+  test("sends no request", async () => {
+    const api = await receiveTransactionOnHome();
+
+    expect(api.getRequests(route)).toHaveLength(1);
+  });
+
+  test("refreshes once on focus", async () => {
+    const api = await receiveTransactionOnHome();
+
+    await navigateTo(url);
+
+    expect(api.getRequests(route)).toHaveLength(2);
+  });
+});
+
+test("a new transaction does not refetch each page of a scrolled history", async () => {
+  const api = await renderTwoPageHistory();
+  await loadSecondPage();
+
+  await receiveTransaction();
+
+  expect(getRequestedCursors(api)).toEqual(["first", "second"]);
+});
+
+test("scrolling back to the start refreshes only the first page", async () => {
+  const api = await renderTwoPageHistory();
+  await loadSecondPage();
+
+  await scrollList(LIST_TEST_ID, 0);
+  await advanceTime(100);
+
+  expect(getRequestedCursors(api)).toEqual(["first", "second", "first"]);
+});
+
+test("a history requests no second page before it is scrolled", async () => {
+  const api = await renderTwoPageHistory();
+
+  await fireEvent(screen.getByTestId(LIST_TEST_ID), "endReached");
+  await advanceTime(100);
+
+  expect(getRequestedCursors(api)).toEqual(["first"]);
+});
+
+test("a hidden history requests no second page", async () => {
+  const api = await renderTwoPageHistory();
+  await scrollList(LIST_TEST_ID, 2000);
+  await advanceTime(100);
+  const list = screen.getByTestId(LIST_TEST_ID);
+  await navigateTo("/");
+
+  await fireEvent(list, "endReached");
+  await advanceTime(100);
+
+  expect(getRequestedCursors(api)).toEqual(["first"]);
+});
+
+test("a card sale does not refetch the wallet", async () => {
+  const { api } = await renderApp({ role: "agent", url: "/wallet" });
+
+  await emitLiveEvent("transaction.updated", buildTransaction({ type: "card_sale" }));
+
+  expect(api.getRequests("GET /home")).toHaveLength(1);
+});
+
+test("a new transaction does not refetch an open form's saved recipients", async () => {
+  const { api } = await renderApp({ url: "/send" });
+
+  await receiveTransaction();
+
+  expect(api.getRequests("GET /beneficiaries")).toHaveLength(1);
+});
+
+test("Send requests the fees before it has a recipient", async () => {
+  const { api } = await renderApp();
+
+  await pressButton("Send");
+  await advanceTime(0);
+
+  expect(api.getRequests("GET /config")).toHaveLength(1);
+});
+
+test("Allocate lists the agents without waiting for the stock", async () => {
+  const api = createSuperAgentApi();
+  api.on("GET /stock", neverRespond);
+
+  await renderApp({ api, url: "/allocate" });
+
+  expect(await screen.findByRole("heading", { name: "Who gets the cards?" })).toBeOnTheScreen();
+});
