@@ -3,6 +3,8 @@ import { defineConfig } from "@playwright/test";
 import { findChromium } from "./e2e/helpers/chromium";
 import { API_PORT, API_URL, PREVIEW_URL, SERVER_DIRECTORY } from "./e2e/helpers/environment";
 
+const launchOptions = { executablePath: findChromium() };
+
 export default defineConfig({
   // The fake provider's mode applies to the whole server, so tests cannot overlap.
   workers: 1,
@@ -28,7 +30,7 @@ export default defineConfig({
     permissions: ["clipboard-read", "clipboard-write"],
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
   },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
@@ -38,6 +40,14 @@ export default defineConfig({
       testMatch: "*.ts",
       timeout: 300_000,
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
+    },
+    {
+      name: "benchmark",
+      testDir: "e2e/benchmark",
+      testMatch: "run.ts",
+      timeout: 600_000,
+      // A phone sends no CORS preflight, which would add a round trip to each new URL.
+      use: { launchOptions: { ...launchOptions, args: ["--disable-web-security"] } },
     },
   ],
 });
