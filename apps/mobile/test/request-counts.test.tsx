@@ -5,7 +5,13 @@ import { createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { createFakeApi, type FakeApi, neverRespond } from "@test/helpers/fake-api";
 import { buildTransaction } from "@test/helpers/fixtures";
 import { layOutList, scrollList, scrollToListEnd } from "@test/helpers/lists";
-import { advanceTime, emitLiveEvent, pressButton, renderApp } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  emitLiveEvent,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 const LIST_TEST_ID = "transaction-list";
 
@@ -105,6 +111,19 @@ test("a hidden history requests no second page", async () => {
   await advanceTime(100);
 
   expect(getRequestedCursors(api)).toEqual(["first"]);
+});
+
+test("a hidden history does not drop the pages of a visible one on reconnect", async () => {
+  const api = await renderTwoPageHistory();
+  await navigateTo("/history?scope=wallet");
+  await layOutList(LIST_TEST_ID);
+  await loadSecondPage();
+
+  await setOnline(false);
+  await setOnline(true);
+  await advanceTime(100);
+
+  expect(getRequestedCursors(api)).toEqual(["first", "second"]);
 });
 
 test("a card sale does not refetch the wallet", async () => {

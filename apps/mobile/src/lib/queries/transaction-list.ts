@@ -56,7 +56,8 @@ export function useTransactionList(parameters: TransactionListParameters, isNear
     queryClient.setQueryData(queryKey, dropLaterPages, { updatedAt: query.dataUpdatedAt });
     void queryClient.invalidateQueries({ queryKey, exact: true });
   });
-  const needsRefresh = isOnline && isNearStart && hasLaterPages(query.data);
+  // A hidden list can share its query with a visible list that shows the later pages.
+  const needsRefresh = isFocused && isOnline && isNearStart && hasLaterPages(query.data);
   useEffect(() => {
     if (needsRefresh) refreshFirstPage();
   }, [needsRefresh]);
