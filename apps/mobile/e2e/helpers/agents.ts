@@ -32,4 +32,6 @@ export async function recordSale(page: Page, serial: string): Promise<void> {
   await pressButton(page, "Record sale");
   await expect(page.getByText("card sold")).toBeVisible();
   await pressButton(page, "Close");
+  // The router's pending history traversal would abort the test's next navigation.
+  await page.waitForURL("/");
 }
