@@ -1,4 +1,3 @@
-import { LegendList } from "@legendapp/list/react-native";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { NextPageStatus, QueryFallback } from "@/components/query-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { useRefreshStock } from "@/lib/agents/queries";
 import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import { sizes, spacing } from "@/lib/theme";
@@ -31,7 +31,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     <QueryFallback query={query} errorTitle={errorTitle} skeleton={<SkeletonRows />} />
   );
   return (
-    <LegendList
+    <VirtualList
       testID={testID}
       data={compareItems ? [...items].sort(compareItems) : items}
       renderItem={({ item }) => <View style={styles.padded}>{renderRow(item)}</View>}
@@ -46,8 +46,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListFooterComponent={<NextPageStatus query={query} />}
       ListFooterComponentStyle={styles.footer}
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,4 +1,4 @@
-import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import type { LegendListRef } from "@legendapp/list/react-native";
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { Spinner } from "@/components/ui/spinner";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { VirtualList } from "@/components/ui/virtual-list";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import type { ThreadItem } from "@/lib/support/thread-items";
 import type { OutboxMessage } from "@/lib/support/types";
@@ -34,7 +35,7 @@ export function MessageList({ ref, items, query, onEdit }: MessageListProps) {
   }
 
   return (
-    <LegendList
+    <VirtualList
       ref={ref}
       data={items}
       keyExtractor={(item) => item.message.reference}
@@ -45,8 +46,6 @@ export function MessageList({ ref, items, query, onEdit }: MessageListProps) {
       initialScrollAtEnd
       maintainScrollAtEnd
       maintainVisibleContentPosition
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onStartReached={loadOlderMessages}
       ListHeaderComponent={

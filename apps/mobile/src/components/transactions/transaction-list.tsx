@@ -1,4 +1,3 @@
-import { LegendList } from "@legendapp/list/react-native";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { useIsOnline } from "@/lib/connectivity";
 import { formatRelativeDate, type LagosDate } from "@/lib/dates";
@@ -57,7 +57,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
           {pages ? emptyState : <ListFallback query={query} />}
         </ScrollView>
       ) : (
-        <LegendList
+        <VirtualList
           testID="transaction-list"
           data={items}
           renderItem={renderItem}
@@ -71,8 +71,6 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
           ListFooterComponent={<NextPageStatus query={query} />}
           ListFooterComponentStyle={styles.padded}
           refreshControl={refreshControl}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
       )}

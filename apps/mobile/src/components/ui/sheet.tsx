@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: StyleSheet.hairlineWidth,
   },
-  fullHeight: { flex: 1, marginTop: 48 },
+  fullHeight: { flexGrow: 1, flexBasis: 0, marginTop: 48 },
   header: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.capsule },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
