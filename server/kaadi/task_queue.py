@@ -5,6 +5,7 @@ from typing import Any
 import structlog
 from celery import Celery, Task
 from flask import Flask
+from sqlalchemy.exc import OperationalError
 
 from kaadi.clock import LAGOS
 from kaadi.runtime import REDIS_TIMEOUTS, get_runtime
@@ -15,6 +16,11 @@ logger = structlog.get_logger()
 def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
     # Task is generic in the type stubs only, and a task's arguments can have any type.
     class AppContextTask(Task):  # type: ignore[type-arg]
+        # After PostgreSQL restarts, each process's first query fails. Every task is idempotent.
+        autoretry_for = (OperationalError,)
+        retry_backoff = True
+        max_retries = 10
+
         def __call__(self, *args: Any, **kwargs: Any) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)

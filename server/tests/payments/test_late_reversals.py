@@ -1,6 +1,8 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import DEFAULT, Mock
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
@@ -69,3 +71,14 @@ def test_purchases_are_not_queried(client, enqueued_tasks):
     requery_recent_payouts()
 
     assert enqueued_tasks == []
+
+
+def test_job_is_retried_after_a_database_disconnect(client, enqueued_tasks, monkeypatch):
+    deposit = post_deposit(client, create_customer(), create_card(100_000).card_pin).json
+    disconnect = OperationalError("SELECT 1", None, ConnectionError())
+    open_connection = Mock(wraps=late_reversals.open_connection, side_effect=[disconnect, DEFAULT])
+    monkeypatch.setattr(late_reversals, "open_connection", open_connection)
+
+    requery_recent_payouts.apply()
+
+    assert [task.args for task in enqueued_tasks] == [(deposit["id"],)]
