@@ -11,9 +11,18 @@ async function getPermission(): Promise<CameraPermission> {
 
 export const camera: Camera = { getPermission, requestPermission: getPermission };
 
-/** Enter reports the typed text as a scanned barcode, or "error" as a camera failure. */
+/**
+ * Enter reports the typed text as a barcode in the frame. "A,B" reports two barcodes, and "error" a
+ * camera failure.
+ */
 export function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerProps) {
   const [barcode, setBarcode] = useState("");
+
+  function reportTwoImages() {
+    const texts = barcode.split(",");
+    for (const text of [...texts, ...texts]) onScan({ text, center: { x: 0.5, y: 0.5 } });
+  }
+
   return (
     <TextInput
       aria-label="Simulated barcode"
@@ -23,7 +32,7 @@ export function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerPro
       onChangeText={setBarcode}
       onSubmitEditing={() => {
         if (barcode === "error") onError();
-        else onScan(barcode);
+        else reportTwoImages();
         setBarcode("");
       }}
       style={[

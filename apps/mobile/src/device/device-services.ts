@@ -22,10 +22,17 @@ export interface Camera {
   requestPermission(): Promise<CameraPermission>;
 }
 
+export interface Barcode {
+  text: string;
+  /** In fractions of the preview's width and height, from its top left corner. */
+  center: { x: number; y: number };
+}
+
 export interface BarcodeScannerProps {
+  barcodeType: "code128" | "qr";
   isTorchOn: boolean;
-  /** Called for every frame that contains a barcode, so one card fires it many times. */
-  onScan(barcode: string): void;
+  /** Called repeatedly for as long as a barcode is in view. No event reports that it has left. */
+  onScan(barcode: Barcode): void;
   /** Called if the camera cannot start, as when another app is using it. */
   onError(): void;
 }

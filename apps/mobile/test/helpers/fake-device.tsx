@@ -17,7 +17,7 @@ function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
     <TextInput
       aria-label="Simulated barcode"
       testID={isTorchOn ? "scanner-torch-on" : "scanner-torch-off"}
-      onChangeText={onScan}
+      onChangeText={(text) => onScan({ text, center: { x: 0.5, y: 0.5 } })}
     />
   );
 }

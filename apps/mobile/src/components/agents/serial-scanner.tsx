@@ -80,8 +80,9 @@ function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
   return (
     <>
       <BarcodeScanner
+        barcodeType="code128"
         isTorchOn={isTorchOn}
-        onScan={handleScan}
+        onScan={({ text }) => handleScan(text)}
         onError={() => setHasFailed(true)}
       />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -1,6 +1,8 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { PermissionStatus } from "expo";
 import { Camera } from "expo-camera";
+
+import { emitAppState } from "@test/helpers/app-state";
 
 import { BarcodeScanner, camera } from "./camera";
 
@@ -36,26 +38,82 @@ test("returns the result of the permission prompt", async () => {
   expect(await camera.requestPermission()).toBe("granted");
 });
 
-test("reports the text of a scanned barcode", async () => {
-  const onScan = jest.fn();
-  await render(<BarcodeScanner isTorchOn={false} onScan={onScan} onError={jest.fn()} />);
+describe("BarcodeScanner", () => {
+  beforeEach(() => jest.useFakeTimers());
 
-  await fireEvent(screen.getByTestId("camera"), "barcodeScanned", { data: "270100044191" });
+  async function renderScanner({ isTorchOn = false } = {}) {
+    const handlers = { onScan: jest.fn(), onError: jest.fn() };
+    await render(<BarcodeScanner barcodeType="code128" isTorchOn={isTorchOn} {...handlers} />);
+    const layout = { x: 0, y: 0, width: 320, height: 400 };
+    await emitCameraEvent("layout", { nativeEvent: { layout } });
+    return handlers;
+  }
 
-  expect(onScan).toHaveBeenCalledWith("270100044191");
-});
+  function emitCameraEvent(eventName: string, payload?: object) {
+    return fireEvent(screen.getByTestId("camera"), eventName, payload);
+  }
 
-test("turns the torch on", async () => {
-  await render(<BarcodeScanner isTorchOn onScan={jest.fn()} onError={jest.fn()} />);
+  test("reports a barcode's center in fractions of the preview", async () => {
+    const { onScan } = await renderScanner();
+    const cornerPoints = [
+      { x: 60, y: 80 },
+      { x: 260, y: 80 },
+      { x: 260, y: 120 },
+      { x: 60, y: 120 },
+    ];
 
-  expect(screen.getByTestId("camera")).toHaveProp("enableTorch", true);
-});
+    await emitCameraEvent("barcodeScanned", { data: "270100044191", cornerPoints });
 
-test("reports a camera that cannot start", async () => {
-  const onError = jest.fn();
-  await render(<BarcodeScanner isTorchOn={false} onScan={jest.fn()} onError={onError} />);
+    expect(onScan).toHaveBeenCalledWith({ text: "270100044191", center: { x: 0.5, y: 0.25 } });
+  });
 
-  await fireEvent(screen.getByTestId("camera"), "mountError", { message: "In use" });
+  test("ignores a barcode without a position", async () => {
+    const { onScan } = await renderScanner();
 
-  expect(onError).toHaveBeenCalledTimes(1);
+    await emitCameraEvent("barcodeScanned", { data: "270100044191", cornerPoints: [] });
+
+    expect(onScan).not.toHaveBeenCalled();
+  });
+
+  test("turns the torch on", async () => {
+    await renderScanner({ isTorchOn: true });
+
+    expect(screen.getByTestId("camera")).toHaveProp("enableTorch", true);
+  });
+
+  test("reports a camera that cannot start", async () => {
+    const { onError } = await renderScanner();
+
+    await emitCameraEvent("mountError", { message: "In use" });
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  test("reports a camera that is not ready after six seconds", async () => {
+    const { onError } = await renderScanner();
+
+    jest.advanceTimersByTime(6000);
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  test("a ready camera does not time out", async () => {
+    const { onError } = await renderScanner();
+    await emitCameraEvent("cameraReady");
+
+    jest.advanceTimersByTime(6000);
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  test("reports a camera that became busy while the app was in the background", async () => {
+    const { onError } = await renderScanner();
+    await emitCameraEvent("cameraReady");
+
+    await act(() => emitAppState("background"));
+    await act(() => emitAppState("active"));
+    jest.advanceTimersByTime(6000);
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
 });
