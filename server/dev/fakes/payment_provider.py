@@ -1,15 +1,17 @@
 """A payment provider that moves no money and returns the outcome set by its current mode."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Connection, Engine, delete, select
+from sqlalchemy import Connection, Engine, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from dev.fakes import catalogue
-from dev.fakes.tables import provider_modes, provider_payments
+from dev.fakes.tables import provider_modes, provider_payments, provider_payouts
+from kaadi.clock import get_current_time
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import (
     BillCategory,
@@ -23,6 +25,7 @@ from kaadi.gateways.payment_provider import (
     PayoutOrder,
     Plan,
     ProviderOutcome,
+    ProviderPayout,
     ProviderResult,
     ProviderUnavailableError,
     RecipientNotFoundError,
@@ -33,6 +36,10 @@ from kaadi.gateways.payment_provider import (
 
 UNKNOWN_NUMBER_SUFFIX = "0000"
 TOKEN_LENGTH = 20
+SESSION_ID_LENGTH = 30
+PAYOUT_FEE_KOBO = 1_000
+COMMISSION_PERCENT = 2
+ELECTRICITY_UNIT_PRICE_KOBO = 20_000
 DEFAULT_BALANCE_KOBO = 5_000_000_000
 
 
@@ -65,6 +72,7 @@ class FakePaymentProvider:
         with self._engine.begin() as connection:
             connection.execute(delete(provider_modes))
             connection.execute(delete(provider_payments))
+            connection.execute(delete(provider_payouts))
 
     def set_mode(self, kind: PaymentKind, mode: FakeMode) -> None:
         with self._engine.begin() as connection:
@@ -100,7 +108,13 @@ class FakePaymentProvider:
             return catalogue.list_biller_plans(seller)
         return catalogue.list_data_plans(seller)
 
+    def get_airtime_plan(self, network: Network) -> Plan:
+        self._check_lookup_available()
+        return Plan(f"{network}-airtime", "Top up")
+
     def validate_customer(self, plan_code: str, customer_ref: str) -> BillCustomer:
+        if plan_code.startswith(tuple(Network)):
+            return BillCustomer(customer_ref)
         return BillCustomer(self._resolve_holder_name(customer_ref))
 
     def payout(self, order: PayoutOrder) -> ProviderResult:
@@ -124,9 +138,16 @@ class FakePaymentProvider:
                     provider_payments.c.transaction_id == query.transaction_id
                 )
             ).one_or_none()
+            connection.execute(
+                update(provider_payouts)
+                .where(provider_payouts.c.transaction_id == query.transaction_id)
+                .values(outcome=_get_outcome(mode))
+            )
         if payment is None:
             return ProviderResult(ProviderOutcome.NOT_FOUND)
-        return _build_result(mode, query.transaction_id, payment.token)
+        return _build_result(
+            mode, query.kind, query.transaction_id, query.amount_kobo, payment.token
+        )
 
     def parse_webhook(self, body: bytes, headers: Mapping[str, str]) -> WebhookEvent:
         raise InvalidSignatureError("The fake provider sends no webhooks")
@@ -138,8 +159,24 @@ class FakePaymentProvider:
     def list_banks(self) -> dict[str, str]:
         return {code: bank.name for code, bank in BANKS_BY_CODE.items()}
 
-    def supports_airtime(self, network: Network) -> bool:
-        return True
+    def search_payouts(self, start: datetime, end: datetime) -> list[ProviderPayout]:
+        """Each payout has the outcome last reported for it, except that FAILED reverses all."""
+        with self._engine.connect() as connection:
+            mode = _read_mode(connection, PaymentKind.PAYOUT)
+            _check_not_timeout(mode)
+            rows = connection.execute(
+                select(provider_payouts).where(provider_payouts.c.created_at.between(start, end))
+            )
+            return [
+                ProviderPayout(
+                    row.transaction_id.hex,
+                    row.transaction_id,
+                    row.amount_kobo,
+                    ProviderOutcome(mode if mode is FakeMode.FAILED else row.outcome),
+                    row.created_at,
+                )
+                for row in rows
+            ]
 
     def _accept_order(
         self,
@@ -163,8 +200,19 @@ class FakePaymentProvider:
                     set_={"call_count": provider_payments.c.call_count + 1},
                 )
             )
+            if kind is PaymentKind.PAYOUT:
+                connection.execute(
+                    insert(provider_payouts)
+                    .values(
+                        transaction_id=order.transaction_id,
+                        amount_kobo=order.amount_kobo,
+                        outcome=_get_outcome(mode),
+                        created_at=get_current_time(),
+                    )
+                    .on_conflict_do_nothing()
+                )
         _check_not_timeout(mode)
-        return _build_result(mode, order.transaction_id, token)
+        return _build_result(mode, kind, order.transaction_id, order.amount_kobo, token)
 
     def _resolve_holder_name(self, number: str) -> str:
         self._check_lookup_available()
@@ -187,9 +235,22 @@ def _check_not_timeout(mode: FakeMode) -> None:
         raise ProviderUnavailableError("The fake provider timed out")
 
 
-def _build_result(mode: FakeMode, transaction_id: UUID, token: str | None) -> ProviderResult:
-    return ProviderResult(
-        ProviderOutcome(mode.value),
-        provider_ref=f"FAKE-{transaction_id.hex[-12:].upper()}",
-        token=token if mode is FakeMode.SUCCESSFUL else None,
+def _get_outcome(mode: FakeMode) -> ProviderOutcome:
+    return ProviderOutcome.PENDING if mode is FakeMode.TIMEOUT else ProviderOutcome(mode)
+
+
+def _build_result(
+    mode: FakeMode, kind: PaymentKind, transaction_id: UUID, amount_kobo: int, token: str | None
+) -> ProviderResult:
+    result = ProviderResult(_get_outcome(mode), f"FAKE-{transaction_id.hex[-12:].upper()}")
+    if mode is not FakeMode.SUCCESSFUL:
+        return result
+    if kind is PaymentKind.PAYOUT:
+        session_id = catalogue.derive_digits(transaction_id.hex, SESSION_ID_LENGTH)
+        return replace(result, fee_kobo=PAYOUT_FEE_KOBO, session_id=session_id)
+    return replace(
+        result,
+        commission_kobo=amount_kobo * COMMISSION_PERCENT // 100,
+        token=token,
+        units=f"{amount_kobo / ELECTRICITY_UNIT_PRICE_KOBO:.1f}" if token else None,
     )

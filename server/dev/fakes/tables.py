@@ -3,6 +3,7 @@
 from sqlalchemy import (
     BigInteger,
     Column,
+    DateTime,
     Engine,
     Identity,
     Integer,
@@ -35,6 +36,15 @@ provider_payments = Table(
     Column("amount_kobo", BigInteger, nullable=False),
     Column("token", Text),
     Column("call_count", Integer, nullable=False),
+)
+
+provider_payouts = Table(
+    "provider_payouts",
+    metadata,
+    Column("transaction_id", Uuid, primary_key=True),
+    Column("amount_kobo", BigInteger, nullable=False),
+    Column("outcome", Text, nullable=False),
+    Column("created_at", DateTime(timezone=True), nullable=False, index=True),
 )
 
 sms_messages = Table(

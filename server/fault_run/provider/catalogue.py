@@ -13,7 +13,7 @@ BILL_PLAN_CODE = "ikedc-prepaid"
 
 PRODUCTS_BY_BILLER = {
     "MTN": [
-        responses.build_product("mtn-airtime", "AIRTIME"),
+        responses.build_product("mtn-airtime", "AIRTIME", name="MTN Mobile Top up"),
         responses.build_product(DATA_PLAN_CODE, "DATA_BUNDLE", price=DATA_PLAN_PRICE_NAIRA),
     ],
     BILLER_CODE: [responses.build_product(BILL_PLAN_CODE, "ELECTRICITY")],

@@ -85,11 +85,19 @@ def _normalize_name(name: str) -> str:
 
 def _check_networks(provider: PaymentProvider) -> Iterator[Finding]:
     for network in Network:
-        if not provider.supports_airtime(network):
-            yield Severity.ERROR, f"{network} has no airtime product"
+        yield _check_airtime(provider, network)
         plan_count = len(provider.list_plans(network))
         severity = Severity.OK if plan_count else Severity.ERROR
         yield severity, f"{network} has {plan_count} data plans"
+
+
+def _check_airtime(provider: PaymentProvider, network: Network) -> Finding:
+    try:
+        plan = provider.get_airtime_plan(network)
+    except ProviderUnavailableError as error:
+        return Severity.ERROR, str(error)
+    minimum = f", from {format_naira(plan.minimum_kobo)}" if plan.minimum_kobo else ""
+    return Severity.OK, f"{network} airtime is {plan.name} ({plan.code}){minimum}"
 
 
 def _check_billers(provider: PaymentProvider) -> Iterator[Finding]:

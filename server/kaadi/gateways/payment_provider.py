@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
@@ -9,12 +10,23 @@ from uuid import UUID
 from kaadi.clock import get_lagos_today
 
 
+@dataclass(frozen=True)
+class ProviderAlert:
+    """A condition that needs the operator, who is emailed once per `cause`."""
+
+    cause: str
+    message: str
+
+
 class ProviderUnavailableError(Exception):
-    """The provider returned no usable response. After a payment call, the outcome is unknown."""
+    """The provider returned no usable response. After a payment call, the outcome is unknown.
 
+    `alert` is set if such calls will keep failing until the operator acts.
+    """
 
-class ProviderAccessDeniedError(ProviderUnavailableError):
-    """The provider rejected the credentials, or the feature is not activated for them."""
+    def __init__(self, message: str = "", alert: ProviderAlert | None = None) -> None:
+        super().__init__(message)
+        self.alert = alert
 
 
 class InvalidSignatureError(Exception):
@@ -65,10 +77,12 @@ class Plan:
 
 @dataclass(frozen=True)
 class BillCustomer:
-    """A biller's customer. `minimum_kobo` is set when, for example, a meter has arrears."""
+    """A customer of one plan, with any amounts of their own, as when a meter has arrears."""
 
     name: str
+    price_kobo: int | None = None
     minimum_kobo: int | None = None
+    maximum_kobo: int | None = None
 
 
 @dataclass(frozen=True)
@@ -124,19 +138,15 @@ class ProviderOutcome(StrEnum):
     NOT_FOUND = "not_found"
 
 
-@dataclass(frozen=True)
-class ProviderAlert:
-    """A condition that needs the operator, who is emailed once per `cause`."""
-
-    cause: str
-    message: str
-
-
 class ProviderCondition(StrEnum):
-    """A problem of the merchant account, which can affect many payments and recur."""
+    """A fault of the merchant account, which can affect many payments and recur."""
 
     LOW_BALANCE = "provider_balance_low"
     ACCESS_DENIED = "provider_access_denied"
+    FEATURE_DISABLED = "provider_feature_disabled"
+    WALLET_NUMBER_INVALID = "provider_wallet_number_invalid"
+    BALANCE_CHECK_FAILED = "provider_balance_check_failed"
+    AIRTIME_PRODUCT_UNKNOWN = "provider_airtime_product_unknown"
     PAYOUT_OTP_ENABLED = "provider_payout_otp_enabled"
     ADDRESS_NOT_ALLOWED = "provider_address_not_allowed"
     DUPLICATE_DETECTION_ENABLED = "provider_duplicate_detection_enabled"
@@ -150,13 +160,31 @@ def create_daily_alert(condition: ProviderCondition, message: str) -> ProviderAl
 
 @dataclass(frozen=True)
 class ProviderResult:
-    """The state of one payment. FAILED means that the money definitely was not delivered."""
+    """The state of one payment. FAILED means that the money definitely was not delivered.
+
+    A field is None if this response omits it; an earlier response may have contained it.
+    """
 
     outcome: ProviderOutcome
     provider_ref: str | None = None
     token: str | None = None
     response_body: str | None = None
     alert: ProviderAlert | None = None
+    fee_kobo: int | None = None
+    commission_kobo: int | None = None
+    session_id: str | None = None
+    units: str | None = None
+
+
+@dataclass(frozen=True)
+class ProviderPayout:
+    """A search result. `transaction_id` is None unless `reference` has the form of Kaadi's."""
+
+    reference: str
+    transaction_id: UUID | None
+    amount_kobo: int
+    outcome: ProviderOutcome
+    created_at: datetime
 
 
 @dataclass(frozen=True)
@@ -164,6 +192,7 @@ class WebhookEvent:
     """Names the payment whose status must be queried. It deliberately carries no outcome."""
 
     transaction_id: UUID | None = None
+    session_id: str | None = None
     alert: ProviderAlert | None = None
 
 
@@ -178,8 +207,11 @@ class PaymentProvider(Protocol):
     def list_plans(self, seller: Network | Biller) -> list[Plan]:
         """Return the data bundles of a network, or the products of a biller."""
 
+    def get_airtime_plan(self, network: Network) -> Plan:
+        """Return the product that adds plain airtime."""
+
     def validate_customer(self, plan_code: str, customer_ref: str) -> BillCustomer:
-        """Return the biller's customer, or raise RecipientNotFoundError."""
+        """Return the customer or raise RecipientNotFoundError. A phone is in national format."""
 
     def payout(self, order: PayoutOrder) -> ProviderResult: ...
 
@@ -198,4 +230,5 @@ class PaymentProvider(Protocol):
     def list_banks(self) -> dict[str, str]:
         """Return the provider's bank names by bank code."""
 
-    def supports_airtime(self, network: Network) -> bool: ...
+    def search_payouts(self, start: datetime, end: datetime) -> list[ProviderPayout]:
+        """Return every payout that the provider created between `start` and `end`."""

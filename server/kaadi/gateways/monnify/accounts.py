@@ -2,17 +2,16 @@
 
 import re
 from decimal import Decimal
-from http import HTTPStatus
 
 from pydantic import Field, RootModel
 
 from kaadi.gateways.monnify.client import MonnifyClient
-from kaadi.gateways.monnify.envelope import Envelope, MonnifyModel
+from kaadi.gateways.monnify.envelope import MonnifyModel
 from kaadi.gateways.payment_provider import RecipientNotFoundError
 from kaadi.money import KOBO_PER_NAIRA
 
-# A wrong number and an outage of the bank or biller share one code; only the message differs.
-OUTAGE_PATTERN = re.compile(r"unavailable|not available|inoperative|timed? ?out", re.IGNORECASE)
+# A wrong number and an outage of the bank share one code and status; only the message differs.
+ACCOUNT_NOT_FOUND_PATTERN = re.compile(r"invalid account", re.IGNORECASE)
 
 
 class _Bank(MonnifyModel):
@@ -37,14 +36,9 @@ def lookup_account(client: MonnifyClient, bank_code: str, account_number: str) -
     envelope = client.get(
         "/api/v2/disbursements/account/validate", accountNumber=account_number, bankCode=bank_code
     )
-    check_recipient_found(envelope)
+    if envelope.has_message(ACCOUNT_NOT_FOUND_PATTERN):
+        raise RecipientNotFoundError("Monnify reports invalid account details")
     return envelope.parse_body(_Account).account_name
-
-
-def check_recipient_found(envelope: Envelope) -> None:
-    is_refused = envelope.is_generic_refusal or envelope.http_status == HTTPStatus.NOT_FOUND
-    if is_refused and not OUTAGE_PATTERN.search(envelope.response_message or ""):
-        raise RecipientNotFoundError(f"Monnify refused the lookup with HTTP {envelope.http_status}")
 
 
 def get_balance_kobo(client: MonnifyClient) -> int:

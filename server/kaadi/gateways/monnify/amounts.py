@@ -28,4 +28,10 @@ def convert_to_kobo(naira: object) -> int:
     return int(amount_kobo)
 
 
+def round_to_kobo(naira: object) -> int:
+    """Convert a fee or commission, which is a percentage and can have a fractional kobo."""
+    return round(_decimal_adapter.validate_python(naira) * KOBO_PER_NAIRA)
+
+
 KoboFromNaira = Annotated[int, BeforeValidator(convert_to_kobo)]
+RoundedKobo = Annotated[int, BeforeValidator(round_to_kobo)]

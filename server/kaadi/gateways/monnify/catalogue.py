@@ -9,6 +9,7 @@ from pydantic import Field, ValidationError
 
 from kaadi.gateways.monnify.amounts import KoboFromNaira
 from kaadi.gateways.monnify.client import MonnifyClient
+from kaadi.gateways.monnify.conditions import create_condition_alert
 from kaadi.gateways.monnify.envelope import MonnifyModel
 from kaadi.gateways.payment_provider import (
     BillCategory,
@@ -16,6 +17,7 @@ from kaadi.gateways.payment_provider import (
     MeterType,
     Network,
     Plan,
+    ProviderCondition,
     ProviderUnavailableError,
 )
 
@@ -38,6 +40,7 @@ NETWORK_BILLER_CODES = {
     Network.GLO: "GLO",
     Network.NINE_MOBILE: "9MOBILE",
 }
+TOP_UP_PATTERN = re.compile(r"top.?up|\bairtime\b|\bvtu\b", re.IGNORECASE)
 DAYS_BY_DURATION_UNIT = {"DAILY": 1, "WEEKLY": 7, "MONTHLY": 30, "YEARLY": 365}
 # No field holds the meter type. It appears in a product's name or code: "product-ikedc-pre".
 METER_TYPE_PATTERNS = {
@@ -108,11 +111,21 @@ def list_biller_plans(client: MonnifyClient, biller: Biller) -> list[Plan]:
     ]
 
 
-def find_airtime_product_code(client: MonnifyClient, network: Network) -> str | None:
-    for product in _list_products(client, NETWORK_BILLER_CODES[network]):
-        if product.has_category(AIRTIME_CATEGORY_CODE) and product.price_type == "OPEN":
-            return product.code
-    return None
+def get_airtime_plan(client: MonnifyClient, network: Network) -> Plan:
+    """Voice bundles are open-priced airtime too, so only its name identifies the top-up."""
+    products = [
+        product
+        for product in _list_products(client, NETWORK_BILLER_CODES[network])
+        if product.has_category(AIRTIME_CATEGORY_CODE) and product.price_type == "OPEN"
+    ]
+    top_ups = [product for product in products if TOP_UP_PATTERN.search(product.name)]
+    if len(top_ups) != 1:
+        names = ", ".join(f"{product.name} ({product.code})" for product in products)
+        raise ProviderUnavailableError(
+            f"{network} must have one top-up product, but has {len(top_ups)} among [{names}]",
+            create_condition_alert(ProviderCondition.AIRTIME_PRODUCT_UNKNOWN),
+        )
+    return _convert_to_plan(top_ups[0])
 
 
 def _list_products(client: MonnifyClient, biller_code: str) -> list[_Product]:

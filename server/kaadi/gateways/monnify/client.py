@@ -1,10 +1,12 @@
 """Authenticated HTTP calls to Monnify."""
 
+import json
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from functools import partial
 from http import HTTPStatus
+from io import BytesIO
 
 import requests
 
@@ -17,6 +19,10 @@ CONNECT_TIMEOUT_SECONDS = 5
 READ_TIMEOUT_SECONDS = 10
 ORDER_READ_TIMEOUT_SECONDS = 30
 TOKEN_EXPIRY_MARGIN_SECONDS = 60
+
+
+class RequestNotSentError(ProviderUnavailableError):
+    """Monnify has not processed the request: the connection or the login before it failed."""
 
 
 class _Login(MonnifyModel):
@@ -47,7 +53,7 @@ class MonnifyClient:
     ) -> Envelope:
         return self._send_authenticated("POST", path, None, body, timeout_seconds)
 
-    def authenticate(self) -> _BearerAuth:
+    def _authenticate(self) -> _BearerAuth:
         """Log in, unless the cached access token is still valid."""
         if self._auth and get_current_time() < self._auth.refresh_at:
             return self._auth
@@ -58,8 +64,11 @@ class MonnifyClient:
             self.settings.monnify_api_key.get_secret_value(),
             self.settings.monnify_secret_key.get_secret_value(),
         )
-        response = self._send_request("POST", "/api/v1/auth/login", auth=credentials)
-        login = parse_envelope(response).parse_body(_Login)
+        try:
+            response = self._send_request("POST", "/api/v1/auth/login", auth=credentials)
+            login = parse_envelope(response).parse_body(_Login)
+        except ProviderUnavailableError as error:
+            raise RequestNotSentError(str(error), error.alert) from None
         lifetime = timedelta(seconds=login.expires_in - TOKEN_EXPIRY_MARGIN_SECONDS)
         self._auth = _BearerAuth(login.access_token, get_current_time() + lifetime)
         return self._auth
@@ -73,7 +82,7 @@ class MonnifyClient:
         timeout_seconds: int,
     ) -> Envelope:
         send_request = partial(self._send_request, method, path, query, body, timeout_seconds)
-        response = send_request(auth=self.authenticate())
+        response = send_request(auth=self._authenticate())
         if response.status_code == HTTPStatus.UNAUTHORIZED:
             # A request with a rejected token was not processed, so this cannot pay twice.
             response = send_request(auth=self._log_in())
@@ -89,13 +98,15 @@ class MonnifyClient:
         *,
         auth: _BearerAuth | tuple[str, str],
     ) -> requests.Response:
+        body_stream = None if body is None else BytesIO(json.dumps(body).encode())
         # No Session: a reset of a reused connection would leave an order's outcome unknown.
         try:
             return requests.request(
                 method,
                 str(self.settings.monnify_base_url).rstrip("/") + path,
                 params=query,
-                json=body,
+                data=body_stream,
+                headers={"Content-Type": "application/json"},
                 auth=auth,
                 timeout=(CONNECT_TIMEOUT_SECONDS, timeout_seconds),
                 allow_redirects=False,
@@ -103,4 +114,7 @@ class MonnifyClient:
         except requests.RequestException as error:
             # The message of `error` contains the query string, and so account numbers.
             message = f"{method} {path} raised {type(error).__name__}"
+            # The stream is first read once name resolution, TCP and TLS have all succeeded.
+            if body_stream is not None and body_stream.tell() == 0:
+                raise RequestNotSentError(message) from None
             raise ProviderUnavailableError(message) from None

@@ -1,4 +1,4 @@
-"""What the operator must do about each problem of the Monnify account."""
+"""What the operator must do about each fault of the Monnify account."""
 
 from kaadi.gateways.payment_provider import ProviderAlert, ProviderCondition, create_daily_alert
 
@@ -6,6 +6,22 @@ MESSAGES_BY_CONDITION = {
     ProviderCondition.LOW_BALANCE: (
         "The balance of the Monnify merchant wallet is low. Fund it: a payment that exceeds "
         "the balance fails and is refunded."
+    ),
+    ProviderCondition.ACCESS_DENIED: (
+        "Monnify denies access (HTTP 401 or 403). Check MONNIFY_API_KEY, MONNIFY_SECRET_KEY and "
+        "MONNIFY_BASE_URL, and that disbursements and bills payment are activated."
+    ),
+    ProviderCondition.FEATURE_DISABLED: (
+        "Monnify refused a request with HTTP 422, as it does when a feature is disabled. Run "
+        "'provider check', and ask Monnify whether disbursements and bills payment are active."
+    ),
+    ProviderCondition.WALLET_NUMBER_INVALID: (
+        "MONNIFY_WALLET_ACCOUNT_NUMBER does not belong to the merchant, so every payout fails. "
+        "Copy the wallet's account number from the Monnify dashboard."
+    ),
+    ProviderCondition.AIRTIME_PRODUCT_UNKNOWN: (
+        "Monnify's catalogue has no single top-up product for a network, so its airtime is "
+        "refused. Run 'provider check' to see the products."
     ),
     ProviderCondition.PAYOUT_OTP_ENABLED: (
         "Monnify is holding payouts until an emailed code authorizes each one. Ask Monnify to "

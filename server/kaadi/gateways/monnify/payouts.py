@@ -1,19 +1,25 @@
 """Bank payouts, which Monnify calls disbursements."""
 
 from dataclasses import replace
+from functools import partial
 
-from pydantic import Field
+from pydantic import AliasChoices, Field
 
-from kaadi.gateways.monnify.amounts import KoboFromNaira, convert_to_naira
-from kaadi.gateways.monnify.client import ORDER_READ_TIMEOUT_SECONDS, MonnifyClient
+from kaadi.gateways.monnify.amounts import KoboFromNaira, RoundedKobo, convert_to_naira
+from kaadi.gateways.monnify.client import (
+    ORDER_READ_TIMEOUT_SECONDS,
+    MonnifyClient,
+    RequestNotSentError,
+)
 from kaadi.gateways.monnify.conditions import create_condition_alert
 from kaadi.gateways.monnify.envelope import Envelope
 from kaadi.gateways.monnify.results import (
     PaymentRecord,
     confirm_refusal,
+    create_not_found_result,
     create_review_result,
     create_unsent_result,
-    find_record_problem,
+    find_discrepancy,
 )
 from kaadi.gateways.payment_provider import (
     PaymentKind,
@@ -21,7 +27,6 @@ from kaadi.gateways.payment_provider import (
     ProviderCondition,
     ProviderOutcome,
     ProviderResult,
-    ProviderUnavailableError,
     StatusQuery,
 )
 
@@ -49,38 +54,30 @@ INVALID_ACCOUNT_CODE = "D03"
 LOW_BALANCE_CODE = "D04"
 DUPLICATE_REFERENCE_CODE = "D05"
 ADDRESS_NOT_ALLOWED_CODE = "D06"
-SIMILAR_PAYOUT_CODE = "D07"
 
 DEFINITE_FAILURE_CODES = (INVALID_ACCOUNT_CODE, LOW_BALANCE_CODE, ADDRESS_NOT_ALLOWED_CODE)
-UNCONFIRMED_FAILURE_CODES = (PROCESSING_ERROR_CODE, SIMILAR_PAYOUT_CODE)
-CONDITIONS_BY_CODE = {
-    LOW_BALANCE_CODE: ProviderCondition.LOW_BALANCE,
-    ADDRESS_NOT_ALLOWED_CODE: ProviderCondition.ADDRESS_NOT_ALLOWED,
-    SIMILAR_PAYOUT_CODE: ProviderCondition.DUPLICATE_DETECTION_ENABLED,
-}
 
 
 class _Payout(PaymentRecord):
     amount_kobo: KoboFromNaira | None = Field(default=None, alias="amount")
     transaction_reference: str | None = None
+    fee_kobo: RoundedKobo | None = Field(
+        default=None, validation_alias=AliasChoices("totalFee", "fee")
+    )
+    session_id: str | None = None
 
 
 def send_payout(client: MonnifyClient, order: PayoutOrder) -> ProviderResult:
+    body = _build_request_body(order, client.settings.monnify_wallet_account_number)
     try:
-        client.authenticate()
-    except ProviderUnavailableError as error:
+        envelope = client.post(PAYOUT_PATH, body, ORDER_READ_TIMEOUT_SECONDS)
+    except RequestNotSentError as error:
         return create_unsent_result(order.transaction_id, error)
 
-    body = _build_request_body(order, client.settings.monnify_wallet_account_number)
-    envelope = client.post(PAYOUT_PATH, body, ORDER_READ_TIMEOUT_SECONDS)
     query = StatusQuery(order.transaction_id, PaymentKind.PAYOUT, order.amount_kobo, None)
     if envelope.request_successful:
         return _interpret_record(envelope, query)
-
-    result = _interpret_refusal(client, envelope, query)
-    if condition := CONDITIONS_BY_CODE.get(envelope.response_code):
-        return replace(result, alert=create_condition_alert(condition))
-    return result
+    return _interpret_refusal(client, envelope, query)
 
 
 def get_payout_status(client: MonnifyClient, query: StatusQuery) -> ProviderResult:
@@ -91,10 +88,10 @@ def get_payout_status(client: MonnifyClient, query: StatusQuery) -> ProviderResu
     if not is_not_found:
         return _interpret_record(envelope, query)
     if query.provider_ref is None:
-        return ProviderResult(ProviderOutcome.NOT_FOUND)
+        return create_not_found_result(query)
     # NOT_FOUND leads to a refund, which is unsafe for a payout that Monnify has acknowledged.
-    problem = "no record of a payout that it had received"
-    return create_review_result(envelope, query, query.provider_ref, problem)
+    discrepancy = "no record of a payout that it had received"
+    return create_review_result(envelope, query, query.provider_ref, discrepancy)
 
 
 def _build_request_body(order: PayoutOrder, source_account_number: str) -> dict[str, object]:
@@ -116,12 +113,14 @@ def _build_request_body(order: PayoutOrder, source_account_number: str) -> dict[
 def _interpret_record(envelope: Envelope, query: StatusQuery) -> ProviderResult:
     payout = envelope.parse_body(_Payout)
     reference = query.transaction_id.hex
-    if problem := find_record_problem(payout, query, reference, OUTCOMES_BY_STATUS):
-        return create_review_result(envelope, query, reference, problem)
+    if discrepancy := find_discrepancy(payout, query, reference, OUTCOMES_BY_STATUS):
+        return create_review_result(envelope, query, reference, discrepancy)
     result = ProviderResult(
         OUTCOMES_BY_STATUS[payout.status],
         provider_ref=payout.transaction_reference or reference,
         response_body=envelope.text,
+        fee_kobo=payout.fee_kobo,
+        session_id=payout.session_id or None,
     )
     if payout.status in OTP_STATUSES:
         return replace(result, alert=create_condition_alert(ProviderCondition.PAYOUT_OTP_ENABLED))
@@ -131,11 +130,13 @@ def _interpret_record(envelope: Envelope, query: StatusQuery) -> ProviderResult:
 def _interpret_refusal(
     client: MonnifyClient, envelope: Envelope, query: StatusQuery
 ) -> ProviderResult:
+    alert = envelope.find_alert()
     if envelope.response_code in DEFINITE_FAILURE_CODES:
-        return ProviderResult(ProviderOutcome.FAILED, response_body=envelope.text)
-    if envelope.response_code in UNCONFIRMED_FAILURE_CODES:
-        return confirm_refusal(envelope, lambda: get_payout_status(client, query))
-    # A duplicate reference proves that Monnify holds a payout under that reference.
-    is_duplicate = envelope.response_code == DUPLICATE_REFERENCE_CODE
-    provider_ref = query.transaction_id.hex if is_duplicate else None
-    return ProviderResult(ProviderOutcome.PENDING, provider_ref, response_body=envelope.text)
+        return ProviderResult(ProviderOutcome.FAILED, response_body=envelope.text, alert=alert)
+    pending = ProviderResult(ProviderOutcome.PENDING, response_body=envelope.text)
+    if envelope.response_code == DUPLICATE_REFERENCE_CODE:
+        # It proves that Monnify holds a payout under that reference.
+        return replace(pending, provider_ref=query.transaction_id.hex)
+    if envelope.response_code == PROCESSING_ERROR_CODE or alert is not None:
+        return confirm_refusal(envelope, query, partial(get_payout_status, client))
+    return pending

@@ -1,10 +1,11 @@
 """The implementation of PaymentProvider."""
 
 from collections.abc import Mapping
+from datetime import datetime
 
 from cachetools import TTLCache
 
-from kaadi.gateways.monnify import accounts, catalogue, payouts, vends, webhooks
+from kaadi.gateways.monnify import accounts, catalogue, payout_search, payouts, vends, webhooks
 from kaadi.gateways.monnify.client import MonnifyClient
 from kaadi.gateways.monnify.results import create_unsent_result
 from kaadi.gateways.monnify.settings import MonnifySettings
@@ -17,6 +18,7 @@ from kaadi.gateways.payment_provider import (
     PaymentKind,
     PayoutOrder,
     Plan,
+    ProviderPayout,
     ProviderResult,
     ProviderUnavailableError,
     StatusQuery,
@@ -24,14 +26,14 @@ from kaadi.gateways.payment_provider import (
     WebhookEvent,
 )
 
-AIRTIME_PRODUCT_TTL_SECONDS = 3600
+AIRTIME_PLAN_TTL_SECONDS = 600
 
 
 class MonnifyPaymentProvider:
     def __init__(self, settings: MonnifySettings) -> None:
         self._client = MonnifyClient(settings)
-        self._airtime_product_codes: TTLCache[Network, str] = TTLCache(
-            len(Network), AIRTIME_PRODUCT_TTL_SECONDS
+        self._airtime_plans: TTLCache[Network, Plan] = TTLCache(
+            len(Network), AIRTIME_PLAN_TTL_SECONDS
         )
 
     def lookup_account(self, bank_code: str, account_number: str) -> str:
@@ -45,6 +47,12 @@ class MonnifyPaymentProvider:
             return catalogue.list_biller_plans(self._client, seller)
         return catalogue.list_data_plans(self._client, seller)
 
+    def get_airtime_plan(self, network: Network) -> Plan:
+        plan = self._airtime_plans.get(network)
+        if plan is None:
+            plan = self._airtime_plans[network] = catalogue.get_airtime_plan(self._client, network)
+        return plan
+
     def validate_customer(self, plan_code: str, customer_ref: str) -> BillCustomer:
         return vends.validate_customer(self._client, plan_code, customer_ref)
 
@@ -53,7 +61,7 @@ class MonnifyPaymentProvider:
 
     def top_up(self, order: TopUpOrder) -> ProviderResult:
         try:
-            product_code = order.plan_code or self._get_airtime_product_code(order.network)
+            product_code = order.plan_code or self.get_airtime_plan(order.network).code
         except ProviderUnavailableError as error:
             return create_unsent_result(order.transaction_id, error)
         national_phone = "0" + order.phone.removeprefix("+234")
@@ -78,14 +86,5 @@ class MonnifyPaymentProvider:
     def list_banks(self) -> dict[str, str]:
         return accounts.list_banks(self._client)
 
-    def supports_airtime(self, network: Network) -> bool:
-        return catalogue.find_airtime_product_code(self._client, network) is not None
-
-    def _get_airtime_product_code(self, network: Network) -> str:
-        if cached_code := self._airtime_product_codes.get(network):
-            return cached_code
-        product_code = catalogue.find_airtime_product_code(self._client, network)
-        if product_code is None:
-            raise ProviderUnavailableError(f"Monnify lists no airtime product for {network}")
-        self._airtime_product_codes[network] = product_code
-        return product_code
+    def search_payouts(self, start: datetime, end: datetime) -> list[ProviderPayout]:
+        return payout_search.search_payouts(self._client, start, end)

@@ -20,6 +20,9 @@ class _Payload(MonnifyModel):
     reference: UUID | None = Field(
         default=None, validation_alias=AliasPath("eventData", "reference")
     )
+    session_id: str | None = Field(
+        default=None, validation_alias=AliasPath("eventData", "sessionId")
+    )
 
 
 def parse_webhook(secret_key: SecretStr, body: bytes, headers: Mapping[str, str]) -> WebhookEvent:
@@ -35,5 +38,5 @@ def parse_webhook(secret_key: SecretStr, body: bytes, headers: Mapping[str, str]
     if payload.event_type == LOW_BALANCE_EVENT_TYPE:
         return WebhookEvent(alert=create_condition_alert(ProviderCondition.LOW_BALANCE))
     if payload.event_type in PAYOUT_EVENT_TYPES:
-        return WebhookEvent(transaction_id=payload.reference)
+        return WebhookEvent(payload.reference, payload.session_id or None)
     return WebhookEvent()

@@ -40,6 +40,11 @@ def test_invalid_account_is_not_found(provider, monnify_api, http_status, code):
     "response",
     [
         pytest.param({"json": build_error("99", "Bank not available")}, id="bank outage"),
+        pytest.param(
+            {"status": 404, "json": build_error("99", "Account number could not be validated")},
+            id="bank gives no answer",
+        ),
+        pytest.param({"status": 400, "json": build_error("99")}, id="unknown message"),
         pytest.param({"status": 403, "json": build_error("99")}, id="feature not activated"),
         pytest.param({"status": 404, "body": "<h1>Not Found</h1>"}, id="404 without envelope"),
         pytest.param({"status": 500, "json": build_error("99")}, id="server error"),

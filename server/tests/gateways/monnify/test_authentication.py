@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from dev.fakes.monnify_responses import build_error, build_login, build_success
-from kaadi.gateways.payment_provider import ProviderAccessDeniedError
+from kaadi.gateways.payment_provider import ProviderUnavailableError
 from tests.helpers.monnify_account import BANKS_URL, LOGIN_URL
 
 
@@ -45,7 +45,7 @@ def test_rejected_token_is_replaced(provider, monnify_api):
 def test_rejected_token_is_replaced_only_once(provider, monnify_api):
     banks_route = monnify_api.get(BANKS_URL, status=401, json={"error": "invalid_token"})
 
-    with pytest.raises(ProviderAccessDeniedError):
+    with pytest.raises(ProviderUnavailableError):
         provider.list_banks()
 
     assert banks_route.call_count == 2
@@ -54,5 +54,7 @@ def test_rejected_token_is_replaced_only_once(provider, monnify_api):
 def test_wrong_credentials_raise_access_denied(provider, monnify_api):
     monnify_api.replace("POST", LOGIN_URL, status=401, json=build_error("99"))
 
-    with pytest.raises(ProviderAccessDeniedError, match="HTTP 401"):
+    with pytest.raises(ProviderUnavailableError, match="HTTP 401") as raised:
         provider.list_banks()
+
+    assert raised.value.alert.cause.startswith("provider_access_denied:")

@@ -227,3 +227,30 @@ def test_record_of_another_payment_is_left_for_review(provider, monnify_api, fie
 
     assert result.outcome == "pending"
     assert result.alert.cause == f"provider_response_needs_review:{TRANSACTION_ID}"
+
+
+@pytest.mark.parametrize("field_name", ["totalFee", "fee"])
+def test_fee_is_read_from_either_field(provider, monnify_api, field_name):
+    monnify_api.post(PAYOUT_URL, json=build_payout("SUCCESS", **{field_name: 10.75}))
+
+    assert provider.payout(ORDER).fee_kobo == 1_075
+
+
+def test_session_id_keeps_its_leading_zero(provider, monnify_api):
+    monnify_api.post(PAYOUT_URL, json=build_payout("SUCCESS", sessionId="090405270108"))
+
+    assert provider.payout(ORDER).session_id == "090405270108"
+
+
+def test_payout_fails_unsent_when_the_login_after_a_rejected_token_fails(provider, monnify_api):
+    monnify_api.post(LOGIN_URL, status=503)
+    monnify_api.post(PAYOUT_URL, status=401, json={"error": "invalid_token"})
+
+    assert provider.payout(ORDER).outcome == "failed"
+
+
+def test_processing_error_that_mentions_a_timeout_stays_pending(provider, monnify_api):
+    monnify_api.post(PAYOUT_URL, status=400, json=build_error("D01", "Destination bank timeout"))
+    monnify_api.get(PAYOUT_STATUS_URL, status=404, json=build_error("D02"))
+
+    assert provider.payout(ORDER).outcome == "pending"

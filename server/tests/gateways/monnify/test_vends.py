@@ -30,6 +30,8 @@ BILL = BillOrder(TRANSACTION_ID, 100_000, "product-ikedc-pre", "45012345678")
 AIRTIME = TopUpOrder(TRANSACTION_ID, 100_000, Network.MTN, "+2348031234567", plan_code=None)
 QUERY = StatusQuery(TRANSACTION_ID, PaymentKind.BILL, 100_000, provider_ref=None)
 NOT_FOUND = build_error("99", "Transaction not found for the given reference")
+TOP_UP = build_product("13", "AIRTIME", name="MTN Mobile Top up")
+VOICE_BUNDLE = build_product("245", "AIRTIME", name="Xtratalk 300")
 TOKEN = "01234567890123456789"
 
 
@@ -93,7 +95,7 @@ def test_data_sends_the_plan_code_and_national_number(provider, monnify_api):
 
 
 def test_airtime_product_is_read_from_the_catalogue_once(provider, monnify_api):
-    products = [build_product("1811", "DATA_BUNDLE", price=500), build_product("13", "AIRTIME")]
+    products = [build_product("1811", "DATA_BUNDLE", price=500), TOP_UP]
     products_route = monnify_api.get(PRODUCTS_URL, json=build_page(products))
     route = monnify_api.post(VEND_URL, json=build_vend("SUCCESS"))
 
@@ -104,8 +106,22 @@ def test_airtime_product_is_read_from_the_catalogue_once(provider, monnify_api):
     assert products_route.call_count == 1
 
 
-def test_airtime_fails_unsent_without_a_product(provider, monnify_api):
-    monnify_api.get(PRODUCTS_URL, json=build_page([]))
+def test_airtime_orders_the_top_up_listed_after_a_voice_bundle(provider, monnify_api):
+    monnify_api.get(PRODUCTS_URL, json=build_page([VOICE_BUNDLE, TOP_UP]))
+    route = monnify_api.post(VEND_URL, json=build_vend("SUCCESS"))
+
+    provider.top_up(AIRTIME)
+
+    assert json.loads(route.calls[0].request.body)["productCode"] == "13"
+
+
+@pytest.mark.parametrize(
+    "products",
+    [[], [VOICE_BUNDLE], [TOP_UP, build_product("99", "AIRTIME", name="MTN Awuf Top-up")]],
+    ids=["no product", "only a bundle", "two top-ups"],
+)
+def test_airtime_fails_unsent_without_a_single_top_up(provider, monnify_api, products):
+    monnify_api.get(PRODUCTS_URL, json=build_page(products))
     route = monnify_api.post(VEND_URL, json=build_vend("SUCCESS"))
 
     assert provider.top_up(AIRTIME).outcome == "failed"
@@ -239,3 +255,27 @@ def test_refused_status_query_has_no_outcome(provider, monnify_api):
 
     with pytest.raises(ProviderUnavailableError):
         provider.get_payment_status(QUERY)
+
+
+@pytest.mark.parametrize("vend_status", ["IN_PROGRESS", "PENDING", "PROCESSING"])
+def test_ordinary_pending_status_raises_no_alert(provider, monnify_api, vend_status):
+    monnify_api.post(VEND_URL, json=build_vend(vend_status))
+
+    result = provider.pay_bill(BILL)
+
+    assert (result.outcome, result.alert) == ("pending", None)
+
+
+def test_fee_and_commission_are_rounded_to_kobo(provider, monnify_api):
+    monnify_api.post(VEND_URL, json=build_vend("SUCCESS", payableAmount=1010.75, commission=12.346))
+
+    result = provider.pay_bill(BILL)
+
+    assert (result.fee_kobo, result.commission_kobo) == (1_075, 1_235)
+
+
+@pytest.mark.parametrize("unit", ["14.2", 14.2])
+def test_electricity_units_are_text(provider, monnify_api, unit):
+    monnify_api.post(VEND_URL, json=build_vend("SUCCESS", metaData={"unit": unit}))
+
+    assert provider.pay_bill(BILL).units == "14.2"
