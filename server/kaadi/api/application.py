@@ -15,6 +15,8 @@ from kaadi.api.error_responses import (
 )
 
 MAX_BODY_BYTES = 64 * 1024
+# Werkzeug keeps up to 500 KB of each part of an upload in memory.
+MAX_FORM_PARTS = 4
 
 
 class StrictJsonProvider(DefaultJSONProvider):
@@ -41,6 +43,7 @@ class ApiApplication(OpenAPI):
         )
         self.openapi_version = "3.1.0"
         self.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+        self.config["MAX_FORM_PARTS"] = MAX_FORM_PARTS
         register_error_handlers(self)
 
     def make_response(self, rv: ResponseReturnValue | BaseModel) -> Response:

@@ -34,7 +34,9 @@ _PHOTO_RESPONSE = describe_file_response(PHOTO_CONTENT_TYPE)
 
 @support_blueprint.before_request
 def raise_upload_size_limit() -> None:
-    if request.endpoint == f"{support_blueprint.name}.{send_support_photo.__name__}":
+    is_photo_route = request.endpoint == f"{support_blueprint.name}.{send_support_photo.__name__}"
+    # A body of any other type is read into memory whole.
+    if is_photo_route and request.mimetype == "multipart/form-data":
         request.max_content_length = MAX_PHOTO_BYTES + MAX_BODY_BYTES
 
 
