@@ -8,6 +8,7 @@ from kaadi.api.rate_limits import register_rate_limits
 from kaadi.auth.access import enforce_access_rule
 from kaadi.blueprints import register_blueprints
 from kaadi.cli.registry import register_commands
+from kaadi.clock import MAX_CLOCK_SKEW
 from kaadi.db.database import create_database_pools, parse_database_url
 from kaadi.gateways import Gateways
 from kaadi.realtime.server import create_socketio
@@ -22,6 +23,7 @@ def create_app(
 ) -> ApiApplication:
     app = ApiApplication()
     app.config["JWT_SECRET_KEY"] = Key.load(settings.jwt_secret_key.get_secret_value(), "HS256")
+    app.config["JWT_DECODE_LEEWAY"] = MAX_CLOCK_SKEW * 2
     JWTManager(app)
 
     # Deployments that share a Redis server but not a database must not share its keys or channels.

@@ -1,9 +1,11 @@
 """The current time, and calendar days in Africa/Lagos."""
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 LAGOS = ZoneInfo("Africa/Lagos")
+# Between a host and PostgreSQL, so two hosts can differ by twice as much.
+MAX_CLOCK_SKEW = timedelta(seconds=30)
 
 
 def get_current_time() -> datetime:
