@@ -5,7 +5,8 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Connection, update
 
-from kaadi.auth.accounts import create_account, find_account_by_phone, lock_account, update_user
+from kaadi.accounts.locking import find_account_by_phone, lock_account
+from kaadi.accounts.records import create_account, update_user
 from kaadi.auth.random_digits import generate_digits
 from kaadi.auth.sessions import issue_access_token, rotate_auth_id
 from kaadi.auth.transaction_pin import store_transaction_pin

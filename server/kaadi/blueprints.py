@@ -1,8 +1,9 @@
 """Every route of the API."""
 
+from kaadi.accounts.routes import account_blueprint
 from kaadi.agents.routes import agents_blueprint
 from kaadi.api.application import ApiApplication
-from kaadi.auth.routes import account_blueprint, sign_in_blueprint
+from kaadi.auth.routes import sign_in_blueprint
 from kaadi.beneficiaries.routes import beneficiaries_blueprint
 from kaadi.cards.routes import cards_blueprint
 from kaadi.health import health_blueprint

@@ -1,4 +1,7 @@
-"""The Celery app. A scheduled job repeats the work of each task, so a lost task only delays it."""
+"""The Celery app. A scheduled job repeats the work of each task, so a lost task only delays it.
+
+Each task declares its `name`, which queued messages store, so moving a task does not rename it.
+"""
 
 from typing import Any
 

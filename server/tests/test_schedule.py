@@ -25,3 +25,20 @@ def test_job_is_scheduled(runtime, task_name, expected_schedule):
     schedules = [entry["schedule"] for entry in entries if entry["task"] == task_name]
 
     assert schedules == [expected_schedule]
+
+
+@pytest.mark.parametrize(
+    "task_name",
+    [
+        "kaadi.alerts.delivery.send_operator_alerts",
+        "kaadi.payments.late_reversals.requery_next_payouts",
+        "kaadi.payments.late_reversals.requery_recent_payouts",
+        "kaadi.payments.monitoring.check_ledger",
+        "kaadi.payments.monitoring.check_provider_balance",
+        "kaadi.payments.requery.requery_pending_transactions",
+        "kaadi.payments.requery.run_requery",
+        "kaadi.support.emails.email_support_messages",
+    ],
+)
+def test_task_queued_by_release_1_0_0_is_registered(runtime, task_name):
+    assert task_name in runtime.celery.tasks

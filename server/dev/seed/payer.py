@@ -6,19 +6,21 @@ from uuid import uuid4
 
 from dev.factories import Login
 from dev.seed.inventory import Inventory
-from kaadi.payments import operations
+from kaadi.api.models import WriteRequest
+from kaadi.db.models.transactions import TransactionType
 from kaadi.payments.funding import fund_wallet
+from kaadi.payments.pipeline import execute_payment
 from kaadi.payments.schemas import (
     AirtimeRequest,
     BillRequest,
     DataRequest,
     DepositRequest,
-    PaymentRequest,
     RedeemRequest,
     TransferRequest,
 )
+from kaadi.payments.wallet_transfers import transfer_to_wallet
 
-Request = TypeVar("Request", bound=PaymentRequest)
+Request = TypeVar("Request", bound=WriteRequest)
 RecipientFields = dict[str, str]
 
 
@@ -37,27 +39,30 @@ class Payer:
         request = self._build_request(
             DepositRequest, card_pin=card_pin, narration=narration, **account
         )
-        operations.deposit_card(self.user.id, request)
+        execute_payment(self.user.id, request, TransactionType.CARD_DEPOSIT)
 
     def send_money(self, amount_kobo: int, recipient: RecipientFields, narration: str) -> None:
         request = self._build_request(
             TransferRequest, amount_kobo=amount_kobo, recipient=recipient, narration=narration
         )
-        operations.transfer_money(self.user.id, request)
+        if request.recipient.kind == "wallet":
+            transfer_to_wallet(self.user.id, request.recipient.phone, request)
+        else:
+            execute_payment(self.user.id, request, TransactionType.TRANSFER_BANK)
 
     def buy_airtime(self, amount_kobo: int, phone: RecipientFields) -> None:
         request = self._build_request(AirtimeRequest, amount_kobo=amount_kobo, **phone)
-        operations.buy_airtime(self.user.id, request)
+        execute_payment(self.user.id, request, TransactionType.AIRTIME)
 
     def buy_data(self, amount_kobo: int, phone: RecipientFields, plan_code: str) -> None:
         request = self._build_request(
             DataRequest, amount_kobo=amount_kobo, plan_code=plan_code, **phone
         )
-        operations.buy_data(self.user.id, request)
+        execute_payment(self.user.id, request, TransactionType.DATA)
 
     def pay_bill(self, amount_kobo: int, account: RecipientFields) -> None:
         request = self._build_request(BillRequest, amount_kobo=amount_kobo, **account)
-        operations.pay_bill(self.user.id, request)
+        execute_payment(self.user.id, request, TransactionType.BILL)
 
     def _build_request(self, request_class: type[Request], /, **fields: object) -> Request:
         return request_class.model_validate(

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from kaadi.auth.accounts import Account, check_not_frozen
+from kaadi.accounts.freezing import check_not_frozen
+from kaadi.accounts.locking import Account
 from kaadi.db.models.users import Role
 from kaadi.errors import ApiError, ErrorCode
 

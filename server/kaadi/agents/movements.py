@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import CTE, Connection, Select, insert, select, update
 
+from kaadi.accounts.locking import Account, lock_accounts
 from kaadi.agents.membership import check_active_role, get_group_member
 from kaadi.agents.movement_history import read_movement_by_reference
 from kaadi.agents.schemas import (
@@ -20,8 +21,6 @@ from kaadi.agents.serial_ranges import (
     list_bounds,
 )
 from kaadi.agents.stock import match_agent_stock, match_unallocated_stock
-from kaadi.auth.accounts import Account, lock_accounts
-from kaadi.auth.references import claim_reference
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time
 from kaadi.db.models.agents import MovementKind, StockMovement
@@ -29,6 +28,7 @@ from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.idempotency import claim_reference
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction
 

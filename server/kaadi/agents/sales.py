@@ -6,11 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import Connection, insert, select, update
 
+from kaadi.accounts.locking import Account, lock_account
 from kaadi.agents.daily_sales import increment_daily_sales
 from kaadi.agents.membership import check_active_role
 from kaadi.agents.schemas import SaleRequest, SellableCardResponse
-from kaadi.auth.accounts import Account, lock_account
-from kaadi.auth.references import claim_reference
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.cards import CardStatus, ScratchCard
@@ -18,6 +17,7 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus, Transac
 from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import Direction
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.idempotency import claim_reference
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import CardCounterparty

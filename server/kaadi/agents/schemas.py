@@ -23,6 +23,8 @@ class SerialPath(ApiModel):
 
 
 class SaleRequest(WriteRequest):
+    operation = "SaleRequest"
+
     serial: Serial
 
 
@@ -114,10 +116,12 @@ class MovementRequest(WriteRequest, StockSelection):
 
 
 class AllocationRequest(MovementRequest):
+    operation = "AllocationRequest"
     kind = MovementKind.ALLOCATION
 
 
 class RecallRequest(MovementRequest):
+    operation = "RecallRequest"
     kind = MovementKind.RECALL
 
 

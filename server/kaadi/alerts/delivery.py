@@ -15,7 +15,7 @@ logger = structlog.get_logger()
 DELIVERY_INTERVAL_SECONDS = 30
 
 
-@shared_task
+@shared_task(name="kaadi.alerts.delivery.send_operator_alerts")
 def send_operator_alerts() -> None:
     """Email every unsent alert. After a mail failure, the next scheduled run continues."""
     try:

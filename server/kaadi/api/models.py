@@ -1,10 +1,10 @@
 """Base classes of request and response models."""
 
 from functools import cache
-from typing import Any
+from typing import Any, ClassVar
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 
@@ -23,7 +23,19 @@ class ApiModel(BaseModel):
 class WriteRequest(ApiModel):
     """A request that takes effect at most once per `reference`."""
 
+    # Each request model sets its own. Stored fingerprints depend on it, so it never changes.
+    operation: ClassVar[str]
+
     reference: UUID
+
+
+class ExpiringWriteRequest(WriteRequest):
+    """A write whose client must learn, by a known time, that it can no longer take effect."""
+
+    # Excluded from the fingerprint, because a retry carries a later time.
+    expires_at: AwareDatetime | None = Field(
+        default=None, exclude=True, description="The request is refused after this time."
+    )
 
 
 class QueryModel(ApiModel):

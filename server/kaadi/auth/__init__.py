@@ -1,1 +1,1 @@
-"""Sign-in, access rules, the transaction PIN and request references."""
+"""Sign-in, sessions, access rules and PIN checks."""

@@ -8,8 +8,7 @@ import structlog
 from sqlalchemy import Connection, RowMapping, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from kaadi.auth.accounts import create_account
-from kaadi.auth.hashing import HashPurpose, hash_secret, matches_hash
+from kaadi.accounts.records import create_account
 from kaadi.auth.lockouts import check_not_locked
 from kaadi.auth.random_digits import generate_digits
 from kaadi.auth.sessions import SessionUser, read_session_user, rotate_auth_id
@@ -17,6 +16,7 @@ from kaadi.clock import get_current_time
 from kaadi.db.models.users import OtpChallenge, User
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.sms_sender import SmsNotSentError
+from kaadi.hashing import HashPurpose, hash_secret, matches_hash
 from kaadi.runtime import begin_transaction, get_runtime
 
 logger = structlog.get_logger()

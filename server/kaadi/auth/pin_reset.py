@@ -5,15 +5,15 @@ from uuid import UUID
 
 from sqlalchemy import Connection, delete, insert, update
 
-from kaadi.auth.accounts import lock_account
-from kaadi.auth.hashing import HashPurpose, hash_secret, matches_hash
+from kaadi.accounts.locking import lock_account
+from kaadi.accounts.schemas import PinResetRequest
 from kaadi.auth.random_digits import generate_digits
-from kaadi.auth.references import claim_reference, commit_failure_count
-from kaadi.auth.schemas import PinResetRequest
 from kaadi.auth.transaction_pin import store_transaction_pin
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import PinResetCode
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.hashing import HashPurpose, hash_secret, matches_hash
+from kaadi.idempotency import claim_reference, commit_failure_count
 from kaadi.runtime import begin_transaction
 
 RESET_CODE_LENGTH = 6

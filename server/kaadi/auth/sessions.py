@@ -9,7 +9,7 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import Connection, bindparam, select
 
-from kaadi.auth.accounts import update_user
+from kaadi.accounts.records import update_user
 from kaadi.db.models.users import Role, User
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import open_connection

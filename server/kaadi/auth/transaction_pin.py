@@ -8,13 +8,15 @@ from uuid import UUID
 
 from sqlalchemy import Connection
 
-from kaadi.auth.accounts import Account, check_not_frozen, set_wallet_status, update_user
-from kaadi.auth.hashing import HashPurpose, hash_secret, matches_hash
+from kaadi.accounts.freezing import check_not_frozen, set_wallet_status
+from kaadi.accounts.locking import Account
+from kaadi.accounts.records import update_user
 from kaadi.auth.lockouts import check_not_locked
-from kaadi.auth.references import commit_failure_count
 from kaadi.clock import get_current_time
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.hashing import HashPurpose, hash_secret, matches_hash
+from kaadi.idempotency import commit_failure_count
 
 FAILURES_PER_LOCK = 3
 FAILURES_TO_FREEZE = 15

@@ -5,7 +5,9 @@ from uuid import UUID
 from sqlalchemy import Connection, func, select
 from sqlalchemy.exc import IntegrityError
 
-from kaadi.auth.accounts import Account, lock_accounts, set_wallet_status, update_user
+from kaadi.accounts.freezing import set_wallet_status
+from kaadi.accounts.locking import Account, lock_accounts
+from kaadi.accounts.records import update_user
 from kaadi.auth.sessions import rotate_auth_id
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.roles import check_no_stock_or_agents

@@ -2,7 +2,7 @@
 
 from sqlalchemy import Connection
 
-from kaadi.auth.accounts import Account, find_account_by_phone, lock_accounts
+from kaadi.accounts.locking import Account, find_account_by_phone, lock_accounts
 from kaadi.backoffice.errors import CommandError
 
 

@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from sqlalchemy import ColumnElement, Connection, func, select, update
 
-from kaadi.auth.accounts import Account
+from kaadi.accounts.locking import Account
 from kaadi.backoffice.account_lookup import check_profile_complete
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.redemption import Card, find_card_by_serial

@@ -2,9 +2,10 @@
 
 from sqlalchemy import Connection, func, select
 
+from kaadi.accounts.locking import Account
+from kaadi.accounts.records import update_user
 from kaadi.agents.group import count_agents
 from kaadi.agents.stock import match_own_stock
-from kaadi.auth.accounts import Account, update_user
 from kaadi.backoffice.account_lookup import (
     check_profile_complete,
     lock_account_by_phone,

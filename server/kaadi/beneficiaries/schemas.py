@@ -18,11 +18,13 @@ class BeneficiaryQuery(PageQuery):
 
 
 class BeneficiaryRenameRequest(WriteRequest):
+    operation = "BeneficiaryRenameRequest"
+
     label: Annotated[str, StringConstraints(min_length=1, max_length=40), SINGLE_LINE_TEXT]
 
 
 class BeneficiaryRemovalQuery(WriteRequest, QueryModel):
-    pass
+    operation = "BeneficiaryRemovalQuery"
 
 
 class BeneficiaryResponse(ApiModel):

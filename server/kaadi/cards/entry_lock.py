@@ -6,12 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import Connection, select
 
-from kaadi.auth.accounts import Account, update_user
+from kaadi.accounts.locking import Account
+from kaadi.accounts.records import update_user
 from kaadi.auth.lockouts import check_not_locked
-from kaadi.auth.references import commit_failure_count
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import User
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.idempotency import commit_failure_count
 
 MAX_FAILURES = 5
 FAILURE_WINDOW = timedelta(hours=1)

@@ -3,7 +3,7 @@
 from itertools import product
 from string import digits
 
-from kaadi.auth.hashing import HashPurpose, hash_secret
+from kaadi.hashing import HashPurpose, hash_secret
 
 CARD_PIN_LENGTH = 16
 UNREADABLE_DIGIT = "?"

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Connection, select, update
 
-from kaadi.auth.accounts import Account, lock_account
+from kaadi.accounts.locking import Account, lock_account
 from kaadi.cards.entry_lock import check_card_entry_allowed, reject_card_pin
 from kaadi.cards.pins import hash_card_pin, list_candidate_pins
 from kaadi.cards.serials import check_serial

@@ -6,8 +6,8 @@ from uuid import UUID
 import click
 from sqlalchemy import select
 
+from kaadi.accounts.locking import Account
 from kaadi.agents.group import count_agents
-from kaadi.auth.accounts import Account
 from kaadi.auth.pin_reset import MAX_RESET_ATTEMPTS, RESET_CODE_LIFETIME, issue_pin_reset_code
 from kaadi.backoffice.account_changes import (
     change_phone,

@@ -1,7 +1,7 @@
 """The response of GET /home."""
 
+from kaadi.accounts.schemas import UserResponse
 from kaadi.api.models import ApiModel
-from kaadi.auth.schemas import UserResponse
 from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.schemas import WalletResponse
 

@@ -2,13 +2,13 @@
 
 from sqlalchemy import bindparam
 
-from kaadi.auth.schemas import UserResponse
+from kaadi.accounts.schemas import UserResponse
 from kaadi.auth.sessions import SessionUser
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.home.schemas import HomeResponse
 from kaadi.runtime import open_connection
 from kaadi.support.read_receipts import count_unread_replies
-from kaadi.transactions.newest import select_newest_transactions
+from kaadi.transactions.history_query import select_newest_transactions
 from kaadi.transactions.records import build_transaction_response
 from kaadi.transactions.scopes import WALLET_TYPES
 from kaadi.wallets.balances import read_wallet

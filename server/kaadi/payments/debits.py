@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Connection
 
-from kaadi.auth.accounts import Account
+from kaadi.accounts.locking import Account
 from kaadi.auth.transaction_pin import (
     check_outflow_allowed,
     commit_pin_check_on_refusal,

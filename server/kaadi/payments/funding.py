@@ -4,24 +4,25 @@ from uuid import UUID
 
 from sqlalchemy import Connection
 
-from kaadi.auth.accounts import Account, lock_account
+from kaadi.accounts.locking import Account, lock_account
 from kaadi.auth.transaction_pin import commit_pin_check_on_refusal, verify_transaction_pin
 from kaadi.cards.redemption import Card, redeem_card, verify_card_pin, verify_partial_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
-from kaadi.payments.acceptance import claim_or_replay
+from kaadi.idempotency import claim_reference
 from kaadi.payments.schemas import CardRecoveryRequest, RedeemRequest
 from kaadi.runtime import begin_transaction
 from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import NewTransaction, Posting, emit_posting, post_transaction
+from kaadi.transactions.records import read_transaction_by_reference
 from kaadi.transactions.schemas import TransactionResponse
 
 
 def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> TransactionResponse:
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
-        if stored_transaction := claim_or_replay(connection, account, request):
-            return stored_transaction
+        if not claim_reference(connection, user_id, request):
+            return read_transaction_by_reference(connection, request.reference)
         verify_transaction_pin(connection, account, request.transaction_pin, request.reference)
         with commit_pin_check_on_refusal(connection, request.reference):
             card = _verify_card(connection, account, request)

@@ -27,12 +27,12 @@ PAYOUT_TYPES = [
 ]
 
 
-@shared_task
+@shared_task(name="kaadi.payments.late_reversals.requery_recent_payouts")
 def requery_recent_payouts() -> None:
     _enqueue_batch(get_current_time() - REVERSAL_WINDOW, UUID(int=0))
 
 
-@shared_task
+@shared_task(name="kaadi.payments.late_reversals.requery_next_payouts")
 def requery_next_payouts(last_completed_at: str, last_id: str) -> None:
     _enqueue_batch(datetime.fromisoformat(last_completed_at), UUID(last_id))
 

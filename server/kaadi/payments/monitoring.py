@@ -19,7 +19,7 @@ MAX_BALANCE_FAILURE_COUNT = 3
 BALANCE_RETRY_DELAY_SECONDS = 240
 
 
-@shared_task
+@shared_task(name="kaadi.payments.monitoring.check_provider_balance")
 def check_provider_balance(failure_count: int = 0) -> None:
     """Alert before the merchant account is empty, and if its balance cannot be read."""
     runtime = get_runtime()
@@ -38,7 +38,7 @@ def check_provider_balance(failure_count: int = 0) -> None:
         _commit_daily_alert(ProviderCondition.LOW_BALANCE, message)
 
 
-@shared_task
+@shared_task(name="kaadi.payments.monitoring.check_ledger")
 def check_ledger() -> None:
     try:
         problems = reconcile_ledger()

@@ -1,19 +1,26 @@
 """The steps of every payment that leaves Kaadi through the payment provider."""
 
-from collections.abc import Callable
 from uuid import UUID
 
 import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
-from kaadi.auth.accounts import lock_account
-from kaadi.auth.references import is_replay
+from kaadi.accounts.locking import lock_account
 from kaadi.db.models.transactions import TransactionType
-from kaadi.payments.acceptance import claim_or_replay
+from kaadi.idempotency import claim_reference, is_replay
+from kaadi.payments import recipients
 from kaadi.payments.debits import pay_from_wallet, pay_with_card
 from kaadi.payments.orders import send_order
 from kaadi.payments.requery import schedule_early_requery
-from kaadi.payments.schemas import DepositRequest, WalletPaymentRequest
+from kaadi.payments.schemas import (
+    AirtimeRequest,
+    BankRecipient,
+    BillRequest,
+    DataRequest,
+    DepositRequest,
+    TransferRequest,
+    WalletPaymentRequest,
+)
 from kaadi.payments.settlement import apply_provider_result
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import Recipient
@@ -25,25 +32,22 @@ logger = structlog.get_logger()
 
 
 def execute_payment(
-    user_id: UUID,
-    request: DepositRequest | WalletPaymentRequest,
-    transaction_type: TransactionType,
-    resolve_recipient: Callable[[], Recipient],
+    user_id: UUID, request: DepositRequest | WalletPaymentRequest, transaction_type: TransactionType
 ) -> TransactionResponse:
     """Debit the wallet or redeem the card, send the order once, and apply the provider's result.
 
-    No lock or database connection is held during `resolve_recipient` or the provider call. If the
+    No lock or database connection is held during the name lookup or the provider call. If the
     process exits after the commit, the transaction stays pending until the re-query job settles it.
     """
     with open_connection() as connection:
         if is_replay(connection, user_id, request):
             return read_transaction_by_reference(connection, request.reference)
-    recipient = resolve_recipient()
+    recipient = _resolve_recipient(request)
 
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
-        if stored_transaction := claim_or_replay(connection, account, request):
-            return stored_transaction
+        if not claim_reference(connection, user_id, request):
+            return read_transaction_by_reference(connection, request.reference)
         if isinstance(request, DepositRequest):
             posting = pay_with_card(connection, account, request, recipient)
         else:
@@ -53,6 +57,22 @@ def execute_payment(
     transaction = _send_and_settle(posting.transaction)
     schedule_early_requery(transaction)
     return transaction
+
+
+def _resolve_recipient(request: DepositRequest | WalletPaymentRequest) -> Recipient:
+    match request:
+        case DepositRequest():
+            return recipients.resolve_bank_recipient(request)
+        case TransferRequest(recipient=BankRecipient() as bank_account):
+            return recipients.resolve_bank_recipient(bank_account)
+        # Before AirtimeRequest, which it extends.
+        case DataRequest():
+            return recipients.resolve_data_recipient(request)
+        case AirtimeRequest():
+            return recipients.resolve_airtime_recipient(request)
+        case BillRequest():
+            return recipients.resolve_bill_recipient(request)
+    raise ValueError(f"operation {request.operation} has no recipient at the provider")
 
 
 def _send_and_settle(pending: TransactionResponse) -> TransactionResponse:

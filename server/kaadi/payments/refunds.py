@@ -2,7 +2,7 @@
 
 from sqlalchemy import Connection, select
 
-from kaadi.auth.accounts import Account
+from kaadi.accounts.locking import Account
 from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.cards import ScratchCard
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType

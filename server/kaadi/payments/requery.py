@@ -78,14 +78,14 @@ def schedule_early_requery(transaction: TransactionResponse, attempt_index: int 
         )
 
 
-@shared_task
+@shared_task(name="kaadi.payments.requery.run_requery")
 def run_requery(transaction_id: str, early_attempt_index: int | None = None) -> None:
     transaction = requery_transaction(UUID(transaction_id))
     if early_attempt_index is not None:
         schedule_early_requery(transaction, early_attempt_index + 1)
 
 
-@shared_task
+@shared_task(name="kaadi.payments.requery.requery_pending_transactions")
 def requery_pending_transactions() -> None:
     """Enqueue one task per transaction, so that one failure does not stop the others."""
     for transaction_id in list_unresolved_ids(REQUERY_MIN_AGE):

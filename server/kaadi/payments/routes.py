@@ -2,8 +2,9 @@
 
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_any_role, get_current_user
-from kaadi.payments import operations
+from kaadi.db.models.transactions import TransactionType
 from kaadi.payments.funding import fund_wallet
+from kaadi.payments.pipeline import execute_payment
 from kaadi.payments.schemas import (
     AirtimeRequest,
     BillRequest,
@@ -13,6 +14,7 @@ from kaadi.payments.schemas import (
     RedeemRequest,
     TransferRequest,
 )
+from kaadi.payments.wallet_transfers import transfer_to_wallet
 from kaadi.transactions.schemas import TransactionResponse
 
 payments_blueprint = create_blueprint("payments")
@@ -36,32 +38,35 @@ def recover_card(body: CardRecoveryRequest) -> TransactionResponse:
 @allow_any_role
 def create_deposit(body: DepositRequest) -> TransactionResponse:
     """Pay the whole value of a scratch card to a bank account."""
-    return operations.deposit_card(get_current_user().id, body)
+    return execute_payment(get_current_user().id, body, TransactionType.CARD_DEPOSIT)
 
 
 @payments_blueprint.post("/transfers", responses={200: TransactionResponse})
 @allow_any_role
 def create_transfer(body: TransferRequest) -> TransactionResponse:
     """Send money to a wallet or a bank account."""
-    return operations.transfer_money(get_current_user().id, body)
+    user_id = get_current_user().id
+    if body.recipient.kind == "wallet":
+        return transfer_to_wallet(user_id, body.recipient.phone, body)
+    return execute_payment(user_id, body, TransactionType.TRANSFER_BANK)
 
 
 @payments_blueprint.post("/airtime", responses={200: TransactionResponse})
 @allow_any_role
 def buy_airtime(body: AirtimeRequest) -> TransactionResponse:
     """Buy airtime."""
-    return operations.buy_airtime(get_current_user().id, body)
+    return execute_payment(get_current_user().id, body, TransactionType.AIRTIME)
 
 
 @payments_blueprint.post("/data", responses={200: TransactionResponse})
 @allow_any_role
 def buy_data(body: DataRequest) -> TransactionResponse:
     """Buy a data bundle."""
-    return operations.buy_data(get_current_user().id, body)
+    return execute_payment(get_current_user().id, body, TransactionType.DATA)
 
 
 @payments_blueprint.post("/bills", responses={200: TransactionResponse})
 @allow_any_role
 def pay_bill(body: BillRequest) -> TransactionResponse:
     """Pay a TV, electricity or internet bill."""
-    return operations.pay_bill(get_current_user().id, body)
+    return execute_payment(get_current_user().id, body, TransactionType.BILL)

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from kaadi.api.fields import (
     SINGLE_LINE_TEXT,
@@ -11,7 +11,7 @@ from kaadi.api.fields import (
     Phone,
     TransactionPin,
 )
-from kaadi.api.models import ApiModel, WriteRequest
+from kaadi.api.models import ApiModel, ExpiringWriteRequest
 from kaadi.cards.schemas import CardPin, PartialCardPin, Serial
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import Network
@@ -38,26 +38,23 @@ OptionalNarration = Annotated[
 ]
 
 
-class PaymentRequest(WriteRequest):
-    # Excluded from the fingerprint, because a retry carries a later time.
-    expires_at: AwareDatetime | None = Field(
-        default=None, exclude=True, description="The request is refused after this time."
-    )
-
-
-class WalletPaymentRequest(PaymentRequest):
+class WalletPaymentRequest(ExpiringWriteRequest):
     """A payment that is funded from the wallet."""
 
     transaction_pin: TransactionPin
     amount_kobo: AmountKobo = Field(description="For a plan with a price, the price displayed.")
 
 
-class RedeemRequest(PaymentRequest):
+class RedeemRequest(ExpiringWriteRequest):
+    operation = "RedeemRequest"
+
     card_pin: CardPin
     transaction_pin: TransactionPin
 
 
-class CardRecoveryRequest(PaymentRequest):
+class CardRecoveryRequest(ExpiringWriteRequest):
+    operation = "CardRecoveryRequest"
+
     serial: Serial
     partial_card_pin: PartialCardPin
     transaction_pin: TransactionPin
@@ -74,7 +71,9 @@ class BillAccount(ApiModel):
     customer_ref: CustomerRef
 
 
-class DepositRequest(BankAccount, PaymentRequest):
+class DepositRequest(BankAccount, ExpiringWriteRequest):
+    operation = "DepositRequest"
+
     card_pin: CardPin
     narration: OptionalNarration = None
 
@@ -89,18 +88,24 @@ class BankRecipient(BankAccount):
 
 
 class TransferRequest(WalletPaymentRequest):
+    operation = "TransferRequest"
+
     recipient: WalletRecipient | BankRecipient = Field(discriminator="kind")
     narration: OptionalNarration = None
 
 
 class AirtimeRequest(WalletPaymentRequest):
+    operation = "AirtimeRequest"
+
     phone: Phone
     network: Network
 
 
 class DataRequest(AirtimeRequest):
+    operation = "DataRequest"
+
     plan_code: CatalogueCode
 
 
 class BillRequest(BillAccount, WalletPaymentRequest):
-    pass
+    operation = "BillRequest"

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import Connection, func, select
 
+from kaadi.accounts.locking import Account, lock_account
 from kaadi.alerts.recording import record_alert
-from kaadi.auth.accounts import Account, lock_account
-from kaadi.beneficiaries.saving import save_beneficiary
+from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult

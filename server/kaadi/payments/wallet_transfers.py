@@ -2,17 +2,18 @@
 
 from uuid import UUID, uuid4
 
-from kaadi.auth.accounts import Account, find_account_by_phone, lock_transfer_accounts
-from kaadi.beneficiaries.saving import save_beneficiary
+from kaadi.accounts.locking import Account, find_account_by_phone, lock_transfer_accounts
+from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction, WalletStatus
 from kaadi.errors import ApiError, ErrorCode
-from kaadi.payments.acceptance import claim_or_replay
+from kaadi.idempotency import claim_reference
 from kaadi.payments.debits import authorize_wallet_debit
 from kaadi.payments.schemas import TransferRequest
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import WalletCounterparty
 from kaadi.transactions.posting import NewTransaction, emit_posting, post_transactions
+from kaadi.transactions.records import read_transaction_by_reference
 from kaadi.transactions.schemas import TransactionResponse
 
 
@@ -21,8 +22,8 @@ def transfer_to_wallet(
 ) -> TransactionResponse:
     with begin_transaction() as connection:
         sender, recipient = lock_transfer_accounts(connection, sender_id, recipient_phone)
-        if stored_transaction := claim_or_replay(connection, sender, request):
-            return stored_transaction
+        if not claim_reference(connection, sender_id, request):
+            return read_transaction_by_reference(connection, request.reference)
         recipient = _require_recipient(sender_id, recipient)
         recipient_details = _build_counterparty(recipient)
 

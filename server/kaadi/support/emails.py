@@ -35,7 +35,7 @@ _LOCK_NEXT_MESSAGE = (
 )
 
 
-@shared_task
+@shared_task(name="kaadi.support.emails.email_support_messages")
 def email_support_messages() -> None:
     """Email every message not yet emailed. After a mail failure, the next run continues."""
     while _email_next_message():

@@ -5,10 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import Connection, bindparam, func, select, update
 
-from kaadi.auth.references import claim_reference
 from kaadi.clock import get_current_time
 from kaadi.db.models.support import SupportMessage
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.idempotency import claim_reference
 from kaadi.runtime import begin_transaction
 from kaadi.support.schemas import ReadReceiptRequest
 

@@ -20,6 +20,8 @@ Area = Annotated[str, StringConstraints(max_length=100), SINGLE_LINE_TEXT]
 
 
 class SupportMessageRequest(WriteRequest):
+    operation = "SupportMessageRequest"
+
     topic: SupportTopic
     body: MessageBody
     area: Area | None = None
@@ -27,6 +29,8 @@ class SupportMessageRequest(WriteRequest):
 
 
 class PhotoMessageRequest(SupportMessageRequest):
+    operation = "PhotoMessageRequest"
+
     body: PhotoCaption
 
 
@@ -36,6 +40,8 @@ class PhotoMessageForm(ApiModel):
 
 
 class ReadReceiptRequest(WriteRequest):
+    operation = "ReadReceiptRequest"
+
     last_message_id: UUID = Field(description="The newest message that the user has seen.")
 
 

@@ -8,10 +8,10 @@ from sqlalchemy import Connection, insert
 from werkzeug.datastructures import FileStorage
 from werkzeug.wsgi import FileWrapper
 
-from kaadi.auth.accounts import lock_account
-from kaadi.auth.references import claim_reference, is_replay
+from kaadi.accounts.locking import lock_account
 from kaadi.clock import get_current_time
 from kaadi.db.models.support import SupportMessage, SupportPhoto
+from kaadi.idempotency import claim_reference, is_replay
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.support.emails import email_support_messages
@@ -23,6 +23,8 @@ from kaadi.transactions.history import read_visible_transaction
 
 
 class _RequestWithPhotoDigest(PhotoMessageRequest):
+    operation = "_RequestWithPhotoDigest"
+
     photo_digest: str
 
 

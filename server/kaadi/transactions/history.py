@@ -6,14 +6,14 @@ from uuid import UUID
 
 from sqlalchemy import Executable, bindparam, tuple_
 
+from kaadi.accounts.locking import wait_for_account_writes
 from kaadi.api.pagination import TIME_CURSOR, build_page, decode_cursor
-from kaadi.auth.accounts import wait_for_account_writes
 from kaadi.auth.sessions import SessionUser
 from kaadi.clock import get_day_start
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import open_connection
-from kaadi.transactions.newest import select_newest_transactions
+from kaadi.transactions.history_query import select_newest_transactions
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.sale_search import build_sale_time_condition, select_matching_agent_ids
 from kaadi.transactions.schemas import TransactionPage, TransactionQuery, TransactionResponse

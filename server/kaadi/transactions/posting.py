@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Connection, Executable, RowMapping, insert, select
 
-from kaadi.auth.accounts import Account
+from kaadi.accounts.locking import Account
 from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.json_rows import encode_json_rows, select_json_rows
 from kaadi.db.models.transactions import (

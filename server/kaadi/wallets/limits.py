@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from kaadi.auth.accounts import Account
+from kaadi.accounts.locking import Account
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.transactions import TransactionType
 from kaadi.errors import ApiError, ErrorCode

@@ -3,7 +3,7 @@ from contextlib import suppress
 import pytest
 
 from dev.factories import create_agent, create_cards, create_customer, create_super_agent
-from kaadi.auth.accounts import create_account
+from kaadi.accounts.records import create_account
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.roles import move_agent
 from kaadi.db.models.cards import CardStatus

@@ -12,8 +12,8 @@ from schemathesis.specs.openapi.checks import (
 )
 from sqlalchemy import update
 
+from kaadi.accounts.records import update_user
 from kaadi.api.rate_limits import limiter
-from kaadi.auth.accounts import update_user
 from kaadi.db.models.users import OtpChallenge, Role
 from kaadi.runtime import begin_transaction
 from tests.contract.operations import OPERATIONS, SCHEMA, list_allowed_roles

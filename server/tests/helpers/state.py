@@ -2,7 +2,9 @@
 
 from sqlalchemy import select, text
 
-from kaadi.auth.accounts import lock_account, set_wallet_status, update_user
+from kaadi.accounts.freezing import set_wallet_status
+from kaadi.accounts.locking import lock_account
+from kaadi.accounts.records import update_user
 from kaadi.db.models.alerts import OperatorAlert
 from kaadi.db.models.base import Base
 from kaadi.db.models.transactions import Transaction

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from dev.factories import create_card, create_customer
-from kaadi.auth.accounts import lock_account
+from kaadi.accounts.locking import lock_account
 from kaadi.cards.redemption import verify_card_pin
 from kaadi.payments.funding import redeem_into_wallet
 from kaadi.runtime import begin_transaction

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.factories import create_customer
-from kaadi.auth.accounts import lock_account
+from kaadi.accounts.locking import lock_account
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.runtime import begin_transaction

@@ -55,7 +55,7 @@ class Transaction(Base):
         CheckConstraint("amount_kobo > 0", "amount_positive"),
         CheckConstraint("fee_kobo >= 0", "fee_not_negative"),
         CheckConstraint("(status = 'pending') = (completed_at IS NULL)", "completed_when_final"),
-        # One index per owner serves every filter: see kaadi.transactions.newest.
+        # One index per owner serves every filter: see kaadi.transactions.history_query.
         Index(
             "ix_transactions_history",
             "user_id",

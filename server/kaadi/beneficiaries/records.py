@@ -1,11 +1,11 @@
-"""Lists, renames and removes a user's beneficiaries."""
+"""Saves, lists, renames and removes a user's beneficiaries."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, Connection, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from kaadi.api.pagination import fetch_page
-from kaadi.auth.references import claim_reference
 from kaadi.beneficiaries.schemas import (
     BeneficiaryPage,
     BeneficiaryQuery,
@@ -13,9 +13,32 @@ from kaadi.beneficiaries.schemas import (
     BeneficiaryRenameRequest,
     BeneficiaryResponse,
 )
+from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Beneficiary
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.idempotency import claim_reference
 from kaadi.runtime import begin_transaction, open_connection
+from kaadi.transactions.counterparties import Counterparty
+
+_insert = insert(Beneficiary)
+_UPSERT_BENEFICIARY = _insert.inline().on_conflict_do_update(
+    index_elements=[Beneficiary.user_id, Beneficiary.kind, Beneficiary.recipient_key],
+    set_={"recipient": _insert.excluded.recipient, "last_used_at": _insert.excluded.last_used_at},
+)
+
+
+def save_beneficiary(connection: Connection, user_id: UUID, recipient: Counterparty) -> None:
+    """Insert the recipient or make it the most recent one. An existing label is kept."""
+    connection.execute(
+        _UPSERT_BENEFICIARY,
+        {
+            "user_id": user_id,
+            "kind": recipient.kind,
+            "recipient_key": _build_recipient_key(recipient),
+            "recipient": recipient.model_dump(mode="json"),
+            "last_used_at": get_current_time(),
+        },
+    )
 
 
 def list_beneficiaries(user_id: UUID, query: BeneficiaryQuery) -> BeneficiaryPage:
@@ -58,3 +81,14 @@ def _match_owned(user_id: UUID, beneficiary_id: UUID) -> ColumnElement[bool]:
 
 def _build_not_found_error(beneficiary_id: UUID) -> ApiError:
     return ApiError(ErrorCode.NOT_FOUND, f"Beneficiary {beneficiary_id} does not exist")
+
+
+def _build_recipient_key(recipient: Counterparty) -> str:
+    match recipient.kind:
+        case "bank":
+            return f"{recipient.bank_code}:{recipient.account_number}"
+        case "biller":
+            return f"{recipient.biller_code}:{recipient.customer_ref}"
+        case "wallet" | "phone":
+            return recipient.phone
+    raise ValueError(f"counterparty kind {recipient.kind!r} cannot be a beneficiary")

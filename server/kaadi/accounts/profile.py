@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from kaadi.auth.accounts import lock_account, update_user
-from kaadi.auth.references import claim_reference
-from kaadi.auth.schemas import PinChangeRequest, ProfileRequest
+from kaadi.accounts.locking import lock_account
+from kaadi.accounts.records import update_user
+from kaadi.accounts.schemas import PinChangeRequest, ProfileRequest
 from kaadi.auth.transaction_pin import store_transaction_pin, verify_transaction_pin
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.idempotency import claim_reference
 from kaadi.runtime import begin_transaction
 
 

@@ -1,15 +1,13 @@
-"""An account is a user and their wallet. Every change to either starts by locking both."""
+"""Reads and locks accounts. Every change to a user or their wallet starts by locking both."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, insert, or_, select, update
+from sqlalchemy import Connection, bindparam, or_, select
 
-from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
-from kaadi.errors import ApiError, ErrorCode
 
 
 @dataclass(frozen=True)
@@ -60,18 +58,6 @@ _LOCK_BY_ID_OR_PHONE = _LOCK_ACCOUNTS.where(
 )
 
 
-def create_account(connection: Connection, phone: str) -> UUID:
-    """Insert a customer with no profile and an empty wallet, and return the user ID."""
-    now = get_current_time()
-    user_id = connection.execute(
-        insert(User).values(phone=phone, created_at=now).returning(User.id)
-    ).scalar_one()
-    connection.execute(
-        insert(Wallet).values(user_id=user_id, outflow_date=to_lagos_date(now), updated_at=now)
-    )
-    return user_id
-
-
 def find_account_by_phone(connection: Connection, phone: str) -> Account | None:
     """Read an account without locking it."""
     row = connection.execute(_SELECT_ACCOUNTS.where(User.phone == phone)).first()
@@ -105,20 +91,3 @@ def wait_for_account_writes(connection: Connection, user_id: UUID) -> None:
     connection.execute(
         select(Wallet.id).where(Wallet.user_id == user_id).with_for_update(read=True)
     )
-
-
-def check_not_frozen(account: Account) -> None:
-    if account.wallet_status is WalletStatus.FROZEN:
-        raise ApiError(ErrorCode.WALLET_FROZEN, "The wallet is frozen; contact support")
-
-
-def set_wallet_status(connection: Connection, account: Account, status: WalletStatus) -> None:
-    connection.execute(
-        update(Wallet)
-        .where(Wallet.id == account.wallet_id)
-        .values(status=status, version=Wallet.version + 1, updated_at=get_current_time())
-    )
-
-
-def update_user(connection: Connection, user_id: UUID, **column_values: object) -> None:
-    connection.execute(update(User).where(User.id == user_id).values(**column_values))

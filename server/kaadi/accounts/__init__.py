@@ -1,0 +1,1 @@
+"""An account is a user and their wallet: locking, freezing, the profile and closure."""

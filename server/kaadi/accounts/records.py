@@ -1,0 +1,25 @@
+"""Inserts accounts and updates their user rows."""
+
+from uuid import UUID
+
+from sqlalchemy import Connection, insert, update
+
+from kaadi.clock import get_current_time, to_lagos_date
+from kaadi.db.models.users import User
+from kaadi.db.models.wallets import Wallet
+
+
+def create_account(connection: Connection, phone: str) -> UUID:
+    """Insert a customer with no profile and an empty wallet, and return the user ID."""
+    now = get_current_time()
+    user_id = connection.execute(
+        insert(User).values(phone=phone, created_at=now).returning(User.id)
+    ).scalar_one()
+    connection.execute(
+        insert(Wallet).values(user_id=user_id, outflow_date=to_lagos_date(now), updated_at=now)
+    )
+    return user_id
+
+
+def update_user(connection: Connection, user_id: UUID, **column_values: object) -> None:
+    connection.execute(update(User).where(User.id == user_id).values(**column_values))
