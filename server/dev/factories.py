@@ -3,14 +3,16 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, update
+from sqlalchemy import Connection, select, update
 
 from kaadi.accounts.locking import find_account_by_phone, lock_account
 from kaadi.accounts.records import create_account, update_user
+from kaadi.agents.stock import match_agent_stock
 from kaadi.auth.random_digits import generate_digits
 from kaadi.auth.sessions import issue_access_token, rotate_auth_id
 from kaadi.auth.transaction_pin import store_transaction_pin
 from kaadi.cards.issuing import BatchOrder, PrintedCard, issue_batch
+from kaadi.cards.pins import hash_card_pin
 from kaadi.cards.redemption import verify_card_pin
 from kaadi.clock import get_current_time
 from kaadi.db.models.cards import CardStatus, ScratchCard
@@ -91,6 +93,25 @@ def create_cards(
 
 def create_card(value_kobo: int = 100_000, status: CardStatus = CardStatus.SOLD) -> PrintedCard:
     return create_cards(value_kobo, 1, status)[0]
+
+
+def reset_stock_pins(agent_id: UUID) -> list[PrintedCard]:
+    """Give each unsold card a PIN derived from its serial, because a stored PIN cannot be read."""
+    statement = select(ScratchCard.serial, ScratchCard.value_kobo).where(
+        match_agent_stock(agent_id)
+    )
+    with begin_transaction() as connection:
+        cards = [
+            PrintedCard(serial, TRANSACTION_PIN + serial, value_kobo)
+            for serial, value_kobo in connection.execute(statement.order_by(ScratchCard.serial))
+        ]
+        for card in cards:
+            connection.execute(
+                update(ScratchCard)
+                .where(ScratchCard.serial == card.serial)
+                .values(pin_hash=hash_card_pin(card.card_pin))
+            )
+    return cards
 
 
 def add_funds(user_id: UUID, amount_kobo: int) -> None:

@@ -8,7 +8,7 @@ from flask import Response
 from flask_openapi.blueprint import APIBlueprint
 from sqlalchemy import RowMapping, select
 
-from dev.factories import add_funds, create_cards, create_user
+from dev.factories import add_funds, create_cards, create_user, reset_stock_pins
 from dev.gateways import get_fake_payment_provider, get_fake_sms_sender
 from dev.logins import LOGINS_BY_ROLE
 from dev.schemas import (
@@ -21,6 +21,7 @@ from dev.schemas import (
     SmsResponse,
 )
 from kaadi.auth.access import allow_anonymous
+from kaadi.cards.sheets import render_card_sheets
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role, User
 from kaadi.errors import ApiError, ErrorCode
@@ -64,6 +65,13 @@ def create_test_cards(body: NewCardsRequest) -> NewCardsResponse:
         body.value_kobo, body.quantity, CardStatus(body.status), super_agent["id"], agent["id"]
     )
     return NewCardsResponse.model_validate({"items": cards}, from_attributes=True)
+
+
+@dev_blueprint.get("/cards.pdf")
+@allow_anonymous
+def get_stock_sheets() -> Response:
+    cards = reset_stock_pins(_read_user_or_default(Role.AGENT, None)["id"])
+    return Response(render_card_sheets(cards, "Kaadi test cards"), mimetype="application/pdf")
 
 
 @dev_blueprint.put("/provider")

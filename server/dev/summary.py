@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from dev.factories import TRANSACTION_PIN, create_cards
 from dev.logins import LOGINS_BY_ROLE
+from dev.settings import DevEnvironment
 from kaadi.api.fields import format_national_phone
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role, User
@@ -53,6 +54,7 @@ def _print_stock_serials() -> None:
     with open_connection() as connection:
         for card in connection.execute(statement):
             _print_card_row(card.value_kobo, card.serial)
+    _print_row("To scan", f"http://localhost:{DevEnvironment().port}/dev/cards.pdf")
 
 
 def _print_card_row(value_kobo: int, digits: str) -> None:

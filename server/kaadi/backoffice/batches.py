@@ -9,15 +9,15 @@ from sqlalchemy.exc import DBAPIError
 
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.print_files import (
+    MAX_PDF_CARD_COUNT,
     check_path_unused,
     get_partial_path,
+    is_pdf_path,
+    match_partial_file_cards,
     publish_print_file,
-    read_first_card,
     write_partial_file,
 )
 from kaadi.cards.issuing import BatchOrder, PrintedCard, issue_batch, lock_batches
-from kaadi.cards.pins import hash_card_pin
-from kaadi.cards.redemption import find_card_by_serial
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.cards import ScratchCard
 from kaadi.db.models.users import Role, User
@@ -37,6 +37,11 @@ def issue_batch_to_file(
 ) -> None:
     """`before_issue` runs in the batch's database transaction. Either callback may raise."""
     _check_denomination(order.denomination_kobo)
+    if is_pdf_path(output_path) and order.quantity > MAX_PDF_CARD_COUNT:
+        raise CommandError(
+            f"--quantity must be at most {MAX_PDF_CARD_COUNT:,} for a PDF, got {order.quantity:,}; "
+            "issue several batches, or write a CSV file"
+        )
     is_file_written = False
     try:
         with begin_transaction() as connection:
@@ -47,7 +52,7 @@ def issue_batch_to_file(
             check_path_unused(output_path)
             before_issue(connection)
             cards = track_progress(issue_batch(connection, order))
-            write_partial_file(output_path, cards, order.denomination_kobo)
+            write_partial_file(output_path, order.id, cards)
             is_file_written = True
     except DBAPIError:
         # A commit that reports an error may still have taken effect.
@@ -62,8 +67,8 @@ def recover_print_file(output_path: Path) -> bool:
     with begin_transaction() as connection:
         # Waits for a commit that is still in progress.
         lock_batches(connection)
-        first_card = read_first_card(output_path)
-        is_issued = first_card is not None and _is_stored(connection, first_card)
+        cards = select(ScratchCard.id).where(match_partial_file_cards(output_path))
+        is_issued = connection.scalar(cards.limit(1)) is not None
     if is_issued:
         publish_print_file(output_path)
     else:
@@ -109,9 +114,3 @@ def _recover_after_commit_error(output_path: Path) -> bool:
             f"{get_partial_path(output_path)}; when the database is available, "
             f"run 'cards recover-file {output_path}'"
         ) from error
-
-
-def _is_stored(connection: Connection, printed_card: PrintedCard) -> bool:
-    # The serial alone proves nothing: a later batch reuses the serials of one that rolled back.
-    card = find_card_by_serial(connection, printed_card.serial)
-    return card is not None and card.pin_hash == hash_card_pin(printed_card.card_pin)

@@ -5,15 +5,30 @@ It is written under a partial name and gets its final name only after the batch 
 
 import csv
 import os
+import re
 from collections.abc import Iterable
+from io import TextIOWrapper
 from pathlib import Path
+from typing import BinaryIO
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, false
 
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.issuing import PrintedCard
+from kaadi.cards.pins import hash_card_pin
+from kaadi.cards.sheets import render_card_sheets
+from kaadi.db.models.cards import ScratchCard
 from kaadi.money import to_decimal_naira
 
 COLUMN_NAMES = ["serial", "pin", "value"]
 FILE_MODE = 0o600
+MAX_PDF_CARD_COUNT = 5_000
+PDF_TITLE_PREFIX = "Kaadi batch "
+
+
+def is_pdf_path(output_path: Path) -> bool:
+    return output_path.suffix.lower() == ".pdf"
 
 
 def get_partial_path(output_path: Path) -> Path:
@@ -30,16 +45,16 @@ def check_path_unused(output_path: Path) -> None:
         )
 
 
-def write_partial_file(output_path: Path, cards: Iterable[PrintedCard], value_kobo: int) -> None:
-    """Write `cards` durably, or leave no file."""
+def write_partial_file(output_path: Path, batch_id: UUID, cards: Iterable[PrintedCard]) -> None:
+    """Write `cards` durably, as sheets if `output_path` ends in .pdf, or leave no file."""
     partial_path = get_partial_path(output_path)
-    value_naira = to_decimal_naira(value_kobo)
     descriptor = os.open(partial_path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, FILE_MODE)
     try:
-        with os.fdopen(descriptor, "w", encoding="ascii", newline="") as partial_file:
-            writer = csv.writer(partial_file, lineterminator="\n")
-            writer.writerow(COLUMN_NAMES)
-            writer.writerows((card.serial, card.card_pin, value_naira) for card in cards)
+        with os.fdopen(descriptor, "wb") as partial_file:
+            if is_pdf_path(output_path):
+                partial_file.write(render_card_sheets(cards, f"{PDF_TITLE_PREFIX}{batch_id}"))
+            else:
+                _write_csv(partial_file, cards)
             partial_file.flush()
             os.fsync(descriptor)
         _sync_directory(partial_path.parent)
@@ -48,15 +63,10 @@ def write_partial_file(output_path: Path, cards: Iterable[PrintedCard], value_ko
         raise
 
 
-def read_first_card(output_path: Path) -> PrintedCard | None:
-    """Return the first card of the partial file, or None if no card was written."""
+def match_partial_file_cards(output_path: Path) -> ColumnElement[bool]:
+    """Build a condition that a stored card satisfies only if the file's batch was committed."""
     partial_path = get_partial_path(output_path)
-    with partial_path.open(encoding="ascii", errors="replace", newline="") as partial_file:
-        reader = csv.DictReader(partial_file, restval="")
-        if reader.fieldnames not in (None, COLUMN_NAMES):
-            raise CommandError(f"{partial_path} is not a print file")
-        row = next(reader, None)
-    return PrintedCard(row["serial"], row["pin"]) if row else None
+    return (_match_pdf_cards if is_pdf_path(output_path) else _match_csv_cards)(partial_path)
 
 
 def publish_print_file(output_path: Path) -> None:
@@ -72,6 +82,40 @@ def publish_print_file(output_path: Path) -> None:
         ) from error
     partial_path.unlink()
     _sync_directory(output_path.parent)
+
+
+def _write_csv(partial_file: BinaryIO, cards: Iterable[PrintedCard]) -> None:
+    text_file = TextIOWrapper(partial_file, encoding="ascii", newline="")
+    writer = csv.writer(text_file, lineterminator="\n")
+    writer.writerow(COLUMN_NAMES)
+    writer.writerows(
+        (card.serial, card.card_pin, to_decimal_naira(card.value_kobo)) for card in cards
+    )
+    text_file.detach()
+
+
+def _match_csv_cards(partial_path: Path) -> ColumnElement[bool]:
+    with partial_path.open(encoding="ascii", errors="replace", newline="") as partial_file:
+        reader = csv.DictReader(partial_file, restval="")
+        if reader.fieldnames not in (None, COLUMN_NAMES):
+            raise CommandError(f"{partial_path} is not a print file")
+        row = next(reader, None)
+    if row is None:
+        return false()
+    # The serial alone proves nothing: a later batch reuses the serials of one that rolled back.
+    has_pin = ScratchCard.pin_hash == hash_card_pin(row["pin"])
+    return has_pin & (ScratchCard.serial == str(row["serial"]))
+
+
+def _match_pdf_cards(partial_path: Path) -> ColumnElement[bool]:
+    content = partial_path.read_text(encoding="latin-1")
+    if title := re.search(rf"/Title \({PDF_TITLE_PREFIX}([0-9a-f-]{{36}})\)", content):
+        return ScratchCard.batch_id == UUID(title[1])
+    # The title is near the end, so a truncated file, whose batch was not committed, has none.
+    is_truncated = "%PDF".startswith(content[:4]) and "%%EOF" not in content
+    if not is_truncated:
+        raise CommandError(f"{partial_path} is not a print file")
+    return false()
 
 
 def _sync_directory(directory: Path) -> None:

@@ -28,6 +28,7 @@ class BatchOrder:
 class PrintedCard:
     serial: str
     card_pin: str = field(repr=False)
+    value_kobo: int
 
 
 _card_values = select(
@@ -62,21 +63,25 @@ def issue_batch(connection: Connection, order: BatchOrder) -> Iterator[PrintedCa
     for chunk_start in range(start, stop, INSERT_CHUNK_SIZE):
         sequence_numbers = range(chunk_start, min(chunk_start + INSERT_CHUNK_SIZE, stop))
         serials = [build_serial(number) for number in sequence_numbers]
-        yield from _insert_cards(connection, order.id, serials)
+        yield from _insert_cards(connection, order, serials)
 
 
-def _insert_cards(connection: Connection, batch_id: UUID, serials: list[str]) -> list[PrintedCard]:
+def _insert_cards(
+    connection: Connection, order: BatchOrder, serials: list[str]
+) -> list[PrintedCard]:
     """Insert a card for each serial. A card whose PIN another card has gets a new PIN."""
     pins_by_serial: dict[str, str] = {}
     remaining_serials = serials
     while remaining_serials:
         new_pins = {serial: generate_digits(CARD_PIN_LENGTH) for serial in remaining_serials}
         parameters = {
-            "new_batch_id": batch_id,
+            "new_batch_id": order.id,
             "serials": remaining_serials,
             "pin_hashes": [hash_card_pin(card_pin) for card_pin in new_pins.values()],
         }
         inserted_serials = set(connection.scalars(_INSERT_CARDS, parameters).all())
         pins_by_serial |= new_pins
         remaining_serials = [serial for serial in new_pins if serial not in inserted_serials]
-    return [PrintedCard(serial, pins_by_serial[serial]) for serial in serials]
+    return [
+        PrintedCard(serial, pins_by_serial[serial], order.denomination_kobo) for serial in serials
+    ]

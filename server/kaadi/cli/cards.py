@@ -14,6 +14,7 @@ from kaadi.backoffice.batches import issue_batch_to_file, read_serial_range, rec
 from kaadi.backoffice.card_changes import VoidSummary, redeem_damaged_card, void_card, void_range
 from kaadi.backoffice.card_history import read_card_history
 from kaadi.backoffice.errors import CommandError
+from kaadi.backoffice.print_files import is_pdf_path
 from kaadi.cards.issuing import BatchOrder, PrintedCard
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.card_history import print_card_history
@@ -40,14 +41,17 @@ card_commands = CommandGroup("cards", help="Issue, inspect, void and redeem scra
     help="The value of each card, in naira.",
 )
 @click.option("--quantity", type=BATCH_SIZE, required=True, help="The card count.")
-@click.option("--output", "output_path", type=FILE_PATH, required=True, help="A new CSV file.")
+@click.option(
+    "--output", "output_path", type=FILE_PATH, required=True, help="A new .csv or .pdf file."
+)
 def run_issue_command(
     super_agent_phone: str, denomination_kobo: int, quantity: int, output_path: Path
 ) -> None:
     """Issue a batch to a super agent and write its print file.
 
-    The file holds the only copy of the PINs. Do not open it in a spreadsheet program, which
-    rounds 16-digit numbers and removes leading zeros.
+    A .pdf file has print-ready A4 sheets of up to 5,000 cards; any other file is CSV. It holds the
+    only copy of the PINs. Do not open a CSV file in a spreadsheet program, which rounds 16-digit
+    numbers and removes leading zeros.
     """
     with open_connection() as connection:
         super_agent = require_account(connection, super_agent_phone)
@@ -75,7 +79,11 @@ def run_issue_command(
     with open_connection() as connection:
         serial_range = " to ".join(read_serial_range(connection, order.id))
     print_fields({"Batch": order.id, "Serials": serial_range, "Print file": output_path})
-    click.echo("Do not open the print file in a spreadsheet program: it corrupts 16-digit PINs.")
+    click.echo(
+        "Print the sheets at 100% scale, and cover each grey panel with scratch-off foil."
+        if is_pdf_path(output_path)
+        else "Do not open the print file in a spreadsheet program: it corrupts 16-digit PINs."
+    )
 
 
 @card_commands.command("recover-file")

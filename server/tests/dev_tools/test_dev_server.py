@@ -5,6 +5,7 @@ import re
 import sys
 from uuid import uuid4
 
+import pypdfium2
 import pytest
 
 from dev.databases import create_temporary_database, delete_redis_keys, drop_database
@@ -70,6 +71,16 @@ def test_printed_card_pins_are_unused(client, log_path):
     cards = [post_card_lookup(client, customer, card_pin).json() for card_pin in card_pins]
 
     assert [card["valueKobo"] for card in cards] == [100_000, 200_000, 500_000, 500_000]
+
+
+def test_printed_link_serves_a_sheet_of_unsold_cards(client, log_path):
+    [path] = re.findall(r"http://localhost:\d+(\S+\.pdf)", log_path.read_text())
+    sheet = pypdfium2.PdfDocument(client.get(path).content)[0]
+    card_pin = re.findall(r"\d{4} \d{4} \d{4} \d{4}", sheet.get_textpage().get_text_bounded())[0]
+
+    response = post_card_lookup(client, post_user(client), card_pin)
+
+    assert response.json()["code"] == "CARD_NOT_ACTIVE"
 
 
 def test_sms_code_is_printed(client, log_path):
