@@ -10,15 +10,22 @@ from kaadi.api.fields import normalize_text
 from kaadi.api.pagination import PageQuery
 from kaadi.backoffice.account_lookup import lock_account_by_phone, require_account
 from kaadi.backoffice.errors import CommandError
+from kaadi.backoffice.transaction_lookup import TransactionKey, require_transaction
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_cell, print_fields, print_table
-from kaadi.cli.parameters import PHONE, ParsedType
+from kaadi.cli.parameters import PHONE, TRANSACTION_KEY, ParsedType
 from kaadi.db.models.support import MAX_BODY_LENGTH
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.support.photos import read_photo
-from kaadi.support.replies import insert_reply, list_unanswered_threads, mark_thread_answered
+from kaadi.support.replies import (
+    count_unanswered_messages,
+    insert_reply,
+    list_unanswered_threads,
+    mark_message_shown,
+    mark_thread_answered,
+)
 from kaadi.support.thread import list_messages
 from kaadi.support.transcript import format_message_lines
 
@@ -81,19 +88,32 @@ def run_show_command(phone: str, output_directory: Path | None, shows_all: bool)
             click.echo("\n" + "\n".join(map(format_cell, format_message_lines(message))))
             if output_directory and message.photo:
                 _save_photo(connection, account.user_id, message.id, output_directory)
+    if messages:
+        with begin_transaction() as connection:
+            mark_message_shown(connection, messages[0].id)
 
 
 @support_commands.command("reply")
 @click.argument("phone", type=PHONE)
 @click.argument("body", type=ParsedType("text", _parse_reply))
-def run_reply_command(phone: str, body: str) -> None:
-    """Send a reply, and mark the thread as answered."""
+@click.option(
+    "--transaction",
+    "transaction_key",
+    type=TRANSACTION_KEY,
+    help="The receipt number or ID of a transaction that the user can open from the reply.",
+)
+def run_reply_command(phone: str, body: str, transaction_key: TransactionKey | None) -> None:
+    """Send a reply. A message that arrived after `support show` stays unanswered."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
-        reply = insert_reply(connection, account.user_id, body)
+        transaction_id = None
+        if transaction_key is not None:
+            transaction_id = _require_transaction_id(connection, account.user_id, transaction_key)
+        reply = insert_reply(connection, account.user_id, body, transaction_id)
         record_audit(connection, account.user_id, message_id=reply.id)
     emit_event(account.auth_id, LiveEvent.SUPPORT_MESSAGE, reply)
     click.echo(f"Replied to {format_cell(account.full_name)}.")
+    _print_unanswered_count(account.user_id)
 
 
 @support_commands.command("mark-answered")
@@ -104,9 +124,27 @@ def run_mark_answered_command(phone: str) -> None:
         account = lock_account_by_phone(connection, phone)
         message_count = mark_thread_answered(connection, account.user_id)
         if message_count == 0:
-            raise CommandError(f"The thread of {phone} has no unanswered message")
+            raise CommandError(
+                f"The thread of {phone} has no unanswered message that `support show` displayed"
+            )
         record_audit(connection, account.user_id, message_count=message_count)
     click.echo(f"Marked the thread of {format_cell(account.full_name)} as answered.")
+    _print_unanswered_count(account.user_id)
+
+
+def _require_transaction_id(connection: Connection, user_id: UUID, key: TransactionKey) -> UUID:
+    transaction = require_transaction(connection, key)
+    transaction_id: UUID = transaction["id"]
+    if user_id not in (transaction["user_id"], transaction["super_agent_id"]):
+        raise CommandError(f"Transaction {transaction_id} belongs to another account")
+    return transaction_id
+
+
+def _print_unanswered_count(user_id: UUID) -> None:
+    with open_connection() as connection:
+        message_count = count_unanswered_messages(connection, user_id)
+    if message_count:
+        click.echo(f"Unanswered messages that arrived after `support show`: {message_count}")
 
 
 def _save_photo(

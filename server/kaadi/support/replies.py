@@ -44,15 +44,26 @@ def list_unanswered_threads(connection: Connection) -> list[UnansweredThread]:
     return [UnansweredThread(**row._asdict()) for row in rows]
 
 
-def insert_reply(connection: Connection, user_id: UUID, body: str) -> SupportMessageResponse:
+def mark_message_shown(connection: Connection, message_id: UUID) -> None:
+    connection.execute(
+        update(SupportMessage)
+        .where(SupportMessage.id == message_id)
+        .values(shown_at=get_current_time())
+    )
+
+
+def insert_reply(
+    connection: Connection, user_id: UUID, body: str, transaction_id: UUID | None = None
+) -> SupportMessageResponse:
     """Store a reply. The caller locks the account first, and emits the reply after the commit."""
     reference = uuid4()
     connection.execute(
         insert(SupportMessage).values(
             user_id=user_id,
             reference=reference,
-            topic=SupportTopic.OTHER,
+            topic=SupportTopic.TRANSACTION if transaction_id else SupportTopic.OTHER,
             body=body,
+            transaction_id=transaction_id,
             from_staff=True,
             created_at=get_current_time(),
         )
@@ -62,9 +73,18 @@ def insert_reply(connection: Connection, user_id: UUID, body: str) -> SupportMes
 
 
 def mark_thread_answered(connection: Connection, user_id: UUID) -> int:
-    """Return the number of messages that were unanswered."""
-    return connection.execute(
-        update(SupportMessage)
-        .where(SupportMessage.user_id == user_id, _IS_UNANSWERED)
-        .values(answered_at=get_current_time())
-    ).rowcount
+    """Mark the messages up to the last one shown, or all if none was. Return their number."""
+    last_shown_time = connection.scalar(
+        select(func.max(SupportMessage.created_at)).where(
+            SupportMessage.user_id == user_id, SupportMessage.shown_at.is_not(None)
+        )
+    )
+    statement = update(SupportMessage).where(SupportMessage.user_id == user_id, _IS_UNANSWERED)
+    if last_shown_time is not None:
+        statement = statement.where(SupportMessage.created_at <= last_shown_time)
+    return connection.execute(statement.values(answered_at=get_current_time())).rowcount
+
+
+def count_unanswered_messages(connection: Connection, user_id: UUID) -> int:
+    statement = select(func.count()).where(SupportMessage.user_id == user_id, _IS_UNANSWERED)
+    return connection.execute(statement).scalar_one()

@@ -15,6 +15,7 @@ from kaadi.idempotency import claim_reference, is_replay
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.support.emails import email_support_messages
+from kaadi.support.masking import mask_card_pins
 from kaadi.support.photos import Photo
 from kaadi.support.schemas import PhotoMessageRequest, SupportMessageRequest, SupportMessageResponse
 from kaadi.support.thread import read_message_by_reference
@@ -72,8 +73,8 @@ def _insert_message(
             user_id=user_id,
             reference=request.reference,
             topic=request.topic,
-            body=request.body,
-            area=request.area or None,
+            body=mask_card_pins(request.body),
+            area=mask_card_pins(request.area) if request.area else None,
             transaction_id=request.transaction_id,
             from_staff=False,
             created_at=get_current_time(),
