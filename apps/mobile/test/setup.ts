@@ -16,6 +16,11 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  default: jest.requireActual("@test/helpers/fake-modal").FakeModal,
+}));
+
 // On Android, SymbolView sets state after an asynchronous font load, outside act().
 jest.mock("expo-symbols", () => ({
   SymbolView: "SymbolView",

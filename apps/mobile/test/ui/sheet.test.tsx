@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { Text } from "react-native";
+import { useState } from "react";
+import { AccessibilityInfo, Text } from "react-native";
 
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
@@ -42,6 +43,46 @@ test.each(dismissals)("%s does not close a non-dismissable sheet", async (_name,
   await dismissSheet();
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test.each(dismissals)("%s goes back a step instead of closing", async (_name, dismissSheet) => {
+  const onBack = jest.fn();
+  const onClose = await renderSheet({ onBack });
+
+  await dismissSheet();
+
+  expect(onBack).toHaveBeenCalledTimes(1);
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test("reports its dismissal once, after it closes", async () => {
+  const onDismiss = jest.fn();
+  function ClosableSheet() {
+    const [isOpen, setIsOpen] = useState(true);
+    return <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} onDismiss={onDismiss} />;
+  }
+  await renderWithDevice(<ClosableSheet />);
+  expect(onDismiss).not.toHaveBeenCalled();
+
+  await userEvent.press(screen.getByRole("button", { name: "Close" }));
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test("announces its name to a screen reader", async () => {
+  await renderSheet();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Confirm");
+});
+
+test("a secure sheet has a close button with an icon", async () => {
+  const onClose = await renderSheet({ isSecure: true });
+  const closeButton = screen.getByRole("button", { name: "Close" });
+
+  await userEvent.press(closeButton);
+
+  expect(closeButton).not.toBeEmptyElement();
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test("a secure sheet opens only after screen capture is blocked", async () => {

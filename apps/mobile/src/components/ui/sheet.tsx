@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from "react";
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
@@ -7,10 +14,12 @@ import Animated from "react-native-reanimated";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/theme";
 
+import { IconButton } from "./icon-button";
 import { CanAutoFocusContext } from "./input";
 import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 import { useSheetMotion } from "./use-sheet-motion";
 
 // An Android Modal's window gets the input focus shortly after onShow, with no event of its own.
@@ -19,12 +28,16 @@ const WINDOW_FOCUS_DELAY_MS = 250;
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   onClose(): void;
+  /** Called once a closed sheet is gone. Until then, iOS cannot present another dialog. */
+  onDismiss?(): void;
+  /** If set, the scrim, a drag and Android's back button call this and leave the sheet open. */
+  onBack?(): void;
   title?: string;
   /** Names a sheet that has no title. */
   accessibilityLabel?: string;
   /** When false, the scrim, a drag and Android's back button do nothing. */
   isDismissable?: boolean;
-  /** Blocks screen capture. Required for a sheet that takes a PIN. */
+  /** Blocks screen capture and adds a close button. Required for a sheet that takes a PIN. */
   isSecure?: boolean;
   /** Fills the screen without scrolling or padding, for a child that is a list. */
   isFullHeight?: boolean;
@@ -33,9 +46,18 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 /** A bottom sheet whose content is mounted only while it is open. */
-export function Sheet(props: SheetProps) {
-  if (!props.isOpen) return null;
-  return props.isSecure ? <SecureSheetModal {...props} /> : <SheetModal {...props} />;
+export function Sheet({ onDismiss, ...props }: SheetProps) {
+  const [isPresented, setIsPresented] = useState(props.isOpen);
+  if (props.isOpen && !isPresented) setIsPresented(true);
+  if (!isPresented) return null;
+
+  function finishDismissal() {
+    setIsPresented(false);
+    onDismiss?.();
+  }
+
+  const ModalComponent = props.isSecure ? SecureSheetModal : SheetModal;
+  return <ModalComponent {...props} onDismiss={finishDismissal} />;
 }
 
 // An Android Modal has its own window and copies FLAG_SECURE from the activity only at creation.
@@ -45,75 +67,119 @@ function SecureSheetModal(props: SheetProps) {
 }
 
 function SheetModal({
+  isOpen,
   onClose,
-  title,
-  accessibilityLabel = title,
+  onDismiss,
+  onBack,
   isDismissable = true,
-  isFullHeight,
-  footer,
-  children,
+  ...contentProps
 }: SheetProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { dismiss, dragGesture, panelStyle, scrimStyle } = useSheetMotion(isDismissable, onClose);
-  const panelColors = { backgroundColor: colors.background, outlineColor: colors.border };
+  const motion = useSheetMotion({ isOpen, isDismissable, onClose, onBack });
   const [canAutoFocus, setCanAutoFocus] = useState(Platform.OS !== "android");
+  const name = contentProps.accessibilityLabel ?? contentProps.title;
+  // A native Modal drops aria-label, so the name is also announced.
+  useAnnouncement(name);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // Android removes a hidden Modal in the same commit, and emits no dismissal event.
+  const emitDismissal = useEffectEvent(() => onDismiss?.());
+  useEffect(() => {
+    if (!isOpen && Platform.OS === "android") emitDismissal();
+  }, [isOpen]);
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={accessibilityLabel}
+      visible={isOpen}
+      aria-label={name}
       onShow={() => void setTimeout(() => setCanAutoFocus(true), WINDOW_FOCUS_DELAY_MS)}
-      onRequestClose={dismiss}
+      onDismiss={onDismiss}
+      onRequestClose={motion.dismiss}
     >
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-            <Pressable
-              role="button"
-              aria-label={t("common.close")}
-              disabled={!isDismissable}
-              onPress={dismiss}
-              style={[styles.fill, { backgroundColor: colors.scrim }]}
-            />
-          </Animated.View>
-          <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-            <SafeAreaView edges={["top"]} style={styles.overlay}>
-              <Animated.View
-                onAccessibilityEscape={dismiss}
-                style={[styles.panel, panelColors, isFullHeight && styles.fullHeight, panelStyle]}
-              >
-                <GestureDetector gesture={dragGesture}>
-                  <View collapsable={false}>
-                    <SheetHeader title={title} />
-                  </View>
-                </GestureDetector>
-                <CanAutoFocusContext value={canAutoFocus}>
-                  <SheetBody isFullHeight={isFullHeight}>{children}</SheetBody>
-                </CanAutoFocusContext>
-                <SafeAreaView edges={["bottom"]} style={styles.bottomEdge}>
-                  {footer ? <View style={styles.footer}>{footer}</View> : null}
-                </SafeAreaView>
-              </Animated.View>
-            </SafeAreaView>
-          </KeyboardAvoidingView>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <CanAutoFocusContext value={canAutoFocus}>
+        {isOpen && <SheetContent {...contentProps} isDismissable={isDismissable} motion={motion} />}
+      </CanAutoFocusContext>
     </Modal>
   );
 }
 
-function SheetHeader({ title }: Pick<SheetProps, "title">) {
+interface SheetContentProps extends Omit<SheetProps, "isOpen" | "onClose"> {
+  motion: ReturnType<typeof useSheetMotion>;
+}
+
+function SheetContent({
+  motion: { dismiss, dragGesture, panelStyle, scrimStyle },
+  title,
+  isDismissable,
+  isSecure,
+  isFullHeight,
+  footer,
+  children,
+}: SheetContentProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const panelColors = { backgroundColor: colors.background, outlineColor: colors.border };
+  const closeProps = { disabled: !isDismissable, onPress: dismiss };
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Animated.View aria-hidden={isSecure} style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Pressable
+            role="button"
+            aria-label={t("common.close")}
+            {...closeProps}
+            style={[styles.fill, { backgroundColor: colors.scrim }]}
+          />
+        </Animated.View>
+        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+          <SafeAreaView edges={["top"]} style={styles.overlay}>
+            <Animated.View
+              onAccessibilityEscape={dismiss}
+              style={[styles.panel, panelColors, isFullHeight && styles.fullHeight, panelStyle]}
+            >
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false}>
+                  <SheetHeader title={title} isSecure={isSecure} />
+                </View>
+              </GestureDetector>
+              <SheetBody isFullHeight={isFullHeight}>{children}</SheetBody>
+              <SafeAreaView edges={["bottom"]} style={styles.bottomEdge}>
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
+              </SafeAreaView>
+              {isSecure && (
+                <View style={styles.closeButton}>
+                  <IconButton
+                    variant="plain"
+                    icon="close"
+                    label={t("common.close")}
+                    {...closeProps}
+                  />
+                </View>
+              )}
+            </Animated.View>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function SheetHeader({ title, isSecure }: Pick<SheetProps, "title" | "isSecure">) {
   const { colors } = useTheme();
   return (
     <View style={styles.header}>
       <View style={[styles.handle, { backgroundColor: colors.border }]} />
       {title ? (
-        <Text role="heading" variant="headline" align="center">
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          style={isSecure && styles.closableTitle}
+        >
           {title}
         </Text>
       ) : null}
@@ -146,6 +212,8 @@ const styles = StyleSheet.create({
     outlineWidth: StyleSheet.hairlineWidth,
   },
   fullHeight: { flexGrow: 1, flexBasis: 0, marginTop: 48 },
+  closableTitle: { paddingHorizontal: sizes.touchTarget },
+  closeButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
   header: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.capsule },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },

@@ -9,18 +9,30 @@ const CLOSE_TIMING = { duration: 180, easing: Easing.in(Easing.quad) };
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
 
-/** Slides a sheet in on mount, follows a drag, and slides it out before calling `onClose`. */
-export function useSheetMotion(isDismissable: boolean, onClose: () => void) {
+interface SheetMotionOptions {
+  isOpen: boolean;
+  isDismissable: boolean;
+  onClose: () => void;
+  onBack?: () => void;
+}
+
+/** Slides a sheet in, follows a drag, and slides it out before calling `onClose`. */
+export function useSheetMotion({ isOpen, isDismissable, onClose, onBack }: SheetMotionOptions) {
   const { height } = useWindowDimensions();
   const offset = useSharedValue(height);
 
   // Also runs when `isDismissable` changes, which cancels a dismissal that is still animating.
   useEffect(() => {
-    offset.set(withTiming(0, OPEN_TIMING));
-  }, [offset, isDismissable]);
+    if (isOpen) offset.set(withTiming(0, OPEN_TIMING));
+  }, [offset, isOpen, isDismissable]);
 
   function dismiss() {
     if (!isDismissable) return;
+    if (onBack) {
+      offset.set(withTiming(0, OPEN_TIMING));
+      onBack();
+      return;
+    }
     offset.set(
       withTiming(height, CLOSE_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(onClose);
