@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { groupDigits } from "@/lib/digits";
+import { groupDigits } from "@/lib/formats/digits";
 
 import {
   createUser,

@@ -1,4 +1,4 @@
-import "@/lib/i18n";
+import "@/lib/text/i18n";
 
 import { ExpoRoot } from "expo-router";
 

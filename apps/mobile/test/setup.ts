@@ -1,4 +1,4 @@
-import "@/lib/i18n";
+import "@/lib/text/i18n";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
 import type { BarcodeScannerProps, Camera, CameraPermission } from "@/device/device-services";
-import { typography } from "@/lib/theme";
+import { typography } from "@/lib/ui/theme";
 
 /** Set the localStorage item `preview.cameraPermission` to `blocked` to preview that state. */
 async function getPermission(): Promise<CameraPermission> {

@@ -1,6 +1,6 @@
 import { Field } from "@/components/ui/field";
 import type { DateFieldProps } from "@/device/device-services";
-import { fonts, radii, sizes, typography, useTheme } from "@/lib/theme";
+import { fonts, radii, sizes, typography, useTheme } from "@/lib/ui/theme";
 
 export function DateField({ label, value, minimumDate, maximumDate, onChange }: DateFieldProps) {
   const { colors, isDark } = useTheme();

@@ -2,7 +2,7 @@ import { Tabs as JsTabs } from "expo-router/js-tabs";
 
 import { Icon } from "@/components/ui/icon";
 import type { TabsProps } from "@/device/device-services";
-import { fonts, useTheme } from "@/lib/theme";
+import { fonts, useTheme } from "@/lib/ui/theme";
 
 export function Tabs({ tabs }: TabsProps) {
   const { colors } = useTheme();

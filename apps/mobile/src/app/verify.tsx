@@ -2,7 +2,7 @@ import { Redirect, Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { OtpForm } from "@/components/auth/otp-form";
-import { parsePhone } from "@/lib/phone";
+import { parsePhone } from "@/lib/formats/phone";
 
 export default function VerifyScreen() {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { CardIllustration } from "@/components/auth/card-illustration";
 import { PhoneForm } from "@/components/auth/phone-form";
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Banner } from "@/components/ui/banner";
 import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/lib/session/session";
-import { sizes, spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { type ComponentType, createContext, use } from "react";
 
-import type { IconName } from "@/lib/icons";
+import type { IconName } from "@/lib/ui/icons";
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;

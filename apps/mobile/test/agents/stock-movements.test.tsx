@@ -139,8 +139,8 @@ describe("allocation", () => {
 
   test("the server's available count replaces the confirmation button", async () => {
     const { api } = await renderAllocation();
-    const refusal = () => refuse("INSUFFICIENT_STOCK", { availableCount: 4 });
-    api.on("POST /superagent/allocations/preview", refusal);
+    const refusePreview = () => refuse("INSUFFICIENT_STOCK", { availableCount: 4 });
+    api.on("POST /superagent/allocations/preview", refusePreview);
 
     await reviewCards();
 

@@ -1,6 +1,6 @@
 import type { AgentDetail, Movement, SalesTotal, StockItem } from "@/lib/agents/types";
 import type { Schemas } from "@/lib/api/types";
-import { getToday } from "@/lib/dates";
+import { getToday } from "@/lib/time/dates";
 
 import { createFakeApi } from "./fake-api";
 import { buildUser } from "./fixtures";

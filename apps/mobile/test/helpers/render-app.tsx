@@ -1,5 +1,4 @@
 import path from "node:path";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -7,8 +6,8 @@ import { renderRouter } from "expo-router/testing-library";
 
 import { DeviceContext } from "@/device/device-services";
 import type { User } from "@/lib/api/types";
-import { synchronizeServerClock } from "@/lib/server-clock";
 import { SESSION_KEY } from "@/lib/session/session-store";
+import { synchronizeServerClock } from "@/lib/time/server-clock";
 
 import { createFakeApi, type FakeApi } from "./fake-api";
 import { createFakeDevice, type FakeDevice } from "./fake-device";

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import type { Statistics } from "@/lib/queries/statistics";
+import type { Statistics } from "@/lib/statistics/queries";
 import { createFakeApi, failWithServerError } from "@test/helpers/fake-api";
 import {
   advanceTime,

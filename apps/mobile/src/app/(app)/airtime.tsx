@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { OfflineBanner } from "@/components/offline-banner";
 import { PaymentRoute } from "@/components/payments/payment-route";
 import { AmountField } from "@/components/purchases/amount-field";
 import { PurchaseFooter } from "@/components/purchases/purchase-footer";
 import { TopUpFields } from "@/components/purchases/top-up-fields";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Screen } from "@/components/ui/screen";
 import type { Transaction } from "@/lib/api/types";
 import { buildAirtimeOrder } from "@/lib/payments/orders";

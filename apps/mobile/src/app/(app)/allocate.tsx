@@ -3,19 +3,19 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AgentPicker } from "@/components/agents/agent-picker";
-import { EmptyStock } from "@/components/agents/empty-stock";
-import { MovementScreen } from "@/components/agents/movement-screen";
-import { StockFallback } from "@/components/agents/stock-fallback";
+import { EmptyStock } from "@/components/stock/empty-stock";
+import { MovementScreen } from "@/components/stock/movement-screen";
+import { StockFallback } from "@/components/stock/stock-fallback";
 import { Screen } from "@/components/ui/screen";
 import { useAgent, useOwnStock } from "@/lib/agents/queries";
 import type { AgentSummary } from "@/lib/agents/types";
-import { useMovementForm } from "@/lib/agents/use-movement-form";
+import { useMovementForm } from "@/lib/stock/use-movement-form";
 
 export default function AllocateScreen() {
   const { t } = useTranslation();
   return (
     <>
-      <Stack.Screen options={{ title: t("agents.allocation.title") }} />
+      <Stack.Screen options={{ title: t("stock.allocation.title") }} />
       <AllocationSteps />
     </>
   );

@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { OfflineBanner } from "@/components/offline-banner";
 import { PinLockNotice } from "@/components/payments/pin-lock-notice";
 import { PinUpdateScreen } from "@/components/profile/pin-update-screen";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Heading } from "@/components/ui/heading";
 import { PinEntry } from "@/components/ui/pin-entry";
 import { Screen } from "@/components/ui/screen";
-import { useIsOnline } from "@/lib/connectivity";
 import { changePin, usePinUpdate } from "@/lib/profile/pin-update";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useLock } from "@/lib/session/locks";
 
 function openForgotPin() {

@@ -5,11 +5,11 @@ import { PlanPicker } from "@/components/purchases/plan-picker";
 import { PlansFallback } from "@/components/purchases/plans-fallback";
 import { PurchaseFooter } from "@/components/purchases/purchase-footer";
 import { TopUpFields } from "@/components/purchases/top-up-fields";
-import { StaleDataBanner } from "@/components/query-state";
+import { StaleDataBanner } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import type { Transaction } from "@/lib/api/types";
-import { NETWORK_NAMES } from "@/lib/networks";
+import { NETWORK_NAMES } from "@/lib/formats/networks";
 import { buildDataOrder } from "@/lib/payments/orders";
 import { type DataForm, useDataForm } from "@/lib/purchases/use-data-form";
 

@@ -7,12 +7,12 @@ import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { CardPinField } from "@/components/cards/card-pin-field";
 import { DepositAction } from "@/components/cards/deposit-action";
 import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
-import { OfflineBanner } from "@/components/offline-banner";
 import { BankAccountFields } from "@/components/payments/bank-account-fields";
 import { NarrationField } from "@/components/payments/narration-field";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Screen } from "@/components/ui/screen";
+import { useCardPinForm } from "@/lib/cards/use-card-pin-form";
 import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
-import { useCardPinForm } from "@/lib/payments/use-card-pin-form";
 
 type DepositParameters = { bankCode?: string; accountNumber?: string; narration?: string };
 
@@ -40,7 +40,7 @@ export default function DepositScreen() {
         isSelected={({ bankCode, accountNumber }) =>
           bankCode === account.bank?.code && accountNumber === account.accountNumberText
         }
-        onSelect={account.fill}
+        onSelect={account.selectAccount}
       />
       <BankAccountFields form={account} />
       <CardPinField form={card} autoFocus={initialAccount.accountNumber !== undefined} />

@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { LimitsOverview, LimitsSkeleton } from "@/components/profile/limits-overview";
-import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { Screen } from "@/components/ui/screen";
 import { useConfig } from "@/lib/queries/config";
 import { useHome } from "@/lib/queries/home";

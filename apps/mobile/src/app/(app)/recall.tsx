@@ -2,16 +2,16 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { AgentLoader } from "@/components/agents/agent-loader";
-import { MovementScreen } from "@/components/agents/movement-screen";
+import { MovementScreen } from "@/components/stock/movement-screen";
 import type { AgentDetail } from "@/lib/agents/types";
-import { useMovementForm } from "@/lib/agents/use-movement-form";
+import { useMovementForm } from "@/lib/stock/use-movement-form";
 
 export default function RecallScreen() {
   const { t } = useTranslation();
   const { agentId } = useLocalSearchParams<{ agentId?: string }>();
   return (
     <>
-      <Stack.Screen options={{ title: t("agents.recall.title") }} />
+      <Stack.Screen options={{ title: t("stock.recall.title") }} />
       <AgentLoader agentId={agentId}>{(agent) => <RecallForm agent={agent} />}</AgentLoader>
     </>
   );

@@ -2,9 +2,9 @@ import { router, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 
-import { SaleForm } from "@/components/agents/sale-form";
 import { HeaderButton } from "@/components/navigation/header-button";
-import { ColorSchemeContext, useTheme } from "@/lib/theme";
+import { SaleForm } from "@/components/sales/sale-form";
+import { ColorSchemeContext, useTheme } from "@/lib/ui/theme";
 
 export default function RecordSaleScreen() {
   return (
@@ -22,7 +22,7 @@ function DarkHeader() {
   return (
     <Stack.Screen
       options={{
-        title: t("agents.sale.title"),
+        title: t("sales.title"),
         headerStyle: { backgroundColor: colors.background },
         headerTintColor: colors.text,
         headerBackVisible: false,

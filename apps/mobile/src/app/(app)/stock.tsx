@@ -2,8 +2,8 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { AgentLoader } from "@/components/agents/agent-loader";
-import { StockFallback } from "@/components/agents/stock-fallback";
-import { StockList } from "@/components/agents/stock-list";
+import { StockFallback } from "@/components/stock/stock-fallback";
+import { StockList } from "@/components/stock/stock-list";
 import { useOwnStock } from "@/lib/agents/queries";
 import { useCurrentUser } from "@/lib/session/session";
 
@@ -11,7 +11,7 @@ export default function StockScreen() {
   const { t } = useTranslation();
   const { agentId } = useLocalSearchParams<{ agentId?: string }>();
   const isAgent = useCurrentUser().role === "agent";
-  const title = isAgent || agentId ? t("agents.stock.title") : t("agents.stock.unallocated");
+  const title = isAgent || agentId ? t("stock.title") : t("stock.unallocated");
   return (
     <>
       <Stack.Screen options={{ title }} />

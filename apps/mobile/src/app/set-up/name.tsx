@@ -15,8 +15,9 @@ export default function NameScreen() {
   const { signOut } = useSession();
   const [text, setText] = useState("");
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { value: fullName, problem } = parseFullName(text);
-  const error = problem && t(`auth.name.${problem}`, { maxLength: MAX_NAME_LENGTH });
+  const { value: fullName, validationError } = parseFullName(text);
+  const error =
+    validationError && t(`auth.name.${validationError}`, { maxLength: MAX_NAME_LENGTH });
 
   function submitName() {
     setHasSubmitted(true);

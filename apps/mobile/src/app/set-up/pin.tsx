@@ -2,7 +2,7 @@ import { Redirect, Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { FirstPinForm } from "@/components/auth/first-pin-form";
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Screen } from "@/components/ui/screen";
 
 export default function PinScreen() {

@@ -3,6 +3,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { SalesCard } from "@/components/sales/sales-card";
+import { StockSection } from "@/components/stock/stock-section";
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -14,11 +16,8 @@ import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { useDevice } from "@/device/device-services";
 import { useCanChangeStock } from "@/lib/agents/availability";
 import type { AgentDetail } from "@/lib/agents/types";
-import { formatPhone } from "@/lib/phone";
-import { spacing } from "@/lib/theme";
-
-import { SalesCard } from "./sales-card";
-import { StockSection } from "./stock-section";
+import { formatPhone } from "@/lib/formats/phone";
+import { spacing } from "@/lib/ui/theme";
 
 export function AgentDetails({ agent }: { agent: AgentDetail }) {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function AgentDetails({ agent }: { agent: AgentDetail }) {
       <SalesCard seller="agent" sales={agent.salesToday}>
         <FoilButton
           icon="stock"
-          label={t("agents.allocation.title")}
+          label={t("stock.allocation.title")}
           disabled={!canChangeStock || agent.isFrozen}
           onPress={() => router.navigate(`/allocate?agentId=${agent.id}`)}
         />
@@ -38,7 +37,7 @@ export function AgentDetails({ agent }: { agent: AgentDetail }) {
       <SalesLinks agent={agent} />
       <StockSection
         levels={agent.stockItems}
-        emptyMessage={t("agents.stock.empty.groupMember")}
+        emptyMessage={t("stock.empty.groupMember")}
         onOpen={() => router.navigate(`/stock?agentId=${agent.id}`)}
       />
       <StockLinks agentId={agent.id} canRecall={canChangeStock && agent.stock.cardCount > 0} />
@@ -105,14 +104,14 @@ function StockLinks({ agentId, canRecall }: { agentId: string; canRecall: boolea
     <GroupedSection>
       <ListRow
         icon="history"
-        title={t("agents.movements.title")}
+        title={t("stock.movements.title")}
         hasChevron
         hasDivider
         onPress={() => router.navigate(`/stock-movements?agentId=${agentId}`)}
       />
       <ListRow
         icon="undo"
-        title={t("agents.recall.title")}
+        title={t("stock.recall.title")}
         hasChevron
         disabled={!canRecall}
         onPress={() => router.navigate(`/recall?agentId=${agentId}`)}

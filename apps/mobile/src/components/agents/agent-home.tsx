@@ -2,7 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { QueryFallback } from "@/components/query-state";
+import { QueryFallback } from "@/components/queries/query-state";
+import { SalesCard } from "@/components/sales/sales-card";
+import { StockSection } from "@/components/stock/stock-section";
 import { TransactionRow } from "@/components/transactions/transaction-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FoilButton } from "@/components/ui/foil-strip";
@@ -14,11 +16,9 @@ import { useAgentHome, useRefreshStock } from "@/lib/agents/queries";
 import type { Schemas, Transaction } from "@/lib/api/types";
 import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
-import { SalesCard } from "./sales-card";
 import { SalesHomeHeader } from "./sales-home-header";
-import { StockSection } from "./stock-section";
 
 export function AgentHome() {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function AgentHome() {
       <SalesCard seller="agent" sales={query.data?.salesToday} isLoading={query.isLoading}>
         <FoilButton
           icon="scan"
-          label={t("agents.sale.title")}
+          label={t("sales.title")}
           disabled={!canChangeStock}
           onPress={() => router.navigate("/record-sale")}
         />
@@ -57,7 +57,7 @@ function HomeSections({ home }: { home?: Schemas["AgentHomeResponse"] }) {
     <>
       <StockSection
         levels={home?.stockLevels}
-        emptyMessage={t("agents.stock.empty.agent")}
+        emptyMessage={t("stock.empty.agent")}
         onOpen={() => router.navigate("/stock")}
       />
       <View style={styles.recentSales}>

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PagedList } from "@/components/queries/paged-list";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { AgentSummary } from "@/lib/agents/types";
 import type { AgentSearch } from "@/lib/agents/use-agent-search";
 import { openSupport } from "@/lib/support/support-link";
-
-import { PagedList } from "./paged-list";
 
 interface AgentListProps {
   search: AgentSearch;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
@@ -30,7 +30,7 @@ export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
       />
       <View style={styles.columnHeadings}>
         <Text role="heading" variant="headline">
-          {t("agents.form.chooseAgent")}
+          {t("stock.form.chooseAgent")}
         </Text>
         <Text variant="label" color="textSecondary">
           {t("agents.group.salesToday")}

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { formatAgentStock } from "@/lib/agents/stock";
 import type { AgentSummary } from "@/lib/agents/types";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
+import { formatAgentStock } from "@/lib/stock/presentation";
 
 interface AgentRowProps {
   agent: AgentSummary;
@@ -18,7 +18,7 @@ interface AgentRowProps {
 function getStatus({ agent, isSupplied }: AgentRowProps) {
   if (agent.isFrozen) return { labelKey: "agents.group.frozen", color: "danger" } as const;
   if (isSupplied) return { labelKey: "agents.group.supplied", color: "accent" } as const;
-  if (agent.stock.isLow) return { labelKey: "agents.stock.low", color: "warning" } as const;
+  if (agent.stock.isLow) return { labelKey: "stock.low", color: "warning" } as const;
   return undefined;
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FrozenBanner } from "@/components/home/frozen-banner";
 import { HomeHeader } from "@/components/home/home-header";
 import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
-import { StaleDataBanner } from "@/components/query-state";
+import { StaleDataBanner } from "@/components/queries/query-state";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { SalesCard } from "@/components/sales/sales-card";
 import { Banner } from "@/components/ui/banner";
 import { FoilButton } from "@/components/ui/foil-strip";
 import { ListRow } from "@/components/ui/list-row";
@@ -12,16 +13,15 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useCanChangeStock } from "@/lib/agents/availability";
 import { useRefreshStock, useSuperAgentHome } from "@/lib/agents/queries";
-import { countCards, formatStockTotal } from "@/lib/agents/stock";
 import { useAgentSearch } from "@/lib/agents/use-agent-search";
-import { getToday } from "@/lib/dates";
 import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
-import { sizes, spacing } from "@/lib/theme";
+import { countCards, formatStockTotal } from "@/lib/stock/presentation";
+import { getToday } from "@/lib/time/dates";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 import { AgentList } from "./agent-list";
 import { AgentRow } from "./agent-row";
-import { SalesCard } from "./sales-card";
 import { SalesHomeHeader } from "./sales-home-header";
 
 type HomeQuery = ReturnType<typeof useSuperAgentHome>;
@@ -80,8 +80,8 @@ function GroupSummary({ query }: { query: HomeQuery }) {
       <SalesCard seller="group" sales={home?.salesToday} isLoading={query.isLoading}>
         <FoilButton
           icon="stock"
-          label={t("agents.allocation.title")}
-          detail={home && t("agents.stock.cardsLeft", { quantity: countCards(home.stockLevels) })}
+          label={t("stock.allocation.title")}
+          detail={home && t("stock.cardsLeft", { quantity: countCards(home.stockLevels) })}
           disabled={!canChangeStock}
           onPress={() => router.navigate("/allocate")}
         />
@@ -103,7 +103,7 @@ function UnallocatedStock({ query }: { query: HomeQuery }) {
   return (
     <GroupedSection>
       <ListRow
-        title={t("agents.stock.unallocated")}
+        title={t("stock.unallocated")}
         subtitle={formatStockTotal(query.data.stockLevels)}
         hasChevron
         onPress={() => router.navigate("/stock")}

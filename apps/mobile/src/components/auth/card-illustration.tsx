@@ -6,8 +6,8 @@ import Svg, { Path } from "react-native-svg";
 import { BrandCard } from "@/components/ui/brand-card";
 import { FoilStrip } from "@/components/ui/foil-strip";
 import { Text } from "@/components/ui/text";
-import { formatNairaShort } from "@/lib/money";
-import { gradients, radii, useTheme } from "@/lib/theme";
+import { formatNairaShort } from "@/lib/formats/money";
+import { gradients, radii, useTheme } from "@/lib/ui/theme";
 
 const CANVAS = { width: 342, height: 268 };
 const CARD = { width: 300, height: 186, borderRadius: radii.card };

@@ -4,7 +4,7 @@ import { ErrorText } from "@/components/ui/error-text";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
 import { OTP_LENGTH } from "@/lib/auth/otp";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 interface CodeFieldProps {
   label: string;

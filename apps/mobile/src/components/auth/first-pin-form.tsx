@@ -6,7 +6,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { ErrorText } from "@/components/ui/error-text";
 import { hasErrorCode, isRefusal } from "@/lib/api/api-error";
 import { useCreateProfile, useReloadProfile } from "@/lib/auth/profile-setup";
-import { getErrorMessage } from "@/lib/error-messages";
+import { getErrorMessage } from "@/lib/text/error-messages";
 
 import { NewPinEntry } from "./new-pin-entry";
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -10,9 +10,9 @@ import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useOtpForm } from "@/lib/auth/use-otp-form";
-import { formatCountdown } from "@/lib/countdown";
-import { formatPhone } from "@/lib/phone";
-import { spacing } from "@/lib/theme";
+import { formatPhone } from "@/lib/formats/phone";
+import { formatCountdown } from "@/lib/time/countdown";
+import { spacing } from "@/lib/ui/theme";
 
 import { CodeField } from "./code-field";
 

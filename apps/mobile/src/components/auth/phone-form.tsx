@@ -7,16 +7,16 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { getOtpLockDeadline, useRequestOtp } from "@/lib/auth/otp";
-import { COUNTRY_CODE, getPhoneMask, removeCountryCode } from "@/lib/auth/phone-input";
-import { formatCountdown, useCountdown } from "@/lib/countdown";
-import { getErrorMessage, getProblemMessage } from "@/lib/error-messages";
-import { parsePhone, type PhoneProblem } from "@/lib/phone";
-import { spacing } from "@/lib/theme";
+import { parsePhone, type PhoneValidationError } from "@/lib/formats/phone";
+import { COUNTRY_CODE, getPhoneMask, removeCountryCode } from "@/lib/formats/phone-input";
+import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages";
+import { formatCountdown, useCountdown } from "@/lib/time/countdown";
+import { spacing } from "@/lib/ui/theme";
 
 export function PhoneForm() {
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  const [problem, setProblem] = useState<PhoneProblem>();
+  const [validationError, setValidationError] = useState<PhoneValidationError>();
   const request = useRequestOtp();
   const lockDeadline = getOtpLockDeadline(request.error);
   const lockSeconds = useCountdown(lockDeadline);
@@ -24,7 +24,7 @@ export function PhoneForm() {
 
   function getFieldError() {
     if (lockSeconds > 0) return t("auth.locked.title");
-    return hasFailed ? getErrorMessage(request.error) : getProblemMessage(problem);
+    return hasFailed ? getErrorMessage(request.error) : getValidationMessage(validationError);
   }
 
   function getButtonLabel() {
@@ -36,13 +36,13 @@ export function PhoneForm() {
 
   function changeText(newText: string) {
     setText(removeCountryCode(newText));
-    setProblem(undefined);
+    setValidationError(undefined);
     request.reset();
   }
 
   function submitPhone() {
-    const { value: phone, problem: newProblem } = parsePhone(text);
-    setProblem(newProblem);
+    const { value: phone, validationError: newValidationError } = parsePhone(text);
+    setValidationError(newValidationError);
     if (!phone || request.isPending) return;
     request.mutate(phone, {
       onSuccess: () => router.navigate({ pathname: "/verify", params: { phone } }),

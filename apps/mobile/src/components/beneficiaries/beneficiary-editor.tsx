@@ -11,8 +11,8 @@ import { parseLabel } from "@/lib/beneficiaries/label";
 import { describeBeneficiary, describeRecipient } from "@/lib/beneficiaries/presentation";
 import { useRemoveBeneficiary, useRenameBeneficiary } from "@/lib/beneficiaries/queries";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
-import { getErrorMessage, getProblemMessage } from "@/lib/error-messages";
-import { spacing } from "@/lib/theme";
+import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages";
+import { spacing } from "@/lib/ui/theme";
 
 import { BeneficiaryAvatar } from "./recipient-avatar";
 
@@ -43,7 +43,7 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
   const { t } = useTranslation();
   const [text, setText] = useState(beneficiary.label ?? "");
   const { mutate, isPending, error } = useRenameBeneficiary(beneficiary.id);
-  const { value: label, problem } = parseLabel(text);
+  const { value: label, validationError } = parseLabel(text);
   const saveLabel = () => label && mutate(label, { onSuccess: onDone });
 
   return (
@@ -53,7 +53,7 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
         placeholder={t("beneficiaries.nicknamePlaceholder")}
         hint={t("beneficiaries.nicknameHint")}
         value={text}
-        error={text === "" ? undefined : getProblemMessage(problem)}
+        error={text === "" ? undefined : getValidationMessage(validationError)}
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="done"

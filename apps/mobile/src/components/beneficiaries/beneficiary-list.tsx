@@ -2,14 +2,14 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { NextPageStatus, StaleDataBanner } from "@/components/query-state";
+import { NextPageStatus, StaleDataBanner } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { matchesSearch } from "@/lib/beneficiaries/presentation";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import type { Beneficiary, BeneficiaryKind, RecipientPickerProps } from "@/lib/beneficiaries/types";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { BeneficiaryRow } from "./beneficiary-row";
 

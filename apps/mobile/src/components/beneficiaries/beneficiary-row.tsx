@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { describeBeneficiary } from "@/lib/beneficiaries/presentation";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { BeneficiaryAvatar } from "./recipient-avatar";
 

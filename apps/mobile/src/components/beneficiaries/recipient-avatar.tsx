@@ -1,8 +1,8 @@
 import { Avatar } from "@/components/ui/avatar";
 import { describeBeneficiary } from "@/lib/beneficiaries/presentation";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
-import { type Network, NETWORK_NAMES } from "@/lib/networks";
-import { networkColors } from "@/lib/theme";
+import { type Network, NETWORK_NAMES } from "@/lib/formats/networks";
+import { networkColors } from "@/lib/ui/theme";
 
 export function NetworkAvatar({ network, size }: { network: Network; size?: number }) {
   const foreground = network === "mtn" ? "onFoil" : "onBrand";

@@ -6,10 +6,10 @@ import { FoilStrip } from "@/components/ui/foil-strip";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery";
-import { CARD_PIN_LENGTH } from "@/lib/cards";
-import { groupDigits } from "@/lib/digits";
-import { gradients, sizes, spacing, useTheme } from "@/lib/theme";
+import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
+import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
+import { groupDigits } from "@/lib/formats/digits";
+import { gradients, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 const GROUP_LENGTH = 4;
 

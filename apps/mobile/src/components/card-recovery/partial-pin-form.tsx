@@ -2,16 +2,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
-import { OfflineBanner } from "@/components/offline-banner";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
 import { Keypad } from "@/components/ui/keypad";
 import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery";
-import { groupDigits } from "@/lib/digits";
+import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
+import { groupDigits } from "@/lib/formats/digits";
 import { openSupport } from "@/lib/support/support-link";
 
 import { DamagedCard } from "./damaged-card";

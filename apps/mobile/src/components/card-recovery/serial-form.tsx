@@ -2,15 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
-import { parseSerial } from "@/lib/cards";
-import { getProblemMessage } from "@/lib/error-messages";
-import { SERIAL_MASK } from "@/lib/mask";
+import { parseSerial } from "@/lib/formats/card-numbers";
+import { SERIAL_MASK } from "@/lib/formats/mask";
 import { openSupport } from "@/lib/support/support-link";
+import { getValidationMessage } from "@/lib/text/error-messages";
 
 interface SerialFormProps {
   initialSerial: string;
@@ -23,8 +23,8 @@ export function SerialForm({ initialSerial, onSubmit }: SerialFormProps) {
   const [error, setError] = useState<string>();
 
   function validateSerial(onValid: (serial: string) => void) {
-    const { value, problem } = parseSerial(serialText);
-    setError(getProblemMessage(problem));
+    const { value, validationError } = parseSerial(serialText);
+    setError(getValidationMessage(validationError));
     if (value) onValid(value);
   }
 

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/banner";
 import { useAnnouncement } from "@/components/ui/use-announcement";
-import { formatCountdown } from "@/lib/countdown";
 import { useLock } from "@/lib/session/locks";
+import { formatCountdown } from "@/lib/time/countdown";
 
 /** Counts down the card entry lock. Renders nothing while card entry is allowed. */
 export function CardLockBanner() {

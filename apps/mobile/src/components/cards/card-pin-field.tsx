@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { TextField } from "@/components/ui/text-field";
-import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
+import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
 
 import { useCardPinInput } from "./use-card-pin-input";
 

@@ -7,10 +7,10 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { apiClient, callApi } from "@/lib/api/client";
 import { describeRecipient } from "@/lib/beneficiaries/presentation";
-import { formatNaira } from "@/lib/money";
+import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
+import { formatNaira } from "@/lib/formats/money";
 import { parseNarration } from "@/lib/payments/narration";
 import type { VerifiedBankAccount } from "@/lib/payments/use-bank-account-form";
-import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
 import { usePayment } from "@/lib/payments/use-payment";
 
 interface DepositActionProps {
@@ -22,7 +22,8 @@ interface DepositActionProps {
 /** The deposit form's Continue button and the confirmation that it opens. */
 export function DepositAction({ account, card, narrationText }: DepositActionProps) {
   const { t } = useTranslation();
-  const { value: narration, problem: narrationProblem } = parseNarration(narrationText);
+  const { value: narration, validationError: narrationValidationError } =
+    parseNarration(narrationText);
   const details = account && {
     bankCode: account.bankCode,
     accountNumber: account.accountNumber,
@@ -47,7 +48,7 @@ export function DepositAction({ account, card, narrationText }: DepositActionPro
       </View>
       <Button
         label={t("common.continue")}
-        disabled={!account || !card.canLookUp || narrationProblem !== undefined}
+        disabled={!account || !card.canLookUp || narrationValidationError !== undefined}
         isLoading={card.isLookingUp}
         onPress={() => card.lookUp(payment.open)}
       />

@@ -4,8 +4,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
 import { usePaymentStore } from "@/lib/payments/payment-provider";
-import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
 
 /** Asks before Back discards a typed card PIN. */
 export function DiscardCardPinSheet({ form }: { form: CardPinForm }) {

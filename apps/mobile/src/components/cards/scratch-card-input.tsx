@@ -6,9 +6,9 @@ import { FoilStrip } from "@/components/ui/foil-strip";
 import { Input } from "@/components/ui/input";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
-import { CARD_PIN_LENGTH } from "@/lib/cards";
-import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
-import { fonts, spacing, useTheme } from "@/lib/theme";
+import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
+import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
+import { fonts, spacing, useTheme } from "@/lib/ui/theme";
 
 import { CARD_PIN_PATTERN, useCardPinInput } from "./use-card-pin-input";
 

@@ -1,7 +1,7 @@
 import type { InputProps } from "@/components/ui/input";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { applyMask, createDigitMask } from "@/lib/mask";
-import type { CardPinForm } from "@/lib/payments/use-card-pin-form";
+import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
+import { applyMask, createDigitMask } from "@/lib/formats/mask";
 
 export const CARD_PIN_PATTERN = "#### #### #### ####";
 

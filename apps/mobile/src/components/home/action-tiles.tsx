@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const ACTIONS = [
   { name: "deposit", icon: "bank", href: "/deposit" },

@@ -8,9 +8,9 @@ import { FoilButton } from "@/components/ui/foil-strip";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useBalanceVisibility } from "@/lib/balance-privacy";
-import { formatNaira } from "@/lib/money";
-import { spacing, typography } from "@/lib/theme";
+import { formatNaira } from "@/lib/formats/money";
+import { useBalanceVisibility } from "@/lib/session/balance-privacy";
+import { spacing, typography } from "@/lib/ui/theme";
 
 import { MissingAmount } from "./missing-amount";
 
@@ -41,14 +41,14 @@ export function BalanceCard({ balanceKobo, isLoading, isFundingDisabled }: Balan
 
 function Balance({ balanceKobo }: { balanceKobo: number }) {
   const { t } = useTranslation();
-  const { isHidden, toggle } = useBalanceVisibility();
+  const { isHidden, toggleVisibility } = useBalanceVisibility();
   const spokenBalance = isHidden ? t("home.balanceHidden") : formatNaira(balanceKobo);
 
   return (
     <Touchable
       aria-label={`${t("home.balance")}, ${spokenBalance}`}
       accessibilityHint={isHidden ? t("home.showBalance") : t("home.hideBalance")}
-      onPress={toggle}
+      onPress={toggleVisibility}
       style={styles.balance}
     >
       <View style={styles.label}>

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
-import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
-import { useIsOnline } from "@/lib/connectivity";
-import { getDayPeriod } from "@/lib/dates";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useHome } from "@/lib/queries/home";
 import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
-import { getServerTime } from "@/lib/server-clock";
-import { useClockValue } from "@/lib/use-clock-value";
+import { getDayPeriod } from "@/lib/time/dates";
+import { getServerTime } from "@/lib/time/server-clock";
+import { useClockValue } from "@/lib/time/use-clock-value";
 
 import { ActionTiles } from "./action-tiles";
 import { BalanceCard } from "./balance-card";

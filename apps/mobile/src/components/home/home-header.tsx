@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/lib/session/session";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 interface HomeHeaderProps {
   /** The line above the user's name. */

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { radii, typography, useTheme } from "@/lib/theme";
+import { radii, typography, useTheme } from "@/lib/ui/theme";
 
 /** Replaces a brand card's amount while it loads and after a failure. */
 export function MissingAmount({ isLoading }: { isLoading: boolean }) {

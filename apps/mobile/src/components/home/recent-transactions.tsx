@@ -8,7 +8,7 @@ import { SectionHeader } from "@/components/ui/section";
 import type { Transaction } from "@/lib/api/types";
 import { useCurrentUser } from "@/lib/session/session";
 import { openSupport } from "@/lib/support/support-link";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export function RecentTransactions({ transactions }: { transactions: Transaction[] }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ErrorState } from "@/components/ui/error-state";
-import { useTheme } from "@/lib/theme";
+import { useTheme } from "@/lib/ui/theme";
 
 /** Replaces the root layout after a render error, so none of that layout's providers exist here. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {

@@ -1,7 +1,7 @@
 import { type ColorValue, useWindowDimensions } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { sizes, spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 const BUTTON_INSET = spacing.screen + sizes.touchTarget + spacing.sm;
 

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type PropsWithChildren, useEffect } from "react";
 
-import { fonts, useTheme } from "@/lib/theme";
+import { fonts, useTheme } from "@/lib/ui/theme";
 
 // Each font file has its own weight; a heavier fontWeight would embolden it a second time.
 const navigationFonts = {

@@ -1,7 +1,7 @@
 import { type NativeStackNavigationOptions, router } from "expo-router";
 import { Platform } from "react-native";
 
-import { typography } from "@/lib/theme";
+import { typography } from "@/lib/ui/theme";
 
 import { HeaderButton } from "./header-button";
 import { HeaderTitle } from "./header-title";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Screen, type ScreenProps } from "@/components/ui/screen";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 interface StackScreenProps extends ScreenProps {
   title: string;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { formatNairaShort } from "@/lib/money";
+import { formatNairaShort } from "@/lib/formats/money";
 import { type AmountForm, formatAmountText } from "@/lib/payments/use-amount-form";
 
 interface AmountPresetsProps {

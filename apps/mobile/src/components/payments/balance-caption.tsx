@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ErrorText } from "@/components/ui/error-text";
 import { Text } from "@/components/ui/text";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import type { AmountCheck } from "@/lib/payments/use-amount-check";
 
 /** The wallet's balance, under the reason why the amount cannot be paid. */

@@ -7,7 +7,7 @@ import { SelectField } from "@/components/ui/select-field";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import type { BankAccountForm } from "@/lib/payments/use-bank-account-form";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { BankPicker } from "./bank-picker";
 import { LookupStatus } from "./lookup-status";

@@ -7,8 +7,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { SearchField } from "@/components/ui/search-field";
-import { type Bank, searchBanks } from "@/lib/banks";
-import { spacing } from "@/lib/theme";
+import { type Bank, searchBanks } from "@/lib/formats/banks";
+import { spacing } from "@/lib/ui/theme";
 
 interface BankPickerProps {
   selectedBank: Bank | undefined;

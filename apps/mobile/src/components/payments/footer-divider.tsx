@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { Divider } from "@/components/ui/divider";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 /** Separates a screen footer's text from the form that scrolls under it. */
 export function FooterDivider() {

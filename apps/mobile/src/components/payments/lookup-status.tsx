@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { getErrorMessage } from "@/lib/error-messages";
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 /** Refusals that only different input can change. */
 const INPUT_ERROR_CODES = [

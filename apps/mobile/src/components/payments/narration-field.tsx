@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { TextField } from "@/components/ui/text-field";
-import { getProblemMessage } from "@/lib/error-messages";
 import { parseNarration } from "@/lib/payments/narration";
+import { getValidationMessage } from "@/lib/text/error-messages";
 
 interface NarrationFieldProps {
   value: string;
@@ -18,7 +18,7 @@ export function NarrationField(props: NarrationFieldProps) {
       {...props}
       label={t("payments.narration")}
       placeholder={t("payments.narrationPlaceholder")}
-      error={getProblemMessage(parseNarration(props.value).problem)}
+      error={getValidationMessage(parseNarration(props.value).validationError)}
       enterKeyHint="done"
     />
   );

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Button } from "@/components/ui/button";
 import { PinEntry } from "@/components/ui/pin-entry";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { useIsOnline } from "@/lib/connectivity";
-import { getErrorMessage } from "@/lib/error-messages";
 import type { Payment } from "@/lib/payments/use-payment";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useLock } from "@/lib/session/locks";
+import { getErrorMessage } from "@/lib/text/error-messages";
 
 import { PinLockNotice } from "./pin-lock-notice";
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
-import { useIsOnline } from "@/lib/connectivity";
-import { formatCountdown, useCountdown } from "@/lib/countdown";
-import { getErrorMessage } from "@/lib/error-messages";
 import type { Payment } from "@/lib/payments/use-payment";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { formatCountdown, useCountdown } from "@/lib/time/countdown";
 
 import { SheetNotice } from "./sheet-notice";
 

@@ -2,11 +2,11 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { QueryFallback } from "@/components/query-state";
+import { QueryFallback } from "@/components/queries/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import type { Transaction } from "@/lib/api/types";
-import { useTransaction } from "@/lib/queries/transaction";
+import { useTransaction } from "@/lib/transactions/use-transaction";
 
 interface PaymentRouteProps {
   title: string;

@@ -8,12 +8,12 @@ import { Banner } from "@/components/ui/banner";
 import { type DetailRow, DetailRows } from "@/components/ui/detail-rows";
 import { Heading } from "@/components/ui/heading";
 import { Text } from "@/components/ui/text";
-import { useBalanceVisibility } from "@/lib/balance-privacy";
-import { formatTime } from "@/lib/dates";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { findRecentDuplicate, type PaymentRecipient } from "@/lib/payments/duplicates";
 import { getCachedTransactions } from "@/lib/queries/cache-updates";
 import { useWallet } from "@/lib/queries/home";
+import { useBalanceVisibility } from "@/lib/session/balance-privacy";
+import { formatTime } from "@/lib/time/dates";
 
 export interface PaymentSummaryProps {
   title: string;

@@ -4,7 +4,7 @@ import { type TextInput } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField } from "@/components/ui/text-field";
-import { getPhoneMask } from "@/lib/auth/phone-input";
+import { getPhoneMask } from "@/lib/formats/phone-input";
 import type { PhoneForm } from "@/lib/payments/use-phone-form";
 
 export function PhoneField({ form, hint }: { form: PhoneForm; hint?: string }) {

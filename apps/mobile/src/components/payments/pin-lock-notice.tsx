@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { formatCountdown } from "@/lib/countdown";
+import { formatCountdown } from "@/lib/time/countdown";
 
 import { SheetNotice } from "./sheet-notice";
 

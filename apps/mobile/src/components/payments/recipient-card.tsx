@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { sizes, spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 // At a larger scale, a long name pushes the amount's keypad off a 640 pt screen.
 const MAX_FONT_SCALE = 1.3;

@@ -5,8 +5,8 @@ import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import type { IconName } from "@/lib/icons";
-import { spacing, type Tone } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { spacing, type Tone } from "@/lib/ui/theme";
 
 // A sheet's footer does not scroll, so its text has to fit a 640 pt screen.
 const MAX_FONT_SCALE = 1.4;

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useDevice } from "@/device/device-services";
-import { useBiometricUnlockPreference } from "@/lib/balance-privacy";
 import { queryKeys } from "@/lib/queries/keys";
+import { useBiometricUnlockPreference } from "@/lib/session/balance-privacy";
 
 export function BiometricUnlockRow() {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { BrandCard } from "@/components/ui/brand-card";
 import { FoilStrip } from "@/components/ui/foil-strip";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
-import { formatPhone } from "@/lib/phone";
+import { formatPhone } from "@/lib/formats/phone";
 import { useCurrentUser } from "@/lib/session/session";
-import { radii, spacing } from "@/lib/theme";
+import { radii, spacing } from "@/lib/ui/theme";
 
 export function IdentityCard() {
   const { t } = useTranslation();

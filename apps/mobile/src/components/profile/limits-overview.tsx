@@ -8,9 +8,9 @@ import { SectionHeader } from "@/components/ui/section";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Config } from "@/lib/api/types";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { listLimitSections } from "@/lib/profile/limit-sections";
-import { gradients, radii, spacing, useTheme } from "@/lib/theme";
+import { gradients, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 interface LimitsOverviewProps {
   config: Config;

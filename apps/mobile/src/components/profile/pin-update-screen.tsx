@@ -5,15 +5,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { NewPinEntry } from "@/components/auth/new-pin-entry";
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { SuccessMark } from "@/components/ui/success-mark";
-import { useIsOnline } from "@/lib/connectivity";
 import type { PinUpdate } from "@/lib/profile/pin-update";
-import { spacing } from "@/lib/theme";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import { spacing } from "@/lib/ui/theme";
 
 interface PinUpdateScreenProps extends PropsWithChildren {
   title: string;

@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CodeField } from "@/components/auth/code-field";
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { extractDigits } from "@/lib/digits";
+import { extractDigits } from "@/lib/formats/digits";
 import type { PinUpdate } from "@/lib/profile/pin-update";
 
 const RESET_CODE_LENGTH = 6;

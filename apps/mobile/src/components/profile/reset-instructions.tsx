@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { GroupedSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { openSupport } from "@/lib/support/support-link";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const STEPS = ["contact", "verify", "reset"] as const;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AmountPresets } from "@/components/payments/amount-presets";
 import { TextField } from "@/components/ui/text-field";
 import type { AmountForm } from "@/lib/payments/use-amount-form";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export function AmountField({ form, presetsKobo }: { form: AmountForm; presetsKobo: number[] }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LookupStatus } from "@/components/payments/lookup-status";
 import { RecipientCard } from "@/components/payments/recipient-card";
-import { StaleDataBanner } from "@/components/query-state";
+import { StaleDataBanner } from "@/components/queries/query-state";
 import { Avatar } from "@/components/ui/avatar";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -12,7 +12,7 @@ import { TextField } from "@/components/ui/text-field";
 import { buildBillOrder } from "@/lib/payments/orders";
 import type { BillCategory, Biller } from "@/lib/purchases/catalogue";
 import { type BillDraft, type BillForm, useBillForm } from "@/lib/purchases/use-bill-form";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { AmountField } from "./amount-field";
 import { PlanPicker } from "./plan-picker";

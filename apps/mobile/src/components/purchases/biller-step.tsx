@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RecentRecipients } from "@/components/beneficiaries/recent-recipients";
-import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
@@ -25,7 +25,7 @@ import {
   useBillers,
 } from "@/lib/purchases/catalogue";
 import { getCachedTransactions } from "@/lib/queries/cache-updates";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 const MAX_RECENT_COUNT = 3;
 

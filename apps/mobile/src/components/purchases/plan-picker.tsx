@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
-import { Field } from "@/components/ui/field";
 import { Chip, ChipRow } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
 import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import {
   describePlan,
   formatValidity,
@@ -17,7 +17,7 @@ import {
   type PlanGroup,
 } from "@/lib/purchases/plans";
 import type { PlanSelection } from "@/lib/purchases/use-plan-selection";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 /** Shows one validity group at a time, starting with the group of the selected plan. */
 export function PlanPicker({ plans, selection }: { plans: Plan[]; selection: PlanSelection }) {

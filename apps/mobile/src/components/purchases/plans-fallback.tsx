@@ -2,11 +2,11 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { QueryFallback } from "@/components/query-state";
+import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import type { Plan } from "@/lib/purchases/plans";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 const TILE_HEIGHT = 91;
 

@@ -4,7 +4,7 @@ import { BalanceCaption } from "@/components/payments/balance-caption";
 import { FooterDivider } from "@/components/payments/footer-divider";
 import { PaymentAction } from "@/components/payments/payment-action";
 import { Text } from "@/components/ui/text";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import type { PaymentOrder } from "@/lib/payments/orders";
 import type { AmountCheck } from "@/lib/payments/use-amount-check";
 import { describePlan, type Plan } from "@/lib/purchases/plans";

@@ -8,10 +8,10 @@ import { Chip } from "@/components/ui/chip";
 import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { NETWORK_NAMES, NETWORKS } from "@/lib/networks";
+import { NETWORK_NAMES, NETWORKS } from "@/lib/formats/networks";
 import type { TopUpForm } from "@/lib/purchases/use-top-up-form";
 import { useCurrentUser } from "@/lib/session/session";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export function TopUpFields({ form }: { form: TopUpForm }) {
   const { t } = useTranslation();
@@ -30,12 +30,12 @@ export function TopUpFields({ form }: { form: TopUpForm }) {
         kind="phone"
         filter={({ recipient }) => recipient.phone !== ownPhone}
         isSelected={(recipient) => recipient.phone === phone}
-        onSelect={(recipient) => form.fill(recipient.phone)}
+        onSelect={(recipient) => form.selectPhone(recipient.phone)}
       >
         <Chip
           label={t("purchases.ownNumber")}
           isSelected={phone === ownPhone}
-          onPress={() => form.fill(ownPhone)}
+          onPress={() => form.selectPhone(ownPhone)}
         />
       </RecipientChips>
       <OptionGrid label={t("purchases.network")}>

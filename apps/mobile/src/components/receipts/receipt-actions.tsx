@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import type { Transaction } from "@/lib/api/types";
 import { openSupport } from "@/lib/support/support-link";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { ShareSheet } from "./share-sheet";
 
@@ -18,13 +18,13 @@ export function ReceiptActions({ transaction }: { transaction: Transaction }) {
       <Button
         variant="pill"
         icon="share"
-        label={t("receipt.actions.share")}
+        label={t("receipts.actions.share")}
         onPress={() => setIsSharing(true)}
       />
       <Button
         variant="pill"
         icon="flag"
-        label={t("receipt.actions.report")}
+        label={t("receipts.actions.report")}
         onPress={() => openSupport({ topic: "transaction", transactionId: transaction.id })}
       />
       {isSharing && <ShareSheet transaction={transaction} onClose={() => setIsSharing(false)} />}

@@ -3,12 +3,12 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { QueryFallback } from "@/components/query-state";
+import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { radii, spacing } from "@/lib/theme";
+import { radii, spacing } from "@/lib/ui/theme";
 
 export function ReceiptFallback({ query }: { query: UseQueryResult<unknown> }) {
   const { t } = useTranslation();
@@ -17,13 +17,13 @@ export function ReceiptFallback({ query }: { query: UseQueryResult<unknown> }) {
       {hasErrorCode(query.error, "NOT_FOUND", "VALIDATION_FAILED") ? (
         <EmptyState
           icon="search"
-          message={t("receipt.notFound")}
+          message={t("receipts.notFound")}
           action={{ label: t("common.notFound.action"), onPress: () => router.dismissTo("/") }}
         />
       ) : (
         <QueryFallback
           query={query}
-          errorTitle={t("receipt.loadFailed")}
+          errorTitle={t("receipts.loadFailed")}
           skeleton={<ReceiptSkeleton />}
         />
       )}

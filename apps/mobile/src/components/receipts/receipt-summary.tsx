@@ -7,10 +7,10 @@ import { SuccessMark } from "@/components/ui/success-mark";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import type { Transaction } from "@/lib/api/types";
-import type { IconName } from "@/lib/icons";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { getReceiptHeadline } from "@/lib/receipts/summary";
-import { spacing, type Tone } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { spacing, type Tone } from "@/lib/ui/theme";
 
 const STATUS_MARKS: Record<Transaction["status"], { icon: IconName; tone: Tone }> = {
   successful: { icon: "check", tone: "accent" },

@@ -2,13 +2,13 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { DetailRows } from "@/components/ui/detail-rows";
 import { Screen } from "@/components/ui/screen";
 import type { Transaction } from "@/lib/api/types";
-import { useIsOnline } from "@/lib/connectivity";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { getNextPayment } from "@/lib/receipts/next-payment";
 import { getDetailRows } from "@/lib/receipts/rows";
 import { getReceiptNotice } from "@/lib/receipts/summary";

@@ -8,9 +8,9 @@ import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Spinner } from "@/components/ui/spinner";
 import type { Transaction } from "@/lib/api/types";
-import { useIsOnline } from "@/lib/connectivity";
-import type { IconName } from "@/lib/icons";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { type ShareMethod, useShareReceipt } from "@/lib/receipts/use-share-receipt";
+import type { IconName } from "@/lib/ui/icons";
 
 const METHOD_ICONS: Record<ShareMethod, IconName> = {
   image: "image",
@@ -39,7 +39,7 @@ export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
     <Sheet
       isOpen
       isDismissable={!mutation.isPending}
-      title={t("receipt.share.title")}
+      title={t("receipts.share.title")}
       onClose={onClose}
     >
       <View>
@@ -48,8 +48,8 @@ export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
           return (
             <ListRow
               key={method}
-              title={t(`receipt.share.${method}`)}
-              subtitle={needsConnection ? t("receipt.share.needsConnection") : undefined}
+              title={t(`receipts.share.${method}`)}
+              subtitle={needsConnection ? t("receipts.share.needsConnection") : undefined}
               leading={<Avatar icon={METHOD_ICONS[method]} />}
               trailing={method === pendingMethod && <Spinner />}
               disabled={needsConnection || mutation.isPending}
@@ -66,7 +66,7 @@ export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
 
 function ShareStatus({ status }: { status: MutationStatus }) {
   const { t } = useTranslation();
-  if (status === "error") return <Banner tone="danger" message={t("receipt.share.failed")} />;
-  if (status === "success") return <Banner tone="accent" message={t("receipt.share.copied")} />;
-  return <Banner icon="lock" message={t("receipt.share.privacy")} />;
+  if (status === "error") return <Banner tone="danger" message={t("receipts.share.failed")} />;
+  if (status === "success") return <Banner tone="accent" message={t("receipts.share.copied")} />;
+  return <Banner icon="lock" message={t("receipts.share.privacy")} />;
 }

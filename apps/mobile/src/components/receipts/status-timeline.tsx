@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Transaction } from "@/lib/api/types";
 import { buildTimeline, type TimelineStep } from "@/lib/receipts/timeline";
-import { type ColorName, radii, spacing, useTheme } from "@/lib/theme";
+import { type ColorName, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const STATE_COLORS: Record<TimelineStep["state"], ColorName> = {
   complete: "accent",
@@ -17,7 +17,7 @@ export function StatusTimeline({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation();
   const steps = buildTimeline(transaction);
   return (
-    <Card role="list" aria-label={t("receipt.timeline.label")}>
+    <Card role="list" aria-label={t("receipts.timeline.label")}>
       {steps.map((step, index) => (
         <Step key={step.title} {...step} isLast={index === steps.length - 1} />
       ))}

@@ -9,8 +9,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useDevice } from "@/device/device-services";
-import { groupDigits } from "@/lib/digits";
-import { spacing, useTheme } from "@/lib/theme";
+import { groupDigits } from "@/lib/formats/digits";
+import { spacing, useTheme } from "@/lib/ui/theme";
 
 export function TokenCard({ token }: { token: string }) {
   const { t } = useTranslation();
@@ -19,21 +19,21 @@ export function TokenCard({ token }: { token: string }) {
     mutationFn: () => clipboard.setText(token),
     onSuccess: () => playHaptic("selection"),
   });
-  const confirmation = isCopied ? t("receipt.token.copied") : undefined;
+  const confirmation = isCopied ? t("receipts.token.copied") : undefined;
   useAnnouncement(confirmation);
 
   return (
     <BrandCard hasWatermark={false} style={styles.card}>
       <View style={styles.header}>
         <Text variant="caption" color="onBrandSecondary" style={styles.fill}>
-          {t("receipt.token.title")}
+          {t("receipts.token.title")}
         </Text>
         <Text variant="caption" weight="medium" color="onBrand">
           {confirmation}
         </Text>
       </View>
       <Touchable
-        aria-label={`${t("receipt.token.copy")}, ${groupDigits(token)}`}
+        aria-label={`${t("receipts.token.copy")}, ${groupDigits(token)}`}
         onPress={copyToken}
       >
         <FoilStrip style={styles.strip}>
@@ -53,16 +53,16 @@ export function PendingTokenCard() {
   return (
     <BrandCard accessible hasWatermark={false} style={styles.card}>
       <Text variant="caption" color="onBrandSecondary">
-        {t("receipt.token.title")}
+        {t("receipts.token.title")}
       </Text>
       <FoilStrip style={styles.strip}>
         <Text variant="row" color="onFoil" style={styles.fill}>
-          {t("receipt.token.waiting")}
+          {t("receipts.token.waiting")}
         </Text>
         <ActivityIndicator aria-hidden color={colors.onFoil} />
       </FoilStrip>
       <Text variant="caption" color="onBrand">
-        {t("receipt.token.waitingDetail")}
+        {t("receipts.token.waitingDetail")}
       </Text>
     </BrandCard>
   );

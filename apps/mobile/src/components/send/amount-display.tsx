@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BalanceCaption } from "@/components/payments/balance-caption";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
-import { i18n } from "@/lib/i18n";
-import { formatNaira, formatNairaShort } from "@/lib/money";
+import { formatNaira, formatNairaShort } from "@/lib/formats/money";
 import type { AmountForm } from "@/lib/payments/use-amount-form";
 import { applyTextEdit, getDisplayText } from "@/lib/send/amount-entry";
-import { fonts, spacing, typography } from "@/lib/theme";
+import { i18n } from "@/lib/text/i18n";
+import { fonts, spacing, typography } from "@/lib/ui/theme";
 
 const MAX_FONT_SIZE = 52;
 const MIN_FONT_SIZE = 24;

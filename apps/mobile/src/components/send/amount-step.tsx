@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { OfflineBanner } from "@/components/offline-banner";
 import { AmountPresets } from "@/components/payments/amount-presets";
 import { LookupStatus } from "@/components/payments/lookup-status";
 import { PaymentAction } from "@/components/payments/payment-action";
 import { RecipientCard } from "@/components/payments/recipient-card";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Avatar } from "@/components/ui/avatar";
 import { Keypad } from "@/components/ui/keypad";
 import { Screen } from "@/components/ui/screen";
@@ -23,7 +23,7 @@ import {
   type TransferDraft,
   useRecipientLookup,
 } from "@/lib/send/recipients";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { AmountDisplay } from "./amount-display";
 import { NarrationButton } from "./narration-button";
@@ -44,7 +44,9 @@ export function AmountStep({ address, draft }: AmountStepProps) {
   const [narrationText, setNarrationText] = useState(draft.narrationText ?? "");
   const narration = parseNarration(narrationText);
   const order =
-    recipient && !narration.problem ? buildTransferOrder(recipient, narration.value) : undefined;
+    recipient && !narration.validationError
+      ? buildTransferOrder(recipient, narration.value)
+      : undefined;
   const amountText = amountForm.text;
 
   const changeRecipient = () =>

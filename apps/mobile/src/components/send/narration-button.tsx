@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { ErrorText } from "@/components/ui/error-text";
 import { Sheet } from "@/components/ui/sheet";
-import { getProblemMessage } from "@/lib/error-messages";
 import { parseNarration } from "@/lib/payments/narration";
+import { getValidationMessage } from "@/lib/text/error-messages";
 
 interface NarrationButtonProps {
   value: string;
@@ -19,7 +19,7 @@ interface NarrationButtonProps {
 export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { value: narration, problem } = parseNarration(value);
+  const { value: narration, validationError } = parseNarration(value);
   const hasNarration = narration !== null;
   const closeSheet = () => setIsOpen(false);
 
@@ -33,7 +33,7 @@ export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
         }
         onPress={() => setIsOpen(true)}
       />
-      {!isOpen && <ErrorText message={getProblemMessage(problem)} align="center" />}
+      {!isOpen && <ErrorText message={getValidationMessage(validationError)} align="center" />}
       <Sheet
         isOpen={isOpen}
         accessibilityLabel={t("send.addNarration")}

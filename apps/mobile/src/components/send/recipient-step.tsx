@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { RecentRecipients } from "@/components/beneficiaries/recent-recipients";
-import { OfflineBanner } from "@/components/offline-banner";
 import { BankAccountFields } from "@/components/payments/bank-account-fields";
 import { LookupStatus } from "@/components/payments/lookup-status";
 import { PhoneField } from "@/components/payments/phone-field";
-import { QueryFallback } from "@/components/query-state";
+import { OfflineBanner } from "@/components/queries/offline-banner";
+import { QueryFallback } from "@/components/queries/query-state";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -17,16 +17,16 @@ import { SkeletonRows } from "@/components/ui/skeleton";
 import { matchesSearch } from "@/lib/beneficiaries/presentation";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import type { RecipientPickerProps } from "@/lib/beneficiaries/types";
-import { useIsOnline } from "@/lib/connectivity";
 import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
 import { usePhoneForm } from "@/lib/payments/use-phone-form";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import {
   getTransferAddress,
   type TransferAddress,
   type TransferDraft,
   useWalletLookup,
 } from "@/lib/send/recipients";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 type TransferKind = TransferAddress["kind"];
 

@@ -4,10 +4,10 @@ import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Bar, CartesianChart } from "victory-native";
 
 import { Text } from "@/components/ui/text";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { formatCompactNaira, getAxisMaximum } from "@/lib/statistics/figures";
 import type { VolumeBar } from "@/lib/statistics/volume";
-import { spacing, useTheme } from "@/lib/theme";
+import { spacing, useTheme } from "@/lib/ui/theme";
 
 const PLOT_HEIGHT = 128;
 const MIN_HEIGHT_RATIO = 2 / PLOT_HEIGHT;

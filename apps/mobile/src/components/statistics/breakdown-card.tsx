@@ -5,7 +5,7 @@ import { Pie, PolarChart } from "victory-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { formatCompactNaira } from "@/lib/statistics/figures";
-import { radii, spacing } from "@/lib/theme";
+import { radii, spacing } from "@/lib/ui/theme";
 
 import { TotalRow } from "./total-row";
 

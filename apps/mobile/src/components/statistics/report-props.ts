@@ -1,5 +1,5 @@
-import type { DateRange } from "@/lib/date-range";
-import type { Statistics } from "@/lib/queries/statistics";
+import type { Statistics } from "@/lib/statistics/queries";
+import type { DateRange } from "@/lib/time/date-range";
 import type { HistoryParameters } from "@/lib/transactions/filters";
 
 export interface ReportProps {

@@ -6,8 +6,8 @@ import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { formatNaira, formatNairaShort } from "@/lib/money";
-import { spacing, useTheme } from "@/lib/theme";
+import { formatNaira, formatNairaShort } from "@/lib/formats/money";
+import { spacing, useTheme } from "@/lib/ui/theme";
 
 import { BreakdownCard } from "./breakdown-card";
 import type { ReportProps } from "./report-props";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { StackScreen } from "@/components/navigation/stack-screen";
-import { QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { AgentHeading } from "@/components/transactions/agent-heading";
 import { DateRangeSheet } from "@/components/transactions/date-range-sheet";
 import { Chip, ChipRow } from "@/components/ui/chip";
@@ -12,19 +12,19 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
-import { useIsOnline } from "@/lib/connectivity";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import { MAX_STATISTICS_DAY_COUNT, useStatistics } from "@/lib/statistics/queries";
 import {
   type DateRange,
   formatDateRange,
   getMonthRange,
   getWeekRange,
   limitEndDate,
-} from "@/lib/date-range";
-import { getToday } from "@/lib/dates";
-import { MAX_STATISTICS_DAY_COUNT, useStatistics } from "@/lib/queries/statistics";
-import { spacing } from "@/lib/theme";
+} from "@/lib/time/date-range";
+import { getToday } from "@/lib/time/dates";
+import { useClockValue } from "@/lib/time/use-clock-value";
 import type { HistoryParameters, TransactionSource } from "@/lib/transactions/filters";
-import { useClockValue } from "@/lib/use-clock-value";
+import { spacing } from "@/lib/ui/theme";
 
 import { SalesReport } from "./sales-report";
 import { WalletReport } from "./wallet-report";

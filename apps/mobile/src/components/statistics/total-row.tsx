@@ -1,6 +1,6 @@
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { formatPercentage } from "@/lib/statistics/figures";
 
 interface TotalRowProps extends Pick<ListRowProps, "leading" | "hasDivider" | "onPress"> {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import type { DetailRow } from "@/components/ui/detail-rows";
 import { Text } from "@/components/ui/text";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 /** Side by side, or stacked when an amount needs more than half of the width. */
 export function TotalTiles({ totals }: { totals: DetailRow[] }) {

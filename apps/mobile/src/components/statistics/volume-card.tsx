@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import type { DateRange } from "@/lib/date-range";
-import { formatNaira } from "@/lib/money";
-import type { Statistics } from "@/lib/queries/statistics";
+import { formatNaira } from "@/lib/formats/money";
+import type { Statistics } from "@/lib/statistics/queries";
 import { buildVolumeBars, getInterval } from "@/lib/statistics/volume";
-import { spacing } from "@/lib/theme";
+import type { DateRange } from "@/lib/time/date-range";
+import { spacing } from "@/lib/ui/theme";
 
 import { BarChart } from "./bar-chart";
 

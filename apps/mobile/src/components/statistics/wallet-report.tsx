@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui/text";
-import { formatNaira } from "@/lib/money";
-import { useTheme } from "@/lib/theme";
+import { formatNaira } from "@/lib/formats/money";
 import { WALLET_TYPES } from "@/lib/transactions/filters";
+import { useTheme } from "@/lib/ui/theme";
 
 import { BreakdownCard } from "./breakdown-card";
 import type { ReportProps } from "./report-props";

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { parseLocality } from "@/lib/support/draft";
 import { STATES } from "@/lib/support/states";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
   const { t } = useTranslation();
@@ -65,7 +65,11 @@ export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
         textContentType="addressCity"
         enterKeyHint="done"
         value={localityText}
-        error={showsErrors && locality.problem ? t(`support.area.${locality.problem}`) : undefined}
+        error={
+          showsErrors && locality.validationError
+            ? t(`support.area.${locality.validationError}`)
+            : undefined
+        }
         onChangeText={setLocalityText}
         onSubmitEditing={submitArea}
       />

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { describeSubject, NO_SUBJECT } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 /** The photo and subject of the draft. Pressing one removes it. */
 export function DraftAttachments({ composer: { draft, updateDraft } }: { composer: Composer }) {

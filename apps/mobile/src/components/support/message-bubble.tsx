@@ -8,7 +8,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { describeSubject } from "@/lib/support/draft";
 import type { ThreadItem } from "@/lib/support/thread-items";
 import type { MessageSubject } from "@/lib/support/types";
-import { type ColorName, radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { type ColorName, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { MessagePhoto } from "./message-photo";
 

@@ -6,12 +6,12 @@ import { ErrorText } from "@/components/ui/error-text";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { ApiError } from "@/lib/api/api-error";
-import { formatTime } from "@/lib/dates";
-import { getErrorMessage } from "@/lib/error-messages";
 import { useOutbox } from "@/lib/support/outbox-provider";
 import type { OutboxStatus, ThreadItem } from "@/lib/support/thread-items";
 import type { OutboxMessage } from "@/lib/support/types";
-import { spacing } from "@/lib/theme";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { formatTime } from "@/lib/time/dates";
+import { spacing } from "@/lib/ui/theme";
 
 export interface MessageCaptionProps {
   item: ThreadItem;

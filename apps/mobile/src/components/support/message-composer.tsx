@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { canSendDraft, countCharacters, isDraftEmpty, MAX_BODY_LENGTH } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { DraftAttachments } from "./draft-attachments";
 

@@ -11,7 +11,7 @@ import { VirtualList } from "@/components/ui/virtual-list";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import type { ThreadItem } from "@/lib/support/thread-items";
 import type { OutboxMessage } from "@/lib/support/types";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { ContactDetails } from "./contact-details";
 import { MessageRow } from "./message-row";

@@ -8,10 +8,10 @@ import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { appConfig } from "@/lib/api/app-config";
 import { getAuthorizationHeaders } from "@/lib/api/client";
-import { appConfig } from "@/lib/app-config";
 import type { OutboxMessage, SupportMessage } from "@/lib/support/types";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const THUMBNAIL_WIDTH = 232;
 const MIN_THUMBNAIL_HEIGHT = 120;

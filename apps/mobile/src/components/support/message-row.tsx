@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { formatRelativeDate, type LagosDate } from "@/lib/dates";
-import { spacing } from "@/lib/theme";
-import { useClockValue } from "@/lib/use-clock-value";
+import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
+import { useClockValue } from "@/lib/time/use-clock-value";
+import { spacing } from "@/lib/ui/theme";
 
 import { MessageBubble } from "./message-bubble";
 import { MessageCaption, type MessageCaptionProps } from "./message-caption";

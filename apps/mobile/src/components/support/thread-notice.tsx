@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { OfflineBanner } from "@/components/offline-banner";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Banner } from "@/components/ui/banner";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { useIsOnline } from "@/lib/connectivity";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 
 interface ThreadNoticeProps {

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { QueryFallback } from "@/components/query-state";
+import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { GroupedSection } from "@/components/ui/section";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { ContactDetails } from "./contact-details";
 import { SafetyNotice } from "./thread-notice";

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { QueryFallback } from "@/components/query-state";
+import { QueryFallback } from "@/components/queries/query-state";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Transaction } from "@/lib/api/types";
-import { formatRelativeDateTime } from "@/lib/dates";
 import { useHome } from "@/lib/queries/home";
+import { formatRelativeDateTime } from "@/lib/time/dates";
 import {
   formatSignedAmount,
   getListTitle,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 /** Distinguishes one agent's sales from those of the whole group. */
 export function AgentHeading({ name }: { name: string }) {

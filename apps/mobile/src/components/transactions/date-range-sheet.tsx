@@ -10,15 +10,15 @@ import { useDevice } from "@/device/device-services";
 import {
   DATE_RANGE_PRESETS,
   type DateRange,
-  findRangeProblem,
+  validateDateRange,
   getMonthRange,
   getPresetRange,
   isSameRange,
   limitEndDate,
-} from "@/lib/date-range";
-import { getToday } from "@/lib/dates";
-import { spacing } from "@/lib/theme";
-import { useClockValue } from "@/lib/use-clock-value";
+} from "@/lib/time/date-range";
+import { getToday } from "@/lib/time/dates";
+import { useClockValue } from "@/lib/time/use-clock-value";
+import { spacing } from "@/lib/ui/theme";
 
 interface DateRangeSheetProps {
   /** Defaults to this month. */
@@ -38,7 +38,7 @@ export function DateRangeSheet({
   const { DateField } = useDevice();
   const today = useClockValue(getToday);
   const [range, setRange] = useState(limitEndDate(initialRange ?? getMonthRange(today), today));
-  const problem = findRangeProblem(range, maxDayCount);
+  const validationError = validateDateRange(range, maxDayCount);
 
   function applyRange() {
     onClose();
@@ -53,7 +53,7 @@ export function DateRangeSheet({
       footer={
         <Button
           label={t("transactions.dateRange.apply")}
-          disabled={problem !== null}
+          disabled={validationError !== null}
           onPress={applyRange}
         />
       }
@@ -80,7 +80,9 @@ export function DateRangeSheet({
         maximumDate={today}
         onChange={(endDate) => setRange((current) => ({ ...current, endDate }))}
       />
-      {problem && <ErrorText message={t(`transactions.dateRange.problems.${problem}`)} />}
+      {validationError && (
+        <ErrorText message={t(`transactions.dateRange.validation.${validationError}`)} />
+      )}
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { OptionSheet } from "@/components/ui/option-sheet";
-import { formatDateRange } from "@/lib/date-range";
+import { formatDateRange } from "@/lib/time/date-range";
 import {
   STATUSES,
   type TransactionFilters,

@@ -9,9 +9,9 @@ import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useCurrentUser } from "@/lib/session/session";
-import { spacing } from "@/lib/theme";
+import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 import type { TransactionFilters, TransactionSource } from "@/lib/transactions/filters";
-import { useDebouncedValue } from "@/lib/use-debounced-value";
+import { spacing } from "@/lib/ui/theme";
 
 import { AgentHeading } from "./agent-heading";
 import { FilterBar } from "./filter-bar";

@@ -3,20 +3,23 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { NextPageStatus, QueryFallback, StaleDataBanner } from "@/components/query-state";
+import { NextPageStatus, QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { VirtualList } from "@/components/ui/virtual-list";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { useIsOnline } from "@/lib/connectivity";
-import { formatRelativeDate, type LagosDate } from "@/lib/dates";
-import { type TransactionListParameters, useTransactionList } from "@/lib/queries/transaction-list";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
-import { sizes, spacing } from "@/lib/theme";
+import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
+import { useClockValue } from "@/lib/time/use-clock-value";
 import { groupByDay, type HistoryItem } from "@/lib/transactions/day-groups";
-import { useClockValue } from "@/lib/use-clock-value";
+import {
+  type TransactionListParameters,
+  useTransactionList,
+} from "@/lib/transactions/use-transaction-list";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 import { TransactionRow } from "./transaction-row";
 

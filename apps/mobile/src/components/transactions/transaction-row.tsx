@@ -5,8 +5,9 @@ import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import type { Transaction } from "@/lib/api/types";
-import { formatRelativeDateTime, formatTime } from "@/lib/dates";
 import { useCurrentUser } from "@/lib/session/session";
+import { formatRelativeDateTime, formatTime } from "@/lib/time/dates";
+import { useClockValue } from "@/lib/time/use-clock-value";
 import {
   formatSignedAmount,
   getListTitle,
@@ -16,7 +17,6 @@ import {
   isWalletCredit,
   STATUS_COLORS,
 } from "@/lib/transactions/presentation";
-import { useClockValue } from "@/lib/use-clock-value";
 
 interface TransactionRowProps {
   transaction: Transaction;

@@ -1,7 +1,7 @@
 import { Text as NativeText, useWindowDimensions } from "react-native";
 
-import { splitNaira } from "@/lib/money";
-import { typography, useTheme } from "@/lib/theme";
+import { splitNaira } from "@/lib/formats/money";
+import { typography, useTheme } from "@/lib/ui/theme";
 
 import { Text, type TextProps } from "./text";
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { getInitials, getMonogramColor } from "@/lib/monogram";
-import { type ColorName, radii, sizes, type Tone, tones, useTheme } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { getInitials, getMonogramColor } from "@/lib/ui/monogram";
+import { type ColorName, radii, sizes, type Tone, tones, useTheme } from "@/lib/ui/theme";
 
 import { Icon } from "./icon";
 import { Text } from "./text";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { radii, sizes, spacing, type Tone, tones, useTheme } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { radii, sizes, spacing, type Tone, tones, useTheme } from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { Icon } from "./icon";

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { gradients, radii } from "@/lib/theme";
+import { gradients, radii } from "@/lib/ui/theme";
 
 import { Logo } from "./logo";
 

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type ViewProps } from "react-native";
 
-import type { IconName } from "@/lib/icons";
+import type { IconName } from "@/lib/ui/icons";
 import {
   type ColorName,
   MAX_CONTROL_FONT_SCALE,
@@ -8,7 +8,7 @@ import {
   sizes,
   spacing,
   useTheme,
-} from "@/lib/theme";
+} from "@/lib/ui/theme";
 
 import { Icon } from "./icon";
 import { Text, type TextVariant } from "./text";

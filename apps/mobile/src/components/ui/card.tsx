@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 export function Card({ style, ...viewProps }: ViewProps) {
   const { colors } = useTheme();

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { Icon } from "./icon";
 import { Text } from "./text";

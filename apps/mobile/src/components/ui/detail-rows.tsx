@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { type ColorName, spacing } from "@/lib/theme";
+import { type ColorName, spacing } from "@/lib/ui/theme";
 
 import { Card } from "./card";
 import { Text } from "./text";

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { useTheme } from "@/lib/theme";
+import { useTheme } from "@/lib/ui/theme";
 
 export function Divider({ style }: Pick<ViewProps, "style">) {
   const { colors } = useTheme();

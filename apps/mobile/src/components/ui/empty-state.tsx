@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { spacing, type Tone } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { spacing, type Tone } from "@/lib/ui/theme";
 
 import { Avatar } from "./avatar";
 import { Button, type ButtonAction } from "./button";

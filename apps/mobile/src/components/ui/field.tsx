@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { sizes, spacing, useTheme } from "@/lib/theme";
+import { sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { ErrorText } from "./error-text";
 import { Text } from "./text";

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { gradients, MAX_CONTROL_FONT_SCALE, radii, spacing } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { gradients, MAX_CONTROL_FONT_SCALE, radii, spacing } from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { Icon } from "./icon";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 import { Text } from "./text";
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { radii, sizes, useTheme } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { radii, sizes, useTheme } from "@/lib/ui/theme";
 
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";

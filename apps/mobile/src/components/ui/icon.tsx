@@ -1,8 +1,8 @@
 import { SymbolView } from "expo-symbols";
 import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 
-import { type IconName, icons } from "@/lib/icons";
-import { type ColorName, useTheme } from "@/lib/theme";
+import { type IconName, icons } from "@/lib/ui/icons";
+import { type ColorName, useTheme } from "@/lib/ui/theme";
 
 interface IconProps {
   name: IconName;

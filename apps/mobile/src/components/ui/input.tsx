@@ -1,7 +1,7 @@
 import { type ComponentProps, createContext, use } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
-import { MAX_CONTROL_FONT_SCALE, typography, useTheme } from "@/lib/theme";
+import { MAX_CONTROL_FONT_SCALE, typography, useTheme } from "@/lib/ui/theme";
 
 export type InputProps = ComponentProps<typeof TextInput>;
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useDevice } from "@/device/device-services";
-import { opacities, radii, useTheme } from "@/lib/theme";
+import { opacities, radii, useTheme } from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { Icon } from "./icon";

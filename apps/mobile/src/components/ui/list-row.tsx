@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { type ColorName, sizes, spacing } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { type ColorName, sizes, spacing } from "@/lib/ui/theme";
 
 import { Divider } from "./divider";
 import { Icon } from "./icon";

@@ -1,6 +1,6 @@
 import Svg, { Path } from "react-native-svg";
 
-import { type ColorName, useTheme } from "@/lib/theme";
+import { type ColorName, useTheme } from "@/lib/ui/theme";
 
 export function Logo({ size = 28, color = "accent" }: { size?: number; color?: ColorName }) {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import type { IconName } from "@/lib/icons";
+import type { IconName } from "@/lib/ui/icons";
 
 import { ListRow } from "./list-row";
 import { Sheet } from "./sheet";

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { Touchable } from "./touchable";
 

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { useDevice } from "@/device/device-services";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { radii, spacing, useTheme } from "@/lib/theme";
+import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { ErrorText } from "./error-text";

@@ -7,7 +7,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing, useTheme } from "@/lib/theme";
+import { spacing, useTheme } from "@/lib/ui/theme";
 
 import { useRefreshControl } from "./use-refresh-control";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { sizes, spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 import { Button, type ButtonAction } from "./button";
 import { Card } from "./card";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";

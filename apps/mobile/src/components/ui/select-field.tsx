@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
-import type { IconName } from "@/lib/icons";
-import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/theme";
+import type { IconName } from "@/lib/ui/icons";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 import { Field, type FieldProps, useControlStyle } from "./field";
 import { Icon } from "./icon";

@@ -14,7 +14,7 @@ import Animated from "react-native-reanimated";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { radii, sizes, spacing, useTheme } from "@/lib/theme";
+import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { IconButton } from "./icon-button";
 import { CanAutoFocusContext } from "./input";

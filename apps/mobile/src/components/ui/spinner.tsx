@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { type ColorName, useTheme } from "@/lib/theme";
+import { type ColorName, useTheme } from "@/lib/ui/theme";
 
 /** A labelled ActivityIndicator. The native component ignores aria-label. */
 export function Spinner({ color = "text" }: { color?: ColorName }) {

@@ -1,6 +1,6 @@
 import { Switch } from "react-native";
 
-import { useTheme } from "@/lib/theme";
+import { useTheme } from "@/lib/ui/theme";
 
 import { ListRow, type ListRowProps } from "./list-row";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { sizes, spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 import { Screen, type ScreenProps } from "./screen";
 import { Text } from "./text";

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Mask } from "react-native-mask-input";
 
-import { applyMask } from "@/lib/mask";
-import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/theme";
+import { applyMask } from "@/lib/formats/mask";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 import { Field, type FieldProps, useControlStyle } from "./field";
 import { Input, type InputProps } from "./input";

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { type ColorName, fonts, typography, useTheme } from "@/lib/theme";
+import { type ColorName, fonts, typography, useTheme } from "@/lib/ui/theme";
 
 export type TextVariant = keyof typeof typography;
 

@@ -1,6 +1,6 @@
 import { Pressable, type PressableProps, type ViewProps } from "react-native";
 
-import { opacities } from "@/lib/theme";
+import { opacities } from "@/lib/ui/theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   style?: ViewProps["style"];

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 
-import { useIsOnline } from "@/lib/connectivity";
-import { useTheme } from "@/lib/theme";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import { useTheme } from "@/lib/ui/theme";
 
 /** Returns a `refreshControl` that spins only for a pull, not for a background refetch. */
 export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {

@@ -4,8 +4,8 @@ import { Platform } from "react-native";
 import { Field } from "@/components/ui/field";
 import { SelectField } from "@/components/ui/select-field";
 import type { DateFieldProps } from "@/device/device-services";
-import { formatDate } from "@/lib/dates";
-import { useTheme } from "@/lib/theme";
+import { formatDate } from "@/lib/time/dates";
+import { useTheme } from "@/lib/ui/theme";
 
 // The pickers work in the device's time zone. A date-time string without an offset is parsed in
 // that zone, so the calendar date is the same in every zone.

@@ -2,8 +2,8 @@ import { NativeTabs } from "expo-router/native-tabs";
 import { Platform, useWindowDimensions } from "react-native";
 
 import type { TabsProps } from "@/device/device-services";
-import { icons } from "@/lib/icons";
-import { fonts, useTheme } from "@/lib/theme";
+import { icons } from "@/lib/ui/icons";
+import { fonts, useTheme } from "@/lib/ui/theme";
 
 const LABEL_FONT_SIZE = 11;
 

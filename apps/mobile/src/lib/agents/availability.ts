@@ -1,4 +1,4 @@
-import { useIsOnline } from "@/lib/connectivity";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useWallet } from "@/lib/queries/home";
 
 export function useIsFrozen(): boolean {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useDebouncedValue } from "@/lib/use-debounced-value";
+import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 
 import { useAgents } from "./queries";
 

@@ -1,6 +1,5 @@
+import { getServerTime } from "@/lib/time/server-clock";
 import { createFakeApi, failWithServerError, neverRespond, refuse } from "@test/helpers/fake-api";
-
-import { getServerTime } from "@/lib/server-clock";
 
 import { apiClient, callApi, setApiSession } from "./client";
 

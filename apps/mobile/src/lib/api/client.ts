@@ -1,9 +1,9 @@
 import createClient from "openapi-fetch";
 
-import { appConfig } from "@/lib/app-config";
-import { synchronizeServerClock } from "@/lib/server-clock";
+import { synchronizeServerClock } from "@/lib/time/server-clock";
 
 import { ApiError } from "./api-error";
+import { appConfig } from "./app-config";
 import type { paths } from "./generated/schema";
 import type { ErrorBody } from "./types";
 

@@ -16,9 +16,9 @@ test("replaces a pasted control character, which the server refuses", () => {
 });
 
 test.each(["", "   ", "A", "08030000001"])("rejects %j as missing", (text) => {
-  expect(parseFullName(text)).toEqual({ problem: "nameMissing" });
+  expect(parseFullName(text)).toEqual({ validationError: "nameMissing" });
 });
 
 test("rejects a name of 81 characters", () => {
-  expect(parseFullName("a".repeat(81))).toEqual({ problem: "nameTooLong" });
+  expect(parseFullName("a".repeat(81))).toEqual({ validationError: "nameTooLong" });
 });

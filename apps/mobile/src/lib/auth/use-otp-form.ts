@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import { isRefusal } from "@/lib/api/api-error";
-import { useCountdown } from "@/lib/countdown";
-import { extractDigits } from "@/lib/digits";
-import { getErrorMessage } from "@/lib/error-messages";
-import { i18n } from "@/lib/i18n";
-import { getServerTime } from "@/lib/server-clock";
+import { extractDigits } from "@/lib/formats/digits";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { i18n } from "@/lib/text/i18n";
+import { useCountdown } from "@/lib/time/countdown";
+import { getServerTime } from "@/lib/time/server-clock";
 
 import { getOtpLockDeadline, OTP_LENGTH, useRequestOtp, useVerifyOtp } from "./otp";
 

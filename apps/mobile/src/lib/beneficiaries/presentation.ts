@@ -1,5 +1,5 @@
-import { NETWORK_NAMES } from "@/lib/networks";
-import { formatPhone, parsePhone } from "@/lib/phone";
+import { NETWORK_NAMES } from "@/lib/formats/networks";
+import { formatPhone, parsePhone } from "@/lib/formats/phone";
 import { formatAccountName } from "@/lib/transactions/presentation";
 
 import type { Beneficiary, Recipient } from "./types";

@@ -1,5 +1,5 @@
 import type { Transaction } from "@/lib/api/types";
-import { getServerTime } from "@/lib/server-clock";
+import { getServerTime } from "@/lib/time/server-clock";
 
 const DUPLICATE_WINDOW_MS = 5 * 60_000;
 

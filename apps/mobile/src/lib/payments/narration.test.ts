@@ -12,5 +12,5 @@ test.each([
   [100, undefined],
   [101, "narrationTooLong"],
 ])("a narration of %d code points gives %s", (codePointCount, expected) => {
-  expect(parseNarration("🙂".repeat(codePointCount)).problem).toBe(expected);
+  expect(parseNarration("🙂".repeat(codePointCount)).validationError).toBe(expected);
 });

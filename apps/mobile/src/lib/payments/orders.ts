@@ -2,13 +2,13 @@ import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
 import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import type { Recipient } from "@/lib/beneficiaries/types";
-import { i18n } from "@/lib/i18n";
-import { NETWORK_NAMES } from "@/lib/networks";
-import { formatPhone } from "@/lib/phone";
+import { NETWORK_NAMES } from "@/lib/formats/networks";
+import { formatPhone } from "@/lib/formats/phone";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
 import type { BillCustomer } from "@/lib/purchases/use-bill-customer-form";
 import type { PhoneLine } from "@/lib/purchases/use-top-up-form";
 import { getTransferAddress } from "@/lib/send/recipients";
+import { i18n } from "@/lib/text/i18n";
 
 import type { PaymentRecipient } from "./duplicates";
 import type { PaymentRequest } from "./use-payment";
@@ -67,8 +67,8 @@ export function buildBillOrder(customer: BillCustomer, plan: Plan): PaymentOrder
   return {
     title: i18n.t("purchases.bills.confirmation", { name: biller.name }),
     rows: [
-      { label: i18n.t("receipt.rows.customer"), value: customerName },
-      { label: i18n.t(`receipt.rows.${biller.category}`), value: customerRef },
+      { label: i18n.t("receipts.rows.customer"), value: customerName },
+      { label: i18n.t(`receipts.rows.${biller.category}`), value: customerRef },
       { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
     ],
     recipient: { kind: "biller", billerCode: biller.code, customerRef },

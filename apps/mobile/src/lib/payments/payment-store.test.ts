@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createFakeApi, failWithNetworkError, neverRespond } from "@test/helpers/fake-api";
-import { buildTransaction } from "@test/helpers/fixtures";
 
 import { ApiError } from "@/lib/api/api-error";
-import { synchronizeServerClock } from "@/lib/server-clock";
+import { synchronizeServerClock } from "@/lib/time/server-clock";
+import { createFakeApi, failWithNetworkError, neverRespond } from "@test/helpers/fake-api";
+import { buildTransaction } from "@test/helpers/fixtures";
 
 import { createPaymentStore } from "./payment-store";
 import { loadUnresolvedPayment } from "./unresolved-payment-storage";

@@ -1,8 +1,9 @@
+import { createStore, type StoreApi } from "zustand";
+
 import { isRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
-import { getServerTime, isServerClockSynchronized } from "@/lib/server-clock";
-import { createStore, type Store } from "@/lib/store";
+import { getServerTime, isServerClockSynchronized } from "@/lib/time/server-clock";
 
 import {
   deleteUnresolvedPayment,
@@ -22,7 +23,7 @@ export type PaymentState =
 type SendRequest = (attempt: PaymentAttempt) => Promise<Transaction>;
 
 /** Tracks one user's payment from the saved reference to a known outcome, one payment at a time. */
-export interface PaymentStore extends Store<PaymentState> {
+export interface PaymentStore extends Pick<StoreApi<PaymentState>, "getState" | "subscribe"> {
   /** Loads the payment that an earlier launch left unresolved. */
   restore: () => Promise<void>;
   /** Ignores responses that arrive after sign-out, so that the next sign-in reports the outcome. */
@@ -76,7 +77,9 @@ export function createPaymentStore(
   userId: string,
   onAccepted: (transaction: Transaction) => void,
 ): PaymentStore {
-  const { getState, setState, subscribe } = createStore<PaymentState>({ status: "inactive" });
+  const store = createStore<PaymentState>(() => ({ status: "inactive" }));
+  const { getState, subscribe } = store;
+  const setState = (state: PaymentState) => store.setState(state, true);
 
   function finishPayment(state: PaymentState, transaction?: Transaction): void {
     setState(state);

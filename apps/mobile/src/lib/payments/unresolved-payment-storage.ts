@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { appConfig } from "@/lib/app-config";
+import { appConfig } from "@/lib/api/app-config";
 
 /** What identifies a request on the server. It contains no PIN, amount or recipient. */
 export interface PaymentAttempt {

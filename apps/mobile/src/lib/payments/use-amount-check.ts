@@ -1,11 +1,11 @@
 import type { Wallet } from "@/lib/api/types";
-import { useBalanceVisibility } from "@/lib/balance-privacy";
-import { useIsOnline } from "@/lib/connectivity";
-import { getErrorMessage } from "@/lib/error-messages";
-import { i18n } from "@/lib/i18n";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { useConfig } from "@/lib/queries/config";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useWallet } from "@/lib/queries/home";
+import { useBalanceVisibility } from "@/lib/session/balance-privacy";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { i18n } from "@/lib/text/i18n";
 
 import {
   type AmountRange,

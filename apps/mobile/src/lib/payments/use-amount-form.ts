@@ -1,8 +1,8 @@
 import { type Dispatch, type SetStateAction, useState } from "react";
 
-import { getProblemMessage } from "@/lib/error-messages";
-import { formatNairaShort, parseAmount } from "@/lib/money";
-import { useDebouncedValue } from "@/lib/use-debounced-value";
+import { formatNairaShort, parseAmount } from "@/lib/formats/money";
+import { getValidationMessage } from "@/lib/text/error-messages";
+import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 
 import type { AmountRange, WalletPaymentType } from "./limits";
 import { type AmountCheck, useAmountCheck } from "./use-amount-check";
@@ -26,11 +26,11 @@ export function useAmountForm(
 ): AmountForm {
   const [text, setText] = useState(initialText);
   const isTyping = useDebouncedValue(text, TYPING_DELAY_MS) !== text;
-  const { value: amountKobo, problem } = parseAmount(text);
+  const { value: amountKobo, validationError } = parseAmount(text);
   const check = useAmountCheck(type, amountKobo, range);
-  const errorMessage = (text && getProblemMessage(problem)) || check.errorMessage;
+  const errorMessage = (text && getValidationMessage(validationError)) || check.errorMessage;
   // "1,000" begins as an amount below the minimum and then has a misplaced comma.
-  const mayBeIncomplete = isTyping && (problem !== undefined || check.isBelowMinimum);
+  const mayBeIncomplete = isTyping && (validationError !== undefined || check.isBelowMinimum);
 
   return {
     ...check,

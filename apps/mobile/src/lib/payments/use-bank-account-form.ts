@@ -9,10 +9,10 @@ import {
   findBank,
   parseAccountNumber,
   suggestBanks,
-} from "@/lib/banks";
-import { extractDigits } from "@/lib/digits";
-import { getProblemMessage } from "@/lib/error-messages";
+} from "@/lib/formats/banks";
+import { extractDigits } from "@/lib/formats/digits";
 import { queryKeys } from "@/lib/queries/keys";
+import { getValidationMessage } from "@/lib/text/error-messages";
 
 interface BankAccount {
   bankCode: string;
@@ -32,7 +32,7 @@ export interface BankAccountForm {
   setAccountNumberText: (text: string) => void;
   validateAccountNumber: () => void;
   selectBank: (bank: Bank) => void;
-  fill: (account: BankAccount) => void;
+  selectAccount: (account: BankAccount) => void;
 }
 
 export function useBankAccountLookup(
@@ -50,7 +50,7 @@ export function useBankAccountForm(initialAccount: Partial<BankAccount> = {}): B
   const [digits, setDigits] = useState(initialAccount.accountNumber ?? "");
   const [bank, setBank] = useState(findBank(initialAccount.bankCode));
   const [isEditing, setIsEditing] = useState(false);
-  const { value: accountNumber, problem } = parseAccountNumber(digits);
+  const { value: accountNumber, validationError } = parseAccountNumber(digits);
   const lookup = useBankAccountLookup(
     bank && accountNumber ? { bankCode: bank.code, accountNumber } : undefined,
   );
@@ -58,7 +58,7 @@ export function useBankAccountForm(initialAccount: Partial<BankAccount> = {}): B
 
   return {
     accountNumberText: digits,
-    accountNumberError: isIncomplete ? undefined : getProblemMessage(problem),
+    accountNumberError: isIncomplete ? undefined : getValidationMessage(validationError),
     bank,
     suggestedBanks: accountNumber ? suggestBanks(accountNumber) : [],
     lookup,
@@ -69,7 +69,7 @@ export function useBankAccountForm(initialAccount: Partial<BankAccount> = {}): B
     },
     validateAccountNumber: () => setIsEditing(false),
     selectBank: setBank,
-    fill: (account) => {
+    selectAccount: (account) => {
       setDigits(account.accountNumber);
       setBank(findBank(account.bankCode));
     },

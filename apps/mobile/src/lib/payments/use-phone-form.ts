@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { removeNonDigits } from "@/lib/digits";
-import { getProblemMessage } from "@/lib/error-messages";
-import { formatPhone, parsePhone } from "@/lib/phone";
+import { removeNonDigits } from "@/lib/formats/digits";
+import { formatPhone, parsePhone } from "@/lib/formats/phone";
+import { getValidationMessage } from "@/lib/text/error-messages";
 
 const NATIONAL_NUMBER_LENGTH = 10;
 
@@ -23,7 +23,7 @@ export function getNationalDigits(text: string): string {
 export function usePhoneForm(initialPhone = ""): PhoneForm {
   const [text, setText] = useState(formatPhone(initialPhone));
   const [isTyping, setIsTyping] = useState(false);
-  const { value: phone, problem } = parsePhone(text);
+  const { value: phone, validationError } = parsePhone(text);
   const isIncomplete =
     text === "" || (isTyping && getNationalDigits(text).length < NATIONAL_NUMBER_LENGTH);
 
@@ -37,7 +37,7 @@ export function usePhoneForm(initialPhone = ""): PhoneForm {
   return {
     text,
     phone,
-    error: isIncomplete ? undefined : getProblemMessage(problem),
+    error: isIncomplete ? undefined : getValidationMessage(validationError),
     setText: changeText,
     validate: () => setIsTyping(false),
   };

@@ -1,6 +1,6 @@
 import type { Config } from "@/lib/api/types";
-import { i18n } from "@/lib/i18n";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
+import { i18n } from "@/lib/text/i18n";
 
 interface LimitSection {
   title: string;

@@ -5,8 +5,8 @@ import { useState } from "react";
 import { hasErrorCode, isRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { User } from "@/lib/api/types";
-import { getErrorMessage } from "@/lib/error-messages";
 import { useSession } from "@/lib/session/session";
+import { getErrorMessage } from "@/lib/text/error-messages";
 
 interface PinUpdateRequest {
   reference: string;

@@ -2,7 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import type { Network } from "@/lib/networks";
+import type { Network } from "@/lib/formats/networks";
 import { queryKeys } from "@/lib/queries/keys";
 
 import type { Plan } from "./plans";

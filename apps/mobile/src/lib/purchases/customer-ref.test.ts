@@ -13,6 +13,6 @@ test.each([
   ["123", "customerRefLength"],
   ["1".repeat(51), "customerRefLength"],
   ["Meter: 45012345678", "customerRefCharacters"],
-])("%p has the problem %s", (text, expectedProblem) => {
-  expect(parseCustomerRef(text)).toEqual({ problem: expectedProblem });
+])("%p has the validation error %s", (text, expectedValidationError) => {
+  expect(parseCustomerRef(text)).toEqual({ validationError: expectedValidationError });
 });

@@ -1,4 +1,4 @@
-import type { ParseResult } from "@/lib/parse-result";
+import type { ParseResult } from "@/lib/formats/parse-result";
 
 const MIN_LENGTH = 4;
 const MAX_LENGTH = 50;
@@ -8,9 +8,9 @@ export function parseCustomerRef(
   text: string,
 ): ParseResult<string, "customerRefCharacters" | "customerRefLength"> {
   const customerRef = text.replace(/[\s\p{Pd}\p{Cf}]/gu, "");
-  if (/[^0-9A-Za-z@._/]/.test(customerRef)) return { problem: "customerRefCharacters" };
+  if (/[^0-9A-Za-z@._/]/.test(customerRef)) return { validationError: "customerRefCharacters" };
   if (customerRef.length < MIN_LENGTH || customerRef.length > MAX_LENGTH) {
-    return { problem: "customerRefLength" };
+    return { validationError: "customerRefLength" };
   }
   return { value: customerRef };
 }

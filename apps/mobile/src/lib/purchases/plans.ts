@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { i18n } from "@/lib/i18n";
+import { i18n } from "@/lib/text/i18n";
 
 export type Plan = Schemas["PlanResponse"];
 export type MeterType = Schemas["MeterType"];

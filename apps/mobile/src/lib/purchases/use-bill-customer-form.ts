@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import { getProblemMessage } from "@/lib/error-messages";
 import { queryKeys } from "@/lib/queries/keys";
-import { useDebouncedValue } from "@/lib/use-debounced-value";
+import { getValidationMessage } from "@/lib/text/error-messages";
+import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 
 import type { Biller } from "./catalogue";
 import { parseCustomerRef } from "./customer-ref";
@@ -50,7 +50,7 @@ export function useBillCustomerForm(
   const [text, setText] = useState(initialText);
   const [isEditing, setIsEditing] = useState(false);
   const isTyping = useDebouncedValue(text, TYPING_DELAY_MS) !== text;
-  const { value: customerRef, problem } = parseCustomerRef(text);
+  const { value: customerRef, validationError } = parseCustomerRef(text);
   const isComplete = !isEditing || (!isTyping && text.length >= TYPICAL_MIN_LENGTH);
   const lookup = useCustomerLookup(
     isComplete && customerRef && planCode
@@ -60,7 +60,7 @@ export function useBillCustomerForm(
 
   return {
     text,
-    error: isComplete && text !== "" ? getProblemMessage(problem) : undefined,
+    error: isComplete && text !== "" ? getValidationMessage(validationError) : undefined,
     lookup,
     customer: lookup.data && customerRef ? { ...lookup.data, biller, customerRef } : undefined,
     setText: (newText) => {

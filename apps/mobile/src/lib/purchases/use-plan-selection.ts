@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { i18n } from "@/lib/i18n";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
+import { i18n } from "@/lib/text/i18n";
 
 import type { Plan } from "./plans";
 

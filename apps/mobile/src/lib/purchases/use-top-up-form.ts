@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { COUNTRY_CODE } from "@/lib/auth/phone-input";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
-import { detectNetwork, type Network } from "@/lib/networks";
+import { detectNetwork, type Network } from "@/lib/formats/networks";
+import { COUNTRY_CODE } from "@/lib/formats/phone-input";
 import { getNationalDigits, type PhoneForm, usePhoneForm } from "@/lib/payments/use-phone-form";
 import { useCurrentUser } from "@/lib/session/session";
 
@@ -17,7 +17,7 @@ export interface TopUpForm {
   /** Undefined until the number is valid and its network is known. */
   line: PhoneLine | undefined;
   selectNetwork: (network: Network) => void;
-  fill: (phone: string) => void;
+  selectPhone: (phone: string) => void;
 }
 
 /** The number and the network of an airtime or data purchase. Defaults to the user's own number. */
@@ -36,7 +36,7 @@ export function useTopUpForm(initialLine: PhoneLine | undefined): TopUpForm {
     if (detectPrefixNetwork(newText) !== detectPrefixNetwork(text)) selectNetwork(undefined);
   }
 
-  function fill(newPhone: string): void {
+  function selectPhone(newPhone: string): void {
     phoneForm.setText(newPhone);
     selectNetwork(undefined);
   }
@@ -46,7 +46,7 @@ export function useTopUpForm(initialLine: PhoneLine | undefined): TopUpForm {
     network,
     line: phone && network ? { phone, network } : undefined,
     selectNetwork,
-    fill,
+    selectPhone,
   };
 }
 

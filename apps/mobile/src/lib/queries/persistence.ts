@@ -6,7 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
 
-import { appConfig } from "@/lib/app-config";
+import { appConfig } from "@/lib/api/app-config";
 import { getUserStorageKey } from "@/lib/session/user-storage";
 
 import { PERSISTED_QUERY_ROOTS } from "./keys";

@@ -2,13 +2,13 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactNode, useEffect, useState } from "react";
 
-import { useBalanceAutoHide } from "@/lib/balance-privacy";
-import { monitorConnectivity } from "@/lib/connectivity";
-import { connectLiveUpdates } from "@/lib/live-updates";
+import { connectLiveUpdates } from "@/lib/live-updates/live-updates";
 import { PaymentProvider } from "@/lib/payments/payment-provider";
-import { restoreServerClock } from "@/lib/server-clock";
+import { useBalanceAutoHide } from "@/lib/session/balance-privacy";
 import { useSession } from "@/lib/session/session";
+import { restoreServerClock } from "@/lib/time/server-clock";
 
+import { monitorConnectivity } from "./connectivity";
 import { createPersistOptions } from "./persistence";
 import { createQueryClient } from "./query-client";
 

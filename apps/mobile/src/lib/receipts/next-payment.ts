@@ -1,8 +1,8 @@
 import type { Href } from "expo-router";
 
 import type { Transaction } from "@/lib/api/types";
-import { i18n } from "@/lib/i18n";
 import { getRepeatHref } from "@/lib/payments/repeat-payment";
+import { i18n } from "@/lib/text/i18n";
 
 export interface NextPayment {
   label: string;
@@ -17,12 +17,12 @@ export function getNextPayment(transaction: Transaction): NextPayment | null {
     const { bankCode, accountNumber } = counterparty;
     const narration = transaction.narration ?? undefined;
     return {
-      label: i18n.t("receipt.actions.depositAnother"),
+      label: i18n.t("receipts.actions.depositAnother"),
       href: { pathname: "/deposit", params: { bankCode, accountNumber, narration } },
     };
   }
   const href = getRepeatHref(transaction);
   if (href === null || isUnresolved) return null;
   const action = type === "card_deposit" ? "sendFromWallet" : "payAgain";
-  return { label: i18n.t(`receipt.actions.${action}`), href };
+  return { label: i18n.t(`receipts.actions.${action}`), href };
 }

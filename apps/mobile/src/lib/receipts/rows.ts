@@ -1,17 +1,17 @@
 import type { Transaction } from "@/lib/api/types";
-import { formatDateTime } from "@/lib/dates";
-import { groupDigits } from "@/lib/digits";
-import { i18n } from "@/lib/i18n";
-import { formatNaira } from "@/lib/money";
-import { NETWORK_NAMES } from "@/lib/networks";
-import { formatPhone } from "@/lib/phone";
-import type { ColorName } from "@/lib/theme";
+import { groupDigits } from "@/lib/formats/digits";
+import { formatNaira } from "@/lib/formats/money";
+import { NETWORK_NAMES } from "@/lib/formats/networks";
+import { formatPhone } from "@/lib/formats/phone";
+import { i18n } from "@/lib/text/i18n";
+import { formatDateTime } from "@/lib/time/dates";
 import {
   getStatusLabel,
   getTransactionTitle,
   STATUS_COLORS,
 } from "@/lib/transactions/presentation";
-import type { receipt } from "@/locales/en/receipt";
+import type { ColorName } from "@/lib/ui/theme";
+import type { receipts } from "@/locales/en/receipts";
 
 export interface ReceiptRow {
   label: string;
@@ -20,11 +20,11 @@ export interface ReceiptRow {
 }
 
 /** A field without a value is omitted. */
-type Field = [name: keyof typeof receipt.rows, value: string | false | null, color?: ColorName];
+type Field = [name: keyof typeof receipts.rows, value: string | false | null, color?: ColorName];
 
 function buildRows(fields: Field[]): ReceiptRow[] {
   return fields.flatMap(([name, value, color]) =>
-    value ? { label: i18n.t(`receipt.rows.${name}`), value, color } : [],
+    value ? { label: i18n.t(`receipts.rows.${name}`), value, color } : [],
   );
 }
 

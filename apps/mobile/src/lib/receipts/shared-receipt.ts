@@ -1,6 +1,6 @@
 import type { Transaction } from "@/lib/api/types";
-import { i18n } from "@/lib/i18n";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
+import { i18n } from "@/lib/text/i18n";
 
 import { getSharedRows } from "./rows";
 
@@ -30,12 +30,12 @@ function escapeHtml(text: string): string {
 export function buildReceiptText(transaction: Transaction, ownerName: string | null): string {
   const { type, status, amountKobo } = transaction;
   const rows = [
-    { label: i18n.t(`receipt.shared.types.${type}`), value: formatNaira(amountKobo) },
-    { label: i18n.t("receipt.rows.status"), value: i18n.t(`receipt.shared.statuses.${status}`) },
+    { label: i18n.t(`receipts.shared.types.${type}`), value: formatNaira(amountKobo) },
+    { label: i18n.t("receipts.rows.status"), value: i18n.t(`receipts.shared.statuses.${status}`) },
     ...getSharedRows(transaction, ownerName),
   ];
   const lines = rows.map(({ label, value }) => `${label}: ${value}`);
-  return [i18n.t("receipt.shared.heading"), ...lines].join("\n");
+  return [i18n.t("receipts.shared.heading"), ...lines].join("\n");
 }
 
 export function buildReceiptHtml(transaction: Transaction, ownerName: string | null): string {
@@ -52,12 +52,12 @@ export function buildReceiptHtml(transaction: Transaction, ownerName: string | n
   </head>
   <body>
     <main>
-      <h1>${i18n.t("receipt.shared.heading")}</h1>
-      <p class="type">${i18n.t(`receipt.shared.types.${type}`)}</p>
+      <h1>${i18n.t("receipts.shared.heading")}</h1>
+      <p class="type">${i18n.t(`receipts.shared.types.${type}`)}</p>
       <p class="amount">${formatNaira(amountKobo)}</p>
-      <p class="status ${status}">${i18n.t(`receipt.shared.statuses.${status}`)}</p>
+      <p class="status ${status}">${i18n.t(`receipts.shared.statuses.${status}`)}</p>
       <table>${rows.join("")}</table>
-      <footer>${i18n.t("receipt.shared.footer")}</footer>
+      <footer>${i18n.t("receipts.shared.footer")}</footer>
     </main>
   </body>
 </html>`;

@@ -1,8 +1,8 @@
 import type { Transaction } from "@/lib/api/types";
-import { formatDateTime, formatTime, toLagosDate } from "@/lib/dates";
-import { i18n } from "@/lib/i18n";
-import { formatNaira } from "@/lib/money";
-import { NETWORK_NAMES } from "@/lib/networks";
+import { formatNaira } from "@/lib/formats/money";
+import { NETWORK_NAMES } from "@/lib/formats/networks";
+import { i18n } from "@/lib/text/i18n";
+import { formatDateTime, formatTime, toLagosDate } from "@/lib/time/dates";
 import { getTransactionTitle } from "@/lib/transactions/presentation";
 
 export interface TimelineStep {
@@ -59,14 +59,14 @@ function getPartyName(transaction: Transaction): string {
 /** Returns the details of the creation, the outcome and any refund, in that order. */
 function getStepDetails({ createdAt, completedAt, balanceAfterKobo }: Transaction): string[] {
   const creationTime = formatTime(createdAt);
-  if (completedAt === null) return [creationTime, i18n.t("receipt.timeline.waitingDetail")];
+  if (completedAt === null) return [creationTime, i18n.t("receipts.timeline.waitingDetail")];
 
   const isSameDay = toLagosDate(completedAt) === toLagosDate(createdAt);
   const time = isSameDay ? formatTime(completedAt) : formatDateTime(completedAt);
   if (balanceAfterKobo === null) return [creationTime, time];
 
   const balance = formatNaira(balanceAfterKobo);
-  return [creationTime, time, i18n.t("receipt.timeline.newBalance", { time, balance })];
+  return [creationTime, time, i18n.t("receipts.timeline.newBalance", { time, balance })];
 }
 
 export function buildTimeline(transaction: Transaction): TimelineStep[] {
@@ -74,7 +74,7 @@ export function buildTimeline(transaction: Transaction): TimelineStep[] {
   const details = getStepDetails(transaction);
   return getStepNames(transaction).map((stepName, index) => ({
     state: INCOMPLETE_STATES[stepName] ?? "complete",
-    title: i18n.t(`receipt.timeline.${stepName}`, { name }),
+    title: i18n.t(`receipts.timeline.${stepName}`, { name }),
     detail: details[index],
   }));
 }

@@ -1,4 +1,4 @@
-import { parseAmount } from "@/lib/money";
+import { parseAmount } from "@/lib/formats/money";
 import { formatAmountText } from "@/lib/payments/use-amount-form";
 
 /** At most ₦9,999,999.99, which fits on one line of a small phone. */

@@ -3,8 +3,8 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import type { Recipient } from "@/lib/beneficiaries/types";
+import { formatPhone } from "@/lib/formats/phone";
 import { useBankAccountLookup } from "@/lib/payments/use-bank-account-form";
-import { formatPhone } from "@/lib/phone";
 import { queryKeys } from "@/lib/queries/keys";
 
 /** Where a transfer goes. It carries no name, so a link cannot pair an account with a false one. */

@@ -1,4 +1,4 @@
-import { useCountdown } from "@/lib/countdown";
+import { useCountdown } from "@/lib/time/countdown";
 
 import { useCurrentUser } from "./session";
 

@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand";
 
 import type { SecureStorage } from "@/device/device-services";
 import type { ApiError } from "@/lib/api/api-error";
+import { appConfig } from "@/lib/api/app-config";
 import { apiClient, setApiSession } from "@/lib/api/client";
 import type { User } from "@/lib/api/types";
-import { appConfig } from "@/lib/app-config";
-import { createStore, type Store } from "@/lib/store";
 
 import { clearUserStorage } from "./user-storage";
 
@@ -24,7 +24,7 @@ export interface Session extends BalancePrivacy {
 }
 
 /** The state is undefined until `restore` finishes, and null when signed out. */
-export interface SessionStore extends Store<Session | null | undefined> {
+export interface SessionStore extends Omit<StoreApi<Session | null | undefined>, "setState"> {
   restore: () => Promise<void>;
   signIn: (credentials: Pick<Session, "accessToken" | "user">) => Promise<void>;
   signOut: () => Promise<void>;
@@ -53,7 +53,9 @@ function writeSession(secureStorage: SecureStorage, session: Session | null): Pr
 }
 
 export function createSessionStore(secureStorage: SecureStorage): SessionStore {
-  const { getState, setState, subscribe } = createStore<Session | null | undefined>(undefined);
+  const { getState, getInitialState, setState, subscribe } = createStore<
+    Session | null | undefined
+  >(() => undefined);
   let lastWrite: Promise<unknown> = Promise.resolve();
   let isTokenRejected = false;
 
@@ -62,7 +64,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
       setApiSession(session && { accessToken: session.accessToken, onRefusal: handleRefusal });
     }
     if (session) isTokenRejected = false;
-    setState(session);
+    setState(session, true);
     // Writes are chained so that a slow update cannot recreate a deleted session.
     lastWrite = lastWrite.then(() => writeSession(secureStorage, session)).catch(console.warn);
     await lastWrite;
@@ -98,6 +100,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
 
   return {
     getState,
+    getInitialState,
     subscribe,
     restore: async () => setSession(await readSession(secureStorage)),
     signIn: ({ accessToken, user }) => setSession({ accessToken, user }),

@@ -1,11 +1,5 @@
-import {
-  createContext,
-  type ReactNode,
-  use,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from "react";
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { useStore } from "zustand";
 
 import { useDevice } from "@/device/device-services";
 import type { User } from "@/lib/api/types";
@@ -36,7 +30,7 @@ function getSessionStatus(session: Session | null | undefined): SessionStatus {
 export function useSession(): SessionStore & { session: Session | null; status: SessionStatus } {
   const store = use(SessionContext);
   if (!store) throw new Error("useSession must be called inside SessionProvider");
-  const session = useSyncExternalStore(store.subscribe, store.getState);
+  const session = useStore(store);
   return { ...store, session: session ?? null, status: getSessionStatus(session) };
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { appConfig } from "@/lib/app-config";
+import { appConfig } from "@/lib/api/app-config";
 
 const USER_KEY_PREFIX = "kaadi.user|";
 

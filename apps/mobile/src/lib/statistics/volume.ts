@@ -7,8 +7,14 @@ import {
   getWeekRange,
   isSameRange,
   limitEndDate,
-} from "@/lib/date-range";
-import { addDays, countDays, formatDayAndMonth, formatMonth, formatWeekday } from "@/lib/dates";
+} from "@/lib/time/date-range";
+import {
+  addDays,
+  countDays,
+  formatDayAndMonth,
+  formatMonth,
+  formatWeekday,
+} from "@/lib/time/dates";
 
 const MAX_DAILY_DAY_COUNT = 31;
 const MAX_WEEKLY_DAY_COUNT = 140;

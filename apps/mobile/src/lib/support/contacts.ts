@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDevice } from "@/device/device-services";
-import { appConfig } from "@/lib/app-config";
-import { formatPhone } from "@/lib/phone";
+import { appConfig } from "@/lib/api/app-config";
+import { formatPhone } from "@/lib/formats/phone";
 
 const NOTICE_DURATION_MS = 8000;
 

@@ -2,7 +2,7 @@ import {
   canSendDraft,
   countCharacters,
   EMPTY_DRAFT,
-  findPhotoProblem,
+  validatePhoto,
   mergeDrafts,
   normalizeBody,
   parseLocality,
@@ -41,8 +41,8 @@ test("merging the same text twice adds it once", () => {
 
 test.each([
   ["  Sabon \n Gari ", { value: "Sabon Gari" }],
-  [" ", { problem: "localityRequired" }],
-  ["a".repeat(61), { problem: "localityTooLong" }],
+  [" ", { validationError: "localityRequired" }],
+  ["a".repeat(61), { validationError: "localityTooLong" }],
 ])("parseLocality(%j)", (text, expected) => {
   expect(parseLocality(text)).toEqual(expected);
 });
@@ -52,6 +52,6 @@ test.each([
   [{ sizeBytes: 10_485_761 }, "tooLarge"],
   [{ width: 8160, height: 6144 }, undefined],
   [{ width: 9248, height: 6936 }, "tooManyPixels"],
-])("a photo with %j has the problem %s", (fields, expectedProblem) => {
-  expect(findPhotoProblem({ ...PHOTO, ...fields })).toBe(expectedProblem);
+])("a photo with %j has the validation error %s", (fields, expectedValidationError) => {
+  expect(validatePhoto({ ...PHOTO, ...fields })).toBe(expectedValidationError);
 });

@@ -1,8 +1,8 @@
 import type { Photo } from "@/device/device-services";
-import { i18n } from "@/lib/i18n";
-import type { IconName } from "@/lib/icons";
-import { formatNaira } from "@/lib/money";
-import type { ParseResult } from "@/lib/parse-result";
+import { formatNaira } from "@/lib/formats/money";
+import type { ParseResult } from "@/lib/formats/parse-result";
+import { i18n } from "@/lib/text/i18n";
+import type { IconName } from "@/lib/ui/icons";
 
 import type { Draft, MessageSubject } from "./types";
 
@@ -49,12 +49,13 @@ export function parseLocality(
   text: string,
 ): ParseResult<string, "localityRequired" | "localityTooLong"> {
   const locality = normalizeBody(text).replace(/\s+/g, " ");
-  if (locality === "") return { problem: "localityRequired" };
-  if (countCharacters(locality) > MAX_LOCALITY_LENGTH) return { problem: "localityTooLong" };
+  if (locality === "") return { validationError: "localityRequired" };
+  if (countCharacters(locality) > MAX_LOCALITY_LENGTH)
+    return { validationError: "localityTooLong" };
   return { value: locality };
 }
 
-export function findPhotoProblem(photo: Photo): "tooLarge" | "tooManyPixels" | undefined {
+export function validatePhoto(photo: Photo): "tooLarge" | "tooManyPixels" | undefined {
   if (photo.sizeBytes > MAX_PHOTO_BYTES) return "tooLarge";
   return photo.width * photo.height > MAX_PHOTO_PIXEL_COUNT ? "tooManyPixels" : undefined;
 }

@@ -1,12 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
-import {
-  createContext,
-  type PropsWithChildren,
-  use,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from "react";
+import { createContext, type PropsWithChildren, use, useEffect, useState } from "react";
+import { useStore } from "zustand";
 
 import { useDevice } from "@/device/device-services";
 import { useCurrentUser, useSession } from "@/lib/session/session";
@@ -41,5 +35,5 @@ export function OutboxProvider({ children }: PropsWithChildren) {
 export function useOutbox(): { outbox: Outbox; state: OutboxState } {
   const outbox = use(OutboxContext);
   if (!outbox) throw new Error("useOutbox must be called inside OutboxProvider");
-  return { outbox, state: useSyncExternalStore(outbox.subscribe, outbox.getState) };
+  return { outbox, state: useStore(outbox) };
 }

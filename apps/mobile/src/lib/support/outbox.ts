@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { createStore, type StoreApi } from "zustand";
 
 import { ApiError, isRefusal } from "@/lib/api/api-error";
-import { getServerTime } from "@/lib/server-clock";
-import { createStore, type Store } from "@/lib/store";
+import { getServerTime } from "@/lib/time/server-clock";
 
 import type { Draft, OutboxMessage, SupportMessage } from "./types";
 
@@ -27,7 +27,7 @@ interface OutboxOptions {
 }
 
 /** One user's unsent messages. They are sent one at a time, each with a fixed reference. */
-export interface Outbox extends Store<OutboxState> {
+export interface Outbox extends Omit<StoreApi<OutboxState>, "setState"> {
   enqueueMessage: (draft: Draft) => void;
   removeMessage: (reference: string) => void;
   sendMessages: () => Promise<void>;
@@ -47,12 +47,10 @@ function getRetryDelayMs(error: unknown, failureCount: number): number {
 
 /** The outbox's state, with every change of its messages saved in order. */
 function createPersistedStore({ storageKey, isOwnerSignedIn }: OutboxOptions) {
-  const store = createStore<OutboxState>({ messages: [], retryReference: null });
+  const store = createStore<OutboxState>(() => ({ messages: [], retryReference: null }));
   const getMessages = () => store.getState().messages;
-  const updateState = (changes: Partial<OutboxState>) =>
-    store.setState({ ...store.getState(), ...changes });
   let lastStorageOperation = loadMessages(storageKey)
-    .then((savedMessages) => updateState({ messages: [...savedMessages, ...getMessages()] }))
+    .then((savedMessages) => store.setState({ messages: [...savedMessages, ...getMessages()] }))
     .catch(console.warn);
 
   async function saveMessages(): Promise<void> {
@@ -61,16 +59,16 @@ function createPersistedStore({ storageKey, isOwnerSignedIn }: OutboxOptions) {
   }
 
   function updateMessages(update: (messages: OutboxMessage[]) => OutboxMessage[]): void {
-    updateState({ messages: update(getMessages()) });
+    store.setState({ messages: update(getMessages()) });
     lastStorageOperation = lastStorageOperation.then(saveMessages).catch(console.warn);
   }
 
-  return { ...store, updateState, updateMessages, waitForStorage: () => lastStorageOperation };
+  return { ...store, updateMessages, waitForStorage: () => lastStorageOperation };
 }
 
 export function createOutbox(options: OutboxOptions): Outbox {
   const { isOwnerSignedIn, prepareRequest, onSent } = options;
-  const { getState, subscribe, updateState, updateMessages, waitForStorage } =
+  const { getState, getInitialState, subscribe, setState, updateMessages, waitForStorage } =
     createPersistedStore(options);
   let isSending = false;
   let failureCount = 0;
@@ -96,7 +94,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
       );
       return true;
     }
-    updateState({ retryReference: message.reference });
+    setState({ retryReference: message.reference });
     retryTimeout = setTimeout(sendMessages, getRetryDelayMs(error, failureCount));
     failureCount += 1;
     return false;
@@ -123,7 +121,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
     if (isSending) return;
     isSending = true;
     clearTimeout(retryTimeout);
-    updateState({ retryReference: null });
+    setState({ retryReference: null });
     while (isSending) isSending = await sendOldestMessage();
   }
 
@@ -136,5 +134,13 @@ export function createOutbox(options: OutboxOptions): Outbox {
     };
   }
 
-  return { getState, subscribe, enqueueMessage, removeMessage, sendMessages, startSending };
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    enqueueMessage,
+    removeMessage,
+    sendMessages,
+    startSending,
+  };
 }

@@ -5,7 +5,7 @@ import { useEffect } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Home, Schemas } from "@/lib/api/types";
-import { useIsOnline } from "@/lib/connectivity";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { useHome } from "@/lib/queries/home";
 import { queryKeys } from "@/lib/queries/keys";
 

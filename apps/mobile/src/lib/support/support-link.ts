@@ -1,10 +1,10 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import { parseSerial } from "@/lib/cards";
-import { groupDigits } from "@/lib/digits";
-import { i18n } from "@/lib/i18n";
+import { parseSerial } from "@/lib/formats/card-numbers";
+import { groupDigits } from "@/lib/formats/digits";
 import { findCachedTransaction } from "@/lib/queries/cache-updates";
+import { i18n } from "@/lib/text/i18n";
 
 import { NO_SUBJECT } from "./draft";
 import type { Draft, SupportMessage } from "./types";

@@ -1,4 +1,4 @@
-import { type LagosDate, toLagosDate } from "@/lib/dates";
+import { type LagosDate, toLagosDate } from "@/lib/time/dates";
 
 import type { OutboxState } from "./outbox";
 import type { OutboxMessage, SupportMessage } from "./types";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDevice } from "@/device/device-services";
 
-import { EMPTY_DRAFT, findPhotoProblem, mergeDrafts, normalizeBody } from "./draft";
+import { EMPTY_DRAFT, validatePhoto, mergeDrafts, normalizeBody } from "./draft";
 import { useOutbox } from "./outbox-provider";
 import { createLinkedDraft, type SupportLink } from "./support-link";
 import type { AttachedTransaction, Draft, OutboxMessage } from "./types";
@@ -65,8 +65,8 @@ export function useComposer() {
       .catch(() => setPhotoError(t("support.photo.pickerFailed")));
     setAttachmentStep(null);
     if (!photo) return;
-    const problem = findPhotoProblem(photo);
-    if (problem) setPhotoError(t(`support.photo.${problem}`));
+    const validationError = validatePhoto(photo);
+    if (validationError) setPhotoError(t(`support.photo.${validationError}`));
     else updateDraft({ photo });
   }
 

@@ -1,5 +1,5 @@
 import type { Transaction } from "@/lib/api/types";
-import { type LagosDate, toLagosDate } from "@/lib/dates";
+import { type LagosDate, toLagosDate } from "@/lib/time/dates";
 
 export type HistoryItem =
   | { kind: "day"; key: string; date: LagosDate }

@@ -1,5 +1,5 @@
 import type { Schemas, Transaction, TransactionType } from "@/lib/api/types";
-import type { DateRange } from "@/lib/date-range";
+import type { DateRange } from "@/lib/time/date-range";
 
 export const WALLET_TYPES: readonly TransactionType[] = [
   "card_fund",

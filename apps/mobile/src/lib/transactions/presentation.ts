@@ -1,11 +1,11 @@
 import type { Transaction, TransactionType } from "@/lib/api/types";
-import { groupDigits } from "@/lib/digits";
-import { i18n } from "@/lib/i18n";
-import type { IconName } from "@/lib/icons";
-import { formatNaira } from "@/lib/money";
-import { NETWORK_NAMES } from "@/lib/networks";
-import { formatPhone } from "@/lib/phone";
-import type { ColorName } from "@/lib/theme";
+import { groupDigits } from "@/lib/formats/digits";
+import { formatNaira } from "@/lib/formats/money";
+import { NETWORK_NAMES } from "@/lib/formats/networks";
+import { formatPhone } from "@/lib/formats/phone";
+import { i18n } from "@/lib/text/i18n";
+import type { IconName } from "@/lib/ui/icons";
+import type { ColorName } from "@/lib/ui/theme";
 
 export const TRANSACTION_TYPE_ICONS: Record<TransactionType, IconName> = {
   card_fund: "card",
@@ -26,7 +26,7 @@ export const STATUS_COLORS: Record<Transaction["status"], ColorName> = {
 };
 
 export function getStatusLabel(status: Transaction["status"]): string {
-  return i18n.t(`transactionRow.statuses.${status}`);
+  return i18n.t(`transactions.row.statuses.${status}`);
 }
 
 export function isDepositRefund({ type, linkedTransactionId }: Transaction): boolean {
@@ -39,12 +39,12 @@ export function isWalletCredit({ type, direction }: Transaction): boolean {
 
 export function getTransactionTitle(transaction: Transaction): string {
   const { counterparty } = transaction;
-  if (isDepositRefund(transaction)) return i18n.t("transactionRow.depositRefund");
+  if (isDepositRefund(transaction)) return i18n.t("transactions.row.depositRefund");
   switch (counterparty.kind) {
     case "card":
       return transaction.type === "card_sale"
         ? groupDigits(counterparty.serial)
-        : i18n.t("transactionRow.scratchCard");
+        : i18n.t("transactions.row.scratchCard");
     case "bank":
       return counterparty.accountName;
     case "wallet":
@@ -67,7 +67,7 @@ export function getListTitle(transaction: Transaction): string {
 }
 
 function getTopUpTitle(network: string, planName: string | null): string {
-  if (planName === null) return i18n.t("transactionRow.airtime", { network });
+  if (planName === null) return i18n.t("transactions.row.airtime", { network });
   const includesNetwork = planName.toLowerCase().includes(network.toLowerCase());
   return includesNetwork ? planName : `${network} ${planName}`;
 }
@@ -79,10 +79,10 @@ export function getTransactionSubtitle({ type, counterparty }: Transaction): str
       return null;
     case "bank":
       return type === "card_deposit"
-        ? i18n.t("transactionRow.deposit", { bank: counterparty.bankName })
+        ? i18n.t("transactions.row.deposit", { bank: counterparty.bankName })
         : counterparty.bankName;
     case "wallet":
-      return i18n.t("transactionRow.wallet");
+      return i18n.t("transactions.row.wallet");
     case "phone":
       return formatPhone(counterparty.phone);
     case "biller":

@@ -63,7 +63,7 @@ export const errors = {
   attemptsRemaining_other: "{{message}} {{count}} attempts left.",
   retryAfterMinutes_one: "Too many tries. Try again in a minute.",
   retryAfterMinutes_other: "Too many tries. Try again in {{count}} minutes.",
-  problems: {
+  validation: {
     accountNumberLength: "An account number has 10 digits.",
     accountNumberIsPhone: "An account number has 10 digits. For a phone number, drop the first 0.",
     amountEmpty: "Enter an amount.",

@@ -4,18 +4,20 @@ import { beneficiaries } from "./beneficiaries";
 import { cardRecovery } from "./card-recovery";
 import { cards } from "./cards";
 import { common } from "./common";
-import { dates } from "./dates";
 import { errors } from "./errors";
 import { home } from "./home";
 import { payments } from "./payments";
 import { profile } from "./profile";
 import { purchases } from "./purchases";
-import { queryState } from "./query-state";
-import { receipt } from "./receipt";
+import { queries } from "./queries";
+import { receipts } from "./receipts";
+import { sales } from "./sales";
+import { scanner } from "./scanner";
 import { send } from "./send";
 import { statistics } from "./statistics";
+import { stock } from "./stock";
 import { support } from "./support";
-import { transactionRow } from "./transaction-row";
+import { time } from "./time";
 import { transactions } from "./transactions";
 
 export const en = {
@@ -25,17 +27,19 @@ export const en = {
   cardRecovery,
   cards,
   common,
-  dates,
   errors,
   home,
   payments,
   profile,
   purchases,
-  queryState,
-  receipt,
+  queries,
+  receipts,
+  sales,
+  scanner,
   send,
   statistics,
+  stock,
   support,
-  transactionRow,
+  time,
   transactions,
 };

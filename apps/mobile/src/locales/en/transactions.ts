@@ -37,7 +37,7 @@ export const transactions = {
       lastMonth: "Last month",
       last12Months: "Last 12 months",
     },
-    problems: {
+    validation: {
       startAfterEnd: "The first date must be on or before the last date.",
       tooLong: "Choose dates up to one year apart.",
     },
@@ -47,4 +47,17 @@ export const transactions = {
   allocateCards: "Allocate cards",
   noMatches: "Nothing matches your search or filters.",
   loadFailed: "We couldn’t load your transactions",
+  row: {
+    scratchCard: "Scratch card",
+    deposit: "{{bank}} deposit",
+    depositRefund: "Deposit refund",
+    wallet: "Wallet",
+    airtime: "{{network}} airtime",
+    statuses: {
+      pending: "Pending",
+      successful: "Successful",
+      failed: "Failed",
+      reversed: "Reversed",
+    },
+  },
 } as const;

@@ -12,7 +12,7 @@ import { ThreadPlaceholder } from "@/components/support/thread-placeholder";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { TabScreen } from "@/components/ui/tab-screen";
-import { useIsOnline } from "@/lib/connectivity";
+import { useIsOnline } from "@/lib/queries/connectivity";
 import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
 import { useSupportContacts } from "@/lib/support/contacts";
@@ -21,7 +21,7 @@ import { useOutbox } from "@/lib/support/outbox-provider";
 import { useMarkRepliesRead, useSupportMessages } from "@/lib/support/queries";
 import { buildThreadItems } from "@/lib/support/thread-items";
 import { useComposer } from "@/lib/support/use-composer";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export default function SupportTab() {
   return (

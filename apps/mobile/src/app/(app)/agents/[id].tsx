@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AgentDetails, AgentDetailsSkeleton } from "@/components/agents/agent-details";
 import { AgentLoader } from "@/components/agents/agent-loader";
-import { StaleDataBanner } from "@/components/query-state";
+import { StaleDataBanner } from "@/components/queries/query-state";
 import { Screen } from "@/components/ui/screen";
 import { useRefreshStock } from "@/lib/agents/queries";
 

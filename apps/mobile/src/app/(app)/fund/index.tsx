@@ -5,16 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
 import { ScratchCardInput } from "@/components/cards/scratch-card-input";
-import { OfflineBanner } from "@/components/offline-banner";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
+import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { apiClient, callApi } from "@/lib/api/client";
-import { useCardPinForm } from "@/lib/payments/use-card-pin-form";
+import { useCardPinForm } from "@/lib/cards/use-card-pin-form";
 import { usePayment } from "@/lib/payments/use-payment";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export default function FundScreen() {
   const { t } = useTranslation();
@@ -46,7 +46,12 @@ export default function FundScreen() {
           <ErrorText message={card.errorMessage} style={styles.error} />
         </View>
         <View style={styles.actions}>
-          <Button variant="pill" icon="paste" label={t("cards.paste")} onPress={card.paste} />
+          <Button
+            variant="pill"
+            icon="paste"
+            label={t("cards.paste")}
+            onPress={card.pasteFromClipboard}
+          />
           <Button
             variant="link"
             label={t("cards.fund.recover")}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PartialPinForm } from "@/components/card-recovery/partial-pin-form";
 import { SerialForm } from "@/components/card-recovery/serial-form";
-import { useCardRecovery } from "@/lib/card-recovery";
+import { useCardRecovery } from "@/lib/card-recovery/use-card-recovery";
 
 export default function CardRecoveryScreen() {
   const { t } = useTranslation();

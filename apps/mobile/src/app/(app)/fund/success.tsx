@@ -9,9 +9,9 @@ import { DetailRows } from "@/components/ui/detail-rows";
 import { Screen } from "@/components/ui/screen";
 import { SuccessMark } from "@/components/ui/success-mark";
 import { Text } from "@/components/ui/text";
-import { formatNaira } from "@/lib/money";
+import { formatNaira } from "@/lib/formats/money";
 import { findCachedTransaction } from "@/lib/queries/cache-updates";
-import { spacing } from "@/lib/theme";
+import { spacing } from "@/lib/ui/theme";
 
 export default function FundSuccessScreen() {
   const { t } = useTranslation();

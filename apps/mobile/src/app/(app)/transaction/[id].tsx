@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { HeaderButton } from "@/components/navigation/header-button";
 import { Receipt } from "@/components/receipts/receipt";
 import { ReceiptFallback } from "@/components/receipts/receipt-fallback";
-import { useTransaction } from "@/lib/queries/transaction";
+import { useTransaction } from "@/lib/transactions/use-transaction";
 
 const CLOSE_BUTTON_OPTIONS: NativeStackNavigationOptions = {
   headerBackVisible: false,
@@ -24,7 +24,7 @@ export default function TransactionScreen() {
 
   return (
     <>
-      <Stack.Screen options={{ title: t("receipt.title"), ...(isNew && CLOSE_BUTTON_OPTIONS) }} />
+      <Stack.Screen options={{ title: t("receipts.title"), ...(isNew && CLOSE_BUTTON_OPTIONS) }} />
       {query.data ? (
         <Receipt transaction={query.data} isNew={isNew} query={query} />
       ) : (

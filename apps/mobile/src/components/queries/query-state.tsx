@@ -1,0 +1,59 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { formatLastUpdate } from "@/lib/time/dates";
+
+import { OfflineBanner } from "./offline-banner";
+
+interface QueryFallbackProps {
+  query: UseQueryResult<unknown>;
+  errorTitle: string;
+  skeleton: ReactNode;
+}
+
+/** Replaces the content of a query that has no data: offline, failed or loading. */
+export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProps) {
+  const { t } = useTranslation();
+  if (query.isPaused) return <EmptyState icon="offline" message={t("queries.offline")} />;
+  if (!query.error) return skeleton;
+  return (
+    <ErrorState title={errorTitle} message={getErrorMessage(query.error)} onRetry={query.refetch} />
+  );
+}
+
+/** Shows the age of cached data while offline or after a failed refresh. */
+export function StaleDataBanner({ query }: { query: UseQueryResult<unknown> }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) return <OfflineBanner updatedAt={query.dataUpdatedAt} />;
+  if (!query.isRefetchError) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t("home.refreshFailed", { time: formatLastUpdate(query.dataUpdatedAt) })}
+      action={{ label: t("common.tryAgain"), onPress: query.refetch }}
+    />
+  );
+}
+
+/** The footer of an infinite list. */
+export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  if (query.isPaused) return <Banner icon="offline" message={t("queries.moreWhenOnline")} />;
+  if (!query.isFetchNextPageError || query.isFetching) return <SkeletonRows count={2} />;
+  return (
+    <Banner
+      tone="danger"
+      message={t("queries.loadMoreFailed")}
+      action={{ label: t("common.tryAgain"), onPress: query.fetchNextPage }}
+    />
+  );
+}

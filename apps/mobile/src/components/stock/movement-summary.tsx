@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { GroupedSection } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import type { SerialRange, StockSelection } from "@/lib/agents/types";
+import { formatNaira } from "@/lib/formats/money";
+import { formatCardsOfValue } from "@/lib/stock/presentation";
+
+import { SerialRangeRow } from "./serial-range-row";
+
+type MovementTotalProps = Pick<StockSelection, "quantity" | "denominationKobo">;
+
+export function MovementTotal({ quantity, denominationKobo }: MovementTotalProps) {
+  const { t } = useTranslation();
+  return (
+    <View accessible>
+      <Text variant="largeTitle" align="center">
+        {formatCardsOfValue(quantity, denominationKobo)}
+      </Text>
+      <Text variant="detail" color="textSecondary" align="center">
+        {t("stock.movement.faceValue", { amount: formatNaira(quantity * denominationKobo) })}
+      </Text>
+    </View>
+  );
+}
+
+interface MovementRangesProps {
+  title: string;
+  /** Undefined while loading. */
+  ranges: SerialRange[] | undefined;
+}
+
+export function MovementRanges({ title, ranges }: MovementRangesProps) {
+  return (
+    <GroupedSection title={title}>
+      {!ranges && <SkeletonRows count={1} />}
+      {ranges?.map((range) => (
+        <SerialRangeRow
+          key={range.firstSerial}
+          range={range}
+          hasDivider={range !== ranges.at(-1)}
+        />
+      ))}
+    </GroupedSection>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+
+import { useDevice } from "@/device/device-services";
+
+import { useSession } from "./session";
+
+export function useBiometricUnlockPreference(): {
+  isEnabled: boolean;
+  /** Asks for the fingerprint or face first, and changes nothing if that fails. */
+  setEnabled: (isEnabled: boolean) => Promise<void>;
+} {
+  const { t } = useTranslation();
+  const { biometrics } = useDevice();
+  const { session, updateBalancePrivacy } = useSession();
+
+  async function setEnabled(isEnabled: boolean): Promise<void> {
+    if (!(await biometrics.authenticate(t("home.confirmIdentity")))) return;
+    updateBalancePrivacy({ isBiometricUnlockEnabled: isEnabled, isBalanceHidden: isEnabled });
+  }
+
+  return { isEnabled: session?.isBiometricUnlockEnabled ?? false, setEnabled };
+}
+
+export function useBalanceVisibility(): {
+  isHidden: boolean;
+  toggleVisibility: () => Promise<void>;
+} {
+  const { t } = useTranslation();
+  const { biometrics } = useDevice();
+  const { session, updateBalancePrivacy } = useSession();
+  const isHidden = session?.isBalanceHidden ?? false;
+
+  async function toggleVisibility(): Promise<void> {
+    const needsUnlock = isHidden && session?.isBiometricUnlockEnabled;
+    if (needsUnlock && !(await biometrics.authenticate(t("home.unlockBalance")))) return;
+    updateBalancePrivacy({ isBalanceHidden: !isHidden });
+  }
+
+  return { isHidden, toggleVisibility };
+}
+
+/** With biometric unlock enabled, hides the balance again when the app enters the background. */
+export function useBalanceAutoHide(): void {
+  const { session, updateBalancePrivacy } = useSession();
+  const isEnabled = session?.isBiometricUnlockEnabled;
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "background") updateBalancePrivacy({ isBalanceHidden: true });
+    });
+    return () => subscription.remove();
+  }, [isEnabled, updateBalancePrivacy]);
+}

@@ -1,0 +1,21 @@
+export const sales = {
+  title: "Record sale",
+  serialLabel: "Serial number",
+  serial: "Serial {{serial}}",
+  serialPrefix: "{{prefix}} …",
+  serialInStock: "Serial {{serial}} · in your stock",
+  idleTitle: "No card yet",
+  idleDetail: "The serial is under the barcode",
+  checking: "Checking the card",
+  offline: "Waiting for the network",
+  collectCash: "Collect the cash first. The card works as soon as you record the sale.",
+  sold: "{{amount}} card sold",
+  nextCard: "Ready for the next card.",
+  total: "{{cardCount}} sold so far · {{amount}}",
+  unconfirmed: "We couldn’t confirm this sale. Keep the card and try again: it won’t count twice.",
+  cardVoid: "This card was cancelled. Don’t sell it; return it to your super agent.",
+  salesCard: {
+    agent: { today: "Today’s sales", earlier: "Sales on {{date}}" },
+    group: { today: "Group sales today", earlier: "Group sales on {{date}}" },
+  },
+} as const;
