@@ -1,7 +1,7 @@
 """gunicorn reads this file from the working directory, and also PORT and WEB_CONCURRENCY.
 
-It imports no application code: psycopg blocks the whole worker if it is imported before gevent
-patches the standard library. For the same reason, `--preload` must not be used.
+Only a worker may import application code: psycopg blocks the whole worker if it is imported before
+gevent patches the standard library. For the same reason, `--preload` must not be used.
 """
 
 import gevent
@@ -23,11 +23,6 @@ control_socket_disable = True
 
 
 def post_worker_init(worker):
-    gevent.spawn(_close_sockets_on_shutdown, worker)
+    from kaadi.realtime.server import supervise_sockets
 
-
-def _close_sockets_on_shutdown(worker):
-    """Make phones reconnect to another instance, so that shutdown waits for HTTP requests only."""
-    while worker.alive:
-        gevent.sleep(1)
-    worker.wsgi.extensions["socketio"].server.eio.disconnect()
+    gevent.spawn(supervise_sockets, worker.wsgi, lambda: worker.alive)

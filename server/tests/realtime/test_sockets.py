@@ -92,7 +92,7 @@ def test_worker_sends_update_to_owner_only(client, payment_provider, read_other_
     assert read_other_user_amounts() == []
 
 
-def test_open_socket_receives_nothing_after_sign_out(client, read_other_user_amounts):
+def test_open_socket_receives_nothing_and_closes_after_sign_out(client, read_other_user_amounts):
     customer = create_customer()
 
     with connect_user(client, customer) as events:
@@ -101,7 +101,8 @@ def test_open_socket_receives_nothing_after_sign_out(client, read_other_user_amo
 
         assert transfer.json()["status"] == "successful"
         assert read_other_user_amounts() == []
-        assert events == []
+        wait_for_event(events, "disconnect")
+        assert [name for name, _ in events] == ["disconnect"]
 
 
 def test_revoked_token_is_refused(client):
