@@ -8,7 +8,7 @@ from kaadi.api.application import create_blueprint
 from kaadi.api.models import ApiModel
 from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.wallets import Wallet
-from kaadi.runtime import open_connection
+from kaadi.runtime import begin_transaction, open_connection
 
 health_blueprint = create_blueprint("health", requires_token=False)
 
@@ -27,7 +27,8 @@ def check_liveness() -> HealthResponse:
 @health_blueprint.get("/ready", doc_ui=False)
 @allow_anonymous
 def check_readiness() -> HealthResponse:
-    """Check that the database responds. Redis is not checked, because no payment needs it."""
-    with open_connection() as connection:
-        connection.execute(select(Wallet.id).limit(1))
+    """Check that both database pools respond. Redis is not checked: no payment needs it."""
+    for connect in (open_connection, begin_transaction):
+        with connect() as connection:
+            connection.execute(select(Wallet.id).limit(1))
     return HealthResponse()

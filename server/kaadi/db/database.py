@@ -1,14 +1,25 @@
 """Connection pools."""
 
 from dataclasses import dataclass
+from typing import Any, TypeVar
 
+import psycopg
+from psycopg.abc import PQGen
+from psycopg.pq import TransactionStatus
+from psycopg.rows import TupleRow
 from pydantic_core import from_json
-from sqlalchemy import URL, Connection, Engine, create_engine, make_url, text
+from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url, text
 
 from kaadi.settings import Settings
 
+Result = TypeVar("Result")
+
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Added to the statement timeout, so that a server that still responds reports that error first.
+RESPONSE_MARGIN_SECONDS = 2
+# Each side closes a connection 20 seconds after the other's host stops acknowledging packets.
+TCP_KEEPALIVES = {"keepalives_idle": 5, "keepalives_interval": 5, "keepalives_count": 3}
 
 
 @dataclass(frozen=True)
@@ -23,6 +34,25 @@ class Database:
         self.write_engine.dispose()
 
 
+class _TimeoutConnection(psycopg.Connection[TupleRow]):
+    """Closes itself when a response is overdue, which makes SQLAlchemy replace the whole pool.
+
+    libpq has no such setting, and the host of a hung server still acknowledges keepalives.
+    """
+
+    response_timeout_seconds: float | None = CONNECT_TIMEOUT_SECONDS
+
+    def wait(
+        self, gen: PQGen[Result], interval: float = 0.1, timeout: float | None = None
+    ) -> Result:
+        try:
+            return super().wait(gen, interval, timeout or self.response_timeout_seconds)
+        except psycopg.OperationalError:
+            if self.info.transaction_status is TransactionStatus.ACTIVE:
+                self.close()
+            raise
+
+
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -35,9 +65,12 @@ def create_database_pools(settings: Settings) -> Database:
 
 
 def disable_timeouts(connection: Connection) -> None:
-    """Disable the statement and idle timeouts until the current transaction ends."""
+    """Disable the statement, idle and response timeouts until the current transaction ends."""
     connection.execute(text("SET LOCAL statement_timeout = 0"))
     connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
+    driver_connection = connection.connection.driver_connection
+    assert isinstance(driver_connection, _TimeoutConnection)
+    driver_connection.response_timeout_seconds = None
 
 
 def _create_pooled_engine(settings: Settings, isolation_level: str) -> Engine:
@@ -46,8 +79,9 @@ def _create_pooled_engine(settings: Settings, isolation_level: str) -> Engine:
         "statement_timeout": settings.database_statement_timeout_ms,
         "idle_in_transaction_session_timeout": settings.database_statement_timeout_ms,
         "lock_timeout": settings.database_lock_timeout_ms,
+        **{f"tcp_{name}": value for name, value in TCP_KEEPALIVES.items()},
     }
-    return create_engine(
+    engine = create_engine(
         parse_database_url(settings.database_url),
         isolation_level=isolation_level,
         pool_size=settings.database_pool_size,
@@ -60,5 +94,19 @@ def _create_pooled_engine(settings: Settings, isolation_level: str) -> Engine:
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "client_encoding": "utf8",
             "options": " ".join(f"-c {name}={value}" for name, value in session_parameters.items()),
+            **TCP_KEEPALIVES,
         },
     )
+    statement_timeout_seconds = settings.database_statement_timeout_ms / 1000
+    _set_response_timeout(engine, statement_timeout_seconds + RESPONSE_MARGIN_SECONDS)
+    return engine
+
+
+def _set_response_timeout(engine: Engine, timeout_seconds: float) -> None:
+    @event.listens_for(engine, "do_connect", named=True)
+    def connect(cparams: dict[str, Any], **event_arguments: object) -> _TimeoutConnection:
+        return _TimeoutConnection.connect(**cparams)
+
+    @event.listens_for(engine, "checkout", named=True)
+    def reset_timeout(dbapi_connection: _TimeoutConnection, **event_arguments: object) -> None:
+        dbapi_connection.response_timeout_seconds = timeout_seconds

@@ -30,10 +30,10 @@ class HttpClient(requests.Session):
 
 
 class DevServices:
-    def __init__(self, directory, database_url, redis_url):
+    def __init__(self, directory, database_url, redis_url, **variables):
         self._log_path = directory / "kaadi.log"
         settings = {"DATABASE_URL": database_url, "REDIS_URL": redis_url, "TMPDIR": str(directory)}
-        self._environment = os.environ | settings
+        self._environment = os.environ | settings | variables
 
     @contextmanager
     def run_web_server(self):

@@ -1,50 +1,18 @@
-import shutil
-from contextlib import ExitStack
-
 import pytest
 
 from dev.factories import create_customer
 from dev.fakes.payment_provider import FakeMode
-from dev.processes import (
-    LOOPBACK_ADDRESS,
-    build_redis_command,
-    find_free_ports,
-    is_listening,
-    run_process,
-    wait_until,
-)
+from dev.processes import wait_until
 from kaadi.gateways.payment_provider import PaymentKind
 from tests.helpers.dev_services import DevServices
+from tests.helpers.redis_server import run_redis_server
 from tests.helpers.requests import post_airtime
 from tests.helpers.state import get_transaction
-
-pytestmark = pytest.mark.skipif(not shutil.which("redis-server"), reason="requires redis-server")
-
-
-class RedisServer:
-    def __init__(self, exit_stack, directory):
-        self._exit_stack = exit_stack
-        self._directory = directory
-        [self._port] = find_free_ports(1)
-        self.url = f"redis://{LOOPBACK_ADDRESS}:{self._port}/0"
-
-    def start(self):
-        command, log_path = build_redis_command(self._port), self._directory / "redis.log"
-        self._process = self._exit_stack.enter_context(
-            run_process(command, log_path, cwd=self._directory)
-        )
-        wait_until(lambda: is_listening(self._port), "Redis")
-
-    def kill(self):
-        self._process.kill()
-        self._process.wait()
 
 
 @pytest.fixture
 def redis_server(tmp_path):
-    with ExitStack() as exit_stack:
-        server = RedisServer(exit_stack, tmp_path)
-        server.start()
+    with run_redis_server(tmp_path) as server:
         yield server
 
 

@@ -7,6 +7,7 @@ from dev.fakes.payment_provider import FakeMode
 from dev.processes import LOOPBACK_ADDRESS
 from kaadi.gateways.payment_provider import PaymentKind
 from tests.helpers.dev_services import DevServices
+from tests.helpers.redis_server import run_redis_server
 from tests.helpers.requests import (
     UNKNOWN_CARD_PIN,
     WRONG_PIN,
@@ -36,14 +37,27 @@ PAYMENTS = {
 
 
 @pytest.fixture(scope="module")
-def client(tmp_path_factory, database_url):
-    """A client of a server whose Redis port is reserved by this test and refuses connections."""
+def refusing_redis_url():
+    """The port is reserved by this test and refuses connections."""
     with socket.socket() as closed_socket:
         closed_socket.bind((LOOPBACK_ADDRESS, 0))
-        redis_url = f"redis://{LOOPBACK_ADDRESS}:{closed_socket.getsockname()[1]}/0"
-        services = DevServices(tmp_path_factory.mktemp("services"), database_url, redis_url)
-        with services.run_web_server() as http_client:
-            yield http_client
+        yield f"redis://{LOOPBACK_ADDRESS}:{closed_socket.getsockname()[1]}/0"
+
+
+@pytest.fixture(scope="module")
+def hung_redis_url(tmp_path_factory):
+    """The port accepts connections and never responds."""
+    with run_redis_server(tmp_path_factory.mktemp("redis")) as redis_server:
+        redis_server.pause()
+        yield redis_server.url
+
+
+@pytest.fixture(scope="module", params=["refusing_redis_url", "hung_redis_url"])
+def client(request, tmp_path_factory, database_url):
+    redis_url = request.getfixturevalue(request.param)
+    services = DevServices(tmp_path_factory.mktemp("services"), database_url, redis_url)
+    with services.run_web_server() as http_client:
+        yield http_client
 
 
 @pytest.fixture
