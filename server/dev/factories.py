@@ -16,7 +16,10 @@ from kaadi.cards.pins import hash_card_pin
 from kaadi.cards.redemption import verify_card_pin
 from kaadi.clock import get_current_time
 from kaadi.db.models.cards import CardStatus, ScratchCard
+from kaadi.db.models.ledger import LedgerEvent
 from kaadi.db.models.users import Role
+from kaadi.ledger.debts import build_debtless_sale_entries
+from kaadi.ledger.journal import post_entries
 from kaadi.payments.funding import redeem_into_wallet
 from kaadi.runtime import begin_transaction
 
@@ -88,6 +91,9 @@ def create_cards(
                 sold_at=get_current_time() if status is CardStatus.SOLD else None,
             )
         )
+        if status is CardStatus.SOLD:
+            entries = build_debtless_sale_entries(value_kobo * quantity)
+            post_entries(connection, LedgerEvent.CARD_SALE, entries)
     return cards
 
 

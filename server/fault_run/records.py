@@ -17,8 +17,8 @@ from fault_run.workload import Payment
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.runtime import open_connection
-from kaadi.wallets.reconciliation import reconcile_ledger
 
 
 class StoredTransaction(NamedTuple):

@@ -1,4 +1,4 @@
-"""Records the sale of a card, which activates it. The cash stays outside the ledger."""
+"""Records the sale of a card, which activates it and adds its value to two debts."""
 
 from datetime import datetime
 from typing import NamedTuple
@@ -18,6 +18,7 @@ from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import Direction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.idempotency import claim_reference
+from kaadi.ledger.debts import lock_debt, post_sale
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import CardCounterparty
@@ -55,6 +56,9 @@ def record_sale(agent_id: UUID, request: SaleRequest) -> TransactionResponse:
         sold_at = get_current_time()
         card = _mark_card_sold(connection, agent_id, request.serial, sold_at)
         sale = _insert_sale(connection, agent, request, card, sold_at)
+        agent_debt = lock_debt(connection, agent_id, card.super_agent_id)
+        super_agent_debt = lock_debt(connection, card.super_agent_id, card.super_agent_id)
+        post_sale(connection, agent_debt, super_agent_debt, card.value_kobo, sale.id)
         increment_daily_sales(
             connection, agent_id, card.super_agent_id, card.value_kobo, to_lagos_date(sold_at)
         )

@@ -7,6 +7,7 @@ from uuid import uuid4
 from sqlalchemy import ColumnElement, Connection, func, select, update
 
 from kaadi.accounts.locking import Account
+from kaadi.agents.sale_reversal import reverse_sale
 from kaadi.backoffice.account_lookup import check_profile_complete
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.redemption import Card, find_card_by_serial
@@ -35,8 +36,10 @@ def require_card(connection: Connection, serial: str) -> Card:
 
 
 def void_card(connection: Connection, serial: str, *, allow_sold: bool) -> None:
-    statuses = [*UNSOLD_STATUSES, CardStatus.SOLD] if allow_sold else UNSOLD_STATUSES
-    if _void_cards(connection, ScratchCard.serial == serial, statuses) == 1:
+    if _void_cards(connection, ScratchCard.serial == serial, UNSOLD_STATUSES) == 1:
+        return
+    if allow_sold and _void_cards(connection, ScratchCard.serial == serial, [CardStatus.SOLD]) == 1:
+        reverse_sale(connection, require_card(connection, serial).id)
         return
     status = require_card(connection, serial).status
     if status is CardStatus.SOLD:

@@ -4,7 +4,7 @@ import click
 
 from kaadi.backoffice.errors import CommandError
 from kaadi.cli.command_group import CommandGroup
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 
 ledger_commands = CommandGroup("ledger", help="Check the ledger.")
 

@@ -10,10 +10,10 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
     create_daily_alert,
 )
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.money import format_naira
 from kaadi.runtime import get_runtime
 from kaadi.task_queue import enqueue_task
-from kaadi.wallets.reconciliation import reconcile_ledger
 
 MAX_BALANCE_FAILURE_COUNT = 3
 BALANCE_RETRY_DELAY_SECONDS = 240

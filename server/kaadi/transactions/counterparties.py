@@ -50,5 +50,13 @@ class BillerCounterparty(ApiModel):
     meter_type: MeterType | None
 
 
+class OperatorCounterparty(ApiModel):
+    """Kaadi itself, on an adjustment. The transaction's narration states the reason."""
+
+    kind: Literal["operator"] = "operator"
+
+
 Recipient = BankCounterparty | WalletCounterparty | PhoneCounterparty | BillerCounterparty
-Counterparty = Annotated[CardCounterparty | Recipient, Field(discriminator="kind")]
+Counterparty = Annotated[
+    CardCounterparty | OperatorCounterparty | Recipient, Field(discriminator="kind")
+]

@@ -1,15 +1,17 @@
-"""Inserts a transaction together with its effect on the owner's wallet."""
+"""Creates and reverses transactions together with their ledger entries.
 
-from collections.abc import Sequence
+The caller must hold the lock of every account that it passes.
+"""
+
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, Executable, RowMapping, insert, select
+from sqlalchemy import Connection, insert
 
 from kaadi.accounts.locking import Account
-from kaadi.clock import get_current_time, to_lagos_date
-from kaadi.db.json_rows import encode_json_rows, select_json_rows
+from kaadi.clock import get_current_time
+from kaadi.db.models.ledger import AccountKind, LedgerEvent
 from kaadi.db.models.transactions import (
     EXTERNAL_TYPES,
     Transaction,
@@ -18,12 +20,19 @@ from kaadi.db.models.transactions import (
 )
 from kaadi.db.models.wallets import Direction
 from kaadi.gateways.payment_provider import MeterType
+from kaadi.ledger.journal import Entry, build_credit, build_debit, post_entries, reverse_entries
 from kaadi.realtime.events import LiveEvent, emit_event
-from kaadi.transactions.counterparties import BillerCounterparty, Counterparty
+from kaadi.transactions.counterparties import BillerCounterparty, Counterparty, OperatorCounterparty
+from kaadi.transactions.records import (
+    TRANSACTION_COLUMNS,
+    build_transaction_response,
+    update_transaction,
+)
 from kaadi.transactions.schemas import TransactionResponse
-from kaadi.wallets.balances import build_wallet_response
-from kaadi.wallets.ledger import WALLET_CHANGE_TYPES, WalletChange, build_ledger_writes
+from kaadi.wallets.balances import add_outflow, read_wallet, remove_outflow
 from kaadi.wallets.schemas import WalletResponse
+
+_INSERT_TRANSACTIONS = insert(Transaction).returning(*TRANSACTION_COLUMNS)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,20 +46,12 @@ class NewTransaction:
     fee_kobo: int = 0
     narration: str | None = None
     card_id: UUID | None = None
+    card_count: int = 1
     linked_transaction_id: UUID | None = None
 
     @property
-    def balance_change_kobo(self) -> int:
-        if self.direction is Direction.CREDIT:
-            return self.amount_kobo
-        # A deposit is paid by the card.
-        if self.type is TransactionType.CARD_DEPOSIT:
-            return 0
-        return -(self.amount_kobo + self.fee_kobo)
-
-    @property
-    def outflow_kobo(self) -> int:
-        return self.amount_kobo if self.direction is Direction.DEBIT else 0
+    def is_outflow(self) -> bool:
+        return self.direction is Direction.DEBIT and self.type is not TransactionType.ADJUSTMENT
 
     @property
     def requires_token(self) -> bool:
@@ -69,25 +70,6 @@ class Posting:
     wallet: WalletResponse
 
 
-_INSERTED_COLUMN_NAMES = (
-    "id",
-    "user_id",
-    "reference",
-    "type",
-    "status",
-    "direction",
-    "amount_kobo",
-    "fee_kobo",
-    "counterparty",
-    "narration",
-    "card_id",
-    "linked_transaction_id",
-    "requires_token",
-    "created_at",
-    "completed_at",
-)
-
-
 def post_transaction(
     connection: Connection, account: Account, new_transaction: NewTransaction
 ) -> Posting:
@@ -96,19 +78,82 @@ def post_transaction(
 
 
 def post_transactions(
-    connection: Connection, new_transactions: Sequence[tuple[Account, NewTransaction]]
+    connection: Connection, sides: Sequence[tuple[Account, NewTransaction]]
 ) -> list[Posting]:
-    """Write the transactions, the wallets and the ledger entries in one statement."""
-    # One UPDATE changes a row at most once.
-    if len({account.wallet_id for account, _ in new_transactions}) < len(new_transactions):
-        raise ValueError("new_transactions must belong to distinct accounts")
-    rows = [_build_row(account, new_transaction) for account, new_transaction in new_transactions]
-    results = connection.execute(_build_statement(len(rows)), encode_json_rows(rows))
-    results_by_id = {result["transaction_id"]: result for result in results.mappings().all()}
-    return [
-        _build_posting(account, row, results_by_id[new_transaction.id])
-        for (account, new_transaction), row in zip(new_transactions, rows, strict=True)
-    ]
+    """Store one transaction, or both sides of a wallet transfer, with one ledger posting."""
+    _, first_transaction = sides[0]
+    entries = [entry for side in sides for entry in _build_entries(*side)]
+    balances = post_entries(connection, LedgerEvent.TRANSACTION, entries, first_transaction.id)
+    return insert_transactions(connection, sides, balances)
+
+
+def post_adjustment(
+    connection: Connection, account: Account, change_kobo: int, reason: str
+) -> Posting:
+    """Add the signed `change_kobo` to the balance. The wallet's owner sees `reason`."""
+    adjustment = NewTransaction(
+        type=TransactionType.ADJUSTMENT,
+        direction=Direction.CREDIT if change_kobo > 0 else Direction.DEBIT,
+        amount_kobo=abs(change_kobo),
+        counterparty=OperatorCounterparty(),
+        narration=reason,
+    )
+    return post_transaction(connection, account, adjustment)
+
+
+def reverse_transactions(
+    connection: Connection, sides: Sequence[tuple[Account, TransactionResponse]]
+) -> list[Posting]:
+    """Undo a wallet payment, or both sides of a wallet transfer. The payer's side comes first.
+
+    The entries are rebuilt, not read, because release 1.0.0 stored only the wallet's entry.
+    """
+    payer, payment = sides[0]
+    entries = [entry for side in sides for entry in _build_entries(*side)]
+    balances = reverse_entries(connection, LedgerEvent.TRANSACTION_REVERSAL, entries, payment.id)
+    remove_outflow(connection, payer.user_id, payment.amount_kobo, payment.created_at)
+    postings = []
+    for account, transaction in sides:
+        reversed_transaction = update_transaction(
+            connection,
+            transaction.id,
+            status=TransactionStatus.REVERSED,
+            balance_after_kobo=balances[account.wallet_id],
+            completed_at=get_current_time(),
+            version=transaction.version + 1,
+        )
+        wallet = read_wallet(connection, account.user_id)
+        postings.append(Posting(account.auth_id, reversed_transaction, wallet))
+    return postings
+
+
+def insert_transactions(
+    connection: Connection,
+    sides: Sequence[tuple[Account, NewTransaction]],
+    balances: Mapping[UUID, int],
+) -> list[Posting]:
+    """Store transactions whose entries are posted. `balances` is the result of `post_entries`."""
+    rows = [_build_row(account, new, balances.get(account.wallet_id)) for account, new in sides]
+    stored_rows = connection.execute(_INSERT_TRANSACTIONS, rows).mappings()
+    transactions_by_id = {row["id"]: build_transaction_response(row) for row in stored_rows}
+    postings = []
+    for account, new_transaction in sides:
+        if new_transaction.is_outflow:
+            wallet = add_outflow(connection, account.user_id, new_transaction.amount_kobo)
+        else:
+            wallet = read_wallet(connection, account.user_id)
+        postings.append(Posting(account.auth_id, transactions_by_id[new_transaction.id], wallet))
+    return postings
+
+
+def build_wallet_entry(
+    account: Account, transaction: NewTransaction | TransactionResponse
+) -> Entry:
+    build_entry = build_debit if transaction.direction is Direction.DEBIT else build_credit
+    total_kobo = transaction.amount_kobo + transaction.fee_kobo
+    return build_entry(
+        AccountKind.WALLET, total_kobo, wallet_id=account.wallet_id, transaction_id=transaction.id
+    )
 
 
 def emit_posting(posting: Posting) -> None:
@@ -117,60 +162,44 @@ def emit_posting(posting: Posting) -> None:
     emit_event(posting.auth_id, LiveEvent.WALLET_UPDATED, posting.wallet)
 
 
-def _build_row(account: Account, new_transaction: NewTransaction) -> dict[str, object]:
+def _build_entries(
+    account: Account, transaction: NewTransaction | TransactionResponse
+) -> list[Entry]:
+    amount_kobo = transaction.amount_kobo
+    wallet_entry = build_wallet_entry(account, transaction)
+    match transaction.type:
+        case TransactionType.TRANSFER_WALLET:
+            return [wallet_entry]
+        case TransactionType.ADJUSTMENT:
+            return [wallet_entry, Entry(AccountKind.ADJUSTMENTS, -wallet_entry.net_debit_kobo)]
+        case TransactionType.CARD_FUND:
+            return [build_debit(AccountKind.CARD_LIABILITY, amount_kobo), wallet_entry]
+        case TransactionType.CARD_DEPOSIT:
+            return [
+                build_debit(AccountKind.CARD_LIABILITY, amount_kobo),
+                build_credit(AccountKind.PROVIDER_PENDING, amount_kobo),
+            ]
+        case _:
+            return [
+                wallet_entry,
+                build_credit(AccountKind.PROVIDER_PENDING, amount_kobo),
+                build_credit(AccountKind.FEE_INCOME, transaction.fee_kobo),
+            ]
+
+
+def _build_row(
+    account: Account, new_transaction: NewTransaction, balance_after_kobo: int | None
+) -> dict[str, object]:
     """An external payment starts as pending; any other transaction is successful at once."""
     now = get_current_time()
     is_pending = new_transaction.type in EXTERNAL_TYPES
-    wallet_change = WalletChange(
-        wallet_id=account.wallet_id,
-        transaction_id=new_transaction.id,
-        direction=new_transaction.direction,
-        balance_change_kobo=new_transaction.balance_change_kobo,
-        outflow_change_kobo=new_transaction.outflow_kobo,
-        change_time=now,
-        change_date=to_lagos_date(now),
-    )
     return {
         **vars(new_transaction),
-        **wallet_change,
+        "counterparty": new_transaction.counterparty.model_dump(mode="json"),
         "user_id": account.user_id,
         "status": TransactionStatus.PENDING if is_pending else TransactionStatus.SUCCESSFUL,
+        "balance_after_kobo": balance_after_kobo,
         "requires_token": new_transaction.requires_token,
         "created_at": now,
         "completed_at": None if is_pending else now,
     }
-
-
-@cache
-def _build_statement(row_count: int) -> Executable:
-    column_types = {name: getattr(Transaction, name).type for name in _INSERTED_COLUMN_NAMES}
-    rows = select_json_rows(column_types | WALLET_CHANGE_TYPES, row_count)
-    wallets, entries = build_ledger_writes(rows)
-    # balance_after_kobo is NULL if no ledger entry was written.
-    transactions = select(*rows.c[_INSERTED_COLUMN_NAMES], entries.c.balance_after_kobo).outerjoin(
-        entries, entries.c.transaction_id == rows.c.id
-    )
-    inserted = (
-        insert(Transaction)
-        .from_select(transactions.selected_columns.keys(), transactions)
-        .returning(
-            Transaction.id,
-            Transaction.sequence_number,
-            Transaction.balance_after_kobo,
-            Transaction.is_unresolved,
-        )
-        .cte("inserted_transactions")
-    )
-    return select(wallets, inserted).join(inserted, inserted.c.id == wallets.c.transaction_id)
-
-
-def _build_posting(account: Account, row: dict[str, object], result: RowMapping) -> Posting:
-    transaction = TransactionResponse(
-        **row,
-        sequence_number=result["sequence_number"],
-        balance_after_kobo=result["balance_after_kobo"],
-        is_unresolved=result["is_unresolved"],
-        token=None,
-        version=1,
-    )
-    return Posting(account.auth_id, transaction, build_wallet_response(result))

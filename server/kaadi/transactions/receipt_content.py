@@ -12,6 +12,7 @@ from kaadi.transactions.counterparties import (
     BankCounterparty,
     BillerCounterparty,
     CardCounterparty,
+    OperatorCounterparty,
     PhoneCounterparty,
     WalletCounterparty,
 )
@@ -26,6 +27,7 @@ _TYPE_LABELS = {
     TransactionType.DATA: "Data bundle",
     TransactionType.BILL: "Bill payment",
     TransactionType.CARD_SALE: "Card sale",
+    TransactionType.ADJUSTMENT: "Balance adjustment",
 }
 _STATUS_LABELS = {
     TransactionStatus.SUCCESSFUL: "Successful",
@@ -86,6 +88,8 @@ def _describe_parties(
                 "To": party.full_name,
                 "Phone": format_national_phone(party.phone),
             }
+        case OperatorCounterparty():
+            return {"Wallet": owner_name}
         case BankCounterparty():
             return {
                 "From": owner_name,

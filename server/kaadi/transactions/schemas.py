@@ -35,6 +35,11 @@ class TransactionResponse(ApiModel):
     counterparty: Counterparty
     narration: str | None
     token: str | None
+    units: str | None = Field(description="The electricity units of a prepaid bill.")
+    session_id: str | None = Field(description="The interbank session ID of a payout.")
+    card_count: int = Field(description="The number of cards in a deposit or its refund, else 1.")
+    provider_fee_kobo: int | None = Field(exclude=True)
+    provider_commission_kobo: int | None = Field(exclude=True)
     balance_after_kobo: int | None = Field(
         description="The balance after the debit, credit or refund; null if it did not change."
     )

@@ -37,6 +37,7 @@ _TYPE_LABEL = case(
     (Transaction.type == TransactionType.CARD_DEPOSIT, "deposit"),
     (Transaction.type == TransactionType.AIRTIME, "airtime"),
     (Transaction.type == TransactionType.DATA, "data"),
+    (Transaction.type == TransactionType.ADJUSTMENT, "kaadi balance adjustment"),
 )
 
 

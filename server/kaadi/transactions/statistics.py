@@ -34,6 +34,7 @@ from kaadi.transactions.schemas import StatisticsQuery, StatisticsResponse, Tran
 from kaadi.transactions.scopes import WALLET_TYPES, authorize_scope
 
 _DIMENSIONS = ("type", "date", "denomination_kobo", "agent_id")
+_COUNTED_WALLET_TYPES = sorted(set(WALLET_TYPES) - {TransactionType.ADJUSTMENT})
 
 _lagos_date = cast(func.timezone(LAGOS.key, Transaction.created_at), Date).label("date")
 
@@ -51,7 +52,7 @@ _WALLET_SUBTOTALS = (
     )
     .where(
         Transaction.user_id == bindparam("user_id"),
-        Transaction.type.in_(WALLET_TYPES),
+        Transaction.type.in_(_COUNTED_WALLET_TYPES),
         Transaction.status == TransactionStatus.SUCCESSFUL,
         Transaction.created_at >= bindparam("start_time"),
         Transaction.created_at < bindparam("end_time"),

@@ -1,9 +1,11 @@
-"""Reads a wallet."""
+"""Reads a wallet, and keeps its total of the current day's outflow."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Connection, RowMapping, bindparam, select
+from sqlalchemy import Connection, RowMapping, bindparam, case, func, select, update
 
+from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.wallets import Wallet
 from kaadi.wallets.limits import calculate_remaining_daily_limit
 from kaadi.wallets.schemas import WalletResponse
@@ -17,11 +19,49 @@ WALLET_COLUMNS = (
 )
 
 _SELECT_WALLET = select(*WALLET_COLUMNS).where(Wallet.user_id == bindparam("user_id"))
+_OUTFLOW_TODAY_KOBO = case(
+    (Wallet.outflow_date >= bindparam("today"), Wallet.outflow_kobo), else_=0
+)
+_ADD_OUTFLOW = (
+    update(Wallet)
+    .where(Wallet.user_id == bindparam("payer_id"))
+    .values(
+        outflow_kobo=_OUTFLOW_TODAY_KOBO + bindparam("amount_kobo"),
+        # A server whose clock is behind at midnight must not move the date back.
+        outflow_date=func.greatest(Wallet.outflow_date, bindparam("today")),
+        version=Wallet.version + 1,
+        updated_at=bindparam("now"),
+    )
+    .returning(*WALLET_COLUMNS)
+)
 
 
 def read_wallet(connection: Connection, user_id: UUID) -> WalletResponse:
     row = connection.execute(_SELECT_WALLET, {"user_id": user_id}).mappings().one()
     return build_wallet_response(row)
+
+
+def add_outflow(connection: Connection, payer_id: UUID, amount_kobo: int) -> WalletResponse:
+    """Count a payment toward today's limit."""
+    now = get_current_time()
+    today = to_lagos_date(now)
+    parameters = {"payer_id": payer_id, "amount_kobo": amount_kobo, "now": now, "today": today}
+    return build_wallet_response(connection.execute(_ADD_OUTFLOW, parameters).mappings().one())
+
+
+def remove_outflow(
+    connection: Connection, payer_id: UUID, amount_kobo: int, paid_at: datetime
+) -> None:
+    """Undo `add_outflow`, unless the stored total is that of a later day."""
+    connection.execute(
+        update(Wallet)
+        .where(Wallet.user_id == payer_id, Wallet.outflow_date == to_lagos_date(paid_at))
+        .values(
+            outflow_kobo=Wallet.outflow_kobo - amount_kobo,
+            version=Wallet.version + 1,
+            updated_at=get_current_time(),
+        )
+    )
 
 
 def build_wallet_response(row: RowMapping) -> WalletResponse:

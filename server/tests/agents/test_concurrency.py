@@ -8,7 +8,7 @@ from dev.factories import create_super_agent
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 from tests.helpers.agents import (
     add_agent,
     add_cards,

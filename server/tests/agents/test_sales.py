@@ -2,7 +2,7 @@ import pytest
 
 from dev.factories import create_cards, create_customer
 from kaadi.db.models.cards import CardStatus
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 from tests.helpers.agents import (
     add_agent,
     add_cards,

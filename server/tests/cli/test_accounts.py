@@ -10,8 +10,8 @@ from kaadi.clock import get_current_time
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.agents import add_cards, create_group
 from tests.helpers.commands import list_audit_records, parse_fields, run_command, run_with_reason
 from tests.helpers.requests import WRONG_PIN, post_airtime, post_bank_transfer, post_write

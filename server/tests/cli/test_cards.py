@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from dev.factories import create_card, create_customer
 from kaadi.db.models.cards import CardBatch, CardStatus
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 from tests.helpers.agents import (
     add_agent,
     add_cards,

@@ -8,8 +8,8 @@ from dev.fakes.payment_provider import FakeMode
 from kaadi.backoffice.errors import CommandError
 from kaadi.clock import get_current_time
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments import settlement
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.commands import list_audit_records, parse_fields, run_command, run_with_reason
 from tests.helpers.requests import post_bank_transfer, post_bill, post_wallet_transfer
 from tests.helpers.state import get_balance_kobo, get_transaction

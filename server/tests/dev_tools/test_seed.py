@@ -11,7 +11,7 @@ from dev.settings import SERVER_DIRECTORY
 from kaadi.clock import LAGOS, get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.users import User
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 from tests.helpers.state import fetch_rows
 
 SEED_SCRIPT = "import sys, dev.seed.runner; dev.seed.runner.seed_database(sys.argv[1])"

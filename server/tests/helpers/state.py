@@ -7,10 +7,14 @@ from kaadi.accounts.locking import lock_account
 from kaadi.accounts.records import update_user
 from kaadi.db.models.alerts import OperatorAlert
 from kaadi.db.models.base import Base
+from kaadi.db.models.ledger import AccountKind, LedgerEntry
 from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.users import User
-from kaadi.db.models.wallets import LedgerEntry, Wallet, WalletStatus
+from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.ledger.accounts import read_account_balance
 from kaadi.runtime import begin_transaction, open_connection
+
+APPEND_ONLY_TABLE_NAMES = ("ledger_entries", "ledger_postings")
 
 
 def fetch_rows(statement):
@@ -47,12 +51,19 @@ def list_transactions(user):
 
 
 def list_ledger_entries(transaction_id):
-    """Return the (direction, amount_kobo) of each entry, the debit first."""
+    """Return the (direction, amount_kobo) of each wallet entry, the debit first."""
     return fetch_rows(
         select(LedgerEntry.direction, LedgerEntry.amount_kobo)
         .where(LedgerEntry.transaction_id == transaction_id)
         .order_by(LedgerEntry.direction)
     )
+
+
+def get_account_balances():
+    """Return the nonzero balances of the ledger by kind of account, in kobo."""
+    with open_connection() as connection:
+        balances = {kind.value: read_account_balance(connection, kind) for kind in AccountKind}
+    return {kind: balance_kobo for kind, balance_kobo in balances.items() if balance_kobo}
 
 
 def list_alert_causes():
@@ -66,7 +77,9 @@ def freeze_wallet(user):
 
 def delete_all_rows():
     with begin_transaction() as connection:
-        connection.execute(text("ALTER TABLE ledger_entries DISABLE TRIGGER USER"))
+        for table_name in APPEND_ONLY_TABLE_NAMES:
+            connection.execute(text(f"ALTER TABLE {table_name} DISABLE TRIGGER USER"))
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())
-        connection.execute(text("ALTER TABLE ledger_entries ENABLE TRIGGER USER"))
+        for table_name in APPEND_ONLY_TABLE_NAMES:
+            connection.execute(text(f"ALTER TABLE {table_name} ENABLE TRIGGER USER"))

@@ -1,8 +1,8 @@
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import requery_transaction
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.requests import WRONG_PIN, post_airtime, post_card_lookup, post_deposit
 from tests.helpers.state import freeze_wallet, get_balance_kobo, list_transactions
 

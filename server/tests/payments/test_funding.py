@@ -5,7 +5,7 @@ import pytest
 
 from dev.factories import create_card, create_customer
 from kaadi.db.models.cards import CardStatus
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import WRONG_PIN, post_card_lookup, post_deposit, post_redemption
 from tests.helpers.state import get_balance_kobo, list_ledger_entries

@@ -7,8 +7,8 @@ import pytest
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import requery_transaction
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import (
     post_airtime,

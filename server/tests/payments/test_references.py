@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from dev.factories import create_card, create_customer
-from kaadi.wallets.reconciliation import reconcile_ledger
+from kaadi.ledger.reconciliation import reconcile_ledger
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import (
     UNKNOWN_CARD_PIN,

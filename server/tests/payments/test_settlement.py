@@ -11,9 +11,9 @@ from kaadi.gateways.payment_provider import (
     ProviderOutcome,
     ProviderResult,
 )
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.orders import send_order
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import post_bank_transfer
 from tests.helpers.state import (

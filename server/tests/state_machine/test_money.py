@@ -21,9 +21,9 @@ from dev.gateways import get_fake_payment_provider
 from kaadi.clock import LAGOS, get_current_time
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.transactions import Transaction
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import REQUERY_MIN_AGE, list_unresolved_ids, requery_transaction
 from kaadi.transactions.receipt_numbers import format_receipt_number
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers.agents import create_group, post_sale
 from tests.helpers.commands import run_with_reason
 from tests.helpers.requests import post_airtime, post_deposit, post_wallet_transfer

@@ -1,5 +1,25 @@
 """The schema. Importing this package registers every table with `Base.metadata`."""
 
-from kaadi.db.models import agents, alerts, audit, cards, support, transactions, users, wallets
+from kaadi.db.models import (
+    agents,
+    alerts,
+    audit,
+    cards,
+    ledger,
+    support,
+    transactions,
+    users,
+    wallets,
+)
 
-__all__ = ["agents", "alerts", "audit", "cards", "support", "transactions", "users", "wallets"]
+__all__ = [
+    "agents",
+    "alerts",
+    "audit",
+    "cards",
+    "ledger",
+    "support",
+    "transactions",
+    "users",
+    "wallets",
+]

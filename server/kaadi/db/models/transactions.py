@@ -30,6 +30,7 @@ class TransactionType(StrEnum):
     DATA = "data"
     BILL = "bill"
     CARD_SALE = "card_sale"
+    ADJUSTMENT = "adjustment"
 
 
 # The types whose money leaves Kaadi through the payment provider.
@@ -104,13 +105,21 @@ class Transaction(Base):
     linked_transaction_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("transactions.id", deferrable=True, initially="DEFERRED")
     )
+    # The first of the card_count cards, if the transaction has any.
     card_id: Mapped[UUID | None] = mapped_column(ForeignKey("scratch_cards.id"))
+    card_count: Mapped[int] = mapped_column(server_default="1")
     # agent_id and super_agent_id are set on card sales only.
     agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
     token: Mapped[str | None]
     requires_token: Mapped[bool]
+    # The electricity units of a prepaid bill, and the interbank session ID of a payout.
+    units: Mapped[str | None]
+    session_id: Mapped[str | None]
+    # As the provider reported them. The ledger posts both only if the payment succeeds.
+    provider_fee_kobo: Mapped[Kobo | None]
+    provider_commission_kobo: Mapped[Kobo | None]
     provider_ref: Mapped[str | None]
     provider_response: Mapped[str | None]
     provider_checked_at: Mapped[datetime | None]

@@ -1,10 +1,10 @@
-"""Wallets and their ledger."""
+"""Wallets."""
 
 from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaadi.db.models.base import Base, Kobo, PrimaryKey
@@ -26,6 +26,7 @@ class Wallet(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
+    # Changed only by the trigger on ledger_entries.
     balance_kobo: Mapped[Kobo] = mapped_column(server_default="0")
     currency: Mapped[str] = mapped_column(server_default="NGN")
     status: Mapped[WalletStatus] = mapped_column(server_default=WalletStatus.ACTIVE.value)
@@ -35,21 +36,3 @@ class Wallet(Base):
     # Incremented by every update, so that clients can discard an event that arrives late.
     version: Mapped[int] = mapped_column(server_default="1")
     updated_at: Mapped[datetime]
-
-
-class LedgerEntry(Base):
-    """One change of a balance. A trigger rejects UPDATE and DELETE."""
-
-    __tablename__ = "ledger_entries"
-    __table_args__ = (
-        UniqueConstraint("transaction_id", "direction"),
-        CheckConstraint("amount_kobo > 0", "amount_positive"),
-    )
-
-    id: Mapped[PrimaryKey]
-    wallet_id: Mapped[UUID] = mapped_column(ForeignKey("wallets.id"))
-    transaction_id: Mapped[UUID] = mapped_column(ForeignKey("transactions.id"))
-    direction: Mapped[Direction]
-    amount_kobo: Mapped[Kobo]
-    balance_after_kobo: Mapped[Kobo]
-    created_at: Mapped[datetime]

@@ -19,9 +19,9 @@ from dev.fakes.monnify_responses import (
     build_validation,
     build_vend,
 )
+from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import requery_transaction
 from kaadi.runtime import EXTENSION_NAME
-from kaadi.wallets.reconciliation import reconcile_ledger
 from tests.helpers import monnify_account as account
 from tests.helpers.requests import post_bill, post_deposit
 from tests.helpers.state import get_balance_kobo, get_transaction, list_alert_causes
