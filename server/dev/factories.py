@@ -122,10 +122,9 @@ def reset_stock_pins(agent_id: UUID) -> list[PrintedCard]:
 
 def add_funds(user_id: UUID, amount_kobo: int) -> None:
     """Redeem a new card of `amount_kobo`, so that the ledger still reconciles."""
-    card_pin = create_card(amount_kobo).card_pin
+    card = verify_card_pin(user_id, create_card(amount_kobo).card_pin)
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
-        card = verify_card_pin(connection, account, card_pin, reference=None)
         redeem_into_wallet(connection, account, card, reference=uuid4())
 
 

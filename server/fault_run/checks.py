@@ -6,9 +6,9 @@ from collections.abc import Callable, Iterable, Iterator
 from fault_run.balances import calculate_expected_balances
 from fault_run.provider.orders import Behaviour
 from fault_run.records import Records
-from kaadi.db.models.transactions import EXTERNAL_TYPES, TransactionStatus, TransactionType
-from kaadi.payments.late_reversals import PAYOUT_TYPES
+from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.payments.settlement import REFUNDED_STATUSES
+from kaadi.payments.types import EXTERNAL_TYPES, PAYOUT_TYPES
 from kaadi.transactions.receipt_numbers import format_receipt_number
 
 

@@ -9,7 +9,7 @@ from fault_run.provider import catalogue
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.transactions import TransactionType
 from kaadi.money import KOBO_PER_NAIRA
-from kaadi.wallets.limits import calculate_fee
+from kaadi.payments.types import PAYMENT_TYPES
 
 OPENING_BALANCE_KOBO = 2_000_000
 CARD_VALUE_KOBO = 500_000
@@ -49,7 +49,7 @@ class Payment:
     @property
     def total_kobo(self) -> int:
         amount_kobo = self.instruction.amount_kobo
-        return amount_kobo + calculate_fee(self.type, amount_kobo)
+        return amount_kobo + PAYMENT_TYPES[self.type].calculate_fee(amount_kobo)
 
 
 class Workload:

@@ -6,6 +6,7 @@ from kaadi.api.application import ApiApplication
 from kaadi.auth.routes import sign_in_blueprint
 from kaadi.beneficiaries.routes import beneficiaries_blueprint
 from kaadi.cards.routes import cards_blueprint
+from kaadi.client_config import config_blueprint
 from kaadi.health import health_blueprint
 from kaadi.home.routes import home_blueprint
 from kaadi.payments.lookup_routes import lookups_blueprint
@@ -20,6 +21,7 @@ BLUEPRINTS = (
     agents_blueprint,
     beneficiaries_blueprint,
     cards_blueprint,
+    config_blueprint,
     health_blueprint,
     home_blueprint,
     lookups_blueprint,

@@ -67,6 +67,7 @@ class ErrorCode(StrEnum):
 class ErrorDetails(TypedDict, total=False):
     locked_until: datetime
     attempts_remaining: int
+    attempts_until_freeze: int
     retry_after_seconds: int
     limit_kobo: int
     remaining_kobo: int

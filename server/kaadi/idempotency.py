@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, delete, select
+from sqlalchemy import Connection, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kaadi.api.models import ExpiringWriteRequest, WriteRequest
@@ -50,11 +50,9 @@ def is_replay(
     return True
 
 
-def commit_failure_count(connection: Connection, reference: UUID | None) -> None:
-    """Commit an updated failure counter, and release the `reference` that the caller claimed."""
-    if reference is not None:
-        connection.execute(delete(RequestReference).where(RequestReference.reference == reference))
-    connection.commit()
+def is_reference_claimed(connection: Connection, reference: UUID) -> bool:
+    """Return whether `claim_reference` will replay or refuse a request with `reference`."""
+    return connection.scalar(_SELECT_FINGERPRINT, {"reference": reference}) is not None
 
 
 def calculate_fingerprint(user_id: UUID, request: WriteRequest, resource_id: UUID | None) -> bytes:

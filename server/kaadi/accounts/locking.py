@@ -58,6 +58,11 @@ _LOCK_BY_ID_OR_PHONE = _LOCK_ACCOUNTS.where(
 )
 
 
+def read_account(connection: Connection, user_id: UUID) -> Account:
+    """Read an account without locking it."""
+    return Account(**connection.execute(_SELECT_ACCOUNTS.where(User.id == user_id)).one()._asdict())
+
+
 def find_account_by_phone(connection: Connection, phone: str) -> Account | None:
     """Read an account without locking it."""
     row = connection.execute(_SELECT_ACCOUNTS.where(User.phone == phone)).first()

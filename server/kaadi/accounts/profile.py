@@ -5,7 +5,11 @@ from uuid import UUID
 from kaadi.accounts.locking import lock_account
 from kaadi.accounts.records import update_user
 from kaadi.accounts.schemas import PinChangeRequest, ProfileRequest
-from kaadi.auth.transaction_pin import store_transaction_pin, verify_transaction_pin
+from kaadi.auth.transaction_pin import (
+    check_outflow_allowed,
+    store_transaction_pin,
+    verify_transaction_pin,
+)
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.idempotency import claim_reference
 from kaadi.runtime import begin_transaction
@@ -23,9 +27,10 @@ def complete_profile(user_id: UUID, request: ProfileRequest) -> None:
 
 
 def change_transaction_pin(user_id: UUID, request: PinChangeRequest) -> None:
+    verify_transaction_pin(user_id, request.current_pin, request.reference)
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
         if not claim_reference(connection, user_id, request):
             return
-        verify_transaction_pin(connection, account, request.current_pin, request.reference)
+        check_outflow_allowed(account)
         store_transaction_pin(connection, user_id, request.new_pin)

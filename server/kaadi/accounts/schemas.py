@@ -10,6 +10,9 @@ from kaadi.api.fields import SINGLE_LINE_TEXT, NewPin, SixDigitCode, Transaction
 from kaadi.api.models import ApiModel, WriteRequest
 from kaadi.db.models.users import Role
 
+MIN_NAME_LENGTH = 2
+MAX_NAME_LENGTH = 80
+
 
 def _require_letter(full_name: str) -> str:
     if not any(character.isalpha() for character in full_name):
@@ -19,7 +22,7 @@ def _require_letter(full_name: str) -> str:
 
 FullName = Annotated[
     str,
-    StringConstraints(min_length=2, max_length=80),
+    StringConstraints(min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH),
     SINGLE_LINE_TEXT,
     AfterValidator(_require_letter),
 ]

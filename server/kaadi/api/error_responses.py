@@ -62,6 +62,7 @@ class ErrorResponse(ApiModel):
     message: str
     locked_until: datetime | None = None
     attempts_remaining: int | None = None
+    attempts_until_freeze: int | None = None
     retry_after_seconds: int | None = None
     limit_kobo: int | None = None
     remaining_kobo: int | None = None

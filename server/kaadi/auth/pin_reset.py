@@ -13,7 +13,7 @@ from kaadi.clock import get_current_time
 from kaadi.db.models.users import PinResetCode
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.hashing import HashPurpose, hash_secret, matches_hash
-from kaadi.idempotency import claim_reference, commit_failure_count
+from kaadi.idempotency import claim_reference, is_replay
 from kaadi.runtime import begin_transaction
 
 RESET_CODE_LENGTH = 6
@@ -39,14 +39,18 @@ def issue_pin_reset_code(connection: Connection, user_id: UUID) -> str:
 def reset_transaction_pin(user_id: UUID, request: PinResetRequest) -> None:
     with begin_transaction() as connection:
         lock_account(connection, user_id)
-        if not claim_reference(connection, user_id, request):
+        if is_replay(connection, user_id, request):
             return
-        _verify_reset_code(connection, user_id, request)
-        _delete_reset_code(connection, user_id)
-        store_transaction_pin(connection, user_id, request.new_pin)
+        refusal = _check_reset_code(connection, user_id, request.reset_code)
+        if refusal is None:
+            claim_reference(connection, user_id, request)
+            _delete_reset_code(connection, user_id)
+            store_transaction_pin(connection, user_id, request.new_pin)
+    if refusal is not None:
+        raise refusal
 
 
-def _verify_reset_code(connection: Connection, user_id: UUID, request: PinResetRequest) -> None:
+def _check_reset_code(connection: Connection, user_id: UUID, reset_code: str) -> ApiError | None:
     stored_code = connection.execute(
         update(PinResetCode)
         .where(
@@ -58,13 +62,13 @@ def _verify_reset_code(connection: Connection, user_id: UUID, request: PinResetR
         .returning(PinResetCode.code_hash, PinResetCode.attempts_remaining)
     ).first()
     code_hash, attempts_remaining = stored_code or (None, 0)
-    if not matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, request.reset_code, user_id):
-        commit_failure_count(connection, request.reference)
-        raise ApiError(
+    if not matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, reset_code, user_id):
+        return ApiError(
             ErrorCode.RESET_CODE_INVALID,
             "resetCode is wrong, expired or already used",
             attempts_remaining=attempts_remaining,
         )
+    return None
 
 
 def _delete_reset_code(connection: Connection, user_id: UUID) -> None:

@@ -1,26 +1,40 @@
 """Checks and stores the transaction PIN."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import timedelta
-from typing import NoReturn
 from uuid import UUID
 
 from sqlalchemy import Connection
 
 from kaadi.accounts.freezing import check_not_frozen, set_wallet_status
-from kaadi.accounts.locking import Account
+from kaadi.accounts.locking import Account, lock_account
 from kaadi.accounts.records import update_user
-from kaadi.auth.lockouts import check_not_locked
+from kaadi.auth.lockouts import build_lock_error, check_not_locked
 from kaadi.clock import get_current_time
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.hashing import HashPurpose, hash_secret, matches_hash
-from kaadi.idempotency import commit_failure_count
+from kaadi.idempotency import is_reference_claimed
+from kaadi.runtime import begin_transaction
 
 FAILURES_PER_LOCK = 3
 FAILURES_TO_FREEZE = 15
 LOCK_DURATION = timedelta(minutes=30)
+
+
+def verify_transaction_pin(user_id: UUID, transaction_pin: str, reference: UUID | None) -> None:
+    """Raise unless the PIN is correct and the account is neither locked nor frozen.
+
+    The attempt is counted in a database transaction of its own, so call this before beginning the
+    write. The write then locks the account, claims `reference` and calls `check_outflow_allowed`.
+    A `reference` that is already claimed needs no PIN, because its write cannot run again.
+    """
+    with begin_transaction() as connection:
+        account = lock_account(connection, user_id)
+        if reference is not None and is_reference_claimed(connection, reference):
+            return
+        refusal = _check_pin(connection, account, transaction_pin)
+    if refusal is not None:
+        raise refusal
 
 
 def check_outflow_allowed(account: Account) -> None:
@@ -28,33 +42,10 @@ def check_outflow_allowed(account: Account) -> None:
     check_not_locked(account.pin_locked_until, ErrorCode.PIN_LOCKED)
 
 
-def verify_transaction_pin(
-    connection: Connection, account: Account, transaction_pin: str, reference: UUID
-) -> None:
-    """Raise unless the PIN is correct and the account is neither locked nor frozen.
-
-    A wrong PIN commits the database transaction, so call this before any write other than
-    claiming `reference`.
-    """
-    check_outflow_allowed(account)
-    if not matches_hash(
+def is_current_pin(account: Account, transaction_pin: str) -> bool:
+    return matches_hash(
         account.pin_hash, HashPurpose.TRANSACTION_PIN, transaction_pin, account.user_id
-    ):
-        _reject_pin(connection, account, reference)
-    if account.pin_fail_count > 0:
-        update_user(connection, account.user_id, pin_fail_count=0, pin_locked_until=None)
-
-
-@contextmanager
-def commit_pin_check_on_refusal(connection: Connection, reference: UUID) -> Iterator[None]:
-    """Wrap the read-only checks after a correct PIN, so that a refusal still resets its count."""
-    try:
-        yield
-    except ApiError:
-        # A wrong card PIN has committed already.
-        if connection.in_transaction():
-            commit_failure_count(connection, reference)
-        raise
+    )
 
 
 def store_transaction_pin(connection: Connection, user_id: UUID, transaction_pin: str) -> None:
@@ -62,7 +53,17 @@ def store_transaction_pin(connection: Connection, user_id: UUID, transaction_pin
     update_user(connection, user_id, pin_hash=pin_hash, pin_fail_count=0, pin_locked_until=None)
 
 
-def _reject_pin(connection: Connection, account: Account, reference: UUID) -> NoReturn:
+def _check_pin(connection: Connection, account: Account, transaction_pin: str) -> ApiError | None:
+    """Update the failure count, and return the refusal of a wrong PIN."""
+    check_outflow_allowed(account)
+    if not is_current_pin(account, transaction_pin):
+        return _count_wrong_pin(connection, account)
+    if account.pin_fail_count > 0:
+        update_user(connection, account.user_id, pin_fail_count=0, pin_locked_until=None)
+    return None
+
+
+def _count_wrong_pin(connection: Connection, account: Account) -> ApiError:
     fail_count = account.pin_fail_count + 1
     failures_since_lock = fail_count % FAILURES_PER_LOCK
     locked_until = get_current_time() + LOCK_DURATION if failures_since_lock == 0 else None
@@ -71,13 +72,12 @@ def _reject_pin(connection: Connection, account: Account, reference: UUID) -> No
     )
     if fail_count >= FAILURES_TO_FREEZE:
         set_wallet_status(connection, account, WalletStatus.FROZEN)
-    commit_failure_count(connection, reference)
-
-    if fail_count >= FAILURES_TO_FREEZE:
-        raise ApiError(ErrorCode.WALLET_FROZEN, "Too many wrong PINs; contact support")
-    check_not_locked(locked_until, ErrorCode.PIN_LOCKED)
-    raise ApiError(
+        return ApiError(ErrorCode.WALLET_FROZEN, "Too many wrong PINs; contact support")
+    if locked_until is not None:
+        return build_lock_error(ErrorCode.PIN_LOCKED, locked_until)
+    return ApiError(
         ErrorCode.PIN_INVALID,
         "Wrong transaction PIN",
         attempts_remaining=FAILURES_PER_LOCK - failures_since_lock,
+        attempts_until_freeze=FAILURES_TO_FREEZE - fail_count,
     )

@@ -12,11 +12,12 @@ from kaadi.auth.sessions import rotate_auth_id
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.roles import check_no_stock_or_agents
 from kaadi.clock import get_current_time, to_lagos_date
-from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction, TransactionStatus
+from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.money import format_naira
 from kaadi.payments.late_reversals import REVERSAL_WINDOW
+from kaadi.payments.types import EXTERNAL_TYPES
 
 
 def freeze_account(connection: Connection, account: Account) -> None:

@@ -12,6 +12,8 @@ from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import BeneficiaryKind
 from kaadi.transactions.counterparties import Recipient
 
+MAX_LABEL_LENGTH = 40
+
 
 class BeneficiaryQuery(PageQuery):
     kind: BeneficiaryKind | None = None
@@ -20,7 +22,9 @@ class BeneficiaryQuery(PageQuery):
 class BeneficiaryRenameRequest(WriteRequest):
     operation = "BeneficiaryRenameRequest"
 
-    label: Annotated[str, StringConstraints(min_length=1, max_length=40), SINGLE_LINE_TEXT]
+    label: Annotated[
+        str, StringConstraints(min_length=1, max_length=MAX_LABEL_LENGTH), SINGLE_LINE_TEXT
+    ]
 
 
 class BeneficiaryRemovalQuery(WriteRequest, QueryModel):

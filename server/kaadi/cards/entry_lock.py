@@ -1,18 +1,15 @@
 """Locks card entry for a user who guesses PINs."""
 
 from datetime import timedelta
-from typing import NoReturn
-from uuid import UUID
 
 from sqlalchemy import Connection, select
 
 from kaadi.accounts.locking import Account
 from kaadi.accounts.records import update_user
-from kaadi.auth.lockouts import check_not_locked
+from kaadi.auth.lockouts import build_lock_error, check_not_locked
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import User
 from kaadi.errors import ApiError, ErrorCode
-from kaadi.idempotency import commit_failure_count
 
 MAX_FAILURES = 5
 FAILURE_WINDOW = timedelta(hours=1)
@@ -23,8 +20,8 @@ def check_card_entry_allowed(account: Account) -> None:
     check_not_locked(account.card_entry_locked_until, ErrorCode.CARD_ENTRY_LOCKED)
 
 
-def reject_card_pin(connection: Connection, account: Account, reference: UUID | None) -> NoReturn:
-    """Count a wrong card PIN, commit, and raise. A correct PIN does not reset the count."""
+def count_wrong_card_pin(connection: Connection, account: Account) -> ApiError:
+    """Count the attempt and return its refusal. A correct PIN does not reset the count."""
     now = get_current_time()
     earlier_times = connection.execute(
         select(User.card_failure_times).where(User.id == account.user_id)
@@ -37,10 +34,9 @@ def reject_card_pin(connection: Connection, account: Account, reference: UUID | 
         card_failure_times=failure_times,
         card_entry_locked_until=locked_until,
     )
-    commit_failure_count(connection, reference)
-
-    check_not_locked(locked_until, ErrorCode.CARD_ENTRY_LOCKED)
-    raise ApiError(
+    if locked_until is not None:
+        return build_lock_error(ErrorCode.CARD_ENTRY_LOCKED, locked_until)
+    return ApiError(
         ErrorCode.CARD_INVALID,
         "No card has this PIN",
         attempts_remaining=MAX_FAILURES - len(failure_times),

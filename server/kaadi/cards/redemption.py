@@ -5,10 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Connection, select, update
 
-from kaadi.accounts.locking import Account, lock_account
-from kaadi.cards.entry_lock import check_card_entry_allowed, reject_card_pin
-from kaadi.cards.pins import hash_card_pin, list_candidate_pins
-from kaadi.cards.serials import check_serial
+from kaadi.accounts.locking import lock_account
+from kaadi.cards.entry_lock import check_card_entry_allowed, count_wrong_card_pin
+from kaadi.cards.pins import hash_card_pin
 from kaadi.clock import get_current_time
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.errors import ApiError, ErrorCode
@@ -25,36 +24,29 @@ class Card:
 
 
 def look_up_card_value(user_id: UUID, card_pin: str) -> int:
+    card = verify_card_pin(user_id, card_pin)
+    check_redeemable(card)
+    return card.value_kobo
+
+
+def verify_card_pin(user_id: UUID, card_pin: str) -> Card:
+    """Return the card with this PIN, whatever its status.
+
+    An unknown PIN is counted in a database transaction of its own, so call this before beginning
+    the write.
+    """
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
-        return verify_card_pin(connection, account, card_pin, reference=None).value_kobo
+        check_card_entry_allowed(account)
+        if card := _find_card(connection, ScratchCard.pin_hash == hash_card_pin(card_pin)):
+            return card
+        refusal = count_wrong_card_pin(connection, account)
+    raise refusal
 
 
-def verify_card_pin(
-    connection: Connection, account: Account, card_pin: str, reference: UUID | None
-) -> Card:
-    """Return the sold card with this PIN. An unknown PIN commits the database transaction."""
-    check_card_entry_allowed(account)
-    card = _find_card(connection, ScratchCard.pin_hash == hash_card_pin(card_pin))
-    if card is None:
-        reject_card_pin(connection, account, reference)
-    _check_redeemable(card.status)
-    return card
-
-
-def verify_partial_card_pin(
-    connection: Connection, account: Account, serial: str, partial_card_pin: str, reference: UUID
-) -> Card:
-    """Like verify_card_pin, for a PIN with unreadable digits. A mismatch reveals nothing."""
-    check_card_entry_allowed(account)
-    check_serial(serial)
-    # Every candidate is hashed, so that the response time does not show whether serial exists.
-    candidate_hashes = {hash_card_pin(pin) for pin in list_candidate_pins(partial_card_pin)}
-    card = find_card_by_serial(connection, serial)
-    if card is None or card.pin_hash not in candidate_hashes:
-        reject_card_pin(connection, account, reference)
-    _check_redeemable(card.status)
-    return card
+def check_redeemable(card: Card) -> None:
+    if card.status is not CardStatus.SOLD:
+        raise _build_status_error(card.status)
 
 
 def find_card_by_serial(connection: Connection, serial: str) -> Card | None:
@@ -91,11 +83,6 @@ def _find_card(connection: Connection, condition: ColumnElement[bool]) -> Card |
         ).where(condition)
     ).first()
     return Card(**row._asdict()) if row else None
-
-
-def _check_redeemable(status: CardStatus) -> None:
-    if status is not CardStatus.SOLD:
-        raise _build_status_error(status)
 
 
 def _build_status_error(status: CardStatus) -> ApiError:

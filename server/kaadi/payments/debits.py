@@ -7,13 +7,12 @@ from sqlalchemy import Connection
 from kaadi.accounts.locking import Account
 from kaadi.auth.transaction_pin import (
     check_outflow_allowed,
-    commit_pin_check_on_refusal,
-    verify_transaction_pin,
 )
-from kaadi.cards.redemption import redeem_card, verify_card_pin
+from kaadi.cards.redemption import Card, check_redeemable, redeem_card
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.payments.schemas import DepositRequest, TransferRequest, WalletPaymentRequest
+from kaadi.payments.types import PAYMENT_TYPES
 from kaadi.transactions.counterparties import Recipient
 from kaadi.transactions.posting import NewTransaction, Posting, post_transaction
 from kaadi.wallets import limits
@@ -38,15 +37,14 @@ def authorize_wallet_debit(
     recipient: Recipient,
     linked_transaction_id: UUID | None = None,
 ) -> NewTransaction:
-    """Check the PIN, the limits and the balance, and return the transaction to post."""
-    verify_transaction_pin(connection, account, request.transaction_pin, request.reference)
+    """Check the locks, the limits and the balance, and return the transaction to post."""
+    check_outflow_allowed(account)
+    payment_type = PAYMENT_TYPES[transaction_type]
     amount_kobo = request.amount_kobo
-    fee_kobo = limits.calculate_fee(transaction_type, amount_kobo)
-    minimum_kobo = limits.MINIMUM_KOBO_BY_TYPE.get(transaction_type)
-    with commit_pin_check_on_refusal(connection, request.reference):
-        limits.check_amount_range(amount_kobo, minimum_kobo, limits.MAX_PAYMENT_KOBO)
-        limits.check_daily_limit(account, amount_kobo)
-        limits.check_balance(account, amount_kobo + fee_kobo)
+    fee_kobo = payment_type.calculate_fee(amount_kobo)
+    limits.check_amount_range(amount_kobo, payment_type.minimum_kobo, payment_type.maximum_kobo)
+    limits.check_daily_limit(account, amount_kobo)
+    limits.check_balance(account, amount_kobo + fee_kobo)
 
     return NewTransaction(
         reference=request.reference,
@@ -61,10 +59,14 @@ def authorize_wallet_debit(
 
 
 def pay_with_card(
-    connection: Connection, account: Account, request: DepositRequest, recipient: Recipient
+    connection: Connection,
+    account: Account,
+    request: DepositRequest,
+    card: Card,
+    recipient: Recipient,
 ) -> Posting:
     check_outflow_allowed(account)
-    card = verify_card_pin(connection, account, request.card_pin, request.reference)
+    check_redeemable(card)
     limits.check_daily_limit(account, card.value_kobo)
 
     deposit = NewTransaction(

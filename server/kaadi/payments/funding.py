@@ -5,30 +5,37 @@ from uuid import UUID
 from sqlalchemy import Connection
 
 from kaadi.accounts.locking import Account, lock_account
-from kaadi.auth.transaction_pin import commit_pin_check_on_refusal, verify_transaction_pin
-from kaadi.cards.redemption import Card, redeem_card, verify_card_pin, verify_partial_card_pin
+from kaadi.auth.transaction_pin import (
+    check_outflow_allowed,
+    verify_transaction_pin,
+)
+from kaadi.cards.recovery import verify_partial_card_pin
+from kaadi.cards.redemption import Card, redeem_card, verify_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
-from kaadi.idempotency import claim_reference
-from kaadi.payments.schemas import CardRecoveryRequest, RedeemRequest
-from kaadi.runtime import begin_transaction
+from kaadi.idempotency import claim_reference, is_replay
+from kaadi.payments.pipeline import read_stored_payment
+from kaadi.payments.schemas import CardRecoveryRequest, PaymentResponse, RedeemRequest
+from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import NewTransaction, Posting, emit_posting, post_transaction
-from kaadi.transactions.records import read_transaction_by_reference
-from kaadi.transactions.schemas import TransactionResponse
 
 
-def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> TransactionResponse:
+def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> PaymentResponse:
+    verify_transaction_pin(user_id, request.transaction_pin, request.reference)
+    with open_connection() as connection:
+        if is_replay(connection, user_id, request):
+            return read_stored_payment(connection, user_id, request.reference)
+    card = _verify_card(user_id, request)
+
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
         if not claim_reference(connection, user_id, request):
-            return read_transaction_by_reference(connection, request.reference)
-        verify_transaction_pin(connection, account, request.transaction_pin, request.reference)
-        with commit_pin_check_on_refusal(connection, request.reference):
-            card = _verify_card(connection, account, request)
+            return read_stored_payment(connection, user_id, request.reference)
+        check_outflow_allowed(account)
         posting = redeem_into_wallet(connection, account, card, request.reference)
     emit_posting(posting)
-    return posting.transaction
+    return PaymentResponse.from_transaction(posting.transaction, posting.wallet)
 
 
 def redeem_into_wallet(
@@ -46,11 +53,7 @@ def redeem_into_wallet(
     return post_transaction(connection, account, credit)
 
 
-def _verify_card(
-    connection: Connection, account: Account, request: RedeemRequest | CardRecoveryRequest
-) -> Card:
+def _verify_card(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> Card:
     if isinstance(request, RedeemRequest):
-        return verify_card_pin(connection, account, request.card_pin, request.reference)
-    return verify_partial_card_pin(
-        connection, account, request.serial, request.partial_card_pin, request.reference
-    )
+        return verify_card_pin(user_id, request.card_pin)
+    return verify_partial_card_pin(user_id, request.serial, request.partial_card_pin)

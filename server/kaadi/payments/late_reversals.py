@@ -10,8 +10,8 @@ from sqlalchemy import Row, select, tuple_
 from kaadi.alerts.recording import commit_alert
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus
-from kaadi.gateways.payment_provider import PaymentKind
-from kaadi.payments.requery import PAYMENT_KIND_BY_TYPE, run_requery
+from kaadi.payments.requery import run_requery
+from kaadi.payments.types import PAYOUT_TYPES
 from kaadi.runtime import open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.schemas import TransactionResponse
@@ -20,11 +20,6 @@ from kaadi.transactions.schemas import TransactionResponse
 REVERSAL_WINDOW = timedelta(days=3)
 JOB_INTERVAL = timedelta(days=1)
 BATCH_SIZE = 50
-PAYOUT_TYPES = [
-    transaction_type
-    for transaction_type, kind in PAYMENT_KIND_BY_TYPE.items()
-    if kind is PaymentKind.PAYOUT
-]
 
 
 @shared_task(name="kaadi.payments.late_reversals.requery_recent_payouts")

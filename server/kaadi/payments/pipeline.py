@@ -1,11 +1,15 @@
 """The steps of every payment that leaves Kaadi through the payment provider."""
 
+from functools import partial
 from uuid import UUID
 
 import structlog
+from sqlalchemy import Connection
 from sqlalchemy.exc import SQLAlchemyError
 
-from kaadi.accounts.locking import lock_account
+from kaadi.accounts.locking import lock_account, read_account
+from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
+from kaadi.cards.redemption import verify_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.idempotency import claim_reference, is_replay
 from kaadi.payments import recipients
@@ -18,22 +22,23 @@ from kaadi.payments.schemas import (
     BillRequest,
     DataRequest,
     DepositRequest,
+    PaymentResponse,
     TransferRequest,
     WalletPaymentRequest,
 )
 from kaadi.payments.settlement import apply_provider_result
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import Recipient
-from kaadi.transactions.posting import emit_posting
+from kaadi.transactions.posting import Posting, emit_posting
 from kaadi.transactions.records import read_transaction_by_reference
-from kaadi.transactions.schemas import TransactionResponse
+from kaadi.wallets.balances import read_wallet
 
 logger = structlog.get_logger()
 
 
 def execute_payment(
     user_id: UUID, request: DepositRequest | WalletPaymentRequest, transaction_type: TransactionType
-) -> TransactionResponse:
+) -> PaymentResponse:
     """Debit the wallet or redeem the card, send the order once, and apply the provider's result.
 
     No lock or database connection is held during the name lookup or the provider call. If the
@@ -41,22 +46,38 @@ def execute_payment(
     """
     with open_connection() as connection:
         if is_replay(connection, user_id, request):
-            return read_transaction_by_reference(connection, request.reference)
+            return read_stored_payment(connection, user_id, request.reference)
+        check_outflow_allowed(read_account(connection, user_id))
+    post_debit = _verify_funding_source(user_id, request, transaction_type)
     recipient = _resolve_recipient(request)
 
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
         if not claim_reference(connection, user_id, request):
-            return read_transaction_by_reference(connection, request.reference)
-        if isinstance(request, DepositRequest):
-            posting = pay_with_card(connection, account, request, recipient)
-        else:
-            posting = pay_from_wallet(connection, account, request, transaction_type, recipient)
+            return read_stored_payment(connection, user_id, request.reference)
+        posting = post_debit(connection, account, recipient=recipient)
     emit_posting(posting)
 
-    transaction = _send_and_settle(posting.transaction)
-    schedule_early_requery(transaction)
-    return transaction
+    payment = _send_and_settle(user_id, posting)
+    schedule_early_requery(payment)
+    return payment
+
+
+def read_stored_payment(connection: Connection, user_id: UUID, reference: UUID) -> PaymentResponse:
+    """Return the response to a replay."""
+    transaction = read_transaction_by_reference(connection, reference)
+    return PaymentResponse.from_transaction(transaction, read_wallet(connection, user_id))
+
+
+def _verify_funding_source(
+    user_id: UUID, request: DepositRequest | WalletPaymentRequest, transaction_type: TransactionType
+) -> partial[Posting]:
+    """Verify the card PIN or the transaction PIN, and return the function that takes the money."""
+    if isinstance(request, DepositRequest):
+        card = verify_card_pin(user_id, request.card_pin)
+        return partial(pay_with_card, request=request, card=card)
+    verify_transaction_pin(user_id, request.transaction_pin, request.reference)
+    return partial(pay_from_wallet, request=request, transaction_type=transaction_type)
 
 
 def _resolve_recipient(request: DepositRequest | WalletPaymentRequest) -> Recipient:
@@ -75,11 +96,14 @@ def _resolve_recipient(request: DepositRequest | WalletPaymentRequest) -> Recipi
     raise ValueError(f"operation {request.operation} has no recipient at the provider")
 
 
-def _send_and_settle(pending: TransactionResponse) -> TransactionResponse:
+def _send_and_settle(user_id: UUID, posting: Posting) -> PaymentResponse:
     """The payment is accepted, so a database failure leaves it pending and is not raised."""
+    pending = posting.transaction
     result = send_order(pending)
     try:
-        return apply_provider_result(pending.id, result)
+        transaction = apply_provider_result(pending.id, result)
+        with open_connection() as connection:
+            return PaymentResponse.from_transaction(transaction, read_wallet(connection, user_id))
     except SQLAlchemyError as error:
         logger.error(
             "provider_result_not_stored",
@@ -88,4 +112,4 @@ def _send_and_settle(pending: TransactionResponse) -> TransactionResponse:
             provider_ref=result.provider_ref,
             error=type(error).__name__,
         )
-        return pending
+        return PaymentResponse.from_transaction(pending, posting.wallet)

@@ -11,7 +11,7 @@ from sqlalchemy import Connection, RowMapping, select
 
 from kaadi.alerts.recording import commit_alert
 from kaadi.clock import get_current_time
-from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
+from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import (
     PaymentKind,
     ProviderOutcome,
@@ -19,6 +19,7 @@ from kaadi.gateways.payment_provider import (
     StatusQuery,
 )
 from kaadi.payments.settlement import apply_provider_result
+from kaadi.payments.types import PAYMENT_KIND_BY_TYPE
 from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.schemas import TransactionResponse
@@ -29,14 +30,6 @@ REQUERY_INTERVAL_SECONDS = 60
 REQUERY_MIN_AGE = timedelta(minutes=10)
 EARLY_REQUERY_DELAYS_SECONDS = (5, 10, 20, 45, 90, 180)
 ALERT_MIN_AGE = timedelta(hours=1)
-
-PAYMENT_KIND_BY_TYPE = {
-    TransactionType.CARD_DEPOSIT: PaymentKind.PAYOUT,
-    TransactionType.TRANSFER_BANK: PaymentKind.PAYOUT,
-    TransactionType.AIRTIME: PaymentKind.TOP_UP,
-    TransactionType.DATA: PaymentKind.TOP_UP,
-    TransactionType.BILL: PaymentKind.BILL,
-}
 
 
 class _PayoutReceivedError(Exception):

@@ -11,39 +11,39 @@ from kaadi.payments.schemas import (
     CardRecoveryRequest,
     DataRequest,
     DepositRequest,
+    PaymentResponse,
     RedeemRequest,
     TransferRequest,
 )
 from kaadi.payments.wallet_transfers import transfer_to_wallet
-from kaadi.transactions.schemas import TransactionResponse
 
 payments_blueprint = create_blueprint("payments")
 
 
-@payments_blueprint.post("/cards/redeem", responses={200: TransactionResponse})
+@payments_blueprint.post("/cards/redeem", responses={200: PaymentResponse})
 @allow_any_role
-def redeem_card(body: RedeemRequest) -> TransactionResponse:
+def redeem_card(body: RedeemRequest) -> PaymentResponse:
     """Fund the wallet with a scratch card."""
     return fund_wallet(get_current_user().id, body)
 
 
-@payments_blueprint.post("/cards/recover", responses={200: TransactionResponse})
+@payments_blueprint.post("/cards/recover", responses={200: PaymentResponse})
 @allow_any_role
-def recover_card(body: CardRecoveryRequest) -> TransactionResponse:
+def recover_card(body: CardRecoveryRequest) -> PaymentResponse:
     """Fund the wallet with a scratch card whose PIN has unreadable digits."""
     return fund_wallet(get_current_user().id, body)
 
 
-@payments_blueprint.post("/deposits", responses={200: TransactionResponse})
+@payments_blueprint.post("/deposits", responses={200: PaymentResponse})
 @allow_any_role
-def create_deposit(body: DepositRequest) -> TransactionResponse:
+def create_deposit(body: DepositRequest) -> PaymentResponse:
     """Pay the whole value of a scratch card to a bank account."""
     return execute_payment(get_current_user().id, body, TransactionType.CARD_DEPOSIT)
 
 
-@payments_blueprint.post("/transfers", responses={200: TransactionResponse})
+@payments_blueprint.post("/transfers", responses={200: PaymentResponse})
 @allow_any_role
-def create_transfer(body: TransferRequest) -> TransactionResponse:
+def create_transfer(body: TransferRequest) -> PaymentResponse:
     """Send money to a wallet or a bank account."""
     user_id = get_current_user().id
     if body.recipient.kind == "wallet":
@@ -51,22 +51,22 @@ def create_transfer(body: TransferRequest) -> TransactionResponse:
     return execute_payment(user_id, body, TransactionType.TRANSFER_BANK)
 
 
-@payments_blueprint.post("/airtime", responses={200: TransactionResponse})
+@payments_blueprint.post("/airtime", responses={200: PaymentResponse})
 @allow_any_role
-def buy_airtime(body: AirtimeRequest) -> TransactionResponse:
+def buy_airtime(body: AirtimeRequest) -> PaymentResponse:
     """Buy airtime."""
     return execute_payment(get_current_user().id, body, TransactionType.AIRTIME)
 
 
-@payments_blueprint.post("/data", responses={200: TransactionResponse})
+@payments_blueprint.post("/data", responses={200: PaymentResponse})
 @allow_any_role
-def buy_data(body: DataRequest) -> TransactionResponse:
+def buy_data(body: DataRequest) -> PaymentResponse:
     """Buy a data bundle."""
     return execute_payment(get_current_user().id, body, TransactionType.DATA)
 
 
-@payments_blueprint.post("/bills", responses={200: TransactionResponse})
+@payments_blueprint.post("/bills", responses={200: PaymentResponse})
 @allow_any_role
-def pay_bill(body: BillRequest) -> TransactionResponse:
+def pay_bill(body: BillRequest) -> PaymentResponse:
     """Pay a TV, electricity or internet bill."""
     return execute_payment(get_current_user().id, body, TransactionType.BILL)

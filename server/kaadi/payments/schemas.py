@@ -1,6 +1,6 @@
-"""Requests that move money."""
+"""Requests that move money, and their response."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from pydantic import AfterValidator, Field, StringConstraints
 
@@ -15,6 +15,12 @@ from kaadi.api.models import ApiModel, ExpiringWriteRequest
 from kaadi.cards.schemas import CardPin, PartialCardPin, Serial
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import Network
+from kaadi.transactions.schemas import TransactionResponse
+from kaadi.wallets.schemas import WalletResponse
+
+MAX_NARRATION_LENGTH = 100
+MIN_CUSTOMER_REF_LENGTH = 4
+MAX_CUSTOMER_REF_LENGTH = 50
 
 
 def _require_known_bank(bank_code: str) -> str:
@@ -28,12 +34,16 @@ AccountNumber = Annotated[str, StringConstraints(pattern=r"^[0-9]{10}$"), WITHOU
 CatalogueCode = Annotated[str, StringConstraints(min_length=1, max_length=100)]
 CustomerRef = Annotated[
     str,
-    StringConstraints(pattern=r"^[0-9A-Za-z@._/]{4,50}$"),
+    StringConstraints(
+        pattern=r"^[0-9A-Za-z@._/]+$",
+        min_length=MIN_CUSTOMER_REF_LENGTH,
+        max_length=MAX_CUSTOMER_REF_LENGTH,
+    ),
     WITHOUT_SEPARATORS,
     Field(description="The meter, smartcard or account number at the biller."),
 ]
 OptionalNarration = Annotated[
-    Annotated[str, StringConstraints(max_length=100), SINGLE_LINE_TEXT] | None,
+    Annotated[str, StringConstraints(max_length=MAX_NARRATION_LENGTH), SINGLE_LINE_TEXT] | None,
     AfterValidator(lambda narration: narration or None),
 ]
 
@@ -109,3 +119,11 @@ class DataRequest(AirtimeRequest):
 
 class BillRequest(BillAccount, WalletPaymentRequest):
     operation = "BillRequest"
+
+
+class PaymentResponse(TransactionResponse):
+    wallet: WalletResponse = Field(description="The payer's wallet at the time of the response.")
+
+    @classmethod
+    def from_transaction(cls, transaction: TransactionResponse, wallet: WalletResponse) -> Self:
+        return cls(**vars(transaction), wallet=wallet)

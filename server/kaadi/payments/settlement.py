@@ -10,7 +10,7 @@ from kaadi.alerts.recording import record_alert
 from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.clock import get_current_time
 from kaadi.db.models.ledger import AccountKind, LedgerEvent
-from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction, TransactionStatus
+from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.ledger.journal import (
     Entry,
@@ -21,6 +21,7 @@ from kaadi.ledger.journal import (
     reverse_entries,
 )
 from kaadi.payments.refunds import refund_payment
+from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction
 from kaadi.transactions.posting import Posting, emit_posting

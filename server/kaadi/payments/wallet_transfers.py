@@ -3,27 +3,28 @@
 from uuid import UUID, uuid4
 
 from kaadi.accounts.locking import Account, find_account_by_phone, lock_transfer_accounts
+from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction, WalletStatus
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.idempotency import claim_reference
 from kaadi.payments.debits import authorize_wallet_debit
-from kaadi.payments.schemas import TransferRequest
+from kaadi.payments.pipeline import read_stored_payment
+from kaadi.payments.schemas import PaymentResponse, TransferRequest
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import WalletCounterparty
 from kaadi.transactions.posting import NewTransaction, emit_posting, post_transactions
-from kaadi.transactions.records import read_transaction_by_reference
-from kaadi.transactions.schemas import TransactionResponse
 
 
 def transfer_to_wallet(
     sender_id: UUID, recipient_phone: str, request: TransferRequest
-) -> TransactionResponse:
+) -> PaymentResponse:
+    verify_transaction_pin(sender_id, request.transaction_pin, request.reference)
     with begin_transaction() as connection:
         sender, recipient = lock_transfer_accounts(connection, sender_id, recipient_phone)
         if not claim_reference(connection, sender_id, request):
-            return read_transaction_by_reference(connection, request.reference)
+            return read_stored_payment(connection, sender_id, request.reference)
         recipient = _require_recipient(sender_id, recipient)
         recipient_details = _build_counterparty(recipient)
 
@@ -51,7 +52,7 @@ def transfer_to_wallet(
         save_beneficiary(connection, sender_id, recipient_details)
     emit_posting(debit)
     emit_posting(credit)
-    return debit.transaction
+    return PaymentResponse.from_transaction(debit.transaction, debit.wallet)
 
 
 def resolve_wallet_recipient(sender_id: UUID, recipient_phone: str) -> WalletCounterparty:

@@ -7,11 +7,12 @@ from flask import Response, request
 from kaadi.alerts.recording import commit_alert
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_anonymous
-from kaadi.db.models.transactions import EXTERNAL_TYPES, Transaction
+from kaadi.db.models.transactions import Transaction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import InvalidSignatureError
 from kaadi.payments.late_reversals import alert_if_outside_reversal_window
 from kaadi.payments.requery import run_requery
+from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response

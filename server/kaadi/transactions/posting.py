@@ -12,15 +12,11 @@ from sqlalchemy import Connection, insert
 from kaadi.accounts.locking import Account
 from kaadi.clock import get_current_time
 from kaadi.db.models.ledger import AccountKind, LedgerEvent
-from kaadi.db.models.transactions import (
-    EXTERNAL_TYPES,
-    Transaction,
-    TransactionStatus,
-    TransactionType,
-)
+from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.gateways.payment_provider import MeterType
 from kaadi.ledger.journal import Entry, build_credit, build_debit, post_entries, reverse_entries
+from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.transactions.counterparties import BillerCounterparty, Counterparty, OperatorCounterparty
 from kaadi.transactions.records import (

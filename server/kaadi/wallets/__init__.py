@@ -1,1 +1,1 @@
-"""Balances, the ledger, fees and limits."""
+"""Balances, the ledger and limits."""

@@ -1,40 +1,13 @@
-"""Fees and limits. The app reads them from GET /config."""
+"""The limits that apply to an account across all payment types."""
 
 from datetime import date
 
 from kaadi.accounts.locking import Account
 from kaadi.clock import get_lagos_today
-from kaadi.db.models.transactions import TransactionType
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.money import KOBO_PER_NAIRA
-from kaadi.wallets.schemas import FeeTier
 
-MIN_AIRTIME_KOBO = 50 * KOBO_PER_NAIRA
-MIN_TRANSFER_KOBO = 100 * KOBO_PER_NAIRA
-MAX_PAYMENT_KOBO = 200_000 * KOBO_PER_NAIRA
 DAILY_LIMIT_KOBO = 500_000 * KOBO_PER_NAIRA
-
-MINIMUM_KOBO_BY_TYPE = {
-    TransactionType.AIRTIME: MIN_AIRTIME_KOBO,
-    TransactionType.TRANSFER_WALLET: MIN_TRANSFER_KOBO,
-    TransactionType.TRANSFER_BANK: MIN_TRANSFER_KOBO,
-}
-
-BANK_TRANSFER_FEE_TIERS = [
-    FeeTier(up_to_kobo=5_000 * KOBO_PER_NAIRA, fee_kobo=10 * KOBO_PER_NAIRA),
-    FeeTier(up_to_kobo=50_000 * KOBO_PER_NAIRA, fee_kobo=25 * KOBO_PER_NAIRA),
-    FeeTier(up_to_kobo=None, fee_kobo=50 * KOBO_PER_NAIRA),
-]
-
-
-def calculate_fee(transaction_type: TransactionType, amount_kobo: int) -> int:
-    if transaction_type is not TransactionType.TRANSFER_BANK:
-        return 0
-    return next(
-        tier.fee_kobo
-        for tier in BANK_TRANSFER_FEE_TIERS
-        if tier.up_to_kobo is None or amount_kobo <= tier.up_to_kobo
-    )
 
 
 def calculate_remaining_daily_limit(outflow_kobo: int, outflow_date: date) -> int:

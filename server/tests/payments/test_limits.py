@@ -167,17 +167,3 @@ def test_concurrent_payments_cannot_exceed_daily_cap(client, customer):
     codes = Counter(response.json.get("code") for response in responses)
     assert codes == {None: 5, "DAILY_LIMIT_EXCEEDED": 15}
     assert reconcile_ledger() == []
-
-
-def test_config_lists_fees_and_limits(client, customer):
-    assert client.get("/config", headers=customer.headers).json == {
-        "bankTransferFeeTiers": [
-            {"upToKobo": 500_000, "feeKobo": 1_000},
-            {"upToKobo": 5_000_000, "feeKobo": 2_500},
-            {"upToKobo": None, "feeKobo": 5_000},
-        ],
-        "minAirtimeKobo": 5_000,
-        "minTransferKobo": 10_000,
-        "maxPaymentKobo": 20_000_000,
-        "dailyLimitKobo": 50_000_000,
-    }

@@ -133,6 +133,7 @@ class Wallet:
         return self.outflows[-1]
 
     def transfer_to_wallet(self, recipient, amount_kobo, is_pin_valid):
+        self._verify_pin(is_pin_valid)
         refuse_if(recipient is self, "RECIPIENT_IS_SELF")
         refuse_if(recipient.is_frozen, "RECIPIENT_FROZEN")
         debit = self.pay_amount("transfer_wallet", amount_kobo, is_pin_valid)

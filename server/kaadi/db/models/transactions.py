@@ -33,16 +33,6 @@ class TransactionType(StrEnum):
     ADJUSTMENT = "adjustment"
 
 
-# The types whose money leaves Kaadi through the payment provider.
-EXTERNAL_TYPES = (
-    TransactionType.CARD_DEPOSIT,
-    TransactionType.TRANSFER_BANK,
-    TransactionType.AIRTIME,
-    TransactionType.DATA,
-    TransactionType.BILL,
-)
-
-
 class TransactionStatus(StrEnum):
     PENDING = "pending"
     SUCCESSFUL = "successful"
