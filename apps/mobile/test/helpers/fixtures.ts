@@ -47,6 +47,7 @@ const COUNTERPARTIES: Record<TransactionType, Transaction["counterparty"]> = {
   data: { ...PHONE_COUNTERPARTY, planCode: "mtn-3gb", planName: "3 GB" },
   bill: BILLER_COUNTERPARTY,
   card_sale: { ...CARD_COUNTERPARTY, agentName: "Ifeanyi Eze" },
+  adjustment: { kind: "operator" },
 };
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -93,6 +94,9 @@ export function buildTransaction(overrides: Partial<Transaction> = {}): Transact
     counterparty: COUNTERPARTIES[type],
     narration: null,
     token: null,
+    units: null,
+    sessionId: null,
+    cardCount: 1,
     balanceAfterKobo: type === "card_deposit" || type === "card_sale" ? null : 2_435_000,
     linkedTransactionId: null,
     version: 1,

@@ -31,6 +31,7 @@ export function filterPayments(
       direction === "debit" &&
       (status === "pending" || status === "successful") &&
       counterparty.kind !== "card" &&
+      counterparty.kind !== "operator" &&
       getRecipientKey(counterparty) === getRecipientKey(recipient),
   );
 }

@@ -12,6 +12,7 @@ const FORM_PATHS = {
   card_deposit: "/send",
   card_fund: null,
   card_sale: null,
+  adjustment: null,
 } as const;
 
 /** Returns the form that pays the same recipient again, or null if `transaction` is no payment. */

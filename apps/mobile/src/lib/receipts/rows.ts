@@ -40,6 +40,8 @@ function getCounterpartyFields({ counterparty }: Transaction): Field[] {
         ["bank", counterparty.bankName],
         ["account", counterparty.accountNumber],
       ];
+    case "operator":
+      return [];
     case "wallet":
       return [["phone", formatPhone(counterparty.phone)]];
     case "phone":

@@ -9,6 +9,7 @@ export const WALLET_TYPES: readonly TransactionType[] = [
   "airtime",
   "data",
   "bill",
+  "adjustment",
 ];
 
 export const STATUSES: readonly Transaction["status"][] = [

@@ -16,6 +16,7 @@ export const TRANSACTION_TYPE_ICONS: Record<TransactionType, IconName> = {
   data: "wifi",
   bill: "bill",
   card_sale: "card",
+  adjustment: "adjustment",
 };
 
 export const STATUS_COLORS: Record<Transaction["status"], ColorName> = {
@@ -53,6 +54,8 @@ export function getTransactionTitle(transaction: Transaction): string {
       return getTopUpTitle(NETWORK_NAMES[counterparty.network], counterparty.planName);
     case "biller":
       return counterparty.billerName;
+    case "operator":
+      return i18n.t("transactions.row.adjustment");
   }
 }
 
@@ -73,7 +76,8 @@ function getTopUpTitle(network: string, planName: string | null): string {
 }
 
 /** Returns what distinguishes the counterparty beyond its title, such as its bank or number. */
-export function getTransactionSubtitle({ type, counterparty }: Transaction): string | null {
+export function getTransactionSubtitle(transaction: Transaction): string | null {
+  const { type, counterparty } = transaction;
   switch (counterparty.kind) {
     case "card":
       return null;
@@ -87,6 +91,8 @@ export function getTransactionSubtitle({ type, counterparty }: Transaction): str
       return formatPhone(counterparty.phone);
     case "biller":
       return counterparty.planName;
+    case "operator":
+      return transaction.narration;
   }
 }
 

@@ -11,6 +11,7 @@ export const receipts = {
     data: "Data sent to {{name}}",
     bill: "Paid to {{name}}",
     card_sale: "Scratch card sold",
+    adjustment: "Kaadi adjusted your balance",
     received: "Received from {{name}}",
     depositRefund: "Refund for a deposit that failed",
     pending: "{{payment}} to {{name}} is on its way",
@@ -26,6 +27,7 @@ export const receipts = {
     data: "Data",
     bill: "Payment",
     card_sale: "Sale",
+    adjustment: "Adjustment",
   },
   notices: {
     pending:
@@ -109,6 +111,7 @@ export const receipts = {
       data: "Data bundle",
       bill: "Bill payment",
       card_sale: "Card sale",
+      adjustment: "Balance adjustment",
     },
     statuses: {
       successful: "Successful",

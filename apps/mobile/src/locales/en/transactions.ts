@@ -18,6 +18,7 @@ export const transactions = {
     data: "Data",
     bill: "Bills",
     card_sale: "Card sales",
+    adjustment: "Adjustments",
   },
   filters: {
     type: "Type",
@@ -52,6 +53,7 @@ export const transactions = {
     deposit: "{{bank}} deposit",
     depositRefund: "Deposit refund",
     wallet: "Wallet",
+    adjustment: "Kaadi adjustment",
     airtime: "{{network}} airtime",
     statuses: {
       pending: "Pending",
