@@ -5,6 +5,7 @@ Each task declares its `name`, which queued messages store, so moving a task doe
 
 from typing import Any
 
+import redis
 import structlog
 from celery import Celery, Task
 from flask import Flask
@@ -39,6 +40,9 @@ def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
             "max_retries": 0,
             # With it, a worker that holds a delayed task crashes when Redis disconnects.
             "ack_emulation": False,
+            # Restores redis-py's defaults, without which an idle worker never detects a lost host.
+            "socket_keepalive": True,
+            "socket_keepalive_options": redis.Connection().socket_keepalive_options,
             **REDIS_TIMEOUTS,
         },
     )
