@@ -2,11 +2,13 @@
 
 import os
 import re
+import socket
 from contextlib import contextmanager
 
 import requests
 
 from dev.processes import (
+    LOOPBACK_ADDRESS,
     WAIT_TIMEOUT_SECONDS,
     build_celery_command,
     run_gunicorn,
@@ -29,6 +31,14 @@ class HttpClient(requests.Session):
         return super().request(method, url, timeout=WAIT_TIMEOUT_SECONDS, **options)
 
 
+class NginxClient(HttpClient):
+    def __init__(self, nginx):
+        super().__init__(nginx.url)
+        self.verify = str(nginx.certificate_path)
+        # REQUESTS_CA_BUNDLE would otherwise replace `verify`.
+        self.trust_env = False
+
+
 class DevServices:
     def __init__(self, directory, database_url, redis_url, **variables):
         self._log_path = directory / "kaadi.log"
@@ -46,3 +56,11 @@ class DevServices:
 
     def wait_for_log_line(self, pattern):
         wait_until(lambda: re.search(pattern, self._log_path.read_text()), f"the log {pattern!r}")
+
+
+@contextmanager
+def reserve_closed_port():
+    """Yield a loopback port that refuses connections and that no other process can take."""
+    with socket.socket() as closed_socket:
+        closed_socket.bind((LOOPBACK_ADDRESS, 0))
+        yield closed_socket.getsockname()[1]

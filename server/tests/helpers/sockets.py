@@ -8,7 +8,7 @@ from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 @contextmanager
-def record_events(url, auth, headers=None, **websocket_options):
+def record_events(url, auth, **websocket_options):
     """Yield a list that receives the (name, payload) of each event."""
     events = []
     client = socketio.Client(
@@ -20,7 +20,6 @@ def record_events(url, auth, headers=None, **websocket_options):
     client.on("disconnect", lambda reason: events.append(("disconnect", {"reason": reason})))
     client.connect(
         url,
-        headers=headers or {},
         auth=auth,
         transports=["websocket"],
         wait_timeout=WAIT_TIMEOUT_SECONDS,

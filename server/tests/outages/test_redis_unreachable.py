@@ -1,12 +1,10 @@
-import socket
-
 import pytest
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from dev.processes import LOOPBACK_ADDRESS
 from kaadi.gateways.payment_provider import PaymentKind
-from tests.helpers.dev_services import DevServices
+from tests.helpers.dev_services import DevServices, reserve_closed_port
 from tests.helpers.redis_server import run_redis_server
 from tests.helpers.requests import (
     UNKNOWN_CARD_PIN,
@@ -38,10 +36,8 @@ PAYMENTS = {
 
 @pytest.fixture(scope="module")
 def refusing_redis_url():
-    """The port is reserved by this test and refuses connections."""
-    with socket.socket() as closed_socket:
-        closed_socket.bind((LOOPBACK_ADDRESS, 0))
-        yield f"redis://{LOOPBACK_ADDRESS}:{closed_socket.getsockname()[1]}/0"
+    with reserve_closed_port() as port:
+        yield f"redis://{LOOPBACK_ADDRESS}:{port}/0"
 
 
 @pytest.fixture(scope="module")

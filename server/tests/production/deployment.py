@@ -1,21 +1,17 @@
-"""The production entry points, running against Kannel, an SMTP server and a Monnify stand-in."""
+"""The production entry points behind nginx, with Kannel, an SMTP server and a Monnify stand-in."""
 
 import os
 import re
 from contextlib import ExitStack, contextmanager
-
-import requests
+from dataclasses import dataclass
+from subprocess import Popen
 
 from dev.databases import delete_redis_keys
 from dev.fakes.smtp_server import run_smtp_server
-from dev.processes import (
-    LOOPBACK_ADDRESS,
-    WAIT_TIMEOUT_SECONDS,
-    WebServer,
-    run_gunicorn,
-    run_process,
-)
+from dev.nginx import Nginx, run_nginx
+from dev.processes import LOOPBACK_ADDRESS, run_gunicorn, run_process
 from dev.settings import SERVER_DIRECTORY, build_dev_settings
+from tests.helpers.dev_services import NginxClient
 from tests.helpers.kannel import run_kannel
 from tests.helpers.monnify_server import run_monnify_server
 from tests.helpers.sockets import record_events
@@ -24,18 +20,24 @@ from tests.production.environment import CELERY_COMMAND, VALID_ENVIRONMENT
 PUBLIC_HOST = "api.kaadi.test"
 
 
-class WebInstance(WebServer):
+@dataclass(frozen=True)
+class WebInstance:
+    """gunicorn behind an nginx of its own, so that a test chooses the instance."""
+
+    process: Popen
+    nginx: Nginx
+
     def send_request(self, method, path, **options):
-        return requests.request(method, self.url + path, timeout=WAIT_TIMEOUT_SECONDS, **options)
+        return NginxClient(self.nginx).request(method, path, **options)
 
     def record_events(self, access_token):
-        """Connect with the headers that React Native sends and that a TLS proxy adds."""
+        """Connect with the headers that React Native sends."""
         return record_events(
-            self.url,
+            self.nginx.url,
             {"token": access_token},
-            headers={"X-Forwarded-Proto": "https"},
             host=PUBLIC_HOST,
             origin=f"https://{PUBLIC_HOST}",
+            sslopt={"ca_certs": str(self.nginx.certificate_path)},
         )
 
 
@@ -69,7 +71,8 @@ class Deployment:
         server = self._exit_stack.enter_context(
             run_gunicorn("kaadi.wsgi:app", self._log_path, environment)
         )
-        return WebInstance(server.url, server.process)
+        nginx = self._exit_stack.enter_context(run_nginx([server.url], self._log_path))
+        return WebInstance(server.process, nginx)
 
     def read_logs(self):
         return self._log_path.read_text()

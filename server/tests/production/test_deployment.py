@@ -19,7 +19,7 @@ from tests.helpers.sockets import wait_for_event
 from tests.production.deployment import run_deployment
 from tests.production.environment import VALID_ENVIRONMENT
 
-pytestmark = pytest.mark.kannel
+pytestmark = [pytest.mark.kannel, pytest.mark.nginx]
 
 # The leading zero keeps it from matching a process ID or port in the logs.
 TRANSACTION_PIN = "0739"
@@ -172,7 +172,7 @@ def test_dev_route_is_not_served(deployment, route):
 
 
 def test_request_is_logged_with_its_id_and_the_address_that_the_proxy_saw(deployment):
-    headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.7"}
+    headers = {"X-Forwarded-For": "203.0.113.7"}
 
     response = deployment.first_instance.send_request("GET", "/wallet?q=private", headers=headers)
 
@@ -180,7 +180,7 @@ def test_request_is_logged_with_its_id_and_the_address_that_the_proxy_saw(deploy
     [line] = [line for line in deployment.read_logs().splitlines() if request_id in line]
     entry = json.loads(line)
     assert (entry["route"], entry["status"]) == ("/wallet", 401)
-    assert entry["client_address"] == "203.0.113.7"
+    assert entry["client_address"] == "127.0.0.1"
 
 
 def test_provider_misconfiguration_is_emailed(deployment, monnify, customer, card_pin):
