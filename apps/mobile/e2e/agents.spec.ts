@@ -170,6 +170,6 @@ test("a card goes from the issue command through allocation and sale to a deposi
     await openApp(page, await createUser(), "/deposit?bankCode=058&accountNumber=0123456789");
     await submitCardPin(page, cardPin);
     await pressButton(page, "Deposit ₦2,000.00");
-    await expect(page.getByText("Deposited to CHINEDU ETIM")).toBeVisible();
+    await expect(page.getByText("Deposited to Chinedu Etim")).toBeVisible();
   });
 });

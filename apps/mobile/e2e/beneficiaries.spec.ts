@@ -41,7 +41,7 @@ test("a recipient renamed in Send fills Deposit", async ({ page }) => {
 
   await pressButton(page, "Deposit");
   await pressButton(page, "Landlord, GTBank · 0123456789");
-  await expect(page.getByText("CHINEDU ETIM", { exact: true })).toBeVisible();
+  await expect(page.getByText("Chinedu Etim", { exact: true })).toBeVisible();
 });
 
 test("a recipient can be removed in Deposit", async ({ page }) => {

@@ -36,7 +36,7 @@ test("acceptance check 5: a deposit pays the named account and leaves the wallet
 
   await pressButton(page, "Deposit ₦2,000.00");
 
-  await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Deposited to Babatunde Bello")).toBeVisible();
   await expect(page.getByText("Successful", { exact: true })).toBeVisible();
   expect(await readBalanceKobo(user)).toBe(50_000);
 });
@@ -49,7 +49,7 @@ test("acceptance check 6: a failed payout adds the card's value to the wallet", 
 
   await pressButton(page, "Deposit ₦2,000.00");
 
-  await expect(page.getByText("Deposit to BABATUNDE BELLO failed")).toBeVisible();
+  await expect(page.getByText("Deposit to Babatunde Bello failed")).toBeVisible();
   await expect(page.getByText(/^StatusFailed$/)).toBeVisible();
   await expect(page.getByText("We added the card’s ₦2,000.00 to your wallet")).toBeVisible();
   await pressButton(page, "Done");
@@ -62,12 +62,12 @@ test("a deposit that times out at the provider succeeds later without a wallet c
   await setProviderModes({ payout: "timeout" });
   const user = await openDepositConfirmation(page);
   await pressButton(page, "Deposit ₦2,000.00");
-  await expect(page.getByText("BABATUNDE BELLO is on its way")).toBeVisible();
+  await expect(page.getByText("Babatunde Bello is on its way")).toBeVisible();
 
   await setProviderModes({ payout: "successful" });
   await requeryPendingTransactions();
 
-  await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Deposited to Babatunde Bello")).toBeVisible();
   expect(await readBalanceKobo(user)).toBe(50_000);
 });
 
@@ -80,7 +80,7 @@ test("Try again after a lost response shows the first deposit's receipt", async 
   await pressButton(page, "Try again");
   await pressButton(page, "Deposit ₦2,000.00");
 
-  await expect(page.getByText("Deposited to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Deposited to Babatunde Bello")).toBeVisible();
   const { items } = await readBody(createApiClient(user).GET("/transactions"));
   expect(items.filter(({ type }) => type === "card_deposit")).toHaveLength(1);
 });

@@ -48,7 +48,7 @@ test("a prepaid electricity receipt has a token that can be copied", async ({ pa
   await pressButton(page, "Bills");
   await pressButton(page, "Ikeja Electric");
   await fillField(page, "Meter number", "4501 2345 678");
-  await expect(page.getByText("ADAEZE ETIM")).toBeVisible();
+  await expect(page.getByText("Adaeze Etim")).toBeVisible();
   await fillField(page, "Amount", "3,000");
   await confirmPayment(page, user);
 

@@ -54,7 +54,7 @@ test("a pending receipt shows the success by itself", async ({ page }) => {
   await setProviderModes({ payout: "successful" });
   await requeryPendingTransactions();
 
-  await expect(page.getByText("Sent to CHINEDU ETIM")).toBeVisible();
+  await expect(page.getByText("Sent to Chinedu Etim")).toBeVisible();
   await expect(page.getByText("Please don’t pay again")).toBeHidden();
 });
 

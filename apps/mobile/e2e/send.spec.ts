@@ -45,7 +45,7 @@ test("acceptance check 7: with ₦1,000, a bank transfer of ₦995 is refused an
   await pressButton(page, "0");
   await confirmPayment(page, user);
 
-  await expect(page.getByText("Sent to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Sent to Babatunde Bello")).toBeVisible();
   await expect(page.getByText("Successful", { exact: true })).toBeVisible();
   await pressButton(page, "Done");
   await expect(getBalanceButton(page)).toContainText("₦0.00");
@@ -92,12 +92,12 @@ test("a wallet transfer appears on the recipient's open Home", async ({ page, se
 test("a pending transfer resolves by itself", async ({ page }) => {
   await setProviderModes({ payout: "pending" });
   await confirmPayment(page, await openBankTransfer(page, "500"));
-  await expect(page.getByText("Transfer to BABATUNDE BELLO is on its way")).toBeVisible();
+  await expect(page.getByText("Transfer to Babatunde Bello is on its way")).toBeVisible();
 
   await setProviderModes({ payout: "successful" });
 
   // The worker's first re-queries run 5 and 15 seconds after the payment.
-  await expect(page.getByText("Sent to BABATUNDE BELLO")).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText("Sent to Babatunde Bello")).toBeVisible({ timeout: 30_000 });
 });
 
 test("after a lost response and a restart, the receipt opens and the wallet is debited once", async ({
@@ -114,6 +114,6 @@ test("after a lost response and a restart, the receipt opens and the wallet is d
   await page.unrouteAll();
   await page.goto("/");
 
-  await expect(page.getByText("Sent to BABATUNDE BELLO")).toBeVisible();
+  await expect(page.getByText("Sent to Babatunde Bello")).toBeVisible();
   expect(await readBalanceKobo(user)).toBe(69_000);
 });

@@ -12,7 +12,7 @@ export async function submitCardPin(page: Page, cardPin: string): Promise<void> 
   await pressButton(page, "Continue");
 }
 
-/** Enters the GTBank account that the fake provider names BABATUNDE BELLO. */
+/** Enters the GTBank account that the fake provider names Babatunde Bello. */
 export async function fillBankAccount(page: Page): Promise<void> {
   await page.getByRole("textbox", { name: "Account number" }).fill("0123456785");
   await pressButton(page, "GTBank");

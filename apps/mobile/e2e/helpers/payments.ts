@@ -16,7 +16,7 @@ export async function selectOption(page: Page, name: string | RegExp): Promise<v
   await page.getByRole("radio", { name, exact: true }).click();
 }
 
-/** Goes from Send's first screen to the amount of a transfer to BABATUNDE BELLO. */
+/** Goes from Send's first screen to the amount of a transfer to Babatunde Bello. */
 export async function selectBankRecipient(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "To a bank account" }).click();
   await fillBankAccount(page);

@@ -10,7 +10,7 @@ import { createCard, type TestUser } from "./dev-routes";
 
 export const LONG_NAME = "Ọláolúwa Adébáyọ̀ Sa'adatu Ɗanjuma-Okafor";
 
-/** Belongs to CHINEDU ETIM. */
+/** Belongs to Chinedu Etim. */
 const BANK_ACCOUNT = { bankCode: "058", accountNumber: "0123456789" };
 
 function buildPaymentFields({ transactionPin }: TestUser, amountKobo: number) {

@@ -34,7 +34,7 @@ test("choosing a recipient", async ({ page }) => {
   await captureScreen(page, "send-bank");
 
   await fillBankAccount(page);
-  await page.getByText("BABATUNDE BELLO", { exact: true }).waitFor();
+  await page.getByText("Babatunde Bello", { exact: true }).waitFor();
   await captureScreen(page, "send-bank-verified");
 });
 

@@ -42,7 +42,7 @@ test("a deposit shows the card's value, takes no transaction PIN and ends on its
 test("the route's parameters fill the account and look up its name", async () => {
   await renderApp({ api: createDepositApi(), url: PREFILLED_URL });
 
-  expect(await screen.findByText("MUSA BELLO")).toBeVisible();
+  expect(await screen.findByText("Musa Bello")).toBeVisible();
 });
 
 test("the picker finds a bank by name", async () => {
@@ -67,12 +67,12 @@ test("an 11-digit account number gets a length error and is kept whole", async (
 test("editing the account number removes the previous name and disables Continue", async () => {
   const { api } = await renderApp({ api: createDepositApi(), url: PREFILLED_URL });
   await fillField("Card PIN", "1234567890123456");
-  await screen.findByText("MUSA BELLO");
+  await screen.findByText("Musa Bello");
   api.on("POST /lookups/bank-account", neverRespond);
 
   await fillField("Account number", "0123456786");
 
-  expect(screen.queryByText("MUSA BELLO")).toBeNull();
+  expect(screen.queryByText("Musa Bello")).toBeNull();
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
@@ -95,7 +95,7 @@ test("a lookup at an unavailable bank can be repeated", async () => {
 
   await pressButton("Try again");
 
-  expect(await screen.findByText("MUSA BELLO")).toBeVisible();
+  expect(await screen.findByText("Musa Bello")).toBeVisible();
 });
 
 test("the confirmation warns about the same deposit in the last five minutes", async () => {

@@ -84,7 +84,7 @@ test("a recent account fills the deposit form", async () => {
 
   await pressButton("Musa Bello, GTBank · 0123456785");
 
-  expect(await screen.findByText("MUSA BELLO")).toBeVisible();
+  expect(await screen.findByText("Musa Bello")).toBeVisible();
   expect(screen.getByLabelText("Account number")).toHaveDisplayValue("0123456785");
 });
 

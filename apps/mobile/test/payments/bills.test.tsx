@@ -45,7 +45,7 @@ test("a TV bill sends the plan's price after one name lookup", async () => {
   await selectOption("TV");
   await pressButton(/DStv$/);
   await enterCustomerRef("Smartcard number", "7023456781");
-  await screen.findByText("ADAEZE ETIM");
+  await screen.findByText("Adaeze Etim");
   await selectOption(/^Yanga/);
 
   const body = await submitPayment(api, "POST /bills");
@@ -61,18 +61,18 @@ test("a short number is looked up only after its field loses focus", async () =>
 
   await fireEvent(screen.getByLabelText("Meter number"), "blur");
 
-  expect(await screen.findByText("ADAEZE ETIM")).toBeVisible();
+  expect(await screen.findByText("Adaeze Etim")).toBeVisible();
 });
 
 test("editing a confirmed number removes its name at once", async () => {
   await openElectricityBill();
   await selectOption("₦1,000");
   await enterCustomerRef("Meter number", "45012345678");
-  await screen.findByText("ADAEZE ETIM");
+  await screen.findByText("Adaeze Etim");
 
   await fillField("Meter number", "45012345679");
 
-  expect(screen.queryByText("ADAEZE ETIM")).toBeNull();
+  expect(screen.queryByText("Adaeze Etim")).toBeNull();
   expect(getContinueButton()).toBeDisabled();
 });
 
@@ -107,7 +107,7 @@ test("a saved meter fills its number and its meter type", async () => {
 
   await pressButton(/Shop.*45012345678/);
 
-  expect(await screen.findByText("ADAEZE ETIM")).toBeVisible();
+  expect(await screen.findByText("Adaeze Etim")).toBeVisible();
   expect(screen.getByLabelText("Meter number")).toHaveDisplayValue("45012345678");
   expect(screen.getByRole("tab", { name: "Postpaid" })).toBeSelected();
 });

@@ -23,7 +23,7 @@ test("copies the receipt and confirms it", async () => {
 
   await shareReceipt("Copy as text");
 
-  expect(device.clipboard.setText).toHaveBeenCalledWith(expect.stringContaining("To: MUSA BELLO"));
+  expect(device.clipboard.setText).toHaveBeenCalledWith(expect.stringContaining("To: Musa Bello"));
   expect(screen.getByText(/Receipt copied/)).toBeOnTheScreen();
 });
 
@@ -34,7 +34,7 @@ test("shares a PDF while offline", async () => {
   await shareReceipt("Share as PDF");
 
   expect(device.sharing.sharePdf).toHaveBeenCalledWith({
-    html: expect.stringContaining("<td>MUSA BELLO</td>"),
+    html: expect.stringContaining("<td>Musa Bello</td>"),
     fileName: "Kaadi-KD-7Q4M-X2PA.pdf",
   });
 });

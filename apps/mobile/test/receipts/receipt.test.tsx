@@ -23,7 +23,7 @@ test("shows the recipient, fee, total, balance and receipt number", async () => 
   await renderReceipt({ type: "transfer_bank", amountKobo: 1_200_000, feeKobo: 2500 });
 
   expect(screen.getByTestId("receipt-amount")).toHaveTextContent("₦12,000.00");
-  for (const text of ["Sent to MUSA BELLO", "₦25.00", "₦12,025.00", "₦24,350.00", "KD-7Q4M-X2PA"]) {
+  for (const text of ["Sent to Musa Bello", "₦25.00", "₦12,025.00", "₦24,350.00", "KD-7Q4M-X2PA"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

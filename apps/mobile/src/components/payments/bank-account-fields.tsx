@@ -6,6 +6,7 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { SelectField } from "@/components/ui/select-field";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
+import { formatAccountName } from "@/lib/formats/account-name";
 import type { BankAccountForm } from "@/lib/payments/use-bank-account-form";
 import { spacing } from "@/lib/ui/theme";
 
@@ -40,7 +41,10 @@ export function BankAccountFields({ form }: { form: BankAccountForm }) {
             ))}
           </ChipRow>
         )}
-        <LookupStatus query={form.lookup} name={form.verifiedAccount?.accountName} />
+        <LookupStatus
+          query={form.lookup}
+          name={form.verifiedAccount && formatAccountName(form.verifiedAccount.accountName)}
+        />
       </View>
     </>
   );

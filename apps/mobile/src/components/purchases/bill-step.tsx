@@ -9,6 +9,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { TextField } from "@/components/ui/text-field";
+import { formatAccountName } from "@/lib/formats/account-name";
 import { buildBillOrder } from "@/lib/payments/orders";
 import type { BillCategory, Biller } from "@/lib/purchases/catalogue";
 import { type BillDraft, type BillForm, useBillForm } from "@/lib/purchases/use-bill-form";
@@ -81,7 +82,7 @@ function CustomerFields({ form, category }: { form: BillForm; category: BillCate
         />
         <LookupStatus
           query={customerForm.lookup}
-          name={customerForm.customer?.customerName}
+          name={customerForm.customer && formatAccountName(customerForm.customer.customerName)}
           placeholder={t("purchases.bills.namePlaceholder")}
         />
       </View>

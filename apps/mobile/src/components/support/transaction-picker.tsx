@@ -12,9 +12,9 @@ import { useHome } from "@/lib/queries/home";
 import { formatRelativeDateTime } from "@/lib/time/dates";
 import {
   formatSignedAmount,
-  getListTitle,
   getStatusLabel,
   getTransactionIcon,
+  getTransactionTitle,
 } from "@/lib/transactions/presentation";
 
 export function TransactionPicker({ onSelect }: { onSelect: (transaction: Transaction) => void }) {
@@ -41,7 +41,7 @@ export function TransactionPicker({ onSelect }: { onSelect: (transaction: Transa
           <ListRow
             key={transaction.id}
             leading={<Avatar icon={getTransactionIcon(transaction)} />}
-            title={getListTitle(transaction)}
+            title={getTransactionTitle(transaction)}
             subtitle={`${getStatusLabel(transaction.status)} · ${formatRelativeDateTime(transaction.createdAt)}`}
             value={formatSignedAmount(transaction)}
             hasDivider={index < transactions.length - 1}

@@ -10,6 +10,7 @@ import { useDevice } from "@/device/device-services";
 import {
   DATE_RANGE_PRESETS,
   type DateRange,
+  type DateRangeValidationError,
   validateDateRange,
   getMonthRange,
   getPresetRange,
@@ -35,7 +36,6 @@ export function DateRangeSheet({
   onClose,
 }: DateRangeSheetProps) {
   const { t } = useTranslation();
-  const { DateField } = useDevice();
   const today = useClockValue(getToday);
   const [range, setRange] = useState(limitEndDate(initialRange ?? getMonthRange(today), today));
   const validationError = validateDateRange(range, maxDayCount);
@@ -58,13 +58,30 @@ export function DateRangeSheet({
         />
       }
     >
+      <DateRangeFields range={range} validationError={validationError} onChange={setRange} />
+    </Sheet>
+  );
+}
+
+interface DateRangeFieldsProps {
+  range: DateRange;
+  validationError: DateRangeValidationError | null;
+  onChange(range: DateRange): void;
+}
+
+export function DateRangeFields({ range, validationError, onChange }: DateRangeFieldsProps) {
+  const { t } = useTranslation();
+  const { DateField } = useDevice();
+  const today = useClockValue(getToday);
+  return (
+    <>
       <View style={styles.presets}>
         {DATE_RANGE_PRESETS.map((preset) => (
           <Chip
             key={preset}
             label={t(`transactions.dateRange.presets.${preset}`)}
             isSelected={isSameRange(range, getPresetRange(preset, today))}
-            onPress={() => setRange(getPresetRange(preset, today))}
+            onPress={() => onChange(getPresetRange(preset, today))}
           />
         ))}
       </View>
@@ -72,18 +89,18 @@ export function DateRangeSheet({
         label={t("transactions.dateRange.from")}
         value={range.startDate}
         maximumDate={today}
-        onChange={(startDate) => setRange((current) => ({ ...current, startDate }))}
+        onChange={(startDate) => onChange({ ...range, startDate })}
       />
       <DateField
         label={t("transactions.dateRange.to")}
         value={range.endDate}
         maximumDate={today}
-        onChange={(endDate) => setRange((current) => ({ ...current, endDate }))}
+        onChange={(endDate) => onChange({ ...range, endDate })}
       />
       {validationError && (
         <ErrorText message={t(`transactions.dateRange.validation.${validationError}`)} />
       )}
-    </Sheet>
+    </>
   );
 }
 

@@ -10,10 +10,10 @@ import { formatRelativeDateTime, formatTime } from "@/lib/time/dates";
 import { useClockValue } from "@/lib/time/use-clock-value";
 import {
   formatSignedAmount,
-  getListTitle,
   getStatusLabel,
   getTransactionIcon,
   getTransactionSubtitle,
+  getTransactionTitle,
   isWalletCredit,
   STATUS_COLORS,
 } from "@/lib/transactions/presentation";
@@ -40,7 +40,7 @@ function useSubtitle({ transaction, showsDate }: TransactionRowProps): string {
 export function TransactionRow(props: TransactionRowProps) {
   const { transaction, hasDivider = true } = props;
   const { id, counterparty } = transaction;
-  const title = getListTitle(transaction);
+  const title = getTransactionTitle(transaction);
   const subtitle = useSubtitle(props);
 
   return (

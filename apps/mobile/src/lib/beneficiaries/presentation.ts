@@ -1,6 +1,6 @@
+import { formatAccountName } from "@/lib/formats/account-name";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
 import { formatPhone, parsePhone } from "@/lib/formats/phone";
-import { formatAccountName } from "@/lib/transactions/presentation";
 
 import type { Beneficiary, Recipient } from "./types";
 

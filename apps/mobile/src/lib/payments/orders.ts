@@ -2,6 +2,7 @@ import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
 import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import type { Recipient } from "@/lib/beneficiaries/types";
+import { formatAccountName } from "@/lib/formats/account-name";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
 import { formatPhone } from "@/lib/formats/phone";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
@@ -67,7 +68,7 @@ export function buildBillOrder(customer: BillCustomer, plan: Plan): PaymentOrder
   return {
     title: i18n.t("purchases.bills.confirmation", { name: biller.name }),
     rows: [
-      { label: i18n.t("receipts.rows.customer"), value: customerName },
+      { label: i18n.t("receipts.rows.customer"), value: formatAccountName(customerName) },
       { label: i18n.t(`receipts.rows.${biller.category}`), value: customerRef },
       { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
     ],

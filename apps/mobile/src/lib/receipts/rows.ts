@@ -1,4 +1,5 @@
 import type { Transaction } from "@/lib/api/types";
+import { formatAccountName } from "@/lib/formats/account-name";
 import { groupDigits } from "@/lib/formats/digits";
 import { formatNaira } from "@/lib/formats/money";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
@@ -54,7 +55,7 @@ function getCounterpartyFields({ counterparty }: Transaction): Field[] {
       return [
         ["plan", counterparty.planName],
         [counterparty.category, counterparty.customerRef],
-        ["customer", counterparty.customerName],
+        ["customer", formatAccountName(counterparty.customerName)],
       ];
   }
 }

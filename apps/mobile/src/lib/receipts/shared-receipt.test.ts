@@ -15,7 +15,7 @@ test("the text of a bank transfer names both parties", () => {
     "Bank transfer: ₦1,000.00",
     "Status: Successful",
     "From: Amaka Obi",
-    "To: MUSA BELLO",
+    "To: Musa Bello",
     "Bank: GTBank",
     "Account: 0123456785",
     "Narration: 100% of rent",

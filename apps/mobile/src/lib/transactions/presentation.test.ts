@@ -2,7 +2,6 @@ import { BANK_COUNTERPARTY, buildTransaction, PHONE_COUNTERPARTY } from "@test/h
 
 import {
   formatSignedAmount,
-  getListTitle,
   getTransactionIcon,
   getTransactionSubtitle,
   getTransactionTitle,
@@ -10,9 +9,9 @@ import {
 
 test.each([
   ["card_fund", ["Scratch card", null, "card", "+₦1,000.00"]],
-  ["card_deposit", ["MUSA BELLO", "GTBank deposit", "bank", "₦1,000.00"]],
+  ["card_deposit", ["Musa Bello", "GTBank deposit", "bank", "₦1,000.00"]],
   ["transfer_wallet", ["Tunde Adeyemi", "Wallet", "person", "−₦1,000.00"]],
-  ["transfer_bank", ["MUSA BELLO", "GTBank", "send", "−₦1,000.00"]],
+  ["transfer_bank", ["Musa Bello", "GTBank", "send", "−₦1,000.00"]],
   ["airtime", ["MTN airtime", "0803 000 0001", "airtime", "−₦1,000.00"]],
   ["data", ["MTN 3 GB", "0803 000 0001", "wifi", "−₦1,000.00"]],
   ["bill", ["Ikeja Electric", "Prepaid", "electricity", "−₦1,000.00"]],
@@ -39,13 +38,5 @@ test("a plan name that contains its network does not repeat it", () => {
 
   expect(getTransactionTitle(buildTransaction({ type: "data", counterparty }))).toBe(
     "MTN 1GB Daily",
-  );
-});
-
-test("a list shows a bank account's name in title case", () => {
-  const counterparty = { ...BANK_COUNTERPARTY, accountName: "SA'ADATU A. DANJUMA-OKORO" };
-
-  expect(getListTitle(buildTransaction({ type: "transfer_bank", counterparty }))).toBe(
-    "Sa'adatu A. Danjuma-Okoro",
   );
 });

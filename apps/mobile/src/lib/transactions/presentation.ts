@@ -1,4 +1,5 @@
 import type { Transaction, TransactionType } from "@/lib/api/types";
+import { formatAccountName } from "@/lib/formats/account-name";
 import { groupDigits } from "@/lib/formats/digits";
 import { formatNaira } from "@/lib/formats/money";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
@@ -47,7 +48,7 @@ export function getTransactionTitle(transaction: Transaction): string {
         ? groupDigits(counterparty.serial)
         : i18n.t("transactions.row.scratchCard");
     case "bank":
-      return counterparty.accountName;
+      return formatAccountName(counterparty.accountName);
     case "wallet":
       return counterparty.fullName;
     case "phone":
@@ -57,16 +58,6 @@ export function getTransactionTitle(transaction: Transaction): string {
     case "operator":
       return i18n.t("transactions.row.adjustment");
   }
-}
-
-/** Banks return names in capitals. A list shows them in title case, and a receipt verbatim. */
-export function formatAccountName(name: string): string {
-  return name.toLowerCase().replace(/(^|[\s(./-])[^\s(]/g, (initial) => initial.toUpperCase());
-}
-
-export function getListTitle(transaction: Transaction): string {
-  const title = getTransactionTitle(transaction);
-  return transaction.counterparty.kind === "bank" ? formatAccountName(title) : title;
 }
 
 function getTopUpTitle(network: string, planName: string | null): string {
