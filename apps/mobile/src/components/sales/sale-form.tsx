@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { OfflineBanner } from "@/components/queries/offline-banner";
-import { SerialScanner } from "@/components/scanner/serial-scanner";
+import { CardScanner } from "@/components/scanner/card-scanner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -22,6 +22,11 @@ export function SaleForm() {
   const isUnconfirmed = sale.step.name === "unconfirmed";
   usePreventRemove(sale.step.name === "submitting");
 
+  function toggleInputMode() {
+    sale.clearSelection();
+    setIsTyping(!isTyping);
+  }
+
   const footer = (
     <>
       {isUnconfirmed && <Banner tone="danger" message={t("sales.unconfirmed")} />}
@@ -30,7 +35,7 @@ export function SaleForm() {
           variant="secondary"
           label={t("scanner.type")}
           disabled={sale.isSelectionLocked}
-          onPress={() => setIsTyping(true)}
+          onPress={toggleInputMode}
         />
       )}
       <SaleButton sale={sale} />
@@ -40,11 +45,13 @@ export function SaleForm() {
     <Screen footer={footer}>
       <OfflineBanner />
       {isTyping ? (
-        <SaleSerialField sale={sale} onScanPress={() => setIsTyping(false)} />
+        <SaleSerialField sale={sale} onScanPress={toggleInputMode} />
       ) : (
-        <SerialScanner
+        <CardScanner
+          code="serial"
           isPaused={sale.isSelectionLocked}
-          onSerial={sale.scanSerial}
+          onScan={sale.scanSerial}
+          onReject={sale.clearSelection}
           style={styles.scanner}
         />
       )}

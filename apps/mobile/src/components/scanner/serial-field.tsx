@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/icon-button";
@@ -11,15 +12,20 @@ interface SerialFieldProps extends TextFieldProps {
   onScanPress(): void;
 }
 
-/** Reports a mistyped serial as soon as it has all its digits. */
-export function SerialField({ error, onScanPress, ...fieldProps }: SerialFieldProps) {
+/** Reports a mistyped serial at once. A short one gets a hint, and an error when editing ends. */
+export function SerialField({ error, hint, onScanPress, ...fieldProps }: SerialFieldProps) {
   const { t } = useTranslation();
-  const isComplete = removeNonDigits(fieldProps.value).length >= SERIAL_LENGTH;
-  const validationError = isComplete ? parseSerial(fieldProps.value).validationError : undefined;
+  const [isEditing, setIsEditing] = useState(true);
+  const { value } = fieldProps;
+  const message = value ? getValidationMessage(parseSerial(value).validationError) : undefined;
+  const isIncomplete = isEditing && removeNonDigits(value).length < SERIAL_LENGTH;
   return (
     <TextField
       {...fieldProps}
-      error={error ?? getValidationMessage(validationError)}
+      error={error ?? (isIncomplete ? undefined : message)}
+      hint={message ?? hint}
+      onFocus={() => setIsEditing(true)}
+      onBlur={() => setIsEditing(false)}
       mask={SERIAL_MASK}
       placeholder="0000 0000 0000"
       inputMode="numeric"

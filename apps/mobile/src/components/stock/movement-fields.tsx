@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CardScanner } from "@/components/scanner/card-scanner";
 import { SerialField } from "@/components/scanner/serial-field";
-import { SerialScanner } from "@/components/scanner/serial-scanner";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
@@ -119,8 +119,9 @@ function FirstSerialField({ form }: { form: MovementForm }) {
         footer={<Button variant="secondary" label={t("scanner.type")} onPress={closeScanner} />}
         onClose={closeScanner}
       >
-        <SerialScanner
-          onSerial={(serial) => {
+        <CardScanner
+          code="serial"
+          onScan={(serial) => {
             form.enterSerial(serial);
             closeScanner();
           }}

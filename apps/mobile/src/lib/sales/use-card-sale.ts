@@ -9,7 +9,6 @@ import type { Schemas } from "@/lib/api/types";
 import { parseSerial } from "@/lib/formats/card-numbers";
 import { storeTransaction } from "@/lib/queries/cache-updates";
 import { queryKeys } from "@/lib/queries/keys";
-import { getSerialPrefix } from "@/lib/stock/presentation";
 
 type SaleRequest = Schemas["SaleRequest"];
 export type SellableCard = Schemas["SellableCardResponse"];
@@ -81,7 +80,7 @@ export function useCardSale() {
   }
 
   function scanSerial(serial: string) {
-    if (serial === request?.serial || serial === soldCards.at(-1)?.serial) return;
+    if (serial === request?.serial && step.name !== "refused") return;
     setSerialText("");
     selectSerial(serial);
   }
@@ -97,8 +96,7 @@ export function useCardSale() {
     mutation.mutate(request, {
       onSuccess: ({ amountKobo }) => {
         setSoldCards([...soldCards, { serial: request.serial, valueKobo: amountKobo }]);
-        // The next card usually comes from the same pack.
-        setSerialText(getSerialPrefix(request.serial));
+        setSerialText("");
       },
     });
   }
@@ -110,6 +108,7 @@ export function useCardSale() {
     isSelectionLocked,
     scanSerial,
     typeSerial,
+    clearSelection: () => typeSerial(""),
     submitSale,
     retryCheck: check.refetch,
   };

@@ -1,5 +1,6 @@
 export const scanner = {
   unknownBarcode: "That isn’t a Kaadi card barcode",
+  multipleBarcodes: "Hold one card in the frame",
   torchOn: "Turn on the torch",
   torchOff: "Turn off the torch",
   permissionRequestable: "Kaadi uses the camera only to read the barcode on a card.",

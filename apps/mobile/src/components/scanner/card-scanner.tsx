@@ -7,19 +7,29 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
-import { useDevice } from "@/device/device-services";
+import { type Barcode, useDevice } from "@/device/device-services";
 import { useCameraPermission } from "@/device/use-camera-permission";
-import { parseSerial } from "@/lib/formats/card-numbers";
-import { createScanFilter } from "@/lib/scanner/scan-filter";
+import { parseCardPin, parseSerial } from "@/lib/formats/card-numbers";
+import { createFrameReader, type FrameSize } from "@/lib/scanner/frame-reader";
 import { ColorSchemeContext, radii, spacing, useTheme } from "@/lib/ui/theme";
 
+const CARD_CODES = {
+  serial: { barcodeType: "code128", frame: { width: 0.8, height: 0.4 }, parseText: parseSerial },
+  pin: { barcodeType: "qr", frame: { width: 0.6, height: 0.6 }, parseText: parseCardPin },
+} as const;
+
 interface ViewfinderProps {
+  /** The serial's barcode, or the QR code under the scratch panel. Read only at mount. */
+  code: keyof typeof CARD_CODES;
   isPaused?: boolean;
-  /** Called once each time a card's barcode enters the view. */
-  onSerial(serial: string): void;
+  /** Called once each time a card enters the frame. */
+  onScan(digits: string): void;
+  /** Called when the frame holds an unknown barcode or several barcodes. */
+  onReject?(): void;
 }
 
-export function SerialScanner({ style, ...props }: ViewfinderProps & Pick<ViewProps, "style">) {
+/** Reads the one card in its frame, and handles the camera's permission and failures. */
+export function CardScanner({ style, ...props }: ViewfinderProps & Pick<ViewProps, "style">) {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   const { permission, requestPermission } = useCameraPermission();
@@ -48,23 +58,31 @@ export function SerialScanner({ style, ...props }: ViewfinderProps & Pick<ViewPr
   );
 }
 
-function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
+function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { BarcodeScanner, playHaptic } = useDevice();
-  const [isNewScan] = useState(createScanFilter);
+  const { barcodeType, frame, parseText } = CARD_CODES[code];
+  const [readBarcode] = useState(() => createFrameReader(frame));
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [warning, setWarning] = useState<string>();
   const [hasFailed, setHasFailed] = useState(false);
   useAnnouncement(warning);
 
-  function handleScan(barcode: string) {
-    if (!isNewScan(barcode, isPaused)) return;
-    const serial = parseSerial(barcode).value;
-    setWarning(serial ? undefined : t("scanner.unknownBarcode"));
-    if (!serial) return;
-    playHaptic("selection");
-    onSerial(serial);
+  function handleScan(barcode: Barcode) {
+    const change = isPaused ? undefined : readBarcode(barcode);
+    if (!change) return;
+    const digits = change.kind === "single" ? parseText(change.text).value : undefined;
+    if (digits) {
+      setWarning(undefined);
+      playHaptic("selection");
+      onScan(digits);
+    } else {
+      setWarning(
+        t(change.kind === "single" ? "scanner.unknownBarcode" : "scanner.multipleBarcodes"),
+      );
+      onReject?.();
+    }
   }
 
   if (hasFailed) {
@@ -80,13 +98,13 @@ function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
   return (
     <>
       <BarcodeScanner
-        barcodeType="code128"
+        barcodeType={barcodeType}
         isTorchOn={isTorchOn}
-        onScan={({ text }) => handleScan(text)}
+        onScan={handleScan}
         onError={() => setHasFailed(true)}
       />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <View style={[styles.frame, { borderColor: warning ? colors.warning : colors.accent }]} />
+        <Frame size={frame} borderColor={warning ? colors.warning : colors.accent} />
         {warning && (
           <View style={[styles.warning, { backgroundColor: colors.warningSurface }]}>
             <Text variant="label" color="warning" align="center">
@@ -107,10 +125,22 @@ function Viewfinder({ isPaused = false, onSerial }: ViewfinderProps) {
   );
 }
 
+/** Its outline dims the rest of the preview, where barcodes are ignored. */
+function Frame({ size, borderColor }: { size: FrameSize; borderColor: string }) {
+  const dimensions = { width: `${size.width * 100}%`, height: `${size.height * 100}%` } as const;
+  return <View style={[styles.frame, dimensions, { borderColor }]} />;
+}
+
 const styles = StyleSheet.create({
   scanner: { minHeight: 200, paddingVertical: 0, overflow: "hidden" },
   overlay: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
-  frame: { width: "74%", height: "44%", maxHeight: 160, borderWidth: 3, borderRadius: radii.card },
+  frame: {
+    borderWidth: 3,
+    borderRadius: radii.card,
+    outlineStyle: "solid",
+    outlineWidth: 400,
+    outlineColor: "rgba(0, 0, 0, 0.4)",
+  },
   warning: {
     position: "absolute",
     top: spacing.md,
