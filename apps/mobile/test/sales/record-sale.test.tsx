@@ -2,13 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderApp,
-  setOnline,
-} from "@test/helpers/render-app";
+import { advanceTime, fillField, pressButton, setOnline } from "@test/helpers/render-app";
 import {
   FIRST_SERIAL,
   renderSaleScreen,
