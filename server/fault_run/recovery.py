@@ -9,7 +9,7 @@ from fault_run.checks import find_violations
 from fault_run.records import Records
 from fault_run.report import print_progress
 from kaadi.db.models.transactions import Transaction
-from kaadi.payments.late_reversals import requery_recent_payouts
+from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.requery import ALERT_MIN_AGE
 from kaadi.runtime import begin_transaction, get_runtime
 from kaadi.task_queue import enqueue_task
@@ -28,7 +28,7 @@ def start_recovery() -> None:
             .where(Transaction.is_unresolved)
             .values(created_at=Transaction.created_at - ALERT_MIN_AGE)
         )
-    enqueue_task(requery_recent_payouts.name)
+    enqueue_task(check_recent_payouts.name)
 
 
 def wait_for_recovery(read_records: Callable[[], Records]) -> Records:

@@ -3,7 +3,7 @@
 from celery.schedules import crontab
 
 from kaadi.alerts.delivery import DELIVERY_INTERVAL_SECONDS, send_operator_alerts
-from kaadi.payments.late_reversals import requery_recent_payouts
+from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import REQUERY_INTERVAL_SECONDS, requery_pending_transactions
 from kaadi.support.emails import EMAIL_RETRY_INTERVAL_SECONDS, email_support_messages
@@ -29,7 +29,7 @@ BEAT_SCHEDULE = {
         "schedule": crontab(minute="*/15"),
     },
     "requery-recent-payouts": {
-        "task": requery_recent_payouts.name,
+        "task": check_recent_payouts.name,
         "schedule": crontab(hour=1, minute=0),
     },
     "check-ledger": {"task": check_ledger.name, "schedule": crontab(hour=3, minute=0)},

@@ -2,7 +2,7 @@ import pytest
 from celery.schedules import crontab
 
 from kaadi.alerts.delivery import send_operator_alerts
-from kaadi.payments.late_reversals import requery_recent_payouts
+from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import requery_pending_transactions
 from kaadi.support.emails import email_support_messages
@@ -15,7 +15,7 @@ from kaadi.support.emails import email_support_messages
         (send_operator_alerts.name, 30),
         (email_support_messages.name, 60),
         (check_provider_balance.name, crontab(minute="*/15")),
-        (requery_recent_payouts.name, crontab(hour=1, minute=0)),
+        (check_recent_payouts.name, crontab(hour=1, minute=0)),
         (check_ledger.name, crontab(hour=3, minute=0)),
     ],
 )
@@ -31,7 +31,6 @@ def test_job_is_scheduled(runtime, task_name, expected_schedule):
     "task_name",
     [
         "kaadi.alerts.delivery.send_operator_alerts",
-        "kaadi.payments.late_reversals.requery_next_payouts",
         "kaadi.payments.late_reversals.requery_recent_payouts",
         "kaadi.payments.monitoring.check_ledger",
         "kaadi.payments.monitoring.check_provider_balance",

@@ -7,6 +7,7 @@ from sqlalchemy.exc import OperationalError
 
 from kaadi.backoffice.errors import CommandError
 from kaadi.errors import ApiError
+from kaadi.gateways.payment_provider import ProviderUnavailableError
 
 
 class CommandGroup(AppGroup):
@@ -18,7 +19,7 @@ class CommandGroup(AppGroup):
         except BrokenPipeError:
             # Click ends quietly when the reader of a pipe, such as `head`, has exited.
             raise
-        except (ApiError, CommandError, OSError) as error:
+        except (ApiError, CommandError, OSError, ProviderUnavailableError) as error:
             raise click.ClickException(str(error)) from error
         except OperationalError as error:
             raise click.ClickException(_describe_database_error(error)) from error

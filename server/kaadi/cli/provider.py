@@ -1,120 +1,118 @@
 """`flask provider`."""
 
-import re
-from collections.abc import Callable, Iterator
-from enum import StrEnum
+from datetime import date, timedelta
+from pathlib import Path
+
+import click
 
 from kaadi.backoffice.errors import CommandError
+from kaadi.backoffice.missing_banks import format_bank_table, list_missing_banks
+from kaadi.backoffice.provider_checks import Severity, check_provider
 from kaadi.cli.command_group import CommandGroup
-from kaadi.cli.output import print_table
-from kaadi.gateways.banks import BANKS_BY_CODE
-from kaadi.gateways.payment_provider import (
-    BillCategory,
-    Biller,
-    Network,
-    PaymentProvider,
-    ProviderUnavailableError,
-)
+from kaadi.cli.output import print_fields, print_table
+from kaadi.cli.parameters import FILE_PATH, LAGOS_DATE
+from kaadi.clock import get_lagos_today
+from kaadi.db.database import disable_timeouts
+from kaadi.db.models.ledger import AccountKind
+from kaadi.ledger.accounts import read_account_balance
 from kaadi.money import format_naira
-from kaadi.runtime import get_runtime
+from kaadi.payments.payout_matching import PayoutPair, match_payouts
+from kaadi.runtime import begin_transaction, get_runtime
+from kaadi.transactions.receipt_numbers import format_receipt_number
 
-provider_commands = CommandGroup("provider", help="Check the payment provider.")
+MAX_RECONCILED_DAYS = 366
 
-
-class Severity(StrEnum):
-    OK = "ok"
-    WARNING = "warning"
-    ERROR = "error"
-
-
-Finding = tuple[Severity, str]
+provider_commands = CommandGroup("provider", help="Check and reconcile the payment provider.")
 
 
 @provider_commands.command("check")
-def run_check_command() -> None:
+@click.option(
+    "--output",
+    "output_path",
+    type=FILE_PATH,
+    help="A new file for banks not in banks.json.",
+)
+def run_check_command(output_path: Path | None) -> None:
     """Check the credentials, and compare the bank list and billers with the provider's.
 
     Moves no money. Exits with code 1 if any line is an error.
     """
     provider = get_runtime().gateways.payment_provider
-    checks = {
-        "credentials": _check_credentials,
-        "banks": _check_banks,
-        "networks": _check_networks,
-        "billers": _check_billers,
-    }
-    rows = [
-        (severity, name, detail)
-        for name, check in checks.items()
-        for severity, detail in _run_check(check, provider)
-    ]
+    rows = check_provider(provider)
     print_table(["Result", "Check", "Detail"], rows)
+    if output_path is not None:
+        banks = list_missing_banks(provider.list_banks())
+        with output_path.open("x", encoding="utf-8") as output_file:
+            output_file.write(format_bank_table(banks))
+        click.echo(f"Wrote {len(banks)} bank(s) to {output_path}.")
     if any(severity is Severity.ERROR for severity, _, _ in rows):
         raise CommandError("The provider check found errors")
 
 
-def _run_check(
-    check: Callable[[PaymentProvider], Iterator[Finding]], provider: PaymentProvider
-) -> Iterator[Finding]:
-    try:
-        yield from check(provider)
-    except ProviderUnavailableError as error:
-        yield Severity.ERROR, str(error)
+@provider_commands.command("reconcile")
+@click.option("--from", "start_date", type=LAGOS_DATE, required=True, help="First Lagos day.")
+@click.option("--to", "end_date", type=LAGOS_DATE, required=True, help="Last Lagos day, included.")
+def run_reconcile_command(start_date: date, end_date: date) -> None:
+    """Match payouts with the provider's, and compare the float with its current balance.
+
+    Moves no money. Exits with code 1 if a payout does not match.
+    """
+    day_count = (min(end_date, get_lagos_today()) - start_date).days + 1
+    if not 1 <= day_count <= MAX_RECONCILED_DAYS:
+        raise click.UsageError(
+            f"--from {start_date} --to {end_date} must cover 1 to {MAX_RECONCILED_DAYS} "
+            "days up to today"
+        )
+    payout_count = 0
+    mismatches: list[PayoutPair] = []
+    for day_index in range(day_count):
+        pairs = match_payouts(start_date + timedelta(days=day_index))
+        payout_count += len(pairs)
+        mismatches += [pair for pair in pairs if pair.mismatch]
+    click.echo(f"{payout_count - len(mismatches)} of {payout_count} payout(s) match.")
+    if mismatches:
+        print_mismatches(mismatches)
+    _print_float_comparison()
+    if mismatches:
+        raise CommandError(f"{len(mismatches)} payout(s) do not match")
 
 
-def _check_credentials(provider: PaymentProvider) -> Iterator[Finding]:
-    yield Severity.OK, f"Accepted; the balance is {format_naira(provider.get_balance_kobo())}"
+def print_mismatches(pairs: list[PayoutPair]) -> None:
+    headers = ["Mismatch", "Reference", "Created", "Receipt", "In Kaadi", "At the provider"]
+    rows = [_describe_pair(pair) for pair in pairs]
+    print_table(headers, ([row.get(header) for header in headers] for row in rows))
 
 
-def _check_banks(provider: PaymentProvider) -> Iterator[Finding]:
-    provider_names = provider.list_banks()
-    match_count = 0
-    for code, bank in BANKS_BY_CODE.items():
-        if code not in provider_names:
-            yield Severity.ERROR, f"{code} {bank.name} is not in the provider's list"
-        elif _normalize_name(bank.name) not in _normalize_name(provider_names[code]):
-            yield Severity.WARNING, f"{code} {bank.name} is {provider_names[code]} at the provider"
-        else:
-            match_count += 1
-    yield Severity.OK, f"{match_count} of {len(BANKS_BY_CODE)} match by code and name"
+def _describe_pair(pair: PayoutPair) -> dict[str, object]:
+    cells: dict[str, object] = {"Mismatch": pair.mismatch}
+    if reported := pair.reported:
+        cells |= {
+            "Reference": reported.reference,
+            "Created": reported.created_at,
+            "At the provider": f"{format_naira(reported.amount_kobo)} {reported.outcome}",
+        }
+    if stored := pair.stored:
+        cells |= {
+            "Reference": stored.id.hex,
+            "Created": stored.created_at,
+            "Receipt": format_receipt_number(stored.sequence_number),
+            "In Kaadi": f"{format_naira(stored.amount_kobo)} {stored.status}",
+        }
+    return cells
 
 
-def _normalize_name(name: str) -> str:
-    return re.sub(r"\W", "", name).casefold()
-
-
-def _check_networks(provider: PaymentProvider) -> Iterator[Finding]:
-    for network in Network:
-        yield _check_airtime(provider, network)
-        plan_count = len(provider.list_plans(network))
-        severity = Severity.OK if plan_count else Severity.ERROR
-        yield severity, f"{network} has {plan_count} data plans"
-
-
-def _check_airtime(provider: PaymentProvider, network: Network) -> Finding:
-    try:
-        plan = provider.get_airtime_plan(network)
-    except ProviderUnavailableError as error:
-        return Severity.ERROR, str(error)
-    minimum = f", from {format_naira(plan.minimum_kobo)}" if plan.minimum_kobo else ""
-    return Severity.OK, f"{network} airtime is {plan.name} ({plan.code}){minimum}"
-
-
-def _check_billers(provider: PaymentProvider) -> Iterator[Finding]:
-    for category in BillCategory:
-        billers = provider.list_billers(category)
-        if billers:
-            yield Severity.OK, f"{category}: {', '.join(biller.name for biller in billers)}"
-        else:
-            yield Severity.ERROR, f"{category} has no billers"
-        for biller in billers:
-            yield from _check_biller_plans(provider, biller)
-
-
-def _check_biller_plans(provider: PaymentProvider, biller: Biller) -> Iterator[Finding]:
-    plans = provider.list_plans(biller)
-    if not plans:
-        yield Severity.WARNING, f"{biller.name} has no plans"
-    for plan in plans:
-        if biller.category is BillCategory.ELECTRICITY and plan.meter_type is None:
-            yield Severity.WARNING, f"{biller.name}: {plan.name} is neither prepaid nor postpaid"
+def _print_float_comparison() -> None:
+    # Read first, because the ledger's scan is slow and sees the entries as of its start.
+    provider_balance_kobo = get_runtime().gateways.payment_provider.get_balance_kobo()
+    with begin_transaction() as connection:
+        disable_timeouts(connection)
+        float_kobo = read_account_balance(connection, AccountKind.PROVIDER_FLOAT)
+        pending_kobo = read_account_balance(connection, AccountKind.PROVIDER_PENDING)
+    print_fields(
+        {
+            "Float in the ledger": format_naira(float_kobo),
+            "Balance at the provider": format_naira(provider_balance_kobo),
+            "Provider minus ledger": format_naira(provider_balance_kobo - float_kobo),
+            "Pending, possibly debited": format_naira(pending_kobo),
+        }
+    )

@@ -7,9 +7,11 @@ from threading import Lock
 import structlog
 from cachetools import TTLCache, cached
 
+from kaadi.alerts.recording import commit_alert
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import (
     BillCategory,
+    BillCustomer,
     Biller,
     Network,
     PaymentProvider,
@@ -34,6 +36,8 @@ def use_provider_for_lookup(
         yield get_runtime().gateways.payment_provider
     except ProviderUnavailableError as error:
         logger.warning("provider_lookup_failed", error=str(error))
+        if error.alert is not None:
+            commit_alert(error.alert.cause, error.alert.message)
         raise ApiError(unavailable_code, "The payment provider's lookup is unavailable") from None
 
 
@@ -64,9 +68,17 @@ def get_plan(seller: Network | Biller, plan_code: str) -> Plan:
     raise ApiError(ErrorCode.PLAN_NOT_FOUND, "planCode is not in the catalogue")
 
 
-def check_plan_amount(plan: Plan, amount_kobo: int) -> None:
-    if plan.price_kobo is None:
+def get_airtime_plan(network: Network) -> Plan:
+    with use_provider_for_lookup() as provider:
+        return provider.get_airtime_plan(network)
+
+
+def check_plan_amount(plan: Plan, customer: BillCustomer, amount_kobo: int) -> None:
+    """A price that the provider states for `customer` replaces the catalogue's."""
+    price_kobo = customer.price_kobo or plan.price_kobo
+    if price_kobo is None:
         check_amount_range(amount_kobo, plan.minimum_kobo, plan.maximum_kobo)
-    elif amount_kobo != plan.price_kobo:
-        message = f"amountKobo must equal the price {plan.price_kobo}, got {amount_kobo}"
-        raise ApiError(ErrorCode.PRICE_CHANGED, message, price_kobo=plan.price_kobo)
+    elif amount_kobo != price_kobo:
+        message = f"amountKobo must equal the price {price_kobo}, got {amount_kobo}"
+        raise ApiError(ErrorCode.PRICE_CHANGED, message, price_kobo=price_kobo)
+    check_amount_range(amount_kobo, customer.minimum_kobo, customer.maximum_kobo)

@@ -1,15 +1,16 @@
 """Finds payouts that the bank reversed after their success, in case the webhook was missed."""
 
-from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import Row, select, tuple_
+from sqlalchemy import Date, cast, func, select
 
 from kaadi.alerts.recording import commit_alert
-from kaadi.clock import get_current_time
+from kaadi.clock import LAGOS, get_current_time, get_lagos_today
 from kaadi.db.models.transactions import Transaction, TransactionStatus
+from kaadi.gateways.payment_provider import ProviderUnavailableError
+from kaadi.payments.payout_matching import match_payouts
 from kaadi.payments.requery import run_requery
 from kaadi.payments.types import PAYOUT_TYPES
 from kaadi.runtime import open_connection
@@ -19,17 +20,37 @@ from kaadi.transactions.schemas import TransactionResponse
 # An assumption: the provider states no limit on how late it can reverse a successful payout.
 REVERSAL_WINDOW = timedelta(days=3)
 JOB_INTERVAL = timedelta(days=1)
-BATCH_SIZE = 50
+SEARCH_RETRY_DELAYS_SECONDS = (10, 60, 600)
 
 
 @shared_task(name="kaadi.payments.late_reversals.requery_recent_payouts")
-def requery_recent_payouts() -> None:
-    _enqueue_batch(get_current_time() - REVERSAL_WINDOW, UUID(int=0))
+def check_recent_payouts() -> None:
+    for lagos_date in _list_dates_to_check():
+        enqueue_task(check_payouts_of_day.name, lagos_date.isoformat())
 
 
-@shared_task(name="kaadi.payments.late_reversals.requery_next_payouts")
-def requery_next_payouts(last_completed_at: str, last_id: str) -> None:
-    _enqueue_batch(datetime.fromisoformat(last_completed_at), UUID(last_id))
+@shared_task(name="kaadi.payments.late_reversals.check_payouts_of_day")
+def check_payouts_of_day(iso_date: str, attempt_index: int = 0) -> None:
+    """Re-query each payout that the search contradicts. Only that query can move money."""
+    try:
+        pairs = match_payouts(date.fromisoformat(iso_date))
+    except ProviderUnavailableError as error:
+        _retry_search(iso_date, attempt_index, error)
+        return
+    for pair in pairs:
+        if pair.stored and pair.mismatch:
+            enqueue_task(run_requery.name, str(pair.stored.id))
+        elif pair.stored is None and pair.reported and pair.reported.transaction_id:
+            alert_unknown_payout(pair.reported.transaction_id)
+
+
+def alert_unknown_payout(transaction_id: UUID) -> None:
+    commit_alert(
+        f"unknown_payout:{transaction_id}",
+        f"The provider has the payout {transaction_id.hex}, which is not in the database. If the "
+        "database was restored from a backup, its card or balance can be spent again. Run "
+        "'provider reconcile' to list such payouts.",
+    )
 
 
 def alert_if_outside_reversal_window(payment: TransactionResponse) -> None:
@@ -46,28 +67,31 @@ def alert_if_outside_reversal_window(payment: TransactionResponse) -> None:
         )
 
 
-def _enqueue_batch(last_completed_at: datetime, last_id: UUID) -> None:
-    """Enqueue one batch at a time, so that the job does not starve other status queries."""
-    payouts = _list_successful_payouts(last_completed_at, last_id)
-    for payout in payouts:
-        enqueue_task(run_requery.name, str(payout.id))
-    if len(payouts) == BATCH_SIZE:
-        last_payout = payouts[-1]
-        enqueue_task(
-            requery_next_payouts.name, last_payout.completed_at.isoformat(), str(last_payout.id)
-        )
-
-
-def _list_successful_payouts(
-    last_completed_at: datetime, last_id: UUID
-) -> Sequence[Row[datetime | None, UUID]]:
-    sort_key = (Transaction.completed_at, Transaction.id)
+def _list_dates_to_check() -> list[date]:
+    """Return the days of the window, and the creation day of each payout completed in it."""
+    creation_date = cast(func.timezone(LAGOS.key, Transaction.created_at), Date)
     with open_connection() as connection:
-        return connection.execute(
-            select(*sort_key)
+        creation_dates = connection.scalars(
+            select(creation_date)
+            .distinct()
             .where(Transaction.status == TransactionStatus.SUCCESSFUL)
             .where(Transaction.type.in_(PAYOUT_TYPES))
-            .where(tuple_(*sort_key) > (last_completed_at, last_id))
-            .order_by(*sort_key)
-            .limit(BATCH_SIZE)
+            .where(Transaction.completed_at > get_current_time() - REVERSAL_WINDOW)
         ).all()
+    today = get_lagos_today()
+    window_dates = [today - timedelta(days=age) for age in range(REVERSAL_WINDOW.days + 1)]
+    return sorted({*creation_dates, *window_dates})
+
+
+def _retry_search(iso_date: str, attempt_index: int, error: ProviderUnavailableError) -> None:
+    if attempt_index < len(SEARCH_RETRY_DELAYS_SECONDS):
+        delay_seconds = SEARCH_RETRY_DELAYS_SECONDS[attempt_index]
+        enqueue_task(
+            check_payouts_of_day.name, iso_date, attempt_index + 1, delay_seconds=delay_seconds
+        )
+    else:
+        commit_alert(
+            f"payout_search_failed:{get_lagos_today()}",
+            f"The nightly search for reversed payouts of {iso_date} failed: {error}. "
+            f"Run 'provider reconcile --from {iso_date} --to {get_lagos_today()}'.",
+        )

@@ -50,7 +50,12 @@ def look_up_wallet(body: WalletLookupRequest) -> WalletCounterparty:
 def look_up_bill_customer(body: BillAccount) -> BillCustomerResponse:
     """Get the name of a biller's customer. Before a plan is chosen, send any of the biller's."""
     customer = validate_bill_customer(body)
-    return BillCustomerResponse(customer_name=customer.name, minimum_kobo=customer.minimum_kobo)
+    return BillCustomerResponse(
+        customer_name=customer.name,
+        price_kobo=customer.price_kobo,
+        minimum_kobo=customer.minimum_kobo,
+        maximum_kobo=customer.maximum_kobo,
+    )
 
 
 @lookups_blueprint.get("/data/plans", responses={200: PlanList})

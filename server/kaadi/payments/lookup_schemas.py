@@ -14,7 +14,9 @@ class WalletLookupRequest(ApiModel):
 
 class BillCustomerResponse(ApiModel):
     customer_name: str
+    price_kobo: int | None = Field(description="If set, it replaces the price of `planCode`.")
     minimum_kobo: int | None
+    maximum_kobo: int | None
 
 
 class DataPlanQuery(QueryModel):

@@ -2,9 +2,10 @@
 
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.banks import BANKS_BY_CODE
-from kaadi.gateways.payment_provider import BillCustomer, RecipientNotFoundError
+from kaadi.gateways.payment_provider import BillCustomer, Plan, RecipientNotFoundError
 from kaadi.payments.catalogue import (
     check_plan_amount,
+    get_airtime_plan,
     get_biller,
     get_plan,
     use_provider_for_lookup,
@@ -21,7 +22,6 @@ from kaadi.transactions.counterparties import (
     BillerCounterparty,
     PhoneCounterparty,
 )
-from kaadi.wallets.limits import check_amount_range
 
 
 def resolve_bank_recipient(account: BankAccount) -> BankCounterparty:
@@ -39,12 +39,13 @@ def resolve_bank_recipient(account: BankAccount) -> BankCounterparty:
 
 
 def resolve_airtime_recipient(request: AirtimeRequest) -> PhoneCounterparty:
+    _check_top_up(get_airtime_plan(request.network), request)
     return PhoneCounterparty(phone=request.phone, network=request.network)
 
 
 def resolve_data_recipient(request: DataRequest) -> PhoneCounterparty:
     plan = get_plan(request.network, request.plan_code)
-    check_plan_amount(plan, request.amount_kobo)
+    _check_top_up(plan, request)
     return PhoneCounterparty(
         phone=request.phone, network=request.network, plan_code=plan.code, plan_name=plan.name
     )
@@ -53,9 +54,8 @@ def resolve_data_recipient(request: DataRequest) -> PhoneCounterparty:
 def resolve_bill_recipient(request: BillRequest) -> BillerCounterparty:
     biller = get_biller(request.biller_code)
     plan = get_plan(biller, request.plan_code)
-    check_plan_amount(plan, request.amount_kobo)
     customer = validate_bill_customer(request)
-    check_amount_range(request.amount_kobo, customer.minimum_kobo, maximum_kobo=None)
+    check_plan_amount(plan, customer, request.amount_kobo)
     return BillerCounterparty(
         category=biller.category,
         biller_code=biller.code,
@@ -70,8 +70,17 @@ def resolve_bill_recipient(request: BillRequest) -> BillerCounterparty:
 
 def validate_bill_customer(account: BillAccount) -> BillCustomer:
     plan = get_plan(get_biller(account.biller_code), account.plan_code)
+    return _validate_customer(plan, account.customer_ref)
+
+
+def _check_top_up(plan: Plan, request: AirtimeRequest) -> None:
+    national_phone = "0" + request.phone.removeprefix("+234")
+    check_plan_amount(plan, _validate_customer(plan, national_phone), request.amount_kobo)
+
+
+def _validate_customer(plan: Plan, customer_ref: str) -> BillCustomer:
     try:
         with use_provider_for_lookup() as provider:
-            return provider.validate_customer(plan.code, account.customer_ref)
+            return provider.validate_customer(plan.code, customer_ref)
     except RecipientNotFoundError:
         raise ApiError(ErrorCode.CUSTOMER_NOT_FOUND, "The biller has no such customerRef") from None

@@ -16,6 +16,7 @@ from kaadi.gateways.payment_provider import (
     PaymentKind,
     ProviderOutcome,
     ProviderResult,
+    ProviderUnavailableError,
     StatusQuery,
 )
 from kaadi.payments.settlement import apply_provider_result
@@ -97,7 +98,8 @@ def query_provider_status(payment: RowMapping) -> ProviderResult:
         return get_runtime().gateways.payment_provider.get_payment_status(query)
     except Exception as error:
         logger.warning("status_query_failed", transaction_id=str(payment["id"]), error=repr(error))
-        return ProviderResult(ProviderOutcome.PENDING)
+        alert = error.alert if isinstance(error, ProviderUnavailableError) else None
+        return ProviderResult(ProviderOutcome.PENDING, alert=alert)
 
 
 def _read_payment(connection: Connection, transaction_id: UUID) -> RowMapping:

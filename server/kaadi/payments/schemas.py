@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
 from kaadi.api.fields import (
     SINGLE_LINE_TEXT,
@@ -10,6 +10,8 @@ from kaadi.api.fields import (
     AmountKobo,
     Phone,
     TransactionPin,
+    normalize_line,
+    remove_separators,
 )
 from kaadi.api.models import ApiModel, ExpiringWriteRequest
 from kaadi.cards.schemas import CardPin, PartialCardPin, Serial
@@ -29,17 +31,23 @@ def _require_known_bank(bank_code: str) -> str:
     return bank_code
 
 
+def _normalize_customer_ref(value: object) -> object:
+    """A hyphen separates the digits of a number, but is part of an ID such as an email address."""
+    digits = remove_separators(value)
+    return digits if isinstance(digits, str) and digits.isdecimal() else normalize_line(value)
+
+
 BankCode = Annotated[str, Field(examples=["058"]), AfterValidator(_require_known_bank)]
 AccountNumber = Annotated[str, StringConstraints(pattern=r"^[0-9]{10}$"), WITHOUT_SEPARATORS]
 CatalogueCode = Annotated[str, StringConstraints(min_length=1, max_length=100)]
 CustomerRef = Annotated[
     str,
     StringConstraints(
-        pattern=r"^[0-9A-Za-z@._/]+$",
+        pattern=r"^[0-9A-Za-z@._/+-]+$",
         min_length=MIN_CUSTOMER_REF_LENGTH,
         max_length=MAX_CUSTOMER_REF_LENGTH,
     ),
-    WITHOUT_SEPARATORS,
+    BeforeValidator(_normalize_customer_ref),
     Field(description="The meter, smartcard or account number at the biller."),
 ]
 OptionalNarration = Annotated[

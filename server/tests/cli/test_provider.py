@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from kaadi.gateways.payment_provider import Plan
@@ -73,3 +75,38 @@ def test_electricity_plan_without_a_meter_type_is_reported(payment_provider, mon
     result = run_command("provider", "check")
 
     assert "Ikeja Electric: Energy is neither prepaid nor postpaid" in result.stdout
+
+
+def test_airtime_product_of_each_network_is_printed():
+    assert "glo airtime is Top up (glo-airtime)" in run_command("provider", "check").stdout
+
+
+def test_output_lists_each_other_bank_once(payment_provider, monkeypatch, tmp_path):
+    banks = payment_provider.list_banks() | {
+        "305": "PAYCOM (OPAY)",
+        "00103": "GLOBUS BANK LTD",
+        "090001": "Unity  Microfinance Bank",
+        "50001": "UNITY MFB",
+    }
+    monkeypatch.setattr(payment_provider, "list_banks", lambda: banks)
+    output_path = tmp_path / "banks.json"
+
+    run_command("provider", "check", "--output", str(output_path))
+
+    assert json.loads(output_path.read_text()) == [
+        {
+            "code": "090001",
+            "name": "Unity Microfinance Bank",
+            "nubanCode": None,
+            "usesPhoneNumbers": False,
+        }
+    ]
+
+
+def test_output_does_not_overwrite_a_file(tmp_path):
+    output_path = tmp_path / "banks.json"
+    output_path.write_text("existing")
+
+    result = run_command("provider", "check", "--output", str(output_path))
+
+    assert (result.exit_code, output_path.read_text()) == (1, "existing")

@@ -22,10 +22,10 @@ VEND_URL = f"{BASE_URL}/api/v1/vas/bills-payment/vend"
 VEND_STATUS_URL = f"{BASE_URL}/api/v1/vas/bills-payment/requery"
 
 
-def create_monnify_provider():
+def create_monnify_provider(base_url=BASE_URL):
     return MonnifyPaymentProvider(
         MonnifySettings(
-            monnify_base_url=BASE_URL,
+            monnify_base_url=base_url,
             monnify_api_key=API_KEY,
             monnify_secret_key=SECRET_KEY,
             monnify_wallet_account_number="3000000001",

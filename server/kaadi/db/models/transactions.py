@@ -68,6 +68,11 @@ class Transaction(Base):
         ),
         Index("ix_transactions_unresolved", "created_at", postgresql_where=text("is_unresolved")),
         Index(
+            "ix_transactions_payouts",
+            "created_at",
+            postgresql_where=text("type IN ('card_deposit', 'transfer_bank')"),
+        ),
+        Index(
             "ix_transactions_successful_payouts",
             "completed_at",
             "id",

@@ -1,7 +1,6 @@
 """The webhook and the re-query job, with the Monnify adapter in place of the fake provider."""
 
-from dataclasses import replace
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 import pytest
@@ -9,36 +8,20 @@ import requests
 
 from dev.factories import create_card, create_customer
 from dev.fakes.monnify_responses import (
-    build_account,
-    build_biller,
     build_error,
     build_event,
-    build_page,
     build_payout,
-    build_product,
-    build_validation,
     build_vend,
 )
 from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import requery_transaction
-from kaadi.runtime import EXTENSION_NAME
 from tests.helpers import monnify_account as account
 from tests.helpers.requests import post_bill, post_deposit
 from tests.helpers.state import get_balance_kobo, get_transaction, list_alert_causes
 
 WEBHOOK_PATH = "/webhooks/payment-provider"
 
-
-@pytest.fixture(autouse=True)
-def use_monnify(app, runtime, provider, monnify_api, monkeypatch, time_machine):
-    time_machine.move_to(datetime(2027, 1, 8, 9, tzinfo=UTC))
-    gateways = replace(runtime.gateways, payment_provider=provider)
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, gateways=gateways))
-    product = build_product("ikedc-prepaid", "ELECTRICITY")
-    monnify_api.get(account.ACCOUNT_URL, json=build_account("ADAEZE OKAFOR"))
-    monnify_api.get(account.BILLERS_URL, json=build_page([build_biller("ikedc", "ELECTRICITY")]))
-    monnify_api.get(account.PRODUCTS_URL, json=build_page([product]))
-    monnify_api.post(account.VALIDATION_URL, json=build_validation())
+pytestmark = pytest.mark.usefixtures("use_monnify")
 
 
 @pytest.fixture
