@@ -3,6 +3,7 @@
 from flask_jwt_extended import JWTManager
 from jwt import Key
 
+from kaadi.api.app_version import enforce_minimum_app_version
 from kaadi.api.application import ApiApplication
 from kaadi.api.rate_limits import register_rate_limits
 from kaadi.auth.access import enforce_access_rule
@@ -38,6 +39,7 @@ def create_app(
         celery=celery,
     )
 
+    app.before_request(enforce_minimum_app_version)
     app.before_request(enforce_access_rule)
     register_rate_limits(app, settings.redis_url, redis_key_prefix)
     register_blueprints(app)

@@ -2,7 +2,7 @@
 
 from pydantic import Field
 
-from kaadi.accounts.schemas import MAX_NAME_LENGTH, MIN_NAME_LENGTH
+from kaadi.accounts.names import MAX_NAME_LENGTH, MIN_NAME_LENGTH
 from kaadi.agents.schemas import MAX_MOVEMENT_QUANTITY
 from kaadi.api.application import create_blueprint
 from kaadi.api.models import ApiModel
@@ -28,6 +28,7 @@ from kaadi.support.photo_encoder import MAX_PIXEL_COUNT
 from kaadi.support.photos import MAX_PHOTO_BYTES
 from kaadi.transactions.schemas import MAX_STATISTICS_DAY_COUNT
 from kaadi.wallets.limits import DAILY_LIMIT_KOBO
+from kaadi.wallets.pin_reset_cap import PIN_RESET_CAP_KOBO
 
 config_blueprint = create_blueprint("config")
 
@@ -61,6 +62,7 @@ class ConfigResponse(ApiModel):
     payment_types: list[PaymentRules]
     input_limits: InputLimits
     daily_limit_kobo: int
+    pin_reset_cap_kobo: int
     bank_transfer_fee_tiers: list[FeeTier]
     min_airtime_kobo: int
     min_transfer_kobo: int
@@ -87,6 +89,7 @@ CONFIG = ConfigResponse(
         max_statistics_day_count=MAX_STATISTICS_DAY_COUNT,
     ),
     daily_limit_kobo=DAILY_LIMIT_KOBO,
+    pin_reset_cap_kobo=PIN_RESET_CAP_KOBO,
     bank_transfer_fee_tiers=list(PAYMENT_TYPES[TransactionType.TRANSFER_BANK].fee_tiers),
     min_airtime_kobo=MIN_AIRTIME_KOBO,
     min_transfer_kobo=MIN_TRANSFER_KOBO,

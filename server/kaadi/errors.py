@@ -5,6 +5,19 @@ from enum import StrEnum
 from typing import TypedDict, Unpack
 
 
+class ClosureBlocker(StrEnum):
+    """The cause of CLOSURE_BLOCKED."""
+
+    FROZEN = "frozen"
+    LOCKED = "locked"
+    BALANCE = "balance"
+    STOCK_OR_AGENTS = "stock_or_agents"
+    DEBT = "debt"
+    UNRESOLVED_PAYMENT = "unresolved_payment"
+    RECENT_OUTFLOW = "recent_outflow"
+    RECENT_PIN_RESET = "recent_pin_reset"
+
+
 class ErrorCode(StrEnum):
     # Any request
     VALIDATION_FAILED = "VALIDATION_FAILED"
@@ -15,6 +28,7 @@ class ErrorCode(StrEnum):
     PAYLOAD_TOO_LARGE = "PAYLOAD_TOO_LARGE"
     RATE_LIMITED = "RATE_LIMITED"
     REFERENCE_CONFLICT = "REFERENCE_CONFLICT"
+    UPDATE_REQUIRED = "UPDATE_REQUIRED"
     INTERNAL_ERROR = "INTERNAL_ERROR"
     SERVICE_UNAVAILABLE = "SERVICE_UNAVAILABLE"
 
@@ -24,9 +38,16 @@ class ErrorCode(StrEnum):
     SMS_NOT_SENT = "SMS_NOT_SENT"
     PROFILE_INCOMPLETE = "PROFILE_INCOMPLETE"
     PROFILE_ALREADY_SET = "PROFILE_ALREADY_SET"
+    PIN_REQUIRED = "PIN_REQUIRED"
     PIN_INVALID = "PIN_INVALID"
     PIN_LOCKED = "PIN_LOCKED"
     RESET_CODE_INVALID = "RESET_CODE_INVALID"
+    RESET_CODE_REQUIRED = "RESET_CODE_REQUIRED"
+    PIN_TOO_SIMPLE = "PIN_TOO_SIMPLE"
+    PIN_UNCHANGED = "PIN_UNCHANGED"
+    NAME_NOT_ALLOWED = "NAME_NOT_ALLOWED"
+    NAME_CHANGE_TOO_SOON = "NAME_CHANGE_TOO_SOON"
+    CLOSURE_BLOCKED = "CLOSURE_BLOCKED"
 
     # Cards
     CARD_INVALID = "CARD_INVALID"
@@ -68,6 +89,12 @@ class ErrorDetails(TypedDict, total=False):
     locked_until: datetime
     attempts_remaining: int
     attempts_until_freeze: int
+    code_expires_in_seconds: int
+    is_code_used: bool
+    is_frozen: bool
+    available_at: datetime | None
+    capped_until: datetime | None
+    blocker: ClosureBlocker
     retry_after_seconds: int
     limit_kobo: int
     remaining_kobo: int

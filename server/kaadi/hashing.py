@@ -12,6 +12,7 @@ class HashPurpose(StrEnum):
     OTP = "otp"
     TRANSACTION_PIN = "transaction_pin"
     PIN_RESET_CODE = "pin_reset_code"
+    DEVICE_KEY = "device_key"
     CARD_PIN = "card_pin"
     REQUEST = "request"
 

@@ -4,6 +4,7 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_KEY_LENGTH = 32
+APP_VERSION_PATTERN = r"^[0-9]{1,5}\.[0-9]{1,5}\.[0-9]{1,5}$"
 
 
 class EnvironmentSettings(BaseSettings):
@@ -21,6 +22,7 @@ class Settings(EnvironmentSettings):
     support_email: str
 
     low_provider_balance_kobo: int = Field(default=100_000_000, ge=0)
+    min_app_version: str = Field(default="1.0.0", pattern=APP_VERSION_PATTERN)
     trusted_proxy_count: int = Field(default=0, ge=0)
     database_pool_size: int = Field(default=5, ge=1)
     database_statement_timeout_ms: int = Field(default=10_000, ge=1)

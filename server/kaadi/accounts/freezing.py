@@ -1,10 +1,10 @@
 """Freezes and unfreezes wallets. An `account` that is changed must be locked."""
 
-from sqlalchemy import Connection, update
+from sqlalchemy import Connection
 
 from kaadi.accounts.locking import Account
-from kaadi.clock import get_current_time
-from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.accounts.records import update_wallet
+from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ApiError, ErrorCode
 
 
@@ -14,8 +14,4 @@ def check_not_frozen(account: Account) -> None:
 
 
 def set_wallet_status(connection: Connection, account: Account, status: WalletStatus) -> None:
-    connection.execute(
-        update(Wallet)
-        .where(Wallet.id == account.wallet_id)
-        .values(status=status, version=Wallet.version + 1, updated_at=get_current_time())
-    )
+    update_wallet(connection, account.wallet_id, status=status)

@@ -24,6 +24,7 @@ class Account:
     pin_fail_count: int
     pin_locked_until: datetime | None
     card_entry_locked_until: datetime | None
+    pin_reset_at: datetime | None
     wallet_id: UUID
     wallet_status: WalletStatus
     balance_kobo: int
@@ -42,6 +43,7 @@ _SELECT_ACCOUNTS = select(
     User.pin_fail_count,
     User.pin_locked_until,
     User.card_entry_locked_until,
+    User.pin_reset_at,
     Wallet.id.label("wallet_id"),
     Wallet.status.label("wallet_status"),
     Wallet.balance_kobo,
@@ -77,6 +79,11 @@ def lock_accounts(connection: Connection, user_ids: list[UUID]) -> dict[UUID, Ac
 
 def lock_account(connection: Connection, user_id: UUID) -> Account:
     return Account(**connection.execute(_LOCK_BY_ID, {"user_id": user_id}).one()._asdict())
+
+
+def lock_account_of_phone(connection: Connection, phone: str) -> Account | None:
+    row = connection.execute(_LOCK_ACCOUNTS.where(User.phone == phone)).first()
+    return Account(**row._asdict()) if row else None
 
 
 def lock_transfer_accounts(

@@ -4,16 +4,25 @@ from http import HTTPStatus
 
 from flask import Response
 
-from kaadi.accounts.profile import change_transaction_pin, complete_profile
-from kaadi.accounts.schemas import PinChangeRequest, PinResetRequest, ProfileRequest, UserResponse
+from kaadi.accounts.profile import change_name, change_transaction_pin, complete_profile
+from kaadi.accounts.schemas import (
+    NameChangeRequest,
+    PinChangeRequest,
+    PinCheckRequest,
+    PinResetRequest,
+    ProfileRequest,
+    ResetCodeCheckRequest,
+    UserResponse,
+)
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import (
     allow_any_role,
     allow_incomplete_profile,
     get_current_user,
 )
-from kaadi.auth.pin_reset import reset_transaction_pin
+from kaadi.auth.pin_reset import reset_transaction_pin, verify_reset_code
 from kaadi.auth.sessions import read_session_user, rotate_auth_id
+from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.runtime import begin_transaction, open_connection
 
 account_blueprint = create_blueprint("account")
@@ -33,6 +42,14 @@ def sign_out() -> Response:
 def get_user() -> UserResponse:
     """Get the signed-in user."""
     return UserResponse.model_validate(get_current_user())
+
+
+@account_blueprint.patch("/me", responses={200: UserResponse})
+@allow_any_role
+def update_name(body: NameChangeRequest) -> UserResponse:
+    """Change the name, at most once in 30 days."""
+    change_name(get_current_user().id, body)
+    return _reload_current_user()
 
 
 @account_blueprint.put("/me/profile", responses={200: UserResponse})
@@ -57,6 +74,22 @@ def reset_pin(body: PinResetRequest) -> UserResponse:
     """Replace a forgotten transaction PIN, using a reset code from support."""
     reset_transaction_pin(get_current_user().id, body)
     return _reload_current_user()
+
+
+@account_blueprint.post("/me/pin-check", responses={204: None})
+@allow_any_role
+def check_pin(body: PinCheckRequest) -> Response:
+    """Check the transaction PIN. A wrong one counts as on any other route."""
+    verify_transaction_pin(get_current_user().id, body.transaction_pin, reference=None)
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
+@account_blueprint.post("/me/reset-code-check", responses={204: None})
+@allow_any_role
+def check_reset_code(body: ResetCodeCheckRequest) -> Response:
+    """Check a reset code without using it."""
+    verify_reset_code(get_current_user().id, body.reset_code)
+    return Response(status=HTTPStatus.NO_CONTENT)
 
 
 def _reload_current_user() -> UserResponse:

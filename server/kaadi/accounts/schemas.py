@@ -1,31 +1,20 @@
 """Requests and responses of the account routes."""
 
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, StringConstraints
+from pydantic import ConfigDict, Field
 
-from kaadi.api.fields import SINGLE_LINE_TEXT, NewPin, SixDigitCode, TransactionPin
+from kaadi.accounts.names import FullName
+from kaadi.api.fields import (
+    MAX_JSON_INTEGER,
+    NewPin,
+    SixDigitCode,
+    TransactionPin,
+)
 from kaadi.api.models import ApiModel, WriteRequest
 from kaadi.db.models.users import Role
-
-MIN_NAME_LENGTH = 2
-MAX_NAME_LENGTH = 80
-
-
-def _require_letter(full_name: str) -> str:
-    if not any(character.isalpha() for character in full_name):
-        raise ValueError("fullName must contain a letter")
-    return full_name
-
-
-FullName = Annotated[
-    str,
-    StringConstraints(min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH),
-    SINGLE_LINE_TEXT,
-    AfterValidator(_require_letter),
-]
+from kaadi.errors import ClosureBlocker
 
 
 class UserResponse(ApiModel):
@@ -38,6 +27,8 @@ class UserResponse(ApiModel):
     is_profile_complete: bool
     pin_locked_until: datetime | None
     card_entry_locked_until: datetime | None
+    capped_until: datetime | None = Field(description="The end of the cap after a PIN reset.")
+    name_change_available_at: datetime | None = Field(description="Null if it is available now.")
     created_at: datetime
 
 
@@ -60,3 +51,37 @@ class PinResetRequest(WriteRequest):
 
     reset_code: SixDigitCode
     new_pin: NewPin
+
+
+class PinCheckRequest(ApiModel):
+    transaction_pin: TransactionPin
+
+
+class ResetCodeCheckRequest(ApiModel):
+    reset_code: SixDigitCode
+
+
+class NameChangeRequest(WriteRequest):
+    operation = "NameChangeRequest"
+
+    transaction_pin: TransactionPin
+    full_name: FullName
+
+
+class ClosureRequest(WriteRequest):
+    operation = "ClosureRequest"
+
+    transaction_pin: TransactionPin
+    forfeited_kobo: int = Field(
+        default=0,
+        strict=True,
+        ge=0,
+        le=MAX_JSON_INTEGER,
+        description="The whole balance, if it is under ₦100 and the user gives it up.",
+    )
+
+
+class ClosurePreviewResponse(ApiModel):
+    blocker: ClosureBlocker | None
+    available_at: datetime | None = Field(description="Set if the blocker ends by itself.")
+    balance_kobo: int = Field(description="With no blocker, the required forfeitedKobo.")

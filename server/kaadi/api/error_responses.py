@@ -11,7 +11,7 @@ from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
 from kaadi.api.models import ApiModel
-from kaadi.errors import ApiError, ErrorCode
+from kaadi.errors import ApiError, ClosureBlocker, ErrorCode
 
 logger = structlog.get_logger()
 
@@ -38,6 +38,7 @@ STATUS_BY_CODE = {
     ErrorCode.CARD_ENTRY_LOCKED: HTTPStatus.LOCKED,
     ErrorCode.BANK_UNAVAILABLE: HTTPStatus.FAILED_DEPENDENCY,
     ErrorCode.PROVIDER_UNAVAILABLE: HTTPStatus.FAILED_DEPENDENCY,
+    ErrorCode.UPDATE_REQUIRED: HTTPStatus.UPGRADE_REQUIRED,
     ErrorCode.OTP_LOCKED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
@@ -63,6 +64,12 @@ class ErrorResponse(ApiModel):
     locked_until: datetime | None = None
     attempts_remaining: int | None = None
     attempts_until_freeze: int | None = None
+    code_expires_in_seconds: int | None = None
+    is_code_used: bool | None = None
+    is_frozen: bool | None = None
+    available_at: datetime | None = None
+    capped_until: datetime | None = None
+    blocker: ClosureBlocker | None = None
     retry_after_seconds: int | None = None
     limit_kobo: int | None = None
     remaining_kobo: int | None = None

@@ -63,9 +63,10 @@ AmountKobo = Annotated[int, Field(strict=True, gt=0, le=MAX_JSON_INTEGER)]
 Phone = Annotated[
     str, Field(max_length=32, examples=["08030000001"]), AfterValidator(normalize_phone)
 ]
-SixDigitCode = Annotated[
-    str, StringConstraints(pattern=r"^[0-9]{6}$"), WITHOUT_SEPARATORS, Field(repr=False)
-]
-NewPin = Annotated[str, Field(pattern=r"^[0-9]{4}$", repr=False)]
+CodeDigits = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$"), WITHOUT_SEPARATORS]
+PinDigits = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]
+# Pydantic ignores `repr` and `exclude` inside a union, so an optional field sets them itself.
+SixDigitCode = Annotated[CodeDigits, Field(repr=False)]
+NewPin = Annotated[PinDigits, Field(repr=False)]
 # Excluded from serialization, and therefore from the fingerprint of a request.
 TransactionPin = Annotated[NewPin, Field(exclude=True)]

@@ -1,19 +1,16 @@
-"""Sign-in with a one-time code sent by SMS."""
+"""Sends and checks the one-time code that proves possession of a phone number."""
 
 import math
 from datetime import datetime, timedelta
-from typing import NoReturn
 
 import structlog
 from sqlalchemy import Connection, RowMapping, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from kaadi.accounts.records import create_account
 from kaadi.auth.lockouts import check_not_locked
 from kaadi.auth.random_digits import generate_digits
-from kaadi.auth.sessions import SessionUser, read_session_user, rotate_auth_id
 from kaadi.clock import get_current_time
-from kaadi.db.models.users import OtpChallenge, User
+from kaadi.db.models.users import OtpChallenge
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.sms_sender import SmsNotSentError
 from kaadi.hashing import HashPurpose, hash_secret, matches_hash
@@ -27,6 +24,7 @@ MAX_FAILURES = 5
 LOCK_DURATION = timedelta(minutes=15)
 MAX_SENDS_PER_WINDOW = 5
 SEND_WINDOW = timedelta(minutes=15)
+INVALID_CODE_MESSAGE = "The code is wrong or has expired"
 SMS_TEMPLATE = "{otp_code} is your Kaadi code. It expires in 5 minutes. Never share it with anyone."
 
 
@@ -46,21 +44,34 @@ def send_otp(phone: str) -> None:
             phone,
             code_hash=hash_secret(HashPurpose.OTP, otp_code, phone),
             expires_at=send_time + OTP_LIFETIME,
+            is_used=False,
         )
 
 
-def sign_in(phone: str, otp_code: str) -> SessionUser:
-    """Consume the code, create the account if it is new, and revoke any earlier session."""
-    with begin_transaction() as connection:
-        challenge = _lock_challenge(connection, phone)
-        is_match = matches_hash(challenge["code_hash"], HashPurpose.OTP, otp_code, phone)
-        if not is_match or challenge["expires_at"] <= get_current_time():
-            _reject_code(connection, phone, challenge["failure_count"] + 1)
-        _update_challenge(connection, phone, code_hash=None, failure_count=0, send_times=[])
+def check_otp(connection: Connection, phone: str, otp_code: str) -> ApiError | None:
+    """Lock the challenge of `phone`, and return the refusal of a wrong, expired or used code.
 
-        user_id = connection.scalar(select(User.id).where(User.phone == phone).with_for_update())
-        auth_id = rotate_auth_id(connection, user_id or create_account(connection, phone))
-        return read_session_user(connection, auth_id)
+    A failure counts only against a code that was sent and not used.
+    """
+    statement = select(OtpChallenge).where(OtpChallenge.phone == phone).with_for_update()
+    challenge = connection.execute(statement).mappings().first()
+    if challenge is None:
+        return ApiError(ErrorCode.OTP_INVALID, INVALID_CODE_MESSAGE)
+    check_not_locked(challenge["locked_until"], ErrorCode.OTP_LOCKED)
+
+    is_match = matches_hash(challenge["code_hash"], HashPurpose.OTP, otp_code, phone)
+    if is_match and challenge["is_used"]:
+        message = "The code was already used; request a new one"
+        return ApiError(ErrorCode.OTP_INVALID, message, is_code_used=True)
+    if not _has_unused_code(challenge):
+        return ApiError(ErrorCode.OTP_INVALID, INVALID_CODE_MESSAGE)
+    if not is_match or challenge["expires_at"] <= get_current_time():
+        return _count_failure(connection, phone, challenge["failure_count"] + 1)
+    return None
+
+
+def consume_otp(connection: Connection, phone: str) -> None:
+    _update_challenge(connection, phone, is_used=True, failure_count=0, send_times=[])
 
 
 def _reserve_send(phone: str) -> datetime:
@@ -70,11 +81,7 @@ def _reserve_send(phone: str) -> datetime:
         now = get_current_time()
         send_times = [time for time in challenge["send_times"] if time > now - SEND_WINDOW]
         if len(send_times) >= MAX_SENDS_PER_WINDOW:
-            raise ApiError(
-                ErrorCode.RATE_LIMITED,
-                "Too many codes were requested for this phone number",
-                retry_after_seconds=math.ceil((send_times[0] + SEND_WINDOW - now).total_seconds()),
-            )
+            raise _build_send_limit_error(challenge, send_times[0] + SEND_WINDOW)
         _update_challenge(connection, phone, send_times=[*send_times, now])
     return now
 
@@ -85,11 +92,26 @@ def _release_send(phone: str, send_time: datetime) -> None:
         _update_challenge(connection, phone, send_times=send_times)
 
 
-def _reject_code(connection: Connection, phone: str, failure_count: int) -> NoReturn:
+def _build_send_limit_error(challenge: RowMapping, next_send_time: datetime) -> ApiError:
+    now = get_current_time()
     error = ApiError(
-        ErrorCode.OTP_INVALID,
-        "The code is wrong or has expired",
-        attempts_remaining=MAX_FAILURES - failure_count,
+        ErrorCode.RATE_LIMITED,
+        "Too many codes were requested for this phone number",
+        retry_after_seconds=math.ceil((next_send_time - now).total_seconds()),
+    )
+    if _has_unused_code(challenge) and challenge["expires_at"] > now:
+        remaining_lifetime = challenge["expires_at"] - now
+        error.details["code_expires_in_seconds"] = math.ceil(remaining_lifetime.total_seconds())
+    return error
+
+
+def _has_unused_code(challenge: RowMapping) -> bool:
+    return challenge["code_hash"] is not None and not challenge["is_used"]
+
+
+def _count_failure(connection: Connection, phone: str, failure_count: int) -> ApiError:
+    error = ApiError(
+        ErrorCode.OTP_INVALID, INVALID_CODE_MESSAGE, attempts_remaining=MAX_FAILURES - failure_count
     )
     if failure_count < MAX_FAILURES:
         _update_challenge(connection, phone, failure_count=failure_count)
@@ -99,8 +121,7 @@ def _reject_code(connection: Connection, phone: str, failure_count: int) -> NoRe
         _update_challenge(
             connection, phone, failure_count=0, code_hash=None, locked_until=locked_until
         )
-    connection.commit()
-    raise error
+    return error
 
 
 def _lock_challenge(connection: Connection, phone: str) -> RowMapping:

@@ -3,12 +3,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Connection, delete, insert, update
+from sqlalchemy import Connection, and_, delete, insert, select, update
 
-from kaadi.accounts.locking import lock_account
+from kaadi.accounts.locking import Account, lock_account
+from kaadi.accounts.records import update_user, update_wallet
 from kaadi.accounts.schemas import PinResetRequest
 from kaadi.auth.random_digits import generate_digits
-from kaadi.auth.transaction_pin import store_transaction_pin
+from kaadi.auth.transaction_pin import check_new_pin, store_transaction_pin
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import PinResetCode
 from kaadi.errors import ApiError, ErrorCode
@@ -36,39 +37,61 @@ def issue_pin_reset_code(connection: Connection, user_id: UUID) -> str:
     return reset_code
 
 
-def reset_transaction_pin(user_id: UUID, request: PinResetRequest) -> None:
+def verify_reset_code(user_id: UUID, reset_code: str) -> None:
+    """Raise unless `reset_code` is valid. The code stays usable."""
     with begin_transaction() as connection:
         lock_account(connection, user_id)
-        if is_replay(connection, user_id, request):
-            return
-        refusal = _check_reset_code(connection, user_id, request.reset_code)
-        if refusal is None:
-            claim_reference(connection, user_id, request)
-            _delete_reset_code(connection, user_id)
-            store_transaction_pin(connection, user_id, request.new_pin)
+        refusal = check_reset_code(connection, user_id, reset_code)
     if refusal is not None:
         raise refusal
 
 
-def _check_reset_code(connection: Connection, user_id: UUID, reset_code: str) -> ApiError | None:
-    stored_code = connection.execute(
+def reset_transaction_pin(user_id: UUID, request: PinResetRequest) -> None:
+    with begin_transaction() as connection:
+        account = lock_account(connection, user_id)
+        if is_replay(connection, user_id, request):
+            return
+        refusal = check_reset_code(connection, user_id, request.reset_code)
+        if refusal is None:
+            claim_reference(connection, user_id, request)
+            apply_pin_reset(connection, account, request.new_pin)
+    if refusal is not None:
+        raise refusal
+
+
+def check_reset_code(connection: Connection, user_id: UUID, reset_code: str) -> ApiError | None:
+    """Count a wrong code against the locked account, and return its refusal."""
+    is_usable = and_(
+        PinResetCode.user_id == user_id,
+        PinResetCode.attempts_remaining > 0,
+        PinResetCode.expires_at > get_current_time(),
+    )
+    code_hash = connection.scalar(select(PinResetCode.code_hash).where(is_usable))
+    if matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, reset_code, user_id):
+        return None
+    attempts_remaining = connection.scalar(
         update(PinResetCode)
-        .where(
-            PinResetCode.user_id == user_id,
-            PinResetCode.attempts_remaining > 0,
-            PinResetCode.expires_at > get_current_time(),
-        )
+        .where(is_usable)
         .values(attempts_remaining=PinResetCode.attempts_remaining - 1)
-        .returning(PinResetCode.code_hash, PinResetCode.attempts_remaining)
-    ).first()
-    code_hash, attempts_remaining = stored_code or (None, 0)
-    if not matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, reset_code, user_id):
-        return ApiError(
-            ErrorCode.RESET_CODE_INVALID,
-            "resetCode is wrong, expired or already used",
-            attempts_remaining=attempts_remaining,
-        )
-    return None
+        .returning(PinResetCode.attempts_remaining)
+    )
+    return ApiError(
+        ErrorCode.RESET_CODE_INVALID,
+        "resetCode is wrong, expired or already used",
+        attempts_remaining=attempts_remaining or 0,
+    )
+
+
+def apply_pin_reset(connection: Connection, account: Account, new_pin: str) -> None:
+    """Consume the checked reset code, store `new_pin` and start the cap on outflow and sales."""
+    check_new_pin(account, new_pin)
+    _delete_reset_code(connection, account.user_id)
+    store_transaction_pin(connection, account.user_id, new_pin)
+    update_user(
+        connection, account.user_id, pin_reset_at=get_current_time(), sign_in_pin_fail_count=0
+    )
+    # The cap lowers the wallet's remaining limit, so clients must see a new version.
+    update_wallet(connection, account.wallet_id)
 
 
 def _delete_reset_code(connection: Connection, user_id: UUID) -> None:

@@ -6,9 +6,10 @@ from kaadi.api.rate_limits import limiter
 from kaadi.auth.access import (
     allow_anonymous,
 )
-from kaadi.auth.otp import OTP_LIFETIME, send_otp, sign_in
+from kaadi.auth.otp import OTP_LIFETIME, send_otp
 from kaadi.auth.schemas import OtpRequest, OtpResponse, SessionResponse, VerifyRequest
 from kaadi.auth.sessions import issue_access_token
+from kaadi.auth.sign_in import sign_in
 
 # High, because carrier-grade NAT gives many subscribers the same IP address.
 SIGN_IN_LIMIT_PER_IP = "300/minute"
@@ -29,8 +30,8 @@ def request_otp(body: OtpRequest) -> OtpResponse:
 @allow_anonymous
 @limiter.limit(SIGN_IN_LIMIT_PER_IP)
 def verify_otp(body: VerifyRequest) -> SessionResponse:
-    """Exchange a sign-in code for an access token."""
-    user = sign_in(body.phone, body.otp_code)
+    """Exchange a sign-in code, and on a new device the PIN, for an access token."""
+    user = sign_in(body)
     return SessionResponse(
         access_token=issue_access_token(user.auth_id), user=UserResponse.model_validate(user)
     )

@@ -1,7 +1,11 @@
 """Requests and responses of the sign-in routes."""
 
+from uuid import UUID
+
+from pydantic import Field
+
 from kaadi.accounts.schemas import UserResponse
-from kaadi.api.fields import Phone, SixDigitCode
+from kaadi.api.fields import CodeDigits, Phone, PinDigits, SixDigitCode
 from kaadi.api.models import ApiModel
 
 
@@ -16,6 +20,20 @@ class OtpResponse(ApiModel):
 class VerifyRequest(ApiModel):
     phone: Phone
     otp_code: SixDigitCode
+    device_key: UUID | None = Field(
+        default=None,
+        repr=False,
+        description="A random value that the device keeps across sign-outs.",
+    )
+    transaction_pin: PinDigits | None = Field(
+        default=None,
+        repr=False,
+        description="Required unless deviceKey is that of the last sign-in.",
+    )
+    reset_code: CodeDigits | None = Field(
+        default=None, repr=False, description="With newPin, replaces a forgotten transactionPin."
+    )
+    new_pin: PinDigits | None = Field(default=None, repr=False)
 
 
 class SessionResponse(ApiModel):

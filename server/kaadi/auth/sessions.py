@@ -9,6 +9,7 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import Connection, bindparam, select
 
+from kaadi.accounts.cooldowns import NAME_CHANGE_COOLDOWN, PIN_RESET_COOLDOWN, get_cooldown_end
 from kaadi.accounts.records import update_user
 from kaadi.db.models.users import Role, User
 from kaadi.errors import ApiError, ErrorCode
@@ -26,11 +27,21 @@ class SessionUser:
     role: Role
     pin_locked_until: datetime | None
     card_entry_locked_until: datetime | None
+    pin_reset_at: datetime | None
+    name_changed_at: datetime | None
     created_at: datetime
 
     @property
     def is_profile_complete(self) -> bool:
         return self.full_name is not None
+
+    @property
+    def capped_until(self) -> datetime | None:
+        return get_cooldown_end(self.pin_reset_at, PIN_RESET_COOLDOWN)
+
+    @property
+    def name_change_available_at(self) -> datetime | None:
+        return get_cooldown_end(self.name_changed_at, NAME_CHANGE_COOLDOWN)
 
 
 _SELECT_SESSION_USER = select(
@@ -41,6 +52,8 @@ _SELECT_SESSION_USER = select(
     User.role,
     User.pin_locked_until,
     User.card_entry_locked_until,
+    User.pin_reset_at,
+    User.name_changed_at,
     User.created_at,
 ).where(User.auth_id == bindparam("auth_id"), User.closed_at.is_(None))
 
@@ -71,6 +84,8 @@ def authenticate_token(access_token: str) -> SessionUser:
 
 def read_session_user(connection: Connection, auth_id: UUID) -> SessionUser:
     row = connection.execute(_SELECT_SESSION_USER, {"auth_id": auth_id}).first()
-    if row is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "The access token was revoked")
-    return SessionUser(**row._asdict())
+    if row is not None:
+        return SessionUser(**row._asdict())
+    if connection.scalar(select(User.id).where(User.frozen_auth_id == auth_id)):
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The account was frozen", is_frozen=True)
+    raise ApiError(ErrorCode.UNAUTHENTICATED, "The access token was revoked")

@@ -19,6 +19,7 @@ from kaadi.runtime import begin_transaction
 FAILURES_PER_LOCK = 3
 FAILURES_TO_FREEZE = 15
 LOCK_DURATION = timedelta(minutes=30)
+ASCENDING_DIGITS = "01234567890"
 
 
 def verify_transaction_pin(user_id: UUID, transaction_pin: str, reference: UUID | None) -> None:
@@ -46,6 +47,16 @@ def is_current_pin(account: Account, transaction_pin: str) -> bool:
     return matches_hash(
         account.pin_hash, HashPurpose.TRANSACTION_PIN, transaction_pin, account.user_id
     )
+
+
+def check_new_pin(account: Account, new_pin: str) -> None:
+    """Call only for a verified user, because PIN_UNCHANGED reveals the current PIN."""
+    is_run = new_pin in ASCENDING_DIGITS or new_pin in ASCENDING_DIGITS[::-1]
+    if is_run or len(set(new_pin)) == 1:
+        message = "A new PIN must not be one repeated digit or a run such as 1234"
+        raise ApiError(ErrorCode.PIN_TOO_SIMPLE, message)
+    if is_current_pin(account, new_pin):
+        raise ApiError(ErrorCode.PIN_UNCHANGED, "newPin must differ from the current PIN")
 
 
 def store_transaction_pin(connection: Connection, user_id: UUID, transaction_pin: str) -> None:

@@ -5,14 +5,19 @@ from itertools import product
 from string import digits
 from uuid import UUID
 
+from sqlalchemy import Connection, select, update
+
 from kaadi.accounts.locking import lock_account, read_account
+from kaadi.alerts.recording import record_alert
 from kaadi.auth.request_queue import queue_expensive_request
 from kaadi.cards.entry_lock import check_card_entry_allowed, count_wrong_card_pin
 from kaadi.cards.pins import UNREADABLE_DIGIT, hash_card_pin
 from kaadi.cards.redemption import Card, find_card_by_serial
 from kaadi.cards.serials import check_serial
+from kaadi.db.models.cards import ScratchCard
 from kaadi.runtime import begin_transaction, open_connection
 
+MAX_FAILURES_PER_CARD = 10
 HASHES_PER_PAUSE = 200
 PAUSE_SECONDS = 0.001
 
@@ -30,10 +35,39 @@ def verify_partial_card_pin(user_id: UUID, serial: str, partial_card_pin: str) -
         account = lock_account(connection, user_id)
         check_card_entry_allowed(account)
         card = find_card_by_serial(connection, serial)
-        if card is not None and card.pin_hash in candidate_hashes:
+        if card is not None and _check_recovery(connection, card, candidate_hashes):
             return card
         refusal = count_wrong_card_pin(connection, account)
     raise refusal
+
+
+def _check_recovery(connection: Connection, card: Card, candidate_hashes: set[bytes]) -> bool:
+    """Return whether the card may be recovered, and count a mismatch against it.
+
+    The count bounds guesses from many accounts. It never blocks the card's full PIN.
+    """
+    fail_count = connection.execute(
+        select(ScratchCard.recovery_fail_count)
+        .where(ScratchCard.id == card.id)
+        .with_for_update(key_share=True)
+    ).scalar_one()
+    if card.pin_hash in candidate_hashes:
+        is_full_pin = len(candidate_hashes) == 1
+        return is_full_pin or fail_count < MAX_FAILURES_PER_CARD
+
+    connection.execute(
+        update(ScratchCard)
+        .where(ScratchCard.id == card.id)
+        .values(recovery_fail_count=fail_count + 1)
+    )
+    if fail_count + 1 == MAX_FAILURES_PER_CARD:
+        record_alert(
+            connection,
+            f"card_recovery_blocked:{card.serial}",
+            f"Recovery of card {card.serial} is blocked after {MAX_FAILURES_PER_CARD} wrong "
+            "entries. Its full PIN still works, and 'cards redeem' credits its verified holder.",
+        )
+    return False
 
 
 def _hash_candidate_pins(partial_card_pin: str) -> set[bytes]:

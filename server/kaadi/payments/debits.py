@@ -43,7 +43,7 @@ def authorize_wallet_debit(
     amount_kobo = request.amount_kobo
     fee_kobo = payment_type.calculate_fee(amount_kobo)
     limits.check_amount_range(amount_kobo, payment_type.minimum_kobo, payment_type.maximum_kobo)
-    limits.check_daily_limit(account, amount_kobo)
+    limits.check_daily_limit(connection, account, amount_kobo)
     limits.check_balance(account, amount_kobo + fee_kobo)
 
     return NewTransaction(
@@ -67,7 +67,7 @@ def pay_with_card(
 ) -> Posting:
     check_outflow_allowed(account)
     check_redeemable(card)
-    limits.check_daily_limit(account, card.value_kobo)
+    limits.check_daily_limit(connection, account, card.value_kobo)
 
     deposit = NewTransaction(
         reference=request.reference,

@@ -6,11 +6,15 @@ from uuid import UUID
 from sqlalchemy import Connection, RowMapping, bindparam, case, func, select, update
 
 from kaadi.clock import get_current_time, to_lagos_date
+from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet
 from kaadi.wallets.limits import calculate_remaining_daily_limit
+from kaadi.wallets.pin_reset_cap import IS_OUTFLOW, read_remaining_cap
 from kaadi.wallets.schemas import WalletResponse
 
 WALLET_COLUMNS = (
+    User.pin_reset_at,
+    Wallet.user_id,
     Wallet.balance_kobo,
     Wallet.status,
     Wallet.outflow_kobo,
@@ -18,13 +22,15 @@ WALLET_COLUMNS = (
     Wallet.version,
 )
 
-_SELECT_WALLET = select(*WALLET_COLUMNS).where(Wallet.user_id == bindparam("user_id"))
+_SELECT_WALLET = (
+    select(*WALLET_COLUMNS).join_from(Wallet, User).where(Wallet.user_id == bindparam("user_id"))
+)
 _OUTFLOW_TODAY_KOBO = case(
     (Wallet.outflow_date >= bindparam("today"), Wallet.outflow_kobo), else_=0
 )
 _ADD_OUTFLOW = (
     update(Wallet)
-    .where(Wallet.user_id == bindparam("payer_id"))
+    .where(Wallet.user_id == bindparam("payer_id"), User.id == Wallet.user_id)
     .values(
         outflow_kobo=_OUTFLOW_TODAY_KOBO + bindparam("amount_kobo"),
         # A server whose clock is behind at midnight must not move the date back.
@@ -38,7 +44,7 @@ _ADD_OUTFLOW = (
 
 def read_wallet(connection: Connection, user_id: UUID) -> WalletResponse:
     row = connection.execute(_SELECT_WALLET, {"user_id": user_id}).mappings().one()
-    return build_wallet_response(row)
+    return _build_wallet_response(connection, row)
 
 
 def add_outflow(connection: Connection, payer_id: UUID, amount_kobo: int) -> WalletResponse:
@@ -46,7 +52,9 @@ def add_outflow(connection: Connection, payer_id: UUID, amount_kobo: int) -> Wal
     now = get_current_time()
     today = to_lagos_date(now)
     parameters = {"payer_id": payer_id, "amount_kobo": amount_kobo, "now": now, "today": today}
-    return build_wallet_response(connection.execute(_ADD_OUTFLOW, parameters).mappings().one())
+    return _build_wallet_response(
+        connection, connection.execute(_ADD_OUTFLOW, parameters).mappings().one()
+    )
 
 
 def remove_outflow(
@@ -64,9 +72,12 @@ def remove_outflow(
     )
 
 
-def build_wallet_response(row: RowMapping) -> WalletResponse:
+def _build_wallet_response(connection: Connection, row: RowMapping) -> WalletResponse:
     """Convert a row that has WALLET_COLUMNS."""
     remaining_kobo = calculate_remaining_daily_limit(row["outflow_kobo"], row["outflow_date"])
+    cap_kobo = read_remaining_cap(connection, row["user_id"], row["pin_reset_at"], IS_OUTFLOW)
+    if cap_kobo is not None:
+        remaining_kobo = min(remaining_kobo, cap_kobo)
     return WalletResponse(
         balance_kobo=row["balance_kobo"],
         status=row["status"],

@@ -2,10 +2,13 @@
 
 from datetime import date
 
+from sqlalchemy import Connection
+
 from kaadi.accounts.locking import Account
 from kaadi.clock import get_lagos_today
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.money import KOBO_PER_NAIRA
+from kaadi.wallets.pin_reset_cap import IS_OUTFLOW, check_pin_reset_cap
 
 DAILY_LIMIT_KOBO = 500_000 * KOBO_PER_NAIRA
 
@@ -27,7 +30,8 @@ def check_amount_range(
         raise ApiError(ErrorCode.AMOUNT_ABOVE_MAXIMUM, message, limit_kobo=maximum_kobo)
 
 
-def check_daily_limit(account: Account, amount_kobo: int) -> None:
+def check_daily_limit(connection: Connection, account: Account, amount_kobo: int) -> None:
+    check_pin_reset_cap(connection, account, amount_kobo, IS_OUTFLOW)
     remaining_kobo = calculate_remaining_daily_limit(account.outflow_kobo, account.outflow_date)
     if amount_kobo > remaining_kobo:
         raise ApiError(

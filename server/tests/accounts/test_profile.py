@@ -23,6 +23,7 @@ def put_profile(client, user, **overrides):
     ("full_name", "expected_name"),
     [
         ("  Amaka   Obi\n", "Amaka Obi"),
+        ("\u202aAmaka \u200b Obi\u202c", "Amaka Obi"),
         ("Sa'adatu Ɗanjuma", "Sa'adatu Ɗanjuma"),
         (unicodedata.normalize("NFD", "Ọláolúwa Adébáyọ̀"), "Ọláolúwa Adébáyọ̀"),
     ],
@@ -31,7 +32,10 @@ def test_name_is_stored_normalized(client, new_user, full_name, expected_name):
     assert put_profile(client, new_user, fullName=full_name).json["fullName"] == expected_name
 
 
-@pytest.mark.parametrize("full_name", ["", " ", "12345", "A\x00B", "a" * 81])
+@pytest.mark.parametrize(
+    "full_name",
+    ["", " ", "12345", "A\x00B", "a" * 81, "\u3164\u3164", "\u200b\u115f \uffa0", "A\u200d"],
+)
 def test_invalid_name_is_refused(client, new_user, full_name):
     assert list(put_profile(client, new_user, fullName=full_name).json["fields"]) == ["fullName"]
 
@@ -59,3 +63,29 @@ def test_user_without_profile_cannot_pay(client, new_user):
     response = post_deposit(client, new_user, create_card().card_pin)
 
     assert response.json["code"] == "PROFILE_INCOMPLETE"
+
+
+@pytest.mark.parametrize(
+    "full_name",
+    [
+        "Kaadi Support",
+        "KAADI",
+        "KaadiSupport",
+        "Kàádì Team",
+        "K.a.a.d.i",
+        "Kaa\u200bdi Help",
+        "Kааdi",
+        "Customer Care",
+    ],
+)
+def test_name_of_staff_is_refused(client, new_user, full_name):
+    assert put_profile(client, new_user, fullName=full_name).json["code"] == "NAME_NOT_ALLOWED"
+
+
+@pytest.mark.parametrize("full_name", ["Kaadiri Bello", "Emeka Adibe", "Chika Adi"])
+def test_real_name_that_contains_the_product_name_is_accepted(client, new_user, full_name):
+    assert put_profile(client, new_user, fullName=full_name).status_code == 200
+
+
+def test_trivial_first_pin_is_refused(client, new_user):
+    assert put_profile(client, new_user, transactionPin="1111").json["code"] == "PIN_TOO_SIMPLE"

@@ -3,8 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.factories import create_customer
-from kaadi.auth.pin_reset import issue_pin_reset_code
-from kaadi.runtime import begin_transaction
+from tests.helpers.accounts import NEW_PIN, issue_reset_code, post_pin_reset
 from tests.helpers.requests import (
     WRONG_PIN,
     build_wrong_code,
@@ -14,8 +13,6 @@ from tests.helpers.requests import (
 )
 from tests.helpers.state import freeze_wallet
 
-NEW_PIN = "7391"
-
 
 @pytest.fixture
 def customer():
@@ -24,14 +21,7 @@ def customer():
 
 @pytest.fixture
 def reset_code(customer):
-    with begin_transaction() as connection:
-        return issue_pin_reset_code(connection, customer.id)
-
-
-def post_pin_reset(client, user, reset_code, **overrides):
-    return post_write(
-        client, user, "/me/pin-reset", resetCode=reset_code, newPin=NEW_PIN, **overrides
-    )
+    return issue_reset_code(customer)
 
 
 def test_reset_sets_new_pin(client, customer, reset_code):
@@ -96,3 +86,40 @@ def test_attempts_of_another_user_do_not_cancel_code(client, customer, reset_cod
         post_pin_reset(client, other_customer, reset_code)
 
     assert post_pin_reset(client, customer, reset_code).status_code == 200
+
+
+def post_code_check(client, user, reset_code):
+    return post_write(client, user, "/me/reset-code-check", resetCode=reset_code)
+
+
+def test_checking_a_correct_code_spends_no_attempt(client, customer, reset_code):
+    statuses = [post_code_check(client, customer, reset_code).status_code for _ in range(5)]
+
+    assert statuses == [204] * 5
+    assert post_pin_reset(client, customer, reset_code).status_code == 200
+
+
+def test_checking_a_wrong_code_spends_an_attempt(client, customer, reset_code):
+    post_code_check(client, customer, build_wrong_code(reset_code))
+
+    error = post_code_check(client, customer, build_wrong_code(reset_code)).json
+
+    assert (error["code"], error["attemptsRemaining"]) == ("RESET_CODE_INVALID", 3)
+
+
+@pytest.mark.parametrize(
+    ("new_pin", "expected_code"), [("1234", "PIN_TOO_SIMPLE"), ("2580", "PIN_UNCHANGED")]
+)
+def test_refused_new_pin_leaves_the_code_usable(
+    client, customer, reset_code, new_pin, expected_code
+):
+    refusal = post_pin_reset(client, customer, reset_code, newPin=new_pin)
+
+    assert refusal.json["code"] == expected_code
+    assert post_pin_reset(client, customer, reset_code).status_code == 200
+
+
+def test_wrong_code_does_not_reveal_the_current_pin(client, customer):
+    response = post_pin_reset(client, customer, "123456", newPin=customer.transaction_pin)
+
+    assert response.json["code"] == "RESET_CODE_INVALID"

@@ -31,8 +31,8 @@ def post_otp(client, phone=PHONE):
     return client.post("/auth/otp", json={"phone": phone})
 
 
-def post_verify(client, otp_code, phone=PHONE):
-    return client.post("/auth/verify", json={"phone": phone, "otpCode": otp_code})
+def post_verify(client, otp_code, phone=PHONE, **fields):
+    return client.post("/auth/verify", json={"phone": phone, "otpCode": otp_code, **fields})
 
 
 def post_wrong_codes(client, otp_code, attempt_count):
@@ -56,7 +56,9 @@ def test_new_user_has_empty_wallet(client, receive_otp):
 def test_known_phone_number_signs_in_to_same_account(client, receive_otp):
     customer = create_customer()
 
-    response = post_verify(client, receive_otp(customer.phone), customer.phone)
+    response = post_verify(
+        client, receive_otp(customer.phone), customer.phone, transactionPin="2580"
+    )
 
     assert response.json["user"]["id"] == str(customer.id)
 
@@ -82,6 +84,27 @@ def test_wrong_code_is_401(client, receive_otp):
 
 def test_code_that_was_never_requested_is_invalid(client):
     assert post_verify(client, "123456").json["code"] == "OTP_INVALID"
+
+
+def test_failures_do_not_lock_a_number_that_requested_no_code(client, receive_otp):
+    post_wrong_codes(client, "123456", 5)
+
+    assert post_verify(client, receive_otp()).status_code == 200
+
+
+def test_failures_do_not_lock_a_number_whose_code_was_used(client, receive_otp):
+    otp_code = receive_otp()
+    post_verify(client, otp_code)
+    post_wrong_codes(client, otp_code, 5)
+
+    assert post_verify(client, receive_otp()).status_code == 200
+
+
+def test_retry_after_a_lost_response_is_told_that_the_code_was_used(client, receive_otp):
+    otp_code = receive_otp()
+    post_verify(client, otp_code)
+
+    assert post_verify(client, otp_code).json["isCodeUsed"] is True
 
 
 def test_code_is_single_use(client, receive_otp):
@@ -140,6 +163,17 @@ def test_sixth_send_in_fifteen_minutes_is_rate_limited(client, sms_sender):
     assert len(sms_sender.messages) == 5
 
 
+@pytest.mark.parametrize(("elapsed_seconds", "expected_seconds"), [(100, 200), (300, None)])
+def test_send_limit_reports_whether_the_last_code_is_valid(
+    client, time_machine, elapsed_seconds, expected_seconds
+):
+    for _ in range(5):
+        post_otp(client)
+    time_machine.shift(elapsed_seconds)
+
+    assert post_otp(client).json.get("codeExpiresInSeconds") == expected_seconds
+
+
 def test_gateway_failure_is_reported(client, sms_sender):
     sms_sender.is_available = False
 
@@ -166,6 +200,6 @@ def test_gateway_failure_leaves_previous_code_valid(client, receive_otp, sms_sen
 def test_sign_in_revokes_token_of_other_device(client, receive_otp):
     customer = create_customer()
 
-    post_verify(client, receive_otp(customer.phone), customer.phone)
+    post_verify(client, receive_otp(customer.phone), customer.phone, transactionPin="2580")
 
     assert client.get("/me", headers=customer.headers).json["code"] == "UNAUTHENTICATED"

@@ -8,12 +8,18 @@ from sqlalchemy import select, update
 
 from dev.factories import create_card, create_customer
 from kaadi.alerts.recording import record_alert
-from kaadi.auth.transaction_pin import verify_transaction_pin
+from kaadi.auth.transaction_pin import store_transaction_pin, verify_transaction_pin
 from kaadi.db.models.users import User
 from kaadi.errors import ApiError
 from kaadi.runtime import begin_transaction
 from tests.helpers.concurrency import run_concurrently, send_during_write
-from tests.helpers.requests import WRONG_PIN, generate_reference, post_airtime, post_redemption
+from tests.helpers.requests import (
+    WRONG_PIN,
+    generate_reference,
+    post_airtime,
+    post_redemption,
+    post_write,
+)
 from tests.helpers.state import (
     fetch_rows,
     get_balance_kobo,
@@ -37,9 +43,9 @@ def enter_wrong_pins(client, customer, attempt_count):
     return [pay_with_pin(client, customer, WRONG_PIN).json for _ in range(attempt_count)]
 
 
-def put_pin(client, customer, current_pin, reference=None):
+def put_pin(client, customer, current_pin, reference=None, new_pin="7391"):
     body = {"reference": reference or generate_reference(), "currentPin": current_pin}
-    return client.put("/me/pin", json=body | {"newPin": "7391"}, headers=customer.headers)
+    return client.put("/me/pin", json=body | {"newPin": new_pin}, headers=customer.headers)
 
 
 def test_wrong_pin_is_refused_without_401(client, customer):
@@ -138,7 +144,10 @@ def test_signing_in_again_keeps_lock(client, customer, sms_sender):
     client.post("/auth/otp", json={"phone": customer.phone})
     otp_code = sms_sender.get_latest_otp_code(customer.phone)
 
-    session = client.post("/auth/verify", json={"phone": customer.phone, "otpCode": otp_code}).json
+    session = client.post(
+        "/auth/verify",
+        json={"phone": customer.phone, "otpCode": otp_code, "transactionPin": "2580"},
+    ).json
 
     assert session["user"]["pinLockedUntil"] == "2027-01-08T09:30:00Z"
 
@@ -163,3 +172,39 @@ def test_equal_pins_of_two_users_have_different_hashes():
     first_hash, second_hash = fetch_rows(select(User.pin_hash).where(User.id.in_(user_ids)))
 
     assert first_hash != second_hash
+
+
+@pytest.mark.parametrize("new_pin", ["0000", "7777", "0123", "1234", "7890", "4321", "9876"])
+def test_trivial_new_pin_is_refused(client, customer, new_pin):
+    assert put_pin(client, customer, "2580", new_pin=new_pin).json["code"] == "PIN_TOO_SIMPLE"
+
+
+def test_current_pin_is_refused_as_the_new_pin(client, customer):
+    assert put_pin(client, customer, "2580", new_pin="2580").json["code"] == "PIN_UNCHANGED"
+
+
+def test_existing_trivial_pin_keeps_working(client, customer):
+    with begin_transaction() as connection:
+        store_transaction_pin(connection, customer.id, "1234")
+
+    assert pay_with_pin(client, customer, "1234").json["status"] == "successful"
+
+
+def test_pin_check_accepts_the_current_pin(client, customer):
+    assert post_write(client, customer, "/me/pin-check", transactionPin="2580").status_code == 204
+
+
+def test_pin_check_counts_toward_the_lock(client, customer):
+    enter_wrong_pins(client, customer, 2)
+
+    response = post_write(client, customer, "/me/pin-check", transactionPin=WRONG_PIN)
+
+    assert response.json["code"] == "PIN_LOCKED"
+
+
+def test_used_reference_does_not_exempt_another_payment_from_the_pin(client, customer):
+    reference = post_airtime(client, customer, 5_000).json["reference"]
+
+    response = post_airtime(client, customer, 6_000, reference=reference, transactionPin=WRONG_PIN)
+
+    assert response.json["code"] == "REFERENCE_CONFLICT"

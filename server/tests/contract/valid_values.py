@@ -61,7 +61,7 @@ class Caller:
             "label": "Landlord",
             "lastMessageId": self._message["id"],
             "network": "mtn",
-            "newPin": self.user.transaction_pin,
+            "newPin": "7391",
             "phone": self._customer.phone,
             "planCode": "ikedc-prepaid",
             "quantity": 1,
@@ -88,7 +88,9 @@ class Caller:
                 return {"serial": card.serial, "partialCardPin": f"?{card.card_pin[1:]}"}
             case ["data"]:
                 return {"planCode": "mtn-2gb-30d"}
-            case ["me", "pin-reset"]:
+            case ["me"]:
+                return {"fullName": "Amaka Eze"}
+            case ["me", "pin-reset" | "reset-code-check"]:
                 with begin_transaction() as connection:
                     return {"resetCode": issue_pin_reset_code(connection, self.user.id)}
             case ["me", "profile"]:

@@ -58,8 +58,9 @@ def request_otp_code(client, phone):
 )
 def test_printed_login_signs_in_with_its_role(client, log_path, label, role):
     [phone] = re.findall(rf"{label} +(\d{{4}} \d{{3}} \d{{4}})", log_path.read_text())
+    [pin] = re.findall(r"transaction PIN (\d{4})", log_path.read_text())
 
-    body = {"phone": phone, "otpCode": request_otp_code(client, phone)}
+    body = {"phone": phone, "otpCode": request_otp_code(client, phone), "transactionPin": pin}
 
     assert client.post("/auth/verify", json=body).json()["user"]["role"] == role
 

@@ -1,9 +1,13 @@
+from functools import partial
+
 import pytest
 
 from dev.factories import create_card, create_customer
+from kaadi.cards.pins import hash_card_pin
 from kaadi.db.models.cards import CardStatus
+from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import post_redemption, post_with_pin
-from tests.helpers.state import get_balance_kobo
+from tests.helpers.state import get_balance_kobo, list_alert_causes
 
 UNKNOWN_SERIAL = "999999999991"
 WRONG_PARTIAL_PIN = "11112222333344??"
@@ -69,3 +73,74 @@ def test_used_card_cannot_be_recovered(client):
     response = post_recovery(client, customer, card.serial, mask_digits(card.card_pin, [3]))
 
     assert response.json["code"] == "CARD_USED"
+
+
+def guess_from_many_accounts(client, card, guess_count):
+    run_concurrently(
+        [
+            partial(post_recovery, client, create_customer(), card.serial, WRONG_PARTIAL_PIN)
+            for _ in range(guess_count)
+        ]
+    )
+
+
+def test_nine_misses_leave_recovery_open(client):
+    card = create_card()
+    guess_from_many_accounts(client, card, 9)
+
+    response = post_recovery(
+        client, create_customer(), card.serial, mask_digits(card.card_pin, [3])
+    )
+
+    assert (response.json["status"], list_alert_causes()) == ("successful", [])
+
+
+def test_ten_misses_block_recovery_with_the_response_to_a_wrong_pin(client):
+    card = create_card()
+    guess_from_many_accounts(client, card, 10)
+
+    blocked = post_recovery(client, create_customer(), card.serial, mask_digits(card.card_pin, [3]))
+
+    assert blocked.json == {
+        "code": "CARD_INVALID",
+        "message": "No card has this PIN",
+        "attemptsRemaining": 4,
+    }
+
+
+def test_ten_misses_alert_the_operator(client):
+    card = create_card()
+
+    guess_from_many_accounts(client, card, 10)
+
+    assert list_alert_causes() == [f"card_recovery_blocked:{card.serial}"]
+
+
+def test_blocked_card_is_redeemed_with_its_full_pin(client):
+    card = create_card()
+    guess_from_many_accounts(client, card, 10)
+
+    assert post_redemption(client, create_customer(), card.card_pin).status_code == 200
+
+
+def test_blocked_card_is_recovered_with_its_full_pin(client):
+    card = create_card()
+    guess_from_many_accounts(client, card, 10)
+
+    assert post_recovery(client, create_customer(), card.serial, card.card_pin).status_code == 200
+
+
+def test_no_database_connection_is_held_during_hashing(client, runtime, monkeypatch):
+    customer, card = create_customer(), create_card()
+    pools = [runtime.database.read_engine.pool, runtime.database.write_engine.pool]
+    connection_counts = set()
+
+    def count_connections_and_hash(card_pin):
+        connection_counts.add(sum(pool.checkedout() for pool in pools))
+        return hash_card_pin(card_pin)
+
+    monkeypatch.setattr("kaadi.cards.recovery.hash_card_pin", count_connections_and_hash)
+
+    post_recovery(client, customer, card.serial, mask_digits(card.card_pin, [3]))
+
+    assert connection_counts == {0}

@@ -18,7 +18,7 @@ export async function signInSeededUser(role: User["role"]): Promise<TestUser> {
   await client.POST("/auth/otp", { body: { phone } });
   const otpCode = await readOtpCode(phone);
   const { accessToken, user } = await readBody(
-    client.POST("/auth/verify", { body: { phone, otpCode } }),
+    client.POST("/auth/verify", { body: { phone, otpCode, transactionPin: TRANSACTION_PIN } }),
   );
   return { id: user.id, phone, transactionPin: TRANSACTION_PIN, accessToken };
 }

@@ -59,6 +59,8 @@ export function buildUser(overrides: Partial<User> = {}): User {
     isProfileComplete: true,
     pinLockedUntil: null,
     cardEntryLockedUntil: null,
+    cappedUntil: null,
+    nameChangeAvailableAt: null,
     createdAt: "2026-12-01T09:00:00Z",
     ...overrides,
   };
@@ -127,6 +129,7 @@ export function buildConfig(): Config {
     minTransferKobo: 10_000,
     maxPaymentKobo: 20_000_000,
     dailyLimitKobo: 50_000_000,
+    pinResetCapKobo: 2_000_000,
   };
 }
 

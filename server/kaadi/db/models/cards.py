@@ -62,6 +62,7 @@ class ScratchCard(Base):
     status: Mapped[CardStatus] = mapped_column(server_default=CardStatus.ISSUED.value)
     agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     sold_at: Mapped[datetime | None]
+    recovery_fail_count: Mapped[int] = mapped_column(server_default="0")
     voided_at: Mapped[datetime | None]
     redeemed_at: Mapped[datetime | None]
     redeemed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

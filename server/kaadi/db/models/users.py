@@ -22,6 +22,7 @@ class User(Base):
         CheckConstraint("(role = 'agent') = (super_agent_id IS NOT NULL)", "agent_has_super_agent"),
         CheckConstraint("(phone IS NULL) = (closed_at IS NOT NULL)", "open_account_has_phone"),
         Index(None, "super_agent_id", postgresql_where=text("super_agent_id IS NOT NULL")),
+        Index(None, "frozen_auth_id", postgresql_where=text("frozen_auth_id IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -39,6 +40,15 @@ class User(Base):
         ARRAY(DateTime(timezone=True)), server_default="{}"
     )
     card_entry_locked_until: Mapped[datetime | None]
+    # The auth_id that the current freeze revoked, whose holder is told the cause.
+    frozen_auth_id: Mapped[UUID | None]
+    # Identifies the device of the latest sign-in. Any other device needs the PIN.
+    device_key_hash: Mapped[bytes | None]
+    device_changed_at: Mapped[datetime | None]
+    sign_in_pin_fail_count: Mapped[int] = mapped_column(server_default="0")
+    pin_reset_at: Mapped[datetime | None]
+    # Set by the user's own changes only.
+    name_changed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     closed_at: Mapped[datetime | None]
 
@@ -51,6 +61,7 @@ class OtpChallenge(Base):
     phone: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[bytes | None]
     expires_at: Mapped[datetime | None]
+    is_used: Mapped[bool] = mapped_column(server_default="false")
     failure_count: Mapped[int] = mapped_column(server_default="0")
     locked_until: Mapped[datetime | None]
     send_times: Mapped[list[datetime]] = mapped_column(

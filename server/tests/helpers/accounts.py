@@ -1,0 +1,25 @@
+"""Steps that several tests of accounts share."""
+
+from dataclasses import replace
+
+from kaadi.auth.pin_reset import issue_pin_reset_code
+from kaadi.runtime import begin_transaction
+from tests.helpers.requests import post_write
+
+NEW_PIN = "7391"
+
+
+def issue_reset_code(user):
+    with begin_transaction() as connection:
+        return issue_pin_reset_code(connection, user.id)
+
+
+def post_pin_reset(client, user, reset_code, **overrides):
+    fields = {"resetCode": reset_code, "newPin": NEW_PIN}
+    return post_write(client, user, "/me/pin-reset", **fields | overrides)
+
+
+def reset_pin(client, user):
+    """Return the login with its new PIN."""
+    post_pin_reset(client, user, issue_reset_code(user))
+    return replace(user, transaction_pin=NEW_PIN)
