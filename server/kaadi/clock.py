@@ -1,11 +1,28 @@
 """The current time, and calendar days in Africa/Lagos."""
 
+from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 LAGOS = ZoneInfo("Africa/Lagos")
 # Between a host and PostgreSQL, so two hosts can differ by twice as much.
 MAX_CLOCK_SKEW = timedelta(seconds=30)
+
+
+@dataclass(frozen=True)
+class DateRange:
+    """Whole Lagos days. Both dates and both times are included."""
+
+    start_date: date
+    end_date: date
+
+    @property
+    def start_time(self) -> datetime:
+        return get_day_start(self.start_date)
+
+    @property
+    def end_time(self) -> datetime:
+        return datetime.combine(self.end_date, time.max, LAGOS)
 
 
 def get_current_time() -> datetime:

@@ -11,4 +11,5 @@ def to_decimal_naira(amount_kobo: int) -> Decimal:
 
 
 def format_naira(amount_kobo: int) -> str:
-    return f"₦{to_decimal_naira(amount_kobo):,}"
+    sign = "-" if amount_kobo < 0 else ""
+    return f"{sign}₦{to_decimal_naira(abs(amount_kobo)):,}"

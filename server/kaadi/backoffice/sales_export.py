@@ -1,9 +1,7 @@
 """Exports card sales per super agent as CSV for a spreadsheet."""
 
-import csv
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date
 from pathlib import Path
 from uuid import UUID
 
@@ -13,14 +11,15 @@ from sqlalchemy.orm import aliased
 from kaadi.api.fields import format_national_phone
 from kaadi.backoffice.account_lookup import require_account
 from kaadi.backoffice.errors import CommandError
+from kaadi.clock import DateRange
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.agents import DailySale
 from kaadi.db.models.users import Role, User
 from kaadi.money import to_decimal_naira
 from kaadi.runtime import begin_transaction
+from kaadi.spreadsheets import write_csv_file
 
 FETCH_ROW_COUNT = 1_000
-FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 SUPER_AGENT_COLUMN_NAMES = ["super_agent_name", "super_agent_phone", "super_agent_id"]
 DETAIL_COLUMN_NAMES = ["sale_date", "agent_name", "agent_phone", "agent_id"]
@@ -29,10 +28,9 @@ AMOUNT_COLUMN_NAMES = ["denomination_naira", "card_count", "total_naira"]
 
 @dataclass(frozen=True)
 class SalesExport:
-    """Both dates are Lagos days and are included. `is_detailed` splits rows by day and agent."""
+    """`is_detailed` splits rows by day and agent."""
 
-    start_date: date
-    end_date: date
+    date_range: DateRange
     super_agent_id: UUID | None
     is_detailed: bool
 
@@ -67,28 +65,17 @@ def require_super_agent_id(connection: Connection, phone: str) -> UUID:
 
 
 def write_sales_file(export: SalesExport, output_path: Path) -> int:
-    """Create `output_path` and return its row count. A failure leaves no incomplete file."""
-    row_count = 0
-    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-    output_file = output_path.open("x", encoding="utf-8-sig", newline="")
-    try:
-        with output_file, begin_transaction() as connection:
-            writer = csv.writer(output_file, quoting=csv.QUOTE_NONNUMERIC)
-            writer.writerow(export.group_column_names + AMOUNT_COLUMN_NAMES)
-            for sales in _stream_sales(connection, export):
-                writer.writerow(_build_row(sales, export))
-                row_count += 1
-    except BaseException:
-        output_path.unlink()
-        raise
-    return row_count
+    """Create `output_path` and return its row count."""
+    with begin_transaction() as connection:
+        rows = (_build_row(sales, export) for sales in _stream_sales(connection, export))
+        return write_csv_file(output_path, export.group_column_names + AMOUNT_COLUMN_NAMES, rows)
 
 
 def _stream_sales(connection: Connection, export: SalesExport) -> Iterator[RowMapping]:
     group_columns = [_sales.c[name] for name in [*export.group_column_names, "denomination_kobo"]]
     statement = (
         select(*group_columns, func.sum(_sales.c.card_count).label("card_count"))
-        .where(_sales.c.sale_date.between(export.start_date, export.end_date))
+        .where(_sales.c.sale_date.between(export.date_range.start_date, export.date_range.end_date))
         .group_by(*group_columns)
         .order_by(*group_columns)
         .execution_options(yield_per=FETCH_ROW_COUNT)
@@ -109,10 +96,6 @@ def _build_row(sales: RowMapping, export: SalesExport) -> list[object]:
 
 
 def _format_text(column_name: str, value: object) -> str:
-    """Return `value` in a form that a spreadsheet reads as neither a formula nor a number."""
     if value is None:
         return ""
-    text = str(value)
-    if column_name.endswith("_phone"):
-        return format_national_phone(text)
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+    return format_national_phone(str(value)) if column_name.endswith("_phone") else str(value)

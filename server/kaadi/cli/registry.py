@@ -10,6 +10,7 @@ from kaadi.cli.provider import provider_commands
 from kaadi.cli.sales import sales_commands
 from kaadi.cli.support import support_commands
 from kaadi.cli.transactions import transaction_commands
+from kaadi.cli.wallets import wallet_commands
 
 COMMAND_GROUPS = [
     account_commands,
@@ -20,6 +21,7 @@ COMMAND_GROUPS = [
     sales_commands,
     support_commands,
     transaction_commands,
+    wallet_commands,
 ]
 
 

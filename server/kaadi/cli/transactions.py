@@ -1,28 +1,43 @@
 """`flask transactions`."""
 
+import sys
 from collections.abc import Sequence
-from functools import partial
+from pathlib import Path
 
 import click
-from sqlalchemy import RowMapping
+from sqlalchemy import Connection, RowMapping
 
+from kaadi.backoffice.bookkeeping import reverse_wallet_transfer
 from kaadi.backoffice.resolution import FINAL_OUTCOMES, Resolution, resolve_payment
+from kaadi.backoffice.transaction_export import (
+    COLUMN_NAMES,
+    count_transactions,
+    describe_counterparty,
+    stream_export_rows,
+)
 from kaadi.backoffice.transaction_lookup import (
     TransactionKey,
     list_unresolved_transactions,
     require_transaction,
 )
-from kaadi.cli.audit_recording import record_audit
+from kaadi.cli.audit_recording import record_audit, record_credit_alert
 from kaadi.cli.command_group import CommandGroup
+from kaadi.cli.options import require_date_range
 from kaadi.cli.output import format_user, print_fields, print_table
-from kaadi.cli.parameters import TEXT_LINE, TRANSACTION_KEY, require_reason
+from kaadi.cli.parameters import FILE_PATH, TEXT_LINE, TRANSACTION_KEY, require_reason
+from kaadi.clock import DateRange
+from kaadi.db.database import disable_timeouts
 from kaadi.db.models.transactions import TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome
 from kaadi.money import format_naira
-from kaadi.runtime import open_connection
+from kaadi.runtime import begin_transaction, open_connection
+from kaadi.spreadsheets import write_csv_file
+from kaadi.transactions.posting import emit_posting
 from kaadi.transactions.receipt_numbers import format_receipt_number
 
-transaction_commands = CommandGroup("transactions", help="Inspect and resolve transactions.")
+transaction_commands = CommandGroup(
+    "transactions", help="Inspect, export and correct transactions."
+)
 
 
 @transaction_commands.command("list-unresolved")
@@ -42,17 +57,17 @@ def run_show_command(transaction_key: TransactionKey) -> None:
     """Show a transaction and the provider's stored response."""
     with open_connection() as connection:
         transaction = require_transaction(connection, transaction_key)
-    counterparty = transaction["counterparty"]
     print_fields(
         _summarize_transaction(transaction)
         | {
             "Fee": format_naira(transaction["fee_kobo"]),
-            "Counterparty": ", ".join(
-                f"{name}={value}" for name, value in counterparty.items() if value
-            ),
+            "Counterparty": describe_counterparty(transaction["counterparty"]),
             "Completed": transaction["completed_at"],
             "Transaction ID": transaction["id"],
             "Provider reference": transaction["provider_ref"],
+            "Provider fee": _format_charge(transaction["provider_fee_kobo"]),
+            "Provider commission": _format_charge(transaction["provider_commission_kobo"]),
+            "Session ID": transaction["session_id"],
             "Provider last queried": transaction["provider_checked_at"],
             "Not-found answers": transaction["not_found_count"],
             "Provider response": transaction["provider_response"],
@@ -85,20 +100,74 @@ def run_resolve_command(
     """
     with open_connection() as connection:
         payment = require_transaction(connection, transaction_key)
-    record_resolution = partial(
-        record_audit,
-        user_id=payment["user_id"],
-        receipt_number=format_receipt_number(payment["sequence_number"]),
-        outcome=outcome,
-        has_token=token is not None,
-        is_confirmed_by_provider=is_confirmed,
-        reason=reason,
-    )
+    refund_kobo = payment["amount_kobo"] + payment["fee_kobo"]
+
+    def record_resolution(connection: Connection) -> None:
+        record_audit(
+            connection,
+            payment["user_id"],
+            receipt_number=format_receipt_number(payment["sequence_number"]),
+            outcome=outcome,
+            has_token=token is not None,
+            is_confirmed_by_provider=is_confirmed,
+            reason=reason,
+        )
+        if outcome is ProviderOutcome.FAILED:
+            record_credit_alert(connection, payment["user_id"], refund_kobo, reason)
+
     resolved = resolve_payment(payment, Resolution(outcome, is_confirmed, token), record_resolution)
     status = _describe_status(resolved.status, resolved.is_unresolved)
     click.echo(f"{resolved.receipt_number} is now {status}.")
     if outcome is ProviderOutcome.FAILED:
-        click.echo(f"Refunded {format_naira(resolved.amount_kobo + resolved.fee_kobo)}.")
+        click.echo(f"Refunded {format_naira(refund_kobo)}.")
+
+
+@transaction_commands.command("reverse")
+@click.argument("transaction_key", metavar="RECEIPT_OR_ID", type=TRANSACTION_KEY)
+@require_reason
+def run_reverse_command(transaction_key: TransactionKey, reason: str) -> None:
+    """Return a mistaken wallet transfer to its sender.
+
+    Either party's receipt identifies the transfer. Both then see it as reversed.
+    """
+    with begin_transaction() as connection:
+        sides = reverse_wallet_transfer(connection, transaction_key)
+        for account, posting in sides:
+            receipt_number = posting.transaction.receipt_number
+            record_audit(connection, account.user_id, receipt_number=receipt_number, reason=reason)
+        sender, refund = sides[0]
+        record_credit_alert(connection, sender.user_id, refund.transaction.amount_kobo, reason)
+    for account, posting in sides:
+        emit_posting(posting)
+        click.echo(
+            f"Reversed {posting.transaction.receipt_number}. The balance of "
+            f"{format_user(account.full_name, account.phone)} is now "
+            f"{format_naira(posting.wallet.balance_kobo)}."
+        )
+
+
+@transaction_commands.command("export")
+@require_date_range
+@click.option(
+    "--output",
+    "output_path",
+    type=FILE_PATH,
+    help="A new CSV file; by default transactions-FROM-TO.csv.",
+)
+def run_export_command(date_range: DateRange, output_path: Path | None) -> None:
+    """Write every transaction created in a date range as CSV, in Lagos time."""
+    output_path = output_path or Path(
+        f"transactions-{date_range.start_date}-{date_range.end_date}.csv"
+    )
+    with begin_transaction() as connection:
+        disable_timeouts(connection)
+        expected_count = count_transactions(connection, date_range)
+        rows = stream_export_rows(connection, date_range)
+        with click.progressbar(
+            rows, expected_count, label="Exporting", file=sys.stderr, update_min_steps=1_000
+        ) as progress_bar:
+            row_count = write_csv_file(output_path, COLUMN_NAMES, progress_bar)
+    click.echo(f"Wrote {row_count} row(s) to {output_path}.")
 
 
 def print_transactions(transactions: Sequence[RowMapping]) -> None:
@@ -117,6 +186,10 @@ def _summarize_transaction(transaction: RowMapping) -> dict[str, object]:
         "Status": _describe_status(transaction["status"], transaction["is_unresolved"]),
         "User": format_user(transaction["full_name"], transaction["phone"]),
     }
+
+
+def _format_charge(amount_kobo: int | None) -> str | None:
+    return None if amount_kobo is None else format_naira(amount_kobo)
 
 
 def _describe_status(status: TransactionStatus, is_unresolved: bool) -> str:

@@ -51,6 +51,10 @@ NET_DEBIT_KOBO = case(
 )
 
 
+def list_accounts(account_class: AccountClass) -> list[AccountKind]:
+    return [account for account in AccountKind if CLASS_BY_ACCOUNT[account] is account_class]
+
+
 def get_debit_sign(account: AccountKind) -> int:
     """Return 1 if a debit increases the balance of `account`, and -1 if it decreases it."""
     return -1 if CLASS_BY_ACCOUNT[account] in _CREDIT_BALANCE_CLASSES else 1

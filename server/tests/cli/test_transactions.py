@@ -12,7 +12,7 @@ from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments import settlement
 from tests.helpers.commands import list_audit_records, parse_fields, run_command, run_with_reason
 from tests.helpers.requests import post_bank_transfer, post_bill, post_wallet_transfer
-from tests.helpers.state import get_balance_kobo, get_transaction
+from tests.helpers.state import get_balance_kobo, get_transaction, list_alert_causes
 
 CONFIRMED = "--confirmed-by-provider"
 TOKEN = "12345678901234567890"
@@ -213,3 +213,12 @@ def test_audit_record_rolls_back_with_the_settlement(overdue_payout, monkeypatch
 
     assert run_resolve(overdue_payout, "failed", CONFIRMED).stderr == "Error: refund failed\n"
     assert list_audit_records() == []
+
+
+@pytest.mark.parametrize(
+    ("outcome", "expected_kinds"), [("failed", ["operator_credit"]), ("successful", [])]
+)
+def test_resolve_alerts_the_operator_of_a_refund(overdue_payout, outcome, expected_kinds):
+    run_with_reason("transactions", "resolve", overdue_payout["id"], outcome, CONFIRMED)
+
+    assert [cause.partition(":")[0] for cause in list_alert_causes()] == expected_kinds

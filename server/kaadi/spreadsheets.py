@@ -1,0 +1,34 @@
+"""Writes CSV that a spreadsheet opens without changing or evaluating any value."""
+
+import csv
+from collections.abc import Iterable, Sequence
+from pathlib import Path
+
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+
+
+def escape_cell(value: object) -> object:
+    """Prefix text that a spreadsheet would read as a formula, or as a number that loses digits."""
+    if isinstance(value, str) and (value.startswith(FORMULA_PREFIXES) or value.isdecimal()):
+        return f"'{value}"
+    return value
+
+
+def write_csv_file(
+    output_path: Path, column_names: Sequence[str], rows: Iterable[Sequence[object]]
+) -> int:
+    """Create `output_path` and return its row count. A failure leaves no incomplete file."""
+    row_count = 0
+    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+    output_file = output_path.open("x", encoding="utf-8-sig", newline="")
+    try:
+        with output_file:
+            writer = csv.writer(output_file, quoting=csv.QUOTE_NONNUMERIC)
+            writer.writerow(column_names)
+            for row in rows:
+                writer.writerow(map(escape_cell, row))
+                row_count += 1
+    except BaseException:
+        output_path.unlink()
+        raise
+    return row_count
