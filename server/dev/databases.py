@@ -40,19 +40,19 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(database_url), revision)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server of the dev database."""
     database_name = f"kaadi_test_{uuid4().hex[:12]}"
     url = parse_database_url(DevEnvironment().database_url).set(database=database_name)
     database_url = url.render_as_string(hide_password=False)
     create_database_if_missing(database_url)
     try:
-        migrate_database(database_url)
+        migrate_database(database_url, revision)
         yield database_url
     finally:
         drop_database(database_url)
