@@ -41,14 +41,24 @@ class Login:
 
 
 def create_user(
-    role: Role, full_name: str, *, phone: str | None = None, super_agent_id: UUID | None = None
+    role: Role,
+    full_name: str,
+    *,
+    phone: str | None = None,
+    super_agent_id: UUID | None = None,
+    credit_limit_kobo: int | None = None,
 ) -> Login:
     """Create a signed-in user with a complete profile. `phone` is in E.164 format."""
     with begin_transaction() as connection:
         phone = phone or _generate_unused_phone(connection)
         user_id = create_account(connection, phone)
         update_user(
-            connection, user_id, full_name=full_name, role=role, super_agent_id=super_agent_id
+            connection,
+            user_id,
+            full_name=full_name,
+            role=role,
+            super_agent_id=super_agent_id,
+            credit_limit_kobo=credit_limit_kobo,
         )
         store_transaction_pin(connection, user_id, TRANSACTION_PIN)
         auth_id = rotate_auth_id(connection, user_id)

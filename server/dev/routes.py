@@ -48,7 +48,12 @@ def create_test_user(body: NewUserRequest) -> NewUserResponse:
     if body.role is Role.AGENT:
         super_agent_id = _read_user_or_default(Role.SUPER_AGENT, body.super_agent_id)["id"]
     full_name = body.full_name or LOGINS_BY_ROLE[body.role].full_name
-    user = create_user(body.role, full_name, super_agent_id=super_agent_id)
+    user = create_user(
+        body.role,
+        full_name,
+        super_agent_id=super_agent_id,
+        credit_limit_kobo=body.credit_limit_kobo,
+    )
     if body.balance_kobo > 0:
         add_funds(user.id, body.balance_kobo)
     return NewUserResponse.model_validate(user, from_attributes=True)

@@ -26,6 +26,7 @@ class NewUserRequest(ApiModel):
     super_agent_id: UUID | None = None
     full_name: str | None = None
     balance_kobo: Annotated[int, Field(strict=True, ge=0, le=MAX_JSON_INTEGER)] = 0
+    credit_limit_kobo: int | None = None
 
 
 class NewUserResponse(ApiModel):

@@ -1,6 +1,7 @@
 """Every route of the API."""
 
 from kaadi.accounts.routes import account_blueprint
+from kaadi.agents.debt_routes import debts_blueprint
 from kaadi.agents.routes import agents_blueprint
 from kaadi.api.application import ApiApplication
 from kaadi.auth.routes import sign_in_blueprint
@@ -9,6 +10,8 @@ from kaadi.cards.routes import cards_blueprint
 from kaadi.client_config import config_blueprint
 from kaadi.health import health_blueprint
 from kaadi.home.routes import home_blueprint
+from kaadi.invitations.routes import invitations_blueprint
+from kaadi.outlets.routes import outlets_blueprint
 from kaadi.payments.lookup_routes import lookups_blueprint
 from kaadi.payments.routes import payments_blueprint
 from kaadi.payments.webhook import webhook_blueprint
@@ -22,9 +25,12 @@ BLUEPRINTS = (
     beneficiaries_blueprint,
     cards_blueprint,
     config_blueprint,
+    debts_blueprint,
     health_blueprint,
     home_blueprint,
+    invitations_blueprint,
     lookups_blueprint,
+    outlets_blueprint,
     payments_blueprint,
     sign_in_blueprint,
     support_blueprint,

@@ -79,10 +79,27 @@ class ErrorCode(StrEnum):
     CARD_ALREADY_SOLD = "CARD_ALREADY_SOLD"
     INSUFFICIENT_STOCK = "INSUFFICIENT_STOCK"
     STOCK_CHANGED = "STOCK_CHANGED"
+    CREDIT_LIMIT_EXCEEDED = "CREDIT_LIMIT_EXCEEDED"
+    SALES_SUSPENDED = "SALES_SUSPENDED"
+    REVERSAL_EXPIRED = "REVERSAL_EXPIRED"
+    AGENT_HAS_STOCK = "AGENT_HAS_STOCK"
+    DEBT_NOT_ZERO = "DEBT_NOT_ZERO"
+    ALREADY_AGENT = "ALREADY_AGENT"
+    ALREADY_INVITED = "ALREADY_INVITED"
+    INVITATION_CLOSED = "INVITATION_CLOSED"
 
     # Support
     IMAGE_INVALID = "IMAGE_INVALID"
     IMAGE_TOO_LARGE = "IMAGE_TOO_LARGE"
+
+
+class SalesBlock(StrEnum):
+    """The cause of SALES_SUSPENDED or CREDIT_LIMIT_EXCEEDED."""
+
+    SUSPENDED = "suspended"
+    GROUP_FROZEN = "group_frozen"
+    CREDIT_LIMIT = "credit_limit"
+    GROUP_CREDIT_LIMIT = "group_credit_limit"
 
 
 class ErrorDetails(TypedDict, total=False):
@@ -100,6 +117,9 @@ class ErrorDetails(TypedDict, total=False):
     remaining_kobo: int
     price_kobo: int
     available_count: int
+    sales_block: SalesBlock
+    sold_at: datetime
+    used_at: datetime | None
     fields: dict[str, str]
 
 

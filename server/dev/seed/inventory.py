@@ -37,5 +37,8 @@ class Inventory:
         )
         with open_connection() as connection:
             serial = connection.execute(statement).scalar_one()
-        record_sale(agent.id, SaleRequest(reference=uuid4(), serial=serial))
+        request = SaleRequest(
+            reference=uuid4(), serial=serial, transaction_pin=agent.transaction_pin
+        )
+        record_sale(agent.id, request)
         return self._card_pins_by_serial[serial]

@@ -6,6 +6,7 @@ import time_machine
 
 from dev.seed.agent_activity import schedule_agent_activity
 from dev.seed.inventory import Inventory
+from dev.seed.network_activity import schedule_network_activity
 from dev.seed.support_thread import schedule_support_thread
 from dev.seed.timeline import HISTORY_DAY_COUNT, Timeline
 from dev.seed.users import create_seed_users
@@ -19,5 +20,6 @@ def create_sample_data() -> None:
     timeline = Timeline()
     schedule_agent_activity(timeline, inventory, users)
     schedule_wallet_activity(timeline, inventory, users)
+    schedule_network_activity(timeline, inventory, users)
     schedule_support_thread(timeline, users.customer)
     timeline.run_events()

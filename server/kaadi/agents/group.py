@@ -1,17 +1,23 @@
-"""The agents of a super agent, each with stock and today's sales."""
+"""The agents of a super agent, each with stock, debt and today's sales.
+
+Sales reorder the list between pages. So every page is sorted as the list was at the group's latest
+ledger entry when the first page was read, which lists each agent exactly once.
+"""
 
 import re
-from datetime import date
-from typing import Annotated, Any
+from datetime import date, timedelta
+from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from sqlalchemy import (
+    CTE,
     BigInteger,
     ColumnElement,
     Connection,
     FromClause,
     RowMapping,
+    Select,
     bindparam,
     func,
     literal,
@@ -19,12 +25,15 @@ from sqlalchemy import (
     tuple_,
 )
 
+from kaadi.agents.credit import SELECT_DEBTORS
 from kaadi.agents.daily_sales import SOLD_AMOUNT_KOBO, SOLD_CARD_COUNT
+from kaadi.agents.debt_history import select_last_remittance_time
 from kaadi.agents.membership import build_agent_not_found_error
 from kaadi.agents.schemas import (
     AgentDetailResponse,
     AgentPage,
     AgentQuery,
+    AgentSort,
     AgentSummary,
     SalesTotal,
     StockCount,
@@ -32,16 +41,28 @@ from kaadi.agents.schemas import (
 from kaadi.agents.stock import list_stock_items, match_agent_stock
 from kaadi.api.fields import MAX_JSON_INTEGER
 from kaadi.api.pagination import decode_cursor, encode_cursor
-from kaadi.clock import get_lagos_today
-from kaadi.db.models.agents import DailySale
+from kaadi.clock import get_day_start, get_lagos_today
+from kaadi.db.models.agents import DailySale, Outlet
+from kaadi.db.models.ledger import Debt, LedgerEntry, LedgerPosting
+from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.ledger.accounts import NET_DEBIT_KOBO, sum_kobo
 from kaadi.runtime import open_connection
+from kaadi.transactions.schemas import LagosDate
 from kaadi.transactions.search import fold_text, match_words
 
-_CURSOR_ADAPTER: TypeAdapter[tuple[int, UUID]] = TypeAdapter(
-    tuple[Annotated[int, Field(ge=0, le=MAX_JSON_INTEGER)], UUID]
-)
+_JsonInteger = Annotated[int, Field(ge=-MAX_JSON_INTEGER, le=MAX_JSON_INTEGER)]
+
+
+class _Cursor(NamedTuple):
+    entry_number: _JsonInteger
+    sale_date: LagosDate
+    sort_kobo: _JsonInteger
+    agent_id: UUID
+
+
+_CURSOR_ADAPTER = TypeAdapter(_Cursor)
 _PHONE_SEARCH = re.compile(r"[\W\d]*\d[\W\d]*")
 # Without a plus sign, 234 is the calling code only before a complete number.
 _CALLING_CODE = re.compile(r"^\+2340?|^2340?(?=\d{10})")
@@ -49,27 +70,54 @@ _CALLING_CODE = re.compile(r"^\+2340?|^2340?(?=\d{10})")
 _IS_GROUP_MEMBER = User.super_agent_id == bindparam("super_agent_id")
 _COUNT_AGENTS = select(func.count()).where(_IS_GROUP_MEMBER)
 
+# A group's entries commit in the order of their numbers, under the super agent's account lock.
+_debt_entry_number = select(func.max(LedgerEntry.sequence_number)).where(
+    LedgerEntry.debt_id == Debt.id
+)
+_SELECT_ENTRY_NUMBER = select(func.max(_debt_entry_number.scalar_subquery())).where(
+    Debt.super_agent_id == bindparam("super_agent_id")
+)
+
 _sales = (
     select(DailySale.agent_id, SOLD_CARD_COUNT, SOLD_AMOUNT_KOBO)
     .where(
         DailySale.super_agent_id == bindparam("super_agent_id"),
-        DailySale.sale_date == bindparam("today"),
+        DailySale.sale_date == bindparam("sale_date"),
     )
     .group_by(DailySale.agent_id)
     .subquery("sales")
 )
-_agents = (
-    select(
-        User.id,
-        User.phone,
-        User.full_name.label("name"),
+_SELECT_AGENTS = (
+    SELECT_DEBTORS.add_columns(
         func.coalesce(_sales.c.card_count, 0).label("sold_count"),
         func.coalesce(_sales.c.amount_kobo, 0).label("sold_kobo"),
     )
     .outerjoin(_sales, _sales.c.agent_id == User.id)
     .where(_IS_GROUP_MEMBER)
-    .cte("agents")
 )
+
+_later_debt_change = select(sum_kobo(NET_DEBIT_KOBO)).where(
+    LedgerEntry.debt_id == Debt.id,
+    LedgerEntry.sequence_number > bindparam("entry_number"),
+)
+_later_sales_change = (
+    _later_debt_change.join_from(LedgerEntry, LedgerPosting)
+    .join(Transaction, Transaction.id == LedgerPosting.source_id)
+    .where(
+        Transaction.created_at >= bindparam("day_start"),
+        Transaction.created_at < bindparam("day_end"),
+    )
+)
+_SORT_KOBO = {
+    AgentSort.SALES: _SELECT_AGENTS.selected_columns.sold_kobo
+    - _later_sales_change.scalar_subquery(),
+    AgentSort.DEBT: _SELECT_AGENTS.selected_columns.debt_kobo
+    - _later_debt_change.scalar_subquery(),
+}
+_AGENTS_BY_SORT = {
+    sort: _SELECT_AGENTS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
+    for sort, sort_kobo in _SORT_KOBO.items()
+}
 
 
 def count_agents(connection: Connection, super_agent_id: UUID) -> int:
@@ -77,74 +125,99 @@ def count_agents(connection: Connection, super_agent_id: UUID) -> int:
 
 
 def list_agents(super_agent_id: UUID, query: AgentQuery) -> AgentPage:
-    conditions = []
+    agents = _AGENTS_BY_SORT[query.sort]
+    matches = select(agents).order_by(*_list_sort_keys(agents)).limit(query.limit + 1)
     if query.search:
-        conditions.append(_match_search(query.search))
-    if query.cursor is not None:
-        conditions.append(_match_after_cursor(query.cursor))
+        matches = matches.where(_match_search(agents, query.search))
     with open_connection() as connection:
-        agents = _fetch_agents(connection, super_agent_id, conditions, query.limit + 1)
-    items = agents[: query.limit]
-    next_cursor = _build_cursor(items[-1]) if len(agents) > query.limit else None
+        if query.cursor is None:
+            sale_date = get_lagos_today()
+            entry_number = _read_entry_number(connection, super_agent_id)
+        else:
+            cursor = decode_cursor(_CURSOR_ADAPTER, query.cursor)
+            sale_date, entry_number = cursor.sale_date, cursor.entry_number
+            matches = matches.where(_match_after_cursor(agents, cursor))
+        page = matches.subquery("page")
+        parameters = {
+            "super_agent_id": super_agent_id,
+            "entry_number": entry_number,
+            "sale_date": sale_date,
+            "day_start": get_day_start(sale_date),
+            "day_end": get_day_start(sale_date + timedelta(days=1)),
+        }
+        statement = _select_summaries(page).order_by(*_list_sort_keys(page))
+        rows = connection.execute(statement, parameters).mappings().all()
+
+    next_cursor = None
+    if len(rows) > query.limit:
+        last_row = rows[query.limit - 1]
+        last_key = _Cursor(entry_number, sale_date, last_row["sort_kobo"], last_row["id"])
+        next_cursor = encode_cursor(_CURSOR_ADAPTER, last_key)
+    items = [_build_summary(row, sale_date) for row in rows[: query.limit]]
     return AgentPage(items=items, next_cursor=next_cursor)
 
 
 def read_agent(super_agent_id: UUID, agent_id: UUID) -> AgentDetailResponse:
-    with open_connection() as connection:
-        agents = _fetch_agents(connection, super_agent_id, [_agents.c.id == agent_id], limit=1)
-        if not agents:
-            raise build_agent_not_found_error(agent_id)
-        stock_items = list_stock_items(connection, match_agent_stock(agent_id))
-    return AgentDetailResponse(**vars(agents[0]), stock_items=stock_items)
-
-
-def _fetch_agents(
-    connection: Connection, super_agent_id: UUID, conditions: list[ColumnElement[bool]], limit: int
-) -> list[AgentSummary]:
-    """Run one statement, which counts the cards of the returned agents only."""
-    page = (
-        select(_agents).where(*conditions).order_by(*_list_sort_keys(_agents)).limit(limit)
-    ).subquery("page")
-    stock_count = select(func.count()).where(match_agent_stock(page.c.id)).label("stock_count")
-    wallet_status = select(Wallet.status).where(Wallet.user_id == page.c.id).label("wallet_status")
-    statement = select(page, stock_count, wallet_status).order_by(*_list_sort_keys(page))
+    agent = _SELECT_AGENTS.where(User.id == agent_id).subquery("agent")
+    statement = _select_summaries(agent).add_columns(select_last_remittance_time(agent.c.debt_id))
+    outlet = select(Outlet.name, Outlet.town).where(Outlet.agent_id == agent_id)
     today = get_lagos_today()
-    rows = connection.execute(statement, {"super_agent_id": super_agent_id, "today": today})
-    return [_build_summary(row, today) for row in rows.mappings()]
+    with open_connection() as connection:
+        parameters = {"super_agent_id": super_agent_id, "sale_date": today}
+        row = connection.execute(statement, parameters).mappings().first()
+        if row is None:
+            raise build_agent_not_found_error(agent_id)
+        return AgentDetailResponse(
+            **vars(_build_summary(row, today)),
+            credit_limit_kobo=row["credit_limit_kobo"],
+            last_remittance_at=row["last_remittance_at"],
+            outlet=connection.execute(outlet).mappings().first(),
+            stock_items=list_stock_items(connection, match_agent_stock(agent_id)),
+        )
 
 
-def _build_summary(row: RowMapping, today: date) -> AgentSummary:
+def _read_entry_number(connection: Connection, super_agent_id: UUID) -> int:
+    return connection.scalar(_SELECT_ENTRY_NUMBER, {"super_agent_id": super_agent_id}) or 0
+
+
+def _select_summaries(agents: FromClause) -> Select[*tuple[Any, ...]]:  # Any: the columns vary.
+    """Add the columns that are worth reading only for the agents that are returned."""
+    stock_count = select(func.count()).where(match_agent_stock(agents.c.id))
+    wallet_status = select(Wallet.status).where(Wallet.user_id == agents.c.id)
+    return select(agents, stock_count.label("stock_count"), wallet_status.label("wallet_status"))
+
+
+def _build_summary(row: RowMapping, sale_date: date) -> AgentSummary:
     return AgentSummary(
         id=row["id"],
-        name=row["name"],
+        name=row["full_name"],
         phone=row["phone"],
         is_frozen=row["wallet_status"] is WalletStatus.FROZEN,
+        is_suspended=row["is_suspended"],
+        debt_kobo=row["debt_kobo"],
         stock=StockCount(card_count=row["stock_count"]),
         sales_today=SalesTotal(
-            sale_date=today, card_count=row["sold_count"], amount_kobo=row["sold_kobo"]
+            sale_date=sale_date, card_count=row["sold_count"], amount_kobo=row["sold_kobo"]
         ),
     )
 
 
 def _list_sort_keys(agents: FromClause) -> list[ColumnElement[Any]]:  # Any: the key types differ.
-    return [-agents.c.sold_kobo, fold_text(agents.c.name), agents.c.id]
+    return [-agents.c.sort_kobo, fold_text(agents.c.full_name), agents.c.id]
 
 
-def _build_cursor(agent: AgentSummary) -> str:
-    return encode_cursor(_CURSOR_ADAPTER, (agent.sales_today.amount_kobo, agent.id))
+def _match_after_cursor(agents: CTE, cursor: _Cursor) -> ColumnElement[bool]:
+    last_agent = agents.alias("last_agent")
+    last_name = select(last_agent.c.full_name).where(last_agent.c.id == cursor.agent_id)
+    return tuple_(*_list_sort_keys(agents)) > tuple_(
+        literal(-cursor.sort_kobo, BigInteger),
+        fold_text(last_name.scalar_subquery()),
+        literal(cursor.agent_id),
+    )
 
 
-def _match_after_cursor(cursor: str) -> ColumnElement[bool]:
-    # The cursor holds the agent's sales when the page was read, so a later sale repeats no row.
-    sold_kobo, agent_id = decode_cursor(_CURSOR_ADAPTER, cursor)
-    last_agent = _agents.alias("last_agent")
-    last_name = select(last_agent.c.name).where(last_agent.c.id == agent_id).scalar_subquery()
-    last_keys = (literal(-sold_kobo, BigInteger), fold_text(last_name), literal(agent_id))
-    return tuple_(*_list_sort_keys(_agents)) > tuple_(*last_keys)
-
-
-def _match_search(search: str) -> ColumnElement[bool]:
+def _match_search(agents: CTE, search: str) -> ColumnElement[bool]:
     if _PHONE_SEARCH.fullmatch(search):
         digits = _CALLING_CODE.sub("0", re.sub(r"[^\d+]", "", search))
-        return func.strpos(func.replace(_agents.c.phone, "+234", "0"), digits) > 0
-    return match_words(_agents.c.name, search)
+        return func.strpos(func.replace(agents.c.phone, "+234", "0"), digits) > 0
+    return match_words(agents.c.full_name, search)

@@ -5,9 +5,16 @@ from uuid import UUID
 
 from sqlalchemy import Connection, bindparam, select
 
+from kaadi.agents.credit import (
+    build_agent_debt,
+    find_sales_block,
+    read_seller,
+    read_super_agent_debt,
+    sum_agent_debts,
+)
 from kaadi.agents.daily_sales import sum_sales_today
 from kaadi.agents.group import count_agents
-from kaadi.agents.schemas import AgentHomeResponse, StockLevel, SuperAgentHomeResponse
+from kaadi.agents.schemas import AgentHomeResponse, Contact, StockLevel, SuperAgentHomeResponse
 from kaadi.agents.stock import list_stock_levels, match_agent_stock, match_unallocated_stock
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.agents import DailySale
@@ -23,7 +30,6 @@ _SELECT_RECENT_SALES = (
     SELECT_TRANSACTIONS.where(
         Transaction.user_id == bindparam("agent_id"),
         Transaction.type == TransactionType.CARD_SALE,
-        # Always true of a sale, but it completes the prefix of ix_transactions_history.
         Transaction.status == TransactionStatus.SUCCESSFUL,
     )
     .order_by(Transaction.created_at.desc(), Transaction.id.desc())
@@ -34,10 +40,16 @@ _SELECT_RECENT_SALES = (
 def read_agent_home(agent_id: UUID) -> AgentHomeResponse:
     with open_connection() as connection:
         rows = connection.execute(_SELECT_RECENT_SALES, {"agent_id": agent_id}).mappings().all()
+        seller = read_seller(connection, agent_id)
+        stock_levels = _list_agent_stock_levels(connection, agent_id)
+        values_kobo = [level.denomination_kobo for level in stock_levels if level.card_count]
         return AgentHomeResponse(
             sales_today=sum_sales_today(connection, DailySale.agent_id == agent_id),
-            stock_levels=_list_agent_stock_levels(connection, agent_id),
+            stock_levels=stock_levels,
             recent_sales=[build_transaction_response(row) for row in rows],
+            debt=build_agent_debt(seller),
+            super_agent=Contact(name=seller.super_agent_name, phone=seller.super_agent_phone),
+            sales_block=find_sales_block(seller, min(values_kobo, default=1)),
         )
 
 
@@ -47,6 +59,8 @@ def read_super_agent_home(super_agent_id: UUID) -> SuperAgentHomeResponse:
             sales_today=sum_sales_today(connection, DailySale.super_agent_id == super_agent_id),
             stock_levels=list_stock_levels(connection, match_unallocated_stock(super_agent_id)),
             agent_count=count_agents(connection, super_agent_id),
+            debt=read_super_agent_debt(connection, super_agent_id),
+            agents_debt_kobo=connection.scalar(select(sum_agent_debts(super_agent_id))),
         )
 
 

@@ -1,10 +1,11 @@
-"""Reads recorded allocations and recalls."""
+"""Reads recorded stock movements."""
 
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Connection, RowMapping, cast, select
 from sqlalchemy.orm import aliased
 
+from kaadi.accounts.locking import wait_for_account_writes
 from kaadi.agents.schemas import MovementPage, MovementQuery, MovementResponse
 from kaadi.agents.serial_ranges import build_serial_ranges
 from kaadi.api.pagination import fetch_page
@@ -23,7 +24,7 @@ _SELECT_MOVEMENTS = (
         _agent.full_name.label("agent_name"),
         _super_agent.full_name.label("super_agent_name"),
     )
-    .join(_agent, _agent.id == StockMovement.agent_id)
+    .outerjoin(_agent, _agent.id == StockMovement.agent_id)
     .join(_super_agent, _super_agent.id == StockMovement.super_agent_id)
 )
 
@@ -40,6 +41,9 @@ def list_movements(user: SessionUser, query: MovementQuery) -> MovementPage:
     if query.agent_id is not None:
         statement = statement.where(StockMovement.agent_id == query.agent_id)
     with open_connection() as connection:
+        if query.reference is not None:
+            wait_for_account_writes(connection, user.id)
+            statement = statement.where(StockMovement.reference == query.reference)
         page = fetch_page(connection, statement, query, StockMovement.created_at, StockMovement.id)
     items = [_build_movement(row) for row in page.rows]
     return MovementPage(items=items, next_cursor=page.next_cursor)

@@ -1,17 +1,18 @@
-"""Allocates cards to an agent and recalls them. A recall is an allocation in reverse."""
+"""Allocates cards to an agent, recalls them, and voids those that are reported as lost."""
 
 from uuid import UUID
 
 from sqlalchemy import CTE, Connection, Select, insert, select, update
 
 from kaadi.accounts.locking import Account, lock_accounts
-from kaadi.agents.membership import check_active_role, get_group_member
+from kaadi.agents.membership import check_active_role, require_managed_agent
 from kaadi.agents.movement_history import read_movement_by_reference
 from kaadi.agents.schemas import (
+    CardSelection,
+    LossRequest,
     MovementPreviewResponse,
     MovementRequest,
     MovementResponse,
-    StockSelection,
 )
 from kaadi.agents.serial_ranges import (
     SequenceRanges,
@@ -21,6 +22,7 @@ from kaadi.agents.serial_ranges import (
     list_bounds,
 )
 from kaadi.agents.stock import match_agent_stock, match_unallocated_stock
+from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time
 from kaadi.db.models.agents import MovementKind, StockMovement
@@ -34,11 +36,11 @@ from kaadi.runtime import begin_transaction
 
 
 def preview_movement(
-    super_agent_id: UUID, kind: MovementKind, selection: StockSelection
+    super_agent_id: UUID, kind: MovementKind, selection: CardSelection
 ) -> MovementPreviewResponse:
     """Return the ranges that move_stock would move now, or raise the error that it would raise."""
     with begin_transaction() as connection:
-        accounts = lock_accounts(connection, [super_agent_id, selection.agent_id])
+        accounts = _lock_parties(connection, super_agent_id, selection.agent_id)
         _check_parties(accounts, super_agent_id, kind, selection.agent_id)
         cards = _select_cards(super_agent_id, kind, selection).cte("selected_cards")
         serial_ranges = build_serial_ranges(_fetch_sequence_ranges(connection, cards))
@@ -49,7 +51,7 @@ def preview_movement(
 def move_stock(super_agent_id: UUID, request: MovementRequest) -> MovementResponse:
     """Move every selected card, or none: a refusal rolls the update back."""
     with begin_transaction() as connection:
-        accounts = lock_accounts(connection, [super_agent_id, request.agent_id])
+        accounts = _lock_parties(connection, super_agent_id, request.agent_id)
         if not claim_reference(connection, super_agent_id, request):
             return read_movement_by_reference(connection, request.reference)
         _check_parties(accounts, super_agent_id, request.kind, request.agent_id)
@@ -64,19 +66,32 @@ def move_stock(super_agent_id: UUID, request: MovementRequest) -> MovementRespon
     return movement
 
 
+def report_loss(super_agent_id: UUID, request: LossRequest) -> MovementResponse:
+    verify_transaction_pin(super_agent_id, request.transaction_pin, request.reference)
+    return move_stock(super_agent_id, request)
+
+
+def _lock_parties(
+    connection: Connection, super_agent_id: UUID, agent_id: UUID | None
+) -> dict[UUID, Account]:
+    return lock_accounts(connection, [super_agent_id, agent_id] if agent_id else [super_agent_id])
+
+
 def _check_parties(
-    accounts: dict[UUID, Account], super_agent_id: UUID, kind: MovementKind, agent_id: UUID
+    accounts: dict[UUID, Account], super_agent_id: UUID, kind: MovementKind, agent_id: UUID | None
 ) -> None:
-    check_active_role(accounts[super_agent_id], Role.SUPER_AGENT)
-    agent = get_group_member(accounts, super_agent_id, agent_id)
+    if agent_id is None:
+        check_active_role(accounts[super_agent_id], Role.SUPER_AGENT)
+        return
+    agent = require_managed_agent(accounts, super_agent_id, agent_id)
     if kind is MovementKind.ALLOCATION and agent.wallet_status is WalletStatus.FROZEN:
         raise ApiError(ErrorCode.RECIPIENT_FROZEN, f"The account of agent {agent_id} is frozen")
 
 
 def _select_cards(
-    super_agent_id: UUID, kind: MovementKind, selection: StockSelection
+    super_agent_id: UUID, kind: MovementKind, selection: CardSelection
 ) -> Select[str]:
-    if kind is MovementKind.ALLOCATION:
+    if kind is MovementKind.ALLOCATION or selection.agent_id is None:
         source = match_unallocated_stock(super_agent_id)
     else:
         is_own_batch = ScratchCard.super_agent_id == super_agent_id
@@ -104,8 +119,10 @@ def _update_cards(
     statement = update(ScratchCard).where(ScratchCard.serial == selected_cards.c.serial)
     if request.kind is MovementKind.ALLOCATION:
         statement = statement.values(status=CardStatus.ALLOCATED, agent_id=request.agent_id)
-    else:
+    elif request.kind is MovementKind.RECALL:
         statement = statement.values(status=CardStatus.ISSUED, agent_id=None)
+    else:
+        statement = statement.values(status=CardStatus.VOID, voided_at=get_current_time())
     moved_cards = statement.returning(ScratchCard.serial).cte("moved_cards")
     return _fetch_sequence_ranges(connection, moved_cards)
 
@@ -114,7 +131,7 @@ def _fetch_sequence_ranges(connection: Connection, cards: CTE) -> SequenceRanges
     return connection.scalar(select(aggregate_serials(cards.c.serial))) or []
 
 
-def _check_selection_filled(selection: StockSelection, serial_ranges: list[SerialRange]) -> None:
+def _check_selection_filled(selection: CardSelection, serial_ranges: list[SerialRange]) -> None:
     lowest_serial = serial_ranges[0].first_serial if serial_ranges else None
     if selection.first_serial not in (None, lowest_serial):
         raise ApiError(

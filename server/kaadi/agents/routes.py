@@ -1,12 +1,20 @@
 """Routes for agents and super agents."""
 
-from kaadi.agents import group, homes, movement_history, movements, sales, stock
+from http import HTTPStatus
+
+from flask import Response
+
+from kaadi.agents import group, homes, management, movement_history, movements, sales, stock
 from kaadi.agents.schemas import (
     AgentDetailResponse,
     AgentHomeResponse,
     AgentPage,
     AgentQuery,
+    AgentRemovalRequest,
+    AgentUpdateRequest,
     AllocationRequest,
+    CardSelection,
+    LossRequest,
     MovementPage,
     MovementPreviewResponse,
     MovementQuery,
@@ -39,7 +47,7 @@ def get_sellable_card(path: SerialPath) -> SellableCardResponse:
 @agents_blueprint.post("/agent/sales", responses={200: TransactionResponse})
 @allow_roles(Role.AGENT)
 def record_sale(body: SaleRequest) -> TransactionResponse:
-    """Record the sale of a card, which activates it. A sale cannot be undone."""
+    """Record the sale of a card, which activates it. Only the operator can undo a sale."""
     return sales.record_sale(get_current_user().id, body)
 
 
@@ -71,6 +79,20 @@ def recall_cards(body: RecallRequest) -> MovementResponse:
     return movements.move_stock(get_current_user().id, body)
 
 
+@agents_blueprint.post("/superagent/losses/preview", responses={200: MovementPreviewResponse})
+@allow_roles(Role.SUPER_AGENT)
+def preview_loss(body: CardSelection) -> MovementPreviewResponse:
+    """Get the serial ranges that a loss report would void."""
+    return movements.preview_movement(get_current_user().id, MovementKind.LOSS, body)
+
+
+@agents_blueprint.post("/superagent/losses", responses={200: MovementResponse})
+@allow_roles(Role.SUPER_AGENT)
+def report_loss(body: LossRequest) -> MovementResponse:
+    """Permanently void unsold cards that the caller or one of the caller's agents lost."""
+    return movements.report_loss(get_current_user().id, body)
+
+
 @agents_blueprint.get("/stock", responses={200: StockResponse})
 @allow_roles(Role.AGENT, Role.SUPER_AGENT)
 def get_stock() -> StockResponse:
@@ -81,7 +103,7 @@ def get_stock() -> StockResponse:
 @agents_blueprint.get("/stock/movements", responses={200: MovementPage})
 @allow_roles(Role.AGENT, Role.SUPER_AGENT)
 def list_stock_movements(query: MovementQuery) -> MovementPage:
-    """List the allocations and recalls to which the caller was a party."""
+    """List the allocations, recalls, losses and voids to which the caller was a party."""
     return movement_history.list_movements(get_current_user(), query)
 
 
@@ -102,7 +124,7 @@ def get_super_agent_home() -> SuperAgentHomeResponse:
 @agents_blueprint.get("/superagent/agents", responses={200: AgentPage})
 @allow_roles(Role.SUPER_AGENT)
 def list_agents(query: AgentQuery) -> AgentPage:
-    """List the caller's agents by today's sales, highest first, and then by name."""
+    """List the caller's agents by today's sales or by debt, highest first, and then by name."""
     return group.list_agents(get_current_user().id, query)
 
 
@@ -111,3 +133,19 @@ def list_agents(query: AgentQuery) -> AgentPage:
 def get_agent(path: IdPath) -> AgentDetailResponse:
     """Get one of the caller's agents, with the serial ranges in stock."""
     return group.read_agent(get_current_user().id, path.id)
+
+
+@agents_blueprint.patch("/superagent/agents/<id>", responses={200: AgentDetailResponse})
+@allow_roles(Role.SUPER_AGENT)
+def update_agent(path: IdPath, body: AgentUpdateRequest) -> AgentDetailResponse:
+    """Set an agent's credit limit, or suspend or resume the agent's sales."""
+    management.update_agent(get_current_user().id, path.id, body)
+    return group.read_agent(get_current_user().id, path.id)
+
+
+@agents_blueprint.post("/superagent/agents/<id>/removal", responses={204: None})
+@allow_roles(Role.SUPER_AGENT)
+def remove_agent(path: IdPath, body: AgentRemovalRequest) -> Response:
+    """Make an agent who has no stock and no debt a customer."""
+    management.remove_agent(get_current_user().id, path.id, body)
+    return Response(status=HTTPStatus.NO_CONTENT)

@@ -4,8 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import Connection, delete, select, update
 
+from kaadi.agents.debt_history import record_debt_event
 from kaadi.clock import get_current_time, to_lagos_date
-from kaadi.db.models.agents import DailySale
+from kaadi.db.models.agents import DailySale, DebtEventKind
 from kaadi.db.models.cards import ScratchCard
 from kaadi.db.models.ledger import LedgerEvent
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
@@ -32,6 +33,16 @@ def reverse_sale(connection: Connection, card_id: UUID) -> TransactionResponse |
     stored_entries = read_entries(connection, LedgerEvent.CARD_SALE, source_id)
     entries = stored_entries or build_debtless_sale_entries(card.value_kobo)
     reverse_entries(connection, LedgerEvent.SALE_REVERSAL, entries, source_id)
+    for entry in entries:
+        if entry.debt_id is not None:
+            record_debt_event(
+                connection,
+                entry.debt_id,
+                DebtEventKind.VOID,
+                -card.value_kobo,
+                card_count=1,
+                serial=card.serial,
+            )
     if sale_id is None:
         return None
 

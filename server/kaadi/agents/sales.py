@@ -6,10 +6,15 @@ from uuid import UUID
 
 from sqlalchemy import Connection, insert, select, update
 
-from kaadi.accounts.locking import Account, lock_account
+from kaadi.accounts.locking import Account, lock_accounts, read_account
+from kaadi.accounts.records import update_user
+from kaadi.agents.credit import Seller, alert_if_near_limit, check_sale_not_blocked, read_seller
 from kaadi.agents.daily_sales import increment_daily_sales
+from kaadi.agents.debt_history import record_sale_event
+from kaadi.agents.live_updates import emit_network_update
 from kaadi.agents.membership import check_active_role
 from kaadi.agents.schemas import SaleRequest, SellableCardResponse
+from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.cards import CardStatus, ScratchCard
@@ -19,6 +24,7 @@ from kaadi.db.models.wallets import Direction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.idempotency import claim_reference
 from kaadi.ledger.debts import lock_debt, post_sale
+from kaadi.money import KOBO_PER_NAIRA
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import CardCounterparty
@@ -29,8 +35,10 @@ from kaadi.transactions.records import (
 )
 from kaadi.transactions.schemas import TransactionResponse
 
+MAX_SALES_WITHOUT_PIN_KOBO = 20_000 * KOBO_PER_NAIRA
 
-class _SoldCard(NamedTuple):
+
+class _UnsoldCard(NamedTuple):
     id: UUID
     value_kobo: int
     super_agent_id: UUID
@@ -40,53 +48,88 @@ def read_sellable_card(agent_id: UUID, serial: str) -> SellableCardResponse:
     """Return the card, or raise the error with which its sale would be refused."""
     check_serial(serial)
     with open_connection() as connection:
-        value_kobo, status = _read_own_card(connection, agent_id, serial)
-    if status is not CardStatus.ALLOCATED:
-        raise _build_status_error(serial, status)
-    return SellableCardResponse(serial=serial, value_kobo=value_kobo)
+        card = _require_unsold_card(connection, agent_id, serial)
+        seller = _authorize_sale(connection, read_account(connection, agent_id), card)
+    return SellableCardResponse(
+        serial=serial, value_kobo=card.value_kobo, requires_pin=_requires_pin(seller, card)
+    )
 
 
 def record_sale(agent_id: UUID, request: SaleRequest) -> TransactionResponse:
     check_serial(request.serial)
+    if request.transaction_pin is not None:
+        verify_transaction_pin(agent_id, request.transaction_pin, request.reference)
     with begin_transaction() as connection:
-        agent = lock_account(connection, agent_id)
+        card_owner = select(ScratchCard.super_agent_id).where(ScratchCard.serial == request.serial)
+        accounts = lock_accounts(connection, [agent_id, *connection.scalars(card_owner)])
         if not claim_reference(connection, agent_id, request):
             return read_transaction_by_reference(connection, request.reference)
+        agent = accounts[agent_id]
         check_active_role(agent, Role.AGENT)
-        sold_at = get_current_time()
-        card = _mark_card_sold(connection, agent_id, request.serial, sold_at)
-        sale = _insert_sale(connection, agent, request, card, sold_at)
-        agent_debt = lock_debt(connection, agent_id, card.super_agent_id)
-        super_agent_debt = lock_debt(connection, card.super_agent_id, card.super_agent_id)
-        post_sale(connection, agent_debt, super_agent_debt, card.value_kobo, sale.id)
-        increment_daily_sales(
-            connection, agent_id, card.super_agent_id, card.value_kobo, to_lagos_date(sold_at)
-        )
+        card = _require_unsold_card(connection, agent_id, request.serial, for_update=True)
+        seller = _authorize_sale(connection, agent, card)
+        _count_sale_without_pin(connection, seller, card, request)
+        sale = _insert_sale(connection, agent, request, card, get_current_time())
+        _apply_sale(connection, agent_id, card, sale)
+        alert_if_near_limit(connection, seller, card.value_kobo)
     emit_event(agent.auth_id, LiveEvent.TRANSACTION_UPDATED, sale)
+    emit_network_update([agent_id, card.super_agent_id])
     return sale
 
 
-def _mark_card_sold(
-    connection: Connection, agent_id: UUID, serial: str, sold_at: datetime
-) -> _SoldCard:
-    row = connection.execute(
-        update(ScratchCard)
-        .where(
-            ScratchCard.serial == serial,
-            ScratchCard.agent_id == agent_id,
-            ScratchCard.status == CardStatus.ALLOCATED,
+def _require_unsold_card(
+    connection: Connection, agent_id: UUID, serial: str, *, for_update: bool = False
+) -> _UnsoldCard:
+    """Another holder's card is indistinguishable from no card."""
+    statement = select(ScratchCard).where(
+        ScratchCard.serial == serial, ScratchCard.agent_id == agent_id
+    )
+    if for_update:
+        statement = statement.with_for_update(key_share=True)
+    card = connection.execute(statement).first()
+    if card is None:
+        raise ApiError(ErrorCode.CARD_NOT_IN_STOCK, f"Card {serial} is not in the agent's stock")
+    if card.status is CardStatus.VOID:
+        raise ApiError(ErrorCode.CARD_VOID, f"Card {serial} is void")
+    if card.status is not CardStatus.ALLOCATED:
+        message = f"Card {serial} is already sold"
+        raise ApiError(
+            ErrorCode.CARD_ALREADY_SOLD, message, sold_at=card.sold_at, used_at=card.redeemed_at
         )
-        .values(status=CardStatus.SOLD, sold_at=sold_at)
-        .returning(ScratchCard.id, ScratchCard.value_kobo, ScratchCard.super_agent_id)
-    ).first()
-    if row is None:
-        _, status = _read_own_card(connection, agent_id, serial)
-        raise _build_status_error(serial, status)
-    return _SoldCard(*row)
+    return _UnsoldCard(card.id, card.value_kobo, card.super_agent_id)
+
+
+def _authorize_sale(connection: Connection, agent: Account, card: _UnsoldCard) -> Seller:
+    check_outflow_allowed(agent)
+    seller = read_seller(connection, agent.user_id)
+    check_sale_not_blocked(seller, card.value_kobo)
+    return seller
+
+
+def _requires_pin(seller: Seller, card: _UnsoldCard) -> bool:
+    return seller.sold_without_pin_kobo + card.value_kobo > MAX_SALES_WITHOUT_PIN_KOBO
+
+
+def _count_sale_without_pin(
+    connection: Connection, seller: Seller, card: _UnsoldCard, request: SaleRequest
+) -> None:
+    """Add the sale to the count or, if it has the PIN, restart the count."""
+    if request.transaction_pin is not None:
+        total_kobo = 0
+    elif _requires_pin(seller, card):
+        message = f"transactionPin is required after {MAX_SALES_WITHOUT_PIN_KOBO} kobo of sales"
+        raise ApiError(ErrorCode.PIN_REQUIRED, message)
+    else:
+        total_kobo = seller.sold_without_pin_kobo + card.value_kobo
+    update_user(connection, seller.agent_id, sold_without_pin_kobo=total_kobo)
 
 
 def _insert_sale(
-    connection: Connection, agent: Account, request: SaleRequest, card: _SoldCard, sold_at: datetime
+    connection: Connection,
+    agent: Account,
+    request: SaleRequest,
+    card: _UnsoldCard,
+    sold_at: datetime,
 ) -> TransactionResponse:
     counterparty = CardCounterparty(serial=request.serial, agent_name=agent.full_name)
     statement = (
@@ -112,19 +155,21 @@ def _insert_sale(
     return build_transaction_response(connection.execute(statement).mappings().one())
 
 
-def _read_own_card(connection: Connection, agent_id: UUID, serial: str) -> tuple[int, CardStatus]:
-    """Return value_kobo and status. Another holder's card is indistinguishable from no card."""
-    card = connection.execute(
-        select(ScratchCard.value_kobo, ScratchCard.status).where(
-            ScratchCard.serial == serial, ScratchCard.agent_id == agent_id
-        )
-    ).first()
-    if card is None:
-        raise ApiError(ErrorCode.CARD_NOT_IN_STOCK, f"Card {serial} is not in the agent's stock")
-    return card.value_kobo, card.status
-
-
-def _build_status_error(serial: str, status: CardStatus) -> ApiError:
-    if status is CardStatus.VOID:
-        return ApiError(ErrorCode.CARD_VOID, f"Card {serial} is void")
-    return ApiError(ErrorCode.CARD_ALREADY_SOLD, f"Card {serial} is already sold")
+def _apply_sale(
+    connection: Connection, agent_id: UUID, card: _UnsoldCard, sale: TransactionResponse
+) -> None:
+    """Activate the card, and add its value to both debts and to the day's total."""
+    sold_at = sale.created_at
+    connection.execute(
+        update(ScratchCard)
+        .where(ScratchCard.id == card.id)
+        .values(status=CardStatus.SOLD, sold_at=sold_at)
+    )
+    agent_debt = lock_debt(connection, agent_id, card.super_agent_id)
+    super_agent_debt = lock_debt(connection, card.super_agent_id, card.super_agent_id)
+    post_sale(connection, agent_debt, super_agent_debt, card.value_kobo, sale.id)
+    for debt in (agent_debt, super_agent_debt):
+        record_sale_event(connection, debt.id, card.value_kobo, sold_at)
+    increment_daily_sales(
+        connection, agent_id, card.super_agent_id, card.value_kobo, to_lagos_date(sold_at)
+    )

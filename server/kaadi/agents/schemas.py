@@ -1,17 +1,20 @@
 """Requests and responses of the agent and super agent routes."""
 
 from datetime import date, datetime
+from enum import StrEnum
 from typing import Annotated, ClassVar
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, computed_field
+from pydantic import Field, StrictBool, StringConstraints, computed_field
 
+from kaadi.agents.debt_schemas import MAX_DEBT_AMOUNT_KOBO, DebtResponse
 from kaadi.agents.serial_ranges import SerialBounds, SerialRange
-from kaadi.api.fields import SINGLE_LINE_TEXT, AmountKobo
-from kaadi.api.models import ApiModel, WriteRequest
+from kaadi.api.fields import SINGLE_LINE_TEXT, AmountKobo, PinDigits, TransactionPin
+from kaadi.api.models import ApiModel, ExpiringWriteRequest, WriteRequest
 from kaadi.api.pagination import PageQuery
 from kaadi.cards.schemas import Serial
 from kaadi.db.models.agents import MovementKind
+from kaadi.errors import SalesBlock
 from kaadi.transactions.schemas import TransactionResponse
 
 LOW_STOCK_THRESHOLD = 10
@@ -22,15 +25,19 @@ class SerialPath(ApiModel):
     serial: Serial
 
 
-class SaleRequest(WriteRequest):
+class SaleRequest(ExpiringWriteRequest):
     operation = "SaleRequest"
 
     serial: Serial
+    transaction_pin: PinDigits | None = Field(
+        default=None, repr=False, exclude=True, description="Send it after PIN_REQUIRED."
+    )
 
 
 class SellableCardResponse(ApiModel):
     serial: str
     value_kobo: int
+    requires_pin: bool
 
 
 class SalesTotal(ApiModel):
@@ -60,21 +67,39 @@ class StockResponse(ApiModel):
     items: list[StockItem]
 
 
+class Contact(ApiModel):
+    name: str
+    phone: str
+
+
 class AgentHomeResponse(ApiModel):
     sales_today: SalesTotal
     stock_levels: list[StockLevel] = Field(
         description="Includes recently sold denominations whose cardCount is 0."
     )
     recent_sales: list[TransactionResponse]
+    debt: DebtResponse
+    super_agent: Contact
+    sales_block: SalesBlock | None = Field(
+        description="Why even the cheapest card in stock cannot be sold."
+    )
 
 
 class SuperAgentHomeResponse(ApiModel):
     sales_today: SalesTotal
     stock_levels: list[StockLevel] = Field(description="The unallocated cards.")
     agent_count: int
+    debt: DebtResponse
+    agents_debt_kobo: int = Field(description="The total of the agents' positive debts.")
+
+
+class AgentSort(StrEnum):
+    SALES = "sales"
+    DEBT = "debt"
 
 
 class AgentQuery(PageQuery):
+    sort: AgentSort = AgentSort.SALES
     search: Annotated[str, StringConstraints(max_length=80), SINGLE_LINE_TEXT] = Field(
         default="", description="Part of a name or phone number."
     )
@@ -85,6 +110,8 @@ class AgentSummary(ApiModel):
     name: str
     phone: str
     is_frozen: bool
+    is_suspended: bool
+    debt_kobo: int
     stock: StockCount
     sales_today: SalesTotal
 
@@ -94,20 +121,50 @@ class AgentPage(ApiModel):
     next_cursor: str | None
 
 
+class OutletSummary(ApiModel):
+    name: str
+    town: str
+
+
 class AgentDetailResponse(AgentSummary):
     stock_items: list[StockItem]
+    credit_limit_kobo: int
+    last_remittance_at: datetime | None
+    outlet: OutletSummary | None
 
 
-class StockSelection(ApiModel):
+class AgentUpdateRequest(WriteRequest):
+    operation = "AgentUpdateRequest"
+
+    transaction_pin: TransactionPin
+    credit_limit_kobo: Annotated[int, Field(strict=True, ge=0, le=MAX_DEBT_AMOUNT_KOBO)] | None = (
+        None
+    )
+    is_suspended: StrictBool | None = None
+
+
+class AgentRemovalRequest(WriteRequest):
+    operation = "AgentRemovalRequest"
+
+    transaction_pin: TransactionPin
+
+
+class CardSelection(ApiModel):
     """The `quantity` lowest serials of a denomination, starting from `firstSerial` if given."""
 
-    agent_id: UUID
+    agent_id: UUID | None = Field(default=None, description="Omit it for unallocated cards.")
     denomination_kobo: AmountKobo
     quantity: int = Field(strict=True, ge=1, le=MAX_MOVEMENT_QUANTITY)
     first_serial: Serial | None = None
 
 
-class MovementRequest(WriteRequest, StockSelection):
+class StockSelection(CardSelection):
+    """Cards to allocate to, or recall from, an agent."""
+
+    agent_id: UUID
+
+
+class MovementRequest(ExpiringWriteRequest, CardSelection):
     kind: ClassVar[MovementKind]
 
     expected_serial_ranges: list[SerialBounds] | None = Field(
@@ -119,10 +176,21 @@ class AllocationRequest(MovementRequest):
     operation = "AllocationRequest"
     kind = MovementKind.ALLOCATION
 
+    agent_id: UUID
+
 
 class RecallRequest(MovementRequest):
     operation = "RecallRequest"
     kind = MovementKind.RECALL
+
+    agent_id: UUID
+
+
+class LossRequest(MovementRequest):
+    operation = "LossRequest"
+    kind = MovementKind.LOSS
+
+    transaction_pin: TransactionPin
 
 
 class MovementPreviewResponse(ApiModel):
@@ -133,8 +201,8 @@ class MovementResponse(ApiModel):
     id: UUID
     reference: UUID
     kind: MovementKind
-    agent_id: UUID
-    agent_name: str
+    agent_id: UUID | None = Field(description="Null for a loss or void of unallocated cards.")
+    agent_name: str | None
     super_agent_name: str
     denomination_kobo: int
     quantity: int
@@ -144,6 +212,10 @@ class MovementResponse(ApiModel):
 
 class MovementQuery(PageQuery):
     agent_id: UUID | None = None
+    reference: UUID | None = Field(
+        default=None,
+        description="An empty result after a movement's `expiresAt` proves that it was not made.",
+    )
 
 
 class MovementPage(ApiModel):

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Connection, SQLColumnExpression, func, literal_column, select
 
+from kaadi.accounts.locking import Account
 from kaadi.agents.schemas import StockItem, StockLevel, StockResponse
 from kaadi.agents.serial_ranges import aggregate_serials, build_serial_ranges
 from kaadi.auth.sessions import SessionUser
@@ -34,6 +35,11 @@ def match_own_stock(role: Role, user_id: UUID) -> ColumnElement[bool]:
     if role is Role.SUPER_AGENT:
         return match_unallocated_stock(user_id)
     return match_agent_stock(user_id)
+
+
+def count_stock(connection: Connection, account: Account) -> int:
+    statement = select(func.count()).where(match_own_stock(account.role, account.user_id))
+    return connection.execute(statement).scalar_one()
 
 
 def list_stock_levels(connection: Connection, condition: ColumnElement[bool]) -> list[StockLevel]:

@@ -11,7 +11,7 @@ from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
 from kaadi.api.models import ApiModel
-from kaadi.errors import ApiError, ClosureBlocker, ErrorCode
+from kaadi.errors import ApiError, ClosureBlocker, ErrorCode, SalesBlock
 
 logger = structlog.get_logger()
 
@@ -75,6 +75,9 @@ class ErrorResponse(ApiModel):
     remaining_kobo: int | None = None
     price_kobo: int | None = None
     available_count: int | None = None
+    sales_block: SalesBlock | None = None
+    sold_at: datetime | None = None
+    used_at: datetime | None = None
     fields: dict[str, str] | None = None
 
 

@@ -1,11 +1,11 @@
-"""Assigns roles and moves agents, without leaving cards or agents that nobody manages."""
+"""Assigns roles and moves agents, without leaving cards, agents or debts that nobody manages."""
 
-from sqlalchemy import Connection, func, select
+from sqlalchemy import Connection
 
 from kaadi.accounts.locking import Account
-from kaadi.accounts.records import update_user
 from kaadi.agents.group import count_agents
-from kaadi.agents.stock import match_own_stock
+from kaadi.agents.membership import check_debt_is_zero, set_role
+from kaadi.agents.stock import count_stock
 from kaadi.backoffice.account_lookup import (
     check_profile_complete,
     lock_account_by_phone,
@@ -31,39 +31,35 @@ def assign_role(
         raise CommandError(f"Account {phone} already has the role {role}")
     check_profile_complete(account)
     check_no_stock_or_agents(connection, account)
-    update_user(connection, account.user_id, role=role, super_agent_id=super_agent_id)
+    set_role(connection, account, role, super_agent_id)
     return account
 
 
 def move_agent(connection: Connection, phone: str, super_agent_phone: str) -> Account:
     """Return the agent's account as it was before the change."""
     agent, super_agent = _lock_with_super_agent(connection, phone, super_agent_phone)
-    _check_role(agent, Role.AGENT)
+    check_role(agent, Role.AGENT)
     if agent.super_agent_id == super_agent.user_id:
         raise CommandError(f"Agent {phone} already belongs to {super_agent_phone}")
     check_no_stock_or_agents(connection, agent)
-    update_user(connection, agent.user_id, super_agent_id=super_agent.user_id)
+    set_role(connection, agent, Role.AGENT, super_agent.user_id)
     return agent
 
 
 def check_no_stock_or_agents(connection: Connection, account: Account) -> None:
     """The account's lock excludes new allocations and agents; `lock_batches` excludes issuing."""
-    if account.role is Role.SUPER_AGENT:
-        lock_batches(connection)
     if agent_count := count_agents(connection, account.user_id):
         raise CommandError(
             f"Account {account.phone} has {agent_count} agent(s); move them to another super agent"
         )
+    if account.role is Role.SUPER_AGENT:
+        lock_batches(connection)
     if card_count := count_stock(connection, account):
         remedy = "sold, recalled or voided" if account.role is Role.AGENT else "sold or voided"
         raise CommandError(
             f"Account {account.phone} holds {card_count} unsold card(s), which must be {remedy}"
         )
-
-
-def count_stock(connection: Connection, account: Account) -> int:
-    statement = select(func.count()).where(match_own_stock(account.role, account.user_id))
-    return connection.execute(statement).scalar_one()
+    check_debt_is_zero(connection, account)
 
 
 def _lock_with_super_agent(
@@ -72,11 +68,11 @@ def _lock_with_super_agent(
     if phone == super_agent_phone:
         raise CommandError(f"Account {phone} cannot be its own super agent")
     account, super_agent = lock_accounts_by_phone(connection, [phone, super_agent_phone])
-    _check_role(super_agent, Role.SUPER_AGENT)
+    check_role(super_agent, Role.SUPER_AGENT)
     return account, super_agent
 
 
-def _check_role(account: Account, expected_role: Role) -> None:
+def check_role(account: Account, expected_role: Role) -> None:
     if account.role is not expected_role:
         raise CommandError(
             f"Account {account.phone} has the role {account.role}, expected {expected_role}"

@@ -8,6 +8,8 @@ from sqlalchemy import select
 
 from kaadi.accounts.locking import Account
 from kaadi.agents.group import count_agents
+from kaadi.agents.live_updates import emit_group_update, emit_role_change
+from kaadi.agents.stock import count_stock
 from kaadi.auth.pin_reset import MAX_RESET_ATTEMPTS, RESET_CODE_LIFETIME, issue_pin_reset_code
 from kaadi.backoffice.account_changes import (
     change_phone,
@@ -22,7 +24,7 @@ from kaadi.backoffice.account_lookup import (
     lock_account_by_phone,
     require_account,
 )
-from kaadi.backoffice.roles import assign_role, count_stock, move_agent
+from kaadi.backoffice.roles import assign_role, move_agent
 from kaadi.backoffice.transaction_lookup import list_latest_transactions
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
@@ -77,7 +79,7 @@ def run_show_command(phone: str) -> None:
 def run_set_role_command(phone: str, role: Role, super_agent_phone: str | None) -> None:
     """Change the role of an account.
 
-    The account must hold no unsold cards and have no agents.
+    The account must hold no unsold cards and have no agents or debt.
     """
     with begin_transaction() as connection:
         account = assign_role(connection, phone, role, super_agent_phone)
@@ -90,6 +92,7 @@ def run_set_role_command(phone: str, role: Role, super_agent_phone: str | None) 
             super_agent_phone=super_agent_phone,
         )
     click.echo(f"{_describe_account(account)} now has the role {role}.")
+    emit_role_change(account)
 
 
 @account_commands.command("move-agent")
@@ -98,7 +101,7 @@ def run_set_role_command(phone: str, role: Role, super_agent_phone: str | None) 
     "--super-agent", "super_agent_phone", type=PHONE, required=True, help="The new super agent."
 )
 def run_move_agent_command(phone: str, super_agent_phone: str) -> None:
-    """Move an agent who holds no cards to another super agent.
+    """Move an agent who has no cards or debt to another super agent.
 
     Earlier sales stay with the previous super agent.
     """
@@ -112,6 +115,7 @@ def run_move_agent_command(phone: str, super_agent_phone: str) -> None:
             previous_super_agent_id=agent.super_agent_id,
         )
     click.echo(f"Moved {_describe_account(agent)} to super agent {super_agent_phone}.")
+    emit_role_change(agent)
 
 
 @account_commands.command("freeze")
@@ -127,6 +131,7 @@ def run_freeze_command(phone: str, reason: str) -> None:
         freeze_account(connection, account)
         record_audit(connection, account.user_id, phone=phone, reason=reason)
     click.echo(f"Froze and signed out {_describe_account(account)}.")
+    emit_group_update(account)
 
 
 @account_commands.command("unfreeze")
@@ -141,6 +146,7 @@ def run_unfreeze_command(phone: str, reason: str) -> None:
         wallet = read_wallet(connection, account.user_id)
     emit_event(account.auth_id, LiveEvent.WALLET_UPDATED, wallet)
     click.echo(f"Unfroze {_describe_account(account)}.")
+    emit_group_update(account)
 
 
 @account_commands.command("change-phone")
@@ -170,6 +176,7 @@ def run_close_command(phone: str, reason: str) -> None:
         close_account(connection, account)
         record_audit(connection, account.user_id, phone=phone, reason=reason)
     click.echo(f"Closed {_describe_account(account)}, user ID {account.user_id}.")
+    emit_group_update(account)
 
 
 @account_commands.command("reopen")

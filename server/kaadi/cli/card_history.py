@@ -33,7 +33,8 @@ def _describe_events(history: CardHistory) -> Iterator[tuple[datetime, str]]:
     super_agent = format_user(card["super_agent_name"], card["super_agent_phone"])
     yield card["issued_at"], f"Issued to {super_agent}"
     for movement in history.movements:
-        yield movement.created_at, f"{MOVEMENT_LABELS[movement.kind]} {movement.agent_name}"
+        if movement.kind in MOVEMENT_LABELS:
+            yield movement.created_at, f"{MOVEMENT_LABELS[movement.kind]} {movement.agent_name}"
     if card["sold_at"]:
         yield card["sold_at"], f"Sold by {format_user(card['agent_name'], card['agent_phone'])}"
     if card["redeemed_at"]:
@@ -42,4 +43,5 @@ def _describe_events(history: CardHistory) -> Iterator[tuple[datetime, str]]:
         redemption = f"{card['redemption_type']} {receipt_number}, {card['redemption_status']}"
         yield card["redeemed_at"], f"Redeemed by {customer}: {redemption}"
     if card["voided_at"]:
-        yield card["voided_at"], "Voided"
+        is_lost = any(movement.kind is MovementKind.LOSS for movement in history.movements)
+        yield card["voided_at"], f"Voided: reported lost by {super_agent}" if is_lost else "Voided"

@@ -2,6 +2,7 @@
 
 import sys
 from collections.abc import Iterable, Iterator
+from datetime import datetime
 from functools import partial
 from pathlib import Path
 from threading import Event
@@ -9,9 +10,16 @@ from uuid import UUID, uuid4
 
 import click
 
+from kaadi.agents.live_updates import emit_to_users
 from kaadi.backoffice.account_lookup import lock_account_by_phone, require_account
 from kaadi.backoffice.batches import issue_batch_to_file, read_serial_range, recover_print_file
-from kaadi.backoffice.card_changes import VoidSummary, redeem_damaged_card, void_card, void_range
+from kaadi.backoffice.card_changes import (
+    VoidSummary,
+    redeem_damaged_card,
+    void_card,
+    void_range,
+    void_sales,
+)
 from kaadi.backoffice.card_history import read_card_history
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.print_files import is_pdf_path
@@ -21,7 +29,15 @@ from kaadi.cli.card_history import print_card_history
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.interruption import defer_stop_signals
 from kaadi.cli.output import format_user, print_fields
-from kaadi.cli.parameters import BATCH_SIZE, FILE_PATH, NAIRA_AS_KOBO, PHONE, SERIAL, require_reason
+from kaadi.cli.parameters import (
+    BATCH_SIZE,
+    FILE_PATH,
+    LAGOS_TIME,
+    NAIRA_AS_KOBO,
+    PHONE,
+    SERIAL,
+    require_reason,
+)
 from kaadi.money import format_naira
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.posting import emit_posting
@@ -113,11 +129,12 @@ def run_show_command(serial: str) -> None:
 @click.option("--allow-sold", is_flag=True, help="Void the card even if a customer paid for it.")
 @require_reason
 def run_void_command(serial: str, allow_sold: bool, reason: str) -> None:
-    """Void one card permanently."""
+    """Void one card permanently. Voiding a sold card reverses its sale."""
     with begin_transaction() as connection:
-        void_card(connection, serial, allow_sold=allow_sold)
+        summary = void_card(connection, serial, allow_sold=allow_sold)
         record_audit(connection, None, serial=serial, allow_sold=allow_sold, reason=reason)
     click.echo(f"Voided card {serial}.")
+    _emit_void_updates(summary)
 
 
 @card_commands.command("void-range")
@@ -140,6 +157,7 @@ def run_void_range_command(first_serial: str, last_serial: str, reason: str) -> 
             reason=reason,
         )
     _print_void_summary(summary)
+    _emit_void_updates(summary)
 
 
 @card_commands.command("void-batch")
@@ -156,6 +174,33 @@ def run_void_batch_command(batch_id: UUID, reason: str) -> None:
             connection, None, batch_id=batch_id, voided_count=summary.voided_count, reason=reason
         )
     _print_void_summary(summary)
+    _emit_void_updates(summary)
+
+
+@card_commands.command("void-sales")
+@click.option("--agent", "phone", type=PHONE, required=True, help="Whose sales to void.")
+@click.option("--since", "start_time", type=LAGOS_TIME, required=True, help="In Lagos time.")
+@require_reason
+def run_void_sales_command(phone: str, start_time: datetime, reason: str) -> None:
+    """Void the unredeemed cards that an agent sold since a time, and list the redeemed ones.
+
+    Use it after the theft of a phone, once the account is frozen. Voiding is permanent.
+    """
+    with begin_transaction() as connection:
+        agent = require_account(connection, phone)
+        summary = void_sales(connection, agent.user_id, start_time)
+        record_audit(
+            connection,
+            agent.user_id,
+            phone=phone,
+            start_time=start_time,
+            voided_count=summary.voided_count,
+            reason=reason,
+        )
+    _print_void_summary(summary)
+    for serial in summary.redeemed_serials:
+        click.echo(serial)
+    _emit_void_updates(summary)
 
 
 @card_commands.command("redeem")
@@ -191,8 +236,13 @@ def _track_progress(
 
 def _print_void_summary(summary: VoidSummary) -> None:
     click.echo(f"Voided {summary.voided_count:,} card(s).")
-    if summary.redeemed_count:
-        click.echo(f"Skipped {summary.redeemed_count:,} redeemed card(s).")
+    if summary.redeemed_serials:
+        click.echo(f"Skipped {len(summary.redeemed_serials):,} redeemed card(s).")
     if summary.sold_serials:
         click.echo(f"Skipped {len(summary.sold_serials):,} sold card(s), which remain redeemable:")
         click.echo("\n".join(summary.sold_serials))
+
+
+def _emit_void_updates(summary: VoidSummary) -> None:
+    for live_update in summary.live_updates:
+        emit_to_users(*live_update)

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable
-from datetime import date
+from datetime import date, datetime
 from pathlib import Path
 from typing import TypeVar
 from uuid import UUID
@@ -14,6 +14,7 @@ from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
 from kaadi.backoffice.batches import MAX_BATCH_SIZE
 from kaadi.backoffice.transaction_lookup import TransactionKey
 from kaadi.cards.serials import SERIAL_PATTERN
+from kaadi.clock import LAGOS
 from kaadi.money import KOBO_PER_NAIRA
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 
@@ -91,6 +92,14 @@ def _parse_date(text: str) -> date:
         raise ValueError(f"expected a date as YYYY-MM-DD, got {text!r}") from None
 
 
+def _parse_lagos_time(text: str) -> datetime:
+    try:
+        instant = datetime.fromisoformat(text)
+    except ValueError:
+        raise ValueError(f"expected 'YYYY-MM-DD HH:MM' or YYYY-MM-DD, got {text!r}") from None
+    return instant if instant.tzinfo else instant.replace(tzinfo=LAGOS)
+
+
 def _parse_transaction_key(text: str) -> TransactionKey:
     sequence_number = parse_receipt_number(text)
     if sequence_number is not None:
@@ -115,6 +124,7 @@ NAIRA_AS_KOBO = ParsedType("naira", _parse_amount_kobo)
 BATCH_SIZE = ParsedType("integer", _parse_batch_size)
 SERIAL = ParsedType("serial", _parse_serial)
 LAGOS_DATE = ParsedType("YYYY-MM-DD", _parse_date)
+LAGOS_TIME = ParsedType("YYYY-MM-DD HH:MM", _parse_lagos_time)
 TRANSACTION_KEY = ParsedType("transaction", _parse_transaction_key)
 TEXT_LINE = ParsedType("text", _parse_line)
 FILE_PATH = click.Path(dir_okay=False, readable=False, path_type=Path)

@@ -2,6 +2,7 @@
 
 from kaadi.accounts.schemas import UserResponse
 from kaadi.api.models import ApiModel
+from kaadi.invitations.schemas import InvitationResponse
 from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.schemas import WalletResponse
 
@@ -11,3 +12,4 @@ class HomeResponse(ApiModel):
     wallet: WalletResponse
     recent_transactions: list[TransactionResponse]
     unread_support_count: int
+    invitations: list[InvitationResponse]

@@ -6,6 +6,7 @@ from kaadi.accounts.schemas import UserResponse
 from kaadi.auth.sessions import SessionUser
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.home.schemas import HomeResponse
+from kaadi.invitations.queries import list_received_invitations
 from kaadi.runtime import open_connection
 from kaadi.support.read_receipts import count_unread_replies
 from kaadi.transactions.history_query import select_newest_transactions
@@ -32,4 +33,5 @@ def read_home_summary(user: SessionUser) -> HomeResponse:
             wallet=read_wallet(connection, user.id),
             recent_transactions=[build_transaction_response(row) for row in rows],
             unread_support_count=count_unread_replies(connection, user.id),
+            invitations=list_received_invitations(connection, user.id),
         )

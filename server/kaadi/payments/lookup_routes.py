@@ -1,8 +1,8 @@
 """Routes that a payment form calls before the payment: name lookups and the catalogue."""
 
 from kaadi.api.application import create_blueprint
-from kaadi.api.rate_limits import limiter
-from kaadi.auth.access import allow_any_role, get_current_user, get_user_rate_limit_key
+from kaadi.auth.access import allow_any_role, get_current_user
+from kaadi.auth.name_lookups import limit_name_lookups
 from kaadi.payments import catalogue
 from kaadi.payments.lookup_schemas import (
     BillCustomerResponse,
@@ -21,11 +21,6 @@ from kaadi.payments.wallet_transfers import resolve_wallet_recipient
 from kaadi.transactions.counterparties import BankCounterparty, WalletCounterparty
 
 lookups_blueprint = create_blueprint("lookups")
-
-# Prevents one user from enumerating the holders of phone and account numbers.
-limit_name_lookups = limiter.shared_limit(
-    "30/minute;500/day", scope="name_lookups", key_func=get_user_rate_limit_key
-)
 
 
 @lookups_blueprint.post("/lookups/bank-account", responses={200: BankCounterparty})

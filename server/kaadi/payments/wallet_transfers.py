@@ -3,11 +3,11 @@
 from uuid import UUID, uuid4
 
 from kaadi.accounts.locking import Account, find_account_by_phone, lock_transfer_accounts
+from kaadi.auth.name_lookups import require_recipient
 from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.db.models.transactions import TransactionType
-from kaadi.db.models.wallets import Direction, WalletStatus
-from kaadi.errors import ApiError, ErrorCode
+from kaadi.db.models.wallets import Direction
 from kaadi.idempotency import claim_reference
 from kaadi.payments.debits import authorize_wallet_debit
 from kaadi.payments.pipeline import read_stored_payment
@@ -25,7 +25,7 @@ def transfer_to_wallet(
         sender, recipient = lock_transfer_accounts(connection, sender_id, recipient_phone)
         if not claim_reference(connection, sender_id, request):
             return read_stored_payment(connection, sender_id, request.reference)
-        recipient = _require_recipient(sender_id, recipient)
+        recipient = require_recipient(sender_id, recipient)
         recipient_details = _build_counterparty(recipient)
 
         credit_id = uuid4()
@@ -58,17 +58,7 @@ def transfer_to_wallet(
 def resolve_wallet_recipient(sender_id: UUID, recipient_phone: str) -> WalletCounterparty:
     with open_connection() as connection:
         recipient = find_account_by_phone(connection, recipient_phone)
-    return _build_counterparty(_require_recipient(sender_id, recipient))
-
-
-def _require_recipient(sender_id: UUID, recipient: Account | None) -> Account:
-    if recipient is None or recipient.full_name is None:
-        raise ApiError(ErrorCode.RECIPIENT_NOT_FOUND, "No wallet has this phone number")
-    if recipient.user_id == sender_id:
-        raise ApiError(ErrorCode.RECIPIENT_IS_SELF, "The recipient must not be the sender")
-    if recipient.wallet_status is WalletStatus.FROZEN:
-        raise ApiError(ErrorCode.RECIPIENT_FROZEN, "The recipient cannot receive transfers")
-    return recipient
+    return _build_counterparty(require_recipient(sender_id, recipient))
 
 
 def _build_counterparty(account: Account) -> WalletCounterparty:

@@ -15,6 +15,9 @@ class LiveEvent(StrEnum):
     WALLET_UPDATED = "wallet.updated"
     TRANSACTION_UPDATED = "transaction.updated"
     STOCK_MOVED = "stock.moved"
+    REMITTANCE_UPDATED = "remittance.updated"
+    NETWORK_UPDATED = "network.updated"
+    USER_UPDATED = "user.updated"
     SUPPORT_MESSAGE = "support.message"
 
 

@@ -38,6 +38,9 @@ class TransactionResponse(ApiModel):
     units: str | None = Field(description="The electricity units of a prepaid bill.")
     session_id: str | None = Field(description="The interbank session ID of a payout.")
     card_count: int = Field(description="The number of cards in a deposit or its refund, else 1.")
+    card_used_at: datetime | None = Field(
+        default=None, description="When the card of a sale was redeemed."
+    )
     provider_fee_kobo: int | None = Field(exclude=True)
     provider_commission_kobo: int | None = Field(exclude=True)
     balance_after_kobo: int | None = Field(

@@ -45,12 +45,16 @@ def authorize_scope(
     """Raise NOT_FOUND if `query.agent_id` names an agent whose sales `user` may not read."""
     if query.agent_id is None and query.scope is not TransactionScope.SALES:
         return AuthorizedScope(query.scope, {"user_id": user.id})
-    if query.agent_id is not None and not _may_read_sales(connection, user, query.agent_id):
-        raise ApiError(ErrorCode.NOT_FOUND, f"Agent {query.agent_id} was not found")
     owner_ids = {"super_agent_id" if user.role is Role.SUPER_AGENT else "user_id": user.id}
     if query.agent_id is not None:
+        check_agent_visible(connection, user, query.agent_id)
         owner_ids["user_id"] = query.agent_id
     return AuthorizedScope(TransactionScope.SALES, owner_ids)
+
+
+def check_agent_visible(connection: Connection, user: SessionUser, agent_id: UUID) -> None:
+    if not _may_read_sales(connection, user, agent_id):
+        raise ApiError(ErrorCode.NOT_FOUND, f"Agent {agent_id} was not found")
 
 
 def _may_read_sales(connection: Connection, user: SessionUser, agent_id: UUID) -> bool:

@@ -13,6 +13,8 @@ OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 _ROLES_BY_PATH_PREFIX = {
     "agent": [Role.AGENT],
     "superagent": [Role.SUPER_AGENT],
+    "debt": [Role.SUPER_AGENT, Role.AGENT],
+    "invitations": [Role.CUSTOMER],
     "stock": [Role.SUPER_AGENT, Role.AGENT],
 }
 

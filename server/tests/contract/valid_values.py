@@ -9,7 +9,8 @@ from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role
 from kaadi.runtime import begin_transaction
 from tests.contract.operations import list_input_names
-from tests.helpers.agents import add_cards, create_group, post_allocation, post_sale
+from tests.helpers.agents import add_agent, add_cards, create_group, post_allocation, post_sale
+from tests.helpers.network import OUTLET, post_invitation, post_remittance
 from tests.helpers.requests import BANK_ACCOUNT, generate_reference, post_bank_transfer
 from tests.helpers.state import set_user_columns
 from tests.helpers.support import encode_image, post_support_message, post_support_photo
@@ -47,6 +48,7 @@ class Caller:
         today = get_lagos_today().isoformat()
         return {
             **BANK_ACCOUNT,
+            **OUTLET,
             "amountKobo": AMOUNT_KOBO,
             "billerCode": "ikedc",
             "body": "Hello",
@@ -74,6 +76,9 @@ class Caller:
             "transactionPin": self.user.transaction_pin,
         }
 
+    def _invite_customer(self, customer):
+        return post_invitation(self._client, self._group.super_agent, customer.phone).json["id"]
+
     def _build_specific_values(self, path):
         agent_id = str(self._group.agent.id)
         match path.split("/")[1:]:
@@ -96,6 +101,14 @@ class Caller:
             case ["me", "profile"]:
                 set_user_columns(self.user, full_name=None, pin_hash=None)
                 return {"fullName": "Amaka Obi"}
+            case ["invitations", *_]:
+                return {"id": self._invite_customer(self.user)}
+            case ["superagent", "invitations", "{id}", _]:
+                return {"id": self._invite_customer(self._customer)}
+            case ["superagent", "remittances", "{id}", _]:
+                return {"id": post_remittance(self._client, self._group, AMOUNT_KOBO).json["id"]}
+            case ["superagent", "agents", "{id}", "removal"]:
+                return {"id": str(add_agent(self._group, "Bisi Afolabi").agent.id)}
             case ["superagent", *_]:
                 return {"id": agent_id, "agentId": agent_id}
             case ["support", "messages", "{id}", "photo"]:

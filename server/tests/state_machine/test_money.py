@@ -26,9 +26,16 @@ from kaadi.payments.requery import REQUERY_MIN_AGE, list_unresolved_ids, requery
 from kaadi.transactions.receipt_numbers import format_receipt_number
 from tests.helpers.agents import create_group, post_sale
 from tests.helpers.commands import run_with_reason
+from tests.helpers.network import get_json, post_remittance, post_remittance_reversal
 from tests.helpers.requests import post_airtime, post_deposit, post_wallet_transfer
-from tests.helpers.state import delete_all_rows, fetch_rows, freeze_wallet, get_transaction
-from tests.state_machine import model, strategies
+from tests.helpers.state import (
+    delete_all_rows,
+    fetch_rows,
+    freeze_wallet,
+    get_transaction,
+    set_user_columns,
+)
+from tests.state_machine import group_model, model, strategies
 from tests.state_machine.driver import (
     POST_PURCHASE_BY_TYPE,
     choose_pin,
@@ -61,6 +68,10 @@ class MoneyMachine(RuleBasedStateMachine):
         self.client = client
         self.time_machine = time_machine
         self.group = create_group()
+        set_user_columns(
+            self.group.super_agent, credit_limit_kobo=group_model.SUPER_AGENT_LIMIT_KOBO
+        )
+        self.expected_group = group_model.Group()
         self.users = [create_customer(balance_kobo) for balance_kobo in OPENING_BALANCES_KOBO]
         self.wallets = [model.Wallet(balance_kobo) for balance_kobo in OPENING_BALANCES_KOBO]
         self.cards = []
@@ -94,10 +105,32 @@ class MoneyMachine(RuleBasedStateMachine):
         post_request = partial(post_deposit, self.client, self.users[index], card.card_pin)
         self.send_order(post_request, partial(self.wallets[index].deposit_card, card), outcome)
 
+    @rule(data=st.data(), pin_presences=st.lists(st.booleans(), min_size=1, max_size=4))
+    def sell_cards(self, data, pin_presences):
+        """Several sales in one step let short sequences reach the credit limits."""
+        agent = self.group.agent
+        for has_pin in pin_presences:
+            card = self.draw_card(data, CardStatus.ALLOCATED)
+            pin = agent.transaction_pin if has_pin else None
+            post_request = partial(post_sale, self.client, agent, card.serial, transactionPin=pin)
+            self.send_request(post_request, partial(self.expected_group.sell_card, card, has_pin))
+
+    @rule(amount_kobo=strategies.amounts_kobo)
+    def record_agent_remittance(self, amount_kobo):
+        remittance = post_remittance(self.client, self.group, amount_kobo).json
+        self.expected_group.record_remittance(remittance["id"], amount_kobo)
+
+    @precondition(lambda self: self.expected_group.remittances)
     @rule(data=st.data())
-    def sell_card(self, data):
-        card = self.draw_card(data, CardStatus.ALLOCATED)
-        self.send_request(partial(post_sale, self.client, self.group.agent, card.serial), card.sell)
+    def reverse_agent_remittance(self, data):
+        remittance = draw_item(data, self.expected_group.remittances)
+        post_remittance_reversal(self.client, self.group, remittance.id)
+        self.expected_group.reverse_remittance(remittance)
+
+    @rule(amount_kobo=strategies.card_values_kobo)
+    def record_super_agent_remittance(self, amount_kobo):
+        run_with_reason("debts", "record-payment", self.group.super_agent.phone, amount_kobo // 100)
+        self.expected_group.super_agent_debt_kobo -= amount_kobo
 
     @rule(data=st.data(), index=user_indexes, is_damaged=st.booleans(), is_pin_valid=pin_validity)
     def fund_wallet(self, data, index, is_damaged, is_pin_valid):
@@ -190,7 +223,7 @@ class MoneyMachine(RuleBasedStateMachine):
     def void_card(self, data):
         card = self.draw_card(data)
         run_with_reason("cards", "void", card.serial, "--allow-sold")
-        card.void()
+        self.expected_group.void_card(card)
 
     @rule(index=st.sampled_from([2, 1]))
     def toggle_freeze(self, index):
@@ -208,6 +241,19 @@ class MoneyMachine(RuleBasedStateMachine):
             assert wallet["balanceKobo"] == expected.balance_kobo
             assert wallet["remainingDailyLimitKobo"] == expected.remaining_daily_limit_kobo
             assert (wallet["status"] == "frozen") == expected.is_frozen
+
+    @invariant()
+    def check_debts(self):
+        expected = self.expected_group
+        for user, home_path, debt_kobo in [
+            (self.group.agent, "/agent/home", expected.agent_debt_kobo),
+            (self.group.super_agent, "/superagent/home", expected.super_agent_debt_kobo),
+        ]:
+            home = get_json(self.client, user, home_path)
+            events = get_json(self.client, user, "/debt/history", limit=100)["items"]
+            assert home["debt"]["balanceKobo"] == debt_kobo
+            assert home["salesToday"]["amountKobo"] == expected.sold_today_kobo
+            assert sum(event["amountKobo"] for event in events) == debt_kobo
 
     @invariant()
     def check_statuses(self):

@@ -99,6 +99,7 @@ export function buildTransaction(overrides: Partial<Transaction> = {}): Transact
     units: null,
     sessionId: null,
     cardCount: 1,
+    cardUsedAt: null,
     balanceAfterKobo: type === "card_deposit" || type === "card_sale" ? null : 2_435_000,
     linkedTransactionId: null,
     version: 1,
@@ -114,6 +115,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     wallet: buildWallet(),
     recentTransactions: [],
     unreadSupportCount: 0,
+    invitations: [],
     ...overrides,
   };
 }

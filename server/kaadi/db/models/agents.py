@@ -4,7 +4,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -30,10 +30,13 @@ class DailySale(Base):
 class MovementKind(StrEnum):
     ALLOCATION = "allocation"
     RECALL = "recall"
+    # Cards that became void: reported by the super agent, or voided by the operator.
+    LOSS = "loss"
+    VOID = "void"
 
 
 class StockMovement(Base):
-    """Cards of one denomination that a super agent allocated to, or recalled from, an agent."""
+    """Unsold cards of one denomination that changed their holder or became void."""
 
     __tablename__ = "stock_movements"
     __table_args__ = (
@@ -45,9 +48,86 @@ class StockMovement(Base):
     reference: Mapped[UUID] = mapped_column(unique=True)
     kind: Mapped[MovementKind]
     super_agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # NULL for a loss or void of the super agent's own cards.
+    agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     denomination_kobo: Mapped[Kobo]
     quantity: Mapped[int]
     # The serials of the cards, without their check digits.
     sequence_numbers: Mapped[list[Range[int]]] = mapped_column(INT8MULTIRANGE)
     created_at: Mapped[datetime]
+
+
+class DebtEventKind(StrEnum):
+    SALES = "sales"
+    VOID = "void"
+    REMITTANCE = "remittance"
+    REVERSAL = "reversal"
+    ADJUSTMENT = "adjustment"
+
+
+class DebtEvent(Base):
+    """A row of a debt's history, written with the ledger entries that it summarizes.
+
+    The consecutive sales of one Lagos day share a row, so a page never reads individual sales.
+    """
+
+    __tablename__ = "debt_events"
+    __table_args__ = (
+        Index(None, "debt_id", "sequence_number"),
+        Index(None, "super_agent_id", "sequence_number"),
+    )
+
+    id: Mapped[PrimaryKey]
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    debt_id: Mapped[UUID] = mapped_column(ForeignKey("debts.id"))
+    # A copy of the debt's super_agent_id, so that one index serves the history of a group.
+    super_agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[DebtEventKind]
+    # Positive if the debt increased.
+    amount_kobo: Mapped[Kobo]
+    balance_after_kobo: Mapped[Kobo]
+    card_count: Mapped[int] = mapped_column(server_default="0")
+    # Set on a void only.
+    serial: Mapped[str | None]
+    # reference and reversed_at are set on an agent's remittance only.
+    reference: Mapped[UUID | None] = mapped_column(unique=True)
+    reversed_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+
+class InvitationStatus(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+    WITHDRAWN = "withdrawn"
+
+
+class Invitation(Base):
+    __tablename__ = "invitations"
+    __table_args__ = (
+        Index(None, "super_agent_id", "created_at", "id"),
+        Index(None, "invitee_id", "created_at"),
+    )
+
+    id: Mapped[PrimaryKey]
+    reference: Mapped[UUID] = mapped_column(unique=True)
+    super_agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    invitee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Expiry is not stored; it follows from created_at.
+    status: Mapped[InvitationStatus]
+    created_at: Mapped[datetime]
+
+
+class Outlet(Base):
+    """An agent's shop."""
+
+    __tablename__ = "outlets"
+    __table_args__ = (Index(None, "state", "town", "name", "id"),)
+
+    id: Mapped[PrimaryKey]
+    agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
+    name: Mapped[str]
+    state: Mapped[str]
+    town: Mapped[str]
+    address: Mapped[str]
+    is_listed: Mapped[bool]

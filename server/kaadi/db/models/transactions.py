@@ -12,12 +12,14 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
+    select,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from kaadi.db.models.base import Base, Kobo, PrimaryKey
+from kaadi.db.models.cards import ScratchCard
 from kaadi.db.models.wallets import Direction
 
 
@@ -38,6 +40,15 @@ class TransactionStatus(StrEnum):
     SUCCESSFUL = "successful"
     FAILED = "failed"
     REVERSED = "reversed"
+
+
+# Text, because SQLAlchemy does not correlate a subquery in the RETURNING clause of an INSERT.
+_CARD_USED_AT = (
+    select(ScratchCard.redeemed_at)
+    .where(text("transactions.type = 'card_sale' AND scratch_cards.id = transactions.card_id"))
+    .correlate(None)
+    .label("card_used_at")
+)
 
 
 class Transaction(Base):
@@ -103,6 +114,7 @@ class Transaction(Base):
     # The first of the card_count cards, if the transaction has any.
     card_id: Mapped[UUID | None] = mapped_column(ForeignKey("scratch_cards.id"))
     card_count: Mapped[int] = mapped_column(server_default="1")
+    card_used_at: Mapped[datetime | None] = column_property(_CARD_USED_AT)
     # agent_id and super_agent_id are set on card sales only.
     agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

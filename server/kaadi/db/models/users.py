@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kaadi.db.models.base import Base, PrimaryKey
+from kaadi.db.models.base import Base, Kobo, PrimaryKey
 
 
 class Role(StrEnum):
@@ -21,18 +21,25 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("(role = 'agent') = (super_agent_id IS NOT NULL)", "agent_has_super_agent"),
         CheckConstraint("(phone IS NULL) = (closed_at IS NOT NULL)", "open_account_has_phone"),
+        # Partial, so that auth_id is not a key column. Updating a key waits for every transaction
+        # that references the user, so issuing a batch would block the super agent's sign-in.
+        Index(None, "auth_id", unique=True, postgresql_where=text("auth_id IS NOT NULL")),
         Index(None, "super_agent_id", postgresql_where=text("super_agent_id IS NOT NULL")),
         Index(None, "frozen_auth_id", postgresql_where=text("frozen_auth_id IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
     # The subject of the access token. Regenerating it revokes the token.
-    auth_id: Mapped[UUID] = mapped_column(unique=True, server_default=func.gen_random_uuid())
+    auth_id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
     phone: Mapped[str | None] = mapped_column(unique=True)
     # full_name and pin_hash are NULL until the user completes the profile.
     full_name: Mapped[str | None]
     role: Mapped[Role] = mapped_column(server_default=Role.CUSTOMER.value)
     super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # NULL stands for the default of the role.
+    credit_limit_kobo: Mapped[Kobo | None]
+    is_suspended: Mapped[bool] = mapped_column(server_default="false")
+    sold_without_pin_kobo: Mapped[Kobo] = mapped_column(server_default="0")
     pin_hash: Mapped[bytes | None]
     pin_fail_count: Mapped[int] = mapped_column(server_default="0")
     pin_locked_until: Mapped[datetime | None]

@@ -1,0 +1,1 @@
+"""A super agent's invitations to customers to become agents."""

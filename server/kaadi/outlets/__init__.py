@@ -1,0 +1,1 @@
+"""Agents' shops, and the list from which customers find scratch cards."""

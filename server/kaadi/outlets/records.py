@@ -1,0 +1,120 @@
+"""Saves an agent's outlet, and lists the outlets that can sell now."""
+
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, bindparam, func, or_, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from kaadi.accounts.locking import lock_account
+from kaadi.agents.credit import SELLERS
+from kaadi.agents.membership import check_active_role
+from kaadi.agents.stock import match_agent_stock
+from kaadi.api.pagination import decode_cursor, encode_cursor
+from kaadi.clock import get_current_time
+from kaadi.db.models.agents import Outlet
+from kaadi.db.models.cards import CardBatch, ScratchCard
+from kaadi.db.models.users import Role, User
+from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.idempotency import claim_reference
+from kaadi.outlets.schemas import (
+    ListedOutlet,
+    OutletPage,
+    OutletQuery,
+    OutletRequest,
+    OutletResponse,
+)
+from kaadi.runtime import begin_transaction, open_connection
+from kaadi.transactions.search import match_words
+
+_CURSOR_ADAPTER = TypeAdapter(UUID)
+
+# One index seek per denomination, so that the cost does not depend on an agent's card count.
+_denominations = (
+    select(CardBatch.denomination_kobo.label("value_kobo"))
+    .distinct()
+    .cte("denominations")
+    .prefix_with("MATERIALIZED")
+)
+_first_serial = (
+    select(func.min(ScratchCard.serial))
+    .where(
+        match_agent_stock(Outlet.agent_id), ScratchCard.value_kobo == _denominations.c.value_kobo
+    )
+    .correlate_except(ScratchCard)
+    .scalar_subquery()
+)
+_sellable_denominations = (
+    select(_denominations.c.value_kobo)
+    .where(_denominations.c.value_kobo <= SELLERS.c.available_kobo, _first_serial.is_not(None))
+    .order_by(_denominations.c.value_kobo)
+    .correlate_except(_denominations)
+)
+_SELECT_LISTED_OUTLETS = (
+    select(
+        Outlet.id,
+        Outlet.name,
+        Outlet.town,
+        Outlet.address,
+        User.phone,
+        func.array(_sellable_denominations.scalar_subquery()).label("denominations_kobo"),
+    )
+    .join(User, User.id == Outlet.agent_id)
+    .join(Wallet, Wallet.user_id == Outlet.agent_id)
+    .join(SELLERS, SELLERS.c.agent_id == Outlet.agent_id)
+    .where(
+        Outlet.state == bindparam("state"),
+        Outlet.is_listed,
+        Wallet.status == WalletStatus.ACTIVE,
+        or_(User.pin_locked_until.is_(None), User.pin_locked_until <= bindparam("now")),
+        ~SELLERS.c.is_suspended,
+        ~SELLERS.c.is_group_frozen,
+        _sellable_denominations.exists(),
+    )
+    .order_by(Outlet.town, Outlet.name, Outlet.id)
+)
+
+
+def find_own_outlet(agent_id: UUID) -> OutletResponse | None:
+    with open_connection() as connection:
+        row = connection.execute(select(Outlet).where(Outlet.agent_id == agent_id)).first()
+    return OutletResponse(**row._asdict()) if row else None
+
+
+def save_outlet(agent_id: UUID, request: OutletRequest) -> OutletResponse:
+    values = request.model_dump(by_alias=False, exclude={"reference"})
+    with begin_transaction() as connection:
+        agent = lock_account(connection, agent_id)
+        if claim_reference(connection, agent_id, request):
+            check_active_role(agent, Role.AGENT)
+            connection.execute(
+                insert(Outlet)
+                .values(agent_id=agent_id, **values)
+                .on_conflict_do_update(index_elements=[Outlet.agent_id], set_=values)
+            )
+    return OutletResponse(**values)
+
+
+def list_outlets(query: OutletQuery) -> OutletPage:
+    statement = _SELECT_LISTED_OUTLETS.limit(query.limit + 1)
+    if query.search:
+        searched_text = func.concat_ws(" ", Outlet.town, Outlet.name, Outlet.address)
+        statement = statement.where(match_words(searched_text, query.search))
+    if query.cursor is not None:
+        statement = statement.where(_match_after_cursor(query.cursor))
+    with open_connection() as connection:
+        rows = connection.execute(
+            statement, {"state": query.state, "now": get_current_time()}
+        ).all()
+    items = [ListedOutlet(**row._asdict()) for row in rows[: query.limit]]
+    next_cursor = encode_cursor(_CURSOR_ADAPTER, items[-1].id) if len(rows) > query.limit else None
+    return OutletPage(items=items, next_cursor=next_cursor)
+
+
+def _match_after_cursor(cursor: str) -> ColumnElement[bool]:
+    last_outlet = aliased(Outlet)
+    last_keys = select(last_outlet.town, last_outlet.name, last_outlet.id).where(
+        last_outlet.id == decode_cursor(_CURSOR_ADAPTER, cursor)
+    )
+    return tuple_(Outlet.town, Outlet.name, Outlet.id) > last_keys.scalar_subquery()
