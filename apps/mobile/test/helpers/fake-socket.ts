@@ -4,8 +4,8 @@ class FakeSocket extends EventEmitter {
   connected = true;
   /** The manager, which emits "reconnect". */
   io = new EventEmitter();
-  connect = jest.fn();
-  disconnect = jest.fn(() => this.removeAllListeners());
+  connect = jest.fn(() => this);
+  disconnect = jest.fn(() => this);
 }
 
 let latestSocket = new FakeSocket();

@@ -2,7 +2,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { findConfirmation } from "@test/helpers/payment-steps";
 import {
   createFakeApi,
   failWithServerError,
@@ -10,7 +9,8 @@ import {
   neverRespond,
   refuse,
 } from "@test/helpers/fake-api";
-import { buildTransaction } from "@test/helpers/fixtures";
+import { buildTransaction, buildWallet } from "@test/helpers/fixtures";
+import { findConfirmation } from "@test/helpers/payment-steps";
 import {
   advanceTime,
   enterPin,
@@ -103,7 +103,10 @@ test("Back from the receipt does not return to the form", async () => {
 });
 
 test("Home shows the payment's balance when the network fails after its response", async () => {
-  const { api } = await openSheet(() => buildTransaction({ balanceAfterKobo: 2_535_000 }));
+  const { api } = await openSheet(() => ({
+    ...buildTransaction(),
+    wallet: buildWallet({ balanceKobo: 2_535_000, version: 2 }),
+  }));
   api.on("GET /home", neverRespond);
 
   await enterPin("2468");
@@ -218,13 +221,15 @@ describe("with an unknown outcome", () => {
 });
 
 describe("after the app is terminated during the request", () => {
-  test("the next launch shows the receipt", async () => {
+  test("the next launch announces the outcome on Home", async () => {
     const app = await submitPayment(neverRespond);
     commitPayment(app.api);
 
     await app.restart();
 
-    expect(await screen.findByText("Added to your wallet")).toBeVisible();
+    expect(
+      await screen.findByText("Your earlier card added ₦1,000.00 to your wallet."),
+    ).toBeVisible();
     expect(app.api.getRequests(REDEEM)).toHaveLength(1);
   });
 

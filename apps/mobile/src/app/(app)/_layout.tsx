@@ -1,6 +1,9 @@
 import { Stack } from "expo-router";
 
 import { stackOptions } from "@/components/navigation/stack-options";
+import { useLiveUpdates } from "@/lib/live-updates/live-updates";
+import { REQUEST_KINDS } from "@/lib/live-updates/request-kinds";
+import { RequestTrackerProvider } from "@/lib/requests/tracker-provider";
 import { useCurrentUser } from "@/lib/session/session";
 import { OutboxProvider } from "@/lib/support/outbox-provider";
 
@@ -8,24 +11,33 @@ import { OutboxProvider } from "@/lib/support/outbox-provider";
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function AppLayout() {
-  const { role } = useCurrentUser();
   return (
-    <OutboxProvider>
-      <Stack screenOptions={stackOptions}>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        <Stack.Protected guard={role !== "customer"} redirectTo="/">
-          <Stack.Screen name="stock" />
-          <Stack.Screen name="stock-movements" />
-        </Stack.Protected>
-        <Stack.Protected guard={role === "agent"} redirectTo="/">
-          <Stack.Screen name="record-sale" />
-        </Stack.Protected>
-        <Stack.Protected guard={role === "super_agent"} redirectTo="/">
-          <Stack.Screen name="agents/[id]" />
-          <Stack.Screen name="allocate" />
-          <Stack.Screen name="recall" />
-        </Stack.Protected>
-      </Stack>
-    </OutboxProvider>
+    <RequestTrackerProvider kinds={REQUEST_KINDS}>
+      <OutboxProvider>
+        <AppNavigator />
+      </OutboxProvider>
+    </RequestTrackerProvider>
+  );
+}
+
+function AppNavigator() {
+  const { role } = useCurrentUser();
+  useLiveUpdates();
+  return (
+    <Stack screenOptions={stackOptions}>
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      <Stack.Protected guard={role !== "customer"} redirectTo="/">
+        <Stack.Screen name="stock" />
+        <Stack.Screen name="stock-movements" />
+      </Stack.Protected>
+      <Stack.Protected guard={role === "agent"} redirectTo="/">
+        <Stack.Screen name="record-sale" />
+      </Stack.Protected>
+      <Stack.Protected guard={role === "super_agent"} redirectTo="/">
+        <Stack.Screen name="agents/[id]" />
+        <Stack.Screen name="allocate" />
+        <Stack.Screen name="recall" />
+      </Stack.Protected>
+    </Stack>
   );
 }

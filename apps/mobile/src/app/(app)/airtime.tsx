@@ -5,6 +5,7 @@ import { AmountField } from "@/components/purchases/amount-field";
 import { PurchaseFooter } from "@/components/purchases/purchase-footer";
 import { TopUpFields } from "@/components/purchases/top-up-fields";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Screen } from "@/components/ui/screen";
 import type { Transaction } from "@/lib/api/types";
 import { buildAirtimeOrder } from "@/lib/payments/orders";
@@ -27,11 +28,14 @@ function AirtimeForm({ payment }: { payment: Transaction | undefined }) {
   const recipient = payment?.counterparty.kind === "phone" ? payment.counterparty : undefined;
   const topUpForm = useTopUpForm(recipient);
   const amountForm = useAmountForm("airtime", payment && formatAmountText(payment.amountKobo));
-  const order = topUpForm.line && buildAirtimeOrder(topUpForm.line);
+  const { line } = topUpForm;
+  const { amountKobo } = amountForm;
+  const order = line && amountKobo ? buildAirtimeOrder(line, amountKobo) : undefined;
 
   return (
     <Screen footer={<PurchaseFooter order={order} check={amountForm} />}>
       <OfflineBanner />
+      <RequestBanner />
       <TopUpFields form={topUpForm} />
       <AmountField form={amountForm} presetsKobo={PRESETS_KOBO} />
     </Screen>

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { PinLockNotice } from "@/components/payments/pin-lock-notice";
 import { PinUpdateScreen } from "@/components/profile/pin-update-screen";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { PinLockNotice } from "@/components/requests/pin-authorization";
 import { Heading } from "@/components/ui/heading";
 import { PinEntry } from "@/components/ui/pin-entry";
 import { Screen } from "@/components/ui/screen";
@@ -38,7 +38,7 @@ export default function ChangePinScreen() {
           <PinEntry
             error={update.refusalMessage}
             disabled={!isOnline}
-            action={{ label: t("payments.forgotPin"), onPress: openForgotPin }}
+            action={{ label: t("requests.pin.forgot"), onPress: openForgotPin }}
             onComplete={update.setCredential}
             style={styles.entry}
           />

@@ -6,6 +6,7 @@ import { PlansFallback } from "@/components/purchases/plans-fallback";
 import { PurchaseFooter } from "@/components/purchases/purchase-footer";
 import { TopUpFields } from "@/components/purchases/top-up-fields";
 import { StaleDataBanner } from "@/components/queries/query-state";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import type { Transaction } from "@/lib/api/types";
@@ -27,7 +28,8 @@ function DataPurchase({ payment }: { payment: Transaction | undefined }) {
   const form = useDataForm(payment);
   const { line, network } = form.topUpForm;
   const { plan } = form.selection;
-  const order = line && plan && buildDataOrder(line, plan);
+  const { amountKobo } = form.check;
+  const order = line && plan && amountKobo ? buildDataOrder(line, plan, amountKobo) : undefined;
 
   return (
     <Screen
@@ -35,6 +37,7 @@ function DataPurchase({ payment }: { payment: Transaction | undefined }) {
       onRefresh={async () => network && form.plansQuery.refetch()}
     >
       <StaleDataBanner query={form.plansQuery} />
+      <RequestBanner />
       <TopUpFields form={form.topUpForm} />
       <DataPlans form={form} />
     </Screen>

@@ -6,10 +6,10 @@ import { RecipientChips } from "@/components/beneficiaries/recipient-chips";
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { CardPinField } from "@/components/cards/card-pin-field";
 import { DepositAction } from "@/components/cards/deposit-action";
-import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
 import { BankAccountFields } from "@/components/payments/bank-account-fields";
 import { NarrationField } from "@/components/payments/narration-field";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Screen } from "@/components/ui/screen";
 import { useCardPinForm } from "@/lib/cards/use-card-pin-form";
 import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
@@ -35,6 +35,7 @@ export default function DepositScreen() {
     >
       <Stack.Screen options={{ title: t("cards.deposit.title") }} />
       <OfflineBanner />
+      <RequestBanner />
       <RecipientChips
         kind="bank"
         isSelected={({ bankCode, accountNumber }) =>
@@ -46,7 +47,6 @@ export default function DepositScreen() {
       <CardPinField form={card} autoFocus={initialAccount.accountNumber !== undefined} />
       <CardLockBanner />
       <NarrationField value={narrationText} onChangeText={setNarrationText} />
-      <DiscardCardPinSheet form={card} />
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { FrozenBanner } from "@/components/home/frozen-banner";
 import { HomeHeader } from "@/components/home/home-header";
-import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
 import { StaleDataBanner } from "@/components/queries/query-state";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
@@ -25,7 +25,7 @@ export function SalesHomeHeader({ caption, query }: SalesHomeHeaderProps) {
       <HomeHeader caption={caption} accessory={<StatisticsButton />} />
       <StaleDataBanner query={query} />
       {isFrozen && <FrozenBanner message={t("agents.home.frozen")} />}
-      <LastPaymentBanner />
+      <RequestBanner />
     </>
   );
 }

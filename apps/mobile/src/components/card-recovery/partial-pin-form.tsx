@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
 import { Keypad } from "@/components/ui/keypad";
@@ -11,7 +12,6 @@ import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
-import { groupDigits } from "@/lib/formats/digits";
 import { openSupport } from "@/lib/support/support-link";
 
 import { DamagedCard } from "./damaged-card";
@@ -28,12 +28,17 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
       onPress={() => openSupport({ draft: "damaged_card", serial })}
     />
   ) : (
-    <Button label={t("common.continue")} disabled={!recovery.canSubmit} onPress={payment.open} />
+    <Button
+      label={t("common.continue")}
+      disabled={!recovery.canSubmit}
+      onPress={recovery.openConfirmation}
+    />
   );
   return (
     <>
       <Screen footer={footer} contentStyle={styles.content}>
         <OfflineBanner />
+        <RequestBanner />
         <CardLockBanner />
         <Heading
           title={t(needsSupport ? "cardRecovery.tooManyHeading" : "cardRecovery.pinHeading")}
@@ -54,15 +59,7 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
           />
         </View>
       </Screen>
-      <ConfirmationSheet
-        payment={payment}
-        title={t("cardRecovery.confirmation")}
-        amountKobo={undefined}
-        rows={[
-          { label: t("cardRecovery.serialLabel"), value: groupDigits(serial) },
-          { label: t("cardRecovery.missingDigits"), value: String(recovery.unreadableCount) },
-        ]}
-      />
+      <ConfirmationSheet payment={payment} />
     </>
   );
 }

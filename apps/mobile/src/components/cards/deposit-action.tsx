@@ -5,13 +5,13 @@ import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
 import { FooterDivider } from "@/components/payments/footer-divider";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { apiClient, callApi } from "@/lib/api/client";
-import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
-import { formatNaira } from "@/lib/formats/money";
 import { parseNarration } from "@/lib/payments/narration";
+import { buildDepositOrder } from "@/lib/payments/orders";
 import type { VerifiedBankAccount } from "@/lib/payments/use-bank-account-form";
 import { usePayment } from "@/lib/payments/use-payment";
+
+import { DiscardCardPinSheet } from "./discard-card-pin-sheet";
 
 interface DepositActionProps {
   account: VerifiedBankAccount | undefined;
@@ -22,21 +22,13 @@ interface DepositActionProps {
 /** The deposit form's Continue button and the confirmation that it opens. */
 export function DepositAction({ account, card, narrationText }: DepositActionProps) {
   const { t } = useTranslation();
-  const { value: narration, validationError: narrationValidationError } =
-    parseNarration(narrationText);
-  const details = account && {
-    bankCode: account.bankCode,
-    accountNumber: account.accountNumber,
-    cardPin: card.digits,
-    narration,
-  };
-  const payment = usePayment({
-    formValues: details,
-    send:
-      details &&
-      (({ reference, expiresAt }) =>
-        callApi(apiClient.POST("/deposits", { body: { reference, expiresAt, ...details } }))),
-  });
+  const { value: narration, validationError: narrationError } = parseNarration(narrationText);
+  const payment = usePayment();
+
+  function openConfirmation(valueKobo: number) {
+    if (!account) return;
+    payment.open(buildDepositOrder(account, { cardPin: card.digits, narration }, valueKobo));
+  }
 
   return (
     <>
@@ -48,28 +40,12 @@ export function DepositAction({ account, card, narrationText }: DepositActionPro
       </View>
       <Button
         label={t("common.continue")}
-        disabled={!account || !card.canLookUp || narrationValidationError !== undefined}
+        disabled={!account || !card.canLookUp || narrationError !== undefined}
         isLoading={card.isLookingUp}
-        onPress={() => card.lookUp(payment.open)}
+        onPress={() => card.lookUp(openConfirmation)}
       />
-      {account && card.valueKobo !== undefined && (
-        <ConfirmationSheet
-          payment={payment}
-          title={t("cards.deposit.confirmation", { name: describeRecipient(account).name })}
-          amountKobo={card.valueKobo}
-          balanceEffect="none"
-          recipient={account}
-          confirmLabel={t("cards.deposit.confirm", { amount: formatNaira(card.valueKobo) })}
-          rows={[
-            {
-              label: t("cards.deposit.account"),
-              value: describeRecipient(account).details,
-            },
-            ...(narration ? [{ label: t("cards.deposit.narration"), value: narration }] : []),
-            { label: t("cards.paidWith"), value: t("cards.cardName") },
-          ]}
-        />
-      )}
+      <ConfirmationSheet payment={payment} />
+      <DiscardCardPinSheet form={card} payment={payment} />
     </>
   );
 }

@@ -5,17 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
-import { usePaymentStore } from "@/lib/payments/payment-provider";
+import type { Payment } from "@/lib/payments/use-payment";
 
 /** Asks before Back discards a typed card PIN. */
-export function DiscardCardPinSheet({ form }: { form: CardPinForm }) {
+export function DiscardCardPinSheet({ form, payment }: { form: CardPinForm; payment: Payment }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { state } = usePaymentStore();
-  const [stateAtMount] = useState(state);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void }>();
-  // A payment accepted while the form is open replaces the form with its receipt.
-  const isOpeningReceipt = state.status === "accepted" && state !== stateAtMount;
+  const isOpeningReceipt = payment.request.step === "accepted";
   usePreventRemove(form.digits !== "" && isFocused && !isOpeningReceipt, setBlockedNavigation);
 
   function discardCardPin() {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { LastPaymentBanner } from "@/components/payments/last-payment-banner";
 import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useIsOnline } from "@/lib/queries/connectivity";
@@ -35,7 +35,7 @@ export function CustomerHome() {
       <HomeHeader caption={t(`home.greetings.${isNewUser ? "newUser" : dayPeriod}`)} />
       <StaleDataBanner query={query} />
       {isFrozen && <FrozenBanner message={t("home.frozen")} />}
-      <LastPaymentBanner />
+      <RequestBanner />
       <BalanceCard
         balanceKobo={query.data?.wallet.balanceKobo}
         isLoading={isLoading}

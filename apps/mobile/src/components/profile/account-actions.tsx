@@ -5,7 +5,7 @@ import { Banner } from "@/components/ui/banner";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
-import { usePaymentStore } from "@/lib/payments/payment-provider";
+import { useUnresolvedRequest } from "@/lib/requests/tracker-provider";
 import { useSession } from "@/lib/session/session";
 import { useOutbox } from "@/lib/support/outbox-provider";
 import { openSupport } from "@/lib/support/support-link";
@@ -60,7 +60,7 @@ export function AccountActions() {
 function SignOutWarnings() {
   const { t } = useTranslation();
   const unsentCount = useOutbox().state.messages.length;
-  const hasUnresolvedPayment = usePaymentStore().state.status === "unknown";
+  const hasUnresolvedPayment = useUnresolvedRequest("payment") !== undefined;
   return (
     <>
       {unsentCount > 0 && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { LookupStatus } from "@/components/payments/lookup-status";
 import { RecipientCard } from "@/components/payments/recipient-card";
 import { StaleDataBanner } from "@/components/queries/query-state";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Avatar } from "@/components/ui/avatar";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -27,16 +28,20 @@ export function BillStep({ biller, draft }: { biller: Biller; draft: BillDraft }
   const form = useBillForm(biller, draft);
   const { plans, plansQuery, selection, amountForm } = form;
   const { customer } = form.customerForm;
-  const order = customer && selection.plan && buildBillOrder(customer, selection.plan);
+  const { plan } = selection;
+  const { amountKobo } = form.check;
+  const order =
+    customer && plan && amountKobo ? buildBillOrder(customer, plan, amountKobo) : undefined;
   // The only plan of a meter type needs an amount and no choice.
   const hasPlanPicker = plans.length > (amountForm ? 1 : 0);
 
   return (
     <Screen
-      footer={<PurchaseFooter order={order} check={form.check} plan={selection.plan} />}
+      footer={<PurchaseFooter order={order} check={form.check} plan={plan} />}
       onRefresh={plansQuery.refetch}
     >
       <StaleDataBanner query={plansQuery} />
+      <RequestBanner />
       <RecipientCard
         name={biller.name}
         details={t(`purchases.bills.categories.${biller.category}`)}

@@ -28,19 +28,27 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProp
   );
 }
 
+interface StaleDataBannerProps {
+  query: UseQueryResult<unknown>;
+  /** Also reports the first refresh of cached data, for a screen that states an outcome. */
+  showsRefresh?: boolean;
+}
+
 /** Shows the age of cached data while offline or after a failed refresh. */
-export function StaleDataBanner({ query }: { query: UseQueryResult<unknown> }) {
+export function StaleDataBanner({ query, showsRefresh }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) return <OfflineBanner updatedAt={query.dataUpdatedAt} />;
-  if (!query.isRefetchError) return null;
-  return (
-    <Banner
-      tone="warning"
-      message={t("home.refreshFailed", { time: formatLastUpdate(query.dataUpdatedAt) })}
-      action={{ label: t("common.tryAgain"), onPress: query.refetch }}
-    />
-  );
+  const { dataUpdatedAt, isFetching, isStale, isFetchedAfterMount } = query;
+  if (!isOnline) return <OfflineBanner updatedAt={dataUpdatedAt} />;
+  if (query.isRefetchError) {
+    const message = dataUpdatedAt
+      ? t("queries.refreshFailed", { time: formatLastUpdate(dataUpdatedAt) })
+      : t("queries.refreshFailedUndated");
+    const action = { label: t("common.tryAgain"), onPress: query.refetch };
+    return <Banner tone="warning" message={message} action={action} />;
+  }
+  const isUnconfirmed = showsRefresh && isFetching && isStale && !isFetchedAfterMount;
+  return isUnconfirmed ? <Banner icon="clock" message={t("queries.refreshing")} /> : null;
 }
 
 /** The footer of an infinite list. */

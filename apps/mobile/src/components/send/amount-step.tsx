@@ -8,6 +8,7 @@ import { LookupStatus } from "@/components/payments/lookup-status";
 import { PaymentAction } from "@/components/payments/payment-action";
 import { RecipientCard } from "@/components/payments/recipient-card";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Avatar } from "@/components/ui/avatar";
 import { Keypad } from "@/components/ui/keypad";
 import { Screen } from "@/components/ui/screen";
@@ -44,8 +45,8 @@ export function AmountStep({ address, draft }: AmountStepProps) {
   const [narrationText, setNarrationText] = useState(draft.narrationText ?? "");
   const narration = parseNarration(narrationText);
   const order =
-    recipient && !narration.validationError
-      ? buildTransferOrder(recipient, narration.value)
+    recipient && amountForm.amountKobo && !narration.validationError
+      ? buildTransferOrder(recipient, narration.value, amountForm.amountKobo)
       : undefined;
   const amountText = amountForm.text;
 
@@ -61,6 +62,7 @@ export function AmountStep({ address, draft }: AmountStepProps) {
       footer={<PaymentAction order={order} check={amountForm} />}
     >
       <OfflineBanner />
+      <RequestBanner />
       <TransferRecipient address={address} onChange={changeRecipient} />
       <View style={[styles.amount, !isCompact && styles.spaciousAmount]}>
         <AmountDisplay form={amountForm} />

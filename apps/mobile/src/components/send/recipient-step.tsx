@@ -9,6 +9,7 @@ import { LookupStatus } from "@/components/payments/lookup-status";
 import { PhoneField } from "@/components/payments/phone-field";
 import { OfflineBanner } from "@/components/queries/offline-banner";
 import { QueryFallback } from "@/components/queries/query-state";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -65,6 +66,7 @@ export function RecipientStep({ initialKind, draft }: RecipientStepProps) {
       }
     >
       <OfflineBanner />
+      <RequestBanner />
       <SegmentedControl<TransferKind>
         options={TRANSFER_KINDS.map((value) => ({ value, label: t(`send.kinds.${value}`) }))}
         value={kind}

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/lib/ui/icons";
@@ -22,22 +23,25 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** Adds a close button. */
+  onDismiss?(): void;
 }
 
-export function Banner({ message, tone = "neutral", icon, action }: BannerProps) {
+export function Banner({ message, tone = "neutral", icon, action, onDismiss }: BannerProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() || onDismiss !== undefined;
   const color = tone === "neutral" ? "textSecondary" : tones[tone].foreground;
   useAnnouncement(tone === "danger" || tone === "accent" ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[tones[tone].background] }]}>
       <Icon name={icon ?? defaultIcons[tone]} size={20} color={color} />
-      <View style={[styles.fill, !isLargeText && styles.columns]}>
+      <View style={[styles.fill, !isStacked && styles.columns]}>
         <Text
           role={tone === "danger" ? "alert" : undefined}
           variant="label"
           color={color}
-          style={[styles.message, !isLargeText && styles.fill]}
+          style={[styles.message, !isStacked && styles.fill]}
         >
           {message}
         </Text>
@@ -45,7 +49,7 @@ export function Banner({ message, tone = "neutral", icon, action }: BannerProps)
           <Touchable
             aria-label={action.label}
             onPress={action.onPress}
-            style={[styles.action, isLargeText ? styles.stackedAction : styles.inlineAction]}
+            style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
           >
             <Text variant="label" weight="semibold" color={color} style={styles.actionLabel}>
               {action.label}
@@ -53,6 +57,15 @@ export function Banner({ message, tone = "neutral", icon, action }: BannerProps)
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <Touchable
+          aria-label={t("common.dismiss")}
+          onPress={onDismiss}
+          style={styles.dismissButton}
+        >
+          <Icon name="close" size={18} color={color} />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -72,5 +85,12 @@ const styles = StyleSheet.create({
   action: { minHeight: sizes.touchTarget, justifyContent: "center" },
   inlineAction: { maxWidth: "40%" },
   stackedAction: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+  dismissButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    marginHorizontal: -10,
+  },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -1,10 +1,11 @@
 import { useState } from "react";
 
-import { apiClient, callApi } from "@/lib/api/client";
 import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
+import { groupDigits } from "@/lib/formats/digits";
 import { usePayment } from "@/lib/payments/use-payment";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { useLock } from "@/lib/session/locks";
+import { i18n } from "@/lib/text/i18n";
 
 export const UNREADABLE_DIGIT = "?";
 const MAX_UNREADABLE_COUNT = 4;
@@ -16,12 +17,21 @@ export function useCardRecovery() {
   const [serial, setSerial] = useState("");
   const [isEditingSerial, setIsEditingSerial] = useState(true);
   const [partialCardPin, setPartialCardPin] = useState("");
-  const payment = usePayment({
-    send: (request) =>
-      callApi(apiClient.POST("/cards/recover", { body: { ...request, serial, partialCardPin } })),
-    formValues: { serial, partialCardPin },
-  });
+  const payment = usePayment();
   const unreadableCount = [...partialCardPin].filter((digit) => digit === UNREADABLE_DIGIT).length;
+
+  function openConfirmation(): void {
+    payment.open({
+      type: "card_fund",
+      amountKobo: undefined,
+      title: i18n.t("cardRecovery.confirmation"),
+      rows: [
+        { label: i18n.t("cardRecovery.serialLabel"), value: groupDigits(serial) },
+        { label: i18n.t("cardRecovery.missingDigits"), value: String(unreadableCount) },
+      ],
+      request: { path: "/cards/recover", fields: { serial, partialCardPin } },
+    });
+  }
 
   return {
     serial,
@@ -29,6 +39,7 @@ export function useCardRecovery() {
     partialCardPin,
     unreadableCount,
     payment,
+    openConfirmation,
     needsSupport: unreadableCount > MAX_UNREADABLE_COUNT,
     canSubmit: partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked,
     editSerial: () => setIsEditingSerial(true),

@@ -16,11 +16,9 @@ export interface CardPinForm {
   errorMessage: string | undefined;
   canLookUp: boolean;
   isLookingUp: boolean;
-  /** The card's value, once `digits` has been looked up. */
-  valueKobo: number | undefined;
   setText: (text: string) => void;
   pasteFromClipboard: () => Promise<void>;
-  lookUp: (onFound: () => void) => void;
+  lookUp: (onFound: (valueKobo: number) => void) => void;
 }
 
 /** The lookup waits for the user, because each wrong PIN counts toward the card entry lock. */
@@ -48,11 +46,11 @@ export function useCardPinForm(): CardPinForm {
     else setIsClipboardEmpty(true);
   }
 
-  function lookUp(onFound: () => void): void {
+  function lookUp(onFound: (valueKobo: number) => void): void {
     // On a small screen the keyboard would cover a refusal's message.
     Keyboard.dismiss();
     setIsClipboardEmpty(false);
-    lookup.mutate(digits, { onSuccess: onFound });
+    lookup.mutate(digits, { onSuccess: (card) => onFound(card.valueKobo) });
   }
 
   function getMessage(): string | undefined {
@@ -69,7 +67,6 @@ export function useCardPinForm(): CardPinForm {
     errorMessage: getMessage(),
     canLookUp: isOnline && lockSeconds === 0 && !validationError && !isKnownInvalid,
     isLookingUp: lookup.isPending,
-    valueKobo: lookup.data?.valueKobo,
     setText,
     pasteFromClipboard,
     lookUp,

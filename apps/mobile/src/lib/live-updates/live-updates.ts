@@ -1,15 +1,65 @@
-import { focusManager, type QueryClient } from "@tanstack/react-query";
-import { io } from "socket.io-client";
+import {
+  focusManager,
+  matchQuery,
+  onlineManager,
+  type QueryClient,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useEffect } from "react";
+import { io, type Socket } from "socket.io-client";
 
 import { invalidateStockQueries } from "@/lib/agents/queries";
 import { appConfig } from "@/lib/api/app-config";
-import type { Transaction, Wallet } from "@/lib/api/types";
-import { storeTransaction, storeWallet } from "@/lib/queries/cache-updates";
+import type { User, Wallet } from "@/lib/api/types";
+import { storeWallet } from "@/lib/queries/cache-updates";
+import { queryKeys } from "@/lib/queries/keys";
+import type { RequestResult } from "@/lib/requests/request-store";
+import type { RequestTracker } from "@/lib/requests/tracker";
+import { useRequestTracker } from "@/lib/requests/tracker-provider";
+import { useSession } from "@/lib/session/session";
 import { storeSupportMessage } from "@/lib/support/message-cache";
 import type { SupportMessage } from "@/lib/support/types";
 
-/** Writes the user's live events into the query cache. Returns the function that disconnects. */
-export function connectLiveUpdates(queryClient: QueryClient, accessToken: string): () => void {
+/** Queries that no change in the card network affects. */
+const WALLET_QUERY_KEYS = [
+  queryKeys.beneficiaries,
+  queryKeys.config,
+  queryKeys.plans,
+  queryKeys.supportMessages,
+  queryKeys.statistics({ scope: "wallet" }),
+  queryKeys.transactionList({ scope: "wallet" }),
+];
+
+interface LiveUpdateTargets {
+  queryClient: QueryClient;
+  tracker: RequestTracker;
+  updateUser(user: User): void;
+}
+
+function invalidateNetworkQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({
+    predicate: (query) => !WALLET_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query)),
+  });
+}
+
+function subscribeToEvents(
+  socket: Socket,
+  { queryClient, tracker, updateUser }: LiveUpdateTargets,
+): void {
+  for (const kind of tracker.kinds) {
+    socket.on(kind.liveEvent, (result: RequestResult) => tracker.acceptResult(kind, result));
+  }
+  socket.on("stock.moved", () => void invalidateStockQueries(queryClient));
+  socket.on("network.updated", () => invalidateNetworkQueries(queryClient));
+  socket.on("user.updated", updateUser);
+  socket.on("wallet.updated", (wallet: Wallet) => storeWallet(queryClient, wallet));
+  socket.on("support.message", (message: SupportMessage) =>
+    storeSupportMessage(queryClient, message),
+  );
+}
+
+/** Returns the function that disconnects. */
+function connectLiveUpdates(accessToken: string, targets: LiveUpdateTargets): () => void {
   const socket = io(appConfig.apiUrl, {
     auth: { token: accessToken },
     // HTTP long-polling would need sticky sessions on the server.
@@ -17,28 +67,43 @@ export function connectLiveUpdates(queryClient: QueryClient, accessToken: string
     forceNew: true,
     reconnectionDelayMax: 30_000,
   });
-
-  socket.on("stock.moved", () => void invalidateStockQueries(queryClient));
-  socket.on("wallet.updated", (wallet: Wallet) => storeWallet(queryClient, wallet));
-  socket.on("transaction.updated", (transaction: Transaction) =>
-    storeTransaction(queryClient, transaction),
-  );
-  socket.on("support.message", (message: SupportMessage) =>
-    storeSupportMessage(queryClient, message),
-  );
+  subscribeToEvents(socket, targets);
 
   // The server does not replay the events that a disconnected client missed.
-  const refreshQueries = () => void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  const refreshQueries = () =>
+    void targets.queryClient.invalidateQueries({}, { cancelRefetch: false });
   socket.io.on("reconnect", refreshQueries);
+
+  function reconnectNow(): void {
+    refreshQueries();
+    // `connect` does nothing during a backoff, which `disconnect` cancels. It emits no "reconnect".
+    socket.disconnect().connect();
+    socket.off("connect", refreshQueries).once("connect", refreshQueries);
+  }
+
+  // After a network change, a dead socket counts as connected until its ping times out.
+  const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
+    if (isOnline) reconnectNow();
+  });
   const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
-    if (isFocused && !socket.connected) {
-      refreshQueries();
-      socket.connect();
-    }
+    if (isFocused && !socket.connected) reconnectNow();
   });
 
   return () => {
+    unsubscribeFromNetwork();
     unsubscribeFromFocus();
     socket.disconnect();
   };
+}
+
+/** Passes the user's live events to the query cache, the request tracker and the session. */
+export function useLiveUpdates(): void {
+  const queryClient = useQueryClient();
+  const tracker = useRequestTracker();
+  const { session, updateUser } = useSession();
+  const accessToken = session?.accessToken;
+
+  useEffect(() => {
+    if (accessToken) return connectLiveUpdates(accessToken, { queryClient, tracker, updateUser });
+  }, [accessToken, queryClient, tracker, updateUser]);
 }

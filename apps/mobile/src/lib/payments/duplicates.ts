@@ -1,4 +1,4 @@
-import type { Transaction } from "@/lib/api/types";
+import type { Transaction, TransactionType } from "@/lib/api/types";
 import { getServerTime } from "@/lib/time/server-clock";
 
 const DUPLICATE_WINDOW_MS = 5 * 60_000;
@@ -36,14 +36,23 @@ export function filterPayments(
   );
 }
 
-/** Returns the latest payment of `amountKobo` to `recipient` in the last five minutes. */
-export function findRecentDuplicate(
+/** Returns the latest equal payment that is still pending or completed in the last five minutes. */
+export function findDuplicate(
   transactions: Transaction[],
-  recipient: PaymentRecipient,
-  amountKobo: number,
+  {
+    type,
+    recipient,
+    amountKobo,
+  }: { type: TransactionType; recipient?: PaymentRecipient; amountKobo?: number },
 ): Transaction | undefined {
+  if (!recipient) return undefined;
   const windowStart = getServerTime() - DUPLICATE_WINDOW_MS;
   return filterPayments(transactions, recipient).find(
-    (payment) => payment.amountKobo === amountKobo && Date.parse(payment.createdAt) >= windowStart,
+    (payment) =>
+      payment.amountKobo === amountKobo &&
+      // A deposit and a transfer deliver the same thing; airtime and data do not.
+      (recipient.kind === "bank" || payment.type === type) &&
+      (payment.status === "pending" ||
+        Date.parse(payment.completedAt ?? payment.createdAt) >= windowStart),
   );
 }

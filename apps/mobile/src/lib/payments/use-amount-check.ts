@@ -3,6 +3,7 @@ import { formatNaira } from "@/lib/formats/money";
 import { useConfig } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { useWallet } from "@/lib/queries/home";
+import { useUnresolvedRequest } from "@/lib/requests/tracker-provider";
 import { useBalanceVisibility } from "@/lib/session/balance-privacy";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { i18n } from "@/lib/text/i18n";
@@ -14,7 +15,6 @@ import {
   predictRefusal,
   type WalletPaymentType,
 } from "./limits";
-import { usePaymentStore } from "./payment-provider";
 
 export interface AmountCheck {
   amountKobo?: number;
@@ -51,8 +51,8 @@ export function useAmountCheck(
   const { data: config, error: configError } = useConfig();
   const wallet = useWallet();
   const isOnline = useIsOnline();
-  // A live event can deliver a payment's own debit before its response.
-  const isSending = usePaymentStore().state.status === "sending";
+  // The balance may already include the payment that this form's sheet is still waiting for.
+  const isAwaitingOutcome = useUnresolvedRequest("payment")?.resultListener !== undefined;
   const balanceKobo = useBalanceVisibility().isHidden ? undefined : wallet?.balanceKobo;
 
   if (!config) {
@@ -70,7 +70,7 @@ export function useAmountCheck(
     totalKobo: amountKobo + feeKobo,
     balanceKobo,
     limitsHint,
-    errorMessage: refusal && !isSending ? getErrorMessage(refusal) : undefined,
+    errorMessage: refusal && !isAwaitingOutcome ? getErrorMessage(refusal) : undefined,
     isBelowMinimum: refusal?.code === "AMOUNT_BELOW_MINIMUM",
     isPayable: isOnline && !refusal,
   };

@@ -1,108 +1,93 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { type ApiError, hasErrorCode, isRefusal } from "@/lib/api/api-error";
-import type { Transaction } from "@/lib/api/types";
+import { type ApiError, hasErrorCode } from "@/lib/api/api-error";
+import type { Transaction, Wallet } from "@/lib/api/types";
+import { useWallet } from "@/lib/queries/home";
 import { queryKeys } from "@/lib/queries/keys";
+import { type RequestController, useTrackedRequest } from "@/lib/requests/use-tracked-request";
 
-import { usePaymentStore } from "./payment-provider";
-import { getPaymentStep, type PaymentStep } from "./payment-step";
-import { getResolutionDeadline } from "./payment-store";
-import type { PaymentAttempt } from "./unresolved-payment-storage";
-
-export interface PaymentRequest extends PaymentAttempt {
-  /** Empty for a payment that is confirmed without a PIN. */
-  transactionPin: string;
-}
-
-interface PaymentOptions {
-  /** Undefined while the form is incomplete. */
-  send: ((request: PaymentRequest) => Promise<Transaction>) | undefined;
-  /** The form's values. While they are unchanged, `open` resumes their unresolved payment. */
-  formValues?: object;
-  /** Called when the server has refused the payment and no money has moved. */
-  onRefused?: (error: ApiError) => void;
-}
+import type { PaymentOrder } from "./orders";
+import { paymentKind, sendPayment } from "./payment-request";
 
 export interface Payment {
+  /** A copy, so that a catalogue refresh cannot change the price while the PIN is being entered. */
+  order: PaymentOrder | undefined;
+  /** The balance before the first attempt, which a later balance may already include. */
+  balanceBeforeKobo: number | undefined;
   isOpen: boolean;
-  step: PaymentStep;
-  /** Why the last request failed, or null. */
-  error: unknown;
-  /** The server time by which an unknown outcome will be known. */
-  resolutionDeadline: number | null;
-  open: () => void;
-  close: () => void;
-  confirm: (transactionPin?: string) => Promise<void>;
-  /** Returns to the confirm step with the same reference. */
-  retry: () => void;
+  request: RequestController<Transaction>;
+  /** Opens the confirmation. An unchanged order resumes its unresolved request. */
+  open(order: PaymentOrder): void;
+  close(): void;
+  confirm(transactionPin: string): void;
 }
 
-/** Connects a form to `ConfirmationSheet`. An accepted payment replaces the form with its receipt. */
-export function usePayment({ send, formValues, onRefused }: PaymentOptions): Payment {
-  const queryClient = useQueryClient();
-  const { store, state } = usePaymentStore();
-  const [reference, setReference] = useState(randomUUID);
-  const [confirmedValuesKey, setConfirmedValuesKey] = useState<string>();
-  const [isOpen, setIsOpen] = useState(false);
-  const [isRetrying, setIsRetrying] = useState(false);
-  const [error, setError] = useState<unknown>(null);
-  const step = getPaymentStep({ state, reference, isRetrying, error });
+function showReceipt({ id, type }: Transaction): void {
+  // Removes every screen of the form, so that Back cannot return to it.
+  if (router.canDismiss()) router.dismissAll();
+  router.push(
+    type === "card_fund"
+      ? { pathname: "/fund/success", params: { id } }
+      : { pathname: "/transaction/[id]", params: { id, isNew: "true" } },
+  );
+}
 
-  function open(): void {
-    // An edited form is another payment, to which the earlier request's outcome does not apply.
-    const valuesKey = formValues && JSON.stringify(formValues);
-    const isUnchanged = valuesKey !== undefined && valuesKey === confirmedValuesKey;
-    const isUnfinished = state.status !== "accepted" && state.attempt?.reference === reference;
-    if (!isUnchanged || !isUnfinished) setReference(randomUUID());
-    setConfirmedValuesKey(valuesKey);
+/** Connects a form to `ConfirmationSheet`. A payment accepted in the sheet opens its receipt. */
+export function usePayment(): Payment {
+  const queryClient = useQueryClient();
+  const wallet = useWallet();
+  const [order, setOrder] = useState<PaymentOrder>();
+  const [walletAtFirstAttempt, setWalletAtFirstAttempt] = useState<Wallet>();
+  const [isOpen, setIsOpen] = useState(false);
+  const walletBeforePayment = walletAtFirstAttempt ?? wallet;
+
+  function refreshRefusedData(error: ApiError): void {
+    const isPlanOutdated = hasErrorCode(error, "PRICE_CHANGED", "PLAN_NOT_FOUND");
+    if (isPlanOutdated) void queryClient.invalidateQueries({ queryKey: queryKeys.plans });
+    if (hasErrorCode(error, "INSUFFICIENT_BALANCE", "DAILY_LIMIT_EXCEEDED", "WALLET_FROZEN")) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.home });
+    }
+  }
+
+  const request = useTrackedRequest(paymentKind, {
+    isShown: isOpen,
+    onAccepted: showReceipt,
+    onRefused: refreshRefusedData,
+  });
+
+  function open(newOrder: PaymentOrder): void {
+    const isUnchanged = JSON.stringify(newOrder.request) === JSON.stringify(order?.request);
+    const isResumable = request.trackedRequest !== undefined && request.step !== "earlier";
+    if (!isUnchanged || !isResumable) {
+      request.reset();
+      setOrder(newOrder);
+      setWalletAtFirstAttempt(undefined);
+    }
     Keyboard.dismiss();
-    setError(null);
-    setIsRetrying(false);
     setIsOpen(true);
   }
 
   function close(): void {
-    if (store.getState().status === "sending") return;
-    if (step === "notSent" || step === "previousNotSent") store.acknowledgeNotSent();
+    request.acknowledge();
     setIsOpen(false);
   }
 
-  function retry(): void {
-    store.acknowledgeNotSent();
-    setError(null);
-    setIsRetrying(true);
-  }
-
-  function handleFailure(failure: unknown): void {
-    setError(failure);
-    setIsRetrying(hasErrorCode(failure, "PIN_INVALID"));
-    if (!isRefusal(failure) || store.getState().status === "unknown") return;
-    if (hasErrorCode(failure, "INSUFFICIENT_BALANCE", "DAILY_LIMIT_EXCEEDED", "WALLET_FROZEN")) {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.home });
-    }
-    onRefused?.(failure);
-  }
-
-  async function confirm(transactionPin = ""): Promise<void> {
-    if (!send) return;
-    setError(null);
-    setIsRetrying(false);
-    await store
-      .submit(reference, (attempt) => send({ ...attempt, transactionPin }))
-      .catch(handleFailure);
+  function confirm(transactionPin: string): void {
+    if (!order) return;
+    setWalletAtFirstAttempt(walletBeforePayment);
+    void request.submit((attempt) => sendPayment(order.request, attempt, transactionPin));
   }
 
   return {
-    isOpen: isOpen && step !== "accepted",
-    step,
-    error,
-    resolutionDeadline: state.status === "unknown" ? getResolutionDeadline(state.attempt) : null,
+    order,
+    balanceBeforeKobo: walletBeforePayment?.balanceKobo,
+    isOpen: isOpen && request.step !== "accepted",
+    request,
     open,
     close,
     confirm,
-    retry,
   };
 }

@@ -17,7 +17,7 @@ export const queryKeys = {
   agentDetail: (filters: object = {}) => ["agentDetail", filters] as const,
   stockMovements: (filters: object = {}) => ["stockMovements", filters] as const,
   lookup: (kind: string, parameters: object) => ["lookup", kind, parameters] as const,
-  paymentOutcome: (attempt: object | undefined) => ["paymentOutcome", attempt] as const,
+  requestOutcomes: ["requestOutcomes"],
 } as const;
 
 /** First elements of the keys that are saved for offline use. No such query may hold a secret. */

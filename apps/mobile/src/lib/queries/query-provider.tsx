@@ -2,8 +2,6 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactNode, useEffect, useState } from "react";
 
-import { connectLiveUpdates } from "@/lib/live-updates/live-updates";
-import { PaymentProvider } from "@/lib/payments/payment-provider";
 import { useBalanceAutoHide } from "@/lib/session/balance-privacy";
 import { useSession } from "@/lib/session/session";
 import { restoreServerClock } from "@/lib/time/server-clock";
@@ -23,28 +21,20 @@ export function QueryProvider({ children }: { children: ReactNode }) {
   if (!session) {
     return <QueryClientProvider client={signedOutClient}>{children}</QueryClientProvider>;
   }
-  const { user, accessToken } = session;
+  const { user } = session;
   return (
-    <UserQueryProvider key={user.id} userId={user.id} accessToken={accessToken}>
+    <UserQueryProvider key={user.id} userId={user.id}>
       {children}
     </UserQueryProvider>
   );
 }
 
-interface UserQueryProviderProps {
-  userId: string;
-  accessToken: string;
-  children: ReactNode;
-}
-
-function UserQueryProvider({ userId, accessToken, children }: UserQueryProviderProps) {
+function UserQueryProvider({ userId, children }: { userId: string; children: ReactNode }) {
   const { getState } = useSession();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
     createPersistOptions(userId, () => getState()?.user.id === userId),
   );
-
-  useEffect(() => connectLiveUpdates(queryClient, accessToken), [queryClient, accessToken]);
 
   return (
     <PersistQueryClientProvider
@@ -53,7 +43,7 @@ function UserQueryProvider({ userId, accessToken, children }: UserQueryProviderP
       // Restored data is shown at once, but has missed every event since the app last ran.
       onSuccess={() => queryClient.invalidateQueries({ refetchType: "none" })}
     >
-      <PaymentProvider userId={userId}>{children}</PaymentProvider>
+      {children}
     </PersistQueryClientProvider>
   );
 }

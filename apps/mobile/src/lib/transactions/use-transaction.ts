@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
+import { isRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
 import { findCachedTransaction, selectLatest, storeTransaction } from "@/lib/queries/cache-updates";
@@ -10,6 +11,7 @@ import { getServerTime } from "@/lib/time/server-clock";
 const FAST_POLL_DURATION_MS = 120_000;
 const FAST_POLL_INTERVAL_MS = 3000;
 const SLOW_POLL_INTERVAL_MS = 15_000;
+const RETRY_INTERVAL_MS = 5000;
 
 function getPollInterval(transaction: Transaction | undefined): number | false {
   if (!transaction?.isUnresolved) return false;
@@ -17,7 +19,7 @@ function getPollInterval(transaction: Transaction | undefined): number | false {
   return ageMs < FAST_POLL_DURATION_MS ? FAST_POLL_INTERVAL_MS : SLOW_POLL_INTERVAL_MS;
 }
 
-/** Starts from any cached copy, so that it opens offline, and polls until it is resolved. */
+/** Starts from any cached copy, so that it opens offline, and polls until it is resolved and current. */
 export function useTransaction(id: string): UseQueryResult<Transaction> {
   const queryClient = useQueryClient();
   const selectLatestCopy = (transaction: Transaction) =>
@@ -35,6 +37,7 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
     initialData: () => findCachedTransaction(queryClient, id),
     initialDataUpdatedAt: 0,
     select: selectLatestCopy,
-    refetchInterval: (query) => getPollInterval(query.state.data),
+    refetchInterval: ({ state }) =>
+      state.error && !isRefusal(state.error) ? RETRY_INTERVAL_MS : getPollInterval(state.data),
   });
 }

@@ -6,6 +6,7 @@ export const common = {
   clearSearch: "Clear search",
   close: "Close",
   continue: "Continue",
+  dismiss: "Dismiss",
   done: "Done",
   loading: "Loading",
   openSettings: "Open Settings",

@@ -25,7 +25,6 @@ export const home = {
   empty: "No transactions yet — fund your wallet with a scratch card",
   findCards: "Can’t find scratch cards?",
   loadFailed: "We couldn’t load your wallet",
-  refreshFailed: "Couldn’t refresh — last updated {{time}}",
   frozen: "Your wallet is frozen. Your money is safe, but you can’t use it for now.",
   getHelp: "Get help",
 } as const;

@@ -11,6 +11,7 @@ import { profile } from "./profile";
 import { purchases } from "./purchases";
 import { queries } from "./queries";
 import { receipts } from "./receipts";
+import { requests } from "./requests";
 import { sales } from "./sales";
 import { scanner } from "./scanner";
 import { send } from "./send";
@@ -34,6 +35,7 @@ export const en = {
   purchases,
   queries,
   receipts,
+  requests,
   sales,
   scanner,
   send,

@@ -18,40 +18,16 @@ export const payments = {
   free: "Free",
   total: "Total",
   balanceAfter: "Balance after",
-  enterPin: "Enter your transaction PIN",
-  forgotPin: "Forgot PIN?",
-  submitting: "Sending. Please wait…",
   duplicateWarning: "You already sent {{amount}} to this recipient at {{time}}.",
-  goBack: "Go back",
-  refusedTitle: "No money was moved",
-  lock: {
-    title: "Too many wrong PINs",
-    message: "Payments are locked for",
+  pendingDuplicateWarning: "Your last {{amount}} to this recipient is still pending.",
+  earlier: {
+    successful: "Your earlier payment of {{amount}} ({{recipient}}) went through.",
+    pending: "Your earlier payment of {{amount}} ({{recipient}}) reached us.",
+    failed: "Your deposit of {{amount}} ({{recipient}}) failed. The money is in your wallet.",
+    reversed:
+      "Your payment of {{amount}} ({{recipient}}) failed. The money is back in your wallet.",
   },
-  unknown: {
-    title: "Checking your payment",
-    message: "It may have gone through. We’ll know within {{time}}. Trying again won’t pay twice.",
-    overdueMessage: "It may have gone through. We’ll tell you as soon as we can reach Kaadi.",
-  },
-  previousUnknown: {
-    title: "Checking your last payment",
-    message: "We’ll know within {{time}} if it went through. Your new payment hasn’t been sent.",
-    overdueMessage:
-      "We’ll know if it went through as soon as we can reach Kaadi. Your new payment hasn’t been sent.",
-  },
-  notSent: {
-    title: "This payment wasn’t sent",
-    message: "It never reached us, so no money was moved.",
-  },
-  previousNotSent: {
-    title: "Your last payment wasn’t sent",
-    message: "No money was moved. You can go on with your new payment.",
-  },
-  lastPayment: {
-    unknown: "We’re checking if your last payment went through. Don’t pay again yet.",
-    notSent: "Your last payment wasn’t sent. No money was moved.",
-    acknowledge: "Dismiss",
-  },
+  earlierFunding: "Your earlier card added {{amount}} to your wallet.",
   account: {
     number: "Account number",
     numberPlaceholder: "10 digits",

@@ -7,23 +7,22 @@ import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
 import { ScratchCardInput } from "@/components/cards/scratch-card-input";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
-import { apiClient, callApi } from "@/lib/api/client";
 import { useCardPinForm } from "@/lib/cards/use-card-pin-form";
+import { buildFundingOrder } from "@/lib/payments/orders";
 import { usePayment } from "@/lib/payments/use-payment";
 import { spacing } from "@/lib/ui/theme";
 
 export default function FundScreen() {
   const { t } = useTranslation();
   const card = useCardPinForm();
-  const payment = usePayment({
-    formValues: { cardPin: card.digits },
-    send: (request) =>
-      callApi(apiClient.POST("/cards/redeem", { body: { ...request, cardPin: card.digits } })),
-  });
+  const payment = usePayment();
+  const openConfirmation = (valueKobo: number) =>
+    payment.open(buildFundingOrder(card.digits, valueKobo));
 
   return (
     <>
@@ -34,11 +33,12 @@ export default function FundScreen() {
             label={t("common.continue")}
             disabled={!card.canLookUp}
             isLoading={card.isLookingUp}
-            onPress={() => card.lookUp(payment.open)}
+            onPress={() => card.lookUp(openConfirmation)}
           />
         }
       >
         <OfflineBanner />
+        <RequestBanner />
         <CardLockBanner />
         <Heading title={t("cards.fund.heading")} description={t("cards.fund.description")} />
         <View style={styles.card}>
@@ -59,16 +59,8 @@ export default function FundScreen() {
           />
         </View>
       </Screen>
-      <DiscardCardPinSheet form={card} />
-      {card.valueKobo !== undefined && (
-        <ConfirmationSheet
-          payment={payment}
-          title={t("cards.fund.confirmation")}
-          amountKobo={card.valueKobo}
-          balanceEffect="credit"
-          rows={[{ label: t("cards.paidWith"), value: t("cards.cardName") }]}
-        />
-      )}
+      <DiscardCardPinSheet form={card} payment={payment} />
+      <ConfirmationSheet payment={payment} />
     </>
   );
 }

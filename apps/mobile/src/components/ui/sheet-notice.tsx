@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/avatar";
-import { Text } from "@/components/ui/text";
-import { useAnnouncement } from "@/components/ui/use-announcement";
-import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import type { IconName } from "@/lib/ui/icons";
 import { spacing, type Tone } from "@/lib/ui/theme";
+
+import { Avatar } from "./avatar";
+import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
+import { useIsLargeText } from "./use-is-large-text";
 
 // A sheet's footer does not scroll, so its text has to fit a 640 pt screen.
 const MAX_FONT_SCALE = 1.4;
