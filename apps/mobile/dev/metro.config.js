@@ -18,6 +18,8 @@ config.cacheVersion = [
   process.env.KAADI_API_URL,
   process.env.KAADI_SUPPORT_PHONE,
   process.env.KAADI_SUPPORT_EMAIL,
+  process.env.KAADI_PRIVACY_URL,
+  process.env.KAADI_TERMS_URL,
 ].join();
 
 module.exports = config;

@@ -37,6 +37,10 @@ jest.mock("expo-constants", () => {
     apiUrl: "https://api.kaadi.test",
     supportPhone: "+2348000000000",
     supportEmail: "support@kaadi.test",
+    privacyUrl: "https://kaadi.test/privacy",
+    termsUrl: "https://kaadi.test/terms",
+    appStoreUrl: "https://kaadi.test/app-store",
+    playStoreUrl: "https://kaadi.test/play-store",
   };
   return {
     ...actualModule,

@@ -16,6 +16,7 @@ export const browserDevice: DeviceServices = {
     getItem: async (key) => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async (key) => localStorage.removeItem(key),
+    registerInstallation: async () => false,
   },
   biometrics: {
     isAvailable: async () => true,
@@ -25,7 +26,12 @@ export const browserDevice: DeviceServices = {
   photos,
   sharing,
   clipboard: { getText: getStringAsync, setText: setStringAsync },
-  screenCapture: { block: doNothing, allow: doNothing },
+  screenCapture: {
+    block: doNothing,
+    allow: doNothing,
+    hideAppPreview: doNothing,
+    showAppPreview: doNothing,
+  },
   playHaptic: doNothing,
   openSettings: doNothing,
   openUrl: async (url) => window.open(url),

@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import type { ErrorBody } from "@/lib/api/types";
+
 import { API_URL } from "./environment";
 
 /** Lets the next request to `path` reach the server, and fails its response. */
@@ -18,4 +20,13 @@ export async function suspendRequests(
   const { promise, resolve } = Promise.withResolvers<void>();
   await page.route(`${API_URL}${path}`, (route) => promise.then(() => route.abort()), options);
   return resolve;
+}
+
+/** Answers the requests to `path` with `error`, without reaching the server. */
+export async function refuseRequests(
+  page: Page,
+  path: string,
+  error: Partial<ErrorBody>,
+): Promise<void> {
+  await page.route(`${API_URL}${path}`, (route) => route.fulfill({ status: 422, json: error }));
 }

@@ -1,4 +1,13 @@
-import { API_URL, captureScreen, createUser, expect, openApp, pressButton, test } from "../helpers";
+import {
+  API_URL,
+  captureScreen,
+  createUser,
+  expect,
+  openApp,
+  pressButton,
+  refuseRequests,
+  test,
+} from "../helpers";
 import {
   attachPhoto,
   createSupportMessage,
@@ -67,6 +76,8 @@ test("attachments", async ({ page }) => {
   await captureScreen(page, "support-transactions");
 
   await pressButton(page, /^Scratch card/);
+  await captureScreen(page, "support-report-prompt");
+
   await attachPhoto(page);
   await getMessageField(page).fill("I paid the agent ₦2,000 for this card.");
   await captureScreen(page, "support-draft-photo");
@@ -81,14 +92,27 @@ test("attachments", async ({ page }) => {
 
 test("unsent messages", async ({ page }) => {
   await openApp(page, await createUser(), "/support");
-  await pickPhoto(page, { ...DAMAGED_PHOTO, buffer: Buffer.alloc(10 * 1024 * 1024 + 1) });
-  await expect(page.getByText(/^That photo is over 10 MB/)).toBeVisible();
-  await captureScreen(page, "support-photo-too-large");
+  await pickPhoto(page, DAMAGED_PHOTO);
+  await expect(page.getByText(/^We couldn’t open that photo/)).toBeVisible();
+  await captureScreen(page, "support-photo-unreadable");
 
-  await attachPhoto(page, DAMAGED_PHOTO);
+  await refuseRequests(page, "/support/photo-messages", { code: "IMAGE_INVALID" });
+  await attachPhoto(page);
   await sendMessage(page, "Here is the card.");
   await expect(page.getByText(/^Not sent\./)).toBeVisible();
   await captureScreen(page, "support-refused");
+
+  await getMessageField(page).fill("One more thing");
+  await pressButton(page, "Edit");
+  await captureScreen(page, "support-saved-draft");
+
+  await refuseRequests(page, "/support/photo-messages", {
+    code: "RATE_LIMITED",
+    retryAfterSeconds: 600,
+  });
+  await pressButton(page, "Send message");
+  await expect(page.getByText(/^Too many photos/)).toBeVisible();
+  await captureScreen(page, "support-rate-limited");
 
   await pressButton(page, "Delete");
   await page.route(MESSAGES_URL, (route) => route.abort());

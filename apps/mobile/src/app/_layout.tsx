@@ -4,7 +4,9 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
+import materialSymbols from "expo-symbols/androidWeights/regular";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
@@ -14,6 +16,14 @@ import { QueryProvider } from "@/lib/queries/query-provider";
 import { SessionProvider, useSession } from "@/lib/session/session";
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  // An icon is blank until this font loads. iOS draws SF Symbols instead.
+  ...(Platform.OS !== "ios" && { [materialSymbols.name]: materialSymbols.font }),
+};
 
 const ENTRY_ROUTES = {
   signedOut: "/welcome",
@@ -39,7 +49,7 @@ export default function RootLayout() {
 
 function RootNavigator() {
   const { status } = useSession();
-  const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold });
+  const [hasFonts, fontError] = useFonts(FONTS);
   const isReady = status !== "loading" && (hasFonts || fontError !== null);
 
   useEffect(() => {

@@ -13,7 +13,6 @@ import { sizes, spacing } from "@/lib/ui/theme";
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();
-  const { wasTokenRejected } = useSession();
   return (
     <Screen edges={["top", "bottom"]} contentStyle={styles.content} footer={<PhoneForm />}>
       <View style={styles.wordmark}>
@@ -21,7 +20,7 @@ export default function WelcomeScreen() {
         <Text variant="title">{t("common.appName")}</Text>
       </View>
       <OfflineBanner />
-      {wasTokenRejected() && <Banner tone="warning" message={t("auth.welcome.signedOut")} />}
+      <SignOutBanner />
       <CardIllustration />
       <Text role="heading" variant="largeTitle" style={styles.title}>
         {t("auth.welcome.title")}
@@ -30,6 +29,22 @@ export default function WelcomeScreen() {
         {t("auth.welcome.description")}
       </Text>
     </Screen>
+  );
+}
+
+function SignOutBanner() {
+  const { t } = useTranslation();
+  const { getSignOutReason, restore } = useSession();
+  const reason = getSignOutReason();
+  if (!reason) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t(`auth.welcome.signedOut.${reason}`)}
+      action={
+        reason === "unreadable" ? { label: t("common.tryAgain"), onPress: restore } : undefined
+      }
+    />
   );
 }
 

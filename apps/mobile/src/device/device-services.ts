@@ -6,6 +6,8 @@ export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** Resolves to true once per installation. iOS keeps the items of an uninstalled app. */
+  registerInstallation(): Promise<boolean>;
 }
 
 export interface Biometrics {
@@ -46,16 +48,20 @@ export interface DateFieldProps {
   onChange(date: string): void;
 }
 
+export const PHOTO_BOUNDS = { maxWidth: 1600, maxHeight: 1600 };
+
+/** A JPEG image within `PHOTO_BOUNDS`. */
 export interface Photo {
   uri: string;
   width: number;
   height: number;
-  sizeBytes: number;
 }
 
 export interface Photos {
   /** Resolves to null if the user cancels. */
   pickPhoto(): Promise<Photo | null>;
+  /** Returns the photo that was picked after Android terminated the app, if there is one. */
+  getPendingPhoto(): Promise<Photo | null>;
   /** Returns a value for `FormData.append`, or null if the system has deleted the file. */
   readPhoto(uri: string): Promise<Blob | null>;
 }
@@ -72,9 +78,12 @@ interface Clipboard {
 }
 
 /** Capture stays blocked until every key that blocked it has been allowed again. */
-interface ScreenCapture {
+export interface ScreenCapture {
   block(key: string): Promise<void>;
   allow(key: string): Promise<void>;
+  /** Hides the app's content in the app switcher. */
+  hideAppPreview(): Promise<void>;
+  showAppPreview(): Promise<void>;
 }
 
 export type HapticKind = "selection" | "success" | "error";

@@ -1,8 +1,9 @@
 import { getTimestampAfter } from "@test/helpers/fixtures";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { neverRespond, refuse } from "@test/helpers/fake-api";
-import { advanceTime, setOnline } from "@test/helpers/render-app";
+import { createFakeDevice } from "@test/helpers/fake-device";
+import { advanceTime, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 import { openWelcome, submitPhone } from "@test/helpers/sign-in-steps";
 
@@ -71,4 +72,26 @@ test("shows the offline label", async () => {
   await setOnline(false);
 
   expect(screen.getByText("You’re offline. Connect to continue.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Terms of service", "https://kaadi.test/terms"],
+  ["Privacy policy", "https://kaadi.test/privacy"],
+])("%s opens %s", async (name, expectedUrl) => {
+  const { device } = await openWelcome();
+
+  await fireEvent.press(screen.getByRole("link", { name }));
+
+  expect(device.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test("Try again restores the session after a secure storage error", async () => {
+  const device = createFakeDevice();
+  device.secureStorage.getItem.mockRejectedValueOnce(new Error("Keystore is busy"));
+  await renderApp({ device });
+  expect(screen.getByText("We couldn’t open your saved sign-in.")).toBeOnTheScreen();
+
+  await pressButton("Try again");
+
+  expect(await screen.findByLabelText("Home tab")).toBeOnTheScreen();
 });

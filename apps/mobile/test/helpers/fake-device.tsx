@@ -10,7 +10,7 @@ import type {
   TabsProps,
 } from "@/device/device-services";
 
-const PHOTO: Photo = { uri: "file:///photo.jpg", width: 800, height: 600, sizeBytes: 50_000 };
+const PHOTO: Photo = { uri: "file:///photo.jpg", width: 800, height: 600 };
 
 function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
   return (
@@ -52,6 +52,7 @@ export function createFakeDevice() {
       getItem: jest.fn(async (key: string) => secureItems.get(key) ?? null),
       setItem: jest.fn(async (key: string, value: string) => void secureItems.set(key, value)),
       removeItem: jest.fn(async (key: string) => void secureItems.delete(key)),
+      registerInstallation: jest.fn(async (): Promise<boolean> => false),
     },
     biometrics: {
       isAvailable: jest.fn(async (): Promise<boolean> => true),
@@ -63,6 +64,7 @@ export function createFakeDevice() {
     },
     photos: {
       pickPhoto: jest.fn(async (): Promise<Photo | null> => PHOTO),
+      getPendingPhoto: jest.fn(async (): Promise<Photo | null> => null),
       readPhoto: jest.fn(async (_uri: string): Promise<Blob | null> => new Blob(["photo"])),
     },
     sharing: {
@@ -71,7 +73,12 @@ export function createFakeDevice() {
       shareImage: createAsyncMock(),
     },
     clipboard: { getText: jest.fn(async () => ""), setText: createAsyncMock() },
-    screenCapture: { block: createAsyncMock(), allow: createAsyncMock() },
+    screenCapture: {
+      block: createAsyncMock(),
+      allow: createAsyncMock(),
+      hideAppPreview: createAsyncMock(),
+      showAppPreview: createAsyncMock(),
+    },
     playHaptic: jest.fn(),
     openSettings: createAsyncMock(),
     openUrl: createAsyncMock(),

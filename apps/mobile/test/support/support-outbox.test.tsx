@@ -14,17 +14,23 @@ import {
   renderApp,
   setOnline,
 } from "@test/helpers/render-app";
-import { createSupportApi, getPostedMessages } from "@test/helpers/support-thread";
-
-// LegendList accepts no touches until its initial scroll finishes, which needs native layout.
-jest.mock("@legendapp/list/react-native", () => ({
-  LegendList: jest.requireActual("react-native").FlatList,
-}));
+import { acceptSignIn, submitPhone } from "@test/helpers/sign-in-steps";
+import {
+  buildOutboxMessage,
+  createSupportApi,
+  getPostedMessages,
+} from "@test/helpers/support-thread";
 
 async function sendMessage(body: string) {
   await fillField("Message", body);
   await pressButton("Send message");
   await advanceTime(0);
+}
+
+async function attachPhoto() {
+  await pressButton("Add to your message");
+  await pressButton("Add a photo");
+  await screen.findByLabelText("Remove photo");
 }
 
 async function signOut() {
@@ -113,8 +119,7 @@ test("a refused message is not repeated and does not block the next one", async 
 test("a message whose photo the system deleted keeps its text for editing", async () => {
   const { device } = await renderApp({ api: createSupportApi().api, url: "/support" });
   device.photos.readPhoto.mockResolvedValue(null);
-  await pressButton("Add to your message");
-  await pressButton("Add a photo");
+  await attachPhoto();
   await sendMessage("My card is torn");
 
   await pressButton("Edit");
@@ -137,4 +142,84 @@ test("a response that arrives after sign-out sends and saves nothing more", asyn
 
   expect(getPostedMessages(api)).toMatchObject([{ body: "First" }]);
   expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(/supportOutbox|supportDraft/);
+});
+
+test("a message queued when the session expires is sent after the next sign-in", async () => {
+  const { api, messages, storeMessage } = createSupportApi();
+  acceptSignIn(api);
+  api.on("POST /support/messages", () => refuse("UNAUTHENTICATED", {}, 401));
+  await renderApp({ api, url: "/support" });
+  await sendMessage("Hello");
+  api.on("POST /support/messages", storeMessage);
+
+  await submitPhone();
+  await fillField("SMS code", "482913");
+  await advanceTime(100);
+
+  expect(messages).toMatchObject([{ body: "Hello" }]);
+});
+
+test("a draft and a queued message saved by 1.0.0 are recovered", async () => {
+  const { api, messages } = createSupportApi();
+  const keyPrefix = `kaadi.user|https://api.kaadi.test|${api.home.user.id}`;
+  const draft = { topic: "other", area: null, transaction: null, body: "Unfinished", photo: null };
+  const queuedMessage = buildOutboxMessage({ body: "Queued" });
+  await AsyncStorage.setItem(`${keyPrefix}|supportDraft`, JSON.stringify(draft));
+  await AsyncStorage.setItem(`${keyPrefix}|supportOutbox`, JSON.stringify([queuedMessage]));
+
+  await renderApp({ api, url: "/support" });
+
+  expect(await screen.findByDisplayValue("Unfinished")).toBeOnTheScreen();
+  expect(messages).toMatchObject([{ body: "Queued", reference: queuedMessage.reference }]);
+});
+
+test("a message that the server may have stored cannot be edited", async () => {
+  const { api } = createSupportApi();
+  api.on("POST /support/messages", failWithNetworkError);
+  await renderApp({ api, url: "/support" });
+
+  await sendMessage("Hello");
+
+  expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+});
+
+test("the current draft returns after an edited message is sent", async () => {
+  await renderApp({ api: createSupportApi().api, url: "/support" });
+  await setOnline(false);
+  await sendMessage("Frist");
+  await fillField("Message", "Unfinished");
+
+  await pressButton("Edit");
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Frist");
+  await sendMessage("First");
+
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Unfinished");
+});
+
+test("a deleted message is not sent on reconnect", async () => {
+  const { api } = await renderApp({ api: createSupportApi().api, url: "/support" });
+  await setOnline(false);
+  await sendMessage("Hello");
+
+  await pressButton("Delete");
+  await setOnline(true);
+  await advanceTime(0);
+
+  expect(getPostedMessages(api)).toEqual([]);
+});
+
+test("a rate-limited photo says so and does not delay later text", async () => {
+  const { api, messages } = createSupportApi();
+  api.on("POST /support/photo-messages", () =>
+    refuse("RATE_LIMITED", { retryAfterSeconds: 3600 }, 429),
+  );
+  await renderApp({ api, url: "/support" });
+  await attachPhoto();
+  await sendMessage("My card");
+
+  await sendMessage("Please call me");
+
+  expect(messages).toMatchObject([{ body: "Please call me" }]);
+  expect(screen.getByText(/^Too many photos for now. Sends at \d\d:\d\d/)).toBeOnTheScreen();
 });

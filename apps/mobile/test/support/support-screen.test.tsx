@@ -1,8 +1,11 @@
+import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { openSupport } from "@/lib/support/support-link";
+import type { SupportMessage } from "@/lib/support/types";
 
 import { failWithNetworkError } from "@test/helpers/fake-api";
+import { createFakeDevice } from "@test/helpers/fake-device";
 import { buildTransaction } from "@test/helpers/fixtures";
 import {
   advanceTime,
@@ -16,11 +19,6 @@ import {
   createSupportApi,
   getPostedMessages,
 } from "@test/helpers/support-thread";
-
-// LegendList accepts no touches until its initial scroll finishes, which needs native layout.
-jest.mock("@legendapp/list/react-native", () => ({
-  LegendList: jest.requireActual("react-native").FlatList,
-}));
 
 const REPLY = buildSupportMessage({ fromStaff: true, body: "Cards arrive at noon." });
 
@@ -73,6 +71,24 @@ test("the missing-cards topic sends the state and area", async () => {
   ]);
 });
 
+test("dismissing the state list returns to the area form", async () => {
+  await openSupportScreen("/support?topic=no_cards");
+  await fillField("Town or area", "Nsukka");
+  await pressButton(/^State/);
+
+  await pressButton("Close");
+
+  expect(screen.getByLabelText("Town or area")).toHaveDisplayValue("Nsukka");
+});
+
+test("a link fills in the area form", async () => {
+  await openSupportScreen("/support?topic=no_cards&state=Enugu&town=Nsukka");
+
+  await pressButton("Add to message");
+
+  expect(screen.getByText("Nsukka, Enugu")).toBeOnTheScreen();
+});
+
 test("the area form names each missing field", async () => {
   await openSupportScreen("/support?topic=no_cards");
 
@@ -123,28 +139,48 @@ test("the transaction picker reports a failed load, not an empty history", async
   expect(screen.getByText("We couldn’t load your transactions")).toBeOnTheScreen();
 });
 
-test("a linked draft is added after the text already typed", async () => {
-  await openSupportScreen();
-  await fillField("Message", "Good morning.");
+test("a reported transaction comes with a prompt", async () => {
+  await openSupportScreen("/support?transactionId=first");
 
-  await act(() => openSupport({ draft: "close_account" }));
-
-  expect(screen.getByLabelText("Message")).toHaveProp(
-    "value",
-    "Good morning.\nPlease close my Kaadi account.",
-  );
+  expect(
+    await screen.findByText("Tell us what went wrong with this transaction."),
+  ).toBeOnTheScreen();
 });
 
-test.each([
-  ["/support", "Good morning."],
-  ["/support?draft=close_account", "Good morning.\nPlease close my Kaadi account."],
-])("an unsent draft is restored by a launch at %s", async (url, expectedText) => {
+test("a second report leaves the first one's text with its own transaction", async () => {
+  const { api } = await openSupportScreen("/support?transactionId=first");
+  await fillField("Message", "Not paid");
+
+  await act(() => openSupport({ transactionId: "second" }));
+  await screen.findByText("Your other draft is saved.");
+  await fillField("Message", "Paid twice");
+  await pressButton("Send message");
+  await pressButton("Send message");
+  await advanceTime(0);
+
+  expect(getPostedMessages(api)).toMatchObject([
+    { body: "Paid twice", transactionId: "second" },
+    { body: "Not paid", transactionId: "first" },
+  ]);
+});
+
+test("an unsent draft is restored after a restart", async () => {
   const app = await openSupportScreen();
   await fillField("Message", "Good morning.");
 
-  await app.restart(url);
+  await app.restart("/support");
 
-  expect(await screen.findByDisplayValue(/^Good morning/)).toHaveProp("value", expectedText);
+  expect(await screen.findByDisplayValue("Good morning.")).toBeOnTheScreen();
+});
+
+test("a launch by a link keeps the unsent draft", async () => {
+  const app = await openSupportScreen();
+  await fillField("Message", "Good morning.");
+  await app.restart("/support?draft=close_account");
+
+  await pressButton("Open it");
+
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Good morning.");
 });
 
 test("a sent draft is not restored", async () => {
@@ -173,20 +209,27 @@ test("a link cannot put its own text in the draft", async () => {
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue("");
 });
 
-test("a photo over 10 MB is refused before any upload", async () => {
+test("a photo that cannot be opened is reported", async () => {
   const { device } = await openSupportScreen();
-  device.photos.pickPhoto.mockResolvedValue({
-    uri: "file:///large.jpg",
-    width: 4000,
-    height: 3000,
-    sizeBytes: 11_000_000,
-  });
+  device.photos.pickPhoto.mockRejectedValue(new Error("Loading bitmap failed"));
 
   await pressButton("Add to your message");
   await pressButton("Add a photo");
 
-  expect(await screen.findByText("That photo is over 10 MB. Choose a smaller one.")).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Send message" })).toBeNull();
+  expect(await screen.findByText("We couldn’t open that photo. Try another.")).toBeVisible();
+});
+
+test("a photo picked after Android terminated the app opens in the draft", async () => {
+  const device = createFakeDevice();
+  device.photos.getPendingPhoto.mockResolvedValueOnce({
+    uri: "file:///a.jpg",
+    width: 8,
+    height: 6,
+  });
+
+  await renderApp({ api: createSupportApi().api, device });
+
+  expect(await screen.findByLabelText("Remove photo")).toBeOnTheScreen();
 });
 
 test("a live reply joins the open thread", async () => {
@@ -199,33 +242,75 @@ test("a live reply joins the open thread", async () => {
   expect(await screen.findByText("Cards arrive at noon.")).toBeOnTheScreen();
 });
 
-test("a reply is marked as read only when the Support tab is focused", async () => {
+describe("with two unread replies", () => {
+  const LATER_REPLY = buildSupportMessage({ fromStaff: true, body: "They have arrived." });
+
+  async function openThread() {
+    const { api } = createSupportApi([LATER_REPLY, REPLY]);
+    api.home.unreadSupportCount = 2;
+    await renderApp({ api, url: "/support" });
+    const list = await screen.findByTestId("message-list");
+
+    async function showRows(...messages: SupportMessage[]) {
+      const viewableItems = messages.map(({ reference }) => ({ key: reference }));
+      await fireEvent(list, "viewableItemsChanged", { viewableItems });
+      await advanceTime(100);
+    }
+
+    const listReadIds = () =>
+      api.getRequests("POST /support/read-receipts").map(({ body }) => body.lastMessageId);
+    return { showRows, listReadIds };
+  }
+
+  afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+  test("only the reply in view is marked as read", async () => {
+    const { showRows, listReadIds } = await openThread();
+
+    await showRows(REPLY);
+
+    expect(listReadIds()).toEqual([REPLY.id]);
+  });
+
+  test("a reply above the view stays unread and is pointed out", async () => {
+    const { showRows, listReadIds } = await openThread();
+
+    await showRows(LATER_REPLY);
+
+    expect(listReadIds()).toEqual([]);
+    expect(screen.getByText("Scroll up for more new replies.")).toBeOnTheScreen();
+  });
+
+  test("they are marked as read only when the Support tab is focused", async () => {
+    const { showRows, listReadIds } = await openThread();
+    await fireEvent.press(screen.getByLabelText("Home tab"));
+    await showRows(REPLY, LATER_REPLY);
+    expect(listReadIds()).toEqual([]);
+
+    await fireEvent.press(screen.getByLabelText("Support tab"));
+    await advanceTime(100);
+
+    expect(listReadIds()).toEqual([LATER_REPLY.id]);
+  });
+
+  test("they stay unread while the app is in the background", async () => {
+    const { showRows, listReadIds } = await openThread();
+    await act(() => focusManager.setFocused(false));
+
+    await showRows(REPLY, LATER_REPLY);
+
+    expect(listReadIds()).toEqual([]);
+  });
+});
+
+test("a reply whose live event was missed is loaded when the tab with its badge opens", async () => {
   const { api, messages } = createSupportApi();
+  api.home.unreadSupportCount = 1;
   await renderApp({ api, url: "/support" });
   await fireEvent.press(screen.getByLabelText("Home tab"));
   messages.push(REPLY);
-  api.home.unreadSupportCount = 1;
-  await emitLiveEvent("support.message", REPLY);
-  expect(api.getRequests("POST /support/read-receipts")).toEqual([]);
 
   await fireEvent.press(screen.getByLabelText("Support tab"));
-  await advanceTime(100);
-
-  expect(api.getRequests("POST /support/read-receipts")).toMatchObject([
-    { body: { lastMessageId: REPLY.id } },
-  ]);
-});
-
-test("a reply whose live event was missed is loaded once it is known to be unread", async () => {
-  const { api, messages } = createSupportApi([buildSupportMessage()]);
-  api.home.unreadSupportCount = 1;
-  api.on("POST /support/read-receipts", ({ body }) => {
-    if (body.lastMessageId === REPLY.id) return { unreadCount: 0 };
-    messages.unshift(REPLY);
-    return { unreadCount: 1 };
-  });
-
-  await renderApp({ api, url: "/support" });
 
   expect(await screen.findByText("Cards arrive at noon.")).toBeOnTheScreen();
 });

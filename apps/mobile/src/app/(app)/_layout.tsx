@@ -5,7 +5,7 @@ import { useLiveUpdates } from "@/lib/live-updates/live-updates";
 import { REQUEST_KINDS } from "@/lib/live-updates/request-kinds";
 import { RequestTrackerProvider } from "@/lib/requests/tracker-provider";
 import { useCurrentUser } from "@/lib/session/session";
-import { OutboxProvider } from "@/lib/support/outbox-provider";
+import { SupportProvider } from "@/lib/support/support-provider";
 
 // Keeps the tabs under a screen opened by a link, so that Back has a destination.
 export const unstable_settings = { anchor: "(tabs)" };
@@ -13,9 +13,9 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function AppLayout() {
   return (
     <RequestTrackerProvider kinds={REQUEST_KINDS}>
-      <OutboxProvider>
+      <SupportProvider>
         <AppNavigator />
-      </OutboxProvider>
+      </SupportProvider>
     </RequestTrackerProvider>
   );
 }

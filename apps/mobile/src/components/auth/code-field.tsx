@@ -41,7 +41,8 @@ export function CodeField({ label, value, error, onChangeText }: CodeFieldProps)
         <Input
           aria-label={label}
           autoFocus
-          caretHidden
+          // On Android, caretHidden would also remove the Paste menu.
+          cursorColor="transparent"
           inputMode="numeric"
           autoComplete="one-time-code"
           value={value}

@@ -13,6 +13,8 @@ import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages
 import { formatCountdown, useCountdown } from "@/lib/time/countdown";
 import { spacing } from "@/lib/ui/theme";
 
+import { LegalLinks } from "./legal-links";
+
 export function PhoneForm() {
   const { t } = useTranslation();
   const [text, setText] = useState("");
@@ -69,9 +71,12 @@ export function PhoneForm() {
         disabled={lockSeconds > 0}
         onPress={submitPhone}
       />
-      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-        {t("auth.welcome.footnote")}
-      </Text>
+      <View>
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+          {t("auth.welcome.footnote")}
+        </Text>
+        <LegalLinks />
+      </View>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
 import { useUnresolvedRequest } from "@/lib/requests/tracker-provider";
 import { useSession } from "@/lib/session/session";
-import { useOutbox } from "@/lib/support/outbox-provider";
+import { useOutboxMessages } from "@/lib/support/support-provider";
 import { openSupport } from "@/lib/support/support-link";
 
 export function AccountActions() {
@@ -59,7 +59,7 @@ export function AccountActions() {
 
 function SignOutWarnings() {
   const { t } = useTranslation();
-  const unsentCount = useOutbox().state.messages.length;
+  const unsentCount = useOutboxMessages().length;
   const hasUnresolvedPayment = useUnresolvedRequest("payment") !== undefined;
   return (
     <>

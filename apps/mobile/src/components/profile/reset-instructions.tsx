@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ContactRow } from "@/components/support/contact-row";
+import { ContactRow } from "@/components/support/contacts";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
 import { ListRow } from "@/components/ui/list-row";

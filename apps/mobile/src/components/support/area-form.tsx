@@ -4,47 +4,36 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
 import { SelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { parseLocality } from "@/lib/support/draft";
 import { STATES } from "@/lib/support/states";
+import type { Composer } from "@/lib/support/use-composer";
 import { spacing } from "@/lib/ui/theme";
 
-export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
+export function AreaForm({ composer }: { composer: Composer }) {
   const { t } = useTranslation();
-  const [stateName, setStateName] = useState<string>();
-  const [localityText, setLocalityText] = useState("");
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { state: linkedState, town = "" } = composer.linkedArea;
+  const [stateName, setStateName] = useState<string | undefined>(
+    STATES.find((name) => name === linkedState),
+  );
+  const [localityText, setLocalityText] = useState(town);
   const [showsErrors, setShowsErrors] = useState(false);
   const locality = parseLocality(localityText);
 
   function submitArea() {
     setShowsErrors(true);
-    if (stateName && locality.value) onSubmit(`${locality.value}, ${stateName}`);
+    if (stateName && locality.value) composer.attachArea(`${locality.value}, ${stateName}`);
   }
 
   function selectState(name: string) {
     setStateName(name);
-    setIsPickerOpen(false);
+    composer.setAttachmentStep("no_cards");
   }
 
-  if (isPickerOpen) {
-    return (
-      <Field label={t("support.area.statePlaceholder")}>
-        <View style={styles.states}>
-          {STATES.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              isSelected={name === stateName}
-              onPress={() => selectState(name)}
-            />
-          ))}
-        </View>
-      </Field>
-    );
+  if (composer.attachmentStep === "state") {
+    return <StatePicker value={stateName} onSelect={selectState} />;
   }
   return (
     <>
@@ -56,7 +45,7 @@ export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
         placeholder={t("support.area.statePlaceholder")}
         value={stateName}
         error={showsErrors && !stateName ? t("support.area.stateRequired") : undefined}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => composer.setAttachmentStep("state")}
       />
       <TextField
         label={t("support.area.locality")}
@@ -75,6 +64,21 @@ export function AreaForm({ onSubmit }: { onSubmit: (area: string) => void }) {
       />
       <Button label={t("support.area.attach")} onPress={submitArea} />
     </>
+  );
+}
+
+interface StatePickerProps {
+  value: string | undefined;
+  onSelect: (stateName: (typeof STATES)[number]) => void;
+}
+
+export function StatePicker({ value, onSelect }: StatePickerProps) {
+  return (
+    <View style={styles.states}>
+      {STATES.map((name) => (
+        <Chip key={name} label={name} isSelected={name === value} onPress={() => onSelect(name)} />
+      ))}
+    </View>
   );
 }
 

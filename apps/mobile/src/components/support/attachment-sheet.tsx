@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/list-row";
@@ -6,20 +7,38 @@ import { Sheet } from "@/components/ui/sheet";
 import type { Composer } from "@/lib/support/use-composer";
 
 import { AreaForm } from "./area-form";
-import { TopicRows } from "./topic-rows";
 import { TransactionPicker } from "./transaction-picker";
+
+const TITLE_KEYS = {
+  menu: "support.composer.add",
+  no_cards: "support.topics.no_cards",
+  state: "support.area.statePlaceholder",
+  transaction: "support.topics.transaction",
+} as const;
 
 /** Every step uses the same sheet, because iOS cannot present a modal while another one closes. */
 export function AttachmentSheet({ composer }: { composer: Composer }) {
   const { t } = useTranslation();
-  const step = composer.attachmentStep;
-  if (step === null) return null;
+  const { attachmentStep: step, setAttachmentStep: setStep } = composer;
+  const isPhotoRequestedRef = useRef(false);
+
+  function requestPhoto() {
+    isPhotoRequestedRef.current = true;
+    setStep(null);
+  }
+
+  function openRequestedPicker() {
+    if (isPhotoRequestedRef.current) void composer.attachPhoto();
+    isPhotoRequestedRef.current = false;
+  }
 
   return (
     <Sheet
-      isOpen
-      title={t(step === "menu" ? "support.composer.add" : `support.topics.${step}`)}
-      onClose={() => composer.setAttachmentStep(null)}
+      isOpen={step !== null}
+      title={t(TITLE_KEYS[step ?? "menu"])}
+      onClose={() => setStep(null)}
+      onBack={step === "state" ? () => setStep("no_cards") : undefined}
+      onDismiss={openRequestedPicker}
     >
       {step === "menu" && (
         <GroupedSection>
@@ -28,13 +47,38 @@ export function AttachmentSheet({ composer }: { composer: Composer }) {
             hasDivider
             icon="image"
             title={t("support.photo.add")}
-            onPress={composer.attachPhoto}
+            onPress={requestPhoto}
           />
-          <TopicRows onSelectTopic={composer.setAttachmentStep} />
+          <TopicRows onSelectTopic={setStep} />
         </GroupedSection>
       )}
-      {step === "no_cards" && <AreaForm onSubmit={composer.attachArea} />}
+      {(step === "no_cards" || step === "state") && <AreaForm composer={composer} />}
       {step === "transaction" && <TransactionPicker onSelect={composer.attachTransaction} />}
     </Sheet>
+  );
+}
+
+export interface TopicRowsProps {
+  onSelectTopic: (topic: "no_cards" | "transaction") => void;
+}
+
+export function TopicRows({ onSelectTopic }: TopicRowsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListRow
+        hasChevron
+        hasDivider
+        icon="location"
+        title={t("support.topics.no_cards")}
+        onPress={() => onSelectTopic("no_cards")}
+      />
+      <ListRow
+        hasChevron
+        icon="bill"
+        title={t("support.topics.transaction")}
+        onPress={() => onSelectTopic("transaction")}
+      />
+    </>
   );
 }

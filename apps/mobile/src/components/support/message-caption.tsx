@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { ApiError } from "@/lib/api/api-error";
-import { useOutbox } from "@/lib/support/outbox-provider";
+import { getMessageKind } from "@/lib/support/outbox";
+import { useSupportStores } from "@/lib/support/support-provider";
 import type { OutboxStatus, ThreadItem } from "@/lib/support/thread-items";
 import type { OutboxMessage } from "@/lib/support/types";
 import { getErrorMessage } from "@/lib/text/error-messages";
@@ -24,52 +26,64 @@ export function MessageCaption({ item, onEdit }: MessageCaptionProps) {
   const time = formatTime(item.message.createdAt);
   switch (item.status) {
     case "received":
-      return <CaptionLine text={`${t("support.staffName")} · ${time}`} />;
+      return item.hasCaption && <CaptionLine text={`${t("support.staffName")} · ${time}`} />;
     case "sent":
-      return <CaptionLine text={t("support.delivery.sent", { time })} />;
+      return item.hasCaption && <CaptionLine text={t("support.delivery.sent", { time })} />;
     default:
-      return <OutboxCaption status={item.status} message={item.message} onEdit={onEdit} />;
+      return (
+        <>
+          {item.hasCaption && <DeliveryStatus status={item.status} message={item.message} />}
+          {item.status !== "sending" && (
+            <MessageActions status={item.status} message={item.message} onEdit={onEdit} />
+          )}
+        </>
+      );
   }
 }
 
-interface OutboxCaptionProps extends Pick<MessageCaptionProps, "onEdit"> {
+interface UnsentMessageProps {
   status: OutboxStatus;
   message: OutboxMessage;
 }
 
-function OutboxCaption({ status, message, onEdit }: OutboxCaptionProps) {
+function DeliveryStatus({ status, message }: UnsentMessageProps) {
   const { t } = useTranslation();
-  const { outbox } = useOutbox();
-  const editButton = (
-    <Button variant="link" label={t("support.delivery.edit")} onPress={() => onEdit(message)} />
-  );
+  const { rateLimitDeadlines } = useStore(useSupportStores().outbox.deliveryStore);
+  const kind = getMessageKind(message);
+  const deadline = rateLimitDeadlines[kind];
 
   if (status === "refused") {
     const reason = getErrorMessage(message.refusalCode && new ApiError(message.refusalCode));
-    return (
-      <>
-        <ErrorText message={t("support.delivery.refused", { reason })} style={styles.error} />
-        <View style={styles.actions}>
-          <Button
-            variant="link"
-            label={t("support.delivery.delete")}
-            onPress={() => outbox.removeMessage(message.reference)}
-          />
-          {editButton}
-        </View>
-      </>
-    );
+    return <ErrorText message={t("support.delivery.refused", { reason })} style={styles.error} />;
   }
+  const text =
+    status === "rateLimited"
+      ? t(`support.delivery.rateLimited.${kind}`, { time: deadline ? formatTime(deadline) : "" })
+      : t(`support.delivery.${status}`);
+  return <CaptionLine hasClock text={text} />;
+}
+
+function MessageActions({
+  status,
+  message,
+  onEdit,
+}: UnsentMessageProps & Pick<MessageCaptionProps, "onEdit">) {
+  const { t } = useTranslation();
+  const { outbox } = useSupportStores();
   return (
-    <>
-      <CaptionLine hasClock text={t(`support.delivery.${status}`)} />
-      {status === "retrying" && (
-        <View style={styles.actions}>
-          {editButton}
-          <Button variant="link" label={t("common.tryAgain")} onPress={outbox.sendMessages} />
-        </View>
+    <View style={styles.actions}>
+      <Button
+        variant="link"
+        label={t("support.delivery.delete")}
+        onPress={() => outbox.removeMessage(message.reference)}
+      />
+      {(status === "refused" || message.isCertainlyUnsent) && (
+        <Button variant="link" label={t("support.delivery.edit")} onPress={() => onEdit(message)} />
       )}
-    </>
+      {status === "retrying" && (
+        <Button variant="link" label={t("common.tryAgain")} onPress={outbox.sendMessages} />
+      )}
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Banner } from "@/components/ui/banner";
 import { ErrorText } from "@/components/ui/error-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
@@ -12,18 +13,25 @@ import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { DraftAttachments } from "./draft-attachments";
 
-interface MessageComposerProps {
-  composer: Composer;
-  onSend: () => void;
-}
-
-export function MessageComposer({ composer, onSend }: MessageComposerProps) {
+export function MessageComposer({ composer }: { composer: Composer }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { draft } = composer;
 
   return (
     <View style={styles.composer}>
+      {draft.savedDraft && (
+        <Banner
+          icon="edit"
+          message={t("support.composer.savedDraft")}
+          action={{ label: t("support.composer.openSavedDraft"), onPress: composer.switchDraft }}
+        />
+      )}
+      {draft.topic === "transaction" && draft.body === "" && (
+        <Text variant="label" color="textSecondary" style={styles.prompt}>
+          {t("support.composer.transactionPrompt")}
+        </Text>
+      )}
       <DraftAttachments composer={composer} />
       <ErrorText message={composer.photoError} />
       <View style={styles.controls}>
@@ -46,7 +54,7 @@ export function MessageComposer({ composer, onSend }: MessageComposerProps) {
             icon="arrowUp"
             label={t("support.composer.send")}
             disabled={!canSendDraft(draft)}
-            onPress={onSend}
+            onPress={composer.sendDraft}
           />
         )}
       </View>
@@ -77,6 +85,7 @@ function CharacterCounter({ characterCount }: { characterCount: number }) {
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.sm },
+  prompt: { paddingHorizontal: spacing.xs },
   controls: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   input: {
     minHeight: sizes.touchTarget,

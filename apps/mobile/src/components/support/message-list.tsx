@@ -1,75 +1,104 @@
-import type { LegendListRef } from "@legendapp/list/react-native";
-import type { Ref } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { useRefreshControl } from "@/components/ui/use-refresh-control";
-import { VirtualList } from "@/components/ui/virtual-list";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import type { ThreadItem } from "@/lib/support/thread-items";
-import type { OutboxMessage } from "@/lib/support/types";
+import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
+import { useClockValue } from "@/lib/time/use-clock-value";
 import { spacing } from "@/lib/ui/theme";
 
-import { ContactDetails } from "./contact-details";
-import { MessageRow } from "./message-row";
+import { MessageBubble } from "./message-bubble";
+import { MessageCaption, type MessageCaptionProps } from "./message-caption";
 import { SafetyNotice } from "./thread-notice";
 
-const ESTIMATED_ROW_HEIGHT = 96;
+// A row counts as in view if all of it is, or if it covers half of the list.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 50 };
 
-interface MessageListProps {
-  ref: Ref<LegendListRef>;
+interface MessageListProps extends Pick<MessageCaptionProps, "onEdit"> {
+  /** Oldest first. */
   items: ThreadItem[];
   query: SupportMessagesQuery;
-  onEdit: (message: OutboxMessage) => void;
+  onVisibleReferencesChange: (references: string[]) => void;
 }
 
-export function MessageList({ ref, items, query, onEdit }: MessageListProps) {
-  const refreshControl = useRefreshControl(query.refetch);
-  const isLargeText = useIsLargeText();
+export function MessageList({ items, query, onEdit, onVisibleReferencesChange }: MessageListProps) {
+  const listRef = useRef<FlatList<ThreadItem>>(null);
+  const newestReference = items.at(-1)?.message.reference;
+  const newestStoredId = query.data?.[0]?.id;
+
+  // The list is inverted, so its newest row is at offset 0 whether or not it has been measured.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestReference, newestStoredId]);
 
   function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage();
+    }
   }
 
   return (
-    <VirtualList
-      ref={ref}
-      data={items}
+    <FlatList
+      ref={listRef}
+      inverted
+      testID="message-list"
+      data={[...items].reverse()}
       keyExtractor={(item) => item.message.reference}
       renderItem={({ item }) => <MessageRow item={item} onEdit={onEdit} />}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      recycleItems={false}
-      alignItemsAtEnd
-      initialScrollAtEnd
-      maintainScrollAtEnd
-      maintainVisibleContentPosition
-      refreshControl={refreshControl}
-      onStartReached={loadOlderMessages}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {isLargeText && <SafetyNotice />}
-          <ThreadStart query={query} />
-        </View>
+      keyboardShouldPersistTaps="handled"
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        onVisibleReferencesChange(viewableItems.map(({ key }) => key))
       }
-      style={styles.list}
+      onEndReached={loadOlderMessages}
+      ListFooterComponent={<ThreadStart query={query} />}
     />
+  );
+}
+
+function MessageRow({ item, onEdit }: MessageCaptionProps) {
+  const alignItems = item.status === "received" ? "flex-start" : "flex-end";
+  const paddingBottom = item.hasCaption ? spacing.md : spacing.xs;
+  return (
+    <View style={[styles.row, { alignItems, paddingBottom }]}>
+      {item.dateHeading && <DateHeading date={item.dateHeading} />}
+      <MessageBubble item={item} />
+      <MessageCaption item={item} onEdit={onEdit} />
+    </View>
+  );
+}
+
+function DateHeading({ date }: { date: LagosDate }) {
+  const label = useClockValue(() => formatRelativeDate(date));
+  return (
+    <Text role="heading" variant="caption" color="textSecondary" style={styles.date}>
+      {label}
+    </Text>
   );
 }
 
 function ThreadStart({ query }: { query: SupportMessagesQuery }) {
   const { t } = useTranslation();
-  if (query.isFetchingNextPage) return <Spinner color="textSecondary" />;
-  if (query.isFetchNextPageError) {
-    const action = { label: t("common.tryAgain"), onPress: query.fetchNextPage };
-    return <Banner tone="warning" message={t("support.olderFailed")} action={action} />;
-  }
-  return <ContactDetails />;
+  const isLargeText = useIsLargeText();
+  const retryAction = { label: t("common.tryAgain"), onPress: query.fetchNextPage };
+  return (
+    <View style={styles.start}>
+      {isLargeText && <SafetyNotice />}
+      {query.isFetchingNextPage && <Spinner color="textSecondary" />}
+      {query.isFetchNextPageError && !query.isFetchingNextPage && (
+        <Banner tone="warning" message={t("support.olderFailed")} action={retryAction} />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  row: { paddingHorizontal: spacing.screen },
+  date: { alignSelf: "center", paddingTop: spacing.sm, paddingBottom: spacing.md },
+  start: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
 });

@@ -9,10 +9,11 @@ import type { SupportMessagesQuery } from "@/lib/support/queries";
 interface ThreadNoticeProps {
   query: SupportMessagesQuery;
   hasMessages: boolean;
+  hasUnreadReplyAbove: boolean;
 }
 
 /** One banner at a time, so that the thread keeps its height on a small phone. */
-export function ThreadNotice({ query, hasMessages }: ThreadNoticeProps) {
+export function ThreadNotice({ query, hasMessages, hasUnreadReplyAbove }: ThreadNoticeProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
@@ -23,6 +24,9 @@ export function ThreadNotice({ query, hasMessages }: ThreadNoticeProps) {
   if (hasContent && query.isError && !query.isFetchNextPageError) {
     const action = { label: t("common.tryAgain"), onPress: query.refetch };
     return <Banner tone="warning" message={t("support.refreshFailed")} action={action} />;
+  }
+  if (hasUnreadReplyAbove) {
+    return <Banner tone="accent" icon="arrowUp" message={t("support.unreadAbove")} />;
   }
   return isLargeText ? null : <SafetyNotice />;
 }

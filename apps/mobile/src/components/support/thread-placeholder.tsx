@@ -9,9 +9,9 @@ import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import { spacing } from "@/lib/ui/theme";
 
-import { ContactDetails } from "./contact-details";
+import { TopicRows, type TopicRowsProps } from "./attachment-sheet";
+import { ContactDetails } from "./contacts";
 import { SafetyNotice } from "./thread-notice";
-import { TopicRows, type TopicRowsProps } from "./topic-rows";
 
 interface ThreadPlaceholderProps extends TopicRowsProps {
   query: SupportMessagesQuery;

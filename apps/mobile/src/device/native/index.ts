@@ -1,6 +1,5 @@
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { openSettings, openURL } from "expo-linking";
-import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
 
 import type { DeviceServices } from "@/device/device-services";
 
@@ -9,6 +8,7 @@ import { BarcodeScanner, camera } from "./camera";
 import { DateField } from "./date-field";
 import { playHaptic } from "./haptics";
 import { photos } from "./photos";
+import { screenCapture } from "./screen-capture";
 import { secureStorage } from "./secure-storage";
 import { sharing } from "./sharing";
 import { Tabs } from "./tabs";
@@ -20,7 +20,7 @@ export const nativeDevice: DeviceServices = {
   photos,
   sharing,
   clipboard: { getText: getStringAsync, setText: setStringAsync },
-  screenCapture: { block: preventScreenCaptureAsync, allow: allowScreenCaptureAsync },
+  screenCapture,
   playHaptic,
   openSettings,
   openUrl: openURL,

@@ -1,12 +1,19 @@
 import { File, Paths } from "expo-file-system";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { ImageManipulator } from "expo-image-manipulator";
+import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 
 import { photos } from "./photos";
 
-jest.mock("expo-image-picker", () => ({
-  ...jest.requireActual("expo-image-picker"),
-  launchImageLibraryAsync: jest.fn(),
-}));
+jest.mock("expo-image-picker");
+jest.mock("expo-image-manipulator", () => {
+  const image = { saveAsync: async () => ({ uri: "file:///small.jpg" }) };
+  return {
+    SaveFormat: { JPEG: "jpeg" },
+    ImageManipulator: { manipulate: jest.fn(() => ({ renderAsync: async () => image })) },
+  };
+});
+
+const assets = [{ uri: "file:///large.jpg", width: 8160, height: 6144 }];
 
 async function createPhotoFile() {
   const file = new File(Paths.cache, "photo.jpg");
@@ -14,13 +21,32 @@ async function createPhotoFile() {
   return file;
 }
 
-test("returns the picked photo with the size of its compressed file", async () => {
-  const { uri } = await createPhotoFile();
-  const assets = [{ uri, width: 800, height: 600, fileSize: 9_000_000 }];
+test("decodes the picked photo at no more than 1,600 pixels", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 
-  expect(await photos.pickPhoto()).toEqual({ uri, width: 800, height: 600, sizeBytes: 3 });
+  await photos.pickPhoto();
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: "images" });
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith("file:///large.jpg", {
+    maxWidth: 1600,
+    maxHeight: 1600,
+  });
 });
+
+test("downsamples a photo that was picked after the app was terminated", async () => {
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await photos.getPendingPhoto()).toEqual({ uri: "file:///small.jpg" });
+});
+
+test.each([null, { code: "E_FAILED", message: "Failed" }])(
+  "a pending result of %j is no photo",
+  async (result) => {
+    jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await photos.getPendingPhoto()).toBeNull();
+  },
+);
 
 test("returns null when the user cancels", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });

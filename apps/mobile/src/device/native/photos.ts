@@ -1,34 +1,32 @@
 import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
+  type ImagePickerResult,
   launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
-import { Platform } from "react-native";
 
-import type { Photos } from "@/device/device-services";
+import { type Photo, PHOTO_BOUNDS, type Photos } from "@/device/device-services";
 
-const JPEG_QUALITY = 0.6;
-const IOS_DISMISSAL_DURATION_MS = 700;
+const JPEG_QUALITY = 0.7;
 
-// iOS settles the picker's promise before its dismissal animation. A sheet that closes during that
-// animation stays presented, and blocks every touch.
-async function waitForPickerDismissal(): Promise<void> {
-  if (Platform.OS !== "ios") return;
-  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+// Load options make the decoder downsample; `resize` would decode the whole photo first.
+async function downsamplePhoto(result: ImagePickerResult): Promise<Photo | null> {
+  if (result.canceled) return null;
+  const image = await ImageManipulator.manipulate(result.assets[0].uri, PHOTO_BOUNDS).renderAsync();
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
 }
 
 export const photos: Photos = {
-  // The system picker runs in another process and needs no permission.
+  // The system picker runs in another process and needs no permission. At its default quality,
+  // Android copies the file without decoding it.
   async pickPhoto() {
-    const result = await launchImageLibraryAsync({
-      mediaTypes: "images",
-      quality: JPEG_QUALITY,
-      // Makes iOS transcode HEIC, which the server cannot decode, to JPEG.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    }).finally(waitForPickerDismissal);
-    if (result.canceled) return null;
-    const [{ uri, width, height }] = result.assets;
-    return { uri, width, height, sizeBytes: new File(uri).size };
+    return downsamplePhoto(await launchImageLibraryAsync({ mediaTypes: "images" }));
+  },
+
+  async getPendingPhoto() {
+    const result = await getPendingResultAsync();
+    return result && "assets" in result ? downsamplePhoto(result) : null;
   },
 
   // Expo's fetch encodes a File as a multipart part; it rejects React Native's { uri } objects.

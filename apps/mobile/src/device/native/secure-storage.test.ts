@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 import { secureStorage } from "./secure-storage";
@@ -27,4 +28,19 @@ test("removes an item", async () => {
   await secureStorage.removeItem("session");
 
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith("session", expect.anything());
+});
+
+describe("registerInstallation", () => {
+  beforeEach(() => AsyncStorage.clear());
+
+  test("reports only the first launch as a new installation", async () => {
+    expect(await secureStorage.registerInstallation()).toBe(true);
+    expect(await secureStorage.registerInstallation()).toBe(false);
+  });
+
+  test("does not report an upgrade from 1.0.0 as a new installation", async () => {
+    await AsyncStorage.setItem("kaadi.user|https://api.kaadi.test|user-1|queryCache", "{}");
+
+    expect(await secureStorage.registerInstallation()).toBe(false);
+  });
 });

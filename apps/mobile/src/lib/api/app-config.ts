@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 function getRequiredExtra(key: string, variableName: string): string {
   const value: unknown = Constants.expoConfig?.extra?.[key];
@@ -13,5 +14,11 @@ export const appConfig = {
   apiUrl: getRequiredExtra("apiUrl", "KAADI_API_URL").replace(/\/$/, ""),
   supportPhone: getRequiredExtra("supportPhone", "KAADI_SUPPORT_PHONE"),
   supportEmail: getRequiredExtra("supportEmail", "KAADI_SUPPORT_EMAIL"),
+  privacyUrl: getRequiredExtra("privacyUrl", "KAADI_PRIVACY_URL"),
+  termsUrl: getRequiredExtra("termsUrl", "KAADI_TERMS_URL"),
+  storeUrl: getRequiredExtra(
+    Platform.OS === "ios" ? "appStoreUrl" : "playStoreUrl",
+    "KAADI_APP_STORE_URL",
+  ),
   version: Constants.expoConfig?.version,
 };

@@ -34,7 +34,7 @@ async function launchWithBiometricUnlock() {
       </DeviceContext>
     ),
   });
-  return { result, biometrics: device.biometrics };
+  return { result, ...device };
 }
 
 test("the balance is hidden at each launch", async () => {
@@ -65,6 +65,15 @@ test("a revealed balance is hidden again in the background", async () => {
   await act(() => emitAppState("background"));
 
   expect(result.current.isHidden).toBe(true);
+});
+
+test("the app switcher shows no preview until biometric unlock is disabled", async () => {
+  const { result, screenCapture } = await launchWithBiometricUnlock();
+  expect(screenCapture.hideAppPreview).toHaveBeenCalledTimes(1);
+
+  await act(() => result.current.setEnabled(false));
+
+  expect(screenCapture.showAppPreview).toHaveBeenCalledTimes(1);
 });
 
 test("biometric unlock cannot be disabled without a biometric check", async () => {

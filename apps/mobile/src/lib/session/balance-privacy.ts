@@ -41,8 +41,9 @@ export function useBalanceVisibility(): {
   return { isHidden, toggleVisibility };
 }
 
-/** With biometric unlock enabled, hides the balance again when the app enters the background. */
+/** With biometric unlock enabled, hides the balance in the app switcher and on leaving the app. */
 export function useBalanceAutoHide(): void {
+  const { screenCapture } = useDevice();
   const { session, updateBalancePrivacy } = useSession();
   const isEnabled = session?.isBiometricUnlockEnabled;
 
@@ -53,4 +54,10 @@ export function useBalanceAutoHide(): void {
     });
     return () => subscription.remove();
   }, [isEnabled, updateBalancePrivacy]);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    void screenCapture.hideAppPreview();
+    return () => void screenCapture.showAppPreview();
+  }, [isEnabled, screenCapture]);
 }

@@ -7,7 +7,7 @@ import { appConfig } from "@/lib/api/app-config";
 import { apiClient, setApiSession } from "@/lib/api/client";
 import type { User } from "@/lib/api/types";
 
-import { clearUserStorage } from "./user-storage";
+import { clearCachedData, clearUserStorage } from "./user-storage";
 
 // SecureStore keys may contain only letters, digits, ".", "-" and "_".
 export const SESSION_KEY = `kaadi.session.${appConfig.apiUrl.replace(/[^\w.-]/g, "_")}`;
@@ -23,33 +23,31 @@ export interface Session extends BalancePrivacy {
   user: User;
 }
 
+/** `unreadable`: secure storage failed, and may still hold the session. */
+export type SignOutReason = "tokenRejected" | "unreadable";
+
 /** The state is undefined until `restore` finishes, and null when signed out. */
 export interface SessionStore extends Omit<StoreApi<Session | null | undefined>, "setState"> {
   restore: () => Promise<void>;
   signIn: (credentials: Pick<Session, "accessToken" | "user">) => Promise<void>;
   signOut: () => Promise<void>;
-  /** Whether the last session ended because the server rejected its token. */
-  wasTokenRejected: () => boolean;
+  /** Why there is no session, unless the user signed out or never signed in. */
+  getSignOutReason: () => SignOutReason | undefined;
   updateUser: (user: User) => void;
   updateBalancePrivacy: (changes: BalancePrivacy) => void;
 }
 
 async function readSession(secureStorage: SecureStorage): Promise<Session | null> {
-  try {
-    const session: Session | null = JSON.parse(
-      (await secureStorage.getItem(SESSION_KEY)) ?? "null",
-    );
-    return session?.isBiometricUnlockEnabled ? { ...session, isBalanceHidden: true } : session;
-  } catch {
-    // After a backup restore, the key that encrypted the stored session no longer exists.
-    return null;
-  }
+  const isNewInstallation = await secureStorage.registerInstallation();
+  if (isNewInstallation) return null;
+  const session: Session | null = JSON.parse((await secureStorage.getItem(SESSION_KEY)) ?? "null");
+  return session?.isBiometricUnlockEnabled ? { ...session, isBalanceHidden: true } : session;
 }
 
 function writeSession(secureStorage: SecureStorage, session: Session | null): Promise<unknown> {
   return session
     ? secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
-    : Promise.all([secureStorage.removeItem(SESSION_KEY), clearUserStorage()]);
+    : Promise.all([secureStorage.removeItem(SESSION_KEY), clearCachedData()]);
 }
 
 export function createSessionStore(secureStorage: SecureStorage): SessionStore {
@@ -57,13 +55,13 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     Session | null | undefined
   >(() => undefined);
   let lastWrite: Promise<unknown> = Promise.resolve();
-  let isTokenRejected = false;
+  let signOutReason: SignOutReason | undefined;
 
   async function setSession(session: Session | null): Promise<void> {
     if (!session || session.accessToken !== getState()?.accessToken) {
       setApiSession(session && { accessToken: session.accessToken, onRefusal: handleRefusal });
     }
-    if (session) isTokenRejected = false;
+    if (session) signOutReason = undefined;
     setState(session, true);
     // Writes are chained so that a slow update cannot recreate a deleted session.
     lastWrite = lastWrite.then(() => writeSession(secureStorage, session)).catch(console.warn);
@@ -85,27 +83,36 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     const user = getState()?.user;
     if (!user) return;
     if (code === "UNAUTHENTICATED") {
-      isTokenRejected = true;
+      signOutReason = "tokenRejected";
       void setSession(null);
     }
     if (code === "PIN_LOCKED") updateUser({ ...user, pinLockedUntil: lockedUntil });
     if (code === "CARD_ENTRY_LOCKED") updateUser({ ...user, cardEntryLockedUntil: lockedUntil });
   }
 
-  function signOut(): Promise<void> {
+  function restore(): Promise<void> {
+    return readSession(secureStorage).then(setSession, () => {
+      signOutReason = "unreadable";
+      setState(null, true);
+    });
+  }
+
+  async function signOut(): Promise<void> {
+    const userId = getState()?.user.id;
     // Not awaited, so that signing out works offline. The next sign-in also revokes the token.
     apiClient.POST("/auth/sign-out").catch(() => undefined);
-    return setSession(null);
+    await setSession(null);
+    if (userId) await clearUserStorage(userId);
   }
 
   return {
     getState,
     getInitialState,
     subscribe,
-    restore: async () => setSession(await readSession(secureStorage)),
+    restore,
     signIn: ({ accessToken, user }) => setSession({ accessToken, user }),
     signOut,
-    wasTokenRejected: () => isTokenRejected,
+    getSignOutReason: () => signOutReason,
     updateUser,
     updateBalancePrivacy: updateSession,
   };

@@ -1,14 +1,14 @@
 import {
+  addLinkedContent,
   canSendDraft,
   countCharacters,
   EMPTY_DRAFT,
-  validatePhoto,
-  mergeDrafts,
   normalizeBody,
+  openSavedDraft,
   parseLocality,
 } from "./draft";
 
-const PHOTO = { uri: "file:///card.jpg", width: 800, height: 600, sizeBytes: 50_000 };
+const PHOTO = { uri: "file:///card.jpg", width: 800, height: 600 };
 
 test("pasted text loses its control characters and keeps its lines", () => {
   expect(normalizeBody(" Token\u0000123\r\nAmount\u001b ")).toBe("Token 123\nAmount");
@@ -31,12 +31,31 @@ test.each([
   expect(canSendDraft({ ...EMPTY_DRAFT, ...fields })).toBe(expected);
 });
 
-test("merging appends to the typed text", () => {
-  expect(mergeDrafts({ ...EMPTY_DRAFT, body: "Hello" }, { body: "Help" }).body).toBe("Hello\nHelp");
+function buildReport(transactionId: string, body = "") {
+  return {
+    ...EMPTY_DRAFT,
+    topic: "transaction",
+    transaction: { id: transactionId },
+    body,
+  } as const;
+}
+
+test("a reported transaction labels a draft that has no subject", () => {
+  const draft = addLinkedContent({ ...EMPTY_DRAFT, body: "Not paid" }, buildReport("first"));
+
+  expect(draft).toEqual(buildReport("first", "Not paid"));
 });
 
-test("merging the same text twice adds it once", () => {
-  expect(mergeDrafts({ ...EMPTY_DRAFT, body: "Help" }, { body: "Help" }).body).toBe("Help");
+test("reporting the same transaction again continues its draft", () => {
+  const draft = addLinkedContent(buildReport("first", "Not paid"), buildReport("first"));
+
+  expect(draft).toEqual(buildReport("first", "Not paid"));
+});
+
+test("opening the saved draft saves the current one", () => {
+  const draft = { ...buildReport("second", "Late"), savedDraft: buildReport("first", "Not paid") };
+
+  expect(openSavedDraft(draft)).toMatchObject({ body: "Not paid", savedDraft: { body: "Late" } });
 });
 
 test.each([
@@ -45,13 +64,4 @@ test.each([
   ["a".repeat(61), { validationError: "localityTooLong" }],
 ])("parseLocality(%j)", (text, expected) => {
   expect(parseLocality(text)).toEqual(expected);
-});
-
-test.each([
-  [{ sizeBytes: 10_485_760 }, undefined],
-  [{ sizeBytes: 10_485_761 }, "tooLarge"],
-  [{ width: 8160, height: 6144 }, undefined],
-  [{ width: 9248, height: 6936 }, "tooManyPixels"],
-])("a photo with %j has the validation error %s", (fields, expectedValidationError) => {
-  expect(validatePhoto({ ...PHOTO, ...fields })).toBe(expectedValidationError);
 });

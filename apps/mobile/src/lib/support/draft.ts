@@ -1,16 +1,12 @@
-import type { Photo } from "@/device/device-services";
 import { formatNaira } from "@/lib/formats/money";
 import type { ParseResult } from "@/lib/formats/parse-result";
 import { i18n } from "@/lib/text/i18n";
 import type { IconName } from "@/lib/ui/icons";
 
-import type { Draft, MessageSubject } from "./types";
+import type { Draft, MessageContent, MessageSubject } from "./types";
 
 export const MAX_BODY_LENGTH = 1000;
 const MAX_LOCALITY_LENGTH = 60;
-const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-// Cameras sold as 50-megapixel produce up to this size.
-const MAX_PHOTO_PIXEL_COUNT = 8192 * 6144;
 
 export const NO_SUBJECT: MessageSubject = { topic: "other", area: null, transaction: null };
 export const EMPTY_DRAFT: Draft = { ...NO_SUBJECT, body: "", photo: null };
@@ -38,11 +34,35 @@ export function canSendDraft({ body, photo }: Draft): boolean {
   return characterCount <= MAX_BODY_LENGTH && (characterCount > 0 || photo !== null);
 }
 
-/** Adds `addition` to `draft` without discarding text that the user has typed. */
-export function mergeDrafts(draft: Draft, addition: Partial<Draft>): Draft {
-  const addedBody = addition.body ?? "";
-  const body = draft.body.includes(addedBody) ? draft.body : `${draft.body}\n${addedBody}`.trim();
-  return { ...draft, ...addition, body, photo: addition.photo ?? draft.photo };
+export function getContent({ topic, area, transaction, body, photo }: Draft): MessageContent {
+  return { topic, area, transaction, body, photo };
+}
+
+function hasUserInput({ body, photo }: Draft): boolean {
+  return body.trim() !== "" || photo !== null;
+}
+
+/** Starts a message with `content`. Anything that the user wrote in `draft` is saved for later. */
+export function startDraft(draft: Draft, content: MessageContent): Draft {
+  return { ...content, savedDraft: hasUserInput(draft) ? draft : draft.savedDraft };
+}
+
+/** Like `startDraft`, except that a subject alone labels a draft that has no other subject. */
+export function addLinkedContent(draft: Draft, content: MessageContent): Draft {
+  const hasSameSubject =
+    draft.topic === content.topic && draft.transaction?.id === content.transaction?.id;
+  if (hasSameSubject && draft.body.includes(content.body)) return draft;
+  if (draft.topic === "other" && content.body === "") {
+    return { ...draft, topic: content.topic, transaction: content.transaction };
+  }
+  return startDraft(draft, content);
+}
+
+/** Swaps `draft` with its saved draft. */
+export function openSavedDraft(draft: Draft): Draft {
+  const { savedDraft } = draft;
+  if (!savedDraft) return draft;
+  return startDraft({ ...draft, savedDraft: savedDraft.savedDraft }, getContent(savedDraft));
 }
 
 export function parseLocality(
@@ -53,11 +73,6 @@ export function parseLocality(
   if (countCharacters(locality) > MAX_LOCALITY_LENGTH)
     return { validationError: "localityTooLong" };
   return { value: locality };
-}
-
-export function validatePhoto(photo: Photo): "tooLarge" | "tooManyPixels" | undefined {
-  if (photo.sizeBytes > MAX_PHOTO_BYTES) return "tooLarge";
-  return photo.width * photo.height > MAX_PHOTO_PIXEL_COUNT ? "tooManyPixels" : undefined;
 }
 
 /** Returns null for a general message. */

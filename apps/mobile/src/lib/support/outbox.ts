@@ -1,146 +1,149 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { createStore, type StoreApi } from "zustand";
+import { createStore } from "zustand";
 
-import { ApiError, isRefusal } from "@/lib/api/api-error";
+import { type ApiErrorCode, isRefusal } from "@/lib/api/api-error";
 import { getServerTime } from "@/lib/time/server-clock";
 
-import type { Draft, OutboxMessage, SupportMessage } from "./types";
+import { createPersistedStore, type PersistenceOptions } from "./persisted-store";
+import type { MessageContent, OutboxMessage, SupportMessage } from "./types";
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 300_000;
+const TEMPORARY_REFUSALS: ApiErrorCode[] = ["RATE_LIMITED", "UNAUTHENTICATED"];
 
-export interface OutboxState {
-  /** Oldest first. */
-  messages: OutboxMessage[];
-  /** The reference of the message whose last attempt failed and will be repeated. */
-  retryReference: string | null;
+/** The server has a separate rate limit for each kind. */
+type MessageKind = "text" | "photo";
+
+export interface DeliveryState {
+  /** The message whose request is in progress, or failed and will be repeated. */
+  attempt: { reference: string; status: "sending" | "retrying" } | null;
+  rateLimitDeadlines: Partial<Record<MessageKind, number>>;
 }
 
-interface OutboxOptions {
-  storageKey: string;
-  /** Whether the outbox's owner is the signed-in user, whose token every request carries. */
-  isOwnerSignedIn: () => boolean;
+interface OutboxOptions extends PersistenceOptions {
   prepareRequest: (message: OutboxMessage) => Promise<() => Promise<SupportMessage>>;
   onSent: (message: SupportMessage) => void;
 }
 
-/** One user's unsent messages. They are sent one at a time, each with a fixed reference. */
-export interface Outbox extends Omit<StoreApi<OutboxState>, "setState"> {
-  enqueueMessage: (draft: Draft) => void;
-  removeMessage: (reference: string) => void;
-  sendMessages: () => Promise<void>;
-  /** Sends now and at every reconnection. Returns the function that stops it. */
-  startSending: () => () => void;
+export function getMessageKind({ photo }: MessageContent): MessageKind {
+  return photo ? "photo" : "text";
 }
 
-async function loadMessages(storageKey: string): Promise<OutboxMessage[]> {
-  return JSON.parse((await AsyncStorage.getItem(storageKey)) ?? "[]");
-}
-
-function getRetryDelayMs(error: unknown, failureCount: number): number {
-  const retryAfterSeconds = error instanceof ApiError && error.details.retryAfterSeconds;
-  if (retryAfterSeconds) return retryAfterSeconds * 1000;
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-}
-
-/** The outbox's state, with every change of its messages saved in order. */
-function createPersistedStore({ storageKey, isOwnerSignedIn }: OutboxOptions) {
-  const store = createStore<OutboxState>(() => ({ messages: [], retryReference: null }));
-  const getMessages = () => store.getState().messages;
-  let lastStorageOperation = loadMessages(storageKey)
-    .then((savedMessages) => store.setState({ messages: [...savedMessages, ...getMessages()] }))
-    .catch(console.warn);
-
-  async function saveMessages(): Promise<void> {
-    // A write after sign-out would recreate the value that sign-out deleted.
-    if (isOwnerSignedIn()) await AsyncStorage.setItem(storageKey, JSON.stringify(getMessages()));
-  }
-
-  function updateMessages(update: (messages: OutboxMessage[]) => OutboxMessage[]): void {
-    store.setState({ messages: update(getMessages()) });
-    lastStorageOperation = lastStorageOperation.then(saveMessages).catch(console.warn);
-  }
-
-  return { ...store, updateMessages, waitForStorage: () => lastStorageOperation };
-}
-
-export function createOutbox(options: OutboxOptions): Outbox {
-  const { isOwnerSignedIn, prepareRequest, onSent } = options;
-  const { getState, getInitialState, subscribe, setState, updateMessages, waitForStorage } =
-    createPersistedStore(options);
+/** One user's unsent messages, oldest first. Each is sent in turn, with a fixed reference. */
+export function createOutbox({ prepareRequest, onSent, ...persistence }: OutboxOptions) {
+  const messageStore = createPersistedStore<OutboxMessage[]>([], persistence);
+  const deliveryStore = createStore<DeliveryState>(() => ({
+    attempt: null,
+    rateLimitDeadlines: {},
+  }));
+  const timeouts: Partial<Record<MessageKind | "retry", ReturnType<typeof setTimeout>>> = {};
   let isSending = false;
   let failureCount = 0;
-  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function enqueueMessage(draft: Draft): void {
+  async function updateMessages(update: (messages: OutboxMessage[]) => OutboxMessage[]) {
+    await messageStore.restoration;
+    await messageStore.setState(({ value }) => ({ value: update(value) }));
+  }
+
+  function updateMessage(reference: string, changes: Partial<OutboxMessage>): Promise<void> {
+    return updateMessages((messages) =>
+      messages.map((item) => (item.reference === reference ? { ...item, ...changes } : item)),
+    );
+  }
+
+  async function enqueueMessage(content: MessageContent): Promise<void> {
     const createdAt = new Date(getServerTime()).toISOString();
-    updateMessages((messages) => [...messages, { ...draft, reference: randomUUID(), createdAt }]);
-    void sendMessages();
+    const message = { ...content, reference: randomUUID(), createdAt, isCertainlyUnsent: true };
+    await updateMessages((messages) => [...messages, message]);
+    await sendMessages();
   }
 
-  function removeMessage(reference: string): void {
-    updateMessages((messages) => messages.filter((message) => message.reference !== reference));
-    void sendMessages();
+  async function removeMessage(reference: string): Promise<void> {
+    await updateMessages((messages) => messages.filter((item) => item.reference !== reference));
+    await sendMessages();
   }
 
-  /** Returns whether later messages may be sent. */
-  function handleFailure(message: OutboxMessage, error: unknown): boolean {
-    if (isRefusal(error) && error.code !== "RATE_LIMITED") {
-      const refusedMessage = { ...message, refusalCode: error.code };
-      updateMessages((messages) =>
-        messages.map((item) => (item === message ? refusedMessage : item)),
-      );
-      return true;
-    }
-    setState({ retryReference: message.reference });
-    retryTimeout = setTimeout(sendMessages, getRetryDelayMs(error, failureCount));
+  function setRateLimitDeadline(kind: MessageKind, deadline: number | undefined): void {
+    deliveryStore.setState(({ rateLimitDeadlines }) => ({
+      rateLimitDeadlines: { ...rateLimitDeadlines, [kind]: deadline },
+    }));
+  }
+
+  function pauseMessageKind(kind: MessageKind, durationMs: number): void {
+    setRateLimitDeadline(kind, getServerTime() + durationMs);
+    timeouts[kind] = setTimeout(() => {
+      setRateLimitDeadline(kind, undefined);
+      void sendMessages();
+    }, durationMs);
+  }
+
+  function scheduleRetry(reference: string): void {
+    deliveryStore.setState({ attempt: { reference, status: "retrying" } });
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    timeouts.retry = setTimeout(sendMessages, delayMs);
     failureCount += 1;
+  }
+
+  /** Returns whether later messages may be sent. `message` is as it was before the attempt. */
+  async function handleFailure(message: OutboxMessage, error: unknown): Promise<boolean> {
+    const { reference, isCertainlyUnsent } = message;
+    if (isRefusal(error)) {
+      const refusalCode = TEMPORARY_REFUSALS.includes(error.code) ? undefined : error.code;
+      await updateMessage(reference, { refusalCode, isCertainlyUnsent });
+      const { retryAfterSeconds } = error.details;
+      if (retryAfterSeconds) pauseMessageKind(getMessageKind(message), retryAfterSeconds * 1000);
+      if (refusalCode || retryAfterSeconds) return true;
+    }
+    scheduleRetry(reference);
     return false;
   }
 
+  function findNextMessage(): OutboxMessage | undefined {
+    const { rateLimitDeadlines } = deliveryStore.getState();
+    const { value: messages } = messageStore.getState();
+    return messages.find((item) => !item.refusalCode && !rateLimitDeadlines[getMessageKind(item)]);
+  }
+
   /** Returns whether later messages may be sent. */
-  async function sendOldestMessage(): Promise<boolean> {
-    await waitForStorage();
-    const message = getState().messages.find(({ refusalCode }) => !refusalCode);
+  async function sendNextMessage(): Promise<boolean> {
+    await messageStore.restoration;
+    deliveryStore.setState({ attempt: null });
+    const message = findNextMessage();
     if (!message || !onlineManager.isOnline()) return false;
+    const { reference } = message;
+    deliveryStore.setState({ attempt: { reference, status: "sending" } });
     try {
+      await updateMessage(reference, { isCertainlyUnsent: false });
       const sendRequest = await prepareRequest(message);
-      if (!isOwnerSignedIn()) return false;
+      if (!persistence.isOwnerSignedIn()) return false;
       onSent(await sendRequest());
     } catch (error) {
       return handleFailure(message, error);
     }
     failureCount = 0;
-    removeMessage(message.reference);
+    await removeMessage(reference);
     return true;
   }
 
   async function sendMessages(): Promise<void> {
     if (isSending) return;
     isSending = true;
-    clearTimeout(retryTimeout);
-    setState({ retryReference: null });
-    while (isSending) isSending = await sendOldestMessage();
+    clearTimeout(timeouts.retry);
+    while (isSending) isSending = await sendNextMessage();
   }
 
+  /** Sends now and at every reconnection. Returns the function that stops it. */
   function startSending(): () => void {
     void sendMessages();
     const unsubscribe = onlineManager.subscribe(() => void sendMessages());
     return () => {
       unsubscribe();
-      clearTimeout(retryTimeout);
+      Object.values(timeouts).forEach((timeout) => clearTimeout(timeout));
     };
   }
 
-  return {
-    getState,
-    getInitialState,
-    subscribe,
-    enqueueMessage,
-    removeMessage,
-    sendMessages,
-    startSending,
-  };
+  return { messageStore, deliveryStore, enqueueMessage, removeMessage, sendMessages, startSending };
 }
+
+export type Outbox = ReturnType<typeof createOutbox>;

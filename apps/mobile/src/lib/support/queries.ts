@@ -1,15 +1,13 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { useInfiniteQuery } from "@tanstack/react-query";
 
-import { apiClient, callApi } from "@/lib/api/client";
-import type { Home, Schemas } from "@/lib/api/types";
-import { useIsOnline } from "@/lib/queries/connectivity";
-import { useHome } from "@/lib/queries/home";
+import type { Photos } from "@/device/device-services";
+import { ApiError } from "@/lib/api/api-error";
+import { apiClient, callApi, createApiFetch } from "@/lib/api/client";
 import { queryKeys } from "@/lib/queries/keys";
 
-const READ_RECEIPT_RETRY_COUNT = 3;
+import type { OutboxMessage, SupportMessage } from "./types";
+
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 export function useSupportMessages() {
   return useInfiniteQuery({
@@ -26,31 +24,28 @@ export function useSupportMessages() {
 
 export type SupportMessagesQuery = ReturnType<typeof useSupportMessages>;
 
-/** While the calling screen is focused, marks the replies up to `lastMessageId` as read. */
-export function useMarkRepliesRead(lastMessageId: string | undefined): void {
-  const queryClient = useQueryClient();
-  const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
-  const unreadCount = useHome().data?.unreadSupportCount;
-  const { mutate: sendReadReceipt } = useMutation({
-    mutationFn: (body: Schemas["ReadReceiptRequest"]) =>
-      callApi(apiClient.POST("/support/read-receipts", { body })),
-    retry: READ_RECEIPT_RETRY_COUNT,
-    onSuccess: (receipt) => {
-      queryClient.setQueryData<Home>(
-        queryKeys.home,
-        (home) => home && { ...home, unreadSupportCount: receipt.unreadCount },
-      );
-      // A reply that is still unread is newer than the loaded thread.
-      if (receipt.unreadCount > 0) {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.supportMessages });
-      }
-    },
-  });
+function createFormData(fields: Record<string, string | Blob>): FormData {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) formData.append(name, value);
+  return formData;
+}
 
-  useEffect(() => {
-    if (isFocused && isOnline && unreadCount && lastMessageId) {
-      sendReadReceipt({ reference: randomUUID(), lastMessageId });
-    }
-  }, [isFocused, isOnline, unreadCount, lastMessageId, sendReadReceipt]);
+/** Reads the photo of `message`, and returns the function that sends the request. */
+export async function prepareMessageRequest(
+  { reference, topic, body, area, transaction, photo }: OutboxMessage,
+  photos: Photos,
+): Promise<() => Promise<SupportMessage>> {
+  const fields = { reference, topic, body, area, transactionId: transaction?.id };
+  if (!photo) return () => callApi(apiClient.POST("/support/messages", { body: fields }));
+
+  const file = await photos.readPhoto(photo.uri);
+  if (!file) throw new ApiError("IMAGE_INVALID", { message: "The photo file was deleted" }, true);
+  return () =>
+    callApi(
+      apiClient.POST("/support/photo-messages", {
+        body: { message: JSON.stringify(fields), photo: photo.uri },
+        bodySerializer: ({ message }) => createFormData({ message, photo: file }),
+        fetch: createApiFetch(UPLOAD_TIMEOUT_MS),
+      }),
+    );
 }

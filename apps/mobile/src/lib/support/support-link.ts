@@ -6,8 +6,8 @@ import { groupDigits } from "@/lib/formats/digits";
 import { findCachedTransaction } from "@/lib/queries/cache-updates";
 import { i18n } from "@/lib/text/i18n";
 
-import { NO_SUBJECT } from "./draft";
-import type { Draft, SupportMessage } from "./types";
+import { EMPTY_DRAFT } from "./draft";
+import type { MessageContent, SupportMessage } from "./types";
 
 /** The route parameters of /support. */
 export type SupportLink = {
@@ -15,6 +15,9 @@ export type SupportLink = {
   transactionId?: string;
   draft?: "forgot_pin" | "close_account" | "damaged_card";
   serial?: string;
+  /** With `town`, the initial values of the area form. */
+  state?: string;
+  town?: string;
 };
 
 export function openSupport(params: SupportLink): void {
@@ -24,20 +27,23 @@ export function openSupport(params: SupportLink): void {
   else router.navigate(href);
 }
 
-/** Returns what `link` adds to the draft. A link from outside the app cannot supply free text. */
-export function createLinkedDraft(link: SupportLink, queryClient: QueryClient): Partial<Draft> {
+/** Returns the message that `link` starts. A link from outside the app cannot supply its body. */
+export function createLinkedContent(
+  link: SupportLink,
+  queryClient: QueryClient,
+): MessageContent | null {
   const { topic, transactionId, draft } = link;
   if (transactionId) {
     const transaction = findCachedTransaction(queryClient, transactionId) ?? { id: transactionId };
-    return { topic: "transaction", area: null, transaction };
+    return { ...EMPTY_DRAFT, topic: "transaction", transaction };
   }
   if (draft === "forgot_pin" || draft === "close_account") {
-    return { ...NO_SUBJECT, body: i18n.t(`support.drafts.${draft}`) };
+    return { ...EMPTY_DRAFT, body: i18n.t(`support.drafts.${draft}`) };
   }
   const serial = parseSerial(String(link.serial)).value;
   if (draft === "damaged_card" && serial) {
     const body = i18n.t("support.drafts.damaged_card", { serial: groupDigits(serial) });
-    return { ...NO_SUBJECT, body };
+    return { ...EMPTY_DRAFT, body };
   }
-  return topic === "transaction" ? { ...NO_SUBJECT, topic } : {};
+  return topic === "transaction" ? { ...EMPTY_DRAFT, topic } : null;
 }

@@ -2,11 +2,11 @@ import { buildOutboxMessage, buildSupportMessage } from "@test/helpers/support-t
 
 import { buildThreadItems } from "./thread-items";
 
-const EMPTY_OUTBOX = { messages: [], retryReference: null };
+const IDLE_DELIVERY = { attempt: null, rateLimitDeadlines: {} };
 
 function buildItemsAtTimes(timestamps: string[]) {
   const messages = timestamps.map((createdAt) => buildSupportMessage({ createdAt })).reverse();
-  return buildThreadItems(messages, EMPTY_OUTBOX, true);
+  return buildThreadItems(messages, [], IDLE_DELIVERY, true);
 }
 
 test("each Lagos day starts with a heading", () => {
@@ -33,11 +33,7 @@ test("a queued message that the server already has is listed once, as sent", () 
   const queuedMessage = buildOutboxMessage();
   const storedMessage = buildSupportMessage({ reference: queuedMessage.reference });
 
-  const items = buildThreadItems(
-    [storedMessage],
-    { ...EMPTY_OUTBOX, messages: [queuedMessage] },
-    true,
-  );
+  const items = buildThreadItems([storedMessage], [queuedMessage], IDLE_DELIVERY, true);
 
   expect(items.map(({ status }) => status)).toEqual(["sent"]);
 });
@@ -48,8 +44,9 @@ test("messages behind one that is being retried are waiting", () => {
     buildOutboxMessage(),
     buildOutboxMessage(),
   ];
+  const attempt = { reference: messages[1].reference, status: "retrying" } as const;
 
-  const items = buildThreadItems([], { messages, retryReference: messages[1].reference }, true);
+  const items = buildThreadItems([], messages, { ...IDLE_DELIVERY, attempt }, true);
 
   expect(items.map(({ status }) => status)).toEqual(["refused", "retrying", "waiting"]);
 });

@@ -1,11 +1,12 @@
 import { type LagosDate, toLagosDate } from "@/lib/time/dates";
 
-import type { OutboxState } from "./outbox";
+import { type DeliveryState, getMessageKind } from "./outbox";
 import type { OutboxMessage, SupportMessage } from "./types";
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-export type OutboxStatus = "sending" | "offline" | "retrying" | "waiting" | "refused";
+export type OutboxStatus =
+  "sending" | "offline" | "retrying" | "waiting" | "rateLimited" | "refused";
 
 type ThreadEntry =
   | { status: "received" | "sent"; message: SupportMessage }
@@ -20,13 +21,13 @@ export type ThreadItem = ThreadEntry & {
 
 function getOutboxStatus(
   message: OutboxMessage,
-  retryReference: string | null,
+  { attempt, rateLimitDeadlines }: DeliveryState,
   isOnline: boolean,
 ): OutboxStatus {
   if (message.refusalCode) return "refused";
   if (!isOnline) return "offline";
-  if (retryReference === null) return "sending";
-  return retryReference === message.reference ? "retrying" : "waiting";
+  if (rateLimitDeadlines[getMessageKind(message)]) return "rateLimited";
+  return attempt?.reference === message.reference ? attempt.status : "waiting";
 }
 
 function getEntryDate(entry: ThreadEntry | undefined): LagosDate | null {
@@ -42,7 +43,8 @@ function isGroupedWithNext(entry: ThreadEntry, nextEntry: ThreadEntry | undefine
 /** Returns the rows of the thread, oldest first. `storedMessages` is newest first. */
 export function buildThreadItems(
   storedMessages: SupportMessage[],
-  { messages: outboxMessages, retryReference }: OutboxState,
+  outboxMessages: OutboxMessage[],
+  delivery: DeliveryState,
   isOnline: boolean,
 ): ThreadItem[] {
   // A message whose response was lost is in both lists until its retry succeeds.
@@ -53,7 +55,7 @@ export function buildThreadItems(
       .reverse(),
     ...outboxMessages
       .filter(({ reference }) => !storedReferences.has(reference))
-      .map((message) => ({ message, status: getOutboxStatus(message, retryReference, isOnline) })),
+      .map((message) => ({ message, status: getOutboxStatus(message, delivery, isOnline) })),
   ];
   return entries.map((entry, index) => {
     const date = getEntryDate(entry);

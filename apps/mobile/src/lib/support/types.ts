@@ -13,14 +13,21 @@ export interface MessageSubject {
   transaction: AttachedTransaction | null;
 }
 
-export interface Draft extends MessageSubject {
+export interface MessageContent extends MessageSubject {
   body: string;
   photo: Photo | null;
 }
 
-export interface OutboxMessage extends Draft {
+export interface Draft extends MessageContent {
+  /** The draft that this one interrupted. It returns when this one is sent. */
+  savedDraft?: Draft;
+}
+
+export interface OutboxMessage extends MessageContent {
   reference: string;
   createdAt: string;
+  /** False once a request had an unknown outcome. Editing could then store the message twice. */
+  isCertainlyUnsent?: boolean;
   /** Set when the server refused the message, which is then not sent again. */
   refusalCode?: ApiErrorCode;
 }

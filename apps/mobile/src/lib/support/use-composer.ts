@@ -1,85 +1,94 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useStore } from "zustand";
 
 import { useDevice } from "@/device/device-services";
+import { i18n } from "@/lib/text/i18n";
 
-import { EMPTY_DRAFT, validatePhoto, mergeDrafts, normalizeBody } from "./draft";
-import { useOutbox } from "./outbox-provider";
-import { createLinkedDraft, type SupportLink } from "./support-link";
+import {
+  addLinkedContent,
+  EMPTY_DRAFT,
+  getContent,
+  normalizeBody,
+  openSavedDraft,
+  startDraft,
+} from "./draft";
+import { createLinkedContent, type SupportLink } from "./support-link";
+import { useSupportStores } from "./support-provider";
 import type { AttachedTransaction, Draft, OutboxMessage } from "./types";
-import { usePersistedDraft } from "./use-persisted-draft";
 
-export type AttachmentStep = "menu" | "no_cards" | "transaction";
+type AttachmentStep = "menu" | "no_cards" | "state" | "transaction";
 
 const EMPTY_LINK: Record<keyof SupportLink, undefined> = {
   topic: undefined,
   transactionId: undefined,
   draft: undefined,
   serial: undefined,
+  state: undefined,
+  town: undefined,
 };
 
-/** Calls `onLink` during render, once per link, and then clears the route's parameters. */
+/** Calls `onLink` once per link, and clears the route's parameters. */
 function useSupportLink(onLink: (link: SupportLink) => void): void {
   const navigation = useNavigation<{ setParams: (params: SupportLink) => void }>();
   const link = useLocalSearchParams<SupportLink>();
-  const linkKey = [link.topic, link.transactionId, link.draft, link.serial].join("");
-  const [appliedLinkKey, setAppliedLinkKey] = useState("");
-  if (linkKey !== appliedLinkKey) {
-    setAppliedLinkKey(linkKey);
-    if (linkKey) onLink(link);
-  }
+  const linkKey = [link.topic, link.transactionId, link.draft].join("");
+  const handleLink = useEffectEvent(() => onLink(link));
 
   useEffect(() => {
-    if (linkKey) navigation.setParams(EMPTY_LINK);
+    if (!linkKey) return;
+    handleLink();
+    navigation.setParams(EMPTY_LINK);
   }, [linkKey, navigation]);
 }
 
 /** The message being written, and the sheet that adds a photo or a subject to it. */
 export function useComposer() {
-  const { t } = useTranslation();
   const { photos } = useDevice();
-  const { outbox } = useOutbox();
+  const { outbox, draftStore } = useSupportStores();
   const queryClient = useQueryClient();
-  const [draft, setDraft] = usePersistedDraft();
+  const draft = useStore(draftStore).value;
   const [attachmentStep, setAttachmentStep] = useState<AttachmentStep | null>(null);
+  const [linkedArea, setLinkedArea] = useState<Pick<SupportLink, "state" | "town">>({});
   const [photoError, setPhotoError] = useState<string>();
   const sentDraftRef = useRef<Draft>(null);
 
-  useSupportLink((link) => {
-    setDraft(mergeDrafts(draft, createLinkedDraft(link, queryClient)));
-    setAttachmentStep(link.topic === "no_cards" ? "no_cards" : null);
-  });
-
-  function updateDraft(changes: Partial<Draft>): void {
-    setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+  function setDraft(update: (currentDraft: Draft) => Draft): void {
+    draftStore.setState(({ value }) => ({ value: update(value) }));
     setPhotoError(undefined);
     setAttachmentStep(null);
   }
 
+  useSupportLink(async (link) => {
+    await draftStore.restoration;
+    const content = createLinkedContent(link, queryClient);
+    if (content) setDraft((currentDraft) => addLinkedContent(currentDraft, content));
+    setLinkedArea(link);
+    if (link.topic === "no_cards") setAttachmentStep("no_cards");
+  });
+
+  function updateDraft(changes: Partial<Draft>): void {
+    setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+  }
+
   async function attachPhoto(): Promise<void> {
-    // The sheet closes last, because iOS cannot present the picker from a closing modal.
     const photo = await photos
       .pickPhoto()
-      .catch(() => setPhotoError(t("support.photo.pickerFailed")));
-    setAttachmentStep(null);
-    if (!photo) return;
-    const validationError = validatePhoto(photo);
-    if (validationError) setPhotoError(t(`support.photo.${validationError}`));
-    else updateDraft({ photo });
+      .catch(() => setPhotoError(i18n.t("support.photo.pickerFailed")));
+    if (photo) updateDraft({ photo });
   }
 
   function sendDraft(): void {
     // Two presses in one frame see the same draft.
     if (sentDraftRef.current === draft) return;
     sentDraftRef.current = draft;
-    outbox.enqueueMessage({ ...draft, body: normalizeBody(draft.body) });
-    updateDraft(EMPTY_DRAFT);
+    void outbox.enqueueMessage({ ...getContent(draft), body: normalizeBody(draft.body) });
+    setDraft(({ savedDraft }) => savedDraft ?? EMPTY_DRAFT);
   }
 
   function attachArea(area: string): void {
-    const body = draft.body.trim() || t("support.drafts.no_cards");
+    const body = draft.body.trim() || i18n.t("support.drafts.no_cards");
     updateDraft({ topic: "no_cards", area, transaction: null, body });
   }
 
@@ -88,19 +97,18 @@ export function useComposer() {
   }
 
   function editMessage(message: OutboxMessage): void {
-    const { topic, area, transaction, body, photo } = message;
-    outbox.removeMessage(message.reference);
-    setDraft((currentDraft) =>
-      mergeDrafts(currentDraft, { topic, area, transaction, body, photo }),
-    );
+    setDraft((currentDraft) => startDraft(currentDraft, getContent(message)));
+    void outbox.removeMessage(message.reference);
   }
 
   return {
     draft,
     photoError,
+    linkedArea,
     attachmentStep,
     setAttachmentStep,
     updateDraft,
+    switchDraft: () => setDraft(openSavedDraft),
     attachPhoto,
     attachArea,
     attachTransaction,

@@ -6,8 +6,12 @@ export const auth = {
     phoneLabel: "Phone number",
     phonePlaceholder: "803 000 0000",
     footnote: "We’ll text you a 6-digit code.",
-    signedOut: "Your sign-in expired, or your account was opened on another phone.",
+    signedOut: {
+      tokenRejected: "Your sign-in expired, or your account was opened on another phone.",
+      unreadable: "We couldn’t open your saved sign-in.",
+    },
   },
+  legal: { terms: "Terms of service", privacy: "Privacy policy" },
   verify: {
     header: "Sign in",
     title: "Enter the code",

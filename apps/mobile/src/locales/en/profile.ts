@@ -2,7 +2,7 @@ export const profile = {
   title: "Profile",
   version: "Kaadi {{version}}",
   roles: { customer: "Customer", agent: "Agent", super_agent: "Super agent" },
-  sections: { wallet: "Wallet", security: "Security", help: "Help" },
+  sections: { wallet: "Wallet", security: "Security", help: "Help", legal: "About" },
   biometrics: {
     title: "Fingerprint or face unlock",
     description: "Ask before showing my balance",

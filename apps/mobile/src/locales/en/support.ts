@@ -4,6 +4,7 @@ export const support = {
   safetyNotice: "We never ask for your PIN or SMS code.",
   loadFailed: "We couldn’t load your messages",
   refreshFailed: "We couldn’t check for new replies.",
+  unreadAbove: "Scroll up for more new replies.",
   olderFailed: "We couldn’t load earlier messages.",
   offlineWithoutCache: "Write now, and we’ll send it when you’re back online.",
   offlineTitle: "You’re offline",
@@ -29,6 +30,9 @@ export const support = {
     tooLong: "Too long to send",
     remove: "Remove {{label}}",
     removePhoto: "Remove photo",
+    transactionPrompt: "Tell us what went wrong with this transaction.",
+    savedDraft: "Your other draft is saved.",
+    openSavedDraft: "Open it",
   },
   photo: {
     add: "Add a photo",
@@ -37,8 +41,6 @@ export const support = {
     title: "Photo",
     unreadable: "No preview",
     reload: "Load photo again",
-    tooLarge: "That photo is over 10 MB. Choose a smaller one.",
-    tooManyPixels: "That photo is over 50 megapixels. Choose a smaller one.",
     pickerFailed: "We couldn’t open that photo. Try another.",
   },
   area: {
@@ -63,6 +65,10 @@ export const support = {
     offline: "Sends when you’re back online",
     retrying: "Not sent yet. We’ll keep trying.",
     waiting: "Waiting to send",
+    rateLimited: {
+      text: "Too many messages for now. Sends at {{time}}.",
+      photo: "Too many photos for now. Sends at {{time}}.",
+    },
     refused: "Not sent. {{reason}}",
     edit: "Edit",
     delete: "Delete",

@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { LegalRows } from "@/components/auth/legal-links";
 import { LazyTab } from "@/components/navigation/lazy-tab";
 import { AccountActions } from "@/components/profile/account-actions";
 import { BiometricUnlockRow } from "@/components/profile/biometric-unlock-row";
 import { IdentityCard } from "@/components/profile/identity-card";
 import { StaleDataBanner } from "@/components/queries/query-state";
-import { ContactRow } from "@/components/support/contact-row";
+import { ContactRow } from "@/components/support/contacts";
 import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
 import { TabScreen } from "@/components/ui/tab-screen";
@@ -64,6 +65,9 @@ function ProfileScreen() {
       <GroupedSection title={t("profile.sections.help")}>
         <ContactRow kind="phone" hasDivider />
         <ContactRow kind="email" />
+      </GroupedSection>
+      <GroupedSection title={t("profile.sections.legal")}>
+        <LegalRows />
       </GroupedSection>
       <AccountActions />
       <Text variant="caption" color="textSecondary" align="center">

@@ -1,7 +1,6 @@
-import type { LegendListRef } from "@legendapp/list/react-native";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { LazyTab } from "@/components/navigation/lazy-tab";
 import { AttachmentSheet } from "@/components/support/attachment-sheet";
@@ -17,8 +16,9 @@ import { queryKeys } from "@/lib/queries/keys";
 import { useRefreshOnFocus } from "@/lib/queries/use-refresh-on-focus";
 import { useSupportContacts } from "@/lib/support/contacts";
 import { isDraftEmpty } from "@/lib/support/draft";
-import { useOutbox } from "@/lib/support/outbox-provider";
-import { useMarkRepliesRead, useSupportMessages } from "@/lib/support/queries";
+import { useSupportMessages } from "@/lib/support/queries";
+import { useReadReceipts } from "@/lib/support/read-receipts";
+import { useOutboxMessages, useSupportStores } from "@/lib/support/support-provider";
 import { buildThreadItems } from "@/lib/support/thread-items";
 import { useComposer } from "@/lib/support/use-composer";
 import { spacing } from "@/lib/ui/theme";
@@ -33,21 +33,16 @@ export default function SupportTab() {
 
 function SupportScreen() {
   const { t } = useTranslation();
-  const listRef = useRef<LegendListRef>(null);
   const query = useSupportMessages();
   const composer = useComposer();
   const { notice, openContact } = useSupportContacts();
-  const outboxState = useOutbox().state;
+  const outboxMessages = useOutboxMessages();
+  const delivery = useStore(useSupportStores().outbox.deliveryStore);
   const isOnline = useIsOnline();
   useRefreshOnFocus(queryKeys.supportMessages);
-  useMarkRepliesRead(query.data?.[0]?.id);
-  const items = buildThreadItems(query.data ?? [], outboxState, isOnline);
+  const { setVisibleReferences, hasUnreadReplyAbove } = useReadReceipts(query.data ?? []);
+  const items = buildThreadItems(query.data ?? [], outboxMessages, delivery, isOnline);
   const hasMessages = items.length > 0;
-
-  function sendMessage() {
-    composer.sendDraft();
-    void listRef.current?.scrollToEnd({ animated: false });
-  }
 
   return (
     <TabScreen
@@ -68,17 +63,26 @@ function SupportScreen() {
         </>
       }
       contentStyle={styles.content}
-      footer={<MessageComposer composer={composer} onSend={sendMessage} />}
+      footer={<MessageComposer composer={composer} />}
     >
       <View style={styles.notice}>
         {notice ? (
           <Banner tone="accent" message={notice} />
         ) : (
-          <ThreadNotice query={query} hasMessages={hasMessages} />
+          <ThreadNotice
+            query={query}
+            hasMessages={hasMessages}
+            hasUnreadReplyAbove={hasUnreadReplyAbove}
+          />
         )}
       </View>
       {hasMessages ? (
-        <MessageList ref={listRef} items={items} query={query} onEdit={composer.editMessage} />
+        <MessageList
+          items={items}
+          query={query}
+          onEdit={composer.editMessage}
+          onVisibleReferencesChange={setVisibleReferences}
+        />
       ) : (
         <ThreadPlaceholder
           query={query}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
 import { type ContactKind, SUPPORT_CONTACTS, useSupportContacts } from "@/lib/support/contacts";
 
 export function ContactRow({ kind, hasDivider }: { kind: ContactKind; hasDivider?: boolean }) {
@@ -16,5 +17,13 @@ export function ContactRow({ kind, hasDivider }: { kind: ContactKind; hasDivider
       subtitle={notice ?? address}
       onPress={() => openContact(kind)}
     />
+  );
+}
+
+export function ContactDetails() {
+  return (
+    <Text selectable variant="caption" color="textSecondary" align="center">
+      {`${SUPPORT_CONTACTS.phone.address} · ${SUPPORT_CONTACTS.email.address}`}
+    </Text>
   );
 }
