@@ -48,6 +48,8 @@ class Transaction:
     created_at: datetime = field(default_factory=get_lagos_time)
     is_received_by_provider: bool = False
     was_not_found: bool = False
+    has_reported_charges: bool = False
+    is_delivered_after_refund: bool = False
 
     @property
     def total_kobo(self):
@@ -77,10 +79,12 @@ class Transaction:
             self.apply_outcome("failed")
         self.was_not_found = is_not_found
 
-    def apply_outcome(self, outcome):
+    def apply_outcome(self, outcome, is_from_provider=True):
+        if outcome == "successful" and self.status != "successful" and is_from_provider:
+            self.has_reported_charges = True
         if self.status in ("failed", "reversed"):
-            return
-        if outcome == "successful":
+            self.is_delivered_after_refund |= outcome == "successful"
+        elif outcome == "successful":
             self.status = "successful"
         elif outcome == "failed":
             self.status = "failed" if self.type == "card_deposit" else "reversed"
@@ -129,6 +133,13 @@ class Wallet:
         debit = self.pay_amount("transfer_wallet", amount_kobo, is_pin_valid)
         recipient.balance_kobo += amount_kobo
         return debit
+
+    def reverse_transfer(self, debit, recipient):
+        refuse_if(debit.status == "reversed", "ALREADY_REVERSED")
+        refuse_if(debit.amount_kobo > recipient.balance_kobo, "INSUFFICIENT_BALANCE")
+        debit.status = "reversed"
+        recipient.balance_kobo -= debit.amount_kobo
+        self.balance_kobo += debit.amount_kobo
 
     def pay_amount(self, transaction_type, amount_kobo, is_pin_valid):
         debit = Transaction(self, transaction_type, amount_kobo)

@@ -1,55 +1,22 @@
 """Random sequences of money operations must leave the API and the model in the same state."""
 
-from contextlib import suppress
-from datetime import datetime, timedelta
-from functools import partial
+from datetime import timedelta
 
 import pytest
 from hypothesis import HealthCheck, seed, settings
-from hypothesis import strategies as st
 from hypothesis.stateful import (
-    RuleBasedStateMachine,
-    invariant,
-    precondition,
-    rule,
     run_state_machine_as_test,
 )
-from sqlalchemy import select
 
-from dev.factories import create_cards, create_customer
-from dev.gateways import get_fake_payment_provider
-from kaadi.clock import LAGOS, get_current_time
 from kaadi.db.models.cards import CardStatus
-from kaadi.db.models.transactions import Transaction
-from kaadi.ledger.reconciliation import reconcile_ledger
-from kaadi.payments.requery import REQUERY_MIN_AGE, list_unresolved_ids, requery_transaction
-from kaadi.transactions.receipt_numbers import format_receipt_number
-from tests.helpers.agents import create_group, post_sale
-from tests.helpers.commands import run_with_reason
-from tests.helpers.network import get_json, post_remittance, post_remittance_reversal
-from tests.helpers.requests import post_airtime, post_deposit, post_wallet_transfer
-from tests.helpers.state import (
-    delete_all_rows,
-    fetch_rows,
-    freeze_wallet,
-    get_transaction,
-    set_user_columns,
-)
-from tests.state_machine import group_model, model, strategies
+from tests.state_machine import strategies
 from tests.state_machine.driver import (
     POST_PURCHASE_BY_TYPE,
-    choose_pin,
     compare_replay,
     compare_requery,
-    compare_request,
-    post_funding,
-    use_provider_outcome,
 )
-from tests.state_machine.strategies import draw_item, pin_validity, user_indexes
+from tests.state_machine.machine import MoneyMachine
 
-OPENING_BALANCES_KOBO = (200_000_000, 6_000_000, 0)
-# Close to midnight, when the daily limit resets.
-START_TIME = datetime(2027, 1, 8, 23, 20, tzinfo=LAGOS)
 SEED = 1
 SETTINGS = settings(
     max_examples=30,
@@ -57,223 +24,6 @@ SETTINGS = settings(
     deadline=None,
     suppress_health_check=[HealthCheck.too_slow],
 )
-
-
-class MoneyMachine(RuleBasedStateMachine):
-    def __init__(self, client, time_machine):
-        super().__init__()
-        time_machine.move_to(START_TIME.timestamp(), tick=False)
-        delete_all_rows()
-        get_fake_payment_provider().reset()
-        self.client = client
-        self.time_machine = time_machine
-        self.group = create_group()
-        set_user_columns(
-            self.group.super_agent, credit_limit_kobo=group_model.SUPER_AGENT_LIMIT_KOBO
-        )
-        self.expected_group = group_model.Group()
-        self.users = [create_customer(balance_kobo) for balance_kobo in OPENING_BALANCES_KOBO]
-        self.wallets = [model.Wallet(balance_kobo) for balance_kobo in OPENING_BALANCES_KOBO]
-        self.cards = []
-        self.requests = []
-        self.orders = []
-        self.add_card(100_000, CardStatus.ALLOCATED)
-
-    def add_card(self, value_kobo, status):
-        [card] = create_cards(value_kobo, 1, status, self.group.super_agent.id, self.group.agent.id)
-        self.cards.append(model.Card(card.serial, card.card_pin, value_kobo, status.value))
-        return self.cards[-1]
-
-    def draw_card(self, data, new_card_status=CardStatus.SOLD):
-        """Return a new card, or one of the existing cards in any status."""
-        if self.cards and data.draw(st.booleans()):
-            return draw_item(data, self.cards)
-        return self.add_card(data.draw(strategies.card_values_kobo), new_card_status)
-
-    def send_request(self, post_request, apply_to_model):
-        if request := compare_request(post_request, apply_to_model):
-            self.requests.append(request)
-        return request
-
-    def send_order(self, post_request, apply_to_model, outcome):
-        with use_provider_outcome(outcome):
-            request = self.send_request(post_request, lambda: apply_to_model().send_order(outcome))
-        if request:
-            self.orders.append(request)
-
-    def send_deposit(self, index, card, outcome):
-        post_request = partial(post_deposit, self.client, self.users[index], card.card_pin)
-        self.send_order(post_request, partial(self.wallets[index].deposit_card, card), outcome)
-
-    @rule(data=st.data(), pin_presences=st.lists(st.booleans(), min_size=1, max_size=4))
-    def sell_cards(self, data, pin_presences):
-        """Several sales in one step let short sequences reach the credit limits."""
-        agent = self.group.agent
-        for has_pin in pin_presences:
-            card = self.draw_card(data, CardStatus.ALLOCATED)
-            pin = agent.transaction_pin if has_pin else None
-            post_request = partial(post_sale, self.client, agent, card.serial, transactionPin=pin)
-            self.send_request(post_request, partial(self.expected_group.sell_card, card, has_pin))
-
-    @rule(amount_kobo=strategies.amounts_kobo)
-    def record_agent_remittance(self, amount_kobo):
-        remittance = post_remittance(self.client, self.group, amount_kobo).json
-        self.expected_group.record_remittance(remittance["id"], amount_kobo)
-
-    @precondition(lambda self: self.expected_group.remittances)
-    @rule(data=st.data())
-    def reverse_agent_remittance(self, data):
-        remittance = draw_item(data, self.expected_group.remittances)
-        post_remittance_reversal(self.client, self.group, remittance.id)
-        self.expected_group.reverse_remittance(remittance)
-
-    @rule(amount_kobo=strategies.card_values_kobo)
-    def record_super_agent_remittance(self, amount_kobo):
-        run_with_reason("debts", "record-payment", self.group.super_agent.phone, amount_kobo // 100)
-        self.expected_group.super_agent_debt_kobo -= amount_kobo
-
-    @rule(data=st.data(), index=user_indexes, is_damaged=st.booleans(), is_pin_valid=pin_validity)
-    def fund_wallet(self, data, index, is_damaged, is_pin_valid):
-        card = self.draw_card(data)
-        post_request = partial(post_funding, self.client, self.users[index], card, is_damaged)
-        apply_to_model = partial(self.wallets[index].fund_with_card, card, is_pin_valid)
-        self.send_request(choose_pin(post_request, is_pin_valid), apply_to_model)
-
-    @rule(data=st.data(), index=user_indexes, outcome=strategies.order_outcomes)
-    def deposit_card(self, data, index, outcome):
-        self.send_deposit(index, self.draw_card(data), outcome)
-
-    @rule(
-        index=user_indexes,
-        recipient_offset=st.sampled_from([1, 1, 2, 2, 0]),
-        amount_kobo=strategies.amounts_kobo,
-        is_pin_valid=pin_validity,
-    )
-    def transfer_to_wallet(self, index, recipient_offset, amount_kobo, is_pin_valid):
-        recipient_index = (index + recipient_offset) % len(self.users)
-        user, phone = self.users[index], self.users[recipient_index].phone
-        sender, recipient = self.wallets[index], self.wallets[recipient_index]
-        post_request = partial(post_wallet_transfer, self.client, user, phone, amount_kobo)
-        apply_to_model = partial(sender.transfer_to_wallet, recipient, amount_kobo, is_pin_valid)
-        self.send_request(choose_pin(post_request, is_pin_valid), apply_to_model)
-
-    @rule(
-        index=user_indexes,
-        is_pin_valid=pin_validity,
-        payments=st.lists(
-            st.tuples(strategies.purchases, strategies.order_outcomes), min_size=1, max_size=4
-        ),
-    )
-    def pay_through_provider(self, index, is_pin_valid, payments):
-        """Several payments in one step let short sequences reach the PIN lock and daily limit."""
-        user, wallet = self.users[index], self.wallets[index]
-        for (transaction_type, amount_kobo), outcome in payments:
-            post_purchase = choose_pin(POST_PURCHASE_BY_TYPE[transaction_type], is_pin_valid)
-            post_request = partial(post_purchase, self.client, user, amount_kobo)
-            apply_to_model = partial(wallet.pay_amount, transaction_type, amount_kobo, is_pin_valid)
-            self.send_order(post_request, apply_to_model, outcome)
-
-    @rule(index=user_indexes)
-    def send_expired_request(self, index):
-        expires_at = get_current_time().isoformat()
-        response = post_airtime(self.client, self.users[index], 5_000, expiresAt=expires_at)
-        assert response.json["code"] == "REQUEST_EXPIRED"
-
-    @precondition(lambda self: self.requests)
-    @rule(data=st.data(), index=user_indexes)
-    def reuse_reference(self, data, index):
-        replay = compare_replay(draw_item(data, self.requests))
-        reuse = post_airtime(self.client, self.users[index], 7_777, reference=replay["reference"])
-        assert reuse.json["code"] == "REFERENCE_CONFLICT"
-
-    @precondition(lambda self: self.orders)
-    @rule(data=st.data(), outcomes=st.lists(strategies.query_outcomes, min_size=1, max_size=3))
-    def requery_order(self, data, outcomes):
-        order = draw_item(data, self.orders)
-        for outcome in outcomes:
-            compare_requery(order, outcome)
-
-    @rule(duration=strategies.durations, outcome=strategies.query_outcomes)
-    def advance_time_and_run_requery_job(self, duration, outcome):
-        self.time_machine.shift(duration)
-        with use_provider_outcome(outcome):
-            for transaction_id in list_unresolved_ids(REQUERY_MIN_AGE):
-                requery_transaction(transaction_id)
-        for order in self.orders:
-            if order.transaction.is_overdue:
-                order.transaction.query_status(outcome)
-
-    @precondition(lambda self: any(order.transaction.is_overdue for order in self.orders))
-    @rule(data=st.data(), outcome=strategies.final_outcomes)
-    def resolve_as_operator(self, data, outcome):
-        order = draw_item(data, [order for order in self.orders if order.transaction.is_overdue])
-        number = format_receipt_number(get_transaction(order.transaction_id).sequence_number)
-        with use_provider_outcome("timeout"):
-            run_with_reason("transactions", "resolve", number, outcome, "--confirmed-by-provider")
-        order.transaction.apply_outcome(outcome)
-
-    @rule(data=st.data(), index=user_indexes)
-    def redeem_as_operator(self, data, index):
-        card = self.draw_card(data)
-        run_with_reason("cards", "redeem", card.serial, "--customer", self.users[index].phone)
-        with suppress(model.RefusalError):
-            self.wallets[index].credit_card(card)
-
-    @rule(data=st.data())
-    def void_card(self, data):
-        card = self.draw_card(data)
-        run_with_reason("cards", "void", card.serial, "--allow-sold")
-        self.expected_group.void_card(card)
-
-    @rule(index=st.sampled_from([2, 1]))
-    def toggle_freeze(self, index):
-        if self.wallets[index].is_frozen:
-            run_with_reason("accounts", "unfreeze", self.users[index].phone)
-            self.wallets[index].unfreeze()
-        else:
-            freeze_wallet(self.users[index])
-            self.wallets[index].is_frozen = True
-
-    @invariant()
-    def check_wallets(self):
-        for user, expected in zip(self.users, self.wallets, strict=True):
-            wallet = self.client.get("/wallet", headers=user.headers).json
-            assert wallet["balanceKobo"] == expected.balance_kobo
-            assert wallet["remainingDailyLimitKobo"] == expected.remaining_daily_limit_kobo
-            assert (wallet["status"] == "frozen") == expected.is_frozen
-
-    @invariant()
-    def check_debts(self):
-        expected = self.expected_group
-        for user, home_path, debt_kobo in [
-            (self.group.agent, "/agent/home", expected.agent_debt_kobo),
-            (self.group.super_agent, "/superagent/home", expected.super_agent_debt_kobo),
-        ]:
-            home = get_json(self.client, user, home_path)
-            events = get_json(self.client, user, "/debt/history", limit=100)["items"]
-            assert home["debt"]["balanceKobo"] == debt_kobo
-            assert home["salesToday"]["amountKobo"] == expected.sold_today_kobo
-            assert sum(event["amountKobo"] for event in events) == debt_kobo
-
-    @invariant()
-    def check_statuses(self):
-        rows = fetch_rows(select(Transaction.id, Transaction.status))
-        statuses_by_id = {str(row.id): row.status for row in rows}
-        for request in self.requests:
-            assert statuses_by_id[request.transaction_id] == request.transaction.status
-
-    @invariant()
-    def check_each_order_was_sent_once(self):
-        payments = get_fake_payment_provider().list_payments()
-        assert [(str(row.transaction_id), row.amount_kobo, row.call_count) for row in payments] == [
-            (order.transaction_id, order.transaction.amount_kobo, 1)
-            for order in self.orders
-            if order.transaction.is_received_by_provider
-        ]
-
-    @invariant()
-    def check_ledger(self):
-        assert reconcile_ledger() == []
 
 
 def test_random_sequences_agree_with_model(client, time_machine):
