@@ -38,6 +38,16 @@ def find_free_ports(port_count: int) -> list[int]:
         return [listener.getsockname()[1] for listener in listeners]
 
 
+@contextmanager
+def reserve_port() -> Iterator[int]:
+    """Yield a port that the system assigns to no other socket, even while nothing listens on it."""
+    with socket.socket() as reservation:
+        # On Linux, this lets a server bind the port too.
+        reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+        reservation.bind((LOOPBACK_ADDRESS, 0))
+        yield reservation.getsockname()[1]
+
+
 def is_listening(port: int) -> bool:
     with socket.socket() as client:
         return client.connect_ex((LOOPBACK_ADDRESS, port)) == 0

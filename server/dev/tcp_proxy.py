@@ -11,8 +11,8 @@ CHUNK_BYTES = 64 * 1024
 
 
 class TcpProxy:
-    def __init__(self, target_host: str, target_port: int) -> None:
-        self.port = 0
+    def __init__(self, target_host: str, target_port: int, port: int = 0) -> None:
+        self.port = port
         self._target_address = (target_host, target_port)
         self._loop = asyncio.new_event_loop()
         self._open_writers: set[asyncio.StreamWriter] = set()
@@ -22,7 +22,9 @@ class TcpProxy:
     def run(self) -> Iterator["TcpProxy"]:
         # The runner cancels the tasks of the remaining connections on exit.
         with asyncio.Runner(loop_factory=lambda: self._loop) as runner:
-            server = runner.run(asyncio.start_server(self._serve_client, LOOPBACK_ADDRESS, 0))
+            server = runner.run(
+                asyncio.start_server(self._serve_client, LOOPBACK_ADDRESS, self.port)
+            )
             self.port = server.sockets[0].getsockname()[1]
             thread = Thread(target=self._loop.run_forever)
             thread.start()

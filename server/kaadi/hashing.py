@@ -9,6 +9,7 @@ from kaadi.runtime import get_runtime
 class HashPurpose(StrEnum):
     """Separates the hashes of equal values. Stored hashes depend on these strings."""
 
+    KEY_FINGERPRINT = "key_fingerprint"
     OTP = "otp"
     TRANSACTION_PIN = "transaction_pin"
     PIN_RESET_CODE = "pin_reset_code"

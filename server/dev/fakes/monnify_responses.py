@@ -80,8 +80,9 @@ def build_biller(code: str, category_code: str) -> JsonObject:
     return {"code": code, "name": code.upper(), "categories": [{"code": category_code}]}
 
 
-def build_event(event_type: str, reference: str) -> bytes:
-    return json.dumps({"eventType": event_type, "eventData": {"reference": reference}}).encode()
+def build_event(event_type: str, reference: str, **fields: object) -> bytes:
+    event_data = {"reference": reference, **fields}
+    return json.dumps({"eventType": event_type, "eventData": event_data}).encode()
 
 
 def build_signature_header(body: bytes, secret_key: str) -> dict[str, str]:

@@ -12,6 +12,7 @@ from kaadi.cards.pins import CARD_PIN_LENGTH, hash_card_pin
 from kaadi.cards.serials import FIRST_SEQUENCE_NUMBER, build_serial, get_sequence_number
 from kaadi.clock import get_current_time
 from kaadi.db.models.cards import CardBatch, ScratchCard
+from kaadi.db.models.deployment import SerialGap
 
 INSERT_CHUNK_SIZE = 1_000
 
@@ -52,13 +53,19 @@ def lock_batches(connection: Connection) -> None:
     connection.execute(text("LOCK TABLE card_batches IN SHARE ROW EXCLUSIVE MODE"))
 
 
+def read_next_sequence_number(connection: Connection) -> int:
+    last_serial = connection.scalar(select(func.max(ScratchCard.serial)))
+    after_last_card = get_sequence_number(last_serial) + 1 if last_serial else FIRST_SEQUENCE_NUMBER
+    after_last_gap = connection.scalar(select(func.max(SerialGap.next_sequence_number)))
+    return max(after_last_card, after_last_gap or 0)
+
+
 def issue_batch(connection: Connection, order: BatchOrder) -> Iterator[PrintedCard]:
     """Insert the batch while iterating, and yield each card with the only clear copy of its PIN."""
     # One batch is issued at a time, so that its serials are consecutive.
     lock_batches(connection)
     connection.execute(insert(CardBatch).values(**vars(order), created_at=get_current_time()))
-    last_serial = connection.scalar(select(func.max(ScratchCard.serial)))
-    start = get_sequence_number(last_serial) + 1 if last_serial else FIRST_SEQUENCE_NUMBER
+    start = read_next_sequence_number(connection)
     stop = start + order.quantity
     for chunk_start in range(start, stop, INSERT_CHUNK_SIZE):
         sequence_numbers = range(chunk_start, min(chunk_start + INSERT_CHUNK_SIZE, stop))

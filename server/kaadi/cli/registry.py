@@ -9,6 +9,7 @@ from kaadi.cli.cards import card_commands
 from kaadi.cli.debts import debt_commands
 from kaadi.cli.ledger import ledger_commands
 from kaadi.cli.provider import provider_commands
+from kaadi.cli.restore import restore_commands
 from kaadi.cli.sales import sales_commands
 from kaadi.cli.support import support_commands
 from kaadi.cli.transactions import transaction_commands
@@ -22,6 +23,7 @@ COMMAND_GROUPS = [
     debt_commands,
     ledger_commands,
     provider_commands,
+    restore_commands,
     sales_commands,
     support_commands,
     transaction_commands,

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from flask import Response, request
+from sqlalchemy import update
 
 from kaadi.alerts.recording import commit_alert
 from kaadi.api.application import create_blueprint
@@ -10,10 +11,10 @@ from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.transactions import Transaction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import InvalidSignatureError
-from kaadi.payments.late_reversals import alert_if_outside_reversal_window
+from kaadi.payments.late_reversals import alert_if_outside_reversal_window, alert_unknown_payout
 from kaadi.payments.requery import run_requery
 from kaadi.payments.types import EXTERNAL_TYPES
-from kaadi.runtime import get_runtime, open_connection
+from kaadi.runtime import begin_transaction, get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.schemas import TransactionResponse
@@ -33,10 +34,30 @@ def receive_provider_webhook() -> Response:
 
     if event.alert is not None:
         commit_alert(event.alert.cause, event.alert.message)
-    if event.transaction_id and (payment := _find_external_payment(event.transaction_id)):
-        alert_if_outside_reversal_window(payment)
-        enqueue_task(run_requery.name, str(payment.id))
+    if event.transaction_id is not None:
+        _handle_payout_event(event.transaction_id, event.session_id)
     return Response()
+
+
+def _handle_payout_event(transaction_id: UUID, session_id: str | None) -> None:
+    payment = _find_external_payment(transaction_id)
+    if payment is None:
+        alert_unknown_payout(transaction_id)
+        return
+    if session_id and payment.session_id is None:
+        _store_session_id(transaction_id, session_id)
+    alert_if_outside_reversal_window(payment)
+    enqueue_task(run_requery.name, str(transaction_id))
+
+
+def _store_session_id(transaction_id: UUID, session_id: str) -> None:
+    """The response to a status query can omit it."""
+    with begin_transaction() as connection:
+        connection.execute(
+            update(Transaction)
+            .where(Transaction.id == transaction_id)
+            .values(session_id=session_id, version=Transaction.version + 1)
+        )
 
 
 def _find_external_payment(transaction_id: UUID) -> TransactionResponse | None:

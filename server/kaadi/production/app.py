@@ -1,8 +1,10 @@
 """Builds the app with the real gateways."""
 
 import sys
+from typing import NoReturn
 
 from flask import Flask
+from sqlalchemy.exc import ProgrammingError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from kaadi.app import create_app
@@ -10,6 +12,7 @@ from kaadi.gateways import Gateways
 from kaadi.gateways.kannel import KannelSmsSender
 from kaadi.gateways.monnify.provider import MonnifyPaymentProvider
 from kaadi.gateways.smtp import SmtpMailSender
+from kaadi.production.key_check import WrongKeyError, require_database_key
 from kaadi.production.logs import configure_logging, register_request_logging
 from kaadi.production.settings import InvalidSettingsError, load_production_settings
 from kaadi.settings import Settings
@@ -22,13 +25,19 @@ def create_production_app() -> Flask:
     try:
         settings = load_production_settings()
     except InvalidSettingsError as error:
-        print(error, file=sys.stderr)
-        sys.exit(APP_LOAD_ERROR_EXIT_CODE)
+        _exit_with_error(str(error))
 
     mail_sender = SmtpMailSender(settings)
     gateways = Gateways(MonnifyPaymentProvider(settings), KannelSmsSender(settings), mail_sender)
     app = create_deployed_app(settings, gateways)
     mail_sender.init_app(app)
+    try:
+        require_database_key(app)
+    except WrongKeyError as error:
+        _exit_with_error(f"Invalid settings: {error}")
+    except ProgrammingError as error:
+        cause = str(error.orig).partition("\n")[0]
+        _exit_with_error(f"The database is not ready ({cause}); run `alembic upgrade head`")
     return app
 
 
@@ -39,6 +48,11 @@ def create_deployed_app(settings: Settings, gateways: Gateways) -> Flask:
     register_request_logging(app)
     _trust_proxies(app, settings.trusted_proxy_count)
     return app
+
+
+def _exit_with_error(message: str) -> NoReturn:
+    print(message, file=sys.stderr)
+    sys.exit(APP_LOAD_ERROR_EXIT_CODE)
 
 
 def _trust_proxies(app: Flask, proxy_count: int) -> None:

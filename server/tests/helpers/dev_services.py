@@ -2,13 +2,11 @@
 
 import os
 import re
-import socket
 from contextlib import contextmanager
 
 import requests
 
 from dev.processes import (
-    LOOPBACK_ADDRESS,
     WAIT_TIMEOUT_SECONDS,
     build_celery_command,
     run_gunicorn,
@@ -56,11 +54,3 @@ class DevServices:
 
     def wait_for_log_line(self, pattern):
         wait_until(lambda: re.search(pattern, self._log_path.read_text()), f"the log {pattern!r}")
-
-
-@contextmanager
-def reserve_closed_port():
-    """Yield a loopback port that refuses connections and that no other process can take."""
-    with socket.socket() as closed_socket:
-        closed_socket.bind((LOOPBACK_ADDRESS, 0))
-        yield closed_socket.getsockname()[1]

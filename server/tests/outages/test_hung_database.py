@@ -5,27 +5,24 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 
 from dev.factories import create_customer
-from dev.processes import LOOPBACK_ADDRESS
 from dev.settings import DevEnvironment
-from dev.tcp_proxy import TcpProxy
 from kaadi.db import database
-from kaadi.db.database import create_database_pools, disable_timeouts, parse_database_url
+from kaadi.db.database import create_database_pools, disable_timeouts
 from tests.helpers.concurrency import run_concurrently
+from tests.helpers.database_proxy import build_proxied_url, run_database_proxy
 from tests.helpers.dev_services import DevServices
 from tests.helpers.requests import post_wallet_transfer
 
 
 @pytest.fixture
 def proxy(database_url):
-    url = parse_database_url(database_url)
-    with TcpProxy(url.host or LOOPBACK_ADDRESS, url.port or 5432).run() as running_proxy:
+    with run_database_proxy(database_url) as running_proxy:
         yield running_proxy
 
 
 @pytest.fixture
 def proxied_url(database_url, proxy):
-    url = parse_database_url(database_url).set(host=LOOPBACK_ADDRESS, port=proxy.port)
-    return url.render_as_string(hide_password=False)
+    return build_proxied_url(database_url, proxy.port)
 
 
 @pytest.fixture

@@ -2,9 +2,9 @@ import pytest
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
-from dev.processes import LOOPBACK_ADDRESS
+from dev.processes import LOOPBACK_ADDRESS, reserve_port
 from kaadi.gateways.payment_provider import PaymentKind
-from tests.helpers.dev_services import DevServices, reserve_closed_port
+from tests.helpers.dev_services import DevServices
 from tests.helpers.redis_server import run_redis_server
 from tests.helpers.requests import (
     UNKNOWN_CARD_PIN,
@@ -36,7 +36,7 @@ PAYMENTS = {
 
 @pytest.fixture(scope="module")
 def refusing_redis_url():
-    with reserve_closed_port() as port:
+    with reserve_port() as port:
         yield f"redis://{LOOPBACK_ADDRESS}:{port}/0"
 
 

@@ -1,17 +1,15 @@
 import json
 import re
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from uuid import UUID
 
 import pytest
-from pydantic import SecretStr
 
 from dev.factories import create_card
 from dev.fakes.monnify_responses import build_event
 from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from kaadi.auth.random_digits import generate_digits
-from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.monnify_account import sign_webhook
 from tests.helpers.monnify_server import ACCESS_TOKEN
 from tests.helpers.requests import BANK_ACCOUNT, generate_reference
@@ -69,11 +67,9 @@ def customer(deployment):
 
 
 @pytest.fixture
-def card_pin(app, runtime, monkeypatch):
+def card_pin(use_hmac_key):
     """The PIN of a sold ₦1,000 card, hashed with the deployment's key."""
-    hmac_key = SecretStr(VALID_ENVIRONMENT["HMAC_KEY"])
-    settings = runtime.settings.model_copy(update={"hmac_key": hmac_key})
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, settings=settings))
+    use_hmac_key(VALID_ENVIRONMENT["HMAC_KEY"])
     return create_card(100_000).card_pin
 
 

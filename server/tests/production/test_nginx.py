@@ -13,9 +13,9 @@ from pydantic_core import to_json
 
 from dev.factories import create_customer
 from dev.nginx import run_nginx
-from dev.processes import WAIT_TIMEOUT_SECONDS, serve_in_thread, wait_until
+from dev.processes import WAIT_TIMEOUT_SECONDS, reserve_port, serve_in_thread, wait_until
 from dev.settings import DevEnvironment
-from tests.helpers.dev_services import DevServices, NginxClient, reserve_closed_port
+from tests.helpers.dev_services import DevServices, NginxClient
 from tests.helpers.requests import generate_reference, post_wallet_transfer
 from tests.helpers.support import encode_image
 
@@ -48,7 +48,7 @@ def client(start_nginx, gunicorn_url):
 
 @pytest.fixture
 def stopped_instance_url(exit_stack):
-    return f"http://127.0.0.1:{exit_stack.enter_context(reserve_closed_port())}"
+    return f"http://127.0.0.1:{exit_stack.enter_context(reserve_port())}"
 
 
 @pytest.fixture

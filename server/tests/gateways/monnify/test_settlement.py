@@ -42,8 +42,8 @@ def send_deposit(client, customer, monnify_api, enqueued_tasks):
     return deposit_card
 
 
-def post_webhook(client, event_type, reference):
-    body = build_event(event_type, reference)
+def post_webhook(client, event_type, reference, **fields):
+    body = build_event(event_type, reference, **fields)
     return client.post(WEBHOOK_PATH, data=body, headers=account.sign_webhook(body))
 
 
@@ -108,7 +108,6 @@ def test_webhook_with_an_invalid_signature_is_refused(
 @pytest.mark.parametrize(
     ("event_type", "reference"),
     [
-        ("SUCCESSFUL_DISBURSEMENT", "00000000000000000000000000000001"),
         ("SUCCESSFUL_DISBURSEMENT", "dashboard-payout-1"),
         ("ACCOUNT_ACTIVITY", None),
     ],
@@ -117,7 +116,22 @@ def test_unrelated_webhook_is_acknowledged(client, enqueued_tasks, event_type, r
     response = post_webhook(client, event_type, reference)
 
     assert response.status_code == 200
-    assert enqueued_tasks == []
+    assert (enqueued_tasks, list_alert_causes()) == ([], [])
+
+
+def test_webhook_for_an_unknown_payout_alerts_the_operator(client):
+    response = post_webhook(client, "SUCCESSFUL_DISBURSEMENT", "00000000000000000000000000000001")
+
+    assert response.status_code == 200
+    assert list_alert_causes() == ["unknown_payout:00000000-0000-0000-0000-000000000001"]
+
+
+def test_webhook_supplies_a_missing_session_id(client, send_deposit):
+    deposit_id = send_deposit(build_payout("SUCCESS", reference=None))
+
+    post_webhook(client, "SUCCESSFUL_DISBURSEMENT", deposit_id.hex, sessionId="090405270108")
+
+    assert get_transaction(deposit_id).session_id == "090405270108"
 
 
 def test_low_balance_webhook_alerts_the_operator(client):
