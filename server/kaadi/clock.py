@@ -1,12 +1,10 @@
 """The current time, and calendar days in Africa/Lagos."""
 
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 LAGOS = ZoneInfo("Africa/Lagos")
-# Between a host and PostgreSQL, so two hosts can differ by twice as much.
-MAX_CLOCK_SKEW = timedelta(seconds=30)
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ from kaadi.api.application import create_blueprint
 from kaadi.api.models import ApiModel
 from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.wallets import Wallet
+from kaadi.payments.clock_check import check_host_clock
 from kaadi.runtime import begin_transaction, open_connection
 
 health_blueprint = create_blueprint("health", requires_token=False)
@@ -27,8 +28,9 @@ def check_liveness() -> HealthResponse:
 @health_blueprint.get("/ready", doc_ui=False)
 @allow_anonymous
 def check_readiness() -> HealthResponse:
-    """Check that both database pools respond. Redis is not checked: no payment needs it."""
+    """Check both database pools and the clock. Redis is not checked: no payment needs it."""
     for connect in (open_connection, begin_transaction):
         with connect() as connection:
             connection.execute(select(Wallet.id).limit(1))
+    check_host_clock()
     return HealthResponse()

@@ -16,6 +16,9 @@ from kaadi.runtime import REDIS_TIMEOUTS, get_runtime
 
 logger = structlog.get_logger()
 
+# redis-py's defaults, which Celery would discard. Its constructor has no type annotations.
+KEEPALIVE_OPTIONS = redis.Connection().socket_keepalive_options  # type: ignore[no-untyped-call]
+
 
 def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
     # Task is generic in the type stubs only, and a task's arguments can have any type.
@@ -40,9 +43,9 @@ def create_celery(app: Flask, redis_url: str, key_prefix: str) -> Celery:
             "max_retries": 0,
             # With it, a worker that holds a delayed task crashes when Redis disconnects.
             "ack_emulation": False,
-            # Restores redis-py's defaults, without which an idle worker never detects a lost host.
+            # An idle worker only reads, so nothing else detects that the Redis host is gone.
             "socket_keepalive": True,
-            "socket_keepalive_options": redis.Connection().socket_keepalive_options,
+            "socket_keepalive_options": KEEPALIVE_OPTIONS,
             **REDIS_TIMEOUTS,
         },
     )

@@ -1,5 +1,7 @@
 """The steps of every payment that leaves Kaadi through the payment provider."""
 
+import time
+from contextlib import AbstractContextManager, nullcontext, suppress
 from functools import partial
 from uuid import UUID
 
@@ -11,6 +13,7 @@ from kaadi.accounts.locking import lock_account, read_account
 from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
 from kaadi.cards.redemption import verify_card_pin
 from kaadi.db.models.transactions import TransactionType
+from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.idempotency import claim_reference, is_replay
 from kaadi.payments import recipients
 from kaadi.payments.debits import pay_from_wallet, pay_with_card
@@ -31,13 +34,19 @@ from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import Recipient
 from kaadi.transactions.posting import Posting, emit_posting
 from kaadi.transactions.records import read_transaction_by_reference
+from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.balances import read_wallet
 
 logger = structlog.get_logger()
 
+FAILURE_RETRY_DELAYS_SECONDS = (1, 2, 4, 8)
+
 
 def execute_payment(
-    user_id: UUID, request: DepositRequest | WalletPaymentRequest, transaction_type: TransactionType
+    user_id: UUID,
+    request: DepositRequest | WalletPaymentRequest,
+    transaction_type: TransactionType,
+    lookup_limit: AbstractContextManager[None] | None = None,
 ) -> PaymentResponse:
     """Debit the wallet or redeem the card, send the order once, and apply the provider's result.
 
@@ -49,7 +58,9 @@ def execute_payment(
             return read_stored_payment(connection, user_id, request.reference)
         check_outflow_allowed(read_account(connection, user_id))
     post_debit = _verify_funding_source(user_id, request, transaction_type)
-    recipient = _resolve_recipient(request)
+    # Entered after the replay check, so that the replay of an accepted payment is never refused.
+    with lookup_limit or nullcontext():
+        recipient = _resolve_recipient(request)
 
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
@@ -101,7 +112,7 @@ def _send_and_settle(user_id: UUID, posting: Posting) -> PaymentResponse:
     pending = posting.transaction
     result = send_order(pending)
     try:
-        transaction = apply_provider_result(pending.id, result)
+        transaction = _store_result(pending.id, result)
         with open_connection() as connection:
             return PaymentResponse.from_transaction(transaction, read_wallet(connection, user_id))
     except SQLAlchemyError as error:
@@ -113,3 +124,13 @@ def _send_and_settle(user_id: UUID, posting: Posting) -> PaymentResponse:
             error=type(error).__name__,
         )
         return PaymentResponse.from_transaction(pending, posting.wallet)
+
+
+def _store_result(transaction_id: UUID, result: ProviderResult) -> TransactionResponse:
+    """Retry for a failure, because no status query can prove that a purchase was never sent."""
+    if result.outcome is ProviderOutcome.FAILED:
+        for delay_seconds in FAILURE_RETRY_DELAYS_SECONDS:
+            with suppress(SQLAlchemyError):
+                return apply_provider_result(transaction_id, result)
+            time.sleep(delay_seconds)
+    return apply_provider_result(transaction_id, result)

@@ -19,6 +19,7 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
     StatusQuery,
 )
+from kaadi.payments.clock_check import check_host_clock
 from kaadi.payments.settlement import apply_provider_result
 from kaadi.payments.types import PAYMENT_KIND_BY_TYPE
 from kaadi.runtime import get_runtime, open_connection
@@ -87,6 +88,7 @@ def requery_pending_transactions() -> None:
 
 
 def query_provider_status(payment: RowMapping) -> ProviderResult:
+    check_host_clock()
     query = StatusQuery(
         transaction_id=payment["id"],
         kind=PAYMENT_KIND_BY_TYPE[payment["type"]],

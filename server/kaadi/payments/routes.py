@@ -2,7 +2,9 @@
 
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_any_role, get_current_user
+from kaadi.auth.name_lookups import limit_payment_lookups, limit_wallet_transfer_refusals
 from kaadi.db.models.transactions import TransactionType
+from kaadi.payments.clock_check import check_host_clock
 from kaadi.payments.funding import fund_wallet
 from kaadi.payments.pipeline import execute_payment
 from kaadi.payments.schemas import (
@@ -18,6 +20,7 @@ from kaadi.payments.schemas import (
 from kaadi.payments.wallet_transfers import transfer_to_wallet
 
 payments_blueprint = create_blueprint("payments")
+payments_blueprint.before_request(check_host_clock)
 
 
 @payments_blueprint.post("/cards/redeem", responses={200: PaymentResponse})
@@ -38,7 +41,9 @@ def recover_card(body: CardRecoveryRequest) -> PaymentResponse:
 @allow_any_role
 def create_deposit(body: DepositRequest) -> PaymentResponse:
     """Pay the whole value of a scratch card to a bank account."""
-    return execute_payment(get_current_user().id, body, TransactionType.CARD_DEPOSIT)
+    return execute_payment(
+        get_current_user().id, body, TransactionType.CARD_DEPOSIT, limit_payment_lookups
+    )
 
 
 @payments_blueprint.post("/transfers", responses={200: PaymentResponse})
@@ -47,8 +52,9 @@ def create_transfer(body: TransferRequest) -> PaymentResponse:
     """Send money to a wallet or a bank account."""
     user_id = get_current_user().id
     if body.recipient.kind == "wallet":
-        return transfer_to_wallet(user_id, body.recipient.phone, body)
-    return execute_payment(user_id, body, TransactionType.TRANSFER_BANK)
+        with limit_wallet_transfer_refusals():
+            return transfer_to_wallet(user_id, body.recipient.phone, body)
+    return execute_payment(user_id, body, TransactionType.TRANSFER_BANK, limit_payment_lookups)
 
 
 @payments_blueprint.post("/airtime", responses={200: PaymentResponse})
@@ -69,4 +75,4 @@ def buy_data(body: DataRequest) -> PaymentResponse:
 @allow_any_role
 def pay_bill(body: BillRequest) -> PaymentResponse:
     """Pay a TV, electricity or internet bill."""
-    return execute_payment(get_current_user().id, body, TransactionType.BILL)
+    return execute_payment(get_current_user().id, body, TransactionType.BILL, limit_payment_lookups)

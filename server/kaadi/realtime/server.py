@@ -26,7 +26,8 @@ LIMITER_EXTENSION_NAME = "socket_limiter"
 def create_socketio(
     app: Flask, redis_url: str, key_prefix: str, allowed_origins: str | None
 ) -> SocketIO:
-    socketio = SocketIO(
+    # The type stubs omit `transports`.
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         client_manager=BatchingRedisManager(redis_url, f"{key_prefix}:events", REDIS_TIMEOUTS),
         max_http_buffer_size=MAX_MESSAGE_BYTES,

@@ -12,7 +12,9 @@ def record_statements() -> Iterator[list[str]]:
     statements: list[str] = []
 
     def record_statement(statement: str, **details: object) -> None:
-        statements.append(statement)
+        # The clock check runs this by elapsed time, not by request.
+        if not statement.startswith("SELECT now()"):
+            statements.append(statement)
 
     event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:

@@ -1,5 +1,5 @@
 from datetime import UTC, datetime, timedelta
-from unittest.mock import Mock
+from unittest.mock import DEFAULT, Mock
 
 import pytest
 from sqlalchemy.exc import OperationalError
@@ -128,6 +128,15 @@ def test_payment_whose_result_is_not_stored_is_requeried(client, run_enqueued_ta
     run_enqueued_tasks()
 
     assert get_transaction(airtime["id"]).status == "successful"
+
+
+def test_failure_is_stored_after_a_brief_database_outage(client, payment_provider, monkeypatch):
+    payment_provider.set_mode(PaymentKind.TOP_UP, FakeMode.FAILED)
+    outage = OperationalError("SELECT 1", None, ConnectionError())
+    fail_once = Mock(wraps=apply_provider_result, side_effect=[outage, DEFAULT])
+    monkeypatch.setattr("kaadi.payments.pipeline.apply_provider_result", fail_once)
+
+    assert post_airtime(client, create_customer(100_000), 10_000).json["status"] == "reversed"
 
 
 def test_broker_failure_does_not_fail_payment(client, customer, runtime, monkeypatch):
