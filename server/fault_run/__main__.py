@@ -9,7 +9,7 @@ from tempfile import mkdtemp
 
 import click
 
-from dev.processes import serve_in_thread
+from dev.processes import serve_in_thread, wait_until
 from fault_run.checks import find_violations
 from fault_run.deployment import Deployment, run_deployment
 from fault_run.faults import STORAGE_OUTAGE
@@ -32,9 +32,15 @@ MAX_ATTEMPTS_PER_ACCEPTED_PAYMENT = 2
     default=20_000,
     help="The number of payments that the server must accept.",
 )
+@click.option(
+    "--payments-per-fault",
+    type=click.IntRange(min=1),
+    default=400,
+    help="The number of accepted payments between two faults.",
+)
 @click.option("--seed", default=1, help="Fixes the workload. Timing still differs between runs.")
-def run_fault_run(payment_count: int, seed: int) -> None:
-    """Make payments on a temporary deployment while its processes are killed."""
+def run_fault_run(payment_count: int, payments_per_fault: int, seed: int) -> None:
+    """Make payments on a temporary deployment while its services fail."""
     log_directory = Path(mkdtemp(prefix="kaadi-fault-run-"))
     print_progress(f"Logs are in {log_directory}, which is deleted if the run passes")
     provider = Provider(Random(seed))
@@ -42,7 +48,9 @@ def run_fault_run(payment_count: int, seed: int) -> None:
         serve_in_thread(provider.create_app()) as provider_url,
         run_deployment(provider_url, log_directory) as deployment,
     ):
-        records = _collect_records(deployment, provider, payment_count, Random(seed))
+        records = _collect_records(
+            deployment, provider, payment_count, payments_per_fault, Random(seed)
+        )
 
     violations_by_rule = find_violations(records)
     print_violations(violations_by_rule)
@@ -54,20 +62,26 @@ def run_fault_run(payment_count: int, seed: int) -> None:
 
 
 def _collect_records(
-    deployment: Deployment, provider: Provider, payment_count: int, random: Random
+    deployment: Deployment,
+    provider: Provider,
+    payment_count: int,
+    payments_per_fault: int,
+    random: Random,
 ) -> Records:
     workload = Workload(payment_count * MAX_ATTEMPTS_PER_ACCEPTED_PAYMENT, random)
     load = Load(deployment, workload, random)
-    load.run(provider, payment_count)
+    load.run(provider, payment_count, payments_per_fault)
     # The worker and beat are not restarted after this, so they must reconnect by themselves.
     load.inject_fault(STORAGE_OUTAGE)
 
     def read_records() -> Records:
         deployment.check_running()
         server_state = read_server_state(workload.customers, deployment.smtp_server)
-        return Records(load.outcomes, provider.orders, server_state)
+        return Records(load.outcomes, provider.orders, provider.requested_ids, server_state)
 
     provider.has_outages = False
+    # Aging a payout that the provider has not recorded yet would make it look lost.
+    wait_until(lambda: all(order.is_recorded for order in provider.orders), "the late records")
     start_recovery()
     records = wait_for_recovery(read_records)
     print_figures(records, load.faults)

@@ -102,6 +102,12 @@ def check_unresolved_transactions(records: Records) -> Iterator[str]:
             yield f"Transaction {transaction.id} was not emailed to the operator"
 
 
+def check_unsent_orders_are_refunded(records: Records) -> Iterator[str]:
+    for transaction in records.unsent_transactions:
+        if transaction.status not in REFUNDED_STATUSES:
+            yield f"Transaction {transaction.id} was never sent and is {transaction.status}"
+
+
 CHECKS_BY_RULE: dict[str, Callable[[Records], Iterable[str]]] = {
     "No kobo is lost or created": check_balances,
     "No order is sent twice": check_orders_are_unique,
@@ -112,6 +118,7 @@ CHECKS_BY_RULE: dict[str, Callable[[Records], Iterable[str]]] = {
     "Every receipt stays true": check_receipts,
     "No refused payment is stored": check_refusals,
     "Every transaction is final or reported to the operator": check_unresolved_transactions,
+    "Every order that never connected is refunded": check_unsent_orders_are_refunded,
 }
 
 

@@ -3,6 +3,7 @@
 import os
 import secrets
 import subprocess
+import sys
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
@@ -18,8 +19,8 @@ from dev.processes import (
     build_celery_command,
     build_gunicorn_command,
     build_redis_command,
-    find_free_ports,
     is_listening,
+    reserve_port,
 )
 from fault_run.postgresql import run_postgresql
 from fault_run.provider.webhooks import SECRET_KEY
@@ -28,7 +29,7 @@ from kaadi.production.app import create_production_app
 
 WEB_WORKER_COUNT = 3
 CELERY_CONCURRENCY = 3
-GUNICORN_COMMAND = build_gunicorn_command("kaadi.wsgi:app")
+GUNICORN_COMMAND = build_gunicorn_command("fault_run.host:create_production_app()")
 CELERY_COMMAND = build_celery_command("kaadi.worker")
 
 
@@ -46,28 +47,47 @@ class Deployment:
 @contextmanager
 def run_deployment(provider_url: str, log_directory: Path) -> Iterator[Deployment]:
     """Start every service, and enter an application context on the deployment's database."""
-    database_port, redis_port, web_port = find_free_ports(3)
     with ExitStack() as stack:
+        database_port, database_proxy_port, redis_port, redis_proxy_port, web_port = (
+            stack.enter_context(reserve_port()) for _ in range(5)
+        )
         smtp_server = stack.enter_context(run_smtp_server())
         postgresql, database_url = stack.enter_context(run_postgresql(database_port, log_directory))
         create_database_if_missing(database_url)
         migrate_database(database_url)
-        os.environ.update(_build_settings(database_url, redis_port, provider_url, smtp_server.port))
+        proxied_url = database_url.replace(f":{database_port}/", f":{database_proxy_port}/")
+        os.environ.update(
+            _build_settings(proxied_url, redis_proxy_port, provider_url, smtp_server.port)
+        )
         # When Redis disconnects, Celery writes the tasks that it held to a temporary file.
         os.environ["TMPDIR"] = str(log_directory)
         stack.enter_context(create_production_app().app_context())
 
         services_by_name = {postgresql.name: postgresql}
-        for service in _define_services(redis_port, web_port, log_directory):
+        for service in (
+            _define_proxy("postgresql-proxy", database_proxy_port, database_port, log_directory),
+            _define_proxy("redis-proxy", redis_proxy_port, redis_port, log_directory),
+            *_define_services(redis_port, web_port, log_directory),
+        ):
             services_by_name[service.name] = stack.enter_context(service.run())
         yield Deployment(f"http://{LOOPBACK_ADDRESS}:{web_port}", services_by_name, smtp_server)
+
+
+def _define_proxy(name: str, port: int, target_port: int, log_directory: Path) -> Service:
+    command = [sys.executable, "-m", "fault_run.network", str(port), str(target_port)]
+    return Service(name, command, log_directory, lambda: is_listening(port))
 
 
 def _define_services(redis_port: int, web_port: int, log_directory: Path) -> list[Service]:
     web_address = f"{LOOPBACK_ADDRESS}:{web_port}"
     redis = build_redis_command(redis_port)
     gunicorn = [*GUNICORN_COMMAND, f"--bind={web_address}", f"--workers={WEB_WORKER_COUNT}"]
-    worker = [*CELERY_COMMAND, "worker", f"--concurrency={CELERY_CONCURRENCY}"]
+    worker = [
+        *CELERY_COMMAND,
+        "worker",
+        "--include=fault_run.host",
+        f"--concurrency={CELERY_CONCURRENCY}",
+    ]
     beat = [*CELERY_COMMAND, "beat", f"--schedule={log_directory / 'beat-schedule'}"]
     return [
         Service("redis", redis, log_directory, lambda: is_listening(redis_port), log_directory),

@@ -1,5 +1,6 @@
-"""Kills the deployment's processes with SIGKILL, one fault after another."""
+"""Kills, pauses and disconnects the deployment's services, and skews their clocks."""
 
+import signal
 import time
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -10,6 +11,9 @@ from fault_run.deployment import Deployment
 from fault_run.service import kill_processes
 
 MAX_OUTAGE_SECONDS = 5
+# Around the database timeouts of 10 and 12 seconds.
+PAUSE_RANGE_SECONDS = (5, 20)
+CLOCK_SKEW_DURATION_SECONDS = 10
 
 
 @dataclass(frozen=True)
@@ -43,18 +47,64 @@ class Outage:
             service.wait_until_ready()
 
 
-Fault = ChildCrash | Outage
+@dataclass(frozen=True)
+class Pause:
+    """Every process of the service hangs for a random time, and then continues."""
 
-STORAGE_OUTAGE = Outage("PostgreSQL and Redis", ("postgresql", "redis"))
+    description: str
+    service_name: str
+
+    def inject(self, deployment: Deployment, random: Random) -> None:
+        with deployment.services_by_name[self.service_name].pause():
+            time.sleep(random.uniform(*PAUSE_RANGE_SECONDS))
+
+
+@dataclass(frozen=True)
+class ConnectionDrop:
+    """The open connections through a proxy stop carrying data, and neither side is told."""
+
+    description: str
+    proxy_name: str
+
+    def inject(self, deployment: Deployment, random: Random) -> None:
+        deployment.services_by_name[self.proxy_name].send_signal(signal.SIGUSR1)
+
+
+@dataclass(frozen=True)
+class ClockSkew:
+    """The service is restarted with a wrong clock, and later with the correct one."""
+
+    description: str
+    service_name: str
+    skew_seconds: int
+
+    def inject(self, deployment: Deployment, random: Random) -> None:
+        service = deployment.services_by_name[self.service_name]
+        service.restart(CLOCK_SKEW_SECONDS=str(self.skew_seconds))
+        time.sleep(CLOCK_SKEW_DURATION_SECONDS)
+        service.restart()
+
+
+Fault = ChildCrash | Outage | Pause | ConnectionDrop | ClockSkew
+
+STORAGE_OUTAGE = Outage("kill PostgreSQL and Redis", ("postgresql", "redis"))
 FAULTS: tuple[Fault, ...] = (
-    ChildCrash("one gunicorn worker", "gunicorn"),
-    ChildCrash("one Celery pool process", "worker"),
-    Outage("gunicorn", ("gunicorn",)),
-    Outage("the Celery worker and beat", ("worker", "beat")),
-    Outage("PostgreSQL", ("postgresql",)),
-    Outage("Redis", ("redis",)),
+    ChildCrash("kill one gunicorn worker", "gunicorn"),
+    ChildCrash("kill one Celery pool process", "worker"),
+    Outage("kill gunicorn", ("gunicorn",)),
+    Outage("kill the Celery worker and beat", ("worker", "beat")),
+    Outage("kill PostgreSQL", ("postgresql",)),
+    Outage("kill Redis", ("redis",)),
     STORAGE_OUTAGE,
-    Outage("every service", ("postgresql", "redis", "gunicorn", "worker", "beat")),
+    Outage("kill every service", ("postgresql", "redis", "gunicorn", "worker", "beat")),
+    Pause("pause gunicorn", "gunicorn"),
+    Pause("pause the Celery worker", "worker"),
+    Pause("pause PostgreSQL", "postgresql"),
+    Pause("pause Redis", "redis"),
+    ConnectionDrop("drop the connections to PostgreSQL", "postgresql-proxy"),
+    ConnectionDrop("drop the connections to Redis", "redis-proxy"),
+    ClockSkew("set gunicorn's clock 11 minutes slow", "gunicorn", -660),
+    ClockSkew("set the Celery worker's clock 11 minutes fast", "worker", 660),
 )
 
 

@@ -15,8 +15,6 @@ from fault_run.report import print_progress
 from fault_run.workload import Workload
 
 CLIENT_COUNT = 48
-# Counted in payments and not in seconds, so that a faster machine gets as many faults.
-ACCEPTED_PAYMENTS_PER_FAULT = 400
 STRATEGY_WEIGHTS = {Strategy.LOOK_UP: 45, Strategy.RESEND: 45, Strategy.SEND_TWICE_AT_ONCE: 10}
 
 
@@ -30,7 +28,7 @@ class Load:
         self._accepted_outcomes: list[Outcome] = []
         self._abort_event = Event()
 
-    def run(self, provider: Provider, target_count: int) -> None:
+    def run(self, provider: Provider, target_count: int, payments_per_fault: int) -> None:
         """Return when `target_count` payments are accepted, or the workload has no more."""
         api_url = self._deployment.api_url
         with ThreadPoolExecutor(CLIENT_COUNT + 1) as executor:
@@ -39,7 +37,7 @@ class Load:
                 clients = [
                     executor.submit(self._run_client, target_count) for _ in range(CLIENT_COUNT)
                 ]
-                self._inject_faults(clients)
+                self._inject_faults(clients, payments_per_fault)
                 for client in clients:
                     client.result()
             finally:
@@ -47,7 +45,7 @@ class Load:
 
     def inject_fault(self, fault: Fault) -> None:
         self._deployment.check_running()
-        print_progress(f"{len(self._accepted_outcomes):,} accepted; killing {fault.description}")
+        print_progress(f"{len(self._accepted_outcomes):,} accepted: {fault.description}")
         fault.inject(self._deployment, self._random)
         self.faults.append(fault)
 
@@ -64,9 +62,9 @@ class Load:
             if len(self._accepted_outcomes) >= target_count or self._abort_event.is_set():
                 return
 
-    def _inject_faults(self, clients: list[Future[None]]) -> None:
+    def _inject_faults(self, clients: list[Future[None]], payments_per_fault: int) -> None:
         faults = generate_faults(self._random)
         while not any(client.done() for client in clients):
-            if len(self._accepted_outcomes) // ACCEPTED_PAYMENTS_PER_FAULT > len(self.faults):
+            if len(self._accepted_outcomes) // payments_per_fault > len(self.faults):
                 self.inject_fault(next(faults))
             time.sleep(POLL_INTERVAL_SECONDS)

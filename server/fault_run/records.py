@@ -18,6 +18,7 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet
 from kaadi.ledger.reconciliation import reconcile_ledger
+from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.runtime import open_connection
 
 
@@ -44,6 +45,8 @@ class ServerState:
 class Records:
     outcomes: Sequence[Outcome]
     orders: Sequence[Order]
+    # The transactions whose order request reached the provider, processed or not.
+    requested_ids: set[UUID]
     server: ServerState
 
     @cached_property
@@ -56,6 +59,18 @@ class Records:
     @cached_property
     def delivered_ids(self) -> set[UUID]:
         return {order.transaction_id for order in self.orders if order.is_delivered}
+
+    @cached_property
+    def unsent_transactions(self) -> list[StoredTransaction]:
+        """The payments whose order never connected, in a process that survived to respond."""
+        return [
+            self.server.transactions_by_id[outcome.receipts[0].id]
+            for outcome in self.outcomes
+            if outcome.payment.type in EXTERNAL_TYPES
+            and outcome.receipts
+            and outcome.receipts[0].id not in self.requested_ids
+            and outcome.lost_response_count == 0
+        ]
 
     @cached_property
     def unresolved_transactions(self) -> list[StoredTransaction]:

@@ -33,6 +33,9 @@ def print_figures(records: Records, faults: Sequence[Fault]) -> None:
         ),
     )
     _print_counts("Orders at the provider", (order.behaviour for order in records.orders))
+    _print_counts(
+        "Orders that never connected", (row.status for row in records.unsent_transactions)
+    )
     _print_table("Kobo", _calculate_totals(records))
 
 

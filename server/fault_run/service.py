@@ -1,5 +1,7 @@
-"""A child process that can be killed and started again."""
+"""A child process that can be paused, killed and started again."""
 
+import os
+import signal
 import subprocess
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager, suppress
@@ -31,17 +33,23 @@ class Service:
         finally:
             self.kill()
 
-    def start(self) -> None:
+    def start(self, **variables: str) -> None:
         with (self.log_directory / f"{self.name}.log").open("ab") as log_file:
             self._process = subprocess.Popen(
                 self.command,
                 stdout=log_file,
                 stderr=log_file,
                 cwd=self.working_directory,
+                env=os.environ | variables,
                 user=self.user_name,
                 # Ctrl+C then reaches only the fault run, which kills each service in order.
                 start_new_session=True,
             )
+
+    def restart(self, **variables: str) -> None:
+        self.kill()
+        self.start(**variables)
+        self.wait_until_ready()
 
     def wait_until_ready(self) -> None:
         wait_until(lambda: self._process.poll() is not None or self.is_ready(), self.name)
@@ -58,18 +66,39 @@ class Service:
         """Send SIGKILL to the process and its descendants."""
         if self._process.poll() is not None:
             return
+        kill_processes(self._suspend_processes())
+        self._process.wait()
+
+    @contextmanager
+    def pause(self) -> Iterator[None]:
+        """Stop the process and its descendants. Their ports still accept connections."""
+        processes = self._suspend_processes()
+        try:
+            yield
+        finally:
+            _signal_processes(processes, signal.SIGCONT)
+
+    def send_signal(self, signal_number: int) -> None:
+        self._process.send_signal(signal_number)
+
+    def _suspend_processes(self) -> list[psutil.Process]:
         parent = psutil.Process(self._process.pid)
         # A suspended parent cannot fork a child that the list would miss.
         parent.suspend()
-        kill_processes([*self.list_children(), parent])
-        self._process.wait()
+        children = self.list_children()
+        _signal_processes(children, signal.SIGSTOP)
+        return [*children, parent]
 
 
 def kill_processes(processes: Sequence[psutil.Process]) -> None:
+    _signal_processes(processes, signal.SIGKILL)
+    wait_until(lambda: all(map(_has_exited, processes)), "the killed processes to exit")
+
+
+def _signal_processes(processes: Sequence[psutil.Process], signal_number: int) -> None:
     for process in processes:
         with suppress(psutil.NoSuchProcess):
-            process.kill()
-    wait_until(lambda: all(map(_has_exited, processes)), "the killed processes to exit")
+            process.send_signal(signal_number)
 
 
 def _has_exited(process: psutil.Process) -> bool:

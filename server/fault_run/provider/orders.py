@@ -2,13 +2,16 @@
 
 import time
 from dataclasses import dataclass, field
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from dev.fakes.catalogue import derive_digits
 from dev.fakes.payment_provider import TOKEN_LENGTH
+from kaadi.clock import get_current_time
 
 STATUS_CHANGE_DELAY_SECONDS = 8
+LATE_RECORD_DELAY_SECONDS = 45
 
 
 class Behaviour(StrEnum):
@@ -20,6 +23,7 @@ class Behaviour(StrEnum):
     ERROR_AFTER_PAYING = "paid, then HTTP 504"
     TRUNCATED_RESPONSE = "paid, then a truncated response"
     LATE_REVERSAL = "paid, then reversed by the bank"
+    LATE_RECORD = "HTTP 504, then not found for 45 s, then paid"
 
 
 DELAYED_BEHAVIOURS = (Behaviour.DELAYED_SUCCESS, Behaviour.DELAYED_FAILURE)
@@ -34,7 +38,7 @@ VEND_WEIGHTS = {
     Behaviour.ERROR_AFTER_PAYING: 2,
     Behaviour.TRUNCATED_RESPONSE: 1,
 }
-PAYOUT_WEIGHTS = VEND_WEIGHTS | {Behaviour.LATE_REVERSAL: 3}
+PAYOUT_WEIGHTS = VEND_WEIGHTS | {Behaviour.LATE_REVERSAL: 3, Behaviour.LATE_RECORD: 3}
 
 
 @dataclass(frozen=True)
@@ -45,6 +49,13 @@ class Order:
     destination: str
     behaviour: Behaviour
     received_at: float = field(default_factory=time.monotonic)
+    created_at: datetime = field(default_factory=get_current_time)
+
+    @property
+    def is_recorded(self) -> bool:
+        """Whether a status query or a search finds the order."""
+        is_recent = time.monotonic() - self.received_at < LATE_RECORD_DELAY_SECONDS
+        return not (self.behaviour is Behaviour.LATE_RECORD and is_recent)
 
     @property
     def is_delivered(self) -> bool:
