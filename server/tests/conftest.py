@@ -19,6 +19,7 @@ from kaadi.db.database import parse_database_url
 from kaadi.gateways import Gateways
 from kaadi.payments import catalogue, clock_check
 from kaadi.runtime import get_runtime
+from tests.helpers.agents import create_group
 from tests.helpers.state import delete_all_rows
 
 EmittedEvent = namedtuple("EmittedEvent", ["name", "payload", "room"])
@@ -75,6 +76,11 @@ def allow_clock_skew(monkeypatch):
 @pytest.fixture
 def client(app):
     return app.test_client(use_cookies=False)
+
+
+@pytest.fixture
+def group():
+    return create_group()
 
 
 @pytest.fixture(autouse=True)

@@ -34,6 +34,7 @@ from kaadi.transactions.records import (
     read_transaction_by_reference,
 )
 from kaadi.transactions.schemas import TransactionResponse
+from kaadi.wallets.pin_reset_cap import IS_SALE, check_pin_reset_cap
 
 MAX_SALES_WITHOUT_PIN_KOBO = 20_000 * KOBO_PER_NAIRA
 
@@ -103,6 +104,7 @@ def _authorize_sale(connection: Connection, agent: Account, card: _UnsoldCard) -
     check_outflow_allowed(agent)
     seller = read_seller(connection, agent.user_id)
     check_sale_not_blocked(seller, card.value_kobo)
+    check_pin_reset_cap(connection, agent, card.value_kobo, IS_SALE)
     return seller
 
 

@@ -1,14 +1,18 @@
 from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
 from sqlalchemy import update
 
-from dev.factories import create_super_agent
+from dev.factories import create_cards, create_customer, create_super_agent
+from kaadi.accounts.locking import lock_account
+from kaadi.backoffice import card_changes
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
 from kaadi.ledger.reconciliation import reconcile_ledger
+from kaadi.runtime import begin_transaction
 from tests.helpers.agents import (
     add_agent,
     add_cards,
@@ -20,12 +24,22 @@ from tests.helpers.agents import (
     post_recall,
     post_sale,
 )
+from tests.helpers.commands import run_with_reason
 from tests.helpers.concurrency import (
     run_concurrently,
     send_during_write,
+    wait_until_blocked_or_done,
 )
-from tests.helpers.requests import generate_reference
-from tests.helpers.state import list_transactions
+from tests.helpers.network import (
+    get_debt_kobo,
+    patch_agent,
+    post_acceptance,
+    post_invitation,
+    post_remittance,
+    post_remittance_reversal,
+)
+from tests.helpers.requests import generate_reference, post_redemption
+from tests.helpers.state import get_balance_kobo, list_transactions, set_user_columns
 
 
 @pytest.fixture(autouse=True)
@@ -156,3 +170,92 @@ def test_super_agent_demoted_concurrently_cannot_allocate(client):
     response = send_during_write(demotion, partial(post_allocation, client, group, 1))
 
     assert response.json["code"] == "FORBIDDEN"
+
+
+def test_concurrent_sales_stop_at_the_agent_limit(client):
+    group = create_group()
+    patch_agent(client, group, creditLimitKobo=150_000)
+    serials = add_cards(group, 8, CardStatus.ALLOCATED)
+
+    responses = run_concurrently(
+        [partial(post_sale, client, group.agent, serial) for serial in serials]
+    )
+
+    assert count_outcomes(responses) == {"accepted": 3, "CREDIT_LIMIT_EXCEEDED": 5}
+    assert get_debt_kobo(client, group.agent) == 150_000
+
+
+def test_concurrent_sales_by_different_agents_stop_at_the_group_limit(client):
+    group = create_group()
+    set_user_columns(group.super_agent, credit_limit_kobo=150_000)
+    members = [add_agent(group, f"Agent {index}") for index in range(8)]
+    sales = [
+        partial(post_sale, client, member.agent, *add_cards(member, 1, CardStatus.ALLOCATED))
+        for member in members
+    ]
+
+    responses = run_concurrently(sales)
+
+    assert count_outcomes(responses) == {"accepted": 3, "CREDIT_LIMIT_EXCEEDED": 5}
+    assert get_debt_kobo(client, group.super_agent) == 150_000
+
+
+@pytest.fixture
+def sold_card(client, group):
+    [card] = create_cards(50_000, 1, CardStatus.ALLOCATED, group.super_agent.id, group.agent.id)
+    post_sale(client, group.agent, card.serial)
+    return card
+
+
+def test_redemption_loses_to_an_uncommitted_void(client, group, sold_card):
+    customer = create_customer()
+
+    with ThreadPoolExecutor(1) as executor, begin_transaction() as connection:
+        card_changes.void_card(connection, sold_card.serial, allow_sold=True)
+        redemption = executor.submit(post_redemption, client, customer, sold_card.card_pin)
+        wait_until_blocked_or_done(redemption)
+
+    assert redemption.result().json["code"] == "CARD_VOID"
+    assert (get_balance_kobo(customer), get_debt_kobo(client, group.agent)) == (0, 0)
+
+
+def test_void_loses_to_an_uncommitted_redemption(app, client, group, sold_card):
+    customer = create_customer()
+
+    def run_void():
+        with app.app_context():
+            return run_with_reason("cards", "void", sold_card.serial, "--allow-sold")
+
+    with ThreadPoolExecutor(1) as executor, begin_transaction() as connection:
+        account = lock_account(connection, customer.id)
+        card_changes.redeem_damaged_card(connection, account, sold_card.serial)
+        void = executor.submit(run_void)
+        wait_until_blocked_or_done(void)
+
+    assert "is already redeemed" in void.result().stderr
+    assert (get_balance_kobo(customer), get_debt_kobo(client, group.agent)) == (50_000, 50_000)
+
+
+def test_concurrent_reversals_restore_the_debt_once(client, group):
+    remittance_id = post_remittance(client, group, 50_000).json["id"]
+
+    responses = run_concurrently(
+        [partial(post_remittance_reversal, client, group, remittance_id)] * 4
+    )
+
+    assert count_outcomes(responses) == {"accepted": 4}
+    assert get_debt_kobo(client, group.agent) == 0
+
+
+def test_customer_accepts_only_one_of_two_invitations(client):
+    customer = create_customer()
+    invitations = [post_invitation(client, create_super_agent(), customer.phone) for _ in range(2)]
+
+    responses = run_concurrently(
+        [
+            partial(post_acceptance, client, customer, invitation.json["id"])
+            for invitation in invitations
+        ]
+    )
+
+    assert count_outcomes(responses) == {"accepted": 1, "INVITATION_CLOSED": 1}

@@ -3,7 +3,16 @@ import pytest
 from dev.factories import create_super_agent, create_user
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role
-from tests.helpers.agents import add_agent, add_cards, create_group, move_agent, sell_new_cards
+from tests.helpers.agents import (
+    Group,
+    add_agent,
+    add_cards,
+    create_group,
+    move_agent,
+    sell_new_cards,
+)
+from tests.helpers.commands import run_with_reason
+from tests.helpers.network import post_remittance
 from tests.helpers.state import freeze_wallet
 from tests.helpers.statements import record_statements
 
@@ -132,3 +141,47 @@ def test_agent_detail_is_hidden_from_another_super_agent(client):
     response = client.get(f"/superagent/agents/{agent.id}", headers=create_super_agent().headers)
 
     assert response.status_code == 404
+
+
+@pytest.fixture
+def ranked_groups(client):
+    """One group's agents Ada, Bola and Chidi, who have sold three cards, two and one."""
+    super_agent = create_super_agent()
+    groups = [add_agent(Group(super_agent, None), name) for name in ("Ada", "Bola", "Chidi")]
+    for group, quantity in zip(groups, (3, 2, 1), strict=True):
+        sell_new_cards(client, group, quantity)
+    return groups
+
+
+def test_agents_are_sorted_by_debt(client, ranked_groups):
+    ada = ranked_groups[0]
+    post_remittance(client, ada, 160_000)
+
+    agents = get_agents(client, ada.super_agent, sort="debt")["items"]
+
+    assert [(agent["name"], agent["debtKobo"]) for agent in agents] == [
+        ("Bola", 100_000),
+        ("Chidi", 50_000),
+        ("Ada", -10_000),
+    ]
+
+
+@pytest.mark.parametrize("sort", ["sales", "debt"])
+def test_agent_who_rises_between_pages_is_still_listed(client, ranked_groups, sort):
+    chidi = ranked_groups[2]
+    cursor = get_agents(client, chidi.super_agent, sort=sort, limit=1)["nextCursor"]
+    sell_new_cards(client, chidi, 5)
+
+    page = get_agents(client, chidi.super_agent, sort=sort, cursor=cursor)
+
+    assert list_names(page) == ["Bola", "Chidi"]
+    assert page["items"][1]["salesToday"]["cardCount"] == 6
+
+
+@pytest.mark.parametrize("sort", ["sales", "debt"])
+def test_agent_who_falls_between_pages_is_not_repeated(client, ranked_groups, sort):
+    ada = ranked_groups[0]
+    cursor = get_agents(client, ada.super_agent, sort=sort, limit=2)["nextCursor"]
+    run_with_reason("cards", "void-sales", "--agent", ada.agent.phone, "--since", "2020-01-01")
+
+    assert list_names(get_agents(client, ada.super_agent, sort=sort, cursor=cursor)) == ["Chidi"]

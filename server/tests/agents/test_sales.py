@@ -8,10 +8,12 @@ from tests.helpers.agents import (
     add_cards,
     count_cards_by_status,
     create_group,
+    get_card,
     list_agent_serials,
     post_sale,
+    sell_new_card,
 )
-from tests.helpers.network import list_event_names
+from tests.helpers.network import get_json, list_event_names
 from tests.helpers.requests import generate_reference, post_redemption
 from tests.helpers.state import (
     freeze_wallet,
@@ -20,11 +22,6 @@ from tests.helpers.state import (
     list_ledger_entries,
     list_transactions,
 )
-
-
-def get_card(client, agent, serial):
-    return client.get(f"/agent/cards/{serial}", headers=agent.headers)
-
 
 check_and_sale = pytest.mark.parametrize("send_request", [get_card, post_sale])
 
@@ -209,3 +206,36 @@ def test_refused_sale_does_not_consume_reference(client):
     response = post_sale(client, group.agent, serial, reference=reference)
 
     assert response.json["status"] == "successful"
+
+
+@check_and_sale
+def test_already_sold_refusal_states_the_time_of_sale(client, time_machine, send_request):
+    time_machine.move_to("2027-01-08T11:25:00Z", tick=False)
+    group = create_group()
+    serial = sell_new_card(client, group).json["counterparty"]["serial"]
+    time_machine.shift(60)
+
+    refusal = send_request(client, group.agent, serial).json
+
+    assert (refusal["soldAt"], refusal.get("usedAt")) == ("2027-01-08T11:25:00Z", None)
+
+
+def test_sale_and_scan_state_when_the_card_was_used(client, time_machine):
+    time_machine.move_to("2027-01-08T11:25:00Z", tick=False)
+    group = create_group()
+    [card] = create_cards(50_000, 1, CardStatus.ALLOCATED, group.super_agent.id, group.agent.id)
+    sale = post_sale(client, group.agent, card.serial).json
+    time_machine.shift(60)
+
+    post_redemption(client, create_customer(), card.card_pin)
+
+    [listed_sale] = get_json(client, group.super_agent, "/transactions", scope="sales")["items"]
+    assert listed_sale == sale | {"cardUsedAt": "2027-01-08T11:26:00Z"}
+    assert get_card(client, group.agent, card.serial).json["usedAt"] == "2027-01-08T11:26:00Z"
+
+
+def test_expired_sale_sells_nothing(client):
+    response = sell_new_card(client, create_group(), expiresAt="2020-01-01T00:00:00Z")
+
+    assert response.json["code"] == "REQUEST_EXPIRED"
+    assert count_cards_by_status() == {"allocated": 1}

@@ -3,18 +3,13 @@ import pytest
 import zxingcpp
 
 from dev.factories import create_customer
-from tests.helpers.agents import create_group, post_allocation, post_sale
+from tests.helpers.agents import post_allocation, post_sale
 from tests.helpers.commands import run_command
 from tests.helpers.issuing import assert_nothing_issued, list_file_names, run_issue
 from tests.helpers.requests import post_deposit
 from tests.helpers.state import delete_all_rows
 
 PRINT_SCALE = 300 / 72
-
-
-@pytest.fixture
-def group():
-    return create_group()
 
 
 @pytest.fixture

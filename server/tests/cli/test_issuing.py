@@ -2,12 +2,14 @@ import errno
 import os
 import signal
 from itertools import count
+from uuid import uuid4
 
 import pytest
 
 from dev.factories import create_customer
 from kaadi.cards import issuing
-from tests.helpers.agents import create_group, post_allocation, post_sale
+from kaadi.runtime import begin_transaction
+from tests.helpers.agents import post_allocation, post_sale
 from tests.helpers.commands import list_audit_records
 from tests.helpers.issuing import (
     assert_file_matches_database,
@@ -17,11 +19,6 @@ from tests.helpers.issuing import (
     run_issue,
 )
 from tests.helpers.requests import post_deposit
-
-
-@pytest.fixture
-def group():
-    return create_group()
 
 
 @pytest.fixture
@@ -161,3 +158,21 @@ def test_signal_leaves_neither_batch_nor_file(group, output_path, monkeypatch, s
     assert "Stopped by a signal; no batch was issued" in result.stderr
     assert list_file_names(output_path) == []
     assert_nothing_issued()
+
+
+def test_super_agent_signs_in_while_a_batch_is_being_issued(client, group, sms_sender):
+    super_agent = group.super_agent
+    client.post("/auth/otp", json={"phone": super_agent.phone})
+    body = {
+        "phone": super_agent.phone,
+        "otpCode": sms_sender.get_latest_otp_code(super_agent.phone),
+        "transactionPin": super_agent.transaction_pin,
+    }
+
+    with begin_transaction() as connection:
+        list(
+            issuing.issue_batch(connection, issuing.BatchOrder(uuid4(), super_agent.id, 50_000, 1))
+        )
+        response = client.post("/auth/verify", json=body)
+
+    assert response.status_code == 200

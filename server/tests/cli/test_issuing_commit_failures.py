@@ -5,7 +5,6 @@ import pytest
 from sqlalchemy.exc import OperationalError
 
 from kaadi.backoffice import batches
-from tests.helpers.agents import create_group
 from tests.helpers.commands import run_command
 from tests.helpers.issuing import (
     assert_file_matches_database,
@@ -13,11 +12,6 @@ from tests.helpers.issuing import (
     list_file_names,
     run_issue,
 )
-
-
-@pytest.fixture
-def group():
-    return create_group()
 
 
 @pytest.fixture

@@ -8,10 +8,14 @@ from sqlalchemy import func, select
 from dev.seed.sample_data import create_sample_data
 from dev.seed.timeline import Timeline
 from dev.settings import SERVER_DIRECTORY
+from kaadi.agents.homes import read_agent_home
 from kaadi.clock import LAGOS, get_current_time
+from kaadi.db.models.agents import DebtEvent
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
-from kaadi.db.models.users import User
+from kaadi.db.models.users import Role, User
 from kaadi.ledger.reconciliation import reconcile_ledger
+from kaadi.outlets.records import list_outlets
+from kaadi.outlets.schemas import OutletQuery
 from tests.helpers.state import fetch_rows
 
 SEED_SCRIPT = "import sys, dev.seed.runner; dev.seed.runner.seed_database(sys.argv[1])"
@@ -46,6 +50,20 @@ def test_sample_data_has_every_transaction_type_and_status():
     transactions = fetch_rows(select(Transaction.type, Transaction.status))
     assert {transaction.type for transaction in transactions} == set(TransactionType)
     assert {transaction.status for transaction in transactions} == set(TransactionStatus)
+
+
+def test_sample_data_shows_the_card_network_and_lets_the_test_agent_sell():
+    create_sample_data()
+
+    agents = fetch_rows(select(User).where(User.role == Role.AGENT))
+    blocks_by_name = {agent.full_name: read_agent_home(agent.id).sales_block for agent in agents}
+    assert {name: block for name, block in blocks_by_name.items() if block} == {
+        "Sani Abubakar": "credit_limit",
+        "Emeka Nwosu": "suspended",
+    }
+    event_kinds = {event.kind for event in fetch_rows(select(DebtEvent.kind))}
+    assert event_kinds == {"sales", "void", "remittance", "reversal"}
+    assert len(list_outlets(OutletQuery(state="Enugu")).items) == 4
 
 
 def test_second_seed_adds_nothing(database_url):

@@ -32,9 +32,21 @@ def post_sale(client, agent, serial, **overrides):
     return post_write(client, agent, "/agent/sales", serial=serial, **overrides)
 
 
+def get_card(client, agent, serial):
+    return client.get(f"/agent/cards/{serial}", headers=agent.headers)
+
+
+def sell_new_card(client, group, value_kobo=50_000, **overrides):
+    [serial] = add_cards(group, 1, CardStatus.ALLOCATED, value_kobo)
+    return post_sale(client, group.agent, serial, **overrides)
+
+
 def sell_new_cards(client, group, quantity, value_kobo=50_000):
-    for serial in add_cards(group, quantity, CardStatus.ALLOCATED, value_kobo):
-        post_sale(client, group.agent, serial)
+    """Sell with the PIN, and return the serials."""
+    serials = add_cards(group, quantity, CardStatus.ALLOCATED, value_kobo)
+    for serial in serials:
+        post_sale(client, group.agent, serial, transactionPin=group.agent.transaction_pin)
+    return serials
 
 
 def post_selection(client, group, path, quantity, **overrides):
@@ -48,6 +60,11 @@ def post_allocation(client, group, quantity, **overrides):
 
 def post_recall(client, group, quantity, **overrides):
     return post_selection(client, group, "/superagent/recalls", quantity, **overrides)
+
+
+def post_loss(client, group, quantity, **overrides):
+    fields = {"transactionPin": group.super_agent.transaction_pin} | overrides
+    return post_selection(client, group, "/superagent/losses", quantity, **fields)
 
 
 def count_cards_by_status():
