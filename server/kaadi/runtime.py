@@ -32,11 +32,11 @@ def get_runtime() -> Runtime:
     return runtime
 
 
-def open_connection() -> Connection:
+def open_connection() -> AbstractContextManager[Connection]:
     """Return an autocommit connection for reads, to be used as a context manager."""
-    return get_runtime().database.read_engine.connect()
+    return get_runtime().database.open_connection()
 
 
 def begin_transaction() -> AbstractContextManager[Connection]:
     """Begin a database transaction that commits on exit and rolls back on an exception."""
-    return get_runtime().database.write_engine.begin()
+    return get_runtime().database.begin_transaction()

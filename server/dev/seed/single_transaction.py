@@ -1,24 +1,22 @@
-"""An engine that turns the many commits of the product's functions into one."""
+"""A database that runs the transactions of the product's functions as savepoints of one."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
-from unittest.mock import patch
+from contextlib import AbstractContextManager, contextmanager, nullcontext
+from dataclasses import dataclass
 
-from sqlalchemy import Engine, StaticPool, create_engine
+from sqlalchemy import Connection
 
-from kaadi.db.database import parse_database_url
+from kaadi.db.database import Database
 
 
-@contextmanager
-def create_single_transaction_engine(database_url: str) -> Iterator[Engine]:
-    """Yield an engine with one connection, which commits only if the block raises no exception."""
-    engine = create_engine(parse_database_url(database_url), poolclass=StaticPool)
-    try:
-        with (
-            engine.begin(),
-            patch.object(engine.dialect, "do_commit"),
-            patch.object(engine.dialect, "do_rollback"),
-        ):
-            yield engine
-    finally:
-        engine.dispose()
+@dataclass(frozen=True)
+class SingleTransactionDatabase(Database):
+    connection: Connection
+
+    def open_connection(self) -> AbstractContextManager[Connection]:
+        return nullcontext(self.connection)
+
+    @contextmanager
+    def begin_transaction(self) -> Iterator[Connection]:
+        with self.connection.begin_nested():
+            yield self.connection

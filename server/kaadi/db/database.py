@@ -1,5 +1,6 @@
 """Connection pools."""
 
+from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from typing import Any, TypeVar
 
@@ -28,6 +29,12 @@ class Database:
 
     read_engine: Engine
     write_engine: Engine
+
+    def open_connection(self) -> AbstractContextManager[Connection]:
+        return self.read_engine.connect()
+
+    def begin_transaction(self) -> AbstractContextManager[Connection]:
+        return self.write_engine.begin()
 
     def dispose(self) -> None:
         self.read_engine.dispose()

@@ -40,9 +40,10 @@ class BatchingRedisManager(RedisManager):  # type: ignore[misc]
 
     def _listen(self) -> Iterator[Message]:
         for batch in super()._listen():
-            yield from from_json(batch)
+            for message in from_json(batch):
+                # The base class would encode a packet before finding the room empty here.
+                if message["method"] != "emit" or self._has_room(message):
+                    yield message
 
-    def _handle_emit(self, message: Message) -> None:
-        # The base class would encode a packet before finding that the room has no socket here.
-        if message["room"] in self.rooms.get(message["namespace"], ()):
-            super()._handle_emit(message)
+    def _has_room(self, message: Message) -> bool:
+        return message["room"] in self.rooms.get(message["namespace"], ())

@@ -9,6 +9,7 @@ from tests.helpers.redis_server import run_redis_server
 from tests.helpers.requests import (
     UNKNOWN_CARD_PIN,
     WRONG_PIN,
+    build_wrong_code,
     post_airtime,
     post_bank_transfer,
     post_bill,
@@ -101,9 +102,11 @@ def test_card_entry_lock_holds(client, customer):
     assert response.json()["code"] == "CARD_ENTRY_LOCKED"
 
 
-def test_otp_lock_holds(client):
+def test_otp_lock_holds(client, sms_sender):
+    client.post("/auth/otp", json={"phone": PHONE})
+    wrong_code = build_wrong_code(sms_sender.get_latest_otp_code(PHONE))
     for _ in range(5):
-        client.post("/auth/verify", json={"phone": PHONE, "otpCode": "000000"})
+        client.post("/auth/verify", json={"phone": PHONE, "otpCode": wrong_code})
 
     assert client.post("/auth/otp", json={"phone": PHONE}).json()["code"] == "OTP_LOCKED"
 
