@@ -15,6 +15,8 @@ from kaadi.outlets.routes import outlets_blueprint
 from kaadi.payments.lookup_routes import lookups_blueprint
 from kaadi.payments.routes import payments_blueprint
 from kaadi.payments.webhook import webhook_blueprint
+from kaadi.receipts.routes import receipts_blueprint, verification_blueprint
+from kaadi.statements.routes import statements_blueprint
 from kaadi.support.routes import support_blueprint
 from kaadi.transactions.routes import transactions_blueprint
 from kaadi.wallets.routes import wallet_blueprint
@@ -32,9 +34,12 @@ BLUEPRINTS = (
     lookups_blueprint,
     outlets_blueprint,
     payments_blueprint,
+    receipts_blueprint,
     sign_in_blueprint,
+    statements_blueprint,
     support_blueprint,
     transactions_blueprint,
+    verification_blueprint,
     wallet_blueprint,
     webhook_blueprint,
 )

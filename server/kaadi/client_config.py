@@ -26,7 +26,7 @@ from kaadi.payments.types import (
 )
 from kaadi.support.photo_encoder import MAX_PIXEL_COUNT
 from kaadi.support.photos import MAX_PHOTO_BYTES
-from kaadi.transactions.schemas import MAX_STATISTICS_DAY_COUNT
+from kaadi.transactions.schemas import MAX_RANGE_DAY_COUNT
 from kaadi.wallets.limits import DAILY_LIMIT_KOBO
 from kaadi.wallets.pin_reset_cap import PIN_RESET_CAP_KOBO
 
@@ -86,7 +86,7 @@ CONFIG = ConfigResponse(
         max_photo_pixel_count=MAX_PIXEL_COUNT,
         max_unreadable_digits=MAX_UNREADABLE_DIGITS,
         max_movement_quantity=MAX_MOVEMENT_QUANTITY,
-        max_statistics_day_count=MAX_STATISTICS_DAY_COUNT,
+        max_statistics_day_count=MAX_RANGE_DAY_COUNT,
     ),
     daily_limit_kobo=DAILY_LIMIT_KOBO,
     pin_reset_cap_kobo=PIN_RESET_CAP_KOBO,

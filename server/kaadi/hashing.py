@@ -16,6 +16,7 @@ class HashPurpose(StrEnum):
     DEVICE_KEY = "device_key"
     CARD_PIN = "card_pin"
     REQUEST = "request"
+    RECEIPT = "receipt"
 
 
 def hash_secret(purpose: HashPurpose, secret: str, owner: object = "") -> bytes:

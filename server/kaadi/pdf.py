@@ -10,17 +10,16 @@ from fpdf import FPDF
 from fpdf.enums import StrokeCapStyle, StrokeJoinStyle, TextMode
 from fpdf.pattern import LinearGradient
 
-BRAND_GRADIENT_COLORS = ("#0D5A40", "#06291E")
-ON_BRAND_COLOR = "#FFFFFF"
-ON_BRAND_SECONDARY_COLOR = "#B9DCCB"
-TEXT_COLOR = "#161816"
-SECONDARY_COLOR = "#62655F"
+from kaadi.brand import (
+    BRAND_GRADIENT_COLORS,
+    FONT_FAMILY,
+    LOGO_POINTS,
+    LOGO_SIZE,
+    LOGO_STROKE_WIDTH,
+    ON_BRAND_COLOR,
+    WATERMARK_OPACITY,
+)
 
-LOGO_SIZE = 48
-LOGO_POINTS = ((8, 22), (21, 9), (11, 35), (35, 11), (23, 39), (40, 25))
-LOGO_STROKE_WIDTH = 7
-
-_WATERMARK_OPACITY = 0.09
 _SEMIBOLD_STROKE_RATIO = 0.035
 
 
@@ -28,8 +27,8 @@ def create_pdf(title: str) -> FPDF:
     """Return an A4 document with no pages, whose font is Inter."""
     pdf = FPDF()
     pdf.set_title(title)
-    pdf.add_font("Inter", fname=fontpkg.path("Inter"))
-    pdf.set_font("Inter")
+    pdf.add_font(FONT_FAMILY, fname=fontpkg.path(FONT_FAMILY))
+    pdf.set_font(FONT_FAMILY)
     return pdf
 
 
@@ -64,7 +63,7 @@ def draw_brand_background(pdf: FPDF, x: float, y: float, width: float, height: f
     )
     with pdf.use_pattern(gradient):
         pdf.rect(x, y, width, height, style="F")
-    with pdf.rect_clip(x, y, width, height), pdf.local_context(stroke_opacity=_WATERMARK_OPACITY):
+    with pdf.rect_clip(x, y, width, height), pdf.local_context(stroke_opacity=WATERMARK_OPACITY):
         draw_logo(pdf, x + width - height * 0.95, y - height * 0.1, height * 1.15, ON_BRAND_COLOR)
 
 

@@ -20,6 +20,7 @@ class Settings(EnvironmentSettings):
     hmac_key: SecretStr = Field(min_length=MIN_KEY_LENGTH)
     operator_email: str
     support_email: str
+    support_phone: str | None = None
 
     low_provider_balance_kobo: int = Field(default=100_000_000, ge=0)
     min_app_version: str = Field(default="1.0.0", pattern=APP_VERSION_PATTERN)

@@ -69,7 +69,7 @@ test("five cards go to one supplier with the account and narration typed once", 
   for (const { cardPin } of cards) {
     await submitCardPin(page, cardPin);
     await pressButton(page, "Deposit ₦2,000.00");
-    await pressButton(page, /another card/);
+    await pressButton(page, "Deposit again");
   }
 
   const { items } = await readBody(createApiClient(user).GET("/transactions"));

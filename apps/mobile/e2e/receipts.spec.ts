@@ -3,6 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import {
   createUser,
   expect,
+  openApp,
   pressButton,
   requeryPendingTransactions,
   setProviderModes,
@@ -15,6 +16,7 @@ import {
   createWalletTransfer,
   openHtml,
   openReceipt,
+  readDownload,
   readSharedFile,
 } from "./helpers/transactions";
 
@@ -123,7 +125,29 @@ test("markup in a narration stays text in the PDF", async ({ page }) => {
 
   await openHtml(page, (await readSharedFile(page, "Share as PDF")).toString());
 
-  await expect(page.getByRole("cell", { name: "<b>rent</b>" })).toBeVisible();
+  await expect(page.getByText("<b>rent</b>")).toBeVisible();
+});
+
+test("the link in the PDF opens the verification page", async ({ page }) => {
+  await openTransferReceipt(page);
+  await openHtml(page, (await readSharedFile(page, "Share as PDF")).toString());
+
+  await page.getByRole("link", { name: /Scan to verify/ }).click();
+
+  await expect(page.getByRole("heading")).toHaveText("This payment was successful");
+});
+
+test("a CSV statement from Transactions ends with the closing balance", async ({ page }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await createBankTransfer(user, 100_000);
+  await openApp(page, user, "/transactions");
+  await pressButton(page, "Get a statement");
+  await page.getByRole("tab", { name: "CSV" }).click();
+  await pressButton(page, "Get statement");
+
+  const statement = await readDownload(page, "Save or share");
+
+  expect(statement.toString()).toMatch(/"Closing balance".*,3990\.00,""\r\n$/);
 });
 
 test("shares the image drawn by the server", async ({ page }) => {

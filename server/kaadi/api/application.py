@@ -68,7 +68,8 @@ def create_blueprint(name: str, *, requires_token: bool = True) -> APIBlueprint:
     )
 
 
-def describe_file_response(content_type: str) -> dict[str, object]:
+def describe_file_response(*content_types: str) -> dict[str, object]:
     """Return the OpenAPI response object of a route that returns a file."""
     schema = {"type": "string", "format": "binary"}
-    return {"description": "OK", "content": {content_type: {"schema": schema}}}
+    content = {content_type: {"schema": schema} for content_type in content_types}
+    return {"description": "OK", "content": content}

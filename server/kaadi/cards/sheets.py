@@ -7,13 +7,15 @@ from textwrap import wrap
 from barcode import Code128
 from fpdf import FPDF
 
+from kaadi.brand import (
+    ON_BRAND_COLOR,
+    ON_BRAND_SECONDARY_COLOR,
+    SECONDARY_TEXT_COLOR,
+    TEXT_COLOR,
+)
 from kaadi.cards.issuing import PrintedCard
 from kaadi.money import KOBO_PER_NAIRA
 from kaadi.pdf import (
-    ON_BRAND_COLOR,
-    ON_BRAND_SECONDARY_COLOR,
-    SECONDARY_COLOR,
-    TEXT_COLOR,
     create_pdf,
     draw_brand_background,
     draw_logo,
@@ -59,7 +61,7 @@ def render_card_sheets(cards: Iterable[PrintedCard], title: str) -> bytes:
 def _add_sheet(pdf: FPDF, title: str) -> None:
     """Add a page with its caption, and crop marks in its margins."""
     pdf.add_page()
-    _draw_text(pdf, _COLUMN_LEFTS[0], 16, f"{title} · sheet {pdf.page}", 8, SECONDARY_COLOR)
+    _draw_text(pdf, _COLUMN_LEFTS[0], 16, f"{title} · sheet {pdf.page}", 8, SECONDARY_TEXT_COLOR)
     pdf.set_line_width(0.1)
     cut_xs = [left + offset for left in _COLUMN_LEFTS for offset in (0, CARD_WIDTH)]
     cut_ys = [top + offset for top in _ROW_TOPS for offset in (0, CARD_HEIGHT)]
@@ -99,7 +101,7 @@ def _draw_scratch_panel(pdf: FPDF, card_pin: str, left: float, right: float, top
     """Draw the area that the printer covers with foil, which holds everything secret."""
     pdf.set_fill_color(_PANEL_COLOR)
     pdf.rect(left, top, right - left, _PANEL_HEIGHT, style="F", round_corners=True, corner_radius=2)
-    _draw_text(pdf, left + 3, top + 5, "Card PIN", 6, SECONDARY_COLOR)
+    _draw_text(pdf, left + 3, top + 5, "Card PIN", 6, SECONDARY_TEXT_COLOR)
     with use_semibold_text(pdf, 14, TEXT_COLOR):
         pdf.text(left + 3, top + 11, _group_digits(card_pin))
     inset = (_PANEL_HEIGHT - _QR_CODE_SIZE) / 2
@@ -110,7 +112,7 @@ def _draw_serial(pdf: FPDF, serial: str, left: float, right: float, top: float) 
     [modules] = Code128(serial).build()
     draw_modules(pdf, map(int, modules), left, top + 2, _BARCODE_MODULE_WIDTH, height=8)
     text_left = right - 27
-    _draw_text(pdf, text_left, top + 4.6, "Serial number", 6, SECONDARY_COLOR)
+    _draw_text(pdf, text_left, top + 4.6, "Serial number", 6, SECONDARY_TEXT_COLOR)
     _draw_text(pdf, text_left, top + 8.8, _group_digits(serial), 9.5, TEXT_COLOR)
 
 

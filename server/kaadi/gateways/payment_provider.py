@@ -92,7 +92,8 @@ class PayoutOrder:
     bank_code: str
     account_number: str
     account_name: str
-    narration: str | None
+    # 3 to 100 ASCII characters.
+    narration: str
 
 
 @dataclass(frozen=True)

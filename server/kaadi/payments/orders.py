@@ -13,6 +13,7 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
     TopUpOrder,
 )
+from kaadi.payments.narration import build_payout_narration
 from kaadi.runtime import get_runtime
 from kaadi.transactions.counterparties import (
     BankCounterparty,
@@ -28,12 +29,12 @@ logger = structlog.get_logger()
 SEND_DEADLINE = timedelta(minutes=2)
 
 
-def send_order(transaction: TransactionResponse) -> ProviderResult:
+def send_order(transaction: TransactionResponse, sender_name: str) -> ProviderResult:
     """Call the provider once. After any error the money may have moved, so it stays pending."""
     if get_current_time() - transaction.created_at > SEND_DEADLINE:
         return ProviderResult(ProviderOutcome.FAILED)
     try:
-        return _call_provider(transaction)
+        return _call_provider(transaction, sender_name)
     except ProviderUnavailableError as error:
         logger.warning(
             "order_outcome_unknown", transaction_id=str(transaction.id), error=str(error)
@@ -43,7 +44,7 @@ def send_order(transaction: TransactionResponse) -> ProviderResult:
     return ProviderResult(ProviderOutcome.PENDING)
 
 
-def _call_provider(transaction: TransactionResponse) -> ProviderResult:
+def _call_provider(transaction: TransactionResponse, sender_name: str) -> ProviderResult:
     provider = get_runtime().gateways.payment_provider
     recipient = transaction.counterparty
     match recipient:
@@ -55,7 +56,9 @@ def _call_provider(transaction: TransactionResponse) -> ProviderResult:
                     bank_code=recipient.bank_code,
                     account_number=recipient.account_number,
                     account_name=recipient.account_name,
-                    narration=transaction.narration,
+                    narration=build_payout_narration(
+                        sender_name, transaction.narration, transaction.receipt_number
+                    ),
                 )
             )
         case PhoneCounterparty():

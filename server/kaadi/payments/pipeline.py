@@ -69,7 +69,7 @@ def execute_payment(
         posting = post_debit(connection, account, recipient=recipient)
     emit_posting(posting)
 
-    payment = _send_and_settle(user_id, posting)
+    payment = _send_and_settle(user_id, account.full_name or "", posting)
     schedule_early_requery(payment)
     return payment
 
@@ -107,10 +107,10 @@ def _resolve_recipient(request: DepositRequest | WalletPaymentRequest) -> Recipi
     raise ValueError(f"operation {request.operation} has no recipient at the provider")
 
 
-def _send_and_settle(user_id: UUID, posting: Posting) -> PaymentResponse:
+def _send_and_settle(user_id: UUID, sender_name: str, posting: Posting) -> PaymentResponse:
     """The payment is accepted, so a database failure leaves it pending and is not raised."""
     pending = posting.transaction
-    result = send_order(pending)
+    result = send_order(pending, sender_name)
     try:
         transaction = _store_result(pending.id, result)
         with open_connection() as connection:

@@ -12,10 +12,12 @@ from kaadi.api.models import ApiModel, QueryModel
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
+from kaadi.hashing import HashPurpose, hash_secret
 from kaadi.transactions.counterparties import Counterparty
 from kaadi.transactions.receipt_numbers import format_receipt_number
 
-MAX_STATISTICS_DAY_COUNT = 366
+MAX_RANGE_DAY_COUNT = 366
+_SIGNATURE_BYTE_COUNT = 16
 
 # The bounds keep date arithmetic and time zone conversion from overflowing.
 LagosDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2999, 12, 31))]
@@ -58,6 +60,13 @@ class TransactionResponse(ApiModel):
     def receipt_number(self) -> str:
         return format_receipt_number(self.sequence_number)
 
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def verification_path(self) -> str:
+        """The path of a page on this server that shows the live status without sign-in."""
+        signature = hash_secret(HashPurpose.RECEIPT, self.id.hex)[:_SIGNATURE_BYTE_COUNT]
+        return f"/r/{self.receipt_number}-{signature.hex()}"
+
 
 class TransactionPage(ApiModel):
     items: list[TransactionResponse]
@@ -98,19 +107,22 @@ class TransactionQuery(ScopeQuery, PageQuery):
         return self
 
 
-class StatisticsQuery(ScopeQuery):
+class DateRangeQuery(QueryModel):
     start_date: LagosDate
     end_date: LagosDate
 
     @model_validator(mode="after")
     def check_day_count(self) -> Self:
         day_count = (self.end_date - self.start_date).days + 1
-        if not 1 <= day_count <= MAX_STATISTICS_DAY_COUNT:
+        if not 1 <= day_count <= MAX_RANGE_DAY_COUNT:
             raise ValueError(
-                f"startDate to endDate must span 1 to {MAX_STATISTICS_DAY_COUNT} days, "
-                f"got {day_count}"
+                f"startDate to endDate must span 1 to {MAX_RANGE_DAY_COUNT} days, got {day_count}"
             )
         return self
+
+
+class StatisticsQuery(DateRangeQuery, ScopeQuery):
+    pass
 
 
 class Total(ApiModel):

@@ -17,14 +17,14 @@ def test_every_route_declares_who_may_call_it(app):
     assert undeclared_endpoints == []
 
 
-def test_only_sign_in_health_and_webhook_routes_are_anonymous(app):
+def test_only_sign_in_health_receipt_and_webhook_routes_are_anonymous(app):
     anonymous_paths = [
         route.rule
         for route in app.url_map.iter_rules()
         if not get_access_rule(app.view_functions[route.endpoint]).requires_token
     ]
 
-    expected_prefixes = ("/auth/otp", "/auth/verify", "/health", "/ready", "/webhooks/")
+    expected_prefixes = ("/auth/otp", "/auth/verify", "/health", "/ready", "/r/", "/webhooks/")
     assert [path for path in anonymous_paths if not path.startswith(expected_prefixes)] == []
 
 

@@ -59,6 +59,7 @@ class Caller:
             "customerRef": "45012345678",
             "denominationKobo": CARD_VALUE_KOBO,
             "endDate": today,
+            "format": "csv",
             "id": self._transaction["id"],
             "label": "Landlord",
             "lastMessageId": self._message["id"],

@@ -81,7 +81,7 @@ def test_order_is_not_sent_after_deadline(pending_id, payment_provider, time_mac
     payment_provider.reset()
     time_machine.move_to(timedelta(minutes=3))
 
-    assert send_order(transaction).outcome == "failed"
+    assert send_order(transaction, "Amaka Obi").outcome == "failed"
     assert payment_provider.list_payments() == []
 
 

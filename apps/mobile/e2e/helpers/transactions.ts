@@ -77,8 +77,12 @@ export function getTransactionRows(page: Page): Locator {
 
 export async function readSharedFile(page: Page, methodLabel: string): Promise<Buffer> {
   await pressButton(page, "Share");
+  return readDownload(page, methodLabel);
+}
+
+export async function readDownload(page: Page, buttonLabel: string): Promise<Buffer> {
   const download = page.waitForEvent("download");
-  await pressButton(page, methodLabel);
+  await pressButton(page, buttonLabel);
   return readFile(await (await download).path());
 }
 

@@ -100,6 +100,20 @@ test("Receipt: the image drawn by the server", async ({ page }) => {
   await captureScreen(page, "receipt-image");
 });
 
+for (const mode of ["successful", "pending", "failed"] as const) {
+  test(`Receipt: verification page, ${mode}`, async ({ page }) => {
+    await setProviderModes({ payout: mode });
+    const deposit = await createDeposit(await createUser({ fullName: "Amaka Obi" }), 1_000_000);
+    await page.goto(API_URL + deposit.verificationPath);
+    await captureScreen(page, `receipt-verification-${mode}`);
+  });
+}
+
+test("Receipt: verification page, unknown link", async ({ page }) => {
+  await page.goto(`${API_URL}/r/unknown`);
+  await captureScreen(page, "receipt-verification-not-found");
+});
+
 test("Receipt: not found", async ({ page }) => {
   await openApp(page, await createUser(), `/transaction/${crypto.randomUUID()}`);
   await page.getByText("We can’t find this transaction").waitFor();

@@ -66,10 +66,21 @@ export interface Photos {
   readPhoto(uri: string): Promise<Blob | null>;
 }
 
+export interface FileName {
+  baseName: string;
+  format: "csv" | "pdf" | "png";
+}
+
+export interface LocalFile extends FileName {
+  uri: string;
+}
+
+/** On iOS, a share's promise does not show whether its dialog is still open, so never block on it. */
 export interface Sharing {
+  saveFile(name: FileName, bytes: Uint8Array<ArrayBuffer>): Promise<LocalFile>;
+  printPdf(baseName: string, html: string): Promise<LocalFile>;
+  shareFile(file: LocalFile): Promise<void>;
   shareText(text: string): Promise<void>;
-  sharePdf(pdf: { html: string; fileName: string }): Promise<void>;
-  shareImage(image: { pngBytes: Uint8Array<ArrayBuffer>; fileName: string }): Promise<void>;
 }
 
 interface Clipboard {

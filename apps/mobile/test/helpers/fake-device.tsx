@@ -6,6 +6,8 @@ import type {
   CameraPermission,
   DateFieldProps,
   DeviceServices,
+  FileName,
+  LocalFile,
   Photo,
   TabsProps,
 } from "@/device/device-services";
@@ -40,6 +42,10 @@ function Tabs({ tabs }: TabsProps) {
   );
 }
 
+function buildLocalFile(name: FileName): LocalFile {
+  return { ...name, uri: `file:///${name.baseName}.${name.format}` };
+}
+
 function createAsyncMock() {
   return jest.fn().mockResolvedValue(undefined);
 }
@@ -69,8 +75,11 @@ export function createFakeDevice() {
     },
     sharing: {
       shareText: createAsyncMock(),
-      sharePdf: createAsyncMock(),
-      shareImage: createAsyncMock(),
+      shareFile: createAsyncMock(),
+      saveFile: jest.fn(async (name: FileName, _bytes: Uint8Array) => buildLocalFile(name)),
+      printPdf: jest.fn(async (baseName: string, _html: string) =>
+        buildLocalFile({ baseName, format: "pdf" }),
+      ),
     },
     clipboard: { getText: jest.fn(async () => ""), setText: createAsyncMock() },
     screenCapture: {

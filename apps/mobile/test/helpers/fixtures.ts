@@ -87,6 +87,7 @@ export function buildTransaction(overrides: Partial<Transaction> = {}): Transact
     id: randomUUID(),
     reference: randomUUID(),
     receiptNumber: "KD-7Q4M-X2PA",
+    verificationPath: "/r/KD-7Q4M-X2PA-signature",
     type,
     status,
     isUnresolved: status === "pending",

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { failWithNetworkError } from "@test/helpers/fake-api";
+import { failWithNetworkError, failWithServerError } from "@test/helpers/fake-api";
 import { renderReceipt } from "@test/helpers/receipts";
 import { advanceTime, pressButton, setOnline } from "@test/helpers/render-app";
 
@@ -27,16 +27,39 @@ test("copies the receipt and confirms it", async () => {
   expect(screen.getByText(/Receipt copied/)).toBeOnTheScreen();
 });
 
-test("shares a PDF while offline", async () => {
+test("a PDF shared offline has the link and says that its status may have changed", async () => {
   const { device } = await renderReceipt({ type: "transfer_bank" });
   await setOnline(false);
 
   await shareReceipt("Share as PDF");
 
-  expect(device.sharing.sharePdf).toHaveBeenCalledWith({
-    html: expect.stringContaining("<td>Musa Bello</td>"),
-    fileName: "Kaadi-KD-7Q4M-X2PA.pdf",
-  });
+  const [[, html]] = device.sharing.printPdf.mock.calls;
+  expect(html).toContain("Successful (offline copy, may have changed)");
+  expect(html).toContain("/r/KD-7Q4M-X2PA-signature");
+});
+
+test("a stale receipt is read again before it is shared", async () => {
+  const { api, device, transaction } = await renderReceipt({ type: "transfer_bank" });
+  api.on("GET /transactions/{id}", () => ({ ...transaction, status: "reversed", version: 2 }));
+  await advanceTime(60_000);
+
+  await shareReceipt("Share as text");
+
+  expect(device.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining("Status: Reversed"),
+  );
+});
+
+test("a receipt that cannot be refreshed is not shared", async () => {
+  const { api, device } = await renderReceipt({ type: "transfer_bank" });
+  api.on("GET /transactions/{id}", failWithServerError);
+  await advanceTime(60_000);
+
+  await shareReceipt("Share as text");
+  await advanceTime(2000);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/We couldn’t share the receipt/);
+  expect(device.sharing.shareText).not.toHaveBeenCalled();
 });
 
 test("shares the image from the server", async () => {
@@ -45,19 +68,30 @@ test("shares the image from the server", async () => {
 
   await shareReceipt("Share as image");
 
-  expect(device.sharing.shareImage).toHaveBeenCalledWith({
-    pngBytes: new Uint8Array([137, 80, 78, 71]),
-    fileName: "Kaadi-KD-7Q4M-X2PA.png",
-  });
+  expect(device.sharing.saveFile.mock.calls[0][1]).toEqual(new Uint8Array([137, 80, 78, 71]));
+  expect(device.sharing.shareFile.mock.calls).toMatchObject([
+    [{ uri: "file:///Kaadi-KD-7Q4M-X2PA.png" }],
+  ]);
 });
 
-test("the sheet cannot be dismissed while the system's share dialog is open", async () => {
+test("a share dialog that never settles does not block the next share", async () => {
   const { device } = await renderReceipt({ type: "transfer_bank" });
-  device.sharing.sharePdf.mockReturnValue(Promise.withResolvers<void>().promise);
+  device.sharing.shareFile.mockReturnValue(Promise.withResolvers<void>().promise);
+  await shareReceipt("Share as PDF");
+  expect(screen.queryByText("Share receipt")).toBeNull();
 
   await shareReceipt("Share as PDF");
 
-  expect(screen.getByLabelText("Close", { includeHiddenElements: true })).toBeDisabled();
+  expect(device.sharing.shareFile).toHaveBeenCalledTimes(2);
+});
+
+test("a share dialog that fails to open is reported", async () => {
+  const { device } = await renderReceipt({ type: "transfer_bank" });
+  device.sharing.shareFile.mockRejectedValue(new Error("Another share request is in progress"));
+
+  await shareReceipt("Share as PDF");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/We couldn’t share the receipt/);
 });
 
 test("a failed image download is reported in the sheet", async () => {

@@ -109,7 +109,7 @@ test("a failed deposit offers to send from the wallet instead", async () => {
 test("a deposit offers another card to the same account", async () => {
   const app = await renderReceipt({ type: "card_deposit", narration: "Rice" });
 
-  await pressButton("Deposit another card");
+  await pressButton("Deposit again");
 
   expect(app.getPathname()).toBe("/deposit");
   expect(app.getSearchParams()).toMatchObject({
@@ -117,6 +117,30 @@ test("a deposit offers another card to the same account", async () => {
     accountNumber: "0123456785",
     narration: "Rice",
   });
+});
+
+test("a deposit shows its cards and session ID", async () => {
+  await renderReceipt({ type: "card_deposit", cardCount: 3, sessionId: "090405270108" });
+
+  expect(screen.getByText("3 Kaadi cards")).toBeOnTheScreen();
+  expect(screen.getByText("090405270108")).toBeOnTheScreen();
+});
+
+test.each([
+  ["card_sale", "Kaadi cancelled this card. It can’t be used, and you owe nothing for it."],
+  ["transfer_wallet", "We returned ₦1,000.00 from your wallet to the sender."],
+] as const)("a reversed %s credit promises no refund", async (type, expectedNotice) => {
+  await renderReceipt({ type, direction: "credit", status: "reversed" });
+
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  expect(screen.queryByText(/to your wallet|did not accept/)).toBeNull();
+});
+
+test("an adjustment shows its direction and reason", async () => {
+  await renderReceipt({ type: "adjustment", direction: "debit", narration: "Credited twice" });
+
+  expect(screen.getByText("Taken from your wallet by Kaadi")).toBeOnTheScreen();
+  expect(screen.getByText("Credited twice")).toBeOnTheScreen();
 });
 
 test("a received transfer cannot be paid again", async () => {

@@ -31,8 +31,6 @@ from kaadi.gateways.payment_provider import (
 )
 
 PAYOUT_PATH = "/api/v2/disbursements/single"
-MIN_NARRATION_LENGTH = 3
-DEFAULT_NARRATION = "Kaadi transfer"
 
 OTP_STATUSES = ("PENDING_AUTHORIZATION", "OTP_EMAIL_DISPATCH_FAILED")
 OUTCOMES_BY_STATUS: dict[str | None, ProviderOutcome] = {
@@ -95,13 +93,10 @@ def get_payout_status(client: MonnifyClient, query: StatusQuery) -> ProviderResu
 
 
 def _build_request_body(order: PayoutOrder, source_account_number: str) -> dict[str, object]:
-    narration = order.narration or ""
-    if len(narration) < MIN_NARRATION_LENGTH:
-        narration = f"{DEFAULT_NARRATION} {narration}".strip()
     return {
         "amount": convert_to_naira(order.amount_kobo),
         "reference": order.transaction_id.hex,
-        "narration": narration,
+        "narration": order.narration,
         "destinationBankCode": order.bank_code,
         "destinationAccountNumber": order.account_number,
         "destinationAccountName": order.account_name,

@@ -37,7 +37,7 @@ function ReceiptSkeleton() {
       <Skeleton width={64} height={64} radius={radii.capsule} />
       <Skeleton width={200} height={42} />
       <Skeleton width={150} height={14} />
-      <Skeleton width={250} height={44} />
+      <Skeleton height={68} />
       <Skeleton height={232} />
     </SkeletonGroup>
   );

@@ -1,4 +1,3 @@
-import type { MutationStatus } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,9 +6,8 @@ import { Banner } from "@/components/ui/banner";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Spinner } from "@/components/ui/spinner";
-import type { Transaction } from "@/lib/api/types";
 import { useIsOnline } from "@/lib/queries/connectivity";
-import { type ShareMethod, useShareReceipt } from "@/lib/receipts/use-share-receipt";
+import type { ReceiptSharing, ShareMethod } from "@/lib/receipts/use-share-receipt";
 import type { IconName } from "@/lib/ui/icons";
 
 const METHOD_ICONS: Record<ShareMethod, IconName> = {
@@ -19,28 +17,18 @@ const METHOD_ICONS: Record<ShareMethod, IconName> = {
   clipboard: "copy",
 };
 
-interface ShareSheetProps {
-  transaction: Transaction;
-  onClose(): void;
-}
-
-export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
+export function ShareSheet({ sharing }: { sharing: ReceiptSharing }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { methods, mutation } = useShareReceipt(transaction);
-  const pendingMethod = mutation.isPending ? mutation.variables : null;
-
-  // The sheet closes only afterwards: iOS presents its share dialog from this sheet's modal.
-  function shareReceipt(method: ShareMethod) {
-    mutation.mutate(method, { onSuccess: method === "clipboard" ? undefined : onClose });
-  }
+  const { methods, pendingMethod } = sharing;
 
   return (
     <Sheet
-      isOpen
-      isDismissable={!mutation.isPending}
+      isOpen={sharing.isSheetOpen}
+      isDismissable={pendingMethod === null}
       title={t("receipts.share.title")}
-      onClose={onClose}
+      onClose={sharing.closeSheet}
+      onDismiss={sharing.finishDismissal}
     >
       <View>
         {methods.map((method, index) => {
@@ -52,21 +40,21 @@ export function ShareSheet({ transaction, onClose }: ShareSheetProps) {
               subtitle={needsConnection ? t("receipts.share.needsConnection") : undefined}
               leading={<Avatar icon={METHOD_ICONS[method]} />}
               trailing={method === pendingMethod && <Spinner />}
-              disabled={needsConnection || mutation.isPending}
+              disabled={needsConnection || pendingMethod !== null}
               hasDivider={index < methods.length - 1}
-              onPress={() => shareReceipt(method)}
+              onPress={() => sharing.selectMethod(method)}
             />
           );
         })}
       </View>
-      <ShareStatus status={mutation.status} />
+      <ShareStatus sharing={sharing} />
     </Sheet>
   );
 }
 
-function ShareStatus({ status }: { status: MutationStatus }) {
+function ShareStatus({ sharing }: { sharing: ReceiptSharing }) {
   const { t } = useTranslation();
-  if (status === "error") return <Banner tone="danger" message={t("receipts.share.failed")} />;
-  if (status === "success") return <Banner tone="accent" message={t("receipts.share.copied")} />;
+  if (sharing.hasFailed) return <Banner tone="danger" message={t("receipts.share.failed")} />;
+  if (sharing.isCopied) return <Banner tone="accent" message={t("receipts.share.copied")} />;
   return <Banner icon="lock" message={t("receipts.share.privacy")} />;
 }

@@ -16,6 +16,7 @@ const STATE_COLORS: Record<TimelineStep["state"], ColorName> = {
 export function StatusTimeline({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation();
   const steps = buildTimeline(transaction);
+  if (steps.length === 0) return null;
   return (
     <Card role="list" aria-label={t("receipts.timeline.label")}>
       {steps.map((step, index) => (

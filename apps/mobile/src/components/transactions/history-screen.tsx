@@ -59,6 +59,13 @@ export function HistoryScreen({
           }
         />
       )}
+      {source.scope === "wallet" && (
+        <IconButton
+          icon="document"
+          label={t("statements.open")}
+          onPress={() => router.navigate("/statement")}
+        />
+      )}
       <IconButton
         icon={searchText === null ? "search" : "close"}
         label={t(searchText === null ? "transactions.search" : "transactions.closeSearch")}

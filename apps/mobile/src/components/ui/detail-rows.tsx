@@ -10,18 +10,25 @@ export interface DetailRow {
   label: string;
   value: string;
   color?: ColorName;
+  /** Uses smaller text, for a long identifier. */
+  isCompact?: boolean;
 }
 
 export function DetailRows({ rows }: { rows: readonly DetailRow[] }) {
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      {rows.map(({ label, value, color }) => (
+      {rows.map(({ label, value, color, isCompact }) => (
         <View key={label} accessible style={[styles.row, !isLargeText && styles.columns]}>
           <Text variant="detail" color="textSecondary">
             {label}
           </Text>
-          <Text variant="detail" weight="medium" color={color} style={!isLargeText && styles.value}>
+          <Text
+            variant={isCompact ? "caption" : "detail"}
+            weight="medium"
+            color={color}
+            style={!isLargeText && styles.value}
+          >
             {value}
           </Text>
         </View>

@@ -23,7 +23,7 @@ test("shares text through the system share sheet", async () => {
 });
 
 test("shares a PDF under the given file name", async () => {
-  await sharing.sharePdf({ html: "receipt", fileName: "receipt.pdf" });
+  await sharing.shareFile(await sharing.printPdf("receipt", "<p>"));
 
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/receipt\.pdf$/), {
     mimeType: "application/pdf",
@@ -31,17 +31,17 @@ test("shares a PDF under the given file name", async () => {
   });
 });
 
-test("replaces the file when a PDF is shared again", async () => {
-  await sharing.sharePdf({ html: "pending", fileName: "receipt.pdf" });
-  await sharing.sharePdf({ html: "successful", fileName: "receipt.pdf" });
+test("replaces the file when a PDF is printed again", async () => {
+  await sharing.printPdf("receipt", "pending");
+  await sharing.printPdf("receipt", "successful");
 
   expect(await new File(Paths.cache, "receipt.pdf").text()).toBe("PDF of successful");
 });
 
-test("shares an image from a file that holds its bytes", async () => {
-  await sharing.shareImage({ pngBytes: new Uint8Array([137, 80]), fileName: "receipt.png" });
+test("a saved file holds its bytes", async () => {
+  const bytes = new Uint8Array([137, 80]);
 
-  const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
-  expect(await new File(uri).bytes()).toEqual(new Uint8Array([137, 80]));
-  expect(options).toEqual({ mimeType: "image/png", UTI: "public.png" });
+  const { uri } = await sharing.saveFile({ baseName: "receipt", format: "png" }, bytes);
+
+  expect(await new File(uri).bytes()).toEqual(bytes);
 });

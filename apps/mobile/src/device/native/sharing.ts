@@ -3,29 +3,41 @@ import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-import type { Sharing } from "@/device/device-services";
+import type { FileName, Sharing } from "@/device/device-services";
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+const SHARE_OPTIONS = {
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+  png: { mimeType: "image/png", UTI: "public.png" },
+};
 
 // Shared files stay in the cache directory: on Android, the receiving app may read them after
 // shareAsync resolves.
+function getCacheFile({ baseName, format }: FileName): File {
+  return new File(Paths.cache, `${baseName}.${format}`);
+}
+
 export const sharing: Sharing = {
-  async shareText(text) {
-    await Share.share({ message: text });
+  async saveFile(name, bytes) {
+    const file = getCacheFile(name);
+    await file.write(bytes);
+    return { ...name, uri: file.uri };
   },
 
-  async sharePdf({ html, fileName }) {
+  async printPdf(baseName, html) {
     // In Expo Go on Android, the printed file is outside the directories that File may read.
     const { base64 } = await printToFileAsync({ html, base64: true, ...A4_SIZE_POINTS });
-    if (!base64) throw new Error(`printToFileAsync returned no base64 content for ${fileName}`);
-    const file = new File(Paths.cache, fileName);
+    if (!base64) throw new Error(`printToFileAsync returned no base64 content for ${baseName}`);
+    const name: FileName = { baseName, format: "pdf" };
+    const file = getCacheFile(name);
     await file.write(base64, { encoding: "base64" });
-    await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+    return { ...name, uri: file.uri };
   },
 
-  async shareImage({ pngBytes, fileName }) {
-    const file = new File(Paths.cache, fileName);
-    await file.write(pngBytes);
-    await shareAsync(file.uri, { mimeType: "image/png", UTI: "public.png" });
+  shareFile: ({ uri, format }) => shareAsync(uri, SHARE_OPTIONS[format]),
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

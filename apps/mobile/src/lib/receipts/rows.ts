@@ -18,72 +18,95 @@ export interface ReceiptRow {
   label: string;
   value: string;
   color?: ColorName;
+  isCompact?: boolean;
 }
 
 /** A field without a value is omitted. */
-type Field = [name: keyof typeof receipts.rows, value: string | false | null, color?: ColorName];
+type Field = [
+  name: keyof typeof receipts.rows,
+  value: string | false | null,
+  style?: Pick<ReceiptRow, "color" | "isCompact">,
+];
 
 function buildRows(fields: Field[]): ReceiptRow[] {
-  return fields.flatMap(([name, value, color]) =>
-    value ? { label: i18n.t(`receipts.rows.${name}`), value, color } : [],
+  return fields.flatMap(([name, value, style]) =>
+    value ? { label: i18n.t(`receipts.rows.${name}`), value, ...style } : [],
   );
 }
 
-function getCounterpartyFields({ counterparty }: Transaction): Field[] {
+// A transaction that release 1.0.0 saved on the phone has no cardCount.
+function getCounterpartyFields({ type, counterparty, cardCount = 1 }: Transaction): Field[] {
+  const cards = i18n.t("receipts.cards", { count: cardCount });
   switch (counterparty.kind) {
     case "card":
       return [
         ["agent", counterparty.agentName],
-        ["serial", groupDigits(counterparty.serial)],
+        cardCount > 1 ? ["paidWith", cards] : ["serial", groupDigits(counterparty.serial)],
       ];
     case "bank":
       return [
-        ["bank", counterparty.bankName],
-        ["account", counterparty.accountNumber],
+        ["account", `${counterparty.bankName} · ${counterparty.accountNumber}`],
+        ["paidWith", type === "card_deposit" && cards],
       ];
-    case "operator":
-      return [];
     case "wallet":
-      return [["phone", formatPhone(counterparty.phone)]];
+      return [["account", i18n.t("receipts.wallet", { phone: formatPhone(counterparty.phone) })]];
     case "phone":
       return [
-        ["phone", formatPhone(counterparty.phone)],
-        ["network", NETWORK_NAMES[counterparty.network]],
+        ["phone", `${NETWORK_NAMES[counterparty.network]} · ${formatPhone(counterparty.phone)}`],
         ["plan", counterparty.planName],
       ];
     case "biller":
       return [
-        ["plan", counterparty.planName],
         [counterparty.category, counterparty.customerRef],
         ["customer", formatAccountName(counterparty.customerName)],
+        ["plan", counterparty.planName],
       ];
+    case "operator":
+      return [];
   }
 }
 
+function getCounterpartyName(transaction: Transaction): string | null {
+  const { kind } = transaction.counterparty;
+  if (kind === "card" || kind === "phone") return null;
+  return kind === "operator" ? i18n.t("receipts.operator") : getTransactionTitle(transaction);
+}
+
 function getNameFields(transaction: Transaction, ownerName: string | null): Field[] {
-  const { type, direction, counterparty } = transaction;
-  if (type === "card_sale") return [];
-  const hasName = counterparty.kind !== "card" && counterparty.kind !== "phone";
+  if (transaction.type === "card_sale") return [];
+  const isDebit = transaction.direction === "debit";
   return [
-    [direction === "debit" ? "from" : "to", ownerName],
-    [direction === "debit" ? "to" : "from", hasName && getTransactionTitle(transaction)],
+    [isDebit ? "from" : "to", ownerName],
+    [isDebit ? "to" : "from", getCounterpartyName(transaction)],
+  ];
+}
+
+function getReferenceFields({ createdAt, receiptNumber, sessionId }: Transaction): Field[] {
+  return [
+    ["date", formatDateTime(createdAt)],
+    ["receiptNumber", receiptNumber],
+    ["sessionId", sessionId, { isCompact: true }],
   ];
 }
 
 /** The rows on the owner's own screen. */
 export function getDetailRows(transaction: Transaction): ReceiptRow[] {
-  const { status, amountKobo, feeKobo, balanceAfterKobo } = transaction;
+  const { type, status, counterparty, amountKobo, feeKobo, balanceAfterKobo, cardUsedAt } =
+    transaction;
   // The timeline shows the balance after a refund.
   const isRefunded = status === "failed" || status === "reversed";
+  const cardUse = cardUsedAt ? formatDateTime(cardUsedAt) : i18n.t("receipts.cardNotUsed");
+  const zeroFeeLabel = counterparty.kind === "bank" && i18n.t("payments.free");
   return buildRows([
-    ["status", getStatusLabel(status), STATUS_COLORS[status]],
+    ["status", getStatusLabel(status), { color: STATUS_COLORS[status] }],
     ...getCounterpartyFields(transaction),
+    ["cardUsed", type === "card_sale" && status === "successful" && cardUse],
+    ["units", transaction.units],
     ["narration", transaction.narration],
-    ["fee", feeKobo > 0 && formatNaira(feeKobo)],
+    ["fee", feeKobo > 0 ? formatNaira(feeKobo) : zeroFeeLabel],
     ["total", feeKobo > 0 && formatNaira(amountKobo + feeKobo)],
     ["balanceAfter", !isRefunded && balanceAfterKobo !== null && formatNaira(balanceAfterKobo)],
-    ["date", formatDateTime(transaction.createdAt)],
-    ["receiptNumber", transaction.receiptNumber],
+    ...getReferenceFields(transaction),
   ]);
 }
 
@@ -94,9 +117,9 @@ export function getSharedRows(transaction: Transaction, ownerName: string | null
     ...getNameFields(transaction, ownerName),
     ...getCounterpartyFields(transaction),
     ["token", token && groupDigits(token)],
+    ["units", transaction.units],
     ["narration", transaction.narration],
     ["fee", feeKobo > 0 && formatNaira(feeKobo)],
-    ["date", formatDateTime(transaction.createdAt)],
-    ["receiptNumber", transaction.receiptNumber],
+    ...getReferenceFields(transaction),
   ]);
 }

@@ -1,61 +1,58 @@
+import type { Transaction } from "@/lib/api/types";
+import { formatAccountName } from "@/lib/formats/account-name";
+import { STATUSES } from "@/lib/transactions/filters";
 import { buildTransaction } from "@test/helpers/fixtures";
 
-import { buildReceiptHtml, buildReceiptText } from "./shared-receipt";
+import { buildReceiptHtml } from "./receipt-html";
+import { buildReceiptText, buildSharedReceipt } from "./shared-receipt";
+// The server's tests read these too, which keeps its receipts equal to the app's.
+import cases from "../../../../../server/tests/receipts/cases.json";
 
-test("the text of a bank transfer names both parties", () => {
-  const transfer = buildTransaction({
-    type: "transfer_bank",
-    feeKobo: 1000,
-    narration: "100% of rent",
-    createdAt: "2027-01-07T18:05:00Z",
+describe.each(STATUSES)("when %s", (status) => {
+  test.each(cases.receipts)("a $name has the server's text", ({ fields, title, rows }) => {
+    const overrides = { ...cases.commonFields, ...fields, status } as Partial<Transaction>;
+
+    const receipt = buildSharedReceipt(buildTransaction(overrides), cases.ownerName);
+
+    const statusLabel = cases.statusLabels[status];
+    expect(receipt).toMatchObject({ title, amount: cases.amount, statusLabel });
+    expect(receipt.rows.map(({ label, value }) => `${label}: ${value}`)).toEqual(rows);
   });
+});
 
-  expect(buildReceiptText(transfer, "Amaka Obi").split("\n")).toEqual([
+test.each(Object.entries(cases.accountNames))("%s is shown as %s", (name, expectedName) => {
+  expect(formatAccountName(name)).toBe(expectedName);
+});
+
+test("the text has a line for each row and ends with the link", () => {
+  const airtime = buildTransaction({ type: "airtime", createdAt: "2027-01-07T18:05:00Z" });
+
+  expect(buildReceiptText(buildSharedReceipt(airtime, "Amaka Obi")).split("\n")).toEqual([
     "Kaadi receipt",
-    "Bank transfer: ₦1,000.00",
+    "Airtime: ₦1,000.00",
     "Status: Successful",
     "From: Amaka Obi",
-    "To: Musa Bello",
-    "Bank: GTBank",
-    "Account: 0123456785",
-    "Narration: 100% of rent",
-    "Fee: ₦10.00",
+    "Phone: MTN · 0803 000 0001",
     "Date: 7 Jan 2027, 19:05",
     "Receipt no.: KD-7Q4M-X2PA",
+    expect.stringMatching(/^Verify: https?:\/\/[^/]+\/r\/KD-7Q4M-X2PA-signature$/),
   ]);
 });
 
-test("a received transfer names the owner as the recipient", () => {
-  const transfer = buildTransaction({ type: "transfer_wallet", direction: "credit" });
+test("a deposit saved by release 1.0.0 has one card and no link", () => {
+  const missingFields = { cardCount: undefined, verificationPath: undefined };
+  const deposit = buildTransaction({ type: "card_deposit", ...missingFields });
 
-  expect(buildReceiptText(transfer, "Amaka Obi")).toContain("To: Amaka Obi\nFrom: Tunde Adeyemi");
+  const text = buildReceiptText(buildSharedReceipt(deposit, "Amaka Obi"));
+
+  expect(text).toContain("Paid with: 1 Kaadi card");
+  expect(text).not.toContain("Verify");
 });
 
 test("markup in a narration stays text in the PDF", () => {
   const transfer = buildTransaction({ type: "transfer_bank", narration: "<b>rent</b> &amp;" });
 
-  expect(buildReceiptHtml(transfer, "Amaka Obi")).toContain("&lt;b&gt;rent&lt;/b&gt; &amp;amp;");
-});
+  const html = buildReceiptHtml(buildSharedReceipt(transfer, "Amaka Obi"));
 
-describe.each([
-  ["text", buildReceiptText],
-  ["PDF", buildReceiptHtml],
-])("the %s", (_format, buildReceipt) => {
-  test.each(["Ọláolúwa Adébáyọ̀", "Sa'adatu Ɗanjuma"])("keeps %s intact", (name) => {
-    expect(buildReceipt(buildTransaction({ type: "airtime" }), name)).toContain(name);
-  });
-
-  test.each([
-    ["pending", "Pending — not confirmed yet"],
-    ["failed", "Failed — not paid"],
-    ["reversed", "Reversed — not paid"],
-  ] as const)("states a %s status plainly", (status, expectedText) => {
-    expect(buildReceipt(buildTransaction({ type: "bill", status }), null)).toContain(expectedText);
-  });
-
-  test.each(["successful", "reversed"] as const)("omits the balance when %s", (status) => {
-    const bill = buildTransaction({ type: "bill", status, balanceAfterKobo: 2_435_000 });
-
-    expect(buildReceipt(bill, "Amaka Obi")).not.toMatch(/balance|24,350/i);
-  });
+  expect(html).toContain("&lt;b&gt;rent&lt;/b&gt; &amp;amp;");
 });

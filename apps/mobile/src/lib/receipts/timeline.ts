@@ -3,7 +3,10 @@ import { formatNaira } from "@/lib/formats/money";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
 import { i18n } from "@/lib/text/i18n";
 import { formatDateTime, formatTime, toLagosDate } from "@/lib/time/dates";
-import { getTransactionTitle } from "@/lib/transactions/presentation";
+import { getTransactionTitle, isDepositRefund } from "@/lib/transactions/presentation";
+import type { receipts } from "@/locales/en/receipts";
+
+import { getOperatorReversal } from "./summary";
 
 export interface TimelineStep {
   state: "complete" | "current" | "failed";
@@ -11,26 +14,27 @@ export interface TimelineStep {
   detail: string;
 }
 
-type StepName =
-  | "cardAccepted"
-  | "cardSold"
-  | "cardActivated"
-  | "sentBy"
-  | "debited"
-  | "credited"
-  | "returned"
-  | "waiting"
-  | "confirmed"
-  | "depositRejected"
-  | "paymentRejected";
+type StepName = keyof typeof receipts.timeline.steps;
 
 const INCOMPLETE_STATES: Partial<Record<StepName, TimelineStep["state"]>> = {
   waiting: "current",
   depositRejected: "failed",
   paymentRejected: "failed",
+  cardVoided: "failed",
+  reversed: "failed",
 };
 
-function getStepNames({ type, status, direction }: Transaction): StepName[] {
+const OPERATOR_REVERSAL_STEPS = {
+  voidedSale: ["cardSold", "cardVoided"],
+  reversedDebit: ["debited", "reversed", "returned"],
+  reversedCredit: ["sentBy", "reversed", "returnedToSender"],
+} satisfies Record<string, StepName[]>;
+
+function getStepNames(transaction: Transaction): StepName[] {
+  const { type, status, direction } = transaction;
+  const reversal = getOperatorReversal(transaction);
+  if (reversal) return OPERATOR_REVERSAL_STEPS[reversal];
+  if (type === "adjustment" || isDepositRefund(transaction)) return [];
   if (type === "card_sale") return ["cardSold", "cardActivated"];
   if (type === "card_fund") return ["cardAccepted", "credited"];
   if (direction === "credit") return ["sentBy", "credited"];
@@ -63,7 +67,7 @@ function getStepDetails({ createdAt, completedAt, balanceAfterKobo }: Transactio
 
   const isSameDay = toLagosDate(completedAt) === toLagosDate(createdAt);
   const time = isSameDay ? formatTime(completedAt) : formatDateTime(completedAt);
-  if (balanceAfterKobo === null) return [creationTime, time];
+  if (balanceAfterKobo === null) return [creationTime, time, time];
 
   const balance = formatNaira(balanceAfterKobo);
   return [creationTime, time, i18n.t("receipts.timeline.newBalance", { time, balance })];
@@ -74,7 +78,7 @@ export function buildTimeline(transaction: Transaction): TimelineStep[] {
   const details = getStepDetails(transaction);
   return getStepNames(transaction).map((stepName, index) => ({
     state: INCOMPLETE_STATES[stepName] ?? "complete",
-    title: i18n.t(`receipts.timeline.${stepName}`, { name }),
+    title: i18n.t(`receipts.timeline.steps.${stepName}`, { name }),
     detail: details[index],
   }));
 }

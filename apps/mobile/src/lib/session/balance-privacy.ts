@@ -26,19 +26,24 @@ export function useBiometricUnlockPreference(): {
 export function useBalanceVisibility(): {
   isHidden: boolean;
   toggleVisibility: () => Promise<void>;
+  /** Asks for the fingerprint or face if the balance is locked. */
+  authorizeBalanceAccess: () => Promise<boolean>;
 } {
   const { t } = useTranslation();
   const { biometrics } = useDevice();
   const { session, updateBalancePrivacy } = useSession();
   const isHidden = session?.isBalanceHidden ?? false;
 
-  async function toggleVisibility(): Promise<void> {
+  async function authorizeBalanceAccess(): Promise<boolean> {
     const needsUnlock = isHidden && session?.isBiometricUnlockEnabled;
-    if (needsUnlock && !(await biometrics.authenticate(t("home.unlockBalance")))) return;
-    updateBalancePrivacy({ isBalanceHidden: !isHidden });
+    return !needsUnlock || biometrics.authenticate(t("home.unlockBalance"));
   }
 
-  return { isHidden, toggleVisibility };
+  async function toggleVisibility(): Promise<void> {
+    if (await authorizeBalanceAccess()) updateBalancePrivacy({ isBalanceHidden: !isHidden });
+  }
+
+  return { isHidden, toggleVisibility, authorizeBalanceAccess };
 }
 
 /** With biometric unlock enabled, hides the balance in the app switcher and on leaving the app. */

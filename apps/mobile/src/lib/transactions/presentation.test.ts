@@ -1,4 +1,4 @@
-import { BANK_COUNTERPARTY, buildTransaction, PHONE_COUNTERPARTY } from "@test/helpers/fixtures";
+import { buildTransaction, PHONE_COUNTERPARTY } from "@test/helpers/fixtures";
 
 import {
   formatSignedAmount,

@@ -48,6 +48,7 @@ export const icons = {
   people: { ios: "person.2", android: "group" },
   person: { ios: "person", android: "person" },
   refresh: { ios: "arrow.clockwise", android: "refresh" },
+  repeat: { ios: "repeat", android: "repeat" },
   scan: { ios: "barcode.viewfinder", android: "barcode_scanner" },
   search: { ios: "magnifyingglass", android: "search" },
   send: { ios: "paperplane", android: "send" },

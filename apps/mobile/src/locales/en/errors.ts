@@ -56,6 +56,7 @@ export const errors = {
     INSUFFICIENT_STOCK: "Not enough cards: {{availableCount, number}} available.",
     STOCK_CHANGED: "The stock has changed. Check the serial numbers again.",
 
+    STATEMENT_TOO_LARGE: "These dates have more than 10,000 transactions. Choose a shorter period.",
     IMAGE_INVALID: "We couldn’t read that photo. Choose another.",
     IMAGE_TOO_LARGE: "That photo is too large. Choose a smaller one.",
   },

@@ -15,6 +15,7 @@ import { requests } from "./requests";
 import { sales } from "./sales";
 import { scanner } from "./scanner";
 import { send } from "./send";
+import { statements } from "./statements";
 import { statistics } from "./statistics";
 import { stock } from "./stock";
 import { support } from "./support";
@@ -39,6 +40,7 @@ export const en = {
   sales,
   scanner,
   send,
+  statements,
   statistics,
   stock,
   support,

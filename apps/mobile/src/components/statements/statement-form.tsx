@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OfflineBanner } from "@/components/queries/offline-banner";
+import { DateRangeFields } from "@/components/transactions/date-range-sheet";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Field } from "@/components/ui/field";
+import { Screen } from "@/components/ui/screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { isRefusal } from "@/lib/api/api-error";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import {
+  MAX_STATEMENT_DAY_COUNT,
+  STATEMENT_FORMATS,
+  type StatementRequest,
+  useStatementDownload,
+} from "@/lib/statements/use-statement-download";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { validateDateRange } from "@/lib/time/date-range";
+import { getMonthStart, getToday } from "@/lib/time/dates";
+
+import { StatementResult } from "./statement-result";
+
+function buildDefaultRequest(): StatementRequest {
+  const today = getToday();
+  return { startDate: getMonthStart(today), endDate: today, format: "pdf" };
+}
+
+export function StatementForm() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [request, setRequest] = useState(buildDefaultRequest);
+  const download = useStatementDownload();
+  const validationError = validateDateRange(request, MAX_STATEMENT_DAY_COUNT);
+
+  if (download.isSuccess) {
+    return <StatementResult request={request} file={download.data} onReset={download.reset} />;
+  }
+
+  // The reset also discards a download in progress, which no longer matches the form.
+  function updateRequest(changes: Partial<StatementRequest>) {
+    download.reset();
+    setRequest((current) => ({ ...current, ...changes }));
+  }
+
+  const footer = (
+    <>
+      {download.error && <Banner tone="danger" message={getErrorMessage(download.error)} />}
+      <Button
+        label={t(
+          download.error && !isRefusal(download.error) ? "common.tryAgain" : "statements.submit",
+        )}
+        isLoading={download.isPending}
+        disabled={!isOnline || validationError !== null}
+        onPress={() => download.mutate(request)}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <OfflineBanner />
+      <DateRangeFields range={request} validationError={validationError} onChange={updateRequest} />
+      <Field label={t("statements.format")} hint={t(`statements.formatHints.${request.format}`)}>
+        <SegmentedControl
+          options={STATEMENT_FORMATS.map((value) => ({
+            value,
+            label: t(`statements.formats.${value}`),
+          }))}
+          value={request.format}
+          onChange={(format) => updateRequest({ format })}
+        />
+      </Field>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+"""Proof of a payment: the shared receipt and its public verification page."""

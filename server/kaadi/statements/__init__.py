@@ -1,0 +1,1 @@
+"""Account statements, as CSV and PDF."""
