@@ -13,6 +13,7 @@ from kaadi.db.models.support import MAX_BODY_LENGTH
 from kaadi.db.models.transactions import TransactionType
 from kaadi.payments.schemas import (
     MAX_CUSTOMER_REF_LENGTH,
+    MAX_DEPOSIT_CARD_COUNT,
     MAX_NARRATION_LENGTH,
     MIN_CUSTOMER_REF_LENGTH,
 )
@@ -53,6 +54,7 @@ class InputLimits(ApiModel):
     max_message_length: int
     max_photo_bytes: int
     max_photo_pixel_count: int
+    max_deposit_card_count: int
     max_unreadable_digits: int
     max_movement_quantity: int
     max_statistics_day_count: int
@@ -84,6 +86,7 @@ CONFIG = ConfigResponse(
         max_message_length=MAX_BODY_LENGTH,
         max_photo_bytes=MAX_PHOTO_BYTES,
         max_photo_pixel_count=MAX_PIXEL_COUNT,
+        max_deposit_card_count=MAX_DEPOSIT_CARD_COUNT,
         max_unreadable_digits=MAX_UNREADABLE_DIGITS,
         max_movement_quantity=MAX_MOVEMENT_QUANTITY,
         max_statistics_day_count=MAX_RANGE_DAY_COUNT,

@@ -52,11 +52,13 @@ class ErrorCode(StrEnum):
     # Cards
     CARD_INVALID = "CARD_INVALID"
     CARD_USED = "CARD_USED"
+    CARD_DUPLICATE = "CARD_DUPLICATE"
     CARD_NOT_ACTIVE = "CARD_NOT_ACTIVE"
     CARD_VOID = "CARD_VOID"
     CARD_ENTRY_LOCKED = "CARD_ENTRY_LOCKED"
 
     # Payments
+    RESEND_UNAVAILABLE = "RESEND_UNAVAILABLE"
     INSUFFICIENT_BALANCE = "INSUFFICIENT_BALANCE"
     AMOUNT_BELOW_MINIMUM = "AMOUNT_BELOW_MINIMUM"
     AMOUNT_ABOVE_MAXIMUM = "AMOUNT_ABOVE_MAXIMUM"
@@ -119,6 +121,7 @@ class ErrorDetails(TypedDict, total=False):
     limit_kobo: int
     remaining_kobo: int
     price_kobo: int
+    card_index: int
     available_count: int
     sales_block: SalesBlock
     sold_at: datetime

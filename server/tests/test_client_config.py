@@ -19,7 +19,7 @@ def test_config_lists_the_rules_of_each_payment_type(config):
     field_names = ["type", "fundingSource", "feeTiers", "minimumKobo", "maximumKobo"]
 
     assert [[rules[name] for name in field_names] for rules in config["paymentTypes"]] == [
-        ["card_deposit", "card", NO_FEE, None, None],
+        ["card_deposit", "card", NO_FEE, None, 20_000_000],
         ["transfer_wallet", "wallet", NO_FEE, 10_000, 20_000_000],
         ["transfer_bank", "wallet", BANK_TRANSFER_FEE_TIERS, 10_000, 20_000_000],
         ["airtime", "wallet", NO_FEE, 5_000, 20_000_000],

@@ -74,6 +74,7 @@ class ErrorResponse(ApiModel):
     limit_kobo: int | None = None
     remaining_kobo: int | None = None
     price_kobo: int | None = None
+    card_index: int | None = None
     available_count: int | None = None
     sales_block: SalesBlock | None = None
     sold_at: datetime | None = None

@@ -17,9 +17,8 @@ def _limit_unreadable_digits(partial_card_pin: str) -> str:
 
 
 Serial = Annotated[str, StringConstraints(pattern=SERIAL_PATTERN), WITHOUT_SEPARATORS]
-CardPin = Annotated[
-    str, StringConstraints(pattern=r"^[0-9]{16}$"), WITHOUT_SEPARATORS, Field(repr=False)
-]
+CardPinDigits = Annotated[str, StringConstraints(pattern=r"^[0-9]{16}$"), WITHOUT_SEPARATORS]
+CardPin = Annotated[CardPinDigits, Field(repr=False)]
 PartialCardPin = Annotated[
     str,
     StringConstraints(pattern=r"^[0-9?]{16}$"),

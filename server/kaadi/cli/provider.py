@@ -1,6 +1,6 @@
 """`flask provider`."""
 
-from datetime import date, timedelta
+from datetime import timedelta
 from pathlib import Path
 
 import click
@@ -9,9 +9,10 @@ from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.missing_banks import format_bank_table, list_missing_banks
 from kaadi.backoffice.provider_checks import Severity, check_provider
 from kaadi.cli.command_group import CommandGroup
+from kaadi.cli.options import require_date_range
 from kaadi.cli.output import print_fields, print_table
-from kaadi.cli.parameters import FILE_PATH, LAGOS_DATE
-from kaadi.clock import get_lagos_today
+from kaadi.cli.parameters import FILE_PATH
+from kaadi.clock import DateRange, get_lagos_today
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.ledger import AccountKind
 from kaadi.ledger.accounts import read_account_balance
@@ -50,13 +51,13 @@ def run_check_command(output_path: Path | None) -> None:
 
 
 @provider_commands.command("reconcile")
-@click.option("--from", "start_date", type=LAGOS_DATE, required=True, help="First Lagos day.")
-@click.option("--to", "end_date", type=LAGOS_DATE, required=True, help="Last Lagos day, included.")
-def run_reconcile_command(start_date: date, end_date: date) -> None:
+@require_date_range
+def run_reconcile_command(date_range: DateRange) -> None:
     """Match payouts with the provider's, and compare the float with its current balance.
 
     Moves no money. Exits with code 1 if a payout does not match.
     """
+    start_date, end_date = date_range.start_date, date_range.end_date
     day_count = (min(end_date, get_lagos_today()) - start_date).days + 1
     if not 1 <= day_count <= MAX_RECONCILED_DAYS:
         raise click.UsageError(

@@ -11,12 +11,12 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from kaadi.accounts.locking import lock_account, read_account
 from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
-from kaadi.cards.redemption import verify_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.idempotency import claim_reference, is_replay
 from kaadi.payments import recipients
-from kaadi.payments.debits import pay_from_wallet, pay_with_card
+from kaadi.payments.debits import pay_from_wallet
+from kaadi.payments.deposits import pay_with_cards, verify_card_pins
 from kaadi.payments.orders import send_order
 from kaadi.payments.requery import schedule_early_requery
 from kaadi.payments.schemas import (
@@ -83,10 +83,9 @@ def read_stored_payment(connection: Connection, user_id: UUID, reference: UUID) 
 def _verify_funding_source(
     user_id: UUID, request: DepositRequest | WalletPaymentRequest, transaction_type: TransactionType
 ) -> partial[Posting]:
-    """Verify the card PIN or the transaction PIN, and return the function that takes the money."""
+    """Verify the card PINs or the transaction PIN, and return the function that takes the money."""
     if isinstance(request, DepositRequest):
-        card = verify_card_pin(user_id, request.card_pin)
-        return partial(pay_with_card, request=request, card=card)
+        return partial(pay_with_cards, request=request, cards=verify_card_pins(user_id, request))
     verify_transaction_pin(user_id, request.transaction_pin, request.reference)
     return partial(pay_from_wallet, request=request, transaction_type=transaction_type)
 

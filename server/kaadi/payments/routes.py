@@ -5,6 +5,7 @@ from kaadi.auth.access import allow_any_role, get_current_user
 from kaadi.auth.name_lookups import limit_payment_lookups, limit_wallet_transfer_refusals
 from kaadi.db.models.transactions import TransactionType
 from kaadi.payments.clock_check import check_host_clock
+from kaadi.payments.deposits import read_resendable_amount
 from kaadi.payments.funding import fund_wallet
 from kaadi.payments.pipeline import execute_payment
 from kaadi.payments.schemas import (
@@ -12,12 +13,15 @@ from kaadi.payments.schemas import (
     BillRequest,
     CardRecoveryRequest,
     DataRequest,
+    DepositPath,
     DepositRequest,
     PaymentResponse,
     RedeemRequest,
+    ResendResponse,
     TransferRequest,
 )
 from kaadi.payments.wallet_transfers import transfer_to_wallet
+from kaadi.runtime import open_connection
 
 payments_blueprint = create_blueprint("payments")
 payments_blueprint.before_request(check_host_clock)
@@ -40,10 +44,19 @@ def recover_card(body: CardRecoveryRequest) -> PaymentResponse:
 @payments_blueprint.post("/deposits", responses={200: PaymentResponse})
 @allow_any_role
 def create_deposit(body: DepositRequest) -> PaymentResponse:
-    """Pay the whole value of a scratch card to a bank account."""
+    """Pay the whole value of one or several scratch cards to a bank account."""
     return execute_payment(
         get_current_user().id, body, TransactionType.CARD_DEPOSIT, limit_payment_lookups
     )
+
+
+@payments_blueprint.get("/deposits/<id>/resend", responses={200: ResendResponse})
+@allow_any_role
+def get_free_resend(path: DepositPath) -> ResendResponse:
+    """Get the most that a transfer with this `failedDepositId` can send."""
+    with open_connection() as connection:
+        amount_kobo = read_resendable_amount(connection, get_current_user().id, path.id)
+    return ResendResponse(amount_kobo=amount_kobo)
 
 
 @payments_blueprint.post("/transfers", responses={200: PaymentResponse})

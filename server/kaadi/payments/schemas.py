@@ -1,8 +1,9 @@
 """Requests that move money, and their response."""
 
 from typing import Annotated, Literal, Self
+from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, model_validator
 
 from kaadi.api.fields import (
     SINGLE_LINE_TEXT,
@@ -14,12 +15,13 @@ from kaadi.api.fields import (
     remove_separators,
 )
 from kaadi.api.models import ApiModel, ExpiringWriteRequest
-from kaadi.cards.schemas import CardPin, PartialCardPin, Serial
+from kaadi.cards.schemas import CardPin, CardPinDigits, PartialCardPin, Serial
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import Network
 from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.schemas import WalletResponse
 
+MAX_DEPOSIT_CARD_COUNT = 10
 MAX_NARRATION_LENGTH = 100
 MIN_CUSTOMER_REF_LENGTH = 4
 MAX_CUSTOMER_REF_LENGTH = 50
@@ -93,7 +95,21 @@ class DepositRequest(BankAccount, ExpiringWriteRequest):
     operation = "DepositRequest"
 
     card_pin: CardPin
+    additional_card_pins: list[CardPinDigits] = Field(
+        default=[],
+        max_length=MAX_DEPOSIT_CARD_COUNT - 1,
+        repr=False,
+        description="A refusal's `cardIndex` is 0 for `cardPin`, and 1 for the first of these.",
+    )
     narration: OptionalNarration = None
+
+
+class DepositPath(ApiModel):
+    id: UUID
+
+
+class ResendResponse(ApiModel):
+    amount_kobo: int = Field(description="0 unless the deposit has failed and is not yet resent.")
 
 
 class WalletRecipient(ApiModel):
@@ -110,6 +126,15 @@ class TransferRequest(WalletPaymentRequest):
 
     recipient: WalletRecipient | BankRecipient = Field(discriminator="kind")
     narration: OptionalNarration = None
+    failed_deposit_id: UUID | None = Field(
+        default=None, description="Sends up to that deposit's amount to a bank with no fee, once."
+    )
+
+    @model_validator(mode="after")
+    def check_resend_recipient(self) -> Self:
+        if self.failed_deposit_id is not None and self.recipient.kind != "bank":
+            raise ValueError("failedDepositId requires a recipient of kind 'bank'")
+        return self
 
 
 class AirtimeRequest(WalletPaymentRequest):

@@ -44,7 +44,7 @@ class PaymentType:
 
 PAYMENT_TYPES = {
     TransactionType.CARD_DEPOSIT: PaymentType(
-        funding_source=FundingSource.CARD, provider_operation=PaymentKind.PAYOUT, maximum_kobo=None
+        funding_source=FundingSource.CARD, provider_operation=PaymentKind.PAYOUT
     ),
     TransactionType.TRANSFER_WALLET: PaymentType(
         provider_operation=None, minimum_kobo=MIN_TRANSFER_KOBO

@@ -49,7 +49,8 @@ class TransactionResponse(ApiModel):
         description="The balance after the debit, credit or refund; null if it did not change."
     )
     linked_transaction_id: UUID | None = Field(
-        description="Links a failed deposit and its refund, or the two sides of a wallet transfer."
+        description="Links a failed deposit and its refund, the two sides of a wallet transfer, "
+        "or a free resend to its deposit."
     )
     version: int = Field(description="Increases when the status or token changes.")
     created_at: datetime

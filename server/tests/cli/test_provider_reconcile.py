@@ -83,8 +83,8 @@ def test_float_is_compared_with_the_provider_balance(client, payment_provider):
     assert "Provider minus ledger:      ₦6,010.00" in run_reconcile().stdout
 
 
-@pytest.mark.parametrize("start_date", ["2027-02-01", "2007-01-01"])
-def test_reversed_or_oversized_range_is_refused(start_date):
+@pytest.mark.parametrize("start_date", ["2027-01-20", "2007-01-01"])
+def test_future_or_oversized_range_is_refused(start_date):
     assert "must cover 1 to 366 days" in run_reconcile(start_date).stderr
 
 

@@ -11,7 +11,12 @@ from kaadi.runtime import begin_transaction
 from tests.contract.operations import list_input_names
 from tests.helpers.agents import add_agent, add_cards, create_group, post_allocation, post_sale
 from tests.helpers.network import OUTLET, post_invitation, post_remittance
-from tests.helpers.requests import BANK_ACCOUNT, generate_reference, post_bank_transfer
+from tests.helpers.requests import (
+    BANK_ACCOUNT,
+    generate_reference,
+    post_bank_transfer,
+    post_deposit,
+)
 from tests.helpers.state import set_user_columns
 from tests.helpers.support import encode_image, post_support_message, post_support_photo
 
@@ -94,6 +99,9 @@ class Caller:
                 return {"serial": card.serial, "partialCardPin": f"?{card.card_pin[1:]}"}
             case ["data"]:
                 return {"planCode": "mtn-2gb-30d"}
+            case ["deposits", "{id}", "resend"]:
+                deposit = post_deposit(self._client, self.user, create_card().card_pin)
+                return {"id": deposit.json["id"]}
             case ["me"]:
                 return {"fullName": "Amaka Eze"}
             case ["me", "pin-reset" | "reset-code-check"]:

@@ -49,6 +49,10 @@ _CARD_USED_AT = (
     .correlate(None)
     .label("card_used_at")
 )
+# A bank transfer that is linked to a failed deposit, and has not been reversed.
+IS_FREE_RESEND = text(
+    "type = 'transfer_bank' AND status <> 'reversed' AND linked_transaction_id IS NOT NULL"
+)
 
 
 class Transaction(Base):
@@ -79,6 +83,12 @@ class Transaction(Base):
         ),
         Index("ix_transactions_unresolved", "created_at", postgresql_where=text("is_unresolved")),
         Index(
+            "ix_transactions_free_resends",
+            "linked_transaction_id",
+            unique=True,
+            postgresql_where=IS_FREE_RESEND,
+        ),
+        Index(
             "ix_transactions_payouts",
             "created_at",
             postgresql_where=text("type IN ('card_deposit', 'transfer_bank')"),
@@ -107,7 +117,7 @@ class Transaction(Base):
     balance_after_kobo: Mapped[Kobo | None]
     counterparty: Mapped[dict[str, str | None]] = mapped_column(JSONB)
     narration: Mapped[str | None]
-    # The other party's side of a wallet transfer, or the link between a deposit and its refund.
+    # Links both sides of a wallet transfer, a deposit and its refund, or a resend to its deposit.
     linked_transaction_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("transactions.id", deferrable=True, initially="DEFERRED")
     )

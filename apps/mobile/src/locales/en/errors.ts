@@ -29,6 +29,8 @@ export const errors = {
     RESET_CODE_INVALID: "That reset code is wrong or has expired.",
 
     CARD_INVALID: "That card PIN isn’t right.",
+    CARD_DUPLICATE: "You’ve already added this card.",
+    RESEND_UNAVAILABLE: "You’ve already sent this refund without a fee.",
     CARD_USED: "This card has already been used",
     CARD_NOT_ACTIVE: "Card not activated; ask your agent",
     CARD_VOID: "This card was cancelled. Take it back to your agent.",
