@@ -2,6 +2,14 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 const APP_DIRECTORY = `${__dirname}/apps/mobile`;
+// Every other directory of components/ and lib/ is a feature.
+const SHARED_DIRECTORIES = {
+  components: ["navigation", "queries", "requests", "ui"],
+  lib: ["api", "formats", "queries", "requests", "session", "text", "time", "ui"],
+};
+const SHARED_PATHS = Object.entries(SHARED_DIRECTORIES).flatMap(([layer, names]) =>
+  names.map((name) => `src/${layer}/${name}`),
+);
 
 module.exports = defineConfig([
   globalIgnores([
@@ -43,6 +51,12 @@ module.exports = defineConfig([
               from: "src/components",
               message: "Imports point from app to components to lib.",
             },
+            ...Object.entries(SHARED_DIRECTORIES).map(([layer, names]) => ({
+              target: [...SHARED_PATHS, "src/device"],
+              from: `src/${layer}`,
+              except: names,
+              message: "Features import shared code, never the reverse.",
+            })),
           ],
         },
       ],

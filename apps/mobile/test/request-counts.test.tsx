@@ -28,10 +28,11 @@ function getRequestedCursors(api: FakeApi) {
   return api.getRequests("GET /transactions").map(({ query }) => query.cursor ?? "first");
 }
 
-async function renderTwoPageHistory() {
+async function renderTwoPageHistory(olderTransaction = buildTransaction()) {
   const api = createFakeApi();
+  const firstPageItems = [buildTransaction()];
   api.on("GET /transactions", ({ query }) => ({
-    items: [buildTransaction()],
+    items: query.cursor ? [olderTransaction] : firstPageItems,
     nextCursor: query.cursor ? null : "second",
   }));
   await renderApp({ api, url: "/transactions" });
@@ -72,23 +73,35 @@ describe.each([
   });
 });
 
-test("a new transaction does not refetch each page of a scrolled history", async () => {
-  const api = await renderTwoPageHistory();
+test("a new transaction joins a scrolled history with one request", async () => {
+  const [newest, middle, oldest] = [100, 200, 300].map((amountKobo) =>
+    buildTransaction({ amountKobo }),
+  );
+  const api = createFakeApi();
+  let firstPage = { items: [newest, middle], nextCursor: "second" };
+  api.on("GET /transactions", ({ query }) =>
+    query.cursor ? { items: [oldest], nextCursor: null } : firstPage,
+  );
+  await renderApp({ api, url: "/transactions" });
+  await layOutList(LIST_TEST_ID);
+  await loadSecondPage();
+  firstPage = { items: [buildTransaction({ amountKobo: 900 }), newest], nextCursor: "shifted" };
+
+  await receiveTransaction();
+
+  await scrollList(LIST_TEST_ID, 0);
+  await advanceTime(100);
+  expect(getRequestedCursors(api)).toEqual(["first", "second", "first"]);
+  expect(screen.getAllByText(/^\+₦[1239]\.00$/)).toHaveLength(4);
+});
+
+test("a refresh also requests a later page that has a pending payment", async () => {
+  const api = await renderTwoPageHistory(buildTransaction({ type: "airtime", status: "pending" }));
   await loadSecondPage();
 
   await receiveTransaction();
 
-  expect(getRequestedCursors(api)).toEqual(["first", "second"]);
-});
-
-test("scrolling back to the start refreshes only the first page", async () => {
-  const api = await renderTwoPageHistory();
-  await loadSecondPage();
-
-  await scrollList(LIST_TEST_ID, 0);
-  await advanceTime(100);
-
-  expect(getRequestedCursors(api)).toEqual(["first", "second", "first"]);
+  expect(getRequestedCursors(api)).toEqual(["first", "second", "first", "second"]);
 });
 
 test("a history requests no second page before it is scrolled", async () => {
@@ -113,7 +126,7 @@ test("a hidden history requests no second page", async () => {
   expect(getRequestedCursors(api)).toEqual(["first"]);
 });
 
-test("a hidden history does not drop the pages of a visible one on reconnect", async () => {
+test("a hidden and a visible history refresh with one request on reconnect", async () => {
   const api = await renderTwoPageHistory();
   await navigateTo("/history?scope=wallet");
   await layOutList(LIST_TEST_ID);
@@ -123,7 +136,7 @@ test("a hidden history does not drop the pages of a visible one on reconnect", a
   await setOnline(true);
   await advanceTime(100);
 
-  expect(getRequestedCursors(api)).toEqual(["first", "second"]);
+  expect(getRequestedCursors(api)).toEqual(["first", "second", "first"]);
 });
 
 test("a card sale does not refetch the wallet", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import bundledConfig from "@/lib/api/generated/config.json";
 import type { Config, Home, Transaction, TransactionType, User, Wallet } from "@/lib/api/types";
 
 const CARD_COUNTERPARTY = { kind: "card", serial: "270100044191", agentName: null } as const;
@@ -122,18 +123,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
 }
 
 export function buildConfig(): Config {
-  return {
-    bankTransferFeeTiers: [
-      { upToKobo: 500_000, feeKobo: 1000 },
-      { upToKobo: 5_000_000, feeKobo: 2500 },
-      { upToKobo: null, feeKobo: 5000 },
-    ],
-    minAirtimeKobo: 5000,
-    minTransferKobo: 10_000,
-    maxPaymentKobo: 20_000_000,
-    dailyLimitKobo: 50_000_000,
-    pinResetCapKobo: 2_000_000,
-  };
+  return bundledConfig as Config;
 }
 
 export function getTimestampAfter(durationMs: number): string {

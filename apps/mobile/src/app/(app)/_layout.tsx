@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import { stackOptions } from "@/components/navigation/stack-options";
 import { useLiveUpdates } from "@/lib/live-updates/live-updates";
 import { REQUEST_KINDS } from "@/lib/live-updates/request-kinds";
+import { UnseenFailuresProvider } from "@/lib/payments/unseen-failures";
 import { RequestTrackerProvider } from "@/lib/requests/tracker-provider";
 import { useCurrentUser } from "@/lib/session/session";
 import { SupportProvider } from "@/lib/support/support-provider";
@@ -13,9 +14,11 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function AppLayout() {
   return (
     <RequestTrackerProvider kinds={REQUEST_KINDS}>
-      <SupportProvider>
-        <AppNavigator />
-      </SupportProvider>
+      <UnseenFailuresProvider>
+        <SupportProvider>
+          <AppNavigator />
+        </SupportProvider>
+      </UnseenFailuresProvider>
     </RequestTrackerProvider>
   );
 }

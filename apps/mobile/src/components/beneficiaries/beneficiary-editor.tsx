@@ -7,10 +7,14 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
 import { TextField } from "@/components/ui/text-field";
-import { parseLabel } from "@/lib/beneficiaries/label";
-import { describeBeneficiary, describeRecipient } from "@/lib/beneficiaries/presentation";
+import {
+  describeBeneficiary,
+  describeRecipient,
+  parseLabel,
+} from "@/lib/beneficiaries/presentation";
 import { useRemoveBeneficiary, useRenameBeneficiary } from "@/lib/beneficiaries/queries";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
+import { useInputLimits } from "@/lib/queries/config";
 import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages";
 import { spacing } from "@/lib/ui/theme";
 
@@ -43,7 +47,8 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
   const { t } = useTranslation();
   const [text, setText] = useState(beneficiary.label ?? "");
   const { mutate, isPending, error } = useRenameBeneficiary(beneficiary.id);
-  const { value: label, validationError } = parseLabel(text);
+  const limits = useInputLimits();
+  const { value: label, validationError } = parseLabel(text, limits);
   const saveLabel = () => label && mutate(label, { onSuccess: onDone });
 
   return (
@@ -53,7 +58,9 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
         placeholder={t("beneficiaries.nicknamePlaceholder")}
         hint={t("beneficiaries.nicknameHint")}
         value={text}
-        error={text === "" ? undefined : getValidationMessage(validationError)}
+        error={
+          text === "" ? undefined : getValidationMessage(validationError, limits.maxLabelLength)
+        }
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="done"

@@ -2,14 +2,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
-import { FooterDivider } from "@/components/payments/footer-divider";
 import { Button } from "@/components/ui/button";
+import { FooterDivider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
 import { parseNarration } from "@/lib/payments/narration";
 import { buildDepositOrder } from "@/lib/payments/orders";
 import type { VerifiedBankAccount } from "@/lib/payments/use-bank-account-form";
 import { usePayment } from "@/lib/payments/use-payment";
+import { useInputLimits } from "@/lib/queries/config";
 
 import { DiscardCardPinSheet } from "./discard-card-pin-sheet";
 
@@ -22,7 +23,11 @@ interface DepositActionProps {
 /** The deposit form's Continue button and the confirmation that it opens. */
 export function DepositAction({ account, card, narrationText }: DepositActionProps) {
   const { t } = useTranslation();
-  const { value: narration, validationError: narrationError } = parseNarration(narrationText);
+  const limits = useInputLimits();
+  const { value: narration, validationError: narrationError } = parseNarration(
+    narrationText,
+    limits,
+  );
   const payment = usePayment();
 
   function openConfirmation(valueKobo: number) {

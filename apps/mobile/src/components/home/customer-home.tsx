@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { FailureNotices } from "@/components/payments/failure-notices";
 import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { RequestBanner } from "@/components/requests/request-banner";
 import { SkeletonRows } from "@/components/ui/skeleton";
@@ -36,6 +37,7 @@ export function CustomerHome() {
       <StaleDataBanner query={query} />
       {isFrozen && <FrozenBanner message={t("home.frozen")} />}
       <RequestBanner />
+      <FailureNotices />
       <BalanceCard
         balanceKobo={query.data?.wallet.balanceKobo}
         isLoading={isLoading}

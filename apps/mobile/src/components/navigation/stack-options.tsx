@@ -1,10 +1,34 @@
+import { type ColorValue, Platform, useWindowDimensions } from "react-native";
 import { type NativeStackNavigationOptions, router } from "expo-router";
-import { Platform } from "react-native";
 
-import { typography } from "@/lib/ui/theme";
+import { Text } from "@/components/ui/text";
+import { sizes, spacing, typography } from "@/lib/ui/theme";
 
 import { HeaderButton } from "./header-button";
-import { HeaderTitle } from "./header-title";
+
+const BUTTON_INSET = spacing.screen + sizes.touchTarget + spacing.sm;
+
+interface HeaderTitleProps {
+  children: string;
+  tintColor?: ColorValue;
+}
+
+/** Android does not limit a centred title's width, so a long one would cover the buttons. */
+export function HeaderTitle({ children, tintColor }: HeaderTitleProps) {
+  const { width } = useWindowDimensions();
+  if (children === "") return null;
+  return (
+    <Text
+      role="heading"
+      variant="headline"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={{ color: tintColor, maxWidth: width - 2 * BUTTON_INSET }}
+    >
+      {children}
+    </Text>
+  );
+}
 
 function renderBackButton({ canGoBack }: { canGoBack?: boolean }) {
   return canGoBack ? <HeaderButton action="back" onPress={() => router.back()} /> : null;

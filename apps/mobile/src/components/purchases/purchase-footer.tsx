@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { BalanceCaption } from "@/components/payments/balance-caption";
-import { FooterDivider } from "@/components/payments/footer-divider";
 import { PaymentAction } from "@/components/payments/payment-action";
+import { FooterDivider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
 import type { PaymentOrder } from "@/lib/payments/orders";

@@ -16,6 +16,7 @@ import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import { parseNarration } from "@/lib/payments/narration";
 import { buildTransferOrder } from "@/lib/payments/orders";
 import { useAmountForm } from "@/lib/payments/use-amount-form";
+import { useInputLimits } from "@/lib/queries/config";
 import { appendKey, deleteLastKey } from "@/lib/send/amount-entry";
 import {
   formatTransferAddress,
@@ -43,7 +44,8 @@ export function AmountStep({ address, draft }: AmountStepProps) {
   const recipient = useRecipientLookup(address).data;
   const amountForm = useAmountForm(TRANSFER_TYPES[address.kind], draft.amountText);
   const [narrationText, setNarrationText] = useState(draft.narrationText ?? "");
-  const narration = parseNarration(narrationText);
+  const limits = useInputLimits();
+  const narration = parseNarration(narrationText, limits);
   const order =
     recipient && amountForm.amountKobo && !narration.validationError
       ? buildTransferOrder(recipient, narration.value, amountForm.amountKobo)

@@ -8,6 +8,7 @@ import { Chip } from "@/components/ui/chip";
 import { ErrorText } from "@/components/ui/error-text";
 import { Sheet } from "@/components/ui/sheet";
 import { parseNarration } from "@/lib/payments/narration";
+import { useInputLimits } from "@/lib/queries/config";
 import { getValidationMessage } from "@/lib/text/error-messages";
 
 interface NarrationButtonProps {
@@ -19,7 +20,8 @@ interface NarrationButtonProps {
 export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { value: narration, validationError } = parseNarration(value);
+  const limits = useInputLimits();
+  const { value: narration, validationError } = parseNarration(value, limits);
   const hasNarration = narration !== null;
   const closeSheet = () => setIsOpen(false);
 
@@ -33,7 +35,12 @@ export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
         }
         onPress={() => setIsOpen(true)}
       />
-      {!isOpen && <ErrorText message={getValidationMessage(validationError)} align="center" />}
+      {!isOpen && (
+        <ErrorText
+          message={getValidationMessage(validationError, limits.maxNarrationLength)}
+          align="center"
+        />
+      )}
       <Sheet
         isOpen={isOpen}
         accessibilityLabel={t("send.addNarration")}

@@ -12,8 +12,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
+import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
-import { MAX_STATISTICS_DAY_COUNT, useStatistics } from "@/lib/statistics/queries";
+import { useStatistics } from "@/lib/statistics/queries";
 import {
   type DateRange,
   formatDateRange,
@@ -26,8 +27,7 @@ import { useClockValue } from "@/lib/time/use-clock-value";
 import type { HistoryParameters, TransactionSource } from "@/lib/transactions/filters";
 import { spacing } from "@/lib/ui/theme";
 
-import { SalesReport } from "./sales-report";
-import { WalletReport } from "./wallet-report";
+import { SalesReport, WalletReport } from "./reports";
 
 const PERIODS = ["week", "month", "custom"] as const;
 const PERIOD_RANGE_GETTERS = { week: getWeekRange, month: getMonthRange };
@@ -41,6 +41,7 @@ interface StatisticsScreenProps {
 
 export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenProps) {
   const { t } = useTranslation();
+  const { maxStatisticsDayCount } = useInputLimits();
   const isOnline = useIsOnline();
   const today = useClockValue(getToday);
   const [period, setPeriod] = useState<"week" | "month" | DateRange>("week");
@@ -109,7 +110,7 @@ export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenP
       {isChoosingDates && (
         <DateRangeSheet
           initialRange={range}
-          maxDayCount={MAX_STATISTICS_DAY_COUNT}
+          maxDayCount={maxStatisticsDayCount}
           onApply={setPeriod}
           onClose={() => setIsChoosingDates(false)}
         />

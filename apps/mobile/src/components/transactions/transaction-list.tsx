@@ -10,7 +10,6 @@ import { Text } from "@/components/ui/text";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { VirtualList } from "@/components/ui/virtual-list";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { useIsOnline } from "@/lib/queries/connectivity";
 import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
 import { useClockValue } from "@/lib/time/use-clock-value";
@@ -23,9 +22,6 @@ import { sizes, spacing } from "@/lib/ui/theme";
 
 import { TransactionRow } from "./transaction-row";
 
-// The gap between the offsets keeps a short scroll from loading and dropping a page repeatedly.
-const NEAR_START_ENTRY_OFFSET = sizes.row;
-const NEAR_START_EXIT_OFFSET = 6 * sizes.row;
 // On slow 3G a page takes about as long to load as two screens take to scroll.
 const PREFETCH_SCREEN_COUNT = 2;
 
@@ -35,18 +31,13 @@ interface TransactionListProps {
 }
 
 export function TransactionList({ parameters, emptyState }: TransactionListProps) {
-  const isOnline = useIsOnline();
-  const [isNearStart, setIsNearStart] = useState(true);
-  const query = useTransactionList(parameters, isNearStart);
-  const requestNextPage = useNextPageRequest(query, !isNearStart);
-  const refreshControl = useRefreshControl(async () => isOnline && query.refetch());
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const { query, reload } = useTransactionList(parameters);
+  // On a tall screen the first page ends within the prefetch distance, and most visits need no more.
+  const requestNextPage = useNextPageRequest(query, hasScrolled);
+  const refreshControl = useRefreshControl(reload);
   const pages = query.data?.pages;
   const items = groupByDay(pages?.flatMap((page) => page.items) ?? []);
-
-  function handleScroll(offset: number) {
-    if (offset < NEAR_START_ENTRY_OFFSET) setIsNearStart(true);
-    if (offset > NEAR_START_EXIT_OFFSET) setIsNearStart(false);
-  }
 
   return (
     <View testID="transaction-results" style={styles.results}>
@@ -68,7 +59,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
           getItemType={(item) => item.kind}
           estimatedItemSize={sizes.row}
           recycleItems
-          onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+          onScroll={() => setHasScrolled(true)}
           onEndReached={requestNextPage}
           onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
           ListFooterComponent={<NextPageStatus query={query} />}

@@ -1,8 +1,21 @@
+import type { InputLimits } from "@/lib/api/types";
 import { formatAccountName } from "@/lib/formats/account-name";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
+import type { ParseResult } from "@/lib/formats/parse-result";
 import { formatPhone, parsePhone } from "@/lib/formats/phone";
 
 import type { Beneficiary, Recipient } from "./types";
+
+export function parseLabel(
+  text: string,
+  limits: InputLimits,
+): ParseResult<string, "labelEmpty" | "labelTooLong"> {
+  const label = text.normalize("NFC").trim();
+  if (label === "") return { validationError: "labelEmpty" };
+  return [...label].length > limits.maxLabelLength
+    ? { validationError: "labelTooLong" }
+    : { value: label };
+}
 
 export interface RecipientDescription {
   name: string;

@@ -1,24 +1,32 @@
 import { useState } from "react";
 
+import { hasErrorCode } from "@/lib/api/api-error";
 import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
 import { groupDigits } from "@/lib/formats/digits";
+import { isSameRequest } from "@/lib/payments/payment-request";
 import { usePayment } from "@/lib/payments/use-payment";
+import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { useLock } from "@/lib/session/locks";
 import { i18n } from "@/lib/text/i18n";
 
 export const UNREADABLE_DIGIT = "?";
-const MAX_UNREADABLE_COUNT = 4;
 
 /** The form that redeems a card from its serial and a PIN with unreadable digits. */
 export function useCardRecovery() {
   const isOnline = useIsOnline();
+  const { maxUnreadableDigits } = useInputLimits();
   const isLocked = useLock("cardEntry") > 0;
   const [serial, setSerial] = useState("");
   const [isEditingSerial, setIsEditingSerial] = useState(true);
   const [partialCardPin, setPartialCardPin] = useState("");
   const payment = usePayment();
   const unreadableCount = [...partialCardPin].filter((digit) => digit === UNREADABLE_DIGIT).length;
+  const request = { path: "/cards/recover", fields: { serial, partialCardPin } } as const;
+  // Sending a refused entry again would count toward the card entry lock again.
+  const isKnownInvalid =
+    hasErrorCode(payment.request.error, "CARD_INVALID") &&
+    isSameRequest(request, payment.order?.request);
 
   function openConfirmation(): void {
     payment.open({
@@ -29,7 +37,7 @@ export function useCardRecovery() {
         { label: i18n.t("cardRecovery.serialLabel"), value: groupDigits(serial) },
         { label: i18n.t("cardRecovery.missingDigits"), value: String(unreadableCount) },
       ],
-      request: { path: "/cards/recover", fields: { serial, partialCardPin } },
+      request,
     });
   }
 
@@ -40,8 +48,9 @@ export function useCardRecovery() {
     unreadableCount,
     payment,
     openConfirmation,
-    needsSupport: unreadableCount > MAX_UNREADABLE_COUNT,
-    canSubmit: partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked,
+    needsSupport: unreadableCount > maxUnreadableDigits,
+    canSubmit:
+      partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked && !isKnownInvalid,
     editSerial: () => setIsEditingSerial(true),
     confirmSerial: (enteredSerial: string) => {
       setSerial(enteredSerial);

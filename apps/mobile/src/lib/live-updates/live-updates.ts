@@ -10,7 +10,7 @@ import { io, type Socket } from "socket.io-client";
 
 import { invalidateStockQueries } from "@/lib/agents/queries";
 import { appConfig } from "@/lib/api/app-config";
-import type { User, Wallet } from "@/lib/api/types";
+import type { Home, User, Wallet } from "@/lib/api/types";
 import { storeWallet } from "@/lib/queries/cache-updates";
 import { queryKeys } from "@/lib/queries/keys";
 import type { RequestResult } from "@/lib/requests/request-store";
@@ -37,8 +37,11 @@ interface LiveUpdateTargets {
 }
 
 function invalidateNetworkQueries(queryClient: QueryClient): void {
+  // Only a customer's Home has invitations.
+  const isCustomer = queryClient.getQueryData<Home>(queryKeys.home)?.user.role === "customer";
+  const unaffectedKeys = isCustomer ? WALLET_QUERY_KEYS : [...WALLET_QUERY_KEYS, queryKeys.home];
   void queryClient.invalidateQueries({
-    predicate: (query) => !WALLET_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query)),
+    predicate: (query) => !unaffectedKeys.some((queryKey) => matchQuery({ queryKey }, query)),
   });
 }
 
@@ -51,7 +54,11 @@ function subscribeToEvents(
   }
   socket.on("stock.moved", () => void invalidateStockQueries(queryClient));
   socket.on("network.updated", () => invalidateNetworkQueries(queryClient));
-  socket.on("user.updated", updateUser);
+  socket.on("user.updated", (user: User) => {
+    updateUser(user);
+    // This also cancels a request in flight, whose response would restore the old role.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.home });
+  });
   socket.on("wallet.updated", (wallet: Wallet) => storeWallet(queryClient, wallet));
   socket.on("support.message", (message: SupportMessage) =>
     storeSupportMessage(queryClient, message),

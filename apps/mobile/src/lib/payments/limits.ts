@@ -1,5 +1,5 @@
 import { ApiError } from "@/lib/api/api-error";
-import type { Config, Wallet } from "@/lib/api/types";
+import type { Config, Schemas, Wallet } from "@/lib/api/types";
 
 export type WalletPaymentType = "transfer_wallet" | "transfer_bank" | "airtime" | "data" | "bill";
 
@@ -16,21 +16,22 @@ export interface AmountCheckInput extends AmountRange {
   wallet: Wallet | undefined;
 }
 
-export function calculateFee(type: WalletPaymentType, amountKobo: number, config: Config): number {
-  if (type !== "transfer_bank") return 0;
-  const tiers = config.bankTransferFeeTiers;
-  return tiers.find(({ upToKobo }) => upToKobo === null || amountKobo <= upToKobo)?.feeKobo ?? 0;
+function getPaymentRules(type: WalletPaymentType, config: Config): Schemas["PaymentRules"] {
+  const rules = config.paymentTypes.find((candidate) => candidate.type === type);
+  if (!rules) throw new Error(`config.paymentTypes has no entry for type "${type}"`);
+  return rules;
 }
 
-function getMinimumKobo(type: WalletPaymentType, config: Config): number {
-  if (type === "transfer_wallet" || type === "transfer_bank") return config.minTransferKobo;
-  return type === "airtime" ? config.minAirtimeKobo : 0;
+export function calculateFee(type: WalletPaymentType, amountKobo: number, config: Config): number {
+  const { feeTiers } = getPaymentRules(type, config);
+  return feeTiers.find(({ upToKobo }) => upToKobo === null || amountKobo <= upToKobo)?.feeKobo ?? 0;
 }
 
 export function getAmountBounds(type: WalletPaymentType, config: Config, range: AmountRange) {
+  const rules = getPaymentRules(type, config);
   return {
-    minimumKobo: Math.max(getMinimumKobo(type, config), range.minimumKobo ?? 0),
-    maximumKobo: Math.min(config.maxPaymentKobo, range.maximumKobo ?? Infinity),
+    minimumKobo: Math.max(rules.minimumKobo ?? 0, range.minimumKobo ?? 0),
+    maximumKobo: Math.min(rules.maximumKobo ?? Infinity, range.maximumKobo ?? Infinity),
   };
 }
 

@@ -27,6 +27,10 @@ export type PaymentRequest = {
 /** Only a response has the wallet; a lookup and a live event do not. */
 type PaymentResult = Transaction & { wallet?: Wallet };
 
+export function isSameRequest(first: PaymentRequest, second: PaymentRequest | undefined): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 export function sendPayment(
   { path, fields }: PaymentRequest,
   attempt: RequestAttempt,

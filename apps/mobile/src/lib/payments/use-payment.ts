@@ -10,7 +10,7 @@ import { queryKeys } from "@/lib/queries/keys";
 import { type RequestController, useTrackedRequest } from "@/lib/requests/use-tracked-request";
 
 import type { PaymentOrder } from "./orders";
-import { paymentKind, sendPayment } from "./payment-request";
+import { isSameRequest, paymentKind, sendPayment } from "./payment-request";
 
 export interface Payment {
   /** A copy, so that a catalogue refresh cannot change the price while the PIN is being entered. */
@@ -59,7 +59,7 @@ export function usePayment(): Payment {
   });
 
   function open(newOrder: PaymentOrder): void {
-    const isUnchanged = JSON.stringify(newOrder.request) === JSON.stringify(order?.request);
+    const isUnchanged = isSameRequest(newOrder.request, order?.request);
     const isResumable = request.trackedRequest !== undefined && request.step !== "earlier";
     if (!isUnchanged || !isResumable) {
       request.reset();

@@ -1,4 +1,8 @@
+import { buildConfig } from "@test/helpers/fixtures";
+
 import { parseCustomerRef } from "./customer-ref";
+
+const { inputLimits } = buildConfig();
 
 test.each([
   ["4501 2345 678\n", "45012345678"],
@@ -6,7 +10,7 @@ test.each([
   ["24/38/08/0123", "24/38/08/0123"],
   ["amaka@example.com", "amaka@example.com"],
 ])("%p is the reference %p", (text, expectedRef) => {
-  expect(parseCustomerRef(text)).toEqual({ value: expectedRef });
+  expect(parseCustomerRef(text, inputLimits)).toEqual({ value: expectedRef });
 });
 
 test.each([
@@ -14,5 +18,5 @@ test.each([
   ["1".repeat(51), "customerRefLength"],
   ["Meter: 45012345678", "customerRefCharacters"],
 ])("%p has the validation error %s", (text, expectedValidationError) => {
-  expect(parseCustomerRef(text)).toEqual({ validationError: expectedValidationError });
+  expect(parseCustomerRef(text, inputLimits)).toEqual({ validationError: expectedValidationError });
 });

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
+import { useInputLimits } from "@/lib/queries/config";
 import { queryKeys } from "@/lib/queries/keys";
 import { getValidationMessage } from "@/lib/text/error-messages";
 import { useDebouncedValue } from "@/lib/time/use-debounced-value";
@@ -50,7 +51,8 @@ export function useBillCustomerForm(
   const [text, setText] = useState(initialText);
   const [isEditing, setIsEditing] = useState(false);
   const isTyping = useDebouncedValue(text, TYPING_DELAY_MS) !== text;
-  const { value: customerRef, validationError } = parseCustomerRef(text);
+  const limits = useInputLimits();
+  const { value: customerRef, validationError } = parseCustomerRef(text, limits);
   const isComplete = !isEditing || (!isTyping && text.length >= TYPICAL_MIN_LENGTH);
   const lookup = useCustomerLookup(
     isComplete && customerRef && planCode

@@ -1,7 +1,8 @@
 import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { apiClient, callApi } from "@/lib/api/client";
-import type { Config } from "@/lib/api/types";
+import bundledConfig from "@/lib/api/generated/config.json";
+import type { Config, InputLimits } from "@/lib/api/types";
 
 import { queryKeys } from "./keys";
 
@@ -16,4 +17,10 @@ export const configQueryOptions = queryOptions({
 /** Reads the server's fees and limits. */
 export function useConfig(): UseQueryResult<Config> {
   return useQuery(configQueryOptions);
+}
+
+/** Returns the limits that the server last sent, or those at build time. Sends no request. */
+export function useInputLimits(): InputLimits {
+  const { data: config } = useQuery({ ...configQueryOptions, enabled: false });
+  return (config ?? bundledConfig).inputLimits;
 }

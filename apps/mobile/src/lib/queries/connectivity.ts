@@ -39,3 +39,10 @@ export function useIsOnline(): boolean {
     () => onlineManager.isOnline(),
   );
 }
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(
+    (onChange) => focusManager.subscribe(onChange),
+    () => focusManager.isFocused(),
+  );
+}

@@ -9,11 +9,15 @@ import type {
 import { appConfig } from "@/lib/api/app-config";
 import { getUserStorageKey } from "@/lib/session/user-storage";
 
+import { migrateQueries } from "./cache-migration";
 import { PERSISTED_QUERY_ROOTS } from "./keys";
 
 // The cache is one AsyncStorage value, and Android cannot read a value larger than 2 MB.
 const MAX_PERSISTED_PAGE_COUNT = 3;
 const MAX_PERSISTED_QUERIES_PER_ROOT = 10;
+// A cache with another buster is discarded, because its responses may lack fields.
+const CACHE_BUSTER = `kaadi@${appConfig.version}`;
+const MIGRATED_BUSTER = "1.0.0";
 
 type DehydratedQuery = DehydratedState["queries"][number];
 
@@ -50,6 +54,13 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+function deserializeCache(text: string): PersistedClient {
+  const client: PersistedClient = JSON.parse(text);
+  if (client.buster !== MIGRATED_BUSTER) return client;
+  const queries = migrateQueries(client.clientState.queries);
+  return { ...client, buster: CACHE_BUSTER, clientState: { queries, mutations: [] } };
+}
+
 export function createPersistOptions(
   userId: string,
   isSignedIn: () => boolean,
@@ -58,13 +69,14 @@ export function createPersistOptions(
     persister: createAsyncStoragePersister({
       key: getUserStorageKey(userId, "queryCache"),
       serialize: serializeCache,
+      deserialize: deserializeCache,
       storage: {
         ...AsyncStorage,
         // A throttled write can run after sign-out has cleared the storage.
         setItem: (key, value) => (isSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
       },
     }),
-    buster: appConfig.version,
+    buster: CACHE_BUSTER,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
   };

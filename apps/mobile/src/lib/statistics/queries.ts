@@ -7,8 +7,6 @@ import { queryKeys } from "@/lib/queries/keys";
 import type { DateRange } from "@/lib/time/date-range";
 import type { TransactionSource } from "@/lib/transactions/filters";
 
-export const MAX_STATISTICS_DAY_COUNT = 366;
-
 export type Statistics = Schemas["StatisticsResponse"];
 
 export function useStatistics(query: TransactionSource & DateRange): UseQueryResult<Statistics> {

@@ -9,11 +9,11 @@ import {
   limitEndDate,
 } from "@/lib/time/date-range";
 import {
-  addDays,
   countDays,
   formatDayAndMonth,
   formatMonth,
   formatWeekday,
+  shiftDate,
 } from "@/lib/time/dates";
 
 const MAX_DAILY_DAY_COUNT = 31;
@@ -46,7 +46,7 @@ function splitRange(range: DateRange, interval: Interval): DateRange[] {
   while (startDate <= range.endDate) {
     const { endDate } = limitEndDate(INTERVAL_RANGE_GETTERS[interval](startDate), range.endDate);
     parts.push({ startDate, endDate });
-    startDate = addDays(endDate, 1);
+    startDate = shiftDate(endDate, 1);
   }
   return parts;
 }

@@ -28,6 +28,7 @@ export function getErrorMessage(error: unknown): string {
 
 export function getValidationMessage(
   validationError: ValidationError | undefined,
+  maxLength = 0,
 ): string | undefined {
-  return validationError && i18n.t(`errors.validation.${validationError}`);
+  return validationError && i18n.t(`errors.validation.${validationError}`, { maxLength });
 }

@@ -1,12 +1,19 @@
+import { endOfISOWeek } from "date-fns/endOfISOWeek";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { subMonths } from "date-fns/subMonths";
+
 import {
-  addDays,
   countDays,
   formatDate,
   formatDayAndMonth,
-  getMonthStart,
   getToday,
-  getWeekStart,
   type LagosDate,
+  parseLagosDate,
+  serializeLagosDate,
+  shiftDate,
 } from "./dates";
 
 /** Both dates are included. */
@@ -23,16 +30,19 @@ export function getDayRange(date: LagosDate): DateRange {
   return { startDate: date, endDate: date };
 }
 
-/** Monday to Sunday. */
-export function getWeekRange(date: LagosDate): DateRange {
-  const startDate = getWeekStart(date);
-  return { startDate, endDate: addDays(startDate, 6) };
+function serializeRange(start: Date, end: Date): DateRange {
+  return { startDate: serializeLagosDate(start), endDate: serializeLagosDate(end) };
 }
 
-export function getMonthRange(date: LagosDate): DateRange {
-  const startDate = getMonthStart(date);
-  const nextMonthStart = getMonthStart(addDays(startDate, 31));
-  return { startDate, endDate: addDays(nextMonthStart, -1) };
+/** Monday to Sunday. */
+export function getWeekRange(date: LagosDate): DateRange {
+  const day = parseLagosDate(date);
+  return serializeRange(startOfISOWeek(day), endOfISOWeek(day));
+}
+
+export function getMonthRange(date: LagosDate, monthsEarlier = 0): DateRange {
+  const day = subMonths(parseLagosDate(date), monthsEarlier);
+  return serializeRange(startOfMonth(day), endOfMonth(day));
 }
 
 export function getPresetRange(
@@ -43,11 +53,11 @@ export function getPresetRange(
     case "today":
       return getDayRange(today);
     case "last7Days":
-      return { startDate: addDays(today, -6), endDate: today };
+      return { startDate: shiftDate(today, -6), endDate: today };
     case "lastMonth":
-      return getMonthRange(addDays(getMonthStart(today), -1));
+      return getMonthRange(today, 1);
     case "last12Months":
-      return { startDate: getMonthStart(addDays(getMonthStart(today), -11 * 30)), endDate: today };
+      return { startDate: getMonthRange(today, 11).startDate, endDate: today };
   }
 }
 
@@ -74,7 +84,7 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
 
   const end = getToday().startsWith(year) ? formatDayAndMonth(endDate) : formatDate(endDate);
   if (startDate === endDate) return end;
-  return getMonthStart(startDate) === getMonthStart(endDate)
+  return isSameMonth(parseLagosDate(startDate), parseLagosDate(endDate))
     ? `${Number(startDate.slice(8))}–${end}`
     : `${formatDayAndMonth(startDate)} – ${end}`;
 }

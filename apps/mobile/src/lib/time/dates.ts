@@ -1,11 +1,15 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { addDays } from "date-fns/addDays";
+import { addHours } from "date-fns/addHours";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
 import { i18n } from "@/lib/text/i18n";
 
 import { getServerTime } from "./server-clock";
 
 // Africa/Lagos is UTC+1 all year, so shifted UTC arithmetic replaces Intl, whose output on Hermes
 // depends on the operating system's version and locale.
-const LAGOS_OFFSET_MS = 3_600_000;
-const DAY_MS = 86_400_000;
+const LAGOS_OFFSET_HOURS = 1;
 
 /** An ISO timestamp or epoch milliseconds. */
 type Timestamp = string | number;
@@ -14,7 +18,7 @@ type Timestamp = string | number;
 export type LagosDate = string;
 
 function toLagosIsoString(timestamp: Timestamp): string {
-  return new Date(new Date(timestamp).getTime() + LAGOS_OFFSET_MS).toISOString();
+  return addHours(timestamp, LAGOS_OFFSET_HOURS).toISOString();
 }
 
 export function toLagosDate(timestamp: Timestamp): LagosDate {
@@ -31,22 +35,23 @@ export function getDayPeriod(timestamp: Timestamp): "morning" | "afternoon" | "e
   return time < "17:00" ? "afternoon" : "evening";
 }
 
-export function addDays(date: LagosDate, dayCount: number): LagosDate {
-  return toLagosDate(Date.parse(date) + dayCount * DAY_MS);
+/** Returns a `Date` for date-fns whose calendar fields do not depend on the device's time zone. */
+export function parseLagosDate(date: LagosDate): Date {
+  return new UTCDateMini(date);
+}
+
+/** The inverse of `parseLagosDate`. */
+export function serializeLagosDate(date: Date): LagosDate {
+  return date.toISOString().slice(0, 10);
+}
+
+export function shiftDate(date: LagosDate, dayCount: number): LagosDate {
+  return serializeLagosDate(addDays(parseLagosDate(date), dayCount));
 }
 
 /** Counts the days from `startDate` to `endDate`, both included. */
 export function countDays(startDate: LagosDate, endDate: LagosDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
-}
-
-/** Returns the Monday on or before `date`. */
-export function getWeekStart(date: LagosDate): LagosDate {
-  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
-}
-
-export function getMonthStart(date: LagosDate): LagosDate {
-  return `${date.slice(0, 8)}01`;
+  return differenceInCalendarDays(parseLagosDate(endDate), parseLagosDate(startDate)) + 1;
 }
 
 /** "19:05" */
@@ -83,7 +88,7 @@ export function formatDateTime(timestamp: Timestamp): string {
 export function formatRelativeDate(date: LagosDate): string {
   const today = getToday();
   if (date === today) return i18n.t("time.today");
-  if (date === addDays(today, -1)) return i18n.t("time.yesterday");
+  if (date === shiftDate(today, -1)) return i18n.t("time.yesterday");
   if (date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date);
   return `${formatWeekday(date)}, ${formatDayAndMonth(date)}`;
 }

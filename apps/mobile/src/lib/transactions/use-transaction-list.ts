@@ -1,10 +1,15 @@
-import { type InfiniteData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  onlineManager,
+  useInfiniteQuery,
+  useIsRestoring,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import { useIsOnline } from "@/lib/queries/connectivity";
 import { queryKeys } from "@/lib/queries/keys";
 
 import type { TransactionFilters, TransactionSource } from "./filters";
@@ -12,55 +17,75 @@ import type { TransactionFilters, TransactionSource } from "./filters";
 export type TransactionListParameters = TransactionSource &
   TransactionFilters & { search?: string };
 
-type TransactionPages = InfiniteData<Schemas["TransactionPage"]>;
+type TransactionPage = Schemas["TransactionPage"];
+type TransactionPages = InfiniteData<TransactionPage>;
 
-function hasLaterPages(data: TransactionPages | undefined): boolean {
-  return data !== undefined && data.pages.length > 1;
+/** Extends `page` to the end of the cached page that it overlaps, so that the next cursor is cached. */
+function alignPage(page: TransactionPage, cached: TransactionPages | undefined): TransactionPage {
+  const lastId = page.items.at(-1)?.id;
+  // With one page there is nothing to reuse, and extending it would make it grow without bound.
+  for (const { items, nextCursor } of cached?.pages.slice(0, -1) ?? []) {
+    const lastIndex = items.findIndex(({ id }) => id === lastId);
+    if (lastIndex >= 0)
+      return { items: [...page.items, ...items.slice(lastIndex + 1)], nextCursor };
+  }
+  return page;
 }
 
-function dropLaterPages(data: TransactionPages | undefined): TransactionPages | undefined {
-  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+function findSettledPage(
+  cursor: string,
+  cached: TransactionPages | undefined,
+): TransactionPage | undefined {
+  const page = cached?.pages[cached.pageParams.indexOf(cursor)];
+  return page?.items.some(({ isUnresolved }) => isUnresolved) ? undefined : page;
 }
 
 /**
- * A refetch requests every loaded page in turn, so only a single page is refetched. New transactions
- * appear at the start of a list: once `isNearStart`, it drops its later pages and refreshes.
+ * A refresh requests the first page, where new transactions appear, and reuses each later page that
+ * has no unresolved transaction. Opening the list and `reload` drop the later pages.
  */
-export function useTransactionList(parameters: TransactionListParameters, isNearStart: boolean) {
+export function useTransactionList(parameters: TransactionListParameters) {
   const { type, dateRange, ...otherParameters } = parameters;
   const filters = { ...otherParameters, ...dateRange, type: type && [type] };
   const queryKey = queryKeys.transactionList(filters);
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
 
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      callApi(
-        apiClient.GET("/transactions", {
-          params: { query: { ...filters, cursor: pageParam || undefined } },
-          signal,
-        }),
-      ),
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const cached = queryClient.getQueryData<TransactionPages>(queryKey);
+      const settledPage = cursor && findSettledPage(cursor, cached);
+      if (settledPage) return settledPage;
+      const params = { query: { ...filters, cursor: cursor || undefined } };
+      return alignPage(await callApi(apiClient.GET("/transactions", { params, signal })), cached);
+    },
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
-    enabled: ({ state }) => !hasLaterPages(state.data),
     // Old search results would push the unfiltered list out of the offline copy.
     gcTime: filters.search ? 0 : Infinity,
     // A hidden list waits for focus to refresh. A search needs its subscription to stay cached.
     subscribed: isFocused || Boolean(filters.search),
   });
 
-  const refreshFirstPage = useEffectEvent(() => {
-    queryClient.setQueryData(queryKey, dropLaterPages, { updatedAt: query.dataUpdatedAt });
-    void queryClient.invalidateQueries({ queryKey, exact: true });
-  });
-  // A hidden list can share its query with a visible list that shows the later pages.
-  const needsRefresh = isFocused && isOnline && isNearStart && hasLaterPages(query.data);
-  useEffect(() => {
-    if (needsRefresh) refreshFirstPage();
-  }, [needsRefresh]);
+  async function reload(): Promise<void> {
+    if (!onlineManager.isOnline()) return;
+    queryClient.setQueryData<TransactionPages>(
+      queryKey,
+      (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+      { updatedAt: query.dataUpdatedAt },
+    );
+    await query.refetch();
+  }
 
-  return query;
+  // Pages from an earlier launch have missed live events, so they must not be reused.
+  const reloadCachedPages = useEffectEvent(() => {
+    if (query.data && query.data.pages.length > 1) void reload();
+  });
+  const isRestoring = useIsRestoring();
+  useEffect(() => {
+    if (!isRestoring) reloadCachedPages();
+  }, [isRestoring]);
+
+  return { query, reload };
 }

@@ -29,5 +29,6 @@ export default function TabsLayout() {
     icon: TAB_ICONS[name],
     badge: name === "support" && unreadCount ? String(unreadCount) : undefined,
   }));
-  return <Tabs tabs={tabs} />;
+  // Native tabs cannot be added or removed, so another role gets another navigator.
+  return <Tabs key={role} tabs={tabs} />;
 }

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { HeaderButton } from "@/components/navigation/header-button";
 import { Receipt } from "@/components/receipts/receipt";
 import { ReceiptFallback } from "@/components/receipts/receipt-fallback";
+import { useMarkFailureSeen } from "@/lib/payments/unseen-failures";
 import { useTransaction } from "@/lib/transactions/use-transaction";
 
 const CLOSE_BUTTON_OPTIONS: NativeStackNavigationOptions = {
@@ -21,6 +22,7 @@ export default function TransactionScreen() {
   const parameters = useLocalSearchParams<{ id: string; isNew?: string }>();
   const isNew = parameters.isNew === "true";
   const query = useTransaction(parameters.id);
+  useMarkFailureSeen(query.data);
 
   return (
     <>

@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
@@ -7,13 +7,52 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { formatNaira, formatNairaShort } from "@/lib/formats/money";
+import type { Statistics } from "@/lib/statistics/queries";
+import type { DateRange } from "@/lib/time/date-range";
+import { type HistoryParameters, WALLET_TYPES } from "@/lib/transactions/filters";
 import { spacing, useTheme } from "@/lib/ui/theme";
 
 import { BreakdownCard } from "./breakdown-card";
-import type { ReportProps } from "./report-props";
 import { TotalRow } from "./total-row";
 import { TotalTiles } from "./total-tiles";
 import { VolumeCard } from "./volume-card";
+
+export interface ReportProps {
+  statistics: Statistics;
+  range: DateRange;
+  /** Opens the transactions behind one total, for the same dates. */
+  onOpenHistory(filter: Pick<HistoryParameters, "type" | "status" | "agentId" | "agentName">): void;
+}
+
+export function WalletReport({ statistics, range, onOpenHistory }: ReportProps) {
+  const { t } = useTranslation();
+  const { chartColors } = useTheme();
+  const { moneyInKobo, moneyOutKobo, feeKobo, totalKobo, byDay, byType } = statistics;
+  const slices = byType.map(({ type, amountKobo, count }) => ({
+    label: t(`transactions.types.${type}`),
+    countLabel: t("statistics.transactionCount", { count }),
+    amountKobo,
+    color: chartColors[WALLET_TYPES.indexOf(type)],
+    onPress: () => onOpenHistory({ type, status: "successful" }),
+  }));
+
+  return (
+    <>
+      <TotalTiles
+        totals={[
+          { label: t("statistics.moneyIn"), value: formatNaira(moneyInKobo), color: "accent" },
+          { label: t("statistics.moneyOut"), value: formatNaira(moneyOutKobo) },
+        ]}
+      />
+      <VolumeCard range={range} dayTotals={byDay} />
+      <BreakdownCard title={t("statistics.byType")} slices={slices} totalKobo={totalKobo} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t("statistics.successfulOnly")}
+        {feeKobo > 0 && `\n${t("statistics.fees", { amount: formatNaira(feeKobo) })}`}
+      </Text>
+    </>
+  );
+}
 
 const AGENT_PAGE_SIZE = 20;
 
