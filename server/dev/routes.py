@@ -8,10 +8,12 @@ from flask import Response
 from flask_openapi.blueprint import APIBlueprint
 from sqlalchemy import RowMapping, select
 
-from dev.factories import add_funds, create_cards, create_user, reset_stock_pins
+from dev.factories import TRANSACTION_PIN, add_funds, create_cards, create_user, reset_stock_pins
 from dev.gateways import get_fake_payment_provider, get_fake_sms_sender
 from dev.logins import LOGINS_BY_ROLE
 from dev.schemas import (
+    LoginQuery,
+    LoginResponse,
     NewCardsRequest,
     NewCardsResponse,
     NewUserRequest,
@@ -39,6 +41,12 @@ def get_latest_otp_code(query: SmsQuery) -> SmsResponse:
     if otp_code is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"No code was sent to {query.phone}")
     return SmsResponse(otp_code=otp_code)
+
+
+@dev_blueprint.get("/login")
+@allow_anonymous
+def get_seeded_login(query: LoginQuery) -> LoginResponse:
+    return LoginResponse(phone=LOGINS_BY_ROLE[query.role].phone, transaction_pin=TRANSACTION_PIN)
 
 
 @dev_blueprint.post("/users")

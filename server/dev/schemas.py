@@ -13,6 +13,15 @@ from kaadi.db.models.users import Role
 MAX_CARD_QUANTITY = 100_000
 
 
+class LoginQuery(QueryModel):
+    role: Role
+
+
+class LoginResponse(ApiModel):
+    phone: str
+    transaction_pin: str
+
+
 class SmsQuery(QueryModel):
     phone: Phone
 

@@ -1,12 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import {
-  API_URL,
+  blockLiveUpdates,
   createApiClient,
   createCard,
   createUser,
   dropNextResponse,
   expect,
+  isLookupByReference,
   openApp,
   pressButton,
   readBody,
@@ -72,8 +73,9 @@ test("a deposit that times out at the provider succeeds later without a wallet c
 });
 
 test("Try again after a lost response shows the first deposit's receipt", async ({ page }) => {
+  await blockLiveUpdates(page);
   const user = await openDepositConfirmation(page);
-  await page.route(`${API_URL}/transactions?reference=*`, (route) => route.abort());
+  await page.route(isLookupByReference, (route) => route.abort());
   await dropNextResponse(page, "/deposits");
   await pressButton(page, "Deposit ₦2,000.00");
 

@@ -1,4 +1,5 @@
 import {
+  blockLiveUpdates,
   createUser,
   expect,
   openApp,
@@ -78,7 +79,7 @@ test("an electricity token that arrives later appears on the open receipt", asyn
   await setProviderModes({ payBill: "pending" });
   const user = await createUser({ balanceKobo: 500_000 });
   // Without the socket, only the receipt's polling can deliver the token.
-  await page.routeWebSocket(/socket\.io/, () => undefined);
+  await blockLiveUpdates(page);
   await openApp(page, user, "/bills");
   await pressButton(page, "Ikeja Electric");
   await fillField(page, "Meter number", "45012345678");

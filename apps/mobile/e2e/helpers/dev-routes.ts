@@ -1,6 +1,6 @@
 import type { User } from "@/lib/api/types";
 
-import { fetchOrThrow } from "./api";
+import { createApiClient, fetchOrThrow, readBody } from "./api";
 import { API_URL } from "./environment";
 
 export interface TestUser {
@@ -58,6 +58,18 @@ export async function createCard(options: CardOptions): Promise<TestCard> {
 export async function readOtpCode(phone: string): Promise<string> {
   const response = await callDevRoute("GET", `/sms?${new URLSearchParams({ phone })}`);
   return (await response.json()).otpCode;
+}
+
+/** Signs in through the API as the test login of `role`, which has a few weeks of activity. */
+export async function signInSeededUser(role: User["role"]): Promise<TestUser> {
+  const { phone, transactionPin } = await (await callDevRoute("GET", `/login?role=${role}`)).json();
+  const client = createApiClient();
+  await client.POST("/auth/otp", { body: { phone } });
+  const otpCode = await readOtpCode(phone);
+  const { accessToken, user } = await readBody(
+    client.POST("/auth/verify", { body: { phone, otpCode, transactionPin } }),
+  );
+  return { id: user.id, phone, transactionPin, accessToken };
 }
 
 /** Every mode returns to "successful" when the test ends. */

@@ -8,4 +8,3 @@ export { API_URL } from "./environment";
 export * from "./fixtures";
 export * from "./network";
 export * from "./operator";
-export * from "./seeded-logins";

@@ -30,3 +30,22 @@ export async function refuseRequests(
 ): Promise<void> {
   await page.route(`${API_URL}${path}`, (route) => route.fulfill({ status: 422, json: error }));
 }
+
+/** Accepts the live updates socket and delivers nothing. Call it before the app is opened. */
+export async function blockLiveUpdates(page: Page): Promise<void> {
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+}
+
+/** Matches the request with which the app asks for the outcome of a write. */
+export function isLookupByReference(url: URL): boolean {
+  return url.searchParams.has("reference");
+}
+
+/** Dates each lookup by reference after the request's expiry, so an empty one means "not sent". */
+export async function expireUnresolvedRequests(page: Page): Promise<void> {
+  await page.route(isLookupByReference, async (route) => {
+    const response = await route.fetch();
+    const date = new Date(Date.now() + 600_000).toUTCString();
+    await route.fulfill({ response, headers: { ...response.headers(), date } });
+  });
+}

@@ -37,15 +37,6 @@ export async function readBalanceKobo(user: TestUser): Promise<number> {
   return (await readBody(createApiClient(user).GET("/wallet"))).balanceKobo;
 }
 
-/** Dates each lookup by reference after the request's expiry, so an empty one means "not sent". */
-export async function expireUnresolvedPayment(page: Page): Promise<void> {
-  await page.route(`${API_URL}/transactions?reference=*`, async (route) => {
-    const response = await route.fetch();
-    const date = new Date(Date.now() + 600_000).toUTCString();
-    await route.fulfill({ response, headers: { ...response.headers(), date } });
-  });
-}
-
 /** Changes the wallet in each response of GET /home. */
 export async function overrideWallet(page: Page, changes: Partial<Wallet>): Promise<void> {
   await page.route(`${API_URL}/home`, async (route) => {

@@ -9,7 +9,6 @@ import {
   test,
 } from "../helpers";
 import { fillBankAccount, submitCardPin } from "../helpers/cards";
-import { expireUnresolvedPayment } from "../helpers/payments";
 
 const WRONG_PIN = "0001";
 
@@ -65,33 +64,6 @@ test("the confirmation sheet before a payment", async ({ page, context }) => {
   await enterPin(page, WRONG_PIN.repeat(2));
   await page.getByRole("timer").waitFor();
   await captureScreen(page, "confirmation-locked");
-});
-
-test("a payment without a response", async ({ page }) => {
-  const user = await createUser({ balanceKobo: 1_935_000 });
-  const { cardPin } = await createCard({ valueKobo: 500_000 });
-  await page.route(`${API_URL}/cards/redeem`, () => undefined);
-  await openApp(page, user, "/fund");
-  await submitCardPin(page, cardPin);
-  await enterPin(page, user.transactionPin);
-  await captureScreen(page, "confirmation-submitting");
-
-  await page.goto("/");
-  await page.getByText("We’re checking if your last payment").waitFor();
-  await captureScreen(page, "home-payment-unknown");
-
-  await pressButton(page, "Fund wallet");
-  await submitCardPin(page, cardPin);
-  await page.getByText("Checking your last payment").waitFor();
-  await captureScreen(page, "confirmation-previous-unknown");
-
-  await expireUnresolvedPayment(page);
-  await page.getByRole("heading", { name: "Your last payment wasn’t sent" }).waitFor();
-  await captureScreen(page, "confirmation-previous-not-sent");
-
-  await page.goto("/");
-  await page.getByText("Your last payment wasn’t sent").waitFor();
-  await captureScreen(page, "home-payment-not-sent");
 });
 
 test("Deposit to bank", async ({ page }) => {

@@ -3,7 +3,6 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createAgentApi, createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { getSocket, io } from "@test/helpers/fake-socket";
-import { buildUser } from "@test/helpers/fixtures";
 import { advanceTime, emitLiveEvent, renderApp, setOnline } from "@test/helpers/render-app";
 
 test("the token is sent in the handshake, over the websocket transport", async () => {
@@ -54,7 +53,7 @@ test.each([
 
 test("a removed agent gets the customer's Home at once", async () => {
   const { api } = await renderApp({ api: createAgentApi() });
-  api.home.user = buildUser({ role: "customer" });
+  api.home.user = { ...api.home.user, role: "customer" };
 
   await emitLiveEvent("user.updated", api.home.user);
 

@@ -98,7 +98,7 @@ describe("the query cache of release 1.0.0", () => {
       buildHome({
         user: buildUser(USER),
         wallet: WALLET,
-        recentTransactions: [buildTransaction(DEPOSIT)],
+        recentTransactions: [buildTransaction({ ...DEPOSIT, verificationPath: "" })],
       }),
     );
   });

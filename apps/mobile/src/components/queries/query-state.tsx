@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/banner";
@@ -11,6 +11,9 @@ import { getErrorMessage } from "@/lib/text/error-messages";
 import { formatLastUpdate } from "@/lib/time/dates";
 
 import { OfflineBanner } from "./offline-banner";
+
+// A banner for a faster refresh would only make the screen jump.
+const REFRESH_BANNER_DELAY_MS = 500;
 
 interface QueryFallbackProps {
   query: UseQueryResult<unknown>;
@@ -30,7 +33,7 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProp
 
 interface StaleDataBannerProps {
   query: UseQueryResult<unknown>;
-  /** Also reports the first refresh of cached data, for a screen that states an outcome. */
+  /** Also reports a running refresh of stale data, for a screen that states an outcome. */
   showsRefresh?: boolean;
 }
 
@@ -38,7 +41,7 @@ interface StaleDataBannerProps {
 export function StaleDataBanner({ query, showsRefresh }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { dataUpdatedAt, isFetching, isStale, isFetchedAfterMount } = query;
+  const { dataUpdatedAt, isFetching, isStale } = query;
   if (!isOnline) return <OfflineBanner updatedAt={dataUpdatedAt} />;
   if (query.isRefetchError) {
     const message = dataUpdatedAt
@@ -47,8 +50,17 @@ export function StaleDataBanner({ query, showsRefresh }: StaleDataBannerProps) {
     const action = { label: t("common.tryAgain"), onPress: query.refetch };
     return <Banner tone="warning" message={message} action={action} />;
   }
-  const isUnconfirmed = showsRefresh && isFetching && isStale && !isFetchedAfterMount;
-  return isUnconfirmed ? <Banner icon="clock" message={t("queries.refreshing")} /> : null;
+  return showsRefresh && isFetching && isStale ? <RefreshBanner /> : null;
+}
+
+function RefreshBanner() {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsVisible(true), REFRESH_BANNER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isVisible ? <Banner icon="clock" message={t("queries.refreshing")} /> : null;
 }
 
 /** The footer of an infinite list. */

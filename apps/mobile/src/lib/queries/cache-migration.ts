@@ -5,7 +5,14 @@ import type { Home, Schemas, Transaction } from "@/lib/api/types";
 type DehydratedQuery = DehydratedState["queries"][number];
 
 function migrateTransaction(transaction: Transaction): Transaction {
-  return { ...transaction, cardCount: 1, cardUsedAt: null, sessionId: null, units: null };
+  return {
+    ...transaction,
+    cardCount: 1,
+    cardUsedAt: null,
+    sessionId: null,
+    units: null,
+    verificationPath: "",
+  };
 }
 
 function migrateHome(home: Home): Home {

@@ -1,0 +1,91 @@
+import type { Page } from "@playwright/test";
+
+import {
+  API_URL,
+  blockLiveUpdates,
+  createUser,
+  dropNextResponse,
+  expect,
+  expireUnresolvedRequests,
+  openApp,
+  pressButton,
+  test,
+} from "./helpers";
+import { getBalanceButton } from "./helpers/cards";
+import { createWalletTransfer } from "./helpers/transactions";
+import { VALUE_WRITES } from "./helpers/value-writes";
+
+async function restartWithWorkingNetwork(page: Page): Promise<void> {
+  await page.goto("about:blank");
+  await page.unrouteAll();
+  await page.goto("/");
+}
+
+for (const { name, apiPath, successText, earlierText, createForm } of VALUE_WRITES) {
+  test(`${name} happens at most once and ends with its true outcome`, async ({ page }) => {
+    const form = await createForm();
+    await blockLiveUpdates(page);
+    await openApp(page, form.user, form.screenPath);
+
+    await test.step("the request is lost", async () => {
+      await page.route(API_URL + apiPath, (route) => route.abort());
+      await expireUnresolvedRequests(page);
+      await form.fillForm(page);
+      await form.confirm(page);
+
+      await expect(page.getByText(/^This .* wasn’t sent/)).toBeVisible();
+      expect(await form.countWrites()).toBe(0);
+    });
+
+    await test.step("the response to its retry is lost", async () => {
+      await page.unrouteAll();
+      await dropNextResponse(page, apiPath);
+      await pressButton(page, "Try again");
+      await form.confirm(page);
+
+      await expect(page.getByText(successText)).toBeVisible();
+      expect(await form.countWrites()).toBe(1);
+    });
+
+    await test.step("the app restarts before the response to a second write", async () => {
+      await page.goto(form.screenPath);
+      const { promise: commit, resolve: reportCommit } = Promise.withResolvers<unknown>();
+      await page.route(API_URL + apiPath, (route) => route.fetch().then(reportCommit));
+      await form.fillForm(page);
+      await form.confirm(page);
+      await commit;
+      await restartWithWorkingNetwork(page);
+
+      await expect(page.getByText(earlierText)).toBeVisible();
+      expect(await form.countWrites()).toBe(2);
+    });
+  });
+}
+
+test("live updates resume as soon as the network returns", async ({ page, context }) => {
+  const [user, sender] = [await createUser(), await createUser({ balanceKobo: 100_000 })];
+  let isSocketRefused = true;
+  let attemptCount = 0;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    attemptCount += 1;
+    return isSocketRefused ? socket.close() : socket.connectToServer();
+  });
+  await page.clock.install();
+  await openApp(page, user);
+  await expect(getBalanceButton(page)).toContainText("₦0.00");
+  // After seven failures, the backoff is at its maximum of 30 seconds.
+  await expect(async () => {
+    await page.clock.fastForward(30_000);
+    expect(attemptCount).toBeGreaterThan(7);
+  }).toPass({ intervals: [100] });
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  const attemptCountWhileOffline = attemptCount;
+
+  isSocketRefused = false;
+  await context.setOffline(false);
+
+  await expect.poll(() => attemptCount).toBeGreaterThan(attemptCountWhileOffline);
+  await createWalletTransfer(sender, user, 50_000);
+  await expect(getBalanceButton(page)).toContainText("₦500.00");
+});
