@@ -3,6 +3,7 @@ import {
   captureScreen,
   createUser,
   enterPin,
+  expireUnresolvedRequests,
   openApp,
   pressButton,
   signInSeededUser,
@@ -11,7 +12,6 @@ import {
 import { fillBankAccount } from "../helpers/cards";
 import {
   confirmPayment,
-  expireUnresolvedPayment,
   fillField,
   openConfirmation,
   overrideWallet,
@@ -104,7 +104,7 @@ test("paying again while the bank is unavailable", async ({ page }) => {
 test("a transfer that never reached the server", async ({ page }) => {
   const user = await createUser({ balanceKobo: 2_435_000 });
   await page.route(`${API_URL}/transfers`, (route) => route.abort());
-  await expireUnresolvedPayment(page);
+  await expireUnresolvedRequests(page);
   await openApp(page, user, "/send");
   await selectBankRecipient(page);
   await selectOption(page, "₦5,000");

@@ -17,14 +17,14 @@ import {
   useStatementDownload,
 } from "@/lib/statements/use-statement-download";
 import { getErrorMessage } from "@/lib/text/error-messages";
-import { validateDateRange } from "@/lib/time/date-range";
-import { getMonthStart, getToday } from "@/lib/time/dates";
+import { getMonthRange, validateDateRange } from "@/lib/time/date-range";
+import { getToday } from "@/lib/time/dates";
 
 import { StatementResult } from "./statement-result";
 
 function buildDefaultRequest(): StatementRequest {
   const today = getToday();
-  return { startDate: getMonthStart(today), endDate: today, format: "pdf" };
+  return { startDate: getMonthRange(today).startDate, endDate: today, format: "pdf" };
 }
 
 export function StatementForm() {
