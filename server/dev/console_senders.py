@@ -3,13 +3,17 @@
 from textwrap import indent
 
 from dev.fakes.sms_sender import FakeSmsSender
+from kaadi.db.models.sms import SmsStatus
 from kaadi.gateways.mail_sender import MailMessage
+from kaadi.gateways.sms_sender import OutgoingSms
+from kaadi.sms.delivery import store_sms_status
 
 
 class ConsoleSmsSender(FakeSmsSender):
-    def send_sms(self, phone: str, text: str) -> None:
-        super().send_sms(phone, text)
-        print(f"SMS to {phone}: {text}", flush=True)
+    def send_sms(self, message: OutgoingSms) -> None:
+        super().send_sms(message)
+        print(f"SMS to {message.phone}: {message.text}", flush=True)
+        store_sms_status(message.id, SmsStatus.ACCEPTED)
 
 
 class ConsoleMailSender:

@@ -16,6 +16,7 @@ from kaadi.payments.lookup_routes import lookups_blueprint
 from kaadi.payments.routes import payments_blueprint
 from kaadi.payments.webhook import webhook_blueprint
 from kaadi.receipts.routes import receipts_blueprint, verification_blueprint
+from kaadi.sms.webhook import sms_webhook_blueprint
 from kaadi.statements.routes import statements_blueprint
 from kaadi.support.routes import support_blueprint
 from kaadi.transactions.routes import transactions_blueprint
@@ -37,6 +38,7 @@ BLUEPRINTS = (
     receipts_blueprint,
     sign_in_blueprint,
     statements_blueprint,
+    sms_webhook_blueprint,
     support_blueprint,
     transactions_blueprint,
     verification_blueprint,

@@ -37,3 +37,8 @@ def get_lagos_today() -> date:
 
 def get_day_start(lagos_date: date) -> datetime:
     return datetime.combine(lagos_date, time.min, LAGOS)
+
+
+def format_lagos_hour(instant: datetime) -> str:
+    """Return the Lagos date and hour of `instant`, such as 2027-01-08T10."""
+    return instant.astimezone(LAGOS).strftime("%Y-%m-%dT%H")

@@ -6,6 +6,8 @@ from kaadi.alerts.delivery import DELIVERY_INTERVAL_SECONDS, send_operator_alert
 from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import REQUERY_INTERVAL_SECONDS, requery_pending_transactions
+from kaadi.sms.delivery import SMS_CHECK_INTERVAL_SECONDS, check_sms_delivery
+from kaadi.sms.outbox import OUTBOX_INTERVAL_SECONDS, send_queued_sms
 from kaadi.support.emails import EMAIL_RETRY_INTERVAL_SECONDS, email_support_messages
 
 BEAT_SCHEDULE = {
@@ -23,6 +25,16 @@ BEAT_SCHEDULE = {
         "task": send_operator_alerts.name,
         "schedule": DELIVERY_INTERVAL_SECONDS,
         "options": {"expires": DELIVERY_INTERVAL_SECONDS},
+    },
+    "send-queued-sms": {
+        "task": send_queued_sms.name,
+        "schedule": OUTBOX_INTERVAL_SECONDS,
+        "options": {"expires": OUTBOX_INTERVAL_SECONDS},
+    },
+    "check-sms-delivery": {
+        "task": check_sms_delivery.name,
+        "schedule": SMS_CHECK_INTERVAL_SECONDS,
+        "options": {"expires": SMS_CHECK_INTERVAL_SECONDS},
     },
     "check-provider-balance": {
         "task": check_provider_balance.name,

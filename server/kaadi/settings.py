@@ -24,6 +24,7 @@ class Settings(EnvironmentSettings):
 
     low_provider_balance_kobo: int = Field(default=100_000_000, ge=0)
     min_app_version: str = Field(default="1.0.0", pattern=APP_VERSION_PATTERN)
+    sign_up_codes_per_hour: int = Field(default=2_000, ge=1)
     trusted_proxy_count: int = Field(default=0, ge=0)
     database_pool_size: int = Field(default=5, ge=1)
     database_statement_timeout_ms: int = Field(default=10_000, ge=1)

@@ -5,6 +5,8 @@ from kaadi.alerts.delivery import send_operator_alerts
 from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import requery_pending_transactions
+from kaadi.sms.delivery import check_sms_delivery
+from kaadi.sms.outbox import send_queued_sms
 from kaadi.support.emails import email_support_messages
 
 
@@ -13,6 +15,8 @@ from kaadi.support.emails import email_support_messages
     [
         (requery_pending_transactions.name, 60),
         (send_operator_alerts.name, 30),
+        (send_queued_sms.name, 10),
+        (check_sms_delivery.name, 30),
         (email_support_messages.name, 60),
         (check_provider_balance.name, crontab(minute="*/15")),
         (check_recent_payouts.name, crontab(hour=1, minute=0)),

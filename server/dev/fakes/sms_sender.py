@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from sqlalchemy import Engine, delete, insert, select
 
 from dev.fakes.tables import sms_messages
-from kaadi.gateways.sms_sender import SmsNotSentError
+from kaadi.gateways.sms_sender import OutgoingSms, SmsNotSentError
 
-OTP_CODE_PATTERN = re.compile(r"\b\d{6}\b")
+OTP_CODE_PATTERN = re.compile(r"^\d{6}\b")
 
 
 @dataclass(frozen=True)
@@ -22,11 +22,11 @@ class FakeSmsSender:
         self._engine = engine
         self.is_available = True
 
-    def send_sms(self, phone: str, text: str) -> None:
+    def send_sms(self, message: OutgoingSms) -> None:
         if not self.is_available:
             raise SmsNotSentError("The fake SMS gateway is unavailable")
         with self._engine.begin() as connection:
-            connection.execute(insert(sms_messages).values(phone=phone, text=text))
+            connection.execute(insert(sms_messages).values(phone=message.phone, text=message.text))
 
     @property
     def messages(self) -> list[SmsMessage]:

@@ -2,6 +2,7 @@
 
 import math
 import time
+from ipaddress import IPv4Address, IPv6Network, ip_address
 
 from flask import Flask, Response
 from flask_limiter import Limiter, RateLimitExceeded
@@ -11,7 +12,18 @@ from kaadi.api.error_responses import render_api_error
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.runtime import REDIS_TIMEOUTS
 
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
+IPV6_PREFIX_LENGTH = 64
+
+
+def get_client_network() -> str:
+    """Return the client's IPv4 address, or its IPv6 prefix, since one subscriber holds a /64."""
+    address = ip_address(get_remote_address())
+    if isinstance(address, IPv4Address):
+        return str(address)
+    return str(address.ipv4_mapped or IPv6Network((address, IPV6_PREFIX_LENGTH), strict=False))
+
+
+limiter = Limiter(get_client_network, in_memory_fallback_enabled=True, swallow_errors=True)
 
 
 def register_rate_limits(app: Flask, redis_url: str, key_prefix: str) -> None:

@@ -14,7 +14,8 @@ from kaadi.db.models.users import OtpChallenge
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.sms_sender import SmsNotSentError
 from kaadi.hashing import HashPurpose, hash_secret, matches_hash
-from kaadi.runtime import begin_transaction, get_runtime
+from kaadi.runtime import begin_transaction
+from kaadi.sms.delivery import send_sms
 
 logger = structlog.get_logger()
 
@@ -29,11 +30,11 @@ SMS_TEMPLATE = "{otp_code} is your Kaadi code. It expires in 5 minutes. Never sh
 
 
 def send_otp(phone: str) -> None:
-    """Send a new code to `phone`. A gateway failure leaves the previous code valid."""
+    """Send a new code to `phone`. A refusal by the gateway leaves the previous code valid."""
     send_time = _reserve_send(phone)
     otp_code = generate_digits(OTP_LENGTH)
     try:
-        get_runtime().gateways.sms_sender.send_sms(phone, SMS_TEMPLATE.format(otp_code=otp_code))
+        send_sms(phone, SMS_TEMPLATE.format(otp_code=otp_code), validity=OTP_LIFETIME)
     except SmsNotSentError as error:
         logger.error("otp_not_sent", error=str(error))
         _release_send(phone, send_time)

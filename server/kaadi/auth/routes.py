@@ -1,5 +1,7 @@
 """Routes for sign-in."""
 
+from http import HTTPStatus
+
 from kaadi.accounts.schemas import UserResponse
 from kaadi.api.application import create_blueprint
 from kaadi.api.rate_limits import limiter
@@ -10,25 +12,29 @@ from kaadi.auth.otp import OTP_LIFETIME, send_otp
 from kaadi.auth.schemas import OtpRequest, OtpResponse, SessionResponse, VerifyRequest
 from kaadi.auth.sessions import issue_access_token
 from kaadi.auth.sign_in import sign_in
+from kaadi.auth.sign_up_quota import consume_sign_up_quota
 
 # High, because carrier-grade NAT gives many subscribers the same IP address.
-SIGN_IN_LIMIT_PER_IP = "300/minute"
+SIGN_IN_LIMIT_PER_NETWORK = "300/minute"
 
 sign_in_blueprint = create_blueprint("sign_in", requires_token=False)
 
 
 @sign_in_blueprint.post("/auth/otp", responses={200: OtpResponse})
 @allow_anonymous
-@limiter.limit(SIGN_IN_LIMIT_PER_IP)
+@limiter.limit(
+    SIGN_IN_LIMIT_PER_NETWORK, deduct_when=lambda response: response.status_code == HTTPStatus.OK
+)
 def request_otp(body: OtpRequest) -> OtpResponse:
     """Send a sign-in code by SMS."""
+    consume_sign_up_quota(body.phone)
     send_otp(body.phone)
     return OtpResponse(expires_in_seconds=int(OTP_LIFETIME.total_seconds()))
 
 
 @sign_in_blueprint.post("/auth/verify", responses={200: SessionResponse})
 @allow_anonymous
-@limiter.limit(SIGN_IN_LIMIT_PER_IP)
+@limiter.limit(SIGN_IN_LIMIT_PER_NETWORK)
 def verify_otp(body: VerifyRequest) -> SessionResponse:
     """Exchange a sign-in code, and on a new device the PIN, for an access token."""
     user = sign_in(body)

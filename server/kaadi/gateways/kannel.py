@@ -1,12 +1,16 @@
 """SmsSender for the `sendsms` HTTP interface of Kannel."""
 
+from datetime import timedelta
+from enum import IntEnum
 from http import HTTPStatus
+from urllib.parse import urljoin
 
 import requests
 import structlog
 from pydantic import HttpUrl, SecretStr
+from urllib3.exceptions import ProtocolError
 
-from kaadi.gateways.sms_sender import SmsNotSentError
+from kaadi.gateways.sms_sender import OutgoingSms, SmsNotSentError, SmsUnconfirmedError
 from kaadi.settings import EnvironmentSettings
 
 logger = structlog.get_logger()
@@ -16,6 +20,20 @@ TIMEOUT_SECONDS = (3, 7)
 QUEUED_RESPONSE_PREFIX = "3:"
 # Without both parameters, Kannel replaces a character such as "₦" with "?".
 UNICODE_PARAMETERS = {"coding": "2", "charset": "UTF-8"}
+REPORT_PATH = "/webhooks/kannel"
+
+
+class KannelReportStatus(IntEnum):
+    """The delivery reports that Kaadi requests. Each value is a bit of `dlr-mask`."""
+
+    DELIVERED = 1
+    NOT_DELIVERED = 2
+    ACCEPTED_BY_NETWORK = 8
+    REJECTED_BY_NETWORK = 16
+
+    @property
+    def is_failure(self) -> bool:
+        return self in (self.NOT_DELIVERED, self.REJECTED_BY_NETWORK)
 
 
 class KannelSettings(EnvironmentSettings):
@@ -23,20 +41,23 @@ class KannelSettings(EnvironmentSettings):
     kannel_username: str
     kannel_password: SecretStr
     kannel_sender_id: str = "Kaadi"
+    kannel_report_origin: HttpUrl | None = None
 
 
 class KannelSmsSender:
     def __init__(self, settings: KannelSettings) -> None:
         self._settings = settings
 
-    def send_sms(self, phone: str, text: str) -> None:
+    def send_sms(self, message: OutgoingSms) -> None:
         parameters = {
             "username": self._settings.kannel_username,
             "password": self._settings.kannel_password.get_secret_value(),
             "from": self._settings.kannel_sender_id,
-            "to": phone,
-            "text": text,
-            **({} if text.isascii() else UNICODE_PARAMETERS),
+            "to": message.phone,
+            "text": message.text,
+            "validity": str(message.validity // timedelta(minutes=1)),
+            **({} if message.text.isascii() else UNICODE_PARAMETERS),
+            **self._build_report_parameters(message),
         }
         try:
             response = requests.get(
@@ -47,8 +68,26 @@ class KannelSmsSender:
             )
         except requests.RequestException as error:
             # The message of `error` contains the URL, and so the password and the text.
-            raise SmsNotSentError(f"The Kannel request raised {type(error).__name__}") from None
+            description = f"The Kannel request raised {type(error).__name__}"
+            if _was_connected(error):
+                raise SmsUnconfirmedError(description) from None
+            raise SmsNotSentError(description) from None
         if response.status_code != HTTPStatus.ACCEPTED:
             raise SmsNotSentError(f"Kannel returned HTTP {response.status_code}")
         if response.text.startswith(QUEUED_RESPONSE_PREFIX):
             logger.warning("sms_queued_while_network_link_is_down")
+
+    def _build_report_parameters(self, message: OutgoingSms) -> dict[str, str]:
+        origin = self._settings.kannel_report_origin
+        if origin is None:
+            return {}
+        return {
+            "dlr-mask": str(sum(KannelReportStatus)),
+            # Kannel replaces %d with the status.
+            "dlr-url": urljoin(str(origin), f"{REPORT_PATH}?id={message.id}&status=%d"),
+        }
+
+
+def _was_connected(error: requests.RequestException) -> bool:
+    """ConnectionError covers both a refused and a dropped connection; its cause tells which."""
+    return isinstance(error, requests.ReadTimeout) or isinstance(error.__context__, ProtocolError)

@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email import charset
 from typing import Literal, Self
 
@@ -49,6 +50,12 @@ class _VerifiedConnection(Connection):
         if mail.username:
             host.login(mail.username, mail.password)
         return host
+
+    def __exit__(self, *exception_info: object) -> None:
+        """The reply to DATA decides whether mail was sent, so an error in QUIT is ignored."""
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 class SmtpMailSender:

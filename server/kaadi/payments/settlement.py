@@ -20,6 +20,7 @@ from kaadi.ledger.journal import (
     read_entries,
     reverse_entries,
 )
+from kaadi.payments.late_outcomes import queue_late_outcome_sms
 from kaadi.payments.refunds import refund_payment
 from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.realtime.events import LiveEvent, emit_event
@@ -56,6 +57,7 @@ def apply_provider_result(
             _reverse_any_success(connection, previous)
             transaction, refund = refund_payment(connection, account, previous)
             _alert_if_closed(connection, account, transaction)
+        queue_late_outcome_sms(connection, account, previous, transaction)
 
     if transaction.version != previous.version:
         _emit_settlement(account, transaction, refund)

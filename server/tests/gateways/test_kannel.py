@@ -1,4 +1,6 @@
 import traceback
+from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 import requests
@@ -6,7 +8,7 @@ import responses
 from structlog.testing import capture_logs
 
 from kaadi.gateways.kannel import KannelSettings, KannelSmsSender
-from kaadi.gateways.sms_sender import SmsNotSentError
+from kaadi.gateways.sms_sender import OutgoingSms, SmsNotSentError
 from tests.helpers.kannel import KANNEL_PASSWORD, KANNEL_USERNAME, DeliveredSms, run_kannel
 
 MOCK_URL = "http://kannel.test/cgi-bin/sendsms"
@@ -25,6 +27,10 @@ def create_sender(url, password=KANNEL_PASSWORD):
     )
 
 
+def build_sms(phone, text):
+    return OutgoingSms(uuid4(), phone, text, validity=timedelta(minutes=5))
+
+
 @pytest.mark.kannel
 @pytest.mark.parametrize(
     ("phone", "text"),
@@ -35,7 +41,7 @@ def create_sender(url, password=KANNEL_PASSWORD):
     ],
 )
 def test_text_reaches_the_network_unchanged(kannel, phone, text):
-    create_sender(kannel.sendsms_url).send_sms(phone, text)
+    create_sender(kannel.sendsms_url).send_sms(build_sms(phone, text))
 
     assert kannel.wait_for_sms(phone) == DeliveredSms("Kaadi", phone, text)
 
@@ -45,13 +51,13 @@ def test_wrong_password_is_reported_as_not_sent(kannel):
     sender = create_sender(kannel.sendsms_url, password="wrong-password")
 
     with pytest.raises(SmsNotSentError, match="HTTP 403"):
-        sender.send_sms("+2348030000004", OTP_TEXT)
+        sender.send_sms(build_sms("+2348030000004", OTP_TEXT))
 
 
 @pytest.mark.kannel
 def test_message_queued_without_a_network_link_is_logged(tmp_path):
     with run_kannel(tmp_path, has_network_link=False) as gateway, capture_logs() as logs:
-        create_sender(gateway.sendsms_url).send_sms("+2348030000005", OTP_TEXT)
+        create_sender(gateway.sendsms_url).send_sms(build_sms("+2348030000005", OTP_TEXT))
 
     assert [log["event"] for log in logs] == ["sms_queued_while_network_link_is_down"]
 
@@ -64,7 +70,7 @@ def test_connection_error_omits_the_password_and_text():
     responses.add_callback("GET", MOCK_URL, raise_connection_error)
 
     with pytest.raises(SmsNotSentError) as raised:
-        create_sender(MOCK_URL).send_sms("+2348030000006", OTP_TEXT)
+        create_sender(MOCK_URL).send_sms(build_sms("+2348030000006", OTP_TEXT))
 
     formatted_error = "".join(traceback.format_exception(raised.value))
     assert KANNEL_PASSWORD not in formatted_error

@@ -4,7 +4,7 @@ from dataclasses import replace
 import pytest
 from flask import Flask
 
-from dev.fakes.smtp_server import SMTP_PASSWORD, SMTP_USERNAME, run_smtp_server
+from dev.fakes.smtp_server import SMTP_PASSWORD, SMTP_USERNAME, SmtpServer, run_smtp_server
 from kaadi.gateways import smtp
 from kaadi.gateways.mail_sender import MailAttachment, MailMessage, MailNotSentError
 from kaadi.gateways.smtp import SmtpMailSender, SmtpSettings
@@ -98,3 +98,15 @@ def test_unresponsive_server_times_out(monkeypatch):
         pytest.raises(MailNotSentError, match="timed out"),
     ):
         send_mail(listener.getsockname()[1], MESSAGE)
+
+
+def test_connection_dropped_at_quit_is_not_a_failure(monkeypatch):
+    async def drop_connection(self, server, session, envelope):
+        server.transport.abort()
+
+    monkeypatch.setattr(SmtpServer, "handle_QUIT", drop_connection, raising=False)
+
+    with run_smtp_server() as smtp_server:
+        send_mail(smtp_server.port, MESSAGE)
+
+    assert len(smtp_server.messages) == 1
