@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from flask import Flask
 from flask_socketio import SocketIO
-from sqlalchemy import Connection, create_engine, exists, func, select
+from sqlalchemy import Connection, exists, func, select
 
 from dev.fakes.mail_sender import FakeMailSender
 from dev.fakes.payment_provider import FakePaymentProvider
@@ -16,16 +16,17 @@ from dev.seed.sample_data import create_sample_data
 from dev.seed.single_transaction import SingleTransactionDatabase
 from dev.settings import build_dev_settings
 from kaadi.app import create_app
-from kaadi.db.database import parse_database_url
+from kaadi.db.database import create_database_pools, disable_timeouts
 from kaadi.db.models.users import User
 from kaadi.gateways import Gateways
 from kaadi.runtime import EXTENSION_NAME
 
 
 def seed_database(database_url: str) -> None:
-    engine = create_engine(parse_database_url(database_url))
+    engine = create_database_pools(build_dev_settings(database_url)).write_engine
     create_fake_tables(engine)
     with engine.begin() as connection:
+        disable_timeouts(connection)
         # Concurrent seeds run one after the other.
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("seed"))))
         if not _has_test_login(connection):
