@@ -4,8 +4,11 @@ from http import HTTPStatus
 
 from flask import Response
 
+from kaadi.accounts.closure import close_own_account, preview_closure
 from kaadi.accounts.profile import change_name, change_transaction_pin, complete_profile
 from kaadi.accounts.schemas import (
+    ClosurePreviewResponse,
+    ClosureRequest,
     NameChangeRequest,
     PinChangeRequest,
     PinCheckRequest,
@@ -89,6 +92,21 @@ def check_pin(body: PinCheckRequest) -> Response:
 def check_reset_code(body: ResetCodeCheckRequest) -> Response:
     """Check a reset code without using it."""
     verify_reset_code(get_current_user().id, body.reset_code)
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
+@account_blueprint.get("/me/closure", responses={200: ClosurePreviewResponse})
+@allow_any_role
+def get_closure_preview() -> ClosurePreviewResponse:
+    """Get what, if anything, prevents closing the account."""
+    return preview_closure(get_current_user().id)
+
+
+@account_blueprint.post("/me/closure", responses={204: None})
+@allow_any_role
+def create_closure(body: ClosureRequest) -> Response:
+    """Close the account and revoke its token, so a retry gets UNAUTHENTICATED."""
+    close_own_account(get_current_user().id, body)
     return Response(status=HTTPStatus.NO_CONTENT)
 
 

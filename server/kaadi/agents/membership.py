@@ -5,16 +5,14 @@ Every change to a group's debts or members locks the super agent's account with 
 
 from uuid import UUID
 
-from sqlalchemy import Connection, select, update
+from sqlalchemy import Connection, update
 
 from kaadi.accounts.freezing import check_not_frozen
 from kaadi.accounts.locking import Account
 from kaadi.accounts.records import update_user
 from kaadi.db.models.agents import Outlet
-from kaadi.db.models.ledger import Debt
 from kaadi.db.models.users import Role
 from kaadi.errors import ApiError, ErrorCode
-from kaadi.money import format_naira
 
 
 def check_active_role(account: Account, role: Role) -> None:
@@ -54,17 +52,4 @@ def set_role(
     if role is not account.role:
         connection.execute(
             update(Outlet).where(Outlet.agent_id == account.user_id).values(is_listed=False)
-        )
-
-
-def check_debt_is_zero(connection: Connection, account: Account) -> None:
-    """Raise if the locked `account` owes or is owed anything, in any group."""
-    is_party = (Debt.debtor_id == account.user_id) | (Debt.super_agent_id == account.user_id)
-    debt_kobo = connection.scalar(select(Debt.balance_kobo).where(is_party, Debt.balance_kobo != 0))
-    if debt_kobo is not None:
-        kind = "a debt" if debt_kobo > 0 else "an overpayment"
-        raise ApiError(
-            ErrorCode.DEBT_NOT_ZERO,
-            f"Account {account.phone} is a party to {kind} of {format_naira(abs(debt_kobo))}, "
-            "which must be settled first",
         )

@@ -3,16 +3,14 @@
 from sqlalchemy import Connection
 
 from kaadi.accounts.locking import Account
-from kaadi.agents.group import count_agents
-from kaadi.agents.membership import check_debt_is_zero, set_role
-from kaadi.agents.stock import count_stock
+from kaadi.agents.membership import set_role
+from kaadi.agents.obligations import find_obligation
 from kaadi.backoffice.account_lookup import (
     check_profile_complete,
     lock_account_by_phone,
     lock_accounts_by_phone,
 )
 from kaadi.backoffice.errors import CommandError
-from kaadi.cards.issuing import lock_batches
 from kaadi.db.models.users import Role
 
 
@@ -30,7 +28,7 @@ def assign_role(
     if account.role is role:
         raise CommandError(f"Account {phone} already has the role {role}")
     check_profile_complete(account)
-    check_no_stock_or_agents(connection, account)
+    _check_no_obligation(connection, account)
     set_role(connection, account, role, super_agent_id)
     return account
 
@@ -41,25 +39,14 @@ def move_agent(connection: Connection, phone: str, super_agent_phone: str) -> Ac
     check_role(agent, Role.AGENT)
     if agent.super_agent_id == super_agent.user_id:
         raise CommandError(f"Agent {phone} already belongs to {super_agent_phone}")
-    check_no_stock_or_agents(connection, agent)
+    _check_no_obligation(connection, agent)
     set_role(connection, agent, Role.AGENT, super_agent.user_id)
     return agent
 
 
-def check_no_stock_or_agents(connection: Connection, account: Account) -> None:
-    """The account's lock excludes new allocations and agents; `lock_batches` excludes issuing."""
-    if agent_count := count_agents(connection, account.user_id):
-        raise CommandError(
-            f"Account {account.phone} has {agent_count} agent(s); move them to another super agent"
-        )
-    if account.role is Role.SUPER_AGENT:
-        lock_batches(connection)
-    if card_count := count_stock(connection, account):
-        remedy = "sold, recalled or voided" if account.role is Role.AGENT else "sold or voided"
-        raise CommandError(
-            f"Account {account.phone} holds {card_count} unsold card(s), which must be {remedy}"
-        )
-    check_debt_is_zero(connection, account)
+def _check_no_obligation(connection: Connection, account: Account) -> None:
+    if obligation := find_obligation(connection, account):
+        raise CommandError(obligation.message)
 
 
 def _lock_with_super_agent(

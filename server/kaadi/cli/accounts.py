@@ -6,30 +6,31 @@ from uuid import UUID
 import click
 from sqlalchemy import select
 
+from kaadi.accounts.closure import close_account, erase_personal_data
+from kaadi.accounts.closure_rules import count_unresolved, find_operator_refusal
+from kaadi.accounts.freezing import freeze_account, unfreeze_account
 from kaadi.accounts.locking import Account
+from kaadi.accounts.names import check_name_allowed
+from kaadi.accounts.records import update_user
+from kaadi.accounts.schemas import UserResponse
 from kaadi.agents.group import count_agents
 from kaadi.agents.live_updates import emit_group_update, emit_role_change
 from kaadi.agents.stock import count_stock
 from kaadi.auth.pin_reset import MAX_RESET_ATTEMPTS, RESET_CODE_LIFETIME, issue_pin_reset_code
-from kaadi.backoffice.account_changes import (
-    change_phone,
-    close_account,
-    count_unresolved,
-    freeze_account,
-    reopen_account,
-    unfreeze_account,
-)
+from kaadi.auth.sessions import read_session_user
 from kaadi.backoffice.account_lookup import (
     check_profile_complete,
     lock_account_by_phone,
     require_account,
 )
+from kaadi.backoffice.errors import CommandError
+from kaadi.backoffice.phone_numbers import change_phone, reopen_account
 from kaadi.backoffice.roles import assign_role, move_agent
 from kaadi.backoffice.transaction_lookup import list_latest_transactions
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_user, print_fields
-from kaadi.cli.parameters import PHONE, require_reason
+from kaadi.cli.parameters import FULL_NAME, PHONE, require_reason
 from kaadi.cli.transactions import print_transactions
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import Role, User
@@ -48,6 +49,7 @@ def run_show_command(phone: str) -> None:
     """Show an account and its latest transactions."""
     with open_connection() as connection:
         account = require_account(connection, phone)
+        user = connection.execute(select(User).where(User.id == account.user_id)).mappings().one()
         fields = {
             "User ID": account.user_id,
             "Name": account.full_name,
@@ -64,6 +66,9 @@ def run_show_command(phone: str) -> None:
             "Consecutive wrong PINs": account.pin_fail_count,
             "PIN locked until": _omit_if_past(account.pin_locked_until),
             "Card entry locked until": _omit_if_past(account.card_entry_locked_until),
+            "Wrong PINs on a new phone": user["sign_in_pin_fail_count"],
+            "Last new phone": user["device_changed_at"],
+            "Last PIN reset": account.pin_reset_at,
         }
         transactions = list_latest_transactions(connection, account.user_id)
     print_fields(fields)
@@ -141,6 +146,8 @@ def run_unfreeze_command(phone: str, reason: str) -> None:
     """Unfreeze an account and clear its count of wrong PINs."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
+        if account.wallet_status is not WalletStatus.FROZEN:
+            raise CommandError(f"Account {phone} is not frozen")
         unfreeze_account(connection, account)
         record_audit(connection, account.user_id, phone=phone, reason=reason)
         wallet = read_wallet(connection, account.user_id)
@@ -162,19 +169,58 @@ def run_change_phone_command(phone: str, new_phone: str, reason: str) -> None:
     click.echo(f"{_describe_account(account)} now signs in with {new_phone}.")
 
 
+@account_commands.command("change-name")
+@click.argument("phone", type=PHONE)
+@click.argument("full_name", type=FULL_NAME)
+@require_reason
+def run_change_name_command(phone: str, full_name: str, reason: str) -> None:
+    """Change the name, whenever the user last changed it."""
+    check_name_allowed(full_name)
+    with begin_transaction() as connection:
+        account = lock_account_by_phone(connection, phone)
+        check_profile_complete(account)
+        update_user(connection, account.user_id, full_name=full_name)
+        record_audit(
+            connection,
+            account.user_id,
+            phone=phone,
+            full_name=full_name,
+            previous_name=account.full_name,
+            reason=reason,
+        )
+        user = UserResponse.model_validate(read_session_user(connection, account.auth_id))
+    emit_event(account.auth_id, LiveEvent.USER_UPDATED, user)
+    click.echo(f"{_describe_account(account)} is now named {full_name}.")
+
+
 @account_commands.command("close")
 @click.argument("phone", type=PHONE)
+@click.option(
+    "--keep-balance",
+    is_flag=True,
+    help="For a recycled number: keep the balance, recipients and support thread for 'reopen'.",
+)
 @require_reason
-def run_close_command(phone: str, reason: str) -> None:
-    """Close an empty account and release its phone number.
+def run_close_command(phone: str, keep_balance: bool, reason: str) -> None:
+    """Close an account and release its phone number.
 
-    The account must have no balance, cards, agents, or unresolved or recent payments. Its
-    transactions and ledger entries remain.
+    The account must have no balance, cards, agents, debt, or unresolved or recent payments. Its
+    recipients and support thread are erased; its transactions and ledger entries remain.
     """
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
+        if refusal := find_operator_refusal(connection, account, keeps_balance=keep_balance):
+            raise CommandError(refusal.message)
         close_account(connection, account)
-        record_audit(connection, account.user_id, phone=phone, reason=reason)
+        if not keep_balance:
+            erase_personal_data(connection, account.user_id)
+        record_audit(
+            connection,
+            account.user_id,
+            phone=phone,
+            balance_kobo=account.balance_kobo,
+            reason=reason,
+        )
     click.echo(f"Closed {_describe_account(account)}, user ID {account.user_id}.")
     emit_group_update(account)
 
@@ -184,9 +230,9 @@ def run_close_command(phone: str, reason: str) -> None:
 @click.argument("phone", type=PHONE)
 @require_reason
 def run_reopen_command(user_id: UUID, phone: str, reason: str) -> None:
-    """Reopen a closed account that received a late refund.
+    """Reopen a closed account that has a balance.
 
-    PHONE is any unused number. The alert about the refund states USER_ID.
+    PHONE is any unused number. 'audit list' and the alert about a late refund state USER_ID.
     """
     with begin_transaction() as connection:
         account = reopen_account(connection, user_id, phone)

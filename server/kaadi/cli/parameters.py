@@ -8,8 +8,10 @@ from typing import TypeVar
 from uuid import UUID
 
 import click
+from pydantic import TypeAdapter, ValidationError
 from stdnum import luhn
 
+from kaadi.accounts.names import FullName
 from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
 from kaadi.backoffice.batches import MAX_BATCH_SIZE
 from kaadi.backoffice.transaction_lookup import TransactionKey
@@ -119,6 +121,14 @@ def _parse_line(text: str) -> str:
     return line
 
 
+def _parse_full_name(text: str) -> str:
+    try:
+        return TypeAdapter[str](FullName).validate_python(text)
+    except ValidationError as error:
+        raise ValueError(error.errors()[0]["msg"].removeprefix("Value error, ")) from None
+
+
+FULL_NAME = ParsedType("name", _parse_full_name)
 PHONE = ParsedType("phone", _parse_phone)
 NAIRA_AS_KOBO = ParsedType("naira", _parse_amount_kobo)
 BATCH_SIZE = ParsedType("integer", _parse_batch_size)

@@ -12,6 +12,8 @@ from schemathesis.specs.openapi.checks import (
 )
 from sqlalchemy import update
 
+from kaadi.accounts.freezing import unfreeze_account
+from kaadi.accounts.locking import lock_account
 from kaadi.accounts.records import update_user
 from kaadi.api.rate_limits import limiter
 from kaadi.db.models.users import OtpChallenge, Role
@@ -51,9 +53,9 @@ def parametrize_callers(is_allowed):
 def remove_blocks(user):
     limiter.reset()
     with begin_transaction() as connection:
-        update_user(
-            connection, user.id, auth_id=user.auth_id, pin_fail_count=0, card_failure_times=[]
-        )
+        update_user(connection, user.id, auth_id=user.auth_id, card_failure_times=[])
+        update_user(connection, user.id, phone=user.phone, closed_at=None)
+        unfreeze_account(connection, lock_account(connection, user.id))
         connection.execute(update(OtpChallenge).values(failure_count=0, send_times=[]))
 
 

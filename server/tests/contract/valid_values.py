@@ -104,6 +104,9 @@ class Caller:
                 return {"id": deposit.json["id"]}
             case ["me"]:
                 return {"fullName": "Amaka Eze"}
+            case ["me", "closure"]:
+                # Only an account without money, payments or a group can close.
+                self.user = create_customer()
             case ["me", "pin-reset" | "reset-code-check"]:
                 with begin_transaction() as connection:
                     return {"resetCode": issue_pin_reset_code(connection, self.user.id)}
