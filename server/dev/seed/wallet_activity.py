@@ -9,7 +9,10 @@ from dev.seed.inventory import Inventory
 from dev.seed.payer import Payer, RecipientFields
 from dev.seed.timeline import Action, Timeline
 from dev.seed.users import SeedUsers
+from kaadi.accounts.locking import lock_account
 from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.runtime import begin_transaction
+from kaadi.transactions.posting import post_adjustment
 
 SUPPLIER = {"kind": "bank", "bank_code": "058", "account_number": "0214587631"}
 SCHOOL = {"kind": "bank", "bank_code": "057", "account_number": "2088413952"}
@@ -52,6 +55,7 @@ def _list_customer_events(inventory: Inventory, users: SeedUsers) -> list[SeedEv
         (9, 16.2, partial(payer.fund_wallet, 500_000)),
         (8, 18.4, partial(payer.pay_bill, 375_000, ROUTER)),
         (7, 10.3, partial(payer.buy_airtime, 20_000, own_phone)),
+        (6, 11.2, partial(_adjust_wallet, users.customer, 20_000, "Refund for missing airtime")),
         (6, 12.7, partial(payer.fund_wallet, 500_000)),
         (5, 15.9, partial(_run_in_mode, FakeMode.FAILED, failed_deposit)),
         (4, 9.1, partial(payer.fund_wallet, 500_000)),
@@ -100,6 +104,11 @@ def _list_other_events(inventory: Inventory, users: SeedUsers) -> list[SeedEvent
 
 def _build_recipient(user: Login) -> RecipientFields:
     return {"kind": "wallet", "phone": user.phone}
+
+
+def _adjust_wallet(user: Login, change_kobo: int, reason: str) -> None:
+    with begin_transaction() as connection:
+        post_adjustment(connection, lock_account(connection, user.id), change_kobo, reason)
 
 
 def _run_in_mode(mode: FakeMode, action: Action) -> None:

@@ -67,6 +67,16 @@ test("Transactions: every status, a long name and a large amount", async ({ page
   await captureScreen(page, "transactions-status-sheet");
 });
 
+test("Transactions: an adjustment", async ({ page }) => {
+  await openApp(page, await signInSeededUser("customer"), "/transactions?type=adjustment");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions-adjustment");
+
+  await getTransactionRows(page).first().click();
+  await page.getByText("Receipt no.").waitFor();
+  await captureScreen(page, "receipt-adjustment");
+});
+
 test("Transactions: empty", async ({ page }) => {
   await openApp(page, await createUser(), "/transactions");
   await page.getByRole("button", { name: "Fund wallet" }).waitFor();

@@ -40,3 +40,16 @@ test("a plan name that contains its network does not repeat it", () => {
     "MTN 1GB Daily",
   );
 });
+
+test.each([
+  ["credit", "+₦1,000.00"],
+  ["debit", "−₦1,000.00"],
+] as const)("a %s adjustment shows its reason and %s", (direction, expectedAmount) => {
+  const adjustment = buildTransaction({ type: "adjustment", direction, narration: "Wrong card" });
+
+  expect([
+    getTransactionTitle(adjustment),
+    getTransactionSubtitle(adjustment),
+    formatSignedAmount(adjustment),
+  ]).toEqual(["Kaadi adjustment", "Wrong card", expectedAmount]);
+});
