@@ -76,9 +76,8 @@ def disable_timeouts(connection: Connection) -> None:
     connection.execute(text("SET LOCAL statement_timeout = 0"))
     connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
     driver_connection = connection.connection.driver_connection
-    # Only the connections of a pooled engine have a response timeout.
-    if isinstance(driver_connection, _TimeoutConnection):
-        driver_connection.response_timeout_seconds = None
+    assert isinstance(driver_connection, _TimeoutConnection)
+    driver_connection.response_timeout_seconds = None
 
 
 def _create_pooled_engine(settings: Settings, isolation_level: str) -> Engine:
