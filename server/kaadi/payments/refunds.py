@@ -9,6 +9,7 @@ from kaadi.db.models.ledger import AccountKind, LedgerEvent
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.ledger.journal import build_debit, post_entries
+from kaadi.payments.types import PAYMENT_TYPES, FundingSource
 from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import (
     NewTransaction,
@@ -26,7 +27,7 @@ def refund_payment(
     connection: Connection, account: Account, payment: TransactionResponse
 ) -> tuple[TransactionResponse, Posting]:
     """Return the payment in its final status, and the posting that credited the wallet."""
-    if payment.type is TransactionType.CARD_DEPOSIT:
+    if PAYMENT_TYPES[payment.type].funding_source is FundingSource.CARD:
         return _fail_deposit(connection, account, payment)
     [refund] = reverse_transactions(connection, [(account, payment)])
     return refund.transaction, refund

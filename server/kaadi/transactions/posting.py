@@ -16,7 +16,7 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus, Transac
 from kaadi.db.models.wallets import Direction
 from kaadi.gateways.payment_provider import MeterType
 from kaadi.ledger.journal import Entry, build_credit, build_debit, post_entries, reverse_entries
-from kaadi.payments.types import EXTERNAL_TYPES
+from kaadi.payments.types import EXTERNAL_TYPES, PAYMENT_TYPES, FundingSource
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.transactions.counterparties import BillerCounterparty, Counterparty, OperatorCounterparty
 from kaadi.transactions.records import (
@@ -170,7 +170,7 @@ def _build_entries(
             return [wallet_entry, Entry(AccountKind.ADJUSTMENTS, -wallet_entry.net_debit_kobo)]
         case TransactionType.CARD_FUND:
             return [build_debit(AccountKind.CARD_LIABILITY, amount_kobo), wallet_entry]
-        case TransactionType.CARD_DEPOSIT:
+        case _ if PAYMENT_TYPES[transaction.type].funding_source is FundingSource.CARD:
             return [
                 build_debit(AccountKind.CARD_LIABILITY, amount_kobo),
                 build_credit(AccountKind.PROVIDER_PENDING, amount_kobo),

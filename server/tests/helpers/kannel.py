@@ -25,11 +25,7 @@ admin-password = {password}
 smsbox-port = {smsbox_port}
 smsbox-interface = 127.0.0.1
 
-group = smsc
-smsc = fake
-port = {smsc_port}
-our-host = 127.0.0.1
-
+{smsc_group}
 group = smsbox
 bearerbox-host = 127.0.0.1
 sendsms-port = {sendsms_port}
@@ -43,6 +39,22 @@ group = sms-service
 keyword = default
 text = ignored
 max-messages = 0
+"""
+FAKE_SMSC_TEMPLATE = """\
+group = smsc
+smsc = fake
+port = {port}
+our-host = 127.0.0.1
+"""
+SMPP_SMSC_TEMPLATE = """\
+group = smsc
+smsc = smpp
+host = 127.0.0.1
+port = {port}
+transceiver-mode = true
+smsc-username = kaadi
+smsc-password = kaadi
+system-type = test
 """
 
 DELIVERY_PATTERN = re.compile(r"Got message \d+: <(\S+) (\S+) (text|ucs-2) (.*)>")
@@ -73,14 +85,20 @@ class Kannel:
 
 
 @contextmanager
-def run_kannel(directory, *, has_network_link=True):
+def run_kannel(directory, *, has_network_link=True, smpp_port=None):
+    """With `smpp_port`, the network is that SMPP server instead of `fakesmsc`."""
     admin_port, smsbox_port, smsc_port, sendsms_port = find_free_ports(4)
+    smsc_group = (
+        FAKE_SMSC_TEMPLATE.format(port=smsc_port)
+        if smpp_port is None
+        else SMPP_SMSC_TEMPLATE.format(port=smpp_port)
+    )
     configuration_path = directory / "kannel.conf"
     configuration_path.write_text(
         CONFIGURATION_TEMPLATE.format(
             admin_port=admin_port,
             smsbox_port=smsbox_port,
-            smsc_port=smsc_port,
+            smsc_group=smsc_group,
             sendsms_port=sendsms_port,
             username=KANNEL_USERNAME,
             password=KANNEL_PASSWORD,
@@ -96,10 +114,11 @@ def run_kannel(directory, *, has_network_link=True):
             stack.callback(stack.enter_context(process).kill)
 
         start_program(BEARERBOX_PATH, configuration_path)
-        wait_until(lambda: is_listening(smsbox_port) and is_listening(smsc_port), "bearerbox")
+        wait_until(lambda: is_listening(smsbox_port), "bearerbox")
         start_program(SMSBOX_PATH, configuration_path)
         smsbox_log_path = directory / "smsbox.log"
         wait_until(lambda: "Connected to bearerbox" in smsbox_log_path.read_text(), "smsbox")
-        if has_network_link:
+        if has_network_link and smpp_port is None:
+            wait_until(lambda: is_listening(smsc_port), "the port of fakesmsc")
             start_program(FAKESMSC_PATH, "-H", "127.0.0.1", "-r", str(smsc_port))
         yield Kannel(f"http://127.0.0.1:{sendsms_port}/cgi-bin/sendsms", directory / "fakesmsc.log")

@@ -19,6 +19,7 @@ from kaadi.gateways.kannel import KannelSettings, KannelSmsSender
 from kaadi.runtime import EXTENSION_NAME
 from kaadi.sms.delivery import check_sms_delivery
 from tests.helpers.kannel import KANNEL_PASSWORD, KANNEL_USERNAME, run_kannel
+from tests.helpers.smpp_server import run_rejecting_smpp_server
 from tests.helpers.state import fetch_rows, list_alert_causes
 
 PHONE = "+2348030000001"
@@ -194,3 +195,19 @@ def test_kannel_reports_an_accepted_message(app, client, connect_gateway, tmp_pa
         wait_until(lambda: list_statuses() != ["unreported"], "a delivery report")
 
     assert list_statuses() == ["accepted"]
+
+
+@pytest.mark.kannel
+def test_network_that_rejects_every_message_alerts(app, client, connect_gateway, tmp_path):
+    with (
+        run_rejecting_smpp_server() as smpp_port,
+        run_kannel(tmp_path, smpp_port=smpp_port) as gateway,
+        serve_on_loopback(app) as origin,
+    ):
+        connect_gateway(gateway.sendsms_url, origin)
+        request_codes(client, 5)
+        wait_until(lambda: "unreported" not in list_statuses(), "five delivery reports")
+
+    check_sms_delivery.run()
+
+    assert [cause.partition(":")[0] for cause in list_alert_causes()] == ["sms_failing"]
