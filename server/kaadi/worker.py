@@ -6,7 +6,7 @@ from kaadi.production.app import create_production_app
 from kaadi.production.logs import configure_logging
 from kaadi.runtime import get_runtime
 
-with create_production_app().app_context():
+with create_production_app(waits_for_database=True).app_context():
     celery = get_runtime().celery
 
 

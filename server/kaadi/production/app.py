@@ -21,7 +21,7 @@ from kaadi.settings import Settings
 APP_LOAD_ERROR_EXIT_CODE = 4
 
 
-def create_production_app() -> Flask:
+def create_production_app(*, waits_for_database: bool = False) -> Flask:
     try:
         settings = load_production_settings()
     except InvalidSettingsError as error:
@@ -32,7 +32,7 @@ def create_production_app() -> Flask:
     app = create_deployed_app(settings, gateways)
     mail_sender.init_app(app)
     try:
-        require_database_key(app)
+        require_database_key(app, waits_for_database)
     except WrongKeyError as error:
         _exit_with_error(f"Invalid settings: {error}")
     except ProgrammingError as error:

@@ -1,9 +1,11 @@
 """Refuses an HMAC_KEY other than the database's, under which every PIN and card would be wrong."""
 
-from contextlib import suppress
+import time
+from collections.abc import Callable
 from functools import cache
 from uuid import UUID
 
+import structlog
 from flask import Flask, request
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -15,7 +17,10 @@ from kaadi.errors import ApiError, ErrorCode
 from kaadi.hashing import HashPurpose, hash_secret, matches_hash
 from kaadi.runtime import begin_transaction, get_runtime, open_connection
 
+logger = structlog.get_logger()
+
 PIN_SAMPLE_SIZE = 5
+RETRY_DELAY_SECONDS = 2
 
 
 class WrongKeyError(ApiError):
@@ -23,14 +28,21 @@ class WrongKeyError(ApiError):
         super().__init__(ErrorCode.SERVICE_UNAVAILABLE, "HMAC_KEY is not the key of this database")
 
 
-def require_database_key(app: Flask) -> None:
-    """Raise WrongKeyError. If the database is unreachable, check before the first request."""
+def require_database_key(app: Flask, waits_for_database: bool) -> None:
+    """Raise WrongKeyError.
+
+    If the database is unreachable, either wait for it, or check before each request and command.
+    """
     # An exception is not cached, so the check repeats until it passes.
     check_once = cache(check_hmac_key)
-    with app.app_context(), suppress(OperationalError):
-        check_once()
+    with app.app_context():
+        while not _try_check(check_once) and waits_for_database:
+            time.sleep(RETRY_DELAY_SECONDS)
         # Celery forks after this, and processes must not share a connection.
         get_runtime().database.dispose()
+
+    for command_group in app.cli.commands.values():
+        command_group.callback = check_once
 
     @app.before_request
     def check_before_request() -> None:
@@ -50,6 +62,16 @@ def check_hmac_key() -> None:
             )
     if _read_fingerprint() != fingerprint:
         raise WrongKeyError
+
+
+def _try_check(check: Callable[[], None]) -> bool:
+    """Return whether the database was reachable."""
+    try:
+        check()
+    except OperationalError as error:
+        logger.warning("hmac_key_not_checked", error=str(error.orig))
+        return False
+    return True
 
 
 def _read_fingerprint() -> bytes | None:

@@ -14,7 +14,7 @@ from kaadi.db.database import parse_database_url
 from kaadi.db.models.cards import CardStatus
 from kaadi.gateways.payment_provider import PaymentKind
 from tests.helpers.commands import list_audit_records, run_with_reason
-from tests.helpers.requests import post_deposit
+from tests.helpers.requests import generate_reference, post_deposit
 from tests.helpers.state import list_transactions
 
 pytestmark = pytest.mark.skipif(not shutil.which("pg_dump"), reason="requires pg_dump")
@@ -69,6 +69,22 @@ def test_sign_in_code_that_the_restore_revived_is_revoked(client, sms_sender, lo
     finish_restore()
 
     assert client.post("/auth/verify", json=code).json["code"] == "OTP_INVALID"
+
+
+def test_known_phone_needs_the_pin_to_sign_in_again(client, sms_sender, time_machine):
+    phone, device = create_customer().phone, {"deviceKey": generate_reference()}
+
+    def sign_in(**fields):
+        client.post("/auth/otp", json={"phone": phone})
+        code = {"phone": phone, "otpCode": sms_sender.get_latest_otp_code(phone)}
+        return client.post("/auth/verify", json=code | device | fields)
+
+    assert sign_in(transactionPin="2580").status_code == 200
+
+    time_machine.shift(timedelta(minutes=5))
+    finish_restore()
+
+    assert sign_in().json["code"] == "PIN_REQUIRED"
 
 
 def test_serials_of_a_lost_batch_are_not_issued_again(lose_changes):

@@ -15,12 +15,12 @@ from tests.production.environment import CELERY_COMMAND, GUNICORN_COMMAND, VALID
 COMMANDS = {
     "gunicorn": [*GUNICORN_COMMAND, "--bind", "127.0.0.1:0"],
     "worker": [*CELERY_COMMAND, "worker"],
-    "operator command": [sys.executable, "-m", "flask", "--app=kaadi.wsgi", "cards", "issue"],
+    "operator command": [sys.executable, "-m", "flask", "--app=kaadi.wsgi", "ledger", "reconcile"],
 }
 
 
-def assert_refused(command, expected_line, **overrides):
-    process = subprocess.run(
+def run_entry_point(command, **overrides):
+    return subprocess.run(
         command,
         cwd=SERVER_DIRECTORY,
         env=os.environ | VALID_ENVIRONMENT | overrides,
@@ -28,6 +28,10 @@ def assert_refused(command, expected_line, **overrides):
         text=True,
         timeout=WAIT_TIMEOUT_SECONDS,
     )
+
+
+def assert_refused(command, expected_line, **overrides):
+    process = run_entry_point(command, **overrides)
 
     assert process.returncode == 4
     assert expected_line in process.stderr.splitlines()
@@ -45,6 +49,12 @@ def test_key_of_another_database_is_refused(command, database_url):
 
     expected_line = "Invalid settings: HMAC_KEY is not the key of this database"
     assert_refused(command, expected_line, DATABASE_URL=database_url)
+
+
+def test_command_runs_with_the_key_of_its_database(database_url):
+    process = run_entry_point(COMMANDS["operator command"], DATABASE_URL=database_url)
+
+    assert process.returncode == 0
 
 
 def test_unmigrated_database_is_refused(database_url):

@@ -12,6 +12,7 @@ from dev.settings import DevEnvironment
 from tests.helpers.dev_services import DevServices
 
 CONNECT_PACKET = "40"
+SOCKET_PATH = "/socket.io/?EIO=4&transport=websocket"
 
 
 @pytest.fixture(scope="module")
@@ -25,7 +26,7 @@ def client(tmp_path_factory, database_url):
 @pytest.fixture
 def open_socket(client):
     """A function that opens a plain WebSocket and sends `token`, if there is one."""
-    url = client.base_url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
+    url = client.base_url.replace("http", "ws") + SOCKET_PATH
 
     def connect(token=None):
         connection = websocket.create_connection(url, timeout=WAIT_TIMEOUT_SECONDS)
@@ -76,6 +77,14 @@ def test_sixth_socket_of_a_user_replaces_the_oldest(open_socket):
     connections = [open_socket(token) for _ in range(6)]
 
     assert [is_open(connection) for connection in connections] == [False] + [True] * 5
+
+
+def test_full_worker_refuses_a_socket_and_still_serves_http(app, monkeypatch):
+    monkeypatch.setattr("kaadi.realtime.connections.MAX_CONNECTIONS", 0)
+
+    responses = [app.test_client().get(path) for path in (SOCKET_PATH, "/health")]
+
+    assert [response.status_code for response in responses] == [503, 200]
 
 
 def test_unfinished_message_over_64_kb_closes_the_socket(open_socket):
