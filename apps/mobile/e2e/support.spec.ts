@@ -30,6 +30,7 @@ test("a missing-cards message reaches the operator with its area", async ({ page
   await openApp(page, customer);
 
   await pressButton(page, "Can’t find scratch cards?");
+  await pressButton(page, "None near you? Tell support");
   await fillArea(page, "Enugu", "Nsukka");
   await pressButton(page, "Add to message");
   await sendMessage(page, "No agent has cards today.");

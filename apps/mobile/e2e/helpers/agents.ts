@@ -1,11 +1,16 @@
 import { expect, type Page } from "@playwright/test";
 
-import { pressButton } from "./app";
-import { createCards, createUser } from "./dev-routes";
+import type { Outlet } from "@/lib/outlets/requests";
 
-export async function createGroup() {
+import { createApiClient } from "./api";
+import { pressButton } from "./app";
+import { createCards, createUser, type TestUser } from "./dev-routes";
+
+export async function createGroup(
+  agentOptions: { fullName?: string; creditLimitKobo?: number } = {},
+) {
   const superAgent = await createUser({ role: "super_agent" });
-  const agent = await createUser({ role: "agent", superAgentId: superAgent.id });
+  const agent = await createUser({ ...agentOptions, role: "agent", superAgentId: superAgent.id });
 
   function addCards(status: "issued" | "allocated" | "sold", quantity: number, valueKobo = 50_000) {
     return createCards({
@@ -18,6 +23,16 @@ export async function createGroup() {
   }
 
   return { superAgent, agent, addCards };
+}
+
+export async function inviteCustomer(superAgent: TestUser, { phone }: TestUser): Promise<void> {
+  const body = { reference: crypto.randomUUID(), transactionPin: superAgent.transactionPin, phone };
+  await createApiClient(superAgent).POST("/superagent/invitations", { body });
+}
+
+export async function saveOutlet(agent: TestUser, outlet: Outlet): Promise<void> {
+  const body = { ...outlet, reference: crypto.randomUUID() };
+  await createApiClient(agent).PUT("/agent/outlet", { body });
 }
 
 export async function scanBarcode(page: Page, barcode: string): Promise<void> {

@@ -21,6 +21,7 @@ interface UserOptions {
   superAgentId?: string;
   fullName?: string;
   balanceKobo?: number;
+  creditLimitKobo?: number;
 }
 
 interface CardOptions {

@@ -20,7 +20,7 @@ test("agent Home and stock", async ({ page, context }) => {
   await context.setOffline(false);
 
   await pressButton(page, "See serials");
-  await expect(page.getByText("Allocations and recalls")).toBeVisible();
+  await expect(page.getByText("Allocations, recalls and losses")).toBeVisible();
   await captureScreen(page, "agent-stock");
 
   await pressButton(page, /^Stock movements/);
@@ -34,7 +34,7 @@ test("agent without cards", async ({ page }) => {
   await captureScreen(page, "agent-home-empty");
 
   await pressButton(page, "See serials");
-  await expect(page.getByText("Allocations and recalls")).toBeVisible();
+  await expect(page.getByText("Allocations, recalls and losses")).toBeVisible();
   await captureScreen(page, "agent-stock-empty");
 
   await pressButton(page, /^Stock movements/);
@@ -88,8 +88,11 @@ test("sales that cannot be recorded", async ({ page, context }) => {
   await pressButton(page, "Turn on the torch");
   await captureScreen(page, "sale-unknown-barcode");
 
+  await scanBarcode(page, "270100000008,270100000016");
+  await captureScreen(page, "sale-two-cards");
+
   await scanBarcode(page, soldCard.serial);
-  await expect(page.getByText("This card has already been sold.")).toBeVisible();
+  await expect(page.getByText("You sold this card at")).toBeVisible();
   await captureScreen(page, "sale-refused");
 
   await pressButton(page, "Type the serial number");

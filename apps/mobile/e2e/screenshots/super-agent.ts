@@ -14,8 +14,14 @@ import { LONG_NAME, sellCard } from "../helpers/transactions";
 
 test("super agent Home and agent detail", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("super_agent"));
-  await expect(page.getByText("in stock").first()).toBeVisible();
+  await expect(page.getByText("· Owes").first()).toBeVisible();
   await captureScreen(page, "group-home");
+
+  await pressButton(page, /^Sort by/);
+  await captureScreen(page, "group-sort");
+  await page.getByRole("radio", { name: "Owes most" }).click();
+  await page.getByRole("searchbox").fill("a");
+  await captureScreen(page, "group-search");
 
   await page.getByRole("searchbox").fill("Zzz");
   await expect(page.getByText("No agent matches")).toBeVisible();
@@ -27,7 +33,7 @@ test("super agent Home and agent detail", async ({ page, context }) => {
   await captureScreen(page, "group-home-offline");
   await context.setOffline(false);
 
-  await page.getByText("in stock").first().click();
+  await page.getByText("Ifeanyi Eze").click();
   await expect(page.getByRole("button", { name: "Recall cards" })).toBeEnabled();
   await captureScreen(page, "group-agent");
 });
@@ -101,10 +107,11 @@ test("allocation confirmation", async ({ page }) => {
   await captureScreen(page, "allocate-submitting");
 
   failRequests();
-  await expect(page.getByText("We couldn’t confirm this")).toBeVisible();
+  await expect(page.getByText("Checking your stock movement")).toBeVisible();
   await captureScreen(page, "allocate-unconfirmed");
 
   await pressButton(page, "Try again");
+  await pressButton(page, "Allocate 50 cards");
   await expect(page.getByText("Allocated to Ifeanyi Eze")).toBeVisible();
   await captureScreen(page, "allocate-success");
 });
@@ -130,7 +137,7 @@ test("recall", async ({ page }) => {
 
 test("unallocated stock and its movements", async ({ page }) => {
   await openApp(page, await signInSeededUser("super_agent"), "/stock");
-  await expect(page.getByText("Allocations and recalls")).toBeVisible();
+  await expect(page.getByText("Allocations, recalls and losses")).toBeVisible();
   await captureScreen(page, "group-stock");
 
   await pressButton(page, /^Stock movements/);

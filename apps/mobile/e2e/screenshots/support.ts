@@ -27,6 +27,7 @@ test("first message", async ({ page }) => {
   await captureScreen(page, "support-empty");
 
   await pressButton(page, "Can’t find scratch cards");
+  await pressButton(page, "None near you? Tell support");
   await pressButton(page, "Add to message");
   await captureScreen(page, "support-area-errors");
 

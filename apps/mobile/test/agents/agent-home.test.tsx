@@ -29,6 +29,36 @@ test("Home shows today's sales and the latest sales", async () => {
   expect(screen.getByText("2701 0004 4191")).toBeVisible();
 });
 
+test.each([
+  [null, /· Not used yet$/],
+  ["2025-03-04T11:25:00Z", /· Used$/],
+])("a sale with cardUsedAt %s says whether the card was used", async (cardUsedAt, expectedText) => {
+  const api = createAgentApi();
+  const recentSales = [buildTransaction({ type: "card_sale", cardUsedAt })];
+  api.on("GET /agent/home", () => buildAgentHome({ recentSales }));
+
+  await renderApp({ api });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test.each([
+  [6_400_000, 13_600_000, /You owe Hauwa Yusuf.*₦64,000.00.*sell ₦136,000.00 more before you pay/],
+  [6_400_000, 100_000, /You can sell ₦1,000.00 more within your group’s limit/],
+  [-500_000, 20_500_000, /Paid ahead to Hauwa Yusuf.*₦5,000.00/],
+])(
+  "Home shows a debt of %d kobo with %d kobo available",
+  async (balanceKobo, availableKobo, name) => {
+    const api = createAgentApi();
+    const debt = { balanceKobo, availableKobo, creditLimitKobo: 20_000_000 };
+    api.on("GET /agent/home", () => buildAgentHome({ debt }));
+
+    await renderApp({ api });
+
+    expect(await screen.findByRole("button", { name })).toBeVisible();
+  },
+);
+
 test("only a low denomination has the low-stock mark", async () => {
   await renderApp({ api: createAgentApi() });
 
@@ -136,6 +166,12 @@ test.each([
   ["customer", "/record-sale"],
   ["customer", "/stock"],
   ["customer", "/stock-movements"],
+  ["customer", "/debt"],
+  ["customer", "/shop"],
+  ["agent", "/add-agent"],
+  ["agent", "/credit-limit"],
+  ["agent", "/record-payment"],
+  ["agent", "/report-lost"],
   ["agent", "/allocate"],
   ["agent", "/recall"],
   ["agent", "/agents/agent-2"],

@@ -1,10 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildAgent, createSuperAgentApi } from "@test/helpers/agent-fixtures";
+import { buildAgent, buildSuperAgentHome, createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { failWithServerError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { layOutList, layOutRows, pressListRow } from "@test/helpers/lists";
+import { selectOption } from "@test/helpers/payment-steps";
 import {
   advanceTime,
+  emitLiveEvent,
   fillField,
   pressButton,
   renderApp,
@@ -29,7 +31,7 @@ describe("Home", () => {
   test("lists each agent with stock and sales", async () => {
     await renderHome();
 
-    const name = /Sani Danjuma.*6 cards in stock.*₦21,500.00.*Low stock/;
+    const name = /Sani Danjuma.*6 cards · Owes ₦64,000.*₦21,500.00.*Low stock/;
     expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
   });
 
@@ -46,6 +48,77 @@ describe("Home", () => {
     await layOutRows("agent-list");
 
     expect(await screen.findByText("Yemi Alabi")).toBeOnTheScreen();
+  });
+
+  test("lists an agent once who is in two pages", async () => {
+    const api = createSuperAgentApi();
+    api.on("GET /superagent/agents", ({ query }) =>
+      query.cursor === "page-2"
+        ? { items: [buildAgent(), buildAgent({ id: "agent-3", name: "Yemi" })], nextCursor: null }
+        : { items: [buildAgent()], nextCursor: "page-2" },
+    );
+    await renderHome(api);
+    await screen.findByText("Bisi Afolabi");
+
+    await layOutRows("agent-list");
+
+    await screen.findByText("Yemi");
+    expect(screen.getAllByText("Bisi Afolabi")).toHaveLength(1);
+  });
+
+  test.each([
+    [{ stock: { cardCount: 0, isLow: true } }, "No stock"],
+    [{ isSuspended: true }, "Paused"],
+  ])("marks an agent with %j as %s", async (overrides, expectedStatus) => {
+    const api = createSuperAgentApi();
+    api.on("GET /superagent/agents", () => ({ items: [buildAgent(overrides)], nextCursor: null }));
+
+    await renderHome(api);
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  test("shows both debts", async () => {
+    await renderHome();
+
+    expect(
+      await screen.findByRole("button", { name: /Agents owe you.*₦612,500.00/ }),
+    ).toBeVisible();
+    expect(screen.getByRole("button", { name: /You owe Kaadi.*₦904,000.00/ })).toBeVisible();
+  });
+
+  test("warns at 80% of the group's limit", async () => {
+    const api = createSuperAgentApi();
+    const debt = { balanceKobo: 800_000, creditLimitKobo: 1_000_000, availableKobo: 200_000 };
+    api.on("GET /superagent/home", () => buildSuperAgentHome({ debt }));
+
+    await renderHome(api);
+
+    expect(await screen.findByText(/can sell only ₦2,000.00 more/)).toBeVisible();
+  });
+
+  test("follows an agent's sale", async () => {
+    const { api } = await renderHome();
+    await screen.findByText("Bisi Afolabi");
+    const items = [buildAgent({ debtKobo: 6_450_000 })];
+    api.on("GET /superagent/home", () => buildSuperAgentHome({ agentsDebtKobo: 61_300_000 }));
+    api.on("GET /superagent/agents", () => ({ items, nextCursor: null }));
+
+    await emitLiveEvent("network.updated", {});
+
+    expect(await screen.findByText("₦613,000.00")).toBeVisible();
+    expect(await screen.findByText(/Owes ₦64,500/)).toBeOnTheScreen();
+  });
+
+  test("sorts by debt", async () => {
+    const { api } = await renderHome();
+    await pressButton("Sort by, Sales today");
+
+    await selectOption("Owes most");
+
+    const name = /Sani Danjuma.*₦21,500 today.*₦64,000.00/;
+    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+    expect(api.getRequests("GET /superagent/agents").at(-1)?.query.sort).toBe("debt");
   });
 
   test("searches by the trimmed text", async () => {
@@ -104,7 +177,7 @@ describe("Home", () => {
     await pressListRow("agent-list", /Bisi Afolabi/);
 
     expect(app.getPathname()).toBe("/agents/agent-1");
-    expect(await screen.findByRole("button", { name: "₦5,000, 2, Low stock" })).toBeVisible();
+    expect(await screen.findByTestId("agent-debt")).toHaveTextContent("₦64,000.00");
   });
 });
 

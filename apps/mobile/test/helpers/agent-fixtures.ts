@@ -34,7 +34,28 @@ export function buildSalesTotal(overrides: Partial<SalesTotal> = {}): SalesTotal
 type AgentHome = Schemas["AgentHomeResponse"];
 
 export function buildAgentHome(overrides: Partial<AgentHome> = {}): AgentHome {
-  return { salesToday: buildSalesTotal(), stockLevels: STOCK_ITEMS, recentSales: [], ...overrides };
+  return {
+    salesToday: buildSalesTotal(),
+    stockLevels: STOCK_ITEMS,
+    recentSales: [],
+    debt: { balanceKobo: 6_400_000, creditLimitKobo: 20_000_000, availableKobo: 13_600_000 },
+    superAgent: { name: "Hauwa Yusuf", phone: "+2348030000003" },
+    salesBlock: null,
+    ...overrides,
+  };
+}
+
+type SuperAgentHome = Schemas["SuperAgentHomeResponse"];
+
+export function buildSuperAgentHome(overrides: Partial<SuperAgentHome> = {}): SuperAgentHome {
+  return {
+    salesToday: buildSalesTotal({ cardCount: 212, amountKobo: 34_800_000 }),
+    stockLevels: STOCK_ITEMS,
+    agentCount: 2,
+    agentsDebtKobo: 61_250_000,
+    debt: { balanceKobo: 90_400_000, creditLimitKobo: 500_000_000, availableKobo: 409_600_000 },
+    ...overrides,
+  };
 }
 
 export function buildAgent(overrides: Partial<AgentDetail> = {}): AgentDetail {
@@ -43,6 +64,11 @@ export function buildAgent(overrides: Partial<AgentDetail> = {}): AgentDetail {
     name: "Bisi Afolabi",
     phone: "+2348030000005",
     isFrozen: false,
+    isSuspended: false,
+    debtKobo: 6_400_000,
+    creditLimitKobo: 20_000_000,
+    lastRemittanceAt: null,
+    outlet: null,
     stock: { cardCount: 1202, isLow: false },
     stockItems: STOCK_ITEMS,
     salesToday: buildSalesTotal(),
@@ -81,11 +107,7 @@ export function createSuperAgentApi() {
     buildAgent({ id: "agent-2", name: "Sani Danjuma", stock: { cardCount: 6, isLow: true } }),
   ];
   api.home.user = buildUser({ role: "super_agent", fullName: "Hauwa Yusuf" });
-  api.on("GET /superagent/home", () => ({
-    salesToday: buildSalesTotal({ cardCount: 212, amountKobo: 34_800_000 }),
-    stockLevels: STOCK_ITEMS,
-    agentCount: agents.length,
-  }));
+  api.on("GET /superagent/home", () => buildSuperAgentHome());
   api.on("GET /superagent/agents", ({ query }) => ({
     items: agents.filter(({ name }) => name.includes(query.search)),
     nextCursor: null,

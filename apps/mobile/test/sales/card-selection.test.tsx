@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildMovement } from "@test/helpers/agent-fixtures";
 import { refuse } from "@test/helpers/fake-api";
-import { advanceTime, fillField, pressButton } from "@test/helpers/render-app";
+import { advanceTime, emitLiveEvent, fillField, pressButton } from "@test/helpers/render-app";
 import {
   FIRST_SERIAL,
   renderSaleScreen,
@@ -102,6 +103,18 @@ test("a refused card is checked again when it returns to the frame", async () =>
   await advanceTime(1000);
 
   await scanBarcode(FIRST_SERIAL);
+
+  expect(await screen.findByText(FIRST_CARD_STATUS)).toBeVisible();
+});
+
+test("a refused card that stays in the frame is checked again after an allocation", async () => {
+  const { api } = await renderSaleScreen();
+  api.on("GET /agent/cards/{serial}", () => refuse("CARD_NOT_IN_STOCK"));
+  await scanBarcode(FIRST_SERIAL);
+  await screen.findByText("This card isn’t in your stock.");
+  api.on("GET /agent/cards/{serial}", respondWithCard);
+
+  await emitLiveEvent("stock.moved", buildMovement());
 
   expect(await screen.findByText(FIRST_CARD_STATUS)).toBeVisible();
 });

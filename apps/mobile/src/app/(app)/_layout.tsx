@@ -30,16 +30,22 @@ function AppNavigator() {
     <Stack screenOptions={stackOptions}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       <Stack.Protected guard={role !== "customer"} redirectTo="/">
+        <Stack.Screen name="debt" />
         <Stack.Screen name="stock" />
         <Stack.Screen name="stock-movements" />
       </Stack.Protected>
       <Stack.Protected guard={role === "agent"} redirectTo="/">
         <Stack.Screen name="record-sale" />
+        <Stack.Screen name="shop" />
       </Stack.Protected>
       <Stack.Protected guard={role === "super_agent"} redirectTo="/">
+        <Stack.Screen name="add-agent" />
         <Stack.Screen name="agents/[id]" />
         <Stack.Screen name="allocate" />
+        <Stack.Screen name="credit-limit" />
         <Stack.Screen name="recall" />
+        <Stack.Screen name="record-payment" />
+        <Stack.Screen name="report-lost" />
       </Stack.Protected>
     </Stack>
   );

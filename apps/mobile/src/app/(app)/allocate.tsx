@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AgentPicker } from "@/components/agents/agent-picker";
-import { EmptyStock } from "@/components/stock/empty-stock";
 import { MovementScreen } from "@/components/stock/movement-screen";
-import { StockFallback } from "@/components/stock/stock-fallback";
+import { EmptyStock, StockFallback } from "@/components/stock/stock-placeholders";
 import { Screen } from "@/components/ui/screen";
-import { useAgent, useOwnStock } from "@/lib/agents/queries";
+import { useAgent } from "@/lib/agents/queries";
 import type { AgentSummary } from "@/lib/agents/types";
-import { useMovementForm } from "@/lib/stock/use-movement-form";
+import { useMovementForm } from "@/lib/stock/movement-form";
+import { useOwnStock } from "@/lib/stock/queries";
 
 export default function AllocateScreen() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AgentLoader } from "@/components/agents/agent-loader";
 import { MovementScreen } from "@/components/stock/movement-screen";
 import type { AgentDetail } from "@/lib/agents/types";
-import { useMovementForm } from "@/lib/stock/use-movement-form";
+import { useMovementForm } from "@/lib/stock/movement-form";
 
 export default function RecallScreen() {
   const { t } = useTranslation();

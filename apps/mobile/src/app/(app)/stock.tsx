@@ -2,10 +2,10 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { AgentLoader } from "@/components/agents/agent-loader";
-import { StockFallback } from "@/components/stock/stock-fallback";
 import { StockList } from "@/components/stock/stock-list";
-import { useOwnStock } from "@/lib/agents/queries";
+import { StockFallback } from "@/components/stock/stock-placeholders";
 import { useCurrentUser } from "@/lib/session/session";
+import { useOwnStock } from "@/lib/stock/queries";
 
 export default function StockScreen() {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
+import { useAgentSearch } from "@/lib/agents/queries";
 import type { AgentSummary } from "@/lib/agents/types";
-import { useAgentSearch } from "@/lib/agents/use-agent-search";
+import { formatPhone } from "@/lib/formats/phone";
 
-import { AgentList } from "./agent-list";
-import { AgentRow } from "./agent-row";
+import { AgentList, AgentRow } from "./agent-list";
 
 interface AgentPickerProps {
   suppliedAgentIds: readonly string[];
@@ -23,19 +23,15 @@ export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
   const header = (
     <>
       <OfflineBanner />
+      <RequestBanner />
       <SearchField
         value={search.text}
         placeholder={t("agents.group.search")}
         onChangeText={search.setText}
       />
-      <View style={styles.columnHeadings}>
-        <Text role="heading" variant="headline">
-          {t("stock.form.chooseAgent")}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {t("agents.group.salesToday")}
-        </Text>
-      </View>
+      <Text role="heading" variant="headline">
+        {t("stock.form.chooseAgent")}
+      </Text>
     </>
   );
   return (
@@ -47,6 +43,8 @@ export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
         renderRow={(agent) => (
           <AgentRow
             agent={agent}
+            subtitle={formatPhone(agent.phone)}
+            value={t("agents.group.stockCount", { quantity: agent.stock.cardCount })}
             isSupplied={isSupplied(agent)}
             disabled={agent.isFrozen}
             onPress={() => onSelect(agent)}
@@ -56,12 +54,3 @@ export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columnHeadings: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-  },
-});

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { FrozenBanner } from "@/components/home/frozen-banner";
 import { HomeHeader } from "@/components/home/home-header";
+import { FailureNotices } from "@/components/payments/failure-notices";
 import { StaleDataBanner } from "@/components/queries/query-state";
 import { RequestBanner } from "@/components/requests/request-banner";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { useIsFrozen } from "@/lib/agents/availability";
+import { useIsFrozen } from "@/lib/agents/queries";
 
 interface SalesHomeHeaderProps {
   caption: string;
@@ -26,6 +27,7 @@ export function SalesHomeHeader({ caption, query }: SalesHomeHeaderProps) {
       <StaleDataBanner query={query} />
       {isFrozen && <FrozenBanner message={t("agents.home.frozen")} />}
       <RequestBanner />
+      <FailureNotices />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FailureNotices } from "@/components/payments/failure-notices";
@@ -19,7 +20,7 @@ import { FrozenBanner } from "./frozen-banner";
 import { HomeHeader } from "./home-header";
 import { RecentTransactions } from "./recent-transactions";
 
-export function CustomerHome() {
+export function CustomerHome({ invitations }: { invitations?: ReactNode }) {
   const { t } = useTranslation();
   const query = useHome();
   const isOnline = useIsOnline();
@@ -43,6 +44,7 @@ export function CustomerHome() {
         isLoading={isLoading}
         isFundingDisabled={areActionsDisabled}
       />
+      {invitations}
       {/* Without the tiles, an error and its retry button fit on a small screen. */}
       {!query.isLoadingError && <ActionTiles disabled={areActionsDisabled} />}
       {query.data ? (

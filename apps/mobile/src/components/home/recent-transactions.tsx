@@ -7,7 +7,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeader } from "@/components/ui/section";
 import type { Transaction } from "@/lib/api/types";
 import { useCurrentUser } from "@/lib/session/session";
-import { openSupport } from "@/lib/support/support-link";
 import { spacing } from "@/lib/ui/theme";
 
 export function RecentTransactions({ transactions }: { transactions: Transaction[] }) {
@@ -19,7 +18,7 @@ export function RecentTransactions({ transactions }: { transactions: Transaction
       <EmptyState
         icon="card"
         message={t("home.empty")}
-        action={{ label: t("home.findCards"), onPress: () => openSupport({ topic: "no_cards" }) }}
+        action={{ label: t("home.findCards"), onPress: () => router.navigate("/find-cards") }}
       />
     );
   }

@@ -13,6 +13,8 @@ import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 /** Refusals that only different input can change. */
 const INPUT_ERROR_CODES = [
   "ACCOUNT_NOT_FOUND",
+  "ALREADY_AGENT",
+  "ALREADY_INVITED",
   "CUSTOMER_NOT_FOUND",
   "RECIPIENT_FROZEN",
   "RECIPIENT_IS_SELF",

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { VirtualList } from "@/components/ui/virtual-list";
-import { useRefreshStock } from "@/lib/agents/queries";
 import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import { sizes, spacing } from "@/lib/ui/theme";
 
@@ -16,7 +15,9 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   header: ReactNode;
   emptyState: ReactNode;
+  skeleton?: ReactNode;
   errorTitle: string;
+  onRefresh(): Promise<unknown>;
   /** Reorders the loaded items. Equal items keep the order of the server. */
   compareItems?(first: Item, second: Item): number;
   renderRow(item: Item): ReactElement;
@@ -24,12 +25,15 @@ interface PagedListProps<Item> {
 
 /** A virtualized list whose header scrolls with it and stays mounted in every state. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { testID, query, header, emptyState, errorTitle, compareItems, renderRow } = props;
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const refreshControl = useRefreshControl(useRefreshStock());
+  const { testID, query, header, emptyState, skeleton, errorTitle, compareItems, renderRow } =
+    props;
+  const pageItems = query.data?.pages.flatMap((page) => page.items) ?? [];
+  // An item whose position changes between two requests is in both pages.
+  const items = [...new Map(pageItems.map((item) => [item.id, item])).values()];
+  const refreshControl = useRefreshControl(props.onRefresh);
   const requestNextPage = useNextPageRequest(query);
   const fallback = (
-    <QueryFallback query={query} errorTitle={errorTitle} skeleton={<SkeletonRows />} />
+    <QueryFallback query={query} errorTitle={errorTitle} skeleton={skeleton ?? <SkeletonRows />} />
   );
   return (
     <VirtualList

@@ -1,36 +1,63 @@
 import { usePreventRemove } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { PinAuthorization } from "@/components/requests/pin-authorization";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { CardScanner } from "@/components/scanner/card-scanner";
+import { SerialField } from "@/components/scanner/serial-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
+import { Sheet } from "@/components/ui/sheet";
+import { isRefusal } from "@/lib/api/api-error";
+import { parseSerial } from "@/lib/formats/card-numbers";
+import { groupDigits, removeNonDigits } from "@/lib/formats/digits";
+import { formatNaira } from "@/lib/formats/money";
 import { useIsOnline } from "@/lib/queries/connectivity";
+import { getSaleErrorMessage } from "@/lib/sales/sale-request";
 import { useCardSale, type CardSale } from "@/lib/sales/use-card-sale";
+import { listSerialPrefixes } from "@/lib/stock/presentation";
+import { useOwnStock } from "@/lib/stock/queries";
+import { spacing } from "@/lib/ui/theme";
 
-import { SaleGuidance } from "./sale-guidance";
-import { SaleSerialField } from "./sale-serial-field";
-import { SaleStatus } from "./sale-status";
+import { SaleGuidance, SaleStatus } from "./sale-status";
+import { SalesBlockAction, SalesBlockNotice, useSalesBlock } from "./sales-block";
 
 export function SaleForm() {
   const { t } = useTranslation();
   const sale = useCardSale();
+  const salesBlock = useSalesBlock();
   const [isTyping, setIsTyping] = useState(false);
-  const isUnconfirmed = sale.step.name === "unconfirmed";
-  usePreventRemove(sale.step.name === "submitting");
+  const stepName = sale.step.name;
+  // An unresolved sale keeps its controls, because it may itself have reached the limit.
+  const block = stepName === "submitting" || stepName === "unknown" ? undefined : salesBlock;
+  usePreventRemove(stepName === "submitting");
 
   function toggleInputMode() {
     sale.clearSelection();
     setIsTyping(!isTyping);
   }
 
-  const footer = (
+  const input = isTyping ? (
+    <SaleSerialField sale={sale} onScanPress={toggleInputMode} />
+  ) : (
+    <CardScanner
+      code="serial"
+      isPaused={sale.isSelectionLocked}
+      onScan={sale.scanSerial}
+      onReject={sale.clearSelection}
+      style={styles.scanner}
+    />
+  );
+  const actions = (
     <>
-      {isUnconfirmed && <Banner tone="danger" message={t("sales.unconfirmed")} />}
-      {!isTyping && !isUnconfirmed && (
+      <SaleOutcomeBanner sale={sale} />
+      {!isTyping && stepName !== "unknown" && (
         <Button
           variant="secondary"
           label={t("scanner.type")}
@@ -42,22 +69,59 @@ export function SaleForm() {
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={block ? <SalesBlockAction block={block} /> : actions}>
       <OfflineBanner />
-      {isTyping ? (
-        <SaleSerialField sale={sale} onScanPress={toggleInputMode} />
-      ) : (
-        <CardScanner
-          code="serial"
-          isPaused={sale.isSelectionLocked}
-          onScan={sale.scanSerial}
-          onReject={sale.clearSelection}
-          style={styles.scanner}
-        />
-      )}
-      <SaleStatus step={sale.step} />
-      <SaleGuidance step={sale.step} soldCards={sale.soldCards} />
+      <RequestBanner />
+      {block ? <SalesBlockNotice block={block} /> : input}
+      {(!block || stepName === "sold") && <SaleStatus step={sale.step} />}
+      <SaleGuidance step={sale.step} sales={sale.sales} isBlocked={Boolean(block)} />
+      {!block && <SalePinSheet sale={sale} />}
     </Screen>
+  );
+}
+
+/** Offers the serial prefixes in the agent's stock, which leaves four digits to type. */
+function SaleSerialField({ sale, onScanPress }: { sale: CardSale; onScanPress(): void }) {
+  const { t } = useTranslation();
+  const prefixes = listSerialPrefixes(useOwnStock().data?.items ?? []);
+  // A valid serial hides the chips, so that the card's value fits above the keyboard.
+  const arePrefixesVisible = prefixes.length > 0 && !parseSerial(sale.serialText).value;
+  return (
+    <View style={styles.field}>
+      <SerialField
+        autoFocus
+        label={t("sales.serialLabel")}
+        value={sale.serialText}
+        onChangeText={sale.typeSerial}
+        onScanPress={onScanPress}
+      />
+      {arePrefixesVisible && (
+        <ChipRow>
+          {prefixes.map((prefix) => (
+            <Chip
+              key={prefix}
+              label={t("sales.serialPrefix", { prefix: groupDigits(prefix) })}
+              isSelected={removeNonDigits(sale.serialText).startsWith(prefix)}
+              onPress={() => sale.typeSerial(prefix)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+function SaleOutcomeBanner({ sale: { step, request } }: { sale: CardSale }) {
+  const { t } = useTranslation();
+  if (request.step === "notSent") return <Banner message={t("sales.notSent")} />;
+  if (step.name !== "unknown") return null;
+  return (
+    <>
+      <Banner tone="warning" icon="clock" message={t("sales.unknown")} />
+      {isRefusal(request.error) && (
+        <Banner tone="danger" message={getSaleErrorMessage(request.error)} />
+      )}
+    </>
   );
 }
 
@@ -65,17 +129,48 @@ function SaleButton({ sale }: { sale: CardSale }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const stepName = sale.step.name;
-  const isRetry = stepName === "checkFailed" || stepName === "unconfirmed";
+  const isRetry = stepName === "failed" || stepName === "unknown";
   return (
     <Button
       label={isRetry ? t("common.tryAgain") : t("sales.title")}
       isLoading={stepName === "submitting"}
       disabled={!isOnline || !(isRetry || stepName === "ready")}
-      onPress={stepName === "checkFailed" ? sale.retryCheck : sale.submitSale}
+      onPress={stepName === "failed" ? sale.repeatCheck : sale.startSale}
     />
+  );
+}
+
+function SalePinSheet({ sale }: { sale: CardSale }) {
+  const { t } = useTranslation();
+  const { step } = sale;
+  if (!("valueKobo" in step)) return null;
+  const isSubmitting = step.name === "submitting";
+  return (
+    <Sheet
+      isOpen={sale.isPinPromptOpen}
+      isSecure
+      title={t("sales.pinTitle")}
+      isDismissable={!isSubmitting}
+      onClose={sale.closePinPrompt}
+      footer={
+        <PinAuthorization
+          error={sale.request.error}
+          isSubmitting={isSubmitting}
+          onSubmit={sale.sendSale}
+          onLeave={sale.closePinPrompt}
+        />
+      }
+    >
+      <Heading
+        title={formatNaira(step.valueKobo)}
+        description={t("sales.serial", { serial: groupDigits(step.serial) })}
+        align="center"
+      />
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   scanner: { flexGrow: 1 },
+  field: { gap: spacing.xs },
 });

@@ -10,8 +10,9 @@ import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useDevice } from "@/device/device-services";
 import { groupDigits } from "@/lib/formats/digits";
 import { formatNaira, formatNairaShort } from "@/lib/formats/money";
-import type { SaleStep } from "@/lib/sales/use-card-sale";
-import { sizes, spacing, useTheme, type ColorName } from "@/lib/ui/theme";
+import type { CardSale, SaleStep } from "@/lib/sales/use-card-sale";
+import { formatCardCount } from "@/lib/stock/presentation";
+import { sizes, spacing, typography, useTheme, type ColorName } from "@/lib/ui/theme";
 
 /** The selected card, and whether it can be sold. */
 export function SaleStatus({ step }: { step: SaleStep }) {
@@ -31,6 +32,7 @@ export function SaleStatus({ step }: { step: SaleStep }) {
   const detail = t("sales.serial", { serial });
   switch (step.name) {
     case "checking":
+    case "earlier":
     case "offline":
       return (
         <StatusCard
@@ -39,7 +41,7 @@ export function SaleStatus({ step }: { step: SaleStep }) {
           detail={detail}
         />
       );
-    case "checkFailed":
+    case "failed":
     case "refused":
       return <FailureCard message={step.message} detail={detail} />;
     case "sold":
@@ -58,10 +60,39 @@ export function SaleStatus({ step }: { step: SaleStep }) {
           leading={<Avatar icon="card" tone="accent" />}
           title={formatNaira(step.valueKobo)}
           titleVariant="title"
-          detail={step.name === "unconfirmed" ? detail : t("sales.serialInStock", { serial })}
+          detail={step.name === "unknown" ? detail : t("sales.serialInStock", { serial })}
         />
       );
   }
+}
+
+interface SaleGuidanceProps extends Pick<CardSale, "step" | "sales"> {
+  isBlocked: boolean;
+}
+
+/** What the agent does next, and the total so far, for a customer who buys several cards. */
+export function SaleGuidance({ step, sales, isBlocked }: SaleGuidanceProps) {
+  const { t } = useTranslation();
+  const totalKobo = sales.reduce((total, { amountKobo }) => total + amountKobo, 0);
+  const hasEarlierSales = sales.length > (step.name === "sold" ? 1 : 0);
+  return (
+    <View style={styles.guidance}>
+      {!isBlocked && (
+        <Text variant="detail" color="textSecondary" align="center">
+          {(step.name === "ready" || step.name === "submitting") && t("sales.collectCash")}
+          {step.name === "sold" && t("sales.nextCard")}
+        </Text>
+      )}
+      {hasEarlierSales && (
+        <Text variant="detail" weight="medium" align="center">
+          {t("sales.total", {
+            cardCount: formatCardCount(sales.length),
+            amount: formatNaira(totalKobo),
+          })}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 function FailureCard({ message, detail }: { message: string; detail: string }) {
@@ -114,5 +145,7 @@ function StatusCard({
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 78 },
   text: { flex: 1 },
+  // Two lines are reserved, so that the camera above keeps its size from one step to the next.
+  guidance: { minHeight: 2 * typography.detail.lineHeight },
   spinner: { width: sizes.touchTarget },
 });

@@ -13,8 +13,7 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import type { StockLevel } from "@/lib/agents/types";
 import { formatNairaShort } from "@/lib/formats/money";
-import { listQuantityPresets } from "@/lib/stock/movement-form";
-import type { MovementForm } from "@/lib/stock/use-movement-form";
+import type { MovementForm } from "@/lib/stock/movement-form";
 import { spacing } from "@/lib/ui/theme";
 
 export function MovementFields({ form }: { form: MovementForm }) {
@@ -86,7 +85,7 @@ function QuantityField({ form }: { form: MovementForm }) {
         onChangeText={form.setQuantityText}
       />
       <ChipRow>
-        {listQuantityPresets(availableCount).map((quantity) => (
+        {form.quantityPresets.map((quantity) => (
           <Chip
             key={quantity}
             label={quantity === availableCount ? t("stock.form.all", { quantity }) : `${quantity}`}

@@ -4,30 +4,50 @@ import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/queries/paged-list";
 import { StaleDataBanner } from "@/components/queries/query-state";
+import { RequestBanner } from "@/components/requests/request-banner";
 import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
+import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useStockMovements } from "@/lib/agents/queries";
+import { useRefreshAgentQueries } from "@/lib/agents/queries";
 import type { Movement } from "@/lib/agents/types";
+import { useUnresolvedRequest } from "@/lib/requests/tracker-provider";
 import { useCurrentUser } from "@/lib/session/session";
 import { describeMovement, formatCardsOfValue } from "@/lib/stock/presentation";
-import { formatRelativeDateTime } from "@/lib/time/dates";
+import { useStockMovements } from "@/lib/stock/queries";
+import { formatDateTime, formatRelativeDateTime } from "@/lib/time/dates";
 import { useClockValue } from "@/lib/time/use-clock-value";
 
-import { MovementDetailSheet } from "./movement-detail-sheet";
+import { MovementRanges, MovementTotal } from "./movement-summary";
+
+const APPEARANCES = {
+  allocation: { icon: "stock", tone: "accent" },
+  recall: { icon: "undo", tone: "warning" },
+  loss: { icon: "warning", tone: "danger" },
+  void: { icon: "close", tone: "danger" },
+} as const;
 
 export function MovementList({ agentId }: { agentId: string | undefined }) {
   const { t } = useTranslation();
   const query = useStockMovements(agentId);
+  const refreshAgentQueries = useRefreshAgentQueries();
+  const hasUnresolvedMovement = useUnresolvedRequest("movement") !== undefined;
   const [openMovement, setOpenMovement] = useState<Movement>();
   return (
     <>
       <PagedList
         testID="movement-list"
         query={query}
-        header={<StaleDataBanner query={query} />}
-        emptyState={<EmptyMovements agentId={agentId} />}
+        onRefresh={refreshAgentQueries}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            <RequestBanner />
+          </>
+        }
+        emptyState={!hasUnresolvedMovement && <EmptyMovements agentId={agentId} />}
         errorTitle={t("stock.movements.loadFailed")}
         renderRow={(movement) => (
           <MovementRow movement={movement} onPress={() => setOpenMovement(movement)} />
@@ -53,21 +73,21 @@ function EmptyMovements({ agentId }: { agentId: string | undefined }) {
 }
 
 function MovementRow({ movement, onPress }: { movement: Movement; onPress(): void }) {
-  const { otherPartyName, status } = describeMovement(movement, useCurrentUser().id);
+  const { otherPartyName, status } = describeMovement(movement, useCurrentUser().role === "agent");
   const time = useClockValue(() => formatRelativeDateTime(movement.createdAt));
   const cards = formatCardsOfValue(movement.quantity, movement.denominationKobo);
-  const isRecall = movement.kind === "recall";
+  const { icon, tone } = APPEARANCES[movement.kind];
   return (
     <ListRow
       title={otherPartyName}
       subtitle={time}
-      leading={<Avatar icon={isRecall ? "undo" : "stock"} tone={isRecall ? "warning" : "accent"} />}
+      leading={<Avatar icon={icon} tone={tone} />}
       value={
         <>
           <Text variant="row" weight="semibold" isTabular>
             {cards}
           </Text>
-          <Text variant="caption" weight="medium" color={isRecall ? "warning" : "accent"}>
+          <Text variant="caption" weight="medium" color={tone}>
             {status}
           </Text>
         </>
@@ -76,5 +96,21 @@ function MovementRow({ movement, onPress }: { movement: Movement; onPress(): voi
       hasDivider
       onPress={onPress}
     />
+  );
+}
+
+function MovementDetailSheet({ movement, onClose }: { movement: Movement; onClose(): void }) {
+  const { t } = useTranslation();
+  const { title } = describeMovement(movement, useCurrentUser().role === "agent");
+  return (
+    <Sheet
+      isOpen
+      title={title}
+      footer={<Button variant="secondary" label={t("common.done")} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <MovementTotal {...movement} />
+      <MovementRanges title={formatDateTime(movement.createdAt)} ranges={movement.serialRanges} />
+    </Sheet>
   );
 }

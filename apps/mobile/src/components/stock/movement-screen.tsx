@@ -1,46 +1,46 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ContactCard } from "@/components/agents/contact";
 import { OfflineBanner } from "@/components/queries/offline-banner";
-import { Avatar } from "@/components/ui/avatar";
+import { RequestBanner } from "@/components/requests/request-banner";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
-import { GroupedSection } from "@/components/ui/section";
-import { useRefreshStock } from "@/lib/agents/queries";
+import { useRefreshAgentQueries } from "@/lib/agents/queries";
 import type { AgentDetail, AgentSummary, StockSelection } from "@/lib/agents/types";
 import { useIsOnline } from "@/lib/queries/connectivity";
+import type { MovementForm } from "@/lib/stock/movement-form";
 import { formatAgentStock } from "@/lib/stock/presentation";
-import type { MovementForm } from "@/lib/stock/use-movement-form";
 
-import { EmptyStock } from "./empty-stock";
-import { LastMovementRow } from "./last-movement-row";
 import { MovementFields } from "./movement-fields";
 import { MovementSheet } from "./movement-sheet";
+import { EmptyStock } from "./stock-placeholders";
 
 interface MovementScreenProps {
-  agent: AgentSummary | AgentDetail;
+  /** Undefined for a loss of the super agent's own cards. */
+  agent?: AgentSummary | AgentDetail;
   form: MovementForm;
   onMoved?(): void;
   onChangeAgent?(): void;
 }
 
-/** The form and the confirmation of an allocation or a recall. */
+/** The form and the confirmation of an allocation, a recall or a loss. */
 export function MovementScreen({ agent, form, onMoved, onChangeAgent }: MovementScreenProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const refreshStock = useRefreshStock();
+  const refreshAgentQueries = useRefreshAgentQueries();
   const [reviewedSelection, setReviewedSelection] = useState<StockSelection>();
   const hasStock = form.sourceItems.length > 0;
 
   function reviewSelection() {
-    if (form.selection) setReviewedSelection({ ...form.selection, agentId: agent.id });
+    if (form.selection) setReviewedSelection({ ...form.selection, agentId: agent?.id });
     else form.showErrors();
   }
 
   return (
     <Screen
-      onRefresh={refreshStock}
+      onRefresh={refreshAgentQueries}
       footer={
         hasStock && (
           <Button label={t("stock.form.review")} disabled={!isOnline} onPress={reviewSelection} />
@@ -48,16 +48,26 @@ export function MovementScreen({ agent, form, onMoved, onChangeAgent }: Movement
       }
     >
       <OfflineBanner />
-      <SelectedAgent agent={agent} form={form} onChangeAgent={onChangeAgent} />
+      <RequestBanner />
+      {agent && (
+        <ContactCard
+          contact={agent}
+          detail={formatAgentStock(agent, form.item?.denominationKobo)}
+          onChange={onChangeAgent}
+        />
+      )}
+      {hasStock && form.kind === "loss" && (
+        <Banner tone="warning" message={t("stock.loss.warning")} />
+      )}
       {hasStock ? (
         <MovementFields form={form} />
       ) : (
-        <EmptyStock holder={form.kind === "allocation" ? "superAgent" : "groupMember"} />
+        <EmptyStock holder={agent && form.kind !== "allocation" ? "groupMember" : "superAgent"} />
       )}
       {reviewedSelection && (
         <MovementSheet
           kind={form.kind}
-          agentName={agent.name}
+          agent={agent}
           selection={reviewedSelection}
           onMoved={() => {
             form.resetAfterMovement();
@@ -68,30 +78,5 @@ export function MovementScreen({ agent, form, onMoved, onChangeAgent }: Movement
         />
       )}
     </Screen>
-  );
-}
-
-function SelectedAgent({ agent, form, onChangeAgent }: MovementScreenProps) {
-  const { t } = useTranslation();
-  return (
-    <GroupedSection>
-      <ListRow
-        title={agent.name}
-        subtitle={formatAgentStock(agent, form.item?.denominationKobo)}
-        leading={<Avatar name={agent.name} tone="raised" size={40} />}
-        trailing={
-          onChangeAgent && (
-            <Button
-              variant="link"
-              label={t("common.change")}
-              accessibilityLabel={t("stock.form.changeAgent")}
-              onPress={onChangeAgent}
-            />
-          )
-        }
-        hasDivider
-      />
-      <LastMovementRow agentId={agent.id} />
-    </GroupedSection>
   );
 }

@@ -1,40 +1,55 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { RequestFooter } from "@/components/requests/request-footer";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { SuccessMark } from "@/components/ui/success-mark";
 import { useAnnouncement } from "@/components/ui/use-announcement";
-import { getMovementErrorMessage } from "@/lib/agents/error-messages";
-import type { MovementKind, StockSelection } from "@/lib/agents/types";
+import { formatContact } from "@/lib/agents/presentation";
+import type { Contact, MovementKind, StockSelection } from "@/lib/agents/types";
+import { isRefusal } from "@/lib/api/api-error";
+import { formatPhone } from "@/lib/formats/phone";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { formatCardCount } from "@/lib/stock/presentation";
-import { useMovement, type MovementAttempt } from "@/lib/stock/use-movement";
+import {
+  getMovementErrorMessage,
+  type MovementAttempt,
+  useMovement,
+} from "@/lib/stock/use-movement";
 import { spacing } from "@/lib/ui/theme";
 
 import { MovementRanges, MovementTotal } from "./movement-summary";
 
 interface MovementSheetProps {
   kind: MovementKind;
-  agentName: string;
+  agent: Contact | undefined;
   selection: StockSelection;
   onMoved(): void;
   onClose(): void;
   onNextAgent?(): void;
 }
 
-/** Shows the exact serials of an allocation or a recall, before and after its confirmation. */
+/** Shows the exact serials of a movement, before and after its confirmation. */
 export function MovementSheet(props: MovementSheetProps) {
-  const { kind, agentName: name, selection, onMoved, onClose } = props;
+  const { kind, agent, selection, onMoved, onClose } = props;
   const { t } = useTranslation();
   const attempt = useMovement(kind, selection, onMoved);
-  const { preview, mutation, isUnconfirmed } = attempt;
-  const completedTitle = mutation.isSuccess ? t(`stock.${kind}.completed`, { name }) : undefined;
-  const error = preview.error ?? mutation.error;
-  useAnnouncement(completedTitle);
+  const { preview, request } = attempt;
+  const isAccepted = request.step === "accepted";
+  const title = t(`stock.${kind}.${isAccepted ? "completed" : "reviewTitle"}`, {
+    name: agent?.name ?? "",
+  });
+  useAnnouncement(isAccepted ? title : undefined);
+
+  function closeSheet() {
+    request.acknowledge();
+    onClose();
+  }
 
   function exitFlow() {
     onClose();
@@ -44,67 +59,72 @@ export function MovementSheet(props: MovementSheetProps) {
   return (
     <Sheet
       isOpen
-      title={completedTitle ?? t(`stock.${kind}.reviewTitle`, { name })}
-      // Another review after an unconfirmed attempt would select the next cards and move them too.
-      isDismissable={!mutation.isPending && !isUnconfirmed}
-      onClose={mutation.isSuccess ? exitFlow : onClose}
+      isSecure={kind === "loss"}
+      title={title}
+      subtitle={agent && (kind === "loss" ? formatContact(agent) : formatPhone(agent.phone))}
+      isDismissable={request.step !== "submitting"}
+      onClose={isAccepted ? exitFlow : closeSheet}
       footer={
-        mutation.isSuccess ? (
+        isAccepted ? (
           <CompletionButtons {...props} onDone={exitFlow} />
         ) : (
-          <ConfirmationButtons {...props} attempt={attempt} />
+          <ConfirmationFooter
+            key={request.reference}
+            {...props}
+            attempt={attempt}
+            onClose={closeSheet}
+          />
         )
       }
     >
-      {mutation.isSuccess ? <SuccessMark /> : <OfflineBanner />}
-      {error && (
-        <Banner
-          tone="danger"
-          message={
-            isUnconfirmed ? t("stock.movement.unconfirmed") : getMovementErrorMessage(error, kind)
-          }
-        />
+      {isAccepted && <SuccessMark />}
+      {attempt.hasStockChanged && (
+        <Banner tone="danger" message={t("stock.movement.stockChanged")} />
       )}
       <MovementTotal {...selection} />
-      {!preview.isError && (
+      {preview.isError ? (
+        <Banner tone="danger" message={getMovementErrorMessage(preview.error, kind)} />
+      ) : (
         <MovementRanges title={t(`stock.${kind}.ranges`)} ranges={preview.data?.serialRanges} />
       )}
     </Sheet>
   );
 }
 
-function ConfirmationButtons(props: MovementSheetProps & { attempt: MovementAttempt }) {
+function ConfirmationFooter(props: MovementSheetProps & { attempt: MovementAttempt }) {
   const { kind, selection, onClose } = props;
-  const { preview, mutation, isUnconfirmed } = props.attempt;
+  const { preview, request, confirmMovement } = props.attempt;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // The keypad would hide the serials on a small screen, so a loss takes two steps.
+  const [isPinRequested, setIsPinRequested] = useState(false);
+  const hasOutcome = request.step !== "confirming" && request.step !== "submitting";
 
-  function openMovements() {
-    onClose();
-    router.replace(`/stock-movements?agentId=${selection.agentId}`);
+  if (hasOutcome || isPinRequested) {
+    return (
+      <RequestFooter
+        request={request}
+        describeError={(error) => getMovementErrorMessage(error, kind)}
+        onConfirm={confirmMovement}
+        onClose={onClose}
+      />
+    );
   }
-
-  if (props.attempt.isSelectionRefused) {
+  if (isRefusal(preview.error)) {
     return <Button variant="secondary" label={t("common.change")} onPress={onClose} />;
   }
   if (preview.isError) {
     return <Button label={t("common.tryAgain")} disabled={!isOnline} onPress={preview.refetch} />;
   }
-  const cardCount = formatCardCount(selection.quantity);
   return (
     <>
-      {isUnconfirmed && (
-        <Button
-          variant="secondary"
-          label={t("stock.movement.checkMovements")}
-          onPress={openMovements}
-        />
-      )}
+      <OfflineBanner />
       <Button
-        label={isUnconfirmed ? t("common.tryAgain") : t(`stock.${kind}.confirm`, { cardCount })}
-        isLoading={mutation.isPending}
+        variant={kind === "loss" ? "danger" : "primary"}
+        label={t(`stock.${kind}.confirm`, { cardCount: formatCardCount(selection.quantity) })}
+        isLoading={request.step === "submitting"}
         disabled={!isOnline || !preview.data}
-        onPress={() => preview.data && mutation.mutate(preview.data.serialRanges)}
+        onPress={kind === "loss" ? () => setIsPinRequested(true) : confirmMovement}
       />
     </>
   );

@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { SerialRange, StockSelection } from "@/lib/agents/types";
 import { formatNaira } from "@/lib/formats/money";
-import { formatCardsOfValue } from "@/lib/stock/presentation";
-
-import { SerialRangeRow } from "./serial-range-row";
+import { formatCardCount, formatCardsOfValue, formatSerialRange } from "@/lib/stock/presentation";
 
 type MovementTotalProps = Pick<StockSelection, "quantity" | "denominationKobo">;
 
@@ -44,5 +43,15 @@ export function MovementRanges({ title, ranges }: MovementRangesProps) {
         />
       ))}
     </GroupedSection>
+  );
+}
+
+export function SerialRangeRow({ range, hasDivider }: { range: SerialRange; hasDivider: boolean }) {
+  return (
+    <ListRow
+      title={formatSerialRange(range)}
+      subtitle={formatCardCount(range.cardCount)}
+      hasDivider={hasDivider}
+    />
   );
 }

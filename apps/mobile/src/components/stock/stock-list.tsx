@@ -10,14 +10,14 @@ import { Screen } from "@/components/ui/screen";
 import { GroupedSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
-import { useRefreshStock } from "@/lib/agents/queries";
+import { useRefreshAgentQueries } from "@/lib/agents/queries";
 import type { SerialRange, StockItem } from "@/lib/agents/types";
 import { formatNairaShort } from "@/lib/formats/money";
 import { formatCardCount } from "@/lib/stock/presentation";
 import { spacing } from "@/lib/ui/theme";
 
-import { EmptyStock, type StockHolder } from "./empty-stock";
-import { SerialRangeRow } from "./serial-range-row";
+import { SerialRangeRow } from "./movement-summary";
+import { EmptyStock, type StockHolder } from "./stock-placeholders";
 
 interface StockListProps {
   holder: StockHolder;
@@ -29,7 +29,8 @@ interface StockListProps {
 /** The serial ranges of each denomination. */
 export function StockList({ holder, agentId, items, query }: StockListProps) {
   const { t } = useTranslation();
-  const refreshControl = useRefreshControl(useRefreshStock());
+  const refreshControl = useRefreshControl(useRefreshAgentQueries());
+  const canReportLoss = holder !== "agent" && items.length > 0;
   const header = (
     <View style={styles.header}>
       <StaleDataBanner query={query} />
@@ -39,8 +40,17 @@ export function StockList({ holder, agentId, items, query }: StockListProps) {
           title={t("stock.movements.title")}
           subtitle={t("stock.movements.description")}
           hasChevron
+          hasDivider={canReportLoss}
           onPress={() => router.navigate({ pathname: "/stock-movements", params: { agentId } })}
         />
+        {canReportLoss && (
+          <ListRow
+            icon="warning"
+            title={t("stock.loss.title")}
+            hasChevron
+            onPress={() => router.navigate({ pathname: "/report-lost", params: { agentId } })}
+          />
+        )}
       </GroupedSection>
     </View>
   );

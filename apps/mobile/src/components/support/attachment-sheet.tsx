@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -59,11 +60,18 @@ export function AttachmentSheet({ composer }: { composer: Composer }) {
 }
 
 export interface TopicRowsProps {
-  onSelectTopic: (topic: "no_cards" | "transaction") => void;
+  /** Null for a topic that has its own screen. */
+  onSelectTopic: (topic: "transaction" | null) => void;
 }
 
 export function TopicRows({ onSelectTopic }: TopicRowsProps) {
   const { t } = useTranslation();
+
+  function openFindCards() {
+    onSelectTopic(null);
+    router.navigate("/find-cards");
+  }
+
   return (
     <>
       <ListRow
@@ -71,7 +79,7 @@ export function TopicRows({ onSelectTopic }: TopicRowsProps) {
         hasDivider
         icon="location"
         title={t("support.topics.no_cards")}
-        onPress={() => onSelectTopic("no_cards")}
+        onPress={openFindCards}
       />
       <ListRow
         hasChevron

@@ -55,6 +55,8 @@ export function TransactionRow(props: TransactionRowProps) {
         />
       }
       value={<TransactionAmount transaction={transaction} />}
+      // Serials differ only in their last digits.
+      wrapsText={transaction.type === "card_sale"}
       hasDivider={hasDivider}
       onPress={() => router.navigate({ pathname: "/transaction/[id]", params: { id } })}
     />

@@ -10,13 +10,18 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
-  variant?: "surface" | "primary" | "plain";
+  variant?: "surface" | "raised" | "primary" | "plain";
   disabled?: boolean;
 }
 
 export function IconButton({ icon, label, variant = "surface", ...pressProps }: IconButtonProps) {
   const { colors } = useTheme();
-  const backgrounds = { surface: colors.surface, primary: colors.text, plain: "transparent" };
+  const backgrounds = {
+    surface: colors.surface,
+    raised: colors.raised,
+    primary: colors.text,
+    plain: "transparent",
+  };
   return (
     <Touchable
       aria-label={label}

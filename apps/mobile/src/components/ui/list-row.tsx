@@ -23,6 +23,8 @@ export interface ListRowProps extends Pick<
   value?: ReactNode;
   /** A control at the end of the row. */
   trailing?: ReactNode;
+  /** Wraps the title and subtitle beside `value`, instead of truncating them. */
+  wrapsText?: boolean;
   hasChevron?: boolean;
   hasDivider?: boolean;
   accessibilityLabel?: string;
@@ -36,6 +38,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  wrapsText,
   hasChevron,
   hasDivider,
   accessibilityLabel,
@@ -46,7 +49,13 @@ export function ListRow({
       {icon && <Icon name={icon} color={titleColor} />}
       {leading}
       <View style={styles.body}>
-        <RowText title={title} titleColor={titleColor} subtitle={subtitle} value={value} />
+        <RowText
+          title={title}
+          titleColor={titleColor}
+          subtitle={subtitle}
+          value={value}
+          wrapsText={wrapsText}
+        />
         {trailing}
         {hasChevron && <Icon name="chevronRight" size={18} color="textSecondary" />}
         {hasDivider && <Divider style={styles.divider} />}
@@ -67,9 +76,9 @@ export function ListRow({
   );
 }
 
-function RowText({ title, titleColor, subtitle, value }: ListRowProps) {
+function RowText({ title, titleColor, subtitle, value, wrapsText }: ListRowProps) {
   const isLargeText = useIsLargeText();
-  const lineCount = value && !isLargeText ? 1 : undefined;
+  const lineCount = value && !isLargeText && !wrapsText ? 1 : undefined;
   return (
     <View style={[styles.text, !isLargeText && styles.columns]}>
       <View style={!isLargeText && styles.text}>

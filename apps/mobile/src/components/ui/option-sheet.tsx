@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import type { IconName } from "@/lib/ui/icons";
 
+import { Icon } from "./icon";
 import { ListRow } from "./list-row";
 import { Sheet } from "./sheet";
 
@@ -15,12 +16,18 @@ interface OptionSheetProps<Value> {
   isOpen: boolean;
   title: string;
   options: readonly SheetOption<Value>[];
+  value?: Value;
   onSelect(value: Value): void;
   onClose(): void;
 }
 
-/** A single choice from a short list. It opens without a selection and closes on one. */
-export function OptionSheet<Value>({ options, onSelect, ...sheetProps }: OptionSheetProps<Value>) {
+/** A single choice from a short list. It closes on a selection. */
+export function OptionSheet<Value>({
+  options,
+  value,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
   return (
     <Sheet {...sheetProps}>
       <View role="radiogroup">
@@ -28,7 +35,8 @@ export function OptionSheet<Value>({ options, onSelect, ...sheetProps }: OptionS
           <ListRow
             key={option.label}
             role="radio"
-            aria-checked={false}
+            aria-checked={option.value === value}
+            trailing={option.value === value && <Icon name="check" color="accent" />}
             title={option.label}
             icon={option.icon}
             hasDivider={index < options.length - 1}

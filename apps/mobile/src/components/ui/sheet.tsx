@@ -33,6 +33,8 @@ export interface SheetProps extends PropsWithChildren {
   /** If set, the scrim, a drag and Android's back button call this and leave the sheet open. */
   onBack?(): void;
   title?: string;
+  /** Stays in view under the title, however little room the content has. */
+  subtitle?: string;
   /** Names a sheet that has no title. */
   accessibilityLabel?: string;
   /** When false, the scrim, a drag and Android's back button do nothing. */
@@ -113,6 +115,7 @@ interface SheetContentProps extends Omit<SheetProps, "isOpen" | "onClose"> {
 function SheetContent({
   motion: { dismiss, dragGesture, panelStyle, scrimStyle },
   title,
+  subtitle,
   isDismissable,
   isSecure,
   isFullHeight,
@@ -143,7 +146,7 @@ function SheetContent({
             >
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
-                  <SheetHeader title={title} isSecure={isSecure} />
+                  <SheetHeader title={title} subtitle={subtitle} isSecure={isSecure} />
                 </View>
               </GestureDetector>
               <SheetBody isFullHeight={isFullHeight}>{children}</SheetBody>
@@ -168,7 +171,11 @@ function SheetContent({
   );
 }
 
-function SheetHeader({ title, isSecure }: Pick<SheetProps, "title" | "isSecure">) {
+function SheetHeader({
+  title,
+  subtitle,
+  isSecure,
+}: Pick<SheetProps, "title" | "subtitle" | "isSecure">) {
   const { colors } = useTheme();
   return (
     <View style={styles.header}>
@@ -181,6 +188,17 @@ function SheetHeader({ title, isSecure }: Pick<SheetProps, "title" | "isSecure">
           style={isSecure && styles.closableTitle}
         >
           {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text
+          variant="detail"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.subtitle}
+        >
+          {subtitle}
         </Text>
       ) : null}
     </View>
@@ -213,6 +231,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1, flexBasis: 0, marginTop: 48 },
   closableTitle: { paddingHorizontal: sizes.touchTarget },
+  subtitle: { marginTop: -14 },
   closeButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
   header: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.capsule },

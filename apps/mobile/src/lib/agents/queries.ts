@@ -6,29 +6,37 @@ import {
   useQueryClient,
   type QueryClient,
 } from "@tanstack/react-query";
+import { useState } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
+import { useIsOnline } from "@/lib/queries/connectivity";
+import { useWallet } from "@/lib/queries/home";
 import { queryKeys } from "@/lib/queries/keys";
+import { useSearchText } from "@/lib/time/use-debounced-value";
+
+import type { AgentSort } from "./types";
 
 const AGENT_PAGE_SIZE = 15;
 
-const STOCK_QUERY_KEYS = [
+const AGENT_QUERY_KEYS = [
   queryKeys.agentOverviews,
   queryKeys.agentSearch(),
   queryKeys.agentDetail(),
+  queryKeys.cardCheck(),
+  queryKeys.debtHistory(),
   queryKeys.stockMovements(),
 ];
 
 /** Resolves at once while offline, because TanStack Query does not await a paused refetch. */
-export function invalidateStockQueries(queryClient: QueryClient): Promise<unknown> {
+export function invalidateAgentQueries(queryClient: QueryClient): Promise<unknown> {
   return Promise.all(
-    STOCK_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    AGENT_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
   );
 }
 
-export function useRefreshStock(): () => Promise<unknown> {
+export function useRefreshAgentQueries(): () => Promise<unknown> {
   const queryClient = useQueryClient();
-  return () => invalidateStockQueries(queryClient);
+  return () => invalidateAgentQueries(queryClient);
 }
 
 export function useAgentHome() {
@@ -45,51 +53,46 @@ export function useSuperAgentHome() {
   });
 }
 
-/** An agent's unsold cards, or a super agent's unallocated cards. */
-export function useOwnStock() {
-  return useQuery({
-    queryKey: queryKeys.agentOverview("stock"),
-    queryFn: ({ signal }) => callApi(apiClient.GET("/stock", { signal })),
-  });
-}
-
-export function useAgents(search: string) {
-  return useInfiniteQuery({
+export function useAgentSearch() {
+  const { text, setText, term: search } = useSearchText();
+  const [sort, setSort] = useState<AgentSort>("sales");
+  const query = useInfiniteQuery({
     // Search results have their own root, so that they are not saved for offline use.
-    queryKey: search ? queryKeys.agentSearch({ search }) : queryKeys.agentOverview("agents"),
+    queryKey: search
+      ? queryKeys.agentSearch({ search, sort })
+      : queryKeys.agentOverview(`agents:${sort}`),
     queryFn: ({ pageParam, signal }) => {
-      const query = { search, cursor: pageParam || undefined, limit: AGENT_PAGE_SIZE };
-      return callApi(apiClient.GET("/superagent/agents", { params: { query }, signal }));
+      const params = {
+        query: { search, sort, cursor: pageParam || undefined, limit: AGENT_PAGE_SIZE },
+      };
+      return callApi(apiClient.GET("/superagent/agents", { params, signal }));
     },
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
   });
+  return { text, setText, term: search, sort, setSort, query };
 }
 
-export function useAgent(agentId: string | undefined) {
+export type AgentSearch = ReturnType<typeof useAgentSearch>;
+
+export function useAgent(id: string | undefined) {
   return useQuery({
-    queryKey: queryKeys.agentDetail({ agentId }),
-    queryFn: agentId
-      ? ({ signal }) => {
-          const params = { path: { id: agentId } };
-          return callApi(apiClient.GET("/superagent/agents/{id}", { params, signal }));
-        }
+    queryKey: queryKeys.agentDetail({ id }),
+    queryFn: id
+      ? ({ signal }) =>
+          callApi(apiClient.GET("/superagent/agents/{id}", { params: { path: { id } }, signal }))
       : skipToken,
   });
 }
 
-export function useStockMovements(agentId: string | undefined) {
-  return useInfiniteQuery({
-    queryKey: queryKeys.stockMovements({ agentId }),
-    queryFn: ({ pageParam, signal }) =>
-      callApi(
-        apiClient.GET("/stock/movements", {
-          params: { query: { agentId, cursor: pageParam || undefined } },
-          signal,
-        }),
-      ),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
-  });
+export function useIsFrozen(): boolean {
+  return useWallet()?.status === "frozen";
+}
+
+/** Whether the user can sell cards or manage a group now. */
+export function useCanSubmit(): boolean {
+  const isOnline = useIsOnline();
+  const isFrozen = useIsFrozen();
+  return isOnline && !isFrozen;
 }

@@ -8,7 +8,6 @@ import {
 import { useEffect } from "react";
 import { io, type Socket } from "socket.io-client";
 
-import { invalidateStockQueries } from "@/lib/agents/queries";
 import { appConfig } from "@/lib/api/app-config";
 import type { Home, User, Wallet } from "@/lib/api/types";
 import { storeWallet } from "@/lib/queries/cache-updates";
@@ -52,7 +51,6 @@ function subscribeToEvents(
   for (const kind of tracker.kinds) {
     socket.on(kind.liveEvent, (result: RequestResult) => tracker.acceptResult(kind, result));
   }
-  socket.on("stock.moved", () => void invalidateStockQueries(queryClient));
   socket.on("network.updated", () => invalidateNetworkQueries(queryClient));
   socket.on("user.updated", (user: User) => {
     updateUser(user);

@@ -1,88 +1,107 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
-import { getSaleErrorMessage } from "@/lib/agents/error-messages";
-import { isRefusal } from "@/lib/api/api-error";
+import { useRefreshAgentQueries } from "@/lib/agents/queries";
+import { hasErrorCode, isRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
-import type { Schemas } from "@/lib/api/types";
+import type { Schemas, Transaction } from "@/lib/api/types";
 import { parseSerial } from "@/lib/formats/card-numbers";
-import { storeTransaction } from "@/lib/queries/cache-updates";
 import { queryKeys } from "@/lib/queries/keys";
+import { isUnresolved } from "@/lib/requests/request-store";
+import { type RequestController, useTrackedRequest } from "@/lib/requests/use-tracked-request";
+import { i18n } from "@/lib/text/i18n";
 
-type SaleRequest = Schemas["SaleRequest"];
-export type SellableCard = Schemas["SellableCardResponse"];
+import { getSaleErrorMessage, saleRequestKind } from "./sale-request";
 
 export type SaleStep =
   | { name: "idle" }
-  | { name: "checking" | "offline"; serial: string }
-  | { name: "checkFailed" | "refused"; serial: string; message: string }
-  /** `unconfirmed`: the request got no definite answer, so the card may be sold. */
-  | ({ name: "ready" | "submitting" | "unconfirmed" | "sold" } & SellableCard);
+  /** `earlier`: an earlier sale of this card has an unknown outcome. */
+  | { name: "checking" | "offline" | "earlier"; serial: string }
+  /** `failed` can be retried. `refused` lasts until the card or the agent's limit changes. */
+  | { name: "failed" | "refused"; serial: string; message: string }
+  | { name: "ready" | "submitting" | "unknown" | "sold"; serial: string; valueKobo: number };
 
-const STEP_BY_MUTATION_STATUS = {
-  idle: "ready",
-  pending: "submitting",
-  error: "unconfirmed",
-  success: "sold",
-} as const;
+/** Each selection has its own ID, so that it never shows the check of an earlier one. */
+interface CardSelection {
+  id: string;
+  serial: string;
+}
 
-function useCardCheck(request: SaleRequest | undefined) {
+function useCardCheck(selection: CardSelection | undefined, request: RequestController) {
+  const { result, trackedRequest } = request;
   return useQuery({
-    // The key includes the reference, so each selection is checked once and never again after
-    // its own sale.
-    queryKey: queryKeys.lookup("sellableCard", { ...request }),
-    queryFn: request
+    queryKey: queryKeys.cardCheck({ ...selection }),
+    queryFn: selection
       ? ({ signal }) => {
-          const params = { path: { serial: request.serial } };
+          const params = { path: { serial: selection.serial } };
           return callApi(apiClient.GET("/agent/cards/{serial}", { params, signal }));
         }
       : skipToken,
-  });
-}
-
-function useSaleMutation() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: SaleRequest) => callApi(apiClient.POST("/agent/sales", { body })),
-    onSuccess: (sale) => storeTransaction(queryClient, sale),
+    // A check during or after the card's own sale would report it as already sold.
+    enabled: !result && !(trackedRequest && isUnresolved(trackedRequest)),
+    retry: false,
   });
 }
 
 function getSaleStep(
   serial: string | undefined,
-  check: ReturnType<typeof useCardCheck>,
-  mutation: ReturnType<typeof useSaleMutation>,
+  check: UseQueryResult<Schemas["SellableCardResponse"]>,
+  { step, result, error, trackedRequest }: RequestController<Transaction>,
 ): SaleStep {
   if (serial === undefined) return { name: "idle" };
-  const refusal = [check.error, mutation.error].find(isRefusal);
-  if (refusal) return { name: "refused", serial, message: getSaleErrorMessage(refusal) };
-  if (check.error) {
-    return { name: "checkFailed", serial, message: getSaleErrorMessage(check.error) };
+  if (result) return { name: "sold", serial, valueKobo: result.amountKobo };
+  if (trackedRequest && isUnresolved(trackedRequest)) {
+    if (step === "earlier" || !check.data) return { name: "earlier", serial };
+    return { name: step === "submitting" ? "submitting" : "unknown", ...check.data };
   }
-  if (!check.data) return { name: check.isPaused ? "offline" : "checking", serial };
-  return { name: STEP_BY_MUTATION_STATUS[mutation.status], ...check.data };
+  if (isRefusal(check.error)) {
+    return { name: "refused", serial, message: getSaleErrorMessage(check.error) };
+  }
+  if (step === "notSent") return { name: "failed", serial, message: i18n.t("sales.notSent") };
+  if (step === "refused" && !hasErrorCode(error, "PIN_REQUIRED")) {
+    return { name: "failed", serial, message: getSaleErrorMessage(error) };
+  }
+  if (check.data) return { name: "ready", ...check.data };
+  if (check.error) return { name: "failed", serial, message: getSaleErrorMessage(check.error) };
+  return { name: check.isPaused ? "offline" : "checking", serial };
 }
 
 /** Sells one card after another. A card keeps its reference for as long as it stays selected. */
 export function useCardSale() {
-  const [request, setRequest] = useState<SaleRequest>();
+  const refreshAgentQueries = useRefreshAgentQueries();
+  const [selection, setSelection] = useState<CardSelection>();
   const [serialText, setSerialText] = useState("");
-  const [soldCards, setSoldCards] = useState<SellableCard[]>([]);
-  const check = useCardCheck(request);
-  const mutation = useSaleMutation();
-  const step = getSaleStep(request?.serial, check, mutation);
-  const isSelectionLocked = step.name === "submitting" || step.name === "unconfirmed";
+  const [sales, setSales] = useState<Transaction[]>([]);
+  const [pinPrompt, setPinPrompt] = useState<"none" | "open" | "closed">("none");
+  const request = useTrackedRequest(saleRequestKind, {
+    subject: selection?.serial,
+    onAccepted: (sale) => {
+      setSales([...sales, sale]);
+      setSerialText("");
+    },
+    onRefused: ({ code }) => {
+      if (code === "PIN_REQUIRED") setPinPrompt("open");
+      else void refreshAgentQueries();
+    },
+  });
+  const check = useCardCheck(selection, request);
+  const step = getSaleStep(selection?.serial, check, request);
+  const isRetryingUnknown = step.name === "unknown" && request.step === "confirming";
+  const isPinPromptOpen =
+    pinPrompt === "open" &&
+    (step.name === "ready" || step.name === "submitting" || isRetryingUnknown);
+  const isSelectionLocked = step.name === "submitting" || isPinPromptOpen;
 
   function selectSerial(serial: string | undefined) {
-    mutation.reset();
-    setRequest(serial === undefined ? undefined : { serial, reference: randomUUID() });
+    request.reset();
+    setPinPrompt("none");
+    setSelection(serial === undefined ? undefined : { id: randomUUID(), serial });
   }
 
   function scanSerial(serial: string) {
-    if (serial === request?.serial && step.name !== "refused") return;
-    setSerialText("");
-    selectSerial(serial);
+    const hasFailed = step.name === "refused" || step.name === "failed";
+    if (serial !== selection?.serial || hasFailed) selectSerial(serial);
   }
 
   function typeSerial(text: string) {
@@ -91,26 +110,39 @@ export function useCardSale() {
     selectSerial(parseSerial(text).value);
   }
 
-  function submitSale() {
-    if (!request) return;
-    mutation.mutate(request, {
-      onSuccess: ({ amountKobo }) => {
-        setSoldCards([...soldCards, { serial: request.serial, valueKobo: amountKobo }]);
-        setSerialText("");
-      },
-    });
+  function repeatCheck() {
+    request.acknowledge();
+    selectSerial(selection?.serial);
+  }
+
+  function sendSale(transactionPin?: string) {
+    if (!selection) return;
+    const fields = { serial: selection.serial, transactionPin };
+    void request.submit((attempt) =>
+      callApi(apiClient.POST("/agent/sales", { body: { ...attempt, ...fields } })),
+    );
+  }
+
+  function startSale() {
+    if (pinPrompt === "none" && !check.data?.requiresPin) return sendSale();
+    request.retry();
+    setPinPrompt("open");
   }
 
   return {
     step,
+    request,
     serialText,
-    soldCards,
+    sales,
+    isPinPromptOpen,
     isSelectionLocked,
     scanSerial,
     typeSerial,
+    repeatCheck,
+    startSale,
+    sendSale,
     clearSelection: () => typeSerial(""),
-    submitSale,
-    retryCheck: check.refetch,
+    closePinPrompt: () => setPinPrompt("closed"),
   };
 }
 

@@ -1,11 +1,14 @@
-import type { StockItem, StockSelection } from "@/lib/agents/types";
+import { useState } from "react";
+
+import type { MovementKind, StockItem, StockSelection } from "@/lib/agents/types";
 import { parseSerial } from "@/lib/formats/card-numbers";
 import { removeNonDigits } from "@/lib/formats/digits";
+import { useInputLimits } from "@/lib/queries/config";
 import { getValidationMessage } from "@/lib/text/error-messages";
 import { i18n } from "@/lib/text/i18n";
 
-/** The maximum of `StockSelection.quantity` in the API. */
-const MAX_MOVEMENT_QUANTITY = 10_000;
+import { findItemBySerial } from "./presentation";
+
 const QUANTITY_PRESETS = [10, 20, 50, 100];
 const WHOLE_NUMBER = /^(?:\d+|\d{1,3}(?:[, ]\d{3})+)$/;
 
@@ -30,18 +33,22 @@ export function parseQuantity(text: string): number | undefined {
 }
 
 /** Lists the usual quantities that the stock covers, then the whole stock if it can be moved. */
-export function listQuantityPresets(availableCount = Infinity): number[] {
+export function listQuantityPresets(maxQuantity: number, availableCount = Infinity): number[] {
   const presets = QUANTITY_PRESETS.filter((quantity) => quantity < availableCount);
-  return availableCount <= MAX_MOVEMENT_QUANTITY ? [...presets, availableCount] : presets;
+  return availableCount <= maxQuantity ? [...presets, availableCount] : presets;
 }
 
-function getQuantityError(quantity: number | undefined, item: StockItem | undefined) {
+function getQuantityError(
+  quantity: number | undefined,
+  item: StockItem | undefined,
+  maxQuantity: number,
+) {
   if (quantity === undefined) return i18n.t("stock.form.validation.quantityInvalid");
   if (item && quantity > item.cardCount) {
     return i18n.t("errors.codes.INSUFFICIENT_STOCK", { availableCount: item.cardCount });
   }
-  if (quantity > MAX_MOVEMENT_QUANTITY) {
-    return i18n.t("stock.form.validation.quantityTooLarge", { quantity: MAX_MOVEMENT_QUANTITY });
+  if (quantity > maxQuantity) {
+    return i18n.t("stock.form.validation.quantityTooLarge", { quantity: maxQuantity });
   }
   return undefined;
 }
@@ -50,6 +57,7 @@ function getQuantityError(quantity: number | undefined, item: StockItem | undefi
 export function validateMovementForm(
   values: MovementFormValues,
   sourceItems: readonly StockItem[],
+  maxQuantity: number,
 ): MovementFormResult {
   const item =
     values.denominationKobo === undefined && sourceItems.length === 1
@@ -59,7 +67,7 @@ export function validateMovementForm(
   const serial = values.serialText.trim() ? parseSerial(values.serialText) : undefined;
   const errors = {
     denomination: item ? undefined : i18n.t("stock.form.validation.denominationEmpty"),
-    quantity: getQuantityError(quantity, item),
+    quantity: getQuantityError(quantity, item, maxQuantity),
     serial: getValidationMessage(serial?.validationError),
   };
   if (!item || !quantity || errors.quantity || errors.serial) {
@@ -68,3 +76,50 @@ export function validateMovementForm(
   const { denominationKobo } = item;
   return { item, errors, selection: { denominationKobo, quantity, firstSerial: serial?.value } };
 }
+
+export function useMovementForm(kind: MovementKind, sourceItems: readonly StockItem[] = []) {
+  const maxQuantity = useInputLimits().maxMovementQuantity;
+  const [denominationKobo, setDenominationKobo] = useState<number>();
+  const [quantityText, setQuantityText] = useState("");
+  const [serialText, setSerialText] = useState("");
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const values = { denominationKobo, quantityText, serialText };
+  const { item, errors, selection } = validateMovementForm(values, sourceItems, maxQuantity);
+
+  /** A serial belongs to one denomination, so choosing another discards it. */
+  function selectDenomination(selectedKobo: number) {
+    if (selectedKobo !== item?.denominationKobo) setSerialText("");
+    setDenominationKobo(selectedKobo);
+  }
+
+  function enterSerial(text: string) {
+    setSerialText(text);
+    const serial = parseSerial(text).value;
+    const matchingItem = serial && findItemBySerial(sourceItems, serial);
+    if (matchingItem) setDenominationKobo(matchingItem.denominationKobo);
+  }
+
+  /** Keeps the denomination and quantity, which usually repeat from one agent to the next. */
+  function resetAfterMovement() {
+    setSerialText("");
+    setAreErrorsVisible(false);
+  }
+
+  return {
+    kind,
+    sourceItems,
+    item,
+    quantityText,
+    quantityPresets: listQuantityPresets(maxQuantity, item?.cardCount),
+    serialText,
+    selection,
+    errors: areErrorsVisible ? errors : {},
+    selectDenomination,
+    setQuantityText,
+    enterSerial,
+    showErrors: () => setAreErrorsVisible(true),
+    resetAfterMovement,
+  };
+}
+
+export type MovementForm = ReturnType<typeof useMovementForm>;

@@ -27,7 +27,7 @@ export function findItemBySerial(
 }
 
 /** Returns the leading digits that 1,000 consecutive serials share. */
-export function getSerialPrefix(serial: string): string {
+function getSerialPrefix(serial: string): string {
   return serial.slice(0, SERIAL_PREFIX_LENGTH);
 }
 
@@ -81,14 +81,14 @@ export function formatSerialRange(range: SerialRange): string {
   return i18n.t("stock.range", { firstSerial, lastSerial: groupDigits(range.lastSerial) });
 }
 
-/** Returns the labels of `movement` for `userId`, who is its agent or its super agent. */
-export function describeMovement(movement: Movement, userId: string) {
-  const isAgent = movement.agentId === userId;
-  const otherPartyName = isAgent ? movement.superAgentName : movement.agentName;
+/** Returns the labels of `movement` for its agent or for its super agent. */
+export function describeMovement(movement: Movement, isAgent: boolean) {
+  const { kind, agentName, superAgentName } = movement;
+  const otherPartyName = isAgent ? superAgentName : (agentName ?? i18n.t("stock.unallocated"));
   const suffix = isAgent ? "ForAgent" : "";
   return {
-    otherPartyName,
-    status: i18n.t(`stock.${movement.kind}.status${suffix}`),
-    title: i18n.t(`stock.${movement.kind}.completed${suffix}`, { name: otherPartyName }),
+    otherPartyName: isAgent && kind === "void" ? i18n.t("common.appName") : otherPartyName,
+    status: i18n.t(`stock.${kind}.status${suffix}`),
+    title: i18n.t(`stock.${kind}.completed${suffix}`, { name: otherPartyName }),
   };
 }

@@ -1,49 +1,90 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { invalidateStockQueries } from "@/lib/agents/queries";
-import type { MovementKind, SerialRange, StockSelection } from "@/lib/agents/types";
-import { hasErrorCode, isRefusal } from "@/lib/api/api-error";
+import { invalidateAgentQueries, useRefreshAgentQueries } from "@/lib/agents/queries";
+import type { Movement, MovementKind, SerialRange, StockSelection } from "@/lib/agents/types";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import { queryKeys } from "@/lib/queries/keys";
+import type { RequestAttempt } from "@/lib/requests/request-store";
+import type { RequestKind } from "@/lib/requests/tracker";
+import { useTrackedRequest } from "@/lib/requests/use-tracked-request";
+import { getErrorMessage } from "@/lib/text/error-messages";
+import { i18n } from "@/lib/text/i18n";
 
-const PATHS = { allocation: "/superagent/allocations", recall: "/superagent/recalls" } as const;
+import { describeMovement, formatCardsOfValue } from "./presentation";
+
+const PATHS = {
+  allocation: "/superagent/allocations",
+  recall: "/superagent/recalls",
+  loss: "/superagent/losses",
+} as const;
+
+export const movementRequestKind: RequestKind<Movement> = {
+  name: "movement",
+  liveEvent: "stock.moved",
+  lookUp: (reference) =>
+    callApi(apiClient.GET("/stock/movements", { params: { query: { reference } } })),
+  storeResult: (queryClient) => void invalidateAgentQueries(queryClient),
+  describeResult: (movement) => ({
+    message: i18n.t("stock.movement.outcome", {
+      title: describeMovement(movement, false).title,
+      cards: formatCardsOfValue(movement.quantity, movement.denominationKobo),
+    }),
+    href: "/stock-movements",
+  }),
+};
+
+export function getMovementErrorMessage(error: unknown, kind: MovementKind): string {
+  if (hasErrorCode(error, "CARD_NOT_IN_STOCK")) return i18n.t(`stock.${kind}.serialNotInStock`);
+  if (hasErrorCode(error, "RECIPIENT_FROZEN")) return i18n.t("agents.detail.frozen");
+  if (hasErrorCode(error, "NOT_FOUND")) return i18n.t("agents.detail.notFound");
+  if (hasErrorCode(error, "WALLET_FROZEN")) return i18n.t("agents.home.frozen");
+  return getErrorMessage(error);
+}
+
+type MovementBody = StockSelection & RequestAttempt & { expectedSerialRanges: SerialRange[] };
+
+function postMovement(kind: MovementKind, body: MovementBody, transactionPin: string) {
+  if (kind === "loss") return apiClient.POST(PATHS.loss, { body: { ...body, transactionPin } });
+  const { agentId } = body;
+  if (!agentId) throw new Error(`agentId is required for kind "${kind}"`);
+  return apiClient.POST(PATHS[kind], { body: { ...body, agentId } });
+}
 
 /**
- * Previews and confirms one allocation or recall. A reference belongs to one preview: a retry
- * repeats both, and STOCK_CHANGED replaces both.
+ * Previews and confirms one movement. A reference belongs to one preview: a retry repeats both, and
+ * STOCK_CHANGED replaces both.
  */
 export function useMovement(kind: MovementKind, selection: StockSelection, onMoved: () => void) {
-  const queryClient = useQueryClient();
-  const [reference, setReference] = useState(randomUUID);
-
+  const refreshAgentQueries = useRefreshAgentQueries();
+  const [hasStockChanged, setHasStockChanged] = useState(false);
+  const request = useTrackedRequest(movementRequestKind, {
+    onAccepted: onMoved,
+    onRefused: (error) => {
+      void refreshAgentQueries();
+      if (error.code !== "STOCK_CHANGED") return;
+      setHasStockChanged(true);
+      request.reset();
+    },
+  });
   const preview = useQuery({
-    queryKey: queryKeys.lookup("movementPreview", { reference }),
+    queryKey: queryKeys.lookup("movementPreview", { reference: request.reference }),
     queryFn: ({ signal }) =>
       callApi(apiClient.POST(`${PATHS[kind]}/preview`, { body: selection, signal })),
   });
 
-  const mutation = useMutation({
-    mutationFn: (expectedSerialRanges: SerialRange[]) => {
-      const body = { ...selection, reference, expectedSerialRanges };
-      return callApi(apiClient.POST(PATHS[kind], { body }));
-    },
-    onSuccess: onMoved,
-    onError: (error) => {
-      if (hasErrorCode(error, "STOCK_CHANGED")) setReference(randomUUID());
-    },
-    onSettled: () => void invalidateStockQueries(queryClient),
-  });
+  /** Only a loss takes `transactionPin`. */
+  function confirmMovement(transactionPin = "") {
+    if (!preview.data) return;
+    const fields = { ...selection, expectedSerialRanges: preview.data.serialRanges };
+    setHasStockChanged(false);
+    void request.submit((attempt) =>
+      callApi(postMovement(kind, { ...fields, ...attempt }, transactionPin)),
+    );
+  }
 
-  const error = preview.error ?? mutation.error;
-  return {
-    preview,
-    mutation,
-    /** The request got no definite answer, so the cards may have moved. */
-    isUnconfirmed: mutation.isError && !isRefusal(mutation.error),
-    isSelectionRefused: isRefusal(error) && error.code !== "STOCK_CHANGED",
-  };
+  return { preview, request, hasStockChanged, confirmMovement };
 }
 
 export type MovementAttempt = ReturnType<typeof useMovement>;

@@ -11,9 +11,9 @@ function subscribeToClock(onChange: () => void): () => void {
 }
 
 /**
- * Returns text that depends on the current time, such as "Today", and keeps it current. React
+ * Returns a value that depends on the current time, such as "Today", and keeps it current. React
  * Compiler would otherwise memoize the first result for as long as the screen stays mounted.
  */
-export function useClockValue<Value extends string>(getValue: () => Value): Value {
+export function useClockValue<Value extends string | boolean>(getValue: () => Value): Value {
   return useSyncExternalStore(subscribeToClock, getValue);
 }

@@ -9,3 +9,11 @@ export function useDebouncedValue<Value>(value: Value, delayMs = 350): Value {
   }, [value, delayMs]);
   return debouncedValue;
 }
+
+/** A search field's text, and the term to request once typing has paused. */
+export function useSearchText() {
+  const [text, setText] = useState("");
+  const debouncedText = useDebouncedValue(text.trim());
+  // Clearing the field restores the whole list without the delay.
+  return { text, setText, term: text === "" ? "" : debouncedText };
+}

@@ -15,7 +15,7 @@ test.each([
   ["airtime", ["MTN airtime", "0803 000 0001", "airtime", "−₦1,000.00"]],
   ["data", ["MTN 3 GB", "0803 000 0001", "wifi", "−₦1,000.00"]],
   ["bill", ["Ikeja Electric", "Prepaid", "electricity", "−₦1,000.00"]],
-  ["card_sale", ["2701 0004 4191", null, "card", "₦1,000.00"]],
+  ["card_sale", ["2701 0004 4191", "Not used yet", "card", "₦1,000.00"]],
 ] as const)("a %s is presented as %j", (type, expected) => {
   const transaction = buildTransaction({ type });
 

@@ -66,12 +66,17 @@ function getTopUpTitle(network: string, planName: string | null): string {
   return includesNetwork ? planName : `${network} ${planName}`;
 }
 
+function getCardUsage({ type, status, cardUsedAt }: Transaction): string | null {
+  if (type !== "card_sale" || status !== "successful") return null;
+  return i18n.t(cardUsedAt ? "transactions.row.cardUsed" : "transactions.row.cardUnused");
+}
+
 /** Returns what distinguishes the counterparty beyond its title, such as its bank or number. */
 export function getTransactionSubtitle(transaction: Transaction): string | null {
   const { type, counterparty } = transaction;
   switch (counterparty.kind) {
     case "card":
-      return null;
+      return getCardUsage(transaction);
     case "bank":
       return type === "card_deposit"
         ? i18n.t("transactions.row.deposit", { bank: counterparty.bankName })

@@ -57,6 +57,16 @@ export const errors = {
     CARD_ALREADY_SOLD: "This card has already been sold.",
     INSUFFICIENT_STOCK: "Not enough cards: {{availableCount, number}} available.",
     STOCK_CHANGED: "The stock has changed. Check the serial numbers again.",
+    CREDIT_LIMIT_EXCEEDED:
+      "This card is over your credit limit. You can sell {{remaining}} more before you pay your super agent.",
+    SALES_SUSPENDED: "You can’t sell for now. Call your super agent.",
+    REVERSAL_EXPIRED:
+      "A payment can be reversed only within 24 hours. Ask Kaadi support to correct it.",
+    DEBT_NOT_ZERO: "Card sales and payments must be settled first.",
+    AGENT_HAS_STOCK: "The unsold cards must be returned first.",
+    ALREADY_AGENT: "This person is already a Kaadi agent.",
+    ALREADY_INVITED: "You’ve already invited this person.",
+    INVITATION_CLOSED: "This invitation is no longer open.",
 
     STATEMENT_TOO_LARGE: "These dates have more than 10,000 transactions. Choose a shorter period.",
     IMAGE_INVALID: "We couldn’t read that photo. Choose another.",

@@ -4,8 +4,11 @@ import { beneficiaries } from "./beneficiaries";
 import { cardRecovery } from "./card-recovery";
 import { cards } from "./cards";
 import { common } from "./common";
+import { debts } from "./debts";
 import { errors } from "./errors";
 import { home } from "./home";
+import { invitations } from "./invitations";
+import { outlets } from "./outlets";
 import { payments } from "./payments";
 import { profile } from "./profile";
 import { purchases } from "./purchases";
@@ -29,8 +32,11 @@ export const en = {
   cardRecovery,
   cards,
   common,
+  debts,
   errors,
   home,
+  invitations,
+  outlets,
   payments,
   profile,
   purchases,

@@ -19,7 +19,7 @@ export const requests = {
       unchanged: "No cards were moved",
     },
     remittance: {
-      name: "remittance",
+      name: "payment record",
       advice: "Don’t record it again yet.",
       retryNote: "Trying again won’t record it twice.",
       unchanged: "Nothing was recorded",

@@ -8,12 +8,45 @@ export const sales = {
   idleDetail: "The serial is under the barcode",
   checking: "Checking the card",
   offline: "Waiting for the network",
-  collectCash: "Collect the cash first. The card works as soon as you record the sale.",
+  collectCash: "Collect the cash first. The card works at once.",
   sold: "{{amount}} card sold",
   nextCard: "Ready for the next card.",
   total: "{{cardCount}} sold so far · {{amount}}",
-  unconfirmed: "We couldn’t confirm this sale. Keep the card and try again: it won’t count twice.",
-  cardVoid: "This card was cancelled. Don’t sell it; return it to your super agent.",
+  earlier: "Checking your sale of this card",
+  unknown:
+    "We couldn’t confirm this sale yet. Keep the card while we check, or try again: it won’t count twice.",
+  notSent: "This sale wasn’t sent, so the card wasn’t sold.",
+  pinTitle: "Confirm it’s you",
+  outcome: {
+    sold: "You sold the {{amount}} card {{serial}} at {{time}}.",
+    voided: "You sold the {{amount}} card {{serial}} at {{time}}, and Kaadi has cancelled it.",
+  },
+  errors: {
+    cardVoid: "This card was cancelled. Don’t sell it; return it to your super agent.",
+    soldAndUnused: "You sold this card at {{soldTime}}. It hasn’t been used yet.",
+    soldAndUsed: "You sold this card at {{soldTime}}. It was used at {{usedTime}}.",
+    overGroupLimit:
+      "This card is over your group’s limit. You can sell {{amount}} more. Tell your super agent.",
+  },
+  blocks: {
+    suspended: {
+      title: "Your selling is paused",
+      message: "Call {{name}} on {{phone}} to start again. Your wallet still works.",
+    },
+    group_frozen: {
+      title: "Your group can’t sell for now",
+      message: "Call {{name}} on {{phone}} to find out more. Your wallet still works.",
+    },
+    credit_limit: {
+      title: "You’ve reached your credit limit",
+      message: "Pay {{name}} to sell again. Call {{phone}}.",
+    },
+    group_credit_limit: {
+      title: "Your group has reached its limit",
+      message: "You can sell again when {{name}} pays Kaadi. Call {{phone}}.",
+    },
+    pinLock: "You can sell again in {{time}}.",
+  },
   salesCard: {
     agent: { today: "Today’s sales", earlier: "Sales on {{date}}" },
     group: { today: "Group sales today", earlier: "Group sales on {{date}}" },

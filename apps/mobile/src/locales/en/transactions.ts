@@ -50,6 +50,8 @@ export const transactions = {
   loadFailed: "We couldn’t load your transactions",
   row: {
     scratchCard: "Scratch card",
+    cardUsed: "Used",
+    cardUnused: "Not used yet",
     deposit: "{{bank}} deposit",
     depositRefund: "Deposit refund",
     wallet: "Wallet",

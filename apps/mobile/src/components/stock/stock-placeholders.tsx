@@ -1,6 +1,10 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { openSupport } from "@/lib/support/support-link";
 
 /** `groupMember` is an agent as seen by their super agent. */
@@ -18,5 +22,14 @@ export function EmptyStock({ holder }: { holder: StockHolder }) {
       message={t(`stock.empty.${holder}`)}
       action={holder === "superAgent" ? supportAction : undefined}
     />
+  );
+}
+
+export function StockFallback({ query }: { query: UseQueryResult<unknown> }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <QueryFallback query={query} errorTitle={t("stock.loadFailed")} skeleton={<SkeletonRows />} />
+    </Screen>
   );
 }

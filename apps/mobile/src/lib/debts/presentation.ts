@@ -1,0 +1,75 @@
+import type { Schemas } from "@/lib/api/types";
+import { groupDigits } from "@/lib/formats/digits";
+import { formatNaira, formatNairaShort } from "@/lib/formats/money";
+import { formatCardCount } from "@/lib/stock/presentation";
+import { i18n } from "@/lib/text/i18n";
+import { formatRelativeDate, formatRelativeDateTime, toLagosDate } from "@/lib/time/dates";
+
+const NEAR_LIMIT_FRACTION = 0.8;
+
+export type Debt = Schemas["DebtResponse"];
+export type DebtEvent = Schemas["DebtEventResponse"];
+export type LimitedDebt = Pick<Debt, "balanceKobo" | "creditLimitKobo">;
+
+/** Who owes: the user, or one of the user's agents. */
+type Debtor = "self" | "groupMember";
+
+/** Labels the absolute value of `balanceKobo`. A negative debt was paid in advance. */
+export function getDebtLabel(debtor: Debtor, balanceKobo: number, creditorName = ""): string {
+  return i18n.t(`debts.labels.${debtor}.${balanceKobo < 0 ? "prepaid" : "owed"}`, {
+    name: creditorName,
+  });
+}
+
+function getBalanceKind(balanceKobo: number): "owed" | "prepaid" | "zero" {
+  if (balanceKobo === 0) return "zero";
+  return balanceKobo > 0 ? "owed" : "prepaid";
+}
+
+/** Formats 9600000 as "Owes ₦96,000". */
+export function formatAgentDebt(debtKobo: number): string {
+  const amount = formatNairaShort(Math.abs(debtKobo));
+  return i18n.t(`debts.agentDebt.${getBalanceKind(debtKobo)}`, { amount });
+}
+
+export function describeDebtAfterRemittance(debtKobo: number): string {
+  const amount = formatNaira(Math.abs(debtKobo));
+  return i18n.t(`debts.remittance.balanceAfter.${getBalanceKind(debtKobo)}`, { amount });
+}
+
+export function describeAvailableCredit({
+  balanceKobo,
+  creditLimitKobo,
+  availableKobo,
+}: Debt): string {
+  if (availableKobo === 0) return i18n.t("debts.available.none");
+  const isLimitedByGroup = availableKobo < creditLimitKobo - balanceKobo;
+  const amount = formatNaira(availableKobo);
+  return i18n.t(`debts.available.${isLimitedByGroup ? "group" : "own"}`, { amount });
+}
+
+/** Returns a fraction from 0 to 1. */
+export function getLimitUsage({ balanceKobo, creditLimitKobo }: LimitedDebt): number {
+  if (balanceKobo >= creditLimitKobo) return 1;
+  return balanceKobo > 0 ? balanceKobo / creditLimitKobo : 0;
+}
+
+export function isNearLimit(debt: LimitedDebt): boolean {
+  return getLimitUsage(debt) >= NEAR_LIMIT_FRACTION;
+}
+
+/** `creditorName` is undefined when the user is the creditor. */
+export function getEventTitle({ kind, cardCount }: DebtEvent, creditorName?: string): string {
+  if (kind === "remittance" && creditorName) {
+    return i18n.t("debts.events.ownRemittance", { name: creditorName.split(" ")[0] });
+  }
+  return i18n.t(`debts.events.${kind}`, { cardCount: formatCardCount(cardCount) });
+}
+
+export function getEventDetail({ kind, createdAt, serial, reversedAt }: DebtEvent): string {
+  const date = formatRelativeDate(toLagosDate(createdAt));
+  if (kind === "sales") return date;
+  if (serial) return `${date} · ${groupDigits(serial).replaceAll(" ", "\u00A0")}`;
+  const time = formatRelativeDateTime(createdAt);
+  return reversedAt ? i18n.t("debts.events.reversedAt", { time }) : time;
+}

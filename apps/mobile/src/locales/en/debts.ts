@@ -1,0 +1,67 @@
+export const debts = {
+  labels: {
+    self: { owed: "You owe {{name}}", prepaid: "Paid ahead to {{name}}" },
+    groupMember: { owed: "Owes you", prepaid: "Paid ahead" },
+  },
+  groupTotal: "Agents owe you",
+  agentDebt: { owed: "Owes {{amount}}", prepaid: "Paid {{amount}} ahead", zero: "Owes nothing" },
+  lastPaid: "{{label}} · last paid {{date}}",
+  available: {
+    own: "You can sell {{amount}} more before you pay.",
+    group: "You can sell {{amount}} more within your group’s limit.",
+    none: "You can’t sell more for now.",
+  },
+  groupNearLimit: "Your agents can sell only {{amount}} more before you pay Kaadi.",
+  groupAtLimit: "Your agents can’t sell until you pay Kaadi.",
+  history: {
+    title: "Sales and payments",
+    owed: "Owed {{amount}}",
+    prepaid: "Ahead {{amount}}",
+    empty: "No sales or payments yet. Each one will show here.",
+    loadFailed: "We couldn’t load the sales and payments",
+  },
+  events: {
+    sales: "{{cardCount}} sold",
+    void: "Card cancelled",
+    remittance: "Paid you",
+    ownRemittance: "You paid {{name}}",
+    reversal: "Payment reversed",
+    adjustment: "Kaadi correction",
+    reversedAt: "{{time}} · Reversed",
+  },
+  remittance: {
+    title: "Record payment",
+    label: "Amount received",
+    hint: "Record only cash or a transfer that you have already received.",
+    fullAmount: "Everything owed · {{amount}}",
+    confirmTitle: "Confirm you were paid",
+    successTitle: "Payment recorded",
+    outcome: "{{amount}} from {{name}} was recorded.",
+    balanceAfter: {
+      owed: "That leaves {{amount}} to pay.",
+      prepaid: "That’s {{amount}} more than was owed. It counts towards their next sales.",
+      zero: "That clears everything they owed.",
+    },
+  },
+  reversal: {
+    hint: "Tap to reverse",
+    sheet: {
+      title: "Reverse payment",
+      message: "Do this only if you recorded it by mistake. The agent will owe it again.",
+      successTitle: "Payment reversed",
+      successMessage: "It has been added back to what the agent owes.",
+    },
+  },
+  limit: {
+    title: "Credit limit",
+    summary: "Credit limit {{amount}}",
+    label: "The most this agent can owe you",
+    hint: "At the limit, they can’t sell until they pay you. With ₦0, they pay before they sell.",
+    sheet: {
+      title: "Set credit limit",
+      message: "The agent can sell until they owe you this much.",
+      successTitle: "Credit limit set",
+      successMessage: "It applies from their next sale.",
+    },
+  },
+} as const;

@@ -1,0 +1,46 @@
+export const outlets = {
+  search: {
+    title: "Find cards",
+    chooseState: "Which state are you in?",
+    chooseStateDetail: "We’ll show the agents there who have cards now.",
+    placeholder: "Search by town",
+    count_one: "1 agent has cards",
+    count_other: "{{count, number}} agents have cards",
+    countAbove: "More than {{count, number}} agents have cards",
+    inStock: "Cards in stock: {{denominations}}",
+    empty: "No listed agent in {{stateName}} has cards right now. Tell us where you need them.",
+    noMatch: "No agent with cards matches “{{search}}”.",
+    showAll: "Show all of {{stateName}}",
+    loadFailed: "We couldn’t load the agents",
+    contactSupport: "None near you? Tell support",
+  },
+  shop: {
+    title: "My shop",
+    description: "Help customers find you",
+    loadFailed: "We couldn’t load your shop",
+    listing: "Show to customers",
+    listingDetail: "They see these details, your phone number and your card values.",
+    saved: "Shop saved",
+    listed: "Customers in {{stateName}} can find you whenever you have cards to sell.",
+    unlisted: "Customers can’t see it until you turn on “Show to customers”.",
+    discard: {
+      title: "Leave without saving?",
+      message: "Your changes to the shop will be lost.",
+      confirmLabel: "Leave",
+    },
+  },
+  fields: {
+    name: {
+      label: "Shop name",
+      placeholder: "The name on your sign",
+      required: "Enter your shop’s name.",
+    },
+    town: { label: "Town", placeholder: "Your town or area", required: "Enter your town." },
+    address: {
+      label: "Address",
+      placeholder: "A street, market or landmark",
+      required: "Enter an address or a landmark.",
+    },
+    tooLong: "Keep it to {{maxLength}} characters.",
+  },
+} as const;
