@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RequestFooter } from "@/components/requests/request-footer";
 import { AmountText } from "@/components/ui/amount-text";
@@ -86,7 +86,13 @@ function PaymentSummary({ order, balanceKobo }: { order: PaymentOrder; balanceKo
   return (
     <>
       <View>
-        <Text role="heading" variant="detail" color="textSecondary" align="center">
+        <Text
+          role="heading"
+          variant="detail"
+          color="textSecondary"
+          align="center"
+          style={styles.title}
+        >
           {title}
         </Text>
         <AmountText amountKobo={amountKobo} align="center" />
@@ -111,3 +117,8 @@ function DuplicateWarning({ order }: { order: PaymentOrder }) {
   };
   return <Banner tone="warning" message={t(`payments.${key}`, values)} />;
 }
+
+const styles = StyleSheet.create({
+  // Keeps a long title clear of the close button.
+  title: { paddingHorizontal: 32 },
+});

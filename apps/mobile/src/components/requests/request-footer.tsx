@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { SheetNotice } from "@/components/ui/sheet-notice";
 import { hasErrorCode } from "@/lib/api/api-error";
-import type { RequestResult, TrackedRequest } from "@/lib/requests/request-store";
 import { useIsOnline } from "@/lib/queries/connectivity";
+import type { RequestResult, TrackedRequest } from "@/lib/requests/request-store";
 import { getResolutionDeadline } from "@/lib/requests/tracker";
 import type { RequestController } from "@/lib/requests/use-tracked-request";
 import { getErrorMessage } from "@/lib/text/error-messages";
@@ -134,9 +134,9 @@ function UnknownOutcome({
   const { step, error } = request;
   const key = step === "earlier" ? "earlierUnknown" : "unknown";
   const message =
-    isOnline && remainingSeconds > 0
+    isOnline && !trackedRequest.hasLookupFailed && remainingSeconds > 0
       ? t(`requests.${key}.message`, { ...texts, time: formatCountdown(remainingSeconds) })
-      : t(`requests.${key}.overdueMessage`, texts);
+      : t(`requests.${key}.unreachableMessage`, texts);
   const hasReason = error !== null && !hasErrorCode(error, "NETWORK_FAILED", "INTERNAL_ERROR");
 
   return (

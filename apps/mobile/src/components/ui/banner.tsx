@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   message: { paddingVertical: spacing.md },
   action: { minHeight: sizes.touchTarget, justifyContent: "center" },
   inlineAction: { maxWidth: "40%" },
-  stackedAction: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+  stackedAction: { marginTop: -spacing.md },
   dismissButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

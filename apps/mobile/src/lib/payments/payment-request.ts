@@ -49,11 +49,11 @@ function storePayment(queryClient: QueryClient, { wallet, ...transaction }: Paym
 
 export function describePaymentOutcome(payment: Transaction): ResultDescription {
   const { id, type, status } = payment;
+  const name = getTransactionTitle(payment);
   const values = {
+    name,
     amount: formatNaira(payment.amountKobo),
-    recipient: [getTransactionTitle(payment), getTransactionSubtitle(payment)]
-      .filter(Boolean)
-      .join(", "),
+    recipient: [name, getTransactionSubtitle(payment)].filter(Boolean).join(", "),
   };
   return {
     message: i18n.t(

@@ -141,8 +141,16 @@ describe("submitRequest", () => {
     expect(await readSavedRequests()).toEqual([]);
   });
 
-  test("forgets a refused first request", async () => {
-    expect(await submitRequest(refuseRequest)).toMatchObject({ code: "INSUFFICIENT_BALANCE" });
+  test("reports a refusal that arrives after the screen was closed as not sent", async () => {
+    await submitRequest(refuseRequest);
+
+    expect(getStatus()).toBe("notSent");
+  });
+
+  test("forgets a first request whose refusal a screen shows", async () => {
+    const error = await submitRequest(refuseRequest, { resultListener: jest.fn() });
+
+    expect(error).toMatchObject({ code: "INSUFFICIENT_BALANCE" });
     expect(await readSavedRequests()).toEqual([]);
   });
 

@@ -20,8 +20,8 @@ import {
 const REQUEST_LIFETIME_MS = 120_000;
 // A request that passed the server's expiry check at the last moment still has to commit.
 const COMMIT_MARGIN_MS = 15_000;
-/** The expiry of a request that has never been sent. */
-const INITIAL_EXPIRY = new Date(0).toISOString();
+/** The expiry of a request that the server can no longer apply. */
+const PAST_EXPIRY = new Date(0).toISOString();
 
 export interface ResultDescription {
   message: string;
@@ -113,7 +113,7 @@ export class RequestTracker {
     const isRetry = previous?.status === "unknown" && previous.reference === reference;
     if (previous && isUnresolved(previous) && !isRetry) return;
 
-    const previousExpiry = isRetry ? previous.expiresAt : INITIAL_EXPIRY;
+    const previousExpiry = isRetry ? previous.expiresAt : PAST_EXPIRY;
     this.updateRequests((requests) => [
       ...requests.filter((request) => request !== previous),
       {
@@ -131,12 +131,14 @@ export class RequestTracker {
       attempt = await this.saveAttempt(reference, await calculateExpiry(previousExpiry));
       this.acceptResult(kind, await send(attempt), reference);
     } catch (error) {
-      const mayBeApplied = attempt !== undefined && !isRefusal(error);
-      if (mayBeApplied) this.updateUnresolved(reference, { status: "unknown" });
-      // A refused retry proves nothing about the first request, which may still be in flight.
-      else if (isRetry)
+      if (attempt && !isRefusal(error)) {
+        this.updateUnresolved(reference, { status: "unknown" });
+      } else if (isRetry) {
+        // A refused retry proves nothing about the first request, which may still be in flight.
         this.updateUnresolved(reference, { status: "unknown", expiresAt: previousExpiry });
-      else this.removeRequest(reference);
+      } else {
+        this.rejectRequest(reference);
+      }
       throw error;
     }
   }
@@ -193,6 +195,12 @@ export class RequestTracker {
       requests: mergeChanges(requests, reference, { expiresAt }),
     }));
     return { reference, expiresAt };
+  }
+
+  /** A screen that still shows the request reports its error; otherwise the banner must. */
+  private rejectRequest(reference: string): void {
+    if (this.getRequest(reference)?.resultListener) this.removeRequest(reference);
+    else this.updateRequest(reference, { status: "notSent", expiresAt: PAST_EXPIRY });
   }
 
   private updateUnresolved(reference: string, changes: Partial<TrackedRequest>): void {

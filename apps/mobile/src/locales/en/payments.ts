@@ -23,7 +23,7 @@ export const payments = {
   earlier: {
     successful: "Your earlier payment of {{amount}} ({{recipient}}) went through.",
     pending: "Your earlier payment of {{amount}} ({{recipient}}) reached us.",
-    failed: "Your deposit of {{amount}} ({{recipient}}) failed. The money is in your wallet.",
+    failed: "Your deposit of {{amount}} to {{name}} failed. The money is in your wallet.",
     reversed:
       "Your payment of {{amount}} ({{recipient}}) failed. The money is back in your wallet.",
   },

@@ -28,13 +28,12 @@ export const requests = {
   unknown: {
     title: "Checking your {{name}}",
     message: "It may have gone through. We’ll know within {{time}}. {{retryNote}}",
-    overdueMessage: "It may have gone through. We’ll tell you as soon as we can reach Kaadi.",
+    unreachableMessage: "Can’t check yet: it may have gone through. {{retryNote}}",
   },
   earlierUnknown: {
     title: "Checking your last {{name}}",
     message: "We’ll know within {{time}} if it went through. Your new {{name}} hasn’t been sent.",
-    overdueMessage:
-      "We’ll know if it went through as soon as we can reach Kaadi. Your new {{name}} hasn’t been sent.",
+    unreachableMessage: "Can’t check yet if it went through. Your new {{name}} hasn’t been sent.",
   },
   notSent: {
     title: "This {{name}} wasn’t sent",
