@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { RecipientChips } from "@/components/beneficiaries/recipient-chips";
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
-import { CardPinField } from "@/components/cards/card-pin-field";
+import { CardPinField } from "@/components/cards/card-pin-inputs";
 import { DepositAction } from "@/components/cards/deposit-action";
 import { BankAccountFields } from "@/components/payments/bank-account-fields";
 import { NarrationField } from "@/components/payments/narration-field";

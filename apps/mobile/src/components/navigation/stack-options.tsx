@@ -14,7 +14,7 @@ interface HeaderTitleProps {
 }
 
 /** Android does not limit a centred title's width, so a long one would cover the buttons. */
-export function HeaderTitle({ children, tintColor }: HeaderTitleProps) {
+function HeaderTitle({ children, tintColor }: HeaderTitleProps) {
   const { width } = useWindowDimensions();
   if (children === "") return null;
   return (

@@ -147,7 +147,9 @@ function UnknownOutcome({
         title={t(`requests.${key}.title`, texts)}
         message={message}
       >
-        {hasReason && <ErrorText message={describeError(error)} align="center" />}
+        {hasReason && (
+          <ErrorText message={describeError(error)} align="center" maxFontSizeMultiplier={1.4} />
+        )}
       </SheetNotice>
       {step === "unknown" && isOnline ? (
         <Button label={t("common.tryAgain")} onPress={request.retry} />

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { formatCompactNaira } from "@/lib/statistics/figures";
 import { radii, spacing } from "@/lib/ui/theme";
 
-import { TotalRow } from "./total-row";
+import { TotalRow } from "./totals";
 
 const PIE_SIZE = 148;
 

@@ -13,11 +13,10 @@ import { type HistoryParameters, WALLET_TYPES } from "@/lib/transactions/filters
 import { spacing, useTheme } from "@/lib/ui/theme";
 
 import { BreakdownCard } from "./breakdown-card";
-import { TotalRow } from "./total-row";
-import { TotalTiles } from "./total-tiles";
+import { TotalRow, TotalTiles } from "./totals";
 import { VolumeCard } from "./volume-card";
 
-export interface ReportProps {
+interface ReportProps {
   statistics: Statistics;
   range: DateRange;
   /** Opens the transactions behind one total, for the same dates. */

@@ -13,11 +13,12 @@ import { hasErrorCode } from "@/lib/api/api-error";
 import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
 import { useClockValue } from "@/lib/time/use-clock-value";
-import { groupByDay, type HistoryItem } from "@/lib/transactions/day-groups";
 import {
+  groupByDay,
+  type HistoryItem,
   type TransactionListParameters,
   useTransactionList,
-} from "@/lib/transactions/use-transaction-list";
+} from "@/lib/transactions/history";
 import { sizes, spacing } from "@/lib/ui/theme";
 
 import { TransactionRow } from "./transaction-row";

@@ -1,7 +1,7 @@
 import { Text, type TextProps } from "./text";
 import { useAnnouncement } from "./use-announcement";
 
-interface ErrorTextProps extends Pick<TextProps, "align" | "style"> {
+interface ErrorTextProps extends Pick<TextProps, "align" | "maxFontSizeMultiplier" | "style"> {
   message: string | undefined;
 }
 

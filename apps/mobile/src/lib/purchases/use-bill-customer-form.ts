@@ -2,14 +2,30 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useState } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
-import type { Schemas } from "@/lib/api/types";
+import type { InputLimits, Schemas } from "@/lib/api/types";
+import type { ParseResult } from "@/lib/formats/parse-result";
 import { useInputLimits } from "@/lib/queries/config";
 import { queryKeys } from "@/lib/queries/keys";
 import { getValidationMessage } from "@/lib/text/error-messages";
 import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 
 import type { Biller } from "./catalogue";
-import { parseCustomerRef } from "./customer-ref";
+
+/** Parses a meter number, a smartcard number or an account ID, which can be an email address. */
+export function parseCustomerRef(
+  text: string,
+  limits: InputLimits,
+): ParseResult<string, "customerRefCharacters" | "customerRefLength"> {
+  const customerRef = text.replace(/[\s\p{Pd}\p{Cf}]/gu, "");
+  if (/[^0-9A-Za-z@._/]/.test(customerRef)) return { validationError: "customerRefCharacters" };
+  if (
+    customerRef.length < limits.minCustomerRefLength ||
+    customerRef.length > limits.maxCustomerRefLength
+  ) {
+    return { validationError: "customerRefLength" };
+  }
+  return { value: customerRef };
+}
 
 // Lengths differ by biller. A shorter reference is looked up when its field loses focus.
 const TYPICAL_MIN_LENGTH = 10;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
+import { ScratchCardInput } from "@/components/cards/card-pin-inputs";
 import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
-import { ScratchCardInput } from "@/components/cards/scratch-card-input";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
 import { OfflineBanner } from "@/components/queries/offline-banner";
 import { RequestBanner } from "@/components/requests/request-banner";

@@ -2,8 +2,39 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import type { DetailRow } from "@/components/ui/detail-rows";
+import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { formatNaira } from "@/lib/formats/money";
+import { formatPercentage } from "@/lib/statistics/figures";
 import { spacing } from "@/lib/ui/theme";
+
+interface TotalRowProps extends Pick<ListRowProps, "leading" | "hasDivider" | "onPress"> {
+  label: string;
+  countLabel: string;
+  amountKobo: number;
+  totalKobo: number;
+}
+
+export function TotalRow({ label, countLabel, amountKobo, totalKobo, ...rowProps }: TotalRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      title={label}
+      subtitle={countLabel}
+      value={
+        <>
+          <Text variant="detail" weight="semibold" isTabular>
+            {formatNaira(amountKobo)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatPercentage(amountKobo, totalKobo)}
+          </Text>
+        </>
+      }
+      hasChevron={rowProps.onPress !== undefined}
+    />
+  );
+}
 
 /** Side by side, or stacked when an amount needs more than half of the width. */
 export function TotalTiles({ totals }: { totals: DetailRow[] }) {

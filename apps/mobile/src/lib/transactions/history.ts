@@ -9,10 +9,26 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
-import type { Schemas } from "@/lib/api/types";
+import type { Schemas, Transaction } from "@/lib/api/types";
 import { queryKeys } from "@/lib/queries/keys";
+import { type LagosDate, toLagosDate } from "@/lib/time/dates";
 
 import type { TransactionFilters, TransactionSource } from "./filters";
+
+export type HistoryItem =
+  | { kind: "day"; key: string; date: LagosDate }
+  | { kind: "transaction"; key: string; transaction: Transaction; isLastOfDay: boolean };
+
+/** Puts a heading before the first transaction of each Lagos day. */
+export function groupByDay(transactions: Transaction[]): HistoryItem[] {
+  const dates = transactions.map(({ createdAt }) => toLagosDate(createdAt));
+  return transactions.flatMap((transaction, index): HistoryItem[] => {
+    const date = dates[index];
+    const isLastOfDay = date !== dates[index + 1];
+    const row = { kind: "transaction", key: transaction.id, transaction, isLastOfDay } as const;
+    return date === dates[index - 1] ? [row] : [{ kind: "day", key: date, date }, row];
+  });
+}
 
 export type TransactionListParameters = TransactionSource &
   TransactionFilters & { search?: string };

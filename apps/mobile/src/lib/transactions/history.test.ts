@@ -1,6 +1,6 @@
 import { buildTransaction } from "@test/helpers/fixtures";
 
-import { groupByDay } from "./day-groups";
+import { groupByDay } from "./history";
 
 test("starts a new day at midnight in Lagos", () => {
   const items = groupByDay([

@@ -3,14 +3,45 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BrandCard } from "@/components/ui/brand-card";
 import { FoilStrip } from "@/components/ui/foil-strip";
-import { Input } from "@/components/ui/input";
+import { Input, type InputProps } from "@/components/ui/input";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
 import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
+import { applyMask, createDigitMask } from "@/lib/formats/mask";
 import { fonts, spacing, useTheme } from "@/lib/ui/theme";
 
-import { CARD_PIN_PATTERN, useCardPinInput } from "./use-card-pin-input";
+export const CARD_PIN_PATTERN = "#### #### #### ####";
+
+const CARD_PIN_MASK = createDigitMask(CARD_PIN_PATTERN);
+
+/** Returns the props of a card PIN's text input, and blocks screen capture while it is mounted. */
+function useCardPinInput(form: CardPinForm) {
+  useScreenCaptureBlock();
+  return {
+    value: applyMask(form.digits, CARD_PIN_MASK),
+    onChangeText: form.setText,
+    inputMode: "numeric",
+    autoComplete: "off",
+    autoCorrect: false,
+  } satisfies InputProps;
+}
+
+export function CardPinField({ form, autoFocus }: { form: CardPinForm; autoFocus: boolean }) {
+  const { t } = useTranslation();
+  const inputProps = useCardPinInput(form);
+  return (
+    <TextField
+      {...inputProps}
+      label={t("cards.cardPin")}
+      placeholder={t("cards.cardPinPlaceholder")}
+      error={form.errorMessage}
+      autoFocus={autoFocus}
+    />
+  );
+}
 
 const MAX_FONT_SIZE = 28;
 // Sixteen tabular digits, three spaces and the cursor in Inter.

@@ -1,6 +1,6 @@
 import { buildConfig } from "@test/helpers/fixtures";
 
-import { parseCustomerRef } from "./customer-ref";
+import { parseCustomerRef } from "./use-bill-customer-form";
 
 const { inputLimits } = buildConfig();
 
