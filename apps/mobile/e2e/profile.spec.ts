@@ -1,6 +1,7 @@
 import {
   createCard,
   createUser,
+  dropNextResponse,
   enterPin,
   expect,
   openApp,
@@ -9,7 +10,7 @@ import {
   test,
 } from "./helpers";
 import { submitCardPin } from "./helpers/cards";
-import { getMessageField, readMessageBodies } from "./helpers/support-thread";
+import { getMessageField } from "./helpers/support-thread";
 import { createAirtimePurchase } from "./helpers/transactions";
 
 test("the limits reflect today’s payments", async ({ page }) => {
@@ -84,15 +85,41 @@ test("with biometric unlock, the balance stays hidden until the prompt succeeds"
   await expect(page.getByRole("button", { name: /₦0\.00/ })).toBeVisible();
 });
 
-test("a request to close the account goes to support", async ({ page }) => {
+test("a changed name is shown, and cannot be changed again at once", async ({ page }) => {
   const customer = await createUser();
   await openApp(page, customer, "/profile");
+  await pressButton(page, "Change name");
 
+  await page.getByLabel("Full name").fill("Amaka Eze");
+  await pressButton(page, "Continue");
+  await enterPin(page, customer.transactionPin);
+  await pressButton(page, "Done");
+
+  await expect(page.getByText("Amaka Eze", { exact: true })).toBeVisible();
+  await pressButton(page, "Change name");
+  await expect(page.getByText("You changed your name recently")).toBeVisible();
+});
+
+test("a closure whose response is lost ends on Welcome with the true outcome", async ({ page }) => {
+  const customer = await createUser({ balanceKobo: 4000 });
+  await openApp(page, customer, "/profile");
   await pressButton(page, "Close account");
-  await pressButton(page, "Write to support");
-  await pressButton(page, "Send message");
+  await pressButton(page, "Give up ₦40.00 and close");
+  await dropNextResponse(page, "/me/closure");
 
-  await expect.poll(() => readMessageBodies(customer)).toEqual(["Please close my Kaadi account."]);
+  await enterPin(page, customer.transactionPin);
+
+  await expect(page.getByText(/^Your account is closed/)).toBeVisible();
+});
+
+test("a user frozen by the operator is told so", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer);
+
+  await runOperatorCommand("accounts", "freeze", customer.phone, "--reason", "Phone stolen");
+  await page.reload();
+
+  await expect(page.getByText(/^Your account was frozen/)).toBeVisible();
 });
 
 test("signing out leaves none of the user’s data on the phone", async ({ page }) => {

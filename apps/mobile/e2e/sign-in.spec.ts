@@ -1,5 +1,22 @@
-import { createUser, enterPin, expect, openApp, pressButton, test } from "./helpers";
-import { enterWrongCodes, generatePhone, requestOtpCode } from "./helpers/sign-in";
+import {
+  createApiClient,
+  createUser,
+  dropNextResponse,
+  enterPin,
+  expect,
+  openApp,
+  pressButton,
+  readOtpCode,
+  runOperatorCommand,
+  test,
+} from "./helpers";
+import {
+  enterWrongCodes,
+  generatePhone,
+  openPinStep,
+  requestOtpCode,
+  signInWithPin,
+} from "./helpers/sign-in";
 
 test.beforeEach(({ page }) => page.goto("/"));
 
@@ -21,7 +38,7 @@ test("acceptance check 1: a new account signs in, sets a PIN and sees an empty w
 
 test("a returning user skips set-up and stays signed in after a restart", async ({ page }) => {
   const user = await createUser({ balanceKobo: 100_000 });
-  await page.getByLabel("SMS code").fill(await requestOtpCode(page, user.phone));
+  await signInWithPin(page, user);
   await expect(page.getByText("Amaka Obi")).toBeVisible();
 
   await page.reload();
@@ -53,10 +70,76 @@ test("signing in on a second phone signs the first out and tells it why", async 
 }) => {
   const user = await createUser();
   await openApp(secondPage, user);
-  await page.getByLabel("SMS code").fill(await requestOtpCode(page, user.phone));
+  await signInWithPin(page, user);
   await expect(page.getByText("Amaka Obi")).toBeVisible();
 
   await secondPage.reload();
 
   await expect(secondPage.getByText(/opened on another phone/)).toBeVisible();
+});
+
+test("the SMS code alone reveals nothing and leaves the owner signed in", async ({
+  page,
+  secondPage,
+}) => {
+  const owner = await createUser({ balanceKobo: 100_000 });
+  await openApp(secondPage, owner);
+
+  await openPinStep(page, owner);
+  await secondPage.reload();
+
+  await expect(page.getByText(/Amaka|1,000/)).toHaveCount(0);
+  await expect(secondPage.getByText("₦1,000.00", { exact: true })).toBeVisible();
+});
+
+test("a known phone signs in again without the PIN", async ({ page }) => {
+  const user = await createUser();
+  await signInWithPin(page, user);
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await pressButton(page, "Sign out");
+  await pressButton(page, "Yes, sign out");
+
+  await page.getByLabel("SMS code").fill(await requestOtpCode(page, user.phone));
+
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});
+
+test("after five wrong PINs, a reset code signs in with a capped limit", async ({ page }) => {
+  const user = await createUser();
+  await openPinStep(page, user);
+  await enterPin(page, "9999".repeat(5));
+  await pressButton(page, "Reset my PIN");
+  const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", user.phone);
+
+  await pressButton(page, "I have a reset code");
+  await page.getByLabel("Reset code").fill(commandOutput.split("\n")[0]);
+  await enterPin(page, "73917391");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await pressButton(page, /^Limits and fees/);
+
+  await expect(page.getByText("₦0.00 of ₦20,000.00 used.")).toBeVisible();
+});
+
+test("a lost sign-in response is explained, and a new code works", async ({ page }) => {
+  const phone = generatePhone();
+  await dropNextResponse(page, "/auth/verify");
+  await page.getByLabel("SMS code").fill(await requestOtpCode(page, phone));
+  await pressButton(page, "Try again");
+  await expect(page.getByText(/^That code was right/)).toBeVisible();
+
+  await pressButton(page, "Send a new code");
+  await page.getByText("We sent you a new code.").waitFor();
+  await page.getByLabel("SMS code").fill(await readOtpCode(phone));
+
+  await expect(page.getByLabel("Full name")).toBeVisible();
+});
+
+test("the last of five codes still signs in", async ({ page }) => {
+  const phone = generatePhone();
+  for (let index = 0; index < 5; index++)
+    await createApiClient().POST("/auth/otp", { body: { phone } });
+
+  await page.getByLabel("SMS code").fill(await requestOtpCode(page, phone));
+
+  await expect(page.getByLabel("Full name")).toBeVisible();
 });

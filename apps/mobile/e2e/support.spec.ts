@@ -12,7 +12,7 @@ import {
   test,
   type TestUser,
 } from "./helpers";
-import { requestOtpCode } from "./helpers/sign-in";
+import { signInWithPin } from "./helpers/sign-in";
 import {
   attachPhoto,
   createSupportMessage,
@@ -140,7 +140,7 @@ test("a queued message is neither shown to nor sent as the next user", async ({ 
   await pressButton(page, "Yes, sign out");
   await page.unrouteAll();
 
-  await page.getByLabel("SMS code").fill(await requestOtpCode(page, secondUser.phone));
+  await signInWithPin(page, secondUser);
   await page.getByRole("tab", { name: "Support" }).click();
 
   await expect(page.getByText("How can we help?")).toBeVisible();

@@ -2,8 +2,8 @@ import { randomInt } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { pressButton } from "./app";
-import { readOtpCode } from "./dev-routes";
+import { enterPin, pressButton } from "./app";
+import { readOtpCode, type TestUser } from "./dev-routes";
 
 export function generatePhone(): string {
   return `+234806${randomInt(1_000_000, 10_000_000)}`;
@@ -15,6 +15,16 @@ export async function requestOtpCode(page: Page, phone: string): Promise<string>
   await pressButton(page, "Continue");
   await page.getByLabel("SMS code").waitFor();
   return readOtpCode(phone);
+}
+
+export async function openPinStep(page: Page, user: TestUser): Promise<void> {
+  await page.getByLabel("SMS code").fill(await requestOtpCode(page, user.phone));
+  await page.getByText("Enter your transaction PIN").waitFor();
+}
+
+export async function signInWithPin(page: Page, user: TestUser): Promise<void> {
+  await openPinStep(page, user);
+  await enterPin(page, user.transactionPin);
 }
 
 /** Enters a wrong code for each of `expectedMessages` and waits for that message. */

@@ -6,8 +6,11 @@ import {
   expect,
   openApp,
   pressButton,
+  refuseRequests,
+  runOperatorCommand,
   test,
 } from "../helpers";
+import { captureRequestStates } from "../helpers/request-states";
 import { sendMessage, sendStaffReply } from "../helpers/support-thread";
 import { createWalletTransfer, LONG_NAME } from "../helpers/transactions";
 
@@ -22,10 +25,6 @@ test("profile and limits", async ({ page }) => {
   await page.getByText(/^Kaadi \d/).scrollIntoViewIfNeeded();
   await captureScreen(page, "profile-account-actions");
 
-  await pressButton(page, "Close account");
-  await captureScreen(page, "profile-close-account");
-
-  await pressButton(page, "Cancel");
   await pressButton(page, /^Limits and fees/);
   await expect(page.getByText("Bank transfer fees")).toBeVisible();
   await captureScreen(page, "profile-limits");
@@ -64,6 +63,9 @@ test("change PIN", async ({ page }) => {
   await enterPin(page, customer.transactionPin);
   await captureScreen(page, "pin-change-new");
 
+  await enterPin(page, "1234");
+  await captureScreen(page, "pin-change-too-simple");
+
   await page.route(`${API_URL}/me/pin`, (route) => route.abort(), { times: 1 });
   await enterPin(page, "73917391");
   await expect(page.getByText("We couldn’t confirm your new PIN")).toBeVisible();
@@ -78,6 +80,7 @@ test("change PIN without a connection", async ({ page, context }) => {
   const customer = await createUser();
   await openApp(page, customer, "/change-pin");
   await enterPin(page, customer.transactionPin);
+  await page.getByText("Choose a new PIN").waitFor();
   await context.setOffline(true);
   await captureScreen(page, "pin-change-offline");
 
@@ -89,7 +92,7 @@ test("change PIN without a connection", async ({ page, context }) => {
 
 test("wrong current PIN", async ({ page }) => {
   async function submitWrongPin(expectedText: RegExp) {
-    for (const pin of ["9999", "7391", "7391"]) await enterPin(page, pin);
+    await enterPin(page, "9999");
     await expect(page.getByText(expectedText).last()).toBeVisible();
   }
   await openApp(page, await createUser(), "/change-pin");
@@ -102,7 +105,8 @@ test("wrong current PIN", async ({ page }) => {
 });
 
 test("forgot PIN", async ({ page }) => {
-  await openApp(page, await createUser(), "/forgot-pin");
+  const customer = await createUser();
+  await openApp(page, customer, "/forgot-pin");
   await expect(page.getByText("Get a reset code")).toBeVisible();
   await captureScreen(page, "pin-forgot");
 
@@ -111,7 +115,75 @@ test("forgot PIN", async ({ page }) => {
   await captureScreen(page, "pin-forgot-code");
 
   await page.getByLabel("Reset code").fill("482913");
-  await enterPin(page, "73917391");
   await expect(page.getByText(/reset code is wrong/)).toBeVisible();
   await captureScreen(page, "pin-forgot-wrong-code");
+
+  const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", customer.phone);
+  await page.getByLabel("Reset code").fill(commandOutput.split("\n")[0]);
+  await enterPin(page, "73917391");
+  await expect(page.getByText(/^Your PIN was reset/)).toBeVisible();
+  await captureScreen(page, "pin-forgot-success");
+
+  await page.goto("/limits");
+  await expect(page.getByText("Left of your temporary limit")).toBeVisible();
+  await captureScreen(page, "profile-limits-capped");
+
+  await page.goto("/close-account");
+  await expect(page.getByText(/3 days after a PIN reset/)).toBeVisible();
+  await captureScreen(page, "account-closure-blocked");
 });
+
+test("change name", async ({ page }) => {
+  const customer = await createUser();
+  async function submitName(fullName: string) {
+    await page.getByLabel("Full name").fill(fullName);
+    await pressButton(page, "Continue");
+    await enterPin(page, customer.transactionPin);
+  }
+  await openApp(page, customer, "/change-name");
+  await page.getByLabel("Full name").waitFor();
+  await captureScreen(page, "account-name");
+
+  await submitName("Kaadi Support");
+  await expect(page.getByText(/^You can’t use that name/)).toBeVisible();
+  await captureScreen(page, "account-name-refused");
+
+  await refuseRequests(page, "/me", {
+    code: "PIN_INVALID",
+    attemptsRemaining: 1,
+    attemptsUntilFreeze: 1,
+  });
+  await submitName(LONG_NAME);
+  await expect(page.getByText(/will freeze your wallet/)).toBeVisible();
+  await captureScreen(page, "account-name-pin");
+
+  await page.unrouteAll();
+  await enterPin(page, customer.transactionPin);
+  await expect(page.getByText("Your name has been changed")).toBeVisible();
+  await captureScreen(page, "account-name-success");
+
+  await page.reload();
+  await expect(page.getByText("You changed your name recently")).toBeVisible();
+  await captureScreen(page, "account-name-too-soon");
+});
+
+test("close account", async ({ page }) => {
+  const customer = await createUser({ balanceKobo: 4000 });
+  await openApp(page, customer, "/close-account");
+  await expect(page.getByText("Close your account?")).toBeVisible();
+  await captureScreen(page, "account-closure");
+
+  await pressButton(page, /^Give up/);
+  await captureScreen(page, "account-closure-pin");
+
+  await enterPin(page, customer.transactionPin);
+  await expect(page.getByText(/^Your account is closed/)).toBeVisible();
+  await captureScreen(page, "account-closure-success");
+});
+
+test("close account without data", ({ page }) =>
+  captureRequestStates(page, {
+    name: "account-closure",
+    screenPath: "/close-account",
+    apiPath: "/me/closure",
+  }));

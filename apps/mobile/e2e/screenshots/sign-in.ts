@@ -6,9 +6,10 @@ import {
   enterPin,
   openApp,
   pressButton,
+  refuseRequests,
   test,
 } from "../helpers";
-import { enterWrongCodes, generatePhone, requestOtpCode } from "../helpers/sign-in";
+import { enterWrongCodes, generatePhone, openPinStep, requestOtpCode } from "../helpers/sign-in";
 import { LONG_NAME } from "../helpers/transactions";
 
 test.beforeEach(async ({ page }) => {
@@ -89,6 +90,48 @@ test("name and PIN", async ({ page }) => {
   await enterPin(page, "25802580");
   await page.getByRole("button", { name: "Try again" }).waitFor();
   await captureScreen(page, "sign-in-pin-error");
+});
+
+test("new phone", async ({ page, context }) => {
+  await openPinStep(page, await createUser());
+  await captureScreen(page, "sign-in-new-phone");
+
+  await enterPin(page, "9999");
+  await page.getByText("4 attempts left").waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, "sign-in-new-phone-wrong-offline");
+
+  await context.setOffline(false);
+  await enterPin(page, "9999".repeat(4));
+  await page.getByText("Too many wrong PINs").waitFor();
+  await captureScreen(page, "sign-in-new-phone-locked");
+
+  await pressButton(page, "Reset my PIN");
+  await captureScreen(page, "sign-in-new-phone-reset");
+});
+
+test("SMS code notices", async ({ page }) => {
+  await refuseRequests(page, "/auth/otp", {
+    code: "RATE_LIMITED",
+    retryAfterSeconds: 600,
+    codeExpiresInSeconds: 200,
+  });
+  await page.getByLabel("Phone number").fill("08030000001");
+  await pressButton(page, "Continue");
+  await page.getByLabel("SMS code").waitFor();
+  await captureScreen(page, "sign-in-code-send-limit");
+
+  await refuseRequests(page, "/auth/verify", { code: "OTP_INVALID", isCodeUsed: true });
+  await page.getByLabel("SMS code").fill("482913");
+  await page.getByText(/^That code was right/).waitFor();
+  await captureScreen(page, "sign-in-code-used");
+});
+
+test("update required", async ({ page }) => {
+  await refuseRequests(page, "/home", { code: "UPDATE_REQUIRED" });
+  await openApp(page, await createUser());
+  await page.getByText("Update Kaadi to continue").waitFor();
+  await captureScreen(page, "update-required");
 });
 
 test("unknown link", async ({ page }) => {

@@ -12,6 +12,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { NavigationTheme } from "@/components/navigation/navigation-theme";
 import { stackOptions } from "@/components/navigation/stack-options";
+import { useIsUpdateRequired } from "@/lib/api/client";
 import { QueryProvider } from "@/lib/queries/query-provider";
 import { SessionProvider, useSession } from "@/lib/session/session";
 
@@ -29,6 +30,7 @@ const ENTRY_ROUTES = {
   signedOut: "/welcome",
   needsProfile: "/set-up/name",
   signedIn: "/",
+  needsUpdate: "/update",
 } as const;
 
 void SplashScreen.preventAutoHideAsync();
@@ -48,7 +50,8 @@ export default function RootLayout() {
 }
 
 function RootNavigator() {
-  const { status } = useSession();
+  const sessionStatus = useSession().status;
+  const status = useIsUpdateRequired() ? "needsUpdate" : sessionStatus;
   const [hasFonts, fontError] = useFonts(FONTS);
   const isReady = status !== "loading" && (hasFonts || fontError !== null);
 
@@ -71,6 +74,9 @@ function RootNavigator() {
         <Stack.Protected guard={status === "needsProfile"} redirectTo={entryRoute}>
           <Stack.Screen name="set-up/name" />
           <Stack.Screen name="set-up/pin" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === "needsUpdate"} redirectTo={entryRoute}>
+          <Stack.Screen name="update" options={{ headerShown: false }} />
         </Stack.Protected>
       </Stack>
     </QueryProvider>

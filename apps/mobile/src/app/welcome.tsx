@@ -1,61 +1,37 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
-import { CardIllustration } from "@/components/auth/card-illustration";
+import { BrandIntro } from "@/components/auth/brand-intro";
 import { PhoneForm } from "@/components/auth/phone-form";
 import { OfflineBanner } from "@/components/queries/offline-banner";
 import { Banner } from "@/components/ui/banner";
-import { Logo } from "@/components/ui/logo";
-import { Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { useSession } from "@/lib/session/session";
-import { sizes, spacing } from "@/lib/ui/theme";
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();
   return (
-    <Screen edges={["top", "bottom"]} contentStyle={styles.content} footer={<PhoneForm />}>
-      <View style={styles.wordmark}>
-        <Logo />
-        <Text variant="title">{t("common.appName")}</Text>
-      </View>
+    <BrandIntro
+      title={t("auth.welcome.title")}
+      description={t("auth.welcome.description")}
+      footer={<PhoneForm />}
+    >
       <OfflineBanner />
       <SignOutBanner />
-      <CardIllustration />
-      <Text role="heading" variant="largeTitle" style={styles.title}>
-        {t("auth.welcome.title")}
-      </Text>
-      <Text color="textSecondary" style={styles.description}>
-        {t("auth.welcome.description")}
-      </Text>
-    </Screen>
+    </BrandIntro>
   );
 }
 
 function SignOutBanner() {
   const { t } = useTranslation();
-  const { getSignOutReason, restore } = useSession();
-  const reason = getSignOutReason();
+  const { signOutReasonStore, restore } = useSession();
+  const reason = useStore(signOutReasonStore);
   if (!reason) return null;
+  const retryAction = { label: t("common.tryAgain"), onPress: restore };
   return (
     <Banner
-      tone="warning"
+      tone={reason === "closed" ? "accent" : "warning"}
       message={t(`auth.welcome.signedOut.${reason}`)}
-      action={
-        reason === "unreadable" ? { label: t("common.tryAgain"), onPress: restore } : undefined
-      }
+      action={reason === "unreadable" ? retryAction : undefined}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  wordmark: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-  },
-  title: { maxWidth: 336 },
-  description: { fontSize: 16, lineHeight: 23 },
-});

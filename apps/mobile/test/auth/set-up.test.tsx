@@ -44,6 +44,16 @@ test("asks for a name when the field is empty", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent("Enter your full name.");
 });
 
+test("a refused name returns to its field with the reason", async () => {
+  const { api } = await openNameScreen();
+  api.on("PUT /me/profile", () => refuse("NAME_NOT_ALLOWED"));
+
+  await submitProfile();
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue(/Ọláolúwa/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/^You can’t use that name/);
+});
+
 test("a different confirmation saves nothing and asks for the PIN again", async () => {
   const { api } = await openNameScreen();
 

@@ -4,7 +4,7 @@ import { screen } from "@testing-library/react-native";
 import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
 import { advanceTime, fillField, pressButton } from "@test/helpers/render-app";
 
-import { openCodeScreen } from "@test/helpers/sign-in-steps";
+import { openCodeScreen, openWelcome, submitPhone } from "@test/helpers/sign-in-steps";
 
 test("names the number that received the code", async () => {
   await openCodeScreen();
@@ -80,6 +80,38 @@ test.each(["OTP_INVALID", "OTP_LOCKED"] as const)(
     expect(screen.queryByLabelText("SMS code")).toBeNull();
   },
 );
+
+test("a code used by a lost response is explained, and a new one is offered at once", async () => {
+  const { api } = await openCodeScreen();
+  api.on("POST /auth/verify", () => refuse("OTP_INVALID", { isCodeUsed: true }, 401));
+  await fillField("SMS code", "482913");
+  await screen.findByText(/^That code was right, but the connection dropped/);
+  expect(screen.queryByText(/wrong or has expired/)).toBeNull();
+
+  await pressButton("Send a new code");
+
+  expect(await screen.findByText("We sent you a new code.")).toBeOnTheScreen();
+});
+
+test("after too many sends, the last code can still be entered", async () => {
+  const { api } = await openWelcome();
+  const details = { retryAfterSeconds: 600, codeExpiresInSeconds: 200 };
+  api.on("POST /auth/otp", () => refuse("RATE_LIMITED", details, 429));
+
+  await submitPhone();
+
+  expect(await screen.findByText(/Enter the last one you got/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Resend code in (10:00|09:59)/)).toBeOnTheScreen();
+});
+
+test("after too many sends with no valid code, Welcome says how long to wait", async () => {
+  const { api } = await openWelcome();
+  api.on("POST /auth/otp", () => refuse("RATE_LIMITED", { retryAfterSeconds: 300 }, 429));
+
+  await submitPhone();
+
+  expect(await screen.findByText("Too many tries. Try again in 5 minutes.")).toBeOnTheScreen();
+});
 
 test("offers Resend code only after 30 seconds", async () => {
   await openCodeScreen();

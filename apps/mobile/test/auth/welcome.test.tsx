@@ -1,7 +1,7 @@
 import { getTimestampAfter } from "@test/helpers/fixtures";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { neverRespond, refuse } from "@test/helpers/fake-api";
+import { createFakeApi, neverRespond, refuse } from "@test/helpers/fake-api";
 import { createFakeDevice } from "@test/helpers/fake-device";
 import { advanceTime, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
@@ -94,4 +94,13 @@ test("Try again restores the session after a secure storage error", async () => 
   await pressButton("Try again");
 
   expect(await screen.findByLabelText("Home tab")).toBeOnTheScreen();
+});
+
+test("a user who was signed out by a freeze is told so", async () => {
+  const api = createFakeApi();
+  api.on("GET /home", () => refuse("UNAUTHENTICATED", { isFrozen: true }, 401));
+
+  await renderApp({ api });
+
+  expect(await screen.findByText(/^Your account was frozen/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { Tabs } from "@/device/native/tabs";
 
@@ -44,6 +45,54 @@ test("a miss keeps the entered digits", async () => {
   await pressButton("Go back");
 
   expect(screen.getByText("16 of 16 digits")).toBeVisible();
+});
+
+test("a missed entry cannot be sent again, even if it is retyped", async () => {
+  const { api } = await renderApp({ url: "/fund/recover" });
+  api.on("POST /cards/recover", () => refuse("CARD_INVALID", { attemptsRemaining: 4 }));
+  await submitCard();
+  await pressButton("Go back");
+  await pressButton("Delete");
+  await pressButton("4");
+  expect(screen.getByRole("button", { name: "Continue" })).toBeEnabled();
+
+  await pressButton("Delete");
+  await pressButton("Can’t read");
+
+  expect(screen.getByText("These digits didn’t match")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("the digits typed on Fund are carried over", async () => {
+  await renderApp({ url: "/fund" });
+  await fillField("Card PIN", "4821 09");
+
+  await pressButton(/scratched off/);
+  await enterCard("?");
+
+  expect(screen.getByLabelText("Card PIN so far: 4 8 2 1 0 9 missing")).toBeVisible();
+});
+
+test("Back asks before it discards the digits", async () => {
+  await renderApp({ url: "/fund/recover" });
+  await enterCard("48");
+
+  await act(() => router.back());
+  await pressButton("Cancel");
+
+  expect(screen.getByLabelText("Card PIN so far: 4 8")).toBeVisible();
+});
+
+test("a hidden balance is not shown on the success screen", async () => {
+  const { api } = await renderApp();
+  api.on("POST /cards/recover", () => buildTransaction());
+  await pressButton(/₦24,350.00/);
+  await act(() => router.push("/fund/recover"));
+
+  await submitCard();
+
+  await screen.findByText("Added to your wallet");
+  expect(screen.queryByText(/24,350/)).toBeNull();
 });
 
 test("a mistyped serial is caught before any digit of the PIN is entered", async () => {

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
-import { buildUser, getTimestampAfter } from "@test/helpers/fixtures";
+import { buildUser, buildWallet, getTimestampAfter } from "@test/helpers/fixtures";
 import {
   advanceTime,
   enterPin,
@@ -12,7 +12,14 @@ import {
   setOnline,
 } from "@test/helpers/render-app";
 
+function openScreen(url: string, api = createFakeApi()) {
+  api.on("POST /me/pin-check", () => undefined);
+  api.on("POST /me/reset-code-check", () => undefined);
+  return renderApp({ api, url });
+}
+
 async function enterNewPin() {
+  await screen.findByText("Choose a new PIN");
   await enterPin("7391");
   await enterPin("7391");
 }
@@ -29,7 +36,7 @@ async function submitPinReset(resetCode: string) {
 }
 
 test("changing the PIN sends the current and the new PIN", async () => {
-  const { api } = await renderApp({ url: "/change-pin" });
+  const { api } = await openScreen("/change-pin");
   api.on("PUT /me/pin", () => buildUser());
 
   await submitPinChange();
@@ -40,30 +47,58 @@ test("changing the PIN sends the current and the new PIN", async () => {
   ]);
 });
 
-test("a wrong current PIN returns to the first step with the attempts left", async () => {
-  const { api } = await renderApp({ url: "/change-pin" });
-  api.on("PUT /me/pin", () => refuse("PIN_INVALID", { attemptsRemaining: 2 }));
+test.each([
+  [
+    refuse("PIN_INVALID", { attemptsRemaining: 2, attemptsUntilFreeze: 14 }),
+    "Wrong PIN. 2 attempts left.",
+  ],
+  [
+    refuse("PIN_INVALID", { attemptsRemaining: 1, attemptsUntilFreeze: 1 }),
+    "Wrong PIN. One more will freeze your wallet.",
+  ],
+  [refuse("WALLET_FROZEN"), "Your wallet is frozen. Contact support to use it again."],
+])(
+  "refusal %# of the current PIN is shown before a new PIN is asked",
+  async (refusal, expectedText) => {
+    const { api } = await openScreen("/change-pin");
+    api.on("POST /me/pin-check", () => refusal);
 
-  await submitPinChange();
+    await enterPin("9999");
 
-  expect(await screen.findByText("Wrong PIN. 2 attempts left.")).toBeVisible();
-  expect(screen.getByText("Enter your current PIN")).toBeVisible();
-});
+    expect(await screen.findByText(expectedText)).toBeVisible();
+    expect(screen.getByText("Enter your current PIN")).toBeVisible();
+  },
+);
 
 test("a PIN lock replaces the keypad with a countdown", async () => {
-  const { api } = await renderApp({ url: "/change-pin" });
-  api.on("PUT /me/pin", () =>
+  const { api } = await openScreen("/change-pin");
+  api.on("POST /me/pin-check", () =>
     refuse("PIN_LOCKED", { lockedUntil: getTimestampAfter(30 * 60_000) }),
   );
 
-  await submitPinChange();
+  await enterPin("9999");
 
   expect(await screen.findByRole("timer")).toBeVisible();
   expect(screen.queryByRole("button", { name: "1" })).toBeNull();
 });
 
+test.each([
+  ["7777", /too easy to guess/],
+  ["1234", /too easy to guess/],
+  ["9876", /too easy to guess/],
+  ["2580", /That’s your current PIN/],
+])("the new PIN %s is refused at its first entry", async (newPin, expectedText) => {
+  await openScreen("/change-pin");
+  await enterPin("2580");
+  await screen.findByText("Choose a new PIN");
+
+  await enterPin(newPin);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(expectedText);
+});
+
 test("after a lost response, Try again repeats the identical request", async () => {
-  const { api } = await renderApp({ url: "/change-pin" });
+  const { api } = await openScreen("/change-pin");
   api.on("PUT /me/pin", failWithNetworkError);
   await submitPinChange();
   await screen.findByText("We couldn’t confirm your new PIN");
@@ -77,7 +112,7 @@ test("after a lost response, Try again repeats the identical request", async () 
 });
 
 test("Back does nothing while the new PIN is being saved", async () => {
-  const app = await renderApp({ url: "/change-pin" });
+  const app = await openScreen("/change-pin");
   app.api.on("PUT /me/pin", neverRespond);
   await submitPinChange();
   await advanceTime(100);
@@ -88,7 +123,7 @@ test("Back does nothing while the new PIN is being saved", async () => {
 });
 
 test("the keypad is disabled offline", async () => {
-  await renderApp({ url: "/change-pin" });
+  await openScreen("/change-pin");
 
   await setOnline(false);
 
@@ -96,7 +131,7 @@ test("the keypad is disabled offline", async () => {
 });
 
 test("a pasted reset code is sent with the new PIN", async () => {
-  const { api } = await renderApp({ url: "/forgot-pin" });
+  const { api } = await openScreen("/forgot-pin");
   api.on("POST /me/pin-reset", () => buildUser());
 
   await submitPinReset("Your code is 482 913, valid for 15 minutes");
@@ -108,7 +143,7 @@ test("a pasted reset code is sent with the new PIN", async () => {
 });
 
 test("a reset code with seven digits is refused, not shortened", async () => {
-  await renderApp({ url: "/forgot-pin" });
+  await openScreen("/forgot-pin");
   await pressButton("I have a reset code");
 
   await fillField("Reset code", "4829131");
@@ -116,22 +151,57 @@ test("a reset code with seven digits is refused, not shortened", async () => {
   expect(screen.getByText("A reset code has 6 digits.")).toBeVisible();
 });
 
-test("a wrong reset code returns to the code field with the attempts left", async () => {
-  const { api } = await renderApp({ url: "/forgot-pin" });
-  api.on("POST /me/pin-reset", () => refuse("RESET_CODE_INVALID", { attemptsRemaining: 4 }));
+test("a wrong reset code is refused before a new PIN is asked", async () => {
+  const { api } = await openScreen("/forgot-pin");
+  api.on("POST /me/reset-code-check", () => refuse("RESET_CODE_INVALID", { attemptsRemaining: 4 }));
 
-  await submitPinReset("000000");
+  await pressButton("I have a reset code");
+  await fillField("Reset code", "000000");
 
   expect(
     await screen.findByText("That reset code is wrong or has expired. 4 attempts left."),
   ).toBeVisible();
 });
 
+test("a reset code that could not be checked is kept for Try again", async () => {
+  const { api } = await openScreen("/forgot-pin");
+  api.on("POST /me/reset-code-check", failWithNetworkError);
+  await pressButton("I have a reset code");
+  await fillField("Reset code", "482913");
+  await screen.findByRole("alert");
+  api.on("POST /me/reset-code-check", () => undefined);
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("Choose a new PIN")).toBeVisible();
+});
+
+test("a reset to the current PIN asks only for another PIN", async () => {
+  const { api } = await openScreen("/forgot-pin");
+  api.on("POST /me/pin-reset", () => refuse("PIN_UNCHANGED"));
+
+  await submitPinReset("482913");
+
+  expect(await screen.findByText(/That’s your current PIN/)).toBeVisible();
+  expect(screen.getByText("Choose a new PIN")).toBeVisible();
+});
+
+test("after a reset, a frozen user is told that the wallet is still frozen", async () => {
+  const api = createFakeApi();
+  api.home.wallet = buildWallet({ status: "frozen" });
+  api.on("POST /me/pin-reset", () => buildUser());
+  await openScreen("/forgot-pin", api);
+
+  await submitPinReset("482913");
+
+  expect(await screen.findByText(/^Your wallet is still frozen/)).toBeVisible();
+});
+
 test("a reset ends the PIN lock", async () => {
   const api = createFakeApi();
   api.home.user = buildUser({ pinLockedUntil: getTimestampAfter(30 * 60_000) });
-  api.on("POST /me/pin-reset", () => buildUser());
-  await renderApp({ api, url: "/change-pin" });
+  api.on("POST /me/pin-reset", () => (api.home.user = buildUser()));
+  await openScreen("/change-pin", api);
   await pressButton("Forgot PIN?");
   await submitPinReset("482913");
 

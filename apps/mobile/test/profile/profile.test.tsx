@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { createFakeApi } from "@test/helpers/fake-api";
 import { createFakeDevice } from "@test/helpers/fake-device";
-import { buildWallet } from "@test/helpers/fixtures";
+import { buildUser, buildWallet } from "@test/helpers/fixtures";
 import { fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const BIOMETRIC_LABEL = "Fingerprint or face unlock";
@@ -26,6 +26,17 @@ test("the limits screen shows how much of today’s limit is used", async () => 
   expect(
     await screen.findByText("₦127,500.00 of ₦500,000.00 used. Resets at midnight."),
   ).toBeVisible();
+});
+
+test("after a PIN reset, the limits screen shows the cap and its end", async () => {
+  const api = createFakeApi();
+  api.home.user = buildUser({ cappedUntil: "2099-01-09T08:26:00Z" });
+  api.home.wallet = buildWallet({ remainingDailyLimitKobo: 1_500_000 });
+
+  await renderApp({ api, url: "/limits" });
+
+  expect(await screen.findByText("₦5,000.00 of ₦20,000.00 used.")).toBeVisible();
+  expect(screen.getByText(/up to ₦20,000.00 until 9 Jan 2099, 09:26/)).toBeVisible();
 });
 
 test.each([
@@ -87,13 +98,22 @@ test("signing out warns about an unsent message", async () => {
   expect(screen.getByText(/^1 message to support hasn’t been sent/)).toBeOnTheScreen();
 });
 
-test("closing the account opens Support with the request written", async () => {
-  await renderApp({ url: "/profile" });
+test("Profile links to the privacy policy", async () => {
+  const { device } = await renderApp({ url: "/profile" });
 
-  await pressButton("Close account");
-  await pressButton("Write to support");
+  await fireEvent.press(await screen.findByRole("link", { name: "Privacy policy" }));
 
-  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(
-    "Please close my Kaadi account.",
-  );
+  expect(device.openUrl).toHaveBeenCalledWith("https://kaadi.test/privacy");
+});
+
+test("a session stored by 1.0.0 still works", async () => {
+  const device = createFakeDevice();
+  const user = { ...buildUser(), cappedUntil: undefined, nameChangeAvailableAt: undefined };
+  const session = JSON.stringify({ accessToken: "old-token", user });
+  await device.secureStorage.setItem("kaadi.session.https___api.kaadi.test", session);
+
+  const { api } = await renderApp({ device, role: null, url: "/limits" });
+
+  expect(await screen.findByText("Left of today’s limit")).toBeVisible();
+  expect(api.getRequests("GET /home")[0].headers.get("Authorization")).toBe("Bearer old-token");
 });

@@ -2,14 +2,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { PinUpdateScreen } from "@/components/profile/pin-update-screen";
-import { OfflineBanner } from "@/components/queries/offline-banner";
+import { PinScreen } from "@/components/auth/pin-screen";
+import { PinUpdateScreen } from "@/components/profile/update-screens";
 import { PinLockNotice } from "@/components/requests/pin-authorization";
-import { Heading } from "@/components/ui/heading";
-import { PinEntry } from "@/components/ui/pin-entry";
 import { Screen } from "@/components/ui/screen";
-import { changePin, usePinUpdate } from "@/lib/profile/pin-update";
-import { useIsOnline } from "@/lib/queries/connectivity";
+import { usePinChange } from "@/lib/profile/account-changes";
 import { useLock } from "@/lib/session/locks";
 
 function openForgotPin() {
@@ -18,9 +15,8 @@ function openForgotPin() {
 
 export default function ChangePinScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const lockSeconds = useLock("pin");
-  const update = usePinUpdate(changePin);
+  const update = usePinChange();
 
   return (
     <PinUpdateScreen title={t("profile.changePin.title")} update={update}>
@@ -29,20 +25,14 @@ export default function ChangePinScreen() {
           <PinLockNotice remainingSeconds={lockSeconds} onForgotPin={openForgotPin} />
         </Screen>
       ) : (
-        <Screen>
-          <OfflineBanner />
-          <Heading
-            title={t("profile.changePin.heading")}
-            description={t("profile.changePin.description")}
-          />
-          <PinEntry
-            error={update.refusalMessage}
-            disabled={!isOnline}
-            action={{ label: t("requests.pin.forgot"), onPress: openForgotPin }}
-            onComplete={update.setCredential}
-            style={styles.entry}
-          />
-        </Screen>
+        <PinScreen
+          heading={t("profile.changePin.heading")}
+          description={t("profile.changePin.description")}
+          error={update.errorMessage}
+          isSubmitting={update.isSubmitting}
+          action={{ label: t("requests.pin.forgot"), onPress: openForgotPin }}
+          onComplete={update.submitCredential}
+        />
       )}
     </PinUpdateScreen>
   );
@@ -50,5 +40,4 @@ export default function ChangePinScreen() {
 
 const styles = StyleSheet.create({
   locked: { justifyContent: "center" },
-  entry: { flexGrow: 1 },
 });

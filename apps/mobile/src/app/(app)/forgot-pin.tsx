@@ -1,23 +1,26 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PinUpdateScreen } from "@/components/profile/pin-update-screen";
-import { ResetCodeForm } from "@/components/profile/reset-code-form";
-import { ResetInstructions } from "@/components/profile/reset-instructions";
-import { resetPin, usePinUpdate } from "@/lib/profile/pin-update";
+import { ResetCodeStep } from "@/components/auth/reset-code-step";
+import { PinUpdateScreen } from "@/components/profile/update-screens";
+import { ListRow } from "@/components/ui/list-row";
+import { usePinReset } from "@/lib/profile/account-changes";
+import { openSupport } from "@/lib/support/support-link";
 
 export default function ForgotPinScreen() {
   const { t } = useTranslation();
-  const [hasResetCode, setHasResetCode] = useState(false);
-  const update = usePinUpdate(resetPin);
+  const update = usePinReset();
+  const messageRow = (
+    <ListRow
+      hasChevron
+      icon="chat"
+      title={t("profile.messageSupport")}
+      onPress={() => openSupport({ draft: "forgot_pin" })}
+    />
+  );
 
   return (
-    <PinUpdateScreen title={t("profile.forgotPin.title")} update={update}>
-      {hasResetCode ? (
-        <ResetCodeForm update={update} onRequestCode={() => setHasResetCode(false)} />
-      ) : (
-        <ResetInstructions onEnterCode={() => setHasResetCode(true)} />
-      )}
+    <PinUpdateScreen title={t("profile.forgotPin")} update={update}>
+      <ResetCodeStep update={update} messageRow={messageRow} />
     </PinUpdateScreen>
   );
 }

@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useOtpForm } from "@/lib/auth/use-otp-form";
+import type { SignIn } from "@/lib/auth/use-sign-in";
 import { formatPhone } from "@/lib/formats/phone";
 import { formatCountdown } from "@/lib/time/countdown";
 import { spacing } from "@/lib/ui/theme";
@@ -20,28 +20,24 @@ function changeNumber() {
   router.dismissTo("/welcome");
 }
 
-export function OtpForm({ phone }: { phone: string }) {
+export function OtpForm({ phone, form }: { phone: string; form: SignIn }) {
   const { t } = useTranslation();
-  const form = useOtpForm(phone);
   if (form.lockSeconds > 0) return <LockedScreen remainingSeconds={form.lockSeconds} />;
 
   const unbreakablePhone = formatPhone(phone).replaceAll(" ", "\u00A0");
   return (
-    <Screen
-      footer={
-        <Button
-          label={t(form.canRetry ? "common.tryAgain" : "common.continue")}
-          isLoading={form.isVerifying}
-          disabled={!form.canRetry}
-          onPress={form.retryCode}
-        />
-      }
-    >
+    <Screen footer={<SubmitButton form={form} />}>
       <OfflineBanner />
       <Heading
         title={t("auth.verify.title")}
         description={t("auth.verify.description", { phone: unbreakablePhone })}
       />
+      {form.notice && (
+        <Banner
+          tone={form.notice === "resent" ? "accent" : "warning"}
+          message={t(`auth.verify.notices.${form.notice}`)}
+        />
+      )}
       <View>
         <CodeField
           label={t("auth.verify.codeLabel")}
@@ -50,17 +46,31 @@ export function OtpForm({ phone }: { phone: string }) {
           onChangeText={form.changeCode}
         />
         <View style={styles.links}>
-          <ResendControl form={form} />
+          {!form.needsNewCode && <ResendControl form={form} />}
           <Button variant="link" label={t("auth.verify.changeNumber")} onPress={changeNumber} />
         </View>
       </View>
-      {form.hasResent && <Banner tone="accent" message={t("auth.verify.resent")} />}
       <Banner icon="lock" message={t("auth.verify.warning")} />
     </Screen>
   );
 }
 
-function ResendControl({ form }: { form: ReturnType<typeof useOtpForm> }) {
+function SubmitButton({ form }: { form: SignIn }) {
+  const { t } = useTranslation();
+  if (form.needsNewCode) {
+    return <Button label={t("auth.verify.sendNewCode")} onPress={form.resendCode} />;
+  }
+  return (
+    <Button
+      label={t(form.canRetry ? "common.tryAgain" : "common.continue")}
+      isLoading={form.isVerifying}
+      disabled={!form.canRetry}
+      onPress={form.retryCode}
+    />
+  );
+}
+
+function ResendControl({ form }: { form: SignIn }) {
   const { t } = useTranslation();
   if (form.resendSeconds > 0) {
     return (

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { getOtpLockDeadline, useRequestOtp } from "@/lib/auth/otp";
+import { getOtpLockDeadline, getResendDelaySeconds, useRequestOtp } from "@/lib/auth/otp";
 import { parsePhone, type PhoneValidationError } from "@/lib/formats/phone";
 import { COUNTRY_CODE, getPhoneMask, removeCountryCode } from "@/lib/formats/phone-input";
 import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages";
@@ -48,6 +48,12 @@ export function PhoneForm() {
     if (!phone || request.isPending) return;
     request.mutate(phone, {
       onSuccess: () => router.navigate({ pathname: "/verify", params: { phone } }),
+      onError: (error) => {
+        const sendLimitSeconds = getResendDelaySeconds(error);
+        if (!sendLimitSeconds) return;
+        request.reset();
+        router.navigate({ pathname: "/verify", params: { phone, sendLimitSeconds } });
+      },
     });
   }
 

@@ -44,8 +44,8 @@ export function DamagedCard({ recovery }: { recovery: CardRecovery }) {
           <DigitCell key={index} index={index} partialCardPin={partialCardPin} />
         ))}
       </FoilStrip>
-      <View style={styles.progress}>
-        <Text variant="caption" color="onBrandSecondary" isTabular aria-live="polite">
+      <View accessible aria-live="polite" style={styles.progress}>
+        <Text variant="caption" color="onBrandSecondary" isTabular>
           {t("cards.digitCount", {
             enteredCount: partialCardPin.length,
             totalCount: CARD_PIN_LENGTH,

@@ -16,9 +16,15 @@ import { openSupport } from "@/lib/support/support-link";
 
 import { DamagedCard } from "./damaged-card";
 
+function getTextKey({ needsSupport, isRefused }: CardRecovery) {
+  if (needsSupport) return "tooMany";
+  return isRefused ? "refused" : "pin";
+}
+
 export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
   const { t } = useTranslation();
   const { serial, needsSupport, payment } = recovery;
+  const textKey = getTextKey(recovery);
   useScreenCaptureBlock();
   useAnnouncement(needsSupport ? t("cardRecovery.tooManyHeading") : undefined);
 
@@ -41,10 +47,8 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
         <RequestBanner />
         <CardLockBanner />
         <Heading
-          title={t(needsSupport ? "cardRecovery.tooManyHeading" : "cardRecovery.pinHeading")}
-          description={t(
-            needsSupport ? "cardRecovery.tooManyDescription" : "cardRecovery.pinDescription",
-          )}
+          title={t(`cardRecovery.${textKey}Heading`)}
+          description={t(`cardRecovery.${textKey}Description`)}
         />
         <DamagedCard recovery={recovery} />
         <View style={styles.keypad}>

@@ -50,7 +50,11 @@ export function DepositAction({ account, card, narrationText }: DepositActionPro
         onPress={() => card.lookUp(openConfirmation)}
       />
       <ConfirmationSheet payment={payment} />
-      <DiscardCardPinSheet form={card} payment={payment} />
+      <DiscardCardPinSheet
+        hasDigits={card.digits !== ""}
+        onDiscard={() => card.setText("")}
+        payment={payment}
+      />
     </>
   );
 }

@@ -4,19 +4,24 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import type { CardPinForm } from "@/lib/cards/use-card-pin-form";
 import type { Payment } from "@/lib/payments/use-payment";
 
+interface DiscardCardPinSheetProps {
+  hasDigits: boolean;
+  payment: Payment;
+  onDiscard: () => void;
+}
+
 /** Asks before Back discards a typed card PIN. */
-export function DiscardCardPinSheet({ form, payment }: { form: CardPinForm; payment: Payment }) {
+export function DiscardCardPinSheet({ hasDigits, payment, onDiscard }: DiscardCardPinSheetProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void }>();
   const isOpeningReceipt = payment.request.step === "accepted";
-  usePreventRemove(form.digits !== "" && isFocused && !isOpeningReceipt, setBlockedNavigation);
+  usePreventRemove(hasDigits && isFocused && !isOpeningReceipt, setBlockedNavigation);
 
   function discardCardPin() {
-    form.setText("");
+    onDiscard();
     setBlockedNavigation(undefined);
     blockedNavigation?.repeat();
   }

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,18 +9,11 @@ import { GroupedSection } from "@/components/ui/section";
 import { useUnresolvedRequest } from "@/lib/requests/tracker-provider";
 import { useSession } from "@/lib/session/session";
 import { useOutboxMessages } from "@/lib/support/support-provider";
-import { openSupport } from "@/lib/support/support-link";
 
 export function AccountActions() {
   const { t } = useTranslation();
   const { signOut } = useSession();
-  const [openSheet, setOpenSheet] = useState<"signOut" | "closeAccount" | null>(null);
-  const closeSheet = () => setOpenSheet(null);
-
-  function requestClosure() {
-    closeSheet();
-    openSupport({ draft: "close_account" });
-  }
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <GroupedSection>
@@ -27,32 +21,24 @@ export function AccountActions() {
         hasDivider
         icon="signOut"
         title={t("profile.signOut.action")}
-        onPress={() => setOpenSheet("signOut")}
+        onPress={() => setIsConfirming(true)}
       />
       <ListRow
         icon="delete"
         titleColor="danger"
-        title={t("profile.closeAccount.action")}
-        onPress={() => setOpenSheet("closeAccount")}
+        title={t("profile.closure.title")}
+        onPress={() => router.navigate("/close-account")}
       />
       <ConfirmSheet
-        isOpen={openSheet === "signOut"}
+        isOpen={isConfirming}
         title={t("profile.signOut.title")}
         message={t("profile.signOut.message")}
         confirmLabel={t("profile.signOut.confirm")}
         onConfirm={signOut}
-        onClose={closeSheet}
+        onClose={() => setIsConfirming(false)}
       >
         <SignOutWarnings />
       </ConfirmSheet>
-      <ConfirmSheet
-        isOpen={openSheet === "closeAccount"}
-        title={t("profile.closeAccount.title")}
-        message={t("profile.closeAccount.message")}
-        confirmLabel={t("profile.closeAccount.confirm")}
-        onConfirm={requestClosure}
-        onClose={closeSheet}
-      />
     </GroupedSection>
   );
 }

@@ -20,9 +20,16 @@ export function ContactRow({ kind, hasDivider }: { kind: ContactKind; hasDivider
   );
 }
 
-export function ContactDetails() {
+export function ContactDetails({ prompt }: { prompt?: string }) {
   return (
-    <Text selectable variant="caption" color="textSecondary" align="center">
+    <Text
+      selectable
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={1.4}
+    >
+      {prompt && `${prompt}\n`}
       {`${SUPPORT_CONTACTS.phone.address} · ${SUPPORT_CONTACTS.email.address}`}
     </Text>
   );

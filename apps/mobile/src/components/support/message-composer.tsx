@@ -7,7 +7,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { canSendDraft, countCharacters, isDraftEmpty, MAX_BODY_LENGTH } from "@/lib/support/draft";
+import { useInputLimits } from "@/lib/queries/config";
+import { canSendDraft, countCharacters, isDraftEmpty } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
 import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
@@ -16,6 +17,7 @@ import { DraftAttachments } from "./draft-attachments";
 export function MessageComposer({ composer }: { composer: Composer }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { maxMessageLength } = useInputLimits();
   const { draft } = composer;
 
   return (
@@ -53,21 +55,23 @@ export function MessageComposer({ composer }: { composer: Composer }) {
             variant="primary"
             icon="arrowUp"
             label={t("support.composer.send")}
-            disabled={!canSendDraft(draft)}
+            disabled={!canSendDraft(draft, maxMessageLength)}
             onPress={composer.sendDraft}
           />
         )}
       </View>
-      {draft.body !== "" && <CharacterCounter characterCount={countCharacters(draft.body)} />}
+      {draft.body !== "" && (
+        <CharacterCounter characterCount={countCharacters(draft.body)} limit={maxMessageLength} />
+      )}
     </View>
   );
 }
 
-function CharacterCounter({ characterCount }: { characterCount: number }) {
+function CharacterCounter({ characterCount, limit }: { characterCount: number; limit: number }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const isTooLong = characterCount > MAX_BODY_LENGTH;
-  const values = { characterCount, limit: MAX_BODY_LENGTH };
+  const isTooLong = characterCount > limit;
+  const values = { characterCount, limit };
   return (
     <View style={[styles.counter, !isLargeText && styles.counterInset]}>
       {isTooLong && <ErrorText message={t("support.composer.tooLong")} />}

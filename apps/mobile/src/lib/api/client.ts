@@ -1,4 +1,5 @@
 import createClient from "openapi-fetch";
+import { create } from "zustand";
 
 import { synchronizeServerClock } from "@/lib/time/server-clock";
 
@@ -22,6 +23,9 @@ interface ApiResult<Data> {
 
 let currentSession: ApiSession | null = null;
 
+/** True once the server has refused this version of the app. */
+export const useIsUpdateRequired = create(() => false);
+
 export function setApiSession(session: ApiSession | null): void {
   currentSession = session;
 }
@@ -43,6 +47,7 @@ export function createApiFetch(timeoutMs: number): (request: Request) => Promise
 
 export const apiClient = createClient<paths>({
   baseUrl: appConfig.apiUrl,
+  headers: { "X-App-Version": appConfig.version },
   fetch: createApiFetch(REQUEST_TIMEOUT_MS),
 });
 
@@ -59,6 +64,7 @@ export async function callApi<Data>(pendingResult: Promise<ApiResult<Data>>): Pr
   const apiError = isErrorBody(error)
     ? new ApiError(error.code, error, response.status < 500)
     : new ApiError("UNEXPECTED_RESPONSE", { message: `HTTP ${response.status} without a code` });
+  if (apiError.code === "UPDATE_REQUIRED") useIsUpdateRequired.setState(true);
   // A late response to an earlier session's request must not sign the current user out.
   if (apiError.isRefusal && requestSession === currentSession) requestSession?.onRefusal(apiError);
   throw apiError;

@@ -1,16 +1,25 @@
 import type { ParseResult } from "@/lib/formats/parse-result";
+import { useInputLimits } from "@/lib/queries/config";
+import { i18n } from "@/lib/text/i18n";
 
-export const MAX_NAME_LENGTH = 80;
-
-export type NameValidationError = "nameMissing" | "nameTooLong";
-
-export function parseFullName(text: string): ParseResult<string, NameValidationError> {
+export function parseFullName(
+  text: string,
+  maxLength: number,
+): ParseResult<string, "nameMissing" | "nameTooLong"> {
   const fullName = text
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
     .normalize("NFC")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
   const letterCount = fullName.match(/\p{L}/gu)?.length ?? 0;
   if (letterCount < 2) return { validationError: "nameMissing" };
-  if ([...fullName].length > MAX_NAME_LENGTH) return { validationError: "nameTooLong" };
+  if ([...fullName].length > maxLength) return { validationError: "nameTooLong" };
   return { value: fullName };
+}
+
+export function useFullName(text: string): { fullName?: string; errorMessage?: string } {
+  const maxLength = useInputLimits().maxNameLength;
+  const { value: fullName, validationError } = parseFullName(text, maxLength);
+  const errorMessage = validationError && i18n.t(`auth.name.${validationError}`, { maxLength });
+  return { fullName, errorMessage };
 }

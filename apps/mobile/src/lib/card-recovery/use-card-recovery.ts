@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+import { createStore } from "zustand";
 
 import { hasErrorCode } from "@/lib/api/api-error";
 import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
 import { groupDigits } from "@/lib/formats/digits";
-import { isSameRequest } from "@/lib/payments/payment-request";
 import { usePayment } from "@/lib/payments/use-payment";
 import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
@@ -12,6 +13,15 @@ import { i18n } from "@/lib/text/i18n";
 
 export const UNREADABLE_DIGIT = "?";
 
+// Not a route parameter, because those are part of the screen's URL.
+const typedDigitsStore = createStore(() => "");
+
+/** Opens the recovery form with the digits of the card PIN that the user has already typed. */
+export function openCardRecovery(typedDigits: string): void {
+  typedDigitsStore.setState(typedDigits.slice(0, CARD_PIN_LENGTH));
+  router.navigate("/fund/recover");
+}
+
 /** The form that redeems a card from its serial and a PIN with unreadable digits. */
 export function useCardRecovery() {
   const isOnline = useIsOnline();
@@ -19,14 +29,21 @@ export function useCardRecovery() {
   const isLocked = useLock("cardEntry") > 0;
   const [serial, setSerial] = useState("");
   const [isEditingSerial, setIsEditingSerial] = useState(true);
-  const [partialCardPin, setPartialCardPin] = useState("");
+  const [initialDigits] = useState(typedDigitsStore.getState);
+  const [partialCardPin, setPartialCardPin] = useState(initialDigits);
+  const [refusedEntries, setRefusedEntries] = useState<string[]>([]);
   const payment = usePayment();
   const unreadableCount = [...partialCardPin].filter((digit) => digit === UNREADABLE_DIGIT).length;
   const request = { path: "/cards/recover", fields: { serial, partialCardPin } } as const;
-  // Sending a refused entry again would count toward the card entry lock again.
-  const isKnownInvalid =
-    hasErrorCode(payment.request.error, "CARD_INVALID") &&
-    isSameRequest(request, payment.order?.request);
+
+  const entry = `${serial} ${partialCardPin}`;
+  // Repeating a refused entry would count toward the card entry lock again.
+  const isRefused = refusedEntries.includes(entry);
+  if (payment.isOpen && hasErrorCode(payment.request.error, "CARD_INVALID") && !isRefused) {
+    setRefusedEntries([...refusedEntries, entry]);
+  }
+
+  useEffect(() => typedDigitsStore.setState(""), []);
 
   function openConfirmation(): void {
     payment.open({
@@ -48,9 +65,10 @@ export function useCardRecovery() {
     unreadableCount,
     payment,
     openConfirmation,
+    isRefused,
+    hasNewDigits: partialCardPin !== initialDigits && partialCardPin !== "",
     needsSupport: unreadableCount > maxUnreadableDigits,
-    canSubmit:
-      partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked && !isKnownInvalid,
+    canSubmit: partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked && !isRefused,
     editSerial: () => setIsEditingSerial(true),
     confirmSerial: (enteredSerial: string) => {
       setSerial(enteredSerial);
@@ -58,6 +76,7 @@ export function useCardRecovery() {
     },
     appendDigit: (digit: string) =>
       setPartialCardPin((digits) => (digits + digit).slice(0, CARD_PIN_LENGTH)),
+    clearDigits: () => setPartialCardPin(""),
     deleteDigit: () => setPartialCardPin((digits) => digits.slice(0, -1)),
   };
 }

@@ -14,6 +14,8 @@ export interface AmountCheckInput extends AmountRange {
   amountKobo: number;
   config: Config;
   wallet: Wallet | undefined;
+  /** The end of the lower limit that follows a PIN reset. */
+  cappedUntil?: string | null;
 }
 
 function getPaymentRules(type: WalletPaymentType, config: Config): Schemas["PaymentRules"] {
@@ -37,7 +39,7 @@ export function getAmountBounds(type: WalletPaymentType, config: Config, range: 
 
 /** Returns the refusal that the server would give, so that it is shown before the PIN is asked. */
 export function predictRefusal(input: AmountCheckInput): ApiError | null {
-  const { type, amountKobo, config, wallet } = input;
+  const { type, amountKobo, config, wallet, cappedUntil } = input;
   const { minimumKobo, maximumKobo } = getAmountBounds(type, config, input);
   if (amountKobo < minimumKobo) {
     return new ApiError("AMOUNT_BELOW_MINIMUM", { limitKobo: minimumKobo });
@@ -48,7 +50,10 @@ export function predictRefusal(input: AmountCheckInput): ApiError | null {
   if (!wallet) return null;
   if (wallet.status === "frozen") return new ApiError("WALLET_FROZEN");
   if (amountKobo > wallet.remainingDailyLimitKobo) {
-    return new ApiError("DAILY_LIMIT_EXCEEDED", { remainingKobo: wallet.remainingDailyLimitKobo });
+    return new ApiError("DAILY_LIMIT_EXCEEDED", {
+      remainingKobo: wallet.remainingDailyLimitKobo,
+      cappedUntil,
+    });
   }
   const totalKobo = amountKobo + calculateFee(type, amountKobo, config);
   return totalKobo > wallet.balanceKobo ? new ApiError("INSUFFICIENT_BALANCE") : null;

@@ -5,6 +5,7 @@ import { useIsOnline } from "@/lib/queries/connectivity";
 import { useWallet } from "@/lib/queries/home";
 import { useUnresolvedRequest } from "@/lib/requests/tracker-provider";
 import { useBalanceVisibility } from "@/lib/session/balance-privacy";
+import { usePinResetCapDeadline } from "@/lib/session/locks";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { i18n } from "@/lib/text/i18n";
 
@@ -50,6 +51,7 @@ export function useAmountCheck(
 ): AmountCheck {
   const { data: config, error: configError } = useConfig();
   const wallet = useWallet();
+  const cappedUntil = usePinResetCapDeadline();
   const isOnline = useIsOnline();
   // The balance may already include the payment that this form's sheet is still waiting for.
   const isAwaitingOutcome = useUnresolvedRequest("payment")?.resultListener !== undefined;
@@ -63,7 +65,7 @@ export function useAmountCheck(
   if (!amountKobo) return { balanceKobo, limitsHint, isPayable: false };
 
   const feeKobo = calculateFee(type, amountKobo, config);
-  const refusal = predictRefusal({ ...range, type, amountKobo, config, wallet });
+  const refusal = predictRefusal({ ...range, type, amountKobo, config, wallet, cappedUntil });
   return {
     amountKobo,
     feeKobo,

@@ -2,6 +2,7 @@ export const queryKeys = {
   home: ["home"],
   config: ["config"],
   supportMessages: ["supportMessages"],
+  accountClosure: ["accountClosure"],
   biometricsAvailability: ["biometricsAvailability"],
   transactionDetails: ["transaction"],
   transaction: (transactionId: string) => ["transaction", transactionId] as const,

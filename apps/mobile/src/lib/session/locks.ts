@@ -1,4 +1,4 @@
-import { useCountdown } from "@/lib/time/countdown";
+import { useCountdown, useIsBefore } from "@/lib/time/countdown";
 
 import { useCurrentUser } from "./session";
 
@@ -6,4 +6,10 @@ import { useCurrentUser } from "./session";
 export function useLock(kind: "pin" | "cardEntry"): number {
   const user = useCurrentUser();
   return useCountdown(kind === "pin" ? user.pinLockedUntil : user.cardEntryLockedUntil);
+}
+
+/** Returns the time at which the lower limit after a PIN reset ends, or null if it is not active. */
+export function usePinResetCapDeadline(): string | null {
+  const { cappedUntil } = useCurrentUser();
+  return useIsBefore(cappedUntil) ? cappedUntil : null;
 }

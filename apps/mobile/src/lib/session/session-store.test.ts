@@ -83,10 +83,10 @@ test("a rejected token is reported until the next sign-in", async () => {
   const { store } = await createSignedInStore();
 
   await receiveResponse(refuse("UNAUTHENTICATED", {}, 401));
-  expect(store.getSignOutReason()).toBe("tokenRejected");
+  expect(store.signOutReasonStore.getState()).toBe("tokenRejected");
   await store.signIn({ accessToken: "token-2", user: buildUser() });
 
-  expect(store.getSignOutReason()).toBeUndefined();
+  expect(store.signOutReasonStore.getState()).toBeNull();
 });
 
 test("a 401 with another code keeps the session", async () => {

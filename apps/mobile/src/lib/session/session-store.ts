@@ -24,7 +24,7 @@ export interface Session extends BalancePrivacy {
 }
 
 /** `unreadable`: secure storage failed, and may still hold the session. */
-export type SignOutReason = "tokenRejected" | "unreadable";
+export type SignOutReason = "tokenRejected" | "frozen" | "closed" | "unreadable";
 
 /** The state is undefined until `restore` finishes, and null when signed out. */
 export interface SessionStore extends Omit<StoreApi<Session | null | undefined>, "setState"> {
@@ -32,7 +32,10 @@ export interface SessionStore extends Omit<StoreApi<Session | null | undefined>,
   signIn: (credentials: Pick<Session, "accessToken" | "user">) => Promise<void>;
   signOut: () => Promise<void>;
   /** Why there is no session, unless the user signed out or never signed in. */
-  getSignOutReason: () => SignOutReason | undefined;
+  signOutReasonStore: StoreApi<SignOutReason | null>;
+  /** While a closure's outcome is unknown, a rejected token means that it succeeded. */
+  setClosureExpected: (isExpected: boolean) => void;
+  finishClosure: (userId: string) => Promise<void>;
   updateUser: (user: User) => void;
   updateBalancePrivacy: (changes: BalancePrivacy) => void;
 }
@@ -54,14 +57,16 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   const { getState, getInitialState, setState, subscribe } = createStore<
     Session | null | undefined
   >(() => undefined);
+  const signOutReasonStore = createStore<SignOutReason | null>(() => null);
   let lastWrite: Promise<unknown> = Promise.resolve();
-  let signOutReason: SignOutReason | undefined;
+  let isClosureExpected = false;
 
   async function setSession(session: Session | null): Promise<void> {
     if (!session || session.accessToken !== getState()?.accessToken) {
       setApiSession(session && { accessToken: session.accessToken, onRefusal: handleRefusal });
+      isClosureExpected = false;
     }
-    if (session) signOutReason = undefined;
+    if (session) signOutReasonStore.setState(null);
     setState(session, true);
     // Writes are chained so that a slow update cannot recreate a deleted session.
     lastWrite = lastWrite.then(() => writeSession(secureStorage, session)).catch(console.warn);
@@ -79,11 +84,13 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     if (user.id === getState()?.user.id) updateSession({ user });
   }
 
-  function handleRefusal({ code, details: { lockedUntil = null } }: ApiError): void {
+  function handleRefusal({ code, details: { lockedUntil = null, isFrozen } }: ApiError): void {
     const user = getState()?.user;
     if (!user) return;
-    if (code === "UNAUTHENTICATED") {
-      signOutReason = "tokenRejected";
+    if (code === "UNAUTHENTICATED" && isClosureExpected) {
+      void finishClosure(user.id);
+    } else if (code === "UNAUTHENTICATED") {
+      signOutReasonStore.setState(isFrozen ? "frozen" : "tokenRejected");
       void setSession(null);
     }
     if (code === "PIN_LOCKED") updateUser({ ...user, pinLockedUntil: lockedUntil });
@@ -92,7 +99,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
 
   function restore(): Promise<void> {
     return readSession(secureStorage).then(setSession, () => {
-      signOutReason = "unreadable";
+      signOutReasonStore.setState("unreadable");
       setState(null, true);
     });
   }
@@ -105,6 +112,12 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     if (userId) await clearUserStorage(userId);
   }
 
+  async function finishClosure(userId: string): Promise<void> {
+    signOutReasonStore.setState("closed");
+    await setSession(null);
+    await clearUserStorage(userId);
+  }
+
   return {
     getState,
     getInitialState,
@@ -112,7 +125,11 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     restore,
     signIn: ({ accessToken, user }) => setSession({ accessToken, user }),
     signOut,
-    getSignOutReason: () => signOutReason,
+    signOutReasonStore,
+    setClosureExpected: (isExpected) => {
+      isClosureExpected = isExpected;
+    },
+    finishClosure,
     updateUser,
     updateBalancePrivacy: updateSession,
   };

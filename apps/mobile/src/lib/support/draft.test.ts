@@ -28,7 +28,7 @@ test.each([
   ["1,001 characters", { body: "a".repeat(1001) }, false],
   ["a photo without text", { photo: PHOTO }, true],
 ])("canSendDraft with %s", (_name, fields, expected) => {
-  expect(canSendDraft({ ...EMPTY_DRAFT, ...fields })).toBe(expected);
+  expect(canSendDraft({ ...EMPTY_DRAFT, ...fields }, 1000)).toBe(expected);
 });
 
 function buildReport(transactionId: string, body = "") {

@@ -5,7 +5,6 @@ import type { IconName } from "@/lib/ui/icons";
 
 import type { Draft, MessageContent, MessageSubject } from "./types";
 
-export const MAX_BODY_LENGTH = 1000;
 const MAX_LOCALITY_LENGTH = 60;
 
 export const NO_SUBJECT: MessageSubject = { topic: "other", area: null, transaction: null };
@@ -29,9 +28,9 @@ export function isDraftEmpty({ topic, body, photo }: Draft): boolean {
   return topic === "other" && body === "" && photo === null;
 }
 
-export function canSendDraft({ body, photo }: Draft): boolean {
+export function canSendDraft({ body, photo }: Draft, maxLength: number): boolean {
   const characterCount = countCharacters(body);
-  return characterCount <= MAX_BODY_LENGTH && (characterCount > 0 || photo !== null);
+  return characterCount <= maxLength && (characterCount > 0 || photo !== null);
 }
 
 export function getContent({ topic, area, transaction, body, photo }: Draft): MessageContent {

@@ -10,7 +10,7 @@ import type { MessageContent, OutboxMessage, SupportMessage } from "./types";
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 300_000;
-const TEMPORARY_REFUSALS: ApiErrorCode[] = ["RATE_LIMITED", "UNAUTHENTICATED"];
+const TEMPORARY_REFUSALS: ApiErrorCode[] = ["RATE_LIMITED", "UNAUTHENTICATED", "UPDATE_REQUIRED"];
 
 /** The server has a separate rate limit for each kind. */
 type MessageKind = "text" | "photo";

@@ -1,5 +1,6 @@
 import { ApiError } from "@/lib/api/api-error";
 import { formatNaira } from "@/lib/formats/money";
+import { formatDateTime } from "@/lib/time/dates";
 import type { errors } from "@/locales/en/errors";
 
 import { i18n } from "./i18n";
@@ -12,6 +13,14 @@ export function getErrorMessage(error: unknown): string {
   const { code, details } = error;
   if (code === "RATE_LIMITED" && details.retryAfterSeconds) {
     return i18n.t("errors.retryAfterMinutes", { count: Math.ceil(details.retryAfterSeconds / 60) });
+  }
+  if (code === "DAILY_LIMIT_EXCEEDED" && details.cappedUntil) {
+    const remaining = formatNaira(details.remainingKobo ?? 0);
+    return i18n.t("errors.pinResetCap", { remaining, time: formatDateTime(details.cappedUntil) });
+  }
+  // The attempts run out at a freeze instead of a lock.
+  if (details.attemptsUntilFreeze && details.attemptsUntilFreeze === details.attemptsRemaining) {
+    return i18n.t("errors.freezeWarning", { count: details.attemptsUntilFreeze });
   }
   // A newer server can send a code that this version of the app has no message for.
   if (!i18n.exists(`errors.codes.${code}`)) return i18n.t("errors.unexpected");

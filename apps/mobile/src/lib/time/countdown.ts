@@ -28,6 +28,14 @@ export function useCountdown(deadline: Deadline): number {
   );
 }
 
+/** Returns whether `deadline` is in the future. It causes a render only when that changes. */
+export function useIsBefore(deadline: Deadline): boolean {
+  return useSyncExternalStore(
+    deadline ? subscribeToTicks : skipSubscription,
+    () => getRemainingSeconds(deadline) > 0,
+  );
+}
+
 /** Formats 1799 as "29:59". */
 export function formatCountdown(totalSeconds: number): string {
   return [Math.floor(totalSeconds / 60), totalSeconds % 60]

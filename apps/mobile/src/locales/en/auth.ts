@@ -8,6 +8,8 @@ export const auth = {
     footnote: "We’ll text you a 6-digit code.",
     signedOut: {
       tokenRejected: "Your sign-in expired, or your account was opened on another phone.",
+      frozen: "Your account was frozen. Sign in to write to support.",
+      closed: "Your account is closed. Thank you for using Kaadi.",
       unreadable: "We couldn’t open your saved sign-in.",
     },
   },
@@ -22,8 +24,21 @@ export const auth = {
     changeNumber: "Change number",
     resend: "Resend code",
     resendIn: "Resend code in {{countdown}}",
-    resent: "We sent you a new code.",
+    sendNewCode: "Send a new code",
+    notices: {
+      resent: "We sent you a new code.",
+      sendLimit: "We can’t send another code yet. Enter the last one you got.",
+      used: "That code was right, but the connection dropped before you were signed in. Each code works once.",
+      expired: "Your SMS code expired. Get a new one to continue.",
+    },
     warning: "Never share this code with anyone.",
+  },
+  newPhone: {
+    title: "Enter your transaction PIN",
+    description: "This phone is new to your account, so we need to check it’s you.",
+    contactPrompt: "Not your account? Contact support",
+    locked: "To sign in on this phone, get a reset code from support. Your money is safe.",
+    resetPin: "Reset my PIN",
   },
   locked: {
     title: "Too many wrong codes",
@@ -50,5 +65,31 @@ export const auth = {
     alreadySetTitle: "You’re already set up",
     alreadySetMessage: "Your first try went through, so use the PIN you chose then.",
     mismatch: "The PINs didn’t match. Choose your PIN again.",
+  },
+  resetCode: {
+    heading: "Get a reset code",
+    description: "An SMS can’t prove it’s you if your phone is stolen, so support checks first.",
+    steps: {
+      contact: "Call or message support",
+      verify: "Answer a few questions to get a code",
+      reset: "Enter the code and choose a new PIN",
+    },
+    hasCode: "I have a reset code",
+    codeHeading: "Enter your reset code",
+    codeDescription: "It has 6 digits and works for 15 minutes.",
+    codeLabel: "Reset code",
+    codeLength: "A reset code has 6 digits.",
+    needsCode: "I need a new code",
+  },
+  newPin: {
+    heading: "Choose a new PIN",
+    unknownTitle: "We couldn’t confirm your new PIN",
+    unknownMessage: "It may or may not have been saved. Check your network and try again.",
+  },
+  update: {
+    title: "Update Kaadi to continue",
+    description: "This version is too old to use. Your money is safe, and you won’t lose anything.",
+    action: "Update Kaadi",
+    contactPrompt: "Can’t update? Contact support",
   },
 } as const;

@@ -7,6 +7,8 @@ export const cardRecovery = {
   serialOnCard: "Serial {{serial}}",
   pinHeading: "Enter the digits you can read",
   pinDescription: "Tap “Can’t read” for each missing one.",
+  refusedHeading: "These digits didn’t match",
+  refusedDescription: "Check them and the serial number.",
   unreadableKey: "Can’t read",
   unreadableDigit: "missing",
   pinLabel: "Card PIN so far: {{digits}}",

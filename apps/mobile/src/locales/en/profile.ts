@@ -2,7 +2,7 @@ export const profile = {
   title: "Profile",
   version: "Kaadi {{version}}",
   roles: { customer: "Customer", agent: "Agent", super_agent: "Super agent" },
-  sections: { wallet: "Wallet", security: "Security", help: "Help", legal: "About" },
+  sections: { account: "Account", security: "Security", help: "Help", legal: "About" },
   biometrics: {
     title: "Fingerprint or face unlock",
     description: "Ask before showing my balance",
@@ -18,18 +18,65 @@ export const profile = {
     unsent_one: "1 message to support hasn’t been sent. Signing out deletes it.",
     unsent_other: "{{count}} messages to support haven’t been sent. Signing out deletes them.",
   },
-  closeAccount: {
-    action: "Close account",
-    title: "Close your account?",
-    message:
-      "Spend or send any money in your wallet first. Support will check it’s you before closing it.",
-    confirm: "Write to support",
+  messageSupport: "Message support",
+  name: {
+    title: "Change name",
+    hint: "You can change it once every 30 days.",
+    confirmation: "Change your name",
+    confirmationMessage: "People will see “{{fullName}}”.",
+    unknown: "We couldn’t confirm the change. Check your network and try again.",
+    successTitle: "Your name has been changed",
+    successMessage: "People now see “{{fullName}}”.",
+    tooSoonTitle: "You changed your name recently",
+    tooSoonMessage:
+      "You can change it again on {{date}}. If it’s wrong, support can correct it now.",
+  },
+  closure: {
+    title: "Close account",
+    loadFailed: "We couldn’t check your account",
+    heading: "Close your account?",
+    description: "You’ll be signed out, and nobody will be able to send money to this wallet.",
+    erased: { title: "What we delete", detail: "Your saved recipients and support messages" },
+    kept: { title: "What we keep", detail: "Your name and the records of your payments" },
+    number: { title: "Your phone number", detail: "You can use it to open a new account" },
+    forfeit: "You have {{amount}} left, which is too little to send. Closing gives it up.",
+    withoutForfeit: {
+      action: "Close my account",
+      warning: "Your recipients and messages can’t be brought back.",
+    },
+    withForfeit: {
+      action: "Give up {{amount}} and close",
+      warning: "You’ll give up the {{amount}} in your wallet.",
+    },
+    confirmation: "Close your account",
+    unknown: "We couldn’t confirm that your account was closed. Check your network and try again.",
+    blockedTitle: "You can’t close your account yet",
+    blockers: {
+      frozen: "Your wallet is frozen. Contact support first.",
+      locked: "Your account is locked after too many wrong PINs. Try again from {{time}}.",
+      balance: "There’s still money in your wallet. Send or spend it first.",
+      stock_or_agents: "You still have cards or agents. Hand them back first.",
+      debt: "There’s still money to settle for your card sales.",
+      unresolved_payment:
+        "One of your payments is still being processed. Try again when it’s done.",
+      recent_outflow:
+        "To keep you safe, we wait 3 days after your last payment. Try again from {{time}}.",
+      recent_pin_reset:
+        "To keep you safe, we wait 3 days after a PIN reset. Try again from {{time}}.",
+    },
   },
   limits: {
     title: "Limits and fees",
     summary: "{{amount}} left today",
     remaining: "Left of today’s limit",
     usage: "{{used}} of {{limit}} used.\nResets at midnight.",
+    cap: {
+      remaining: "Left of your temporary limit",
+      usage: "{{used}} of {{limit}} used.",
+      notice: "Your PIN was reset, so you can spend up to {{amount}} until {{time}}.",
+      agentNotice:
+        "Your PIN was reset, so your payments and your card sales are each limited to {{amount}} until {{time}}.",
+    },
     loadFailed: "We couldn’t load your limits",
     limitsHeading: "Limits",
     daily: "Each day",
@@ -49,28 +96,10 @@ export const profile = {
     heading: "Enter your current PIN",
     description: "It’s the 4 digits you use to approve payments.",
   },
-  forgotPin: {
-    title: "Forgot PIN",
-    heading: "Get a reset code",
-    description: "An SMS can’t prove it’s you if your phone is stolen, so support checks first.",
-    steps: {
-      contact: "Call or message support",
-      verify: "Answer a few questions to get a code",
-      reset: "Enter the code and choose a new PIN",
-    },
-    message: "Message support",
-    hasCode: "I have a reset code",
-    codeHeading: "Enter your reset code",
-    codeDescription: "It has 6 digits and works for 15 minutes.",
-    codeLabel: "Reset code",
-    codeLength: "A reset code has 6 digits.",
-    needsCode: "I need a new code",
-  },
+  forgotPin: "Forgot PIN",
   newPin: {
-    heading: "Choose a new PIN",
     successTitle: "Your PIN has been changed",
     successMessage: "Use it to approve your next payment.",
-    unknownTitle: "We couldn’t confirm your new PIN",
-    unknownMessage: "It may or may not have been saved. Check your network and try again.",
+    frozen: "Your wallet is still frozen. Contact support to use it again.",
   },
 } as const;

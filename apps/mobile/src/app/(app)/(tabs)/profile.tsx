@@ -36,7 +36,14 @@ function ProfileScreen() {
     <TabScreen title={t("profile.title")} onRefresh={home.refetch}>
       <StaleDataBanner query={home} />
       <IdentityCard />
-      <GroupedSection title={t("profile.sections.wallet")}>
+      <GroupedSection title={t("profile.sections.account")}>
+        <ListRow
+          hasChevron
+          hasDivider
+          icon="person"
+          title={t("profile.name.title")}
+          onPress={() => router.navigate("/change-name")}
+        />
         <ListRow
           hasChevron
           icon="limits"
@@ -57,7 +64,7 @@ function ProfileScreen() {
           hasChevron
           hasDivider
           icon="key"
-          title={t("profile.forgotPin.title")}
+          title={t("profile.forgotPin")}
           onPress={() => router.navigate("/forgot-pin")}
         />
         <BiometricUnlockRow />

@@ -1,4 +1,4 @@
-import { router, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
+import { openCardRecovery } from "@/lib/card-recovery/use-card-recovery";
 import { useCardPinForm } from "@/lib/cards/use-card-pin-form";
 import { buildFundingOrder } from "@/lib/payments/orders";
 import { usePayment } from "@/lib/payments/use-payment";
@@ -55,11 +56,15 @@ export default function FundScreen() {
           <Button
             variant="link"
             label={t("cards.fund.recover")}
-            onPress={() => router.navigate("/fund/recover")}
+            onPress={() => openCardRecovery(card.digits)}
           />
         </View>
       </Screen>
-      <DiscardCardPinSheet form={card} payment={payment} />
+      <DiscardCardPinSheet
+        hasDigits={card.digits !== ""}
+        onDiscard={() => card.setText("")}
+        payment={payment}
+      />
       <ConfirmationSheet payment={payment} />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PartialPinForm } from "@/components/card-recovery/partial-pin-form";
 import { SerialForm } from "@/components/card-recovery/serial-form";
+import { DiscardCardPinSheet } from "@/components/cards/discard-card-pin-sheet";
 import { useCardRecovery } from "@/lib/card-recovery/use-card-recovery";
 
 export default function CardRecoveryScreen() {
@@ -16,6 +17,11 @@ export default function CardRecoveryScreen() {
       ) : (
         <PartialPinForm recovery={recovery} />
       )}
+      <DiscardCardPinSheet
+        hasDigits={recovery.hasNewDigits && !recovery.needsSupport}
+        payment={recovery.payment}
+        onDiscard={recovery.clearDigits}
+      />
     </>
   );
 }

@@ -11,12 +11,14 @@ import { SuccessMark } from "@/components/ui/success-mark";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
 import { findCachedTransaction } from "@/lib/queries/cache-updates";
+import { useBalanceVisibility } from "@/lib/session/balance-privacy";
 import { spacing } from "@/lib/ui/theme";
 
 export default function FundSuccessScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const transaction = findCachedTransaction(useQueryClient(), id);
+  const { isHidden } = useBalanceVisibility();
   const receiptHref = { pathname: "/transaction/[id]", params: { id } } as const;
 
   if (transaction?.type !== "card_fund" || transaction.balanceAfterKobo === null) {
@@ -47,11 +49,13 @@ export default function FundSuccessScreen() {
           </Text>
         </View>
       </View>
-      <DetailRows
-        rows={[
-          { label: t("cards.fund.newBalance"), value: formatNaira(transaction.balanceAfterKobo) },
-        ]}
-      />
+      {!isHidden && (
+        <DetailRows
+          rows={[
+            { label: t("cards.fund.newBalance"), value: formatNaira(transaction.balanceAfterKobo) },
+          ]}
+        />
+      )}
       <Button
         variant="link"
         label={t("cards.fund.viewReceipt")}
