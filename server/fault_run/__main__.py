@@ -10,6 +10,7 @@ from tempfile import mkdtemp
 import click
 
 from dev.processes import serve_in_thread, wait_until
+from fault_run.card_network import CardNetwork
 from fault_run.checks import find_violations
 from fault_run.deployment import Deployment, run_deployment
 from fault_run.faults import STORAGE_OUTAGE
@@ -22,6 +23,8 @@ from fault_run.workload import Workload
 
 # Bounds the run if most payments are refused.
 MAX_ATTEMPTS_PER_ACCEPTED_PAYMENT = 2
+# Enough stock for the agents to sell until the last payment.
+PAYMENTS_PER_AGENT_CARD = 10
 
 
 @click.command(context_settings={"show_default": True})
@@ -69,14 +72,15 @@ def _collect_records(
     random: Random,
 ) -> Records:
     workload = Workload(payment_count * MAX_ATTEMPTS_PER_ACCEPTED_PAYMENT, random)
-    load = Load(deployment, workload, random)
+    network = CardNetwork(payment_count // PAYMENTS_PER_AGENT_CARD, random)
+    load = Load(deployment, workload, network, random)
     load.run(provider, payment_count, payments_per_fault)
     # The worker and beat are not restarted after this, so they must reconnect by themselves.
     load.inject_fault(STORAGE_OUTAGE)
 
     def read_records() -> Records:
         deployment.check_running()
-        server_state = read_server_state(workload.customers, deployment.smtp_server)
+        server_state = read_server_state(workload.customers, network, deployment.smtp_server)
         return Records(load.outcomes, provider.orders, provider.requested_ids, server_state)
 
     provider.has_outages = False
@@ -84,7 +88,7 @@ def _collect_records(
     wait_until(lambda: all(order.is_recorded for order in provider.orders), "the late records")
     start_recovery()
     records = wait_for_recovery(read_records)
-    print_figures(records, load.faults)
+    print_figures(records, load.faults, network.count_events())
     return records
 
 

@@ -20,6 +20,10 @@ def check_balances(records: Records) -> Iterator[str]:
             yield f"The balance of {phone} is {balance_kobo} kobo, expected {expected_kobo}"
 
 
+def check_debts(records: Records) -> Iterator[str]:
+    yield from records.server.network_discrepancies
+
+
 def check_orders_are_unique(records: Records) -> Iterator[str]:
     for transaction_id, count in Counter(order.transaction_id for order in records.orders).items():
         if count > 1:
@@ -110,6 +114,7 @@ def check_unsent_orders_are_refunded(records: Records) -> Iterator[str]:
 
 CHECKS_BY_RULE: dict[str, Callable[[Records], Iterable[str]]] = {
     "No kobo is lost or created": check_balances,
+    "Debts equal sales less voids and remittances": check_debts,
     "No order is sent twice": check_orders_are_unique,
     "Every order has the requested amount and destination": check_orders_were_requested,
     "No card is used twice": check_cards_are_used_once,

@@ -35,7 +35,8 @@ class Strategy(Enum):
 
 class Receipt(BaseModel):
     id: UUID
-    status: TransactionStatus
+    # A remittance has no status.
+    status: TransactionStatus = TransactionStatus.SUCCESSFUL
 
 
 # A string is the reason for a refusal.
@@ -103,7 +104,7 @@ class PaymentClient:
             self._results.append(response.json()["code"])
 
     def _look_up_reference(self) -> RequestResult:
-        path = f"/transactions?reference={self._payment.reference}"
+        path = f"{self._payment.instruction.lookup_path}?reference={self._payment.reference}"
         while True:
             has_expired = get_current_time() > max(self._unconfirmed_expiry_times)
             response = self._send_request("GET", path)

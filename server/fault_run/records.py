@@ -11,6 +11,7 @@ from sqlalchemy import select
 
 from dev.factories import Login
 from dev.fakes.smtp_server import SmtpServer
+from fault_run.card_network import CardNetwork
 from fault_run.client import Outcome
 from fault_run.provider.orders import Order
 from fault_run.workload import Payment
@@ -36,6 +37,7 @@ class ServerState:
     transactions_by_id: dict[UUID, StoredTransaction]
     balances_by_phone: dict[str, int]
     ledger_discrepancies: list[str]
+    network_discrepancies: list[str]
     # The output of `flask transactions list-unresolved`, and the text of every alert email.
     unresolved_listing: str
     email_text: str
@@ -77,7 +79,9 @@ class Records:
         return [row for row in self.server.transactions_by_id.values() if row.is_unresolved]
 
 
-def read_server_state(customers: Sequence[Login], smtp_server: SmtpServer) -> ServerState:
+def read_server_state(
+    customers: Sequence[Login], network: CardNetwork, smtp_server: SmtpServer
+) -> ServerState:
     transaction_columns = [getattr(Transaction, name) for name in StoredTransaction._fields]
     with open_connection() as connection:
         transactions = connection.execute(select(*transaction_columns)).all()
@@ -93,6 +97,7 @@ def read_server_state(customers: Sequence[Login], smtp_server: SmtpServer) -> Se
         transactions_by_id={row.id: StoredTransaction(*row) for row in transactions},
         balances_by_phone={wallet.phone: wallet.balance_kobo for wallet in wallets},
         ledger_discrepancies=reconcile_ledger(),
+        network_discrepancies=list(network.find_discrepancies()),
         unresolved_listing=listing.stdout,
         email_text="\n".join(message.get_content() for message in smtp_server.messages),
     )

@@ -16,7 +16,9 @@ def print_progress(message: str) -> None:
     click.echo(message, err=True)
 
 
-def print_figures(records: Records, faults: Sequence[Fault]) -> None:
+def print_figures(
+    records: Records, faults: Sequence[Fault], network_counts: Mapping[str, int]
+) -> None:
     payments = records.accepted_payments_by_id
     transactions = [row for row in records.server.transactions_by_id.values() if row.id in payments]
     refused_outcomes = [outcome for outcome in records.outcomes if not outcome.receipts]
@@ -36,6 +38,7 @@ def print_figures(records: Records, faults: Sequence[Fault]) -> None:
     _print_counts(
         "Orders that never connected", (row.status for row in records.unsent_transactions)
     )
+    _print_table("Card network", network_counts)
     _print_table("Kobo", _calculate_totals(records))
 
 

@@ -37,6 +37,7 @@ class Instruction:
     amount_kobo: int
     fields: dict[str, object]
     destination: str | None = None
+    lookup_path: str = "/transactions"
 
 
 @dataclass(frozen=True)
