@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import cache
 from pathlib import Path
 from uuid import UUID
 
@@ -95,6 +96,8 @@ def _build_row(sales: RowMapping, export: SalesExport) -> list[object]:
     ]
 
 
+# Each name, phone and ID repeats on many rows, and parsing a phone number is slow.
+@cache
 def _format_text(column_name: str, value: object) -> str:
     if value is None:
         return ""

@@ -24,7 +24,7 @@ from kaadi.backoffice.card_history import read_card_history
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.print_files import is_pdf_path
 from kaadi.cards.issuing import BatchOrder, PrintedCard
-from kaadi.cli.audit_recording import record_audit
+from kaadi.cli.audit_recording import record_audit, record_credit_alert
 from kaadi.cli.card_history import print_card_history
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.interruption import defer_stop_signals
@@ -216,6 +216,7 @@ def run_redeem_command(serial: str, phone: str, reason: str) -> None:
         account = lock_account_by_phone(connection, phone)
         posting = redeem_damaged_card(connection, account, serial)
         record_audit(connection, account.user_id, serial=serial, phone=phone, reason=reason)
+        record_credit_alert(connection, account.user_id, posting.transaction.amount_kobo, reason)
     emit_posting(posting)
     click.echo(
         f"Credited {format_naira(posting.transaction.amount_kobo)} to "

@@ -19,6 +19,7 @@ from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.roles import check_role
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
+from kaadi.cli.options import require_change
 from kaadi.cli.output import format_user, print_table
 from kaadi.cli.parameters import NAIRA_AS_KOBO, PHONE, require_reason
 from kaadi.db.models.users import Role
@@ -26,7 +27,7 @@ from kaadi.ledger.debts import lock_debt
 from kaadi.money import format_naira
 from kaadi.runtime import begin_transaction, open_connection
 
-DEBT_HEADERS = ["Debt", "Credit limit", "Last payment"]
+DEBT_HEADERS = ["Last payment", "Debt", "Credit limit"]
 
 debt_commands = CommandGroup("debts", help="List debts, record payments and set credit limits.")
 
@@ -42,7 +43,7 @@ def run_list_command(super_agent_phone: str | None) -> None:
         super_agent = require_account(connection, super_agent_phone)
         check_role(super_agent, Role.SUPER_AGENT)
         debtors = list_agent_debts(connection, super_agent.user_id)
-    print_table(["Agent", *DEBT_HEADERS], map(_format_debtor, debtors))
+    print_table(["Agent", *DEBT_HEADERS], map(_format_debtor, debtors), right_aligned_count=2)
 
 
 @debt_commands.command("record-payment")
@@ -72,21 +73,15 @@ def run_record_payment_command(phone: str, amount_kobo: int, reason: str) -> Non
 
 @debt_commands.command("adjust")
 @click.argument("phone", type=PHONE)
-@click.option("--increase", "increase_kobo", type=NAIRA_AS_KOBO, default="0", help="Naira to add.")
-@click.option(
-    "--reduce", "reduction_kobo", type=NAIRA_AS_KOBO, default="0", help="Naira to subtract."
-)
+@require_change
 @click.option(
     "--super-agent", "super_agent_phone", type=PHONE, help="For a debt in a former group."
 )
 @require_reason
 def run_adjust_command(
-    phone: str, increase_kobo: int, reduction_kobo: int, super_agent_phone: str | None, reason: str
+    phone: str, change_kobo: int, super_agent_phone: str | None, reason: str
 ) -> None:
     """Correct the debt of an agent or super agent, write it off, or credit a bonus."""
-    if (increase_kobo > 0) == (reduction_kobo > 0):
-        raise click.UsageError("Give an amount above 0 for exactly one of --increase and --reduce")
-    change_kobo = increase_kobo - reduction_kobo
     _check_amount(abs(change_kobo), minimum_kobo=1)
     with begin_transaction() as connection:
         account = require_account(connection, phone)
@@ -143,6 +138,7 @@ def _print_super_agent_debts(connection: Connection) -> None:
             [*_format_debtor(debtor), format_naira(debtor["agents_debt_kobo"])]
             for debtor in list_super_agent_debts(connection)
         ),
+        right_aligned_count=3,
     )
     if former_debts := list_former_debts(connection):
         click.echo()
@@ -162,7 +158,7 @@ def _print_super_agent_debts(connection: Connection) -> None:
 def _format_debtor(debtor: RowMapping) -> list[object]:
     return [
         format_user(debtor["full_name"], debtor["phone"]),
+        debtor["last_remittance_at"],
         format_naira(debtor["debt_kobo"]),
         format_naira(debtor["credit_limit_kobo"]),
-        debtor["last_remittance_at"],
     ]

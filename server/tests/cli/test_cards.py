@@ -18,7 +18,7 @@ from tests.helpers.agents import (
 )
 from tests.helpers.commands import run_command, run_with_reason
 from tests.helpers.requests import post_redemption
-from tests.helpers.state import fetch_rows, freeze_wallet, get_balance_kobo
+from tests.helpers.state import fetch_rows, freeze_wallet, get_balance_kobo, list_alert_causes
 
 
 def run_redeem(serial, customer):
@@ -166,6 +166,13 @@ def test_damaged_card_credits_the_wallet():
 
     assert get_balance_kobo(customer) == 200_000
     assert reconcile_ledger() == []
+
+
+def test_redemption_alerts_the_operator():
+    run_redeem(create_card().serial, create_customer())
+
+    [cause] = list_alert_causes()
+    assert cause.startswith("operator_credit:")
 
 
 def test_redemption_sends_live_updates(emitted_events):

@@ -28,7 +28,7 @@ def test_list_shows_each_super_agents_debt_limit_and_receivables(client, group):
     post_remittance(client, group, 50_000)
 
     assert list_rows() == [
-        f"Hauwa Yusuf ({group.super_agent.phone}) ₦1,500.00 ₦5,000,000.00 - ₦1,000.00"
+        f"Hauwa Yusuf ({group.super_agent.phone}) - ₦1,500.00 ₦5,000,000.00 ₦1,000.00"
     ]
 
 
@@ -37,7 +37,7 @@ def test_list_shows_the_agents_of_one_group(client, group):
     sell_new_cards(client, group, 1)
 
     assert list_rows("--super-agent", group.super_agent.phone) == [
-        f"Ifeanyi Eze ({group.agent.phone}) ₦500.00 ₦200,000.00 -"
+        f"Ifeanyi Eze ({group.agent.phone}) - ₦500.00 ₦200,000.00"
     ]
 
 
