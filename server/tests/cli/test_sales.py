@@ -6,7 +6,7 @@ import pytest
 from dev.factories import create_agent, create_super_agent, create_user
 from kaadi.db.models.users import Role
 from tests.helpers.agents import Group, add_agent, create_group, move_agent, sell_new_cards
-from tests.helpers.commands import run_command
+from tests.helpers.commands import run_command, run_with_reason
 
 
 @pytest.fixture(autouse=True)
@@ -62,6 +62,8 @@ def test_agent_given_as_super_agent_is_refused(output_path):
 def test_sales_of_a_former_super_agent_are_exported(client, output_path):
     group = create_group()
     sell_new_cards(client, group, 2)
+    for debtor in group:
+        run_with_reason("debts", "adjust", debtor.phone, "--reduce", "1000")
     run_command("accounts", "set-role", group.agent.phone, "customer")
     role_change = run_command("accounts", "set-role", group.super_agent.phone, "customer")
 
