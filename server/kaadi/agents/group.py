@@ -6,6 +6,7 @@ ledger entry when the first page was read, which lists each agent exactly once.
 
 import re
 from datetime import date, timedelta
+from functools import lru_cache
 from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
@@ -15,6 +16,7 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     Connection,
+    Executable,
     FromClause,
     RowMapping,
     Select,
@@ -114,10 +116,6 @@ _SORT_KOBO = {
     AgentSort.DEBT: _SELECT_AGENTS.selected_columns.debt_kobo
     - _later_debt_change.scalar_subquery(),
 }
-_AGENTS_BY_SORT = {
-    sort: _SELECT_AGENTS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
-    for sort, sort_kobo in _SORT_KOBO.items()
-}
 
 
 def count_agents(connection: Connection, super_agent_id: UUID) -> int:
@@ -125,19 +123,13 @@ def count_agents(connection: Connection, super_agent_id: UUID) -> int:
 
 
 def list_agents(super_agent_id: UUID, query: AgentQuery) -> AgentPage:
-    agents = _AGENTS_BY_SORT[query.sort]
-    matches = select(agents).order_by(*_list_sort_keys(agents)).limit(query.limit + 1)
-    if query.search:
-        matches = matches.where(_match_search(agents, query.search))
+    cursor = decode_cursor(_CURSOR_ADAPTER, query.cursor) if query.cursor else None
+    sale_date = cursor.sale_date if cursor else get_lagos_today()
+    statement = _build_page_statement(query.sort, query.search, cursor, query.limit + 1)
     with open_connection() as connection:
-        if query.cursor is None:
-            sale_date = get_lagos_today()
-            entry_number = _read_entry_number(connection, super_agent_id)
-        else:
-            cursor = decode_cursor(_CURSOR_ADAPTER, query.cursor)
-            sale_date, entry_number = cursor.sale_date, cursor.entry_number
-            matches = matches.where(_match_after_cursor(agents, cursor))
-        page = matches.subquery("page")
+        entry_number = (
+            cursor.entry_number if cursor else _read_entry_number(connection, super_agent_id)
+        )
         parameters = {
             "super_agent_id": super_agent_id,
             "entry_number": entry_number,
@@ -145,7 +137,6 @@ def list_agents(super_agent_id: UUID, query: AgentQuery) -> AgentPage:
             "day_start": get_day_start(sale_date),
             "day_end": get_day_start(sale_date + timedelta(days=1)),
         }
-        statement = _select_summaries(page).order_by(*_list_sort_keys(page))
         rows = connection.execute(statement, parameters).mappings().all()
 
     next_cursor = None
@@ -174,6 +165,21 @@ def read_agent(super_agent_id: UUID, agent_id: UUID) -> AgentDetailResponse:
             outlet=connection.execute(outlet).mappings().first(),
             stock_items=list_stock_items(connection, match_agent_stock(agent_id)),
         )
+
+
+@lru_cache
+def _build_page_statement(
+    sort: AgentSort, search: str, cursor: _Cursor | None, limit: int
+) -> Executable:
+    """Cached, because building the statement takes as long as running it."""
+    agents = _SELECT_AGENTS.add_columns(_SORT_KOBO[sort].label("sort_kobo")).cte("agents")
+    matches = select(agents).order_by(*_list_sort_keys(agents)).limit(limit)
+    if search:
+        matches = matches.where(_match_search(agents, search))
+    if cursor is not None:
+        matches = matches.where(_match_after_cursor(agents, cursor))
+    page = matches.subquery("page")
+    return _select_summaries(page).order_by(*_list_sort_keys(page))
 
 
 def _read_entry_number(connection: Connection, super_agent_id: UUID) -> int:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kaadi.accounts.locking import Account
 from kaadi.accounts.schemas import UserResponse
@@ -13,6 +13,8 @@ from kaadi.auth.sessions import read_session_user
 from kaadi.db.models.users import User
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import open_connection
+
+_SELECT_AUTH_IDS = select(User.auth_id).where(User.id.in_(bindparam("user_ids")))
 
 
 class LiveUpdate(NamedTuple):
@@ -25,7 +27,7 @@ class LiveUpdate(NamedTuple):
 
 def emit_to_users(user_ids: Iterable[UUID | None], event: LiveEvent, payload: ApiModel) -> None:
     with open_connection() as connection:
-        auth_ids = connection.scalars(select(User.auth_id).where(User.id.in_(user_ids))).all()
+        auth_ids = connection.scalars(_SELECT_AUTH_IDS, {"user_ids": list(user_ids)}).all()
     for auth_id in auth_ids:
         emit_event(auth_id, event, payload)
 

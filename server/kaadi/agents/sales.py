@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Connection, insert, select, update
+from sqlalchemy import Connection, bindparam, insert, select, update
 
 from kaadi.accounts.locking import Account, lock_accounts, read_account
 from kaadi.accounts.records import update_user
@@ -38,6 +38,13 @@ from kaadi.wallets.pin_reset_cap import IS_SALE, check_pin_reset_cap
 
 MAX_SALES_WITHOUT_PIN_KOBO = 20_000 * KOBO_PER_NAIRA
 
+_HAS_SERIAL = ScratchCard.serial == bindparam("serial")
+_SELECT_SUPER_AGENT_ID = select(ScratchCard.super_agent_id).where(_HAS_SERIAL)
+_SELECT_CARD = select(ScratchCard).where(_HAS_SERIAL, ScratchCard.agent_id == bindparam("agent_id"))
+_LOCK_CARD = _SELECT_CARD.with_for_update(key_share=True)
+_UPDATE_CARD = update(ScratchCard).where(ScratchCard.id == bindparam("card_id"))
+_INSERT_SALE = insert(Transaction).returning(*TRANSACTION_COLUMNS)
+
 
 class _UnsoldCard(NamedTuple):
     id: UUID
@@ -61,8 +68,8 @@ def record_sale(agent_id: UUID, request: SaleRequest) -> TransactionResponse:
     if request.transaction_pin is not None:
         verify_transaction_pin(agent_id, request.transaction_pin, request.reference)
     with begin_transaction() as connection:
-        card_owner = select(ScratchCard.super_agent_id).where(ScratchCard.serial == request.serial)
-        accounts = lock_accounts(connection, [agent_id, *connection.scalars(card_owner)])
+        super_agent_ids = connection.scalars(_SELECT_SUPER_AGENT_ID, {"serial": request.serial})
+        accounts = lock_accounts(connection, [agent_id, *super_agent_ids])
         if not claim_reference(connection, agent_id, request):
             return read_transaction_by_reference(connection, request.reference)
         agent = accounts[agent_id]
@@ -82,12 +89,8 @@ def _require_unsold_card(
     connection: Connection, agent_id: UUID, serial: str, *, for_update: bool = False
 ) -> _UnsoldCard:
     """Another holder's card is indistinguishable from no card."""
-    statement = select(ScratchCard).where(
-        ScratchCard.serial == serial, ScratchCard.agent_id == agent_id
-    )
-    if for_update:
-        statement = statement.with_for_update(key_share=True)
-    card = connection.execute(statement).first()
+    statement = _LOCK_CARD if for_update else _SELECT_CARD
+    card = connection.execute(statement, {"serial": serial, "agent_id": agent_id}).first()
     if card is None:
         raise ApiError(ErrorCode.CARD_NOT_IN_STOCK, f"Card {serial} is not in the agent's stock")
     if card.status is CardStatus.VOID:
@@ -134,27 +137,23 @@ def _insert_sale(
     sold_at: datetime,
 ) -> TransactionResponse:
     counterparty = CardCounterparty(serial=request.serial, agent_name=agent.full_name)
-    statement = (
-        insert(Transaction)
-        .values(
-            user_id=agent.user_id,
-            reference=request.reference,
-            type=TransactionType.CARD_SALE,
-            status=TransactionStatus.SUCCESSFUL,
-            direction=Direction.CREDIT,
-            amount_kobo=card.value_kobo,
-            fee_kobo=0,
-            counterparty=counterparty.model_dump(mode="json"),
-            card_id=card.id,
-            agent_id=agent.user_id,
-            super_agent_id=card.super_agent_id,
-            requires_token=False,
-            created_at=sold_at,
-            completed_at=sold_at,
-        )
-        .returning(*TRANSACTION_COLUMNS)
-    )
-    return build_transaction_response(connection.execute(statement).mappings().one())
+    sale = {
+        "user_id": agent.user_id,
+        "reference": request.reference,
+        "type": TransactionType.CARD_SALE,
+        "status": TransactionStatus.SUCCESSFUL,
+        "direction": Direction.CREDIT,
+        "amount_kobo": card.value_kobo,
+        "fee_kobo": 0,
+        "counterparty": counterparty.model_dump(mode="json"),
+        "card_id": card.id,
+        "agent_id": agent.user_id,
+        "super_agent_id": card.super_agent_id,
+        "requires_token": False,
+        "created_at": sold_at,
+        "completed_at": sold_at,
+    }
+    return build_transaction_response(connection.execute(_INSERT_SALE, sale).mappings().one())
 
 
 def _apply_sale(
@@ -163,9 +162,7 @@ def _apply_sale(
     """Activate the card, and add its value to both debts and to the day's total."""
     sold_at = sale.created_at
     connection.execute(
-        update(ScratchCard)
-        .where(ScratchCard.id == card.id)
-        .values(status=CardStatus.SOLD, sold_at=sold_at)
+        _UPDATE_CARD, {"card_id": card.id, "status": CardStatus.SOLD, "sold_at": sold_at}
     )
     agent_debt = lock_debt(connection, agent_id, card.super_agent_id)
     super_agent_debt = lock_debt(connection, card.super_agent_id, card.super_agent_id)

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, bindparam, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, bindparam, func, or_, select, true, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -30,6 +30,8 @@ from kaadi.transactions.search import match_words
 
 _CURSOR_ADAPTER = TypeAdapter(UUID)
 
+# The limit makes PostgreSQL plan this subquery apart; planning one join of all the tables is slow.
+_seller = select(SELLERS).where(SELLERS.c.agent_id == Outlet.agent_id).limit(1).lateral("seller")
 # One index seek per denomination, so that the cost does not depend on an agent's card count.
 _denominations = (
     select(CardBatch.denomination_kobo.label("value_kobo"))
@@ -47,7 +49,7 @@ _first_serial = (
 )
 _sellable_denominations = (
     select(_denominations.c.value_kobo)
-    .where(_denominations.c.value_kobo <= SELLERS.c.available_kobo, _first_serial.is_not(None))
+    .where(_denominations.c.value_kobo <= _seller.c.available_kobo, _first_serial.is_not(None))
     .order_by(_denominations.c.value_kobo)
     .correlate_except(_denominations)
 )
@@ -62,14 +64,14 @@ _SELECT_LISTED_OUTLETS = (
     )
     .join(User, User.id == Outlet.agent_id)
     .join(Wallet, Wallet.user_id == Outlet.agent_id)
-    .join(SELLERS, SELLERS.c.agent_id == Outlet.agent_id)
+    .join(_seller, true())
     .where(
         Outlet.state == bindparam("state"),
         Outlet.is_listed,
         Wallet.status == WalletStatus.ACTIVE,
         or_(User.pin_locked_until.is_(None), User.pin_locked_until <= bindparam("now")),
-        ~SELLERS.c.is_suspended,
-        ~SELLERS.c.is_group_frozen,
+        ~_seller.c.is_suspended,
+        ~_seller.c.is_group_frozen,
         _sellable_denominations.exists(),
     )
     .order_by(Outlet.town, Outlet.name, Outlet.id)

@@ -1,6 +1,6 @@
 """Values with which each operation succeeds, so that a test reaches the code after validation."""
 
-from dev.factories import add_funds, create_card, create_customer
+from dev.factories import add_funds, create_card, create_customer, create_super_agent
 from dev.gateways import get_fake_sms_sender
 from kaadi.auth.otp import send_otp
 from kaadi.auth.pin_reset import issue_pin_reset_code
@@ -82,9 +82,6 @@ class Caller:
             "transactionPin": self.user.transaction_pin,
         }
 
-    def _invite_customer(self, customer):
-        return post_invitation(self._client, self._group.super_agent, customer.phone).json["id"]
-
     def _build_specific_values(self, path):
         agent_id = str(self._group.agent.id)
         match path.split("/")[1:]:
@@ -114,9 +111,13 @@ class Caller:
                 set_user_columns(self.user, full_name=None, pin_hash=None)
                 return {"fullName": "Amaka Obi"}
             case ["invitations", *_]:
-                return {"id": self._invite_customer(self.user)}
+                set_user_columns(self.user, role=Role.CUSTOMER, super_agent_id=None)
+                invitation = post_invitation(self._client, create_super_agent(), self.user.phone)
+                return {"id": invitation.json["id"]}
             case ["superagent", "invitations", "{id}", _]:
-                return {"id": self._invite_customer(self._customer)}
+                super_agent = self._group.super_agent
+                invitation = post_invitation(self._client, super_agent, self._customer.phone)
+                return {"id": invitation.json["id"]}
             case ["superagent", "remittances", "{id}", _]:
                 return {"id": post_remittance(self._client, self._group, AMOUNT_KOBO).json["id"]}
             case ["superagent", "agents", "{id}", "removal"]:
