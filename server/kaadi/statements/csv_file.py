@@ -1,6 +1,8 @@
 """Writes a statement as CSV: the wallet's rows, then the deposits, in the same columns."""
 
 import csv
+import time
+from collections.abc import Iterator
 from datetime import date
 from io import StringIO
 
@@ -8,6 +10,7 @@ from kaadi.clock import LAGOS
 from kaadi.money import to_decimal_naira
 from kaadi.statements.document import Statement, StatementRow
 
+_BATCH_SIZE = 500
 _COLUMN_NAMES = (
     "Date",
     "Description",
@@ -31,14 +34,14 @@ def write_statement_csv(statement: Statement) -> bytes:
         )
         | {"Details": f"Wallet of {statement.owner_name} · {statement.owner_phone}"}
     )
-    writer.writerows(map(_build_cells, statement.wallet_rows))
+    writer.writerows(_convert_rows(statement.wallet_rows))
     writer.writerow(
         _build_balance_cells("Closing balance", statement.end_date, statement.closing_balance_kobo)
     )
     if statement.deposit_rows:
         writer.writerow({})
         writer.writerow({"Description": "Deposits paid with cards, not from the wallet"})
-        writer.writerows(map(_build_cells, statement.deposit_rows))
+        writer.writerows(_convert_rows(statement.deposit_rows))
     # Without a byte order mark, Excel misreads tone marks.
     return output.getvalue().encode("utf-8-sig")
 
@@ -49,6 +52,14 @@ def _build_balance_cells(description: str, day: date, balance_kobo: int) -> dict
         "Description": description,
         "Balance (NGN)": to_decimal_naira(balance_kobo),
     }
+
+
+def _convert_rows(rows: list[StatementRow]) -> Iterator[dict[str, object]]:
+    for row_count, row in enumerate(rows, start=1):
+        yield _build_cells(row)
+        if row_count % _BATCH_SIZE == 0:
+            # A gevent worker serves its other requests during the sleep.
+            time.sleep(0.001)
 
 
 def _build_cells(row: StatementRow) -> dict[str, object]:
