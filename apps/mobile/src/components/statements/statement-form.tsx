@@ -9,9 +9,9 @@ import { Field } from "@/components/ui/field";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { isRefusal } from "@/lib/api/api-error";
+import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import {
-  MAX_STATEMENT_DAY_COUNT,
   STATEMENT_FORMATS,
   type StatementRequest,
   useStatementDownload,
@@ -32,7 +32,8 @@ export function StatementForm() {
   const isOnline = useIsOnline();
   const [request, setRequest] = useState(buildDefaultRequest);
   const download = useStatementDownload();
-  const validationError = validateDateRange(request, MAX_STATEMENT_DAY_COUNT);
+  // The server limits the range of a statement and of statistics alike.
+  const validationError = validateDateRange(request, useInputLimits().maxStatisticsDayCount);
 
   if (download.isSuccess) {
     return <StatementResult request={request} file={download.data} onReset={download.reset} />;

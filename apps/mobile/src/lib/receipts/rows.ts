@@ -34,8 +34,7 @@ function buildRows(fields: Field[]): ReceiptRow[] {
   );
 }
 
-// A transaction that release 1.0.0 saved on the phone has no cardCount.
-function getCounterpartyFields({ type, counterparty, cardCount = 1 }: Transaction): Field[] {
+function getCounterpartyFields({ type, counterparty, cardCount }: Transaction): Field[] {
   const cards = i18n.t("receipts.cards", { count: cardCount });
   switch (counterparty.kind) {
     case "card":

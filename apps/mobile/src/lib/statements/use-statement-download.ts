@@ -5,7 +5,6 @@ import { apiClient, callApi, createApiFetch } from "@/lib/api/client";
 import type { DateRange } from "@/lib/time/date-range";
 
 export const STATEMENT_FORMATS = ["pdf", "csv"] as const;
-export const MAX_STATEMENT_DAY_COUNT = 366;
 
 // The largest statement takes the server several seconds and is about 2 MB.
 const DOWNLOAD_TIMEOUT_MS = 90_000;
