@@ -28,6 +28,21 @@ test("shows the recipient, fee, total, balance and receipt number", async () => 
   }
 });
 
+test.each(["successful", "reversed"] as const)(
+  "a %s receipt omits a hidden balance",
+  async (status) => {
+    const app = await renderApp();
+    const airtime = buildTransaction({ type: "airtime", status });
+    app.api.on("GET /transactions/{id}", () => airtime);
+    await pressButton("Wallet balance, ₦24,350.00");
+
+    await app.restart(`/transaction/${airtime.id}`);
+
+    expect(await screen.findByText("Paid from your wallet")).toBeOnTheScreen();
+    expect(screen.queryByText(/24,350/)).toBeNull();
+  },
+);
+
 test("a new successful payment plays the success haptic once", async () => {
   const { device } = await renderReceipt({ type: "airtime" }, { isNew: true });
 

@@ -1,8 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeApi, failWithNetworkError, refuse } from "@test/helpers/fake-api";
 import { buildHome, buildTransaction } from "@test/helpers/fixtures";
-import { fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 async function renderStatement() {
   const api = createFakeApi();
@@ -26,6 +32,20 @@ test("downloads the chosen dates and shares the file", async () => {
   expect(device.sharing.shareFile.mock.calls).toMatchObject([
     [{ uri: "file:///Kaadi-statement-2026-11-01-to-2026-11-30.pdf" }],
   ]);
+});
+
+test("a locked balance needs the fingerprint before a statement is shared", async () => {
+  const { device, restart } = await renderStatement();
+  await restart("/profile");
+  await fireEvent.press(await screen.findByRole("switch", { name: /Ask before showing/ }));
+  await restart("/statement");
+  device.biometrics.authenticate.mockResolvedValue(false);
+  await pressButton("Get statement");
+
+  await pressButton("Save or share");
+  await advanceTime(100);
+
+  expect(device.sharing.shareFile).not.toHaveBeenCalled();
 });
 
 test("more than 366 days cannot be requested", async () => {
