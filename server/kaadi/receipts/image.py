@@ -3,12 +3,12 @@
 The app's PDF has the same layout, with every length halved.
 """
 
-from functools import cache
+from functools import cache, lru_cache
 from io import BytesIO
 
 import segno
 from fontpkg.pil import truetype
-from PIL import Image, ImageOps
+from PIL import Image
 from PIL.ImageDraw import ImageDraw
 from PIL.ImageFont import FreeTypeFont
 
@@ -58,7 +58,7 @@ def render_receipt_png(receipt: Receipt, verification_url: str) -> bytes:
     canvas = ImageDraw(image)
 
     _draw_header(canvas)
-    card = _create_card(*CARD_COLORS_BY_STATUS[receipt.status])
+    card = _create_card(CARD_COLORS_BY_STATUS[receipt.status][0])
     image.paste(card, (_MARGIN, _HEADER_HEIGHT), _create_panel_mask(_CARD_HEIGHT))
     _draw_summary(canvas, receipt)
     canvas.bitmap((_MARGIN, _ROWS_TOP), _create_panel_mask(rows_height), brand.SURFACE_COLOR)
@@ -68,7 +68,7 @@ def render_receipt_png(receipt: Receipt, verification_url: str) -> bytes:
     canvas.text(footer_center, _FOOTER_TEXT, brand.SECONDARY_TEXT_COLOR, _load_font(22), "mm")
 
     output = BytesIO()
-    image.quantize(_PALETTE_SIZE, Image.Quantize.MAXCOVERAGE).save(output, "PNG")
+    image.quantize(_PALETTE_SIZE, Image.Quantize.FASTOCTREE).save(output, "PNG")
     return output.getvalue()
 
 
@@ -138,9 +138,9 @@ def _draw_qr_panel(canvas: ImageDraw, top: int, url: str) -> None:
 
 
 @cache
-def _create_card(left_color: str, right_color: str) -> Image.Image:
-    gradient = Image.linear_gradient("L").rotate(90).resize((_PANEL_WIDTH, _CARD_HEIGHT))
-    card = ImageOps.colorize(gradient, left_color, right_color)
+def _create_card(color: str) -> Image.Image:
+    """The card has one colour, because a small palette would turn a gradient into bands."""
+    card = Image.new("RGB", (_PANEL_WIDTH, _CARD_HEIGHT), color)
     watermark = _create_logo_mask(_WATERMARK_SIZE).point(
         lambda alpha: alpha * brand.WATERMARK_OPACITY
     )
@@ -148,7 +148,7 @@ def _create_card(left_color: str, right_color: str) -> Image.Image:
     return card
 
 
-@cache
+@lru_cache(maxsize=16)
 def _create_panel_mask(height: int) -> Image.Image:
     scale = _SUPERSAMPLING_FACTOR
     mask = Image.new("L", (_PANEL_WIDTH * scale, height * scale))

@@ -10,7 +10,7 @@ export interface DetailRow {
   label: string;
   value: string;
   color?: ColorName;
-  /** Uses smaller text, for a long identifier. */
+  /** For a long identifier: smaller text, which moves under the label if it does not fit. */
   isCompact?: boolean;
 }
 
@@ -19,7 +19,11 @@ export function DetailRows({ rows }: { rows: readonly DetailRow[] }) {
   return (
     <Card style={styles.card}>
       {rows.map(({ label, value, color, isCompact }) => (
-        <View key={label} accessible style={[styles.row, !isLargeText && styles.columns]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.row, !isLargeText && [styles.columns, isCompact && styles.compactRow]]}
+        >
           <Text variant="detail" color="textSecondary">
             {label}
           </Text>
@@ -27,7 +31,7 @@ export function DetailRows({ rows }: { rows: readonly DetailRow[] }) {
             variant={isCompact ? "caption" : "detail"}
             weight="medium"
             color={color}
-            style={!isLargeText && styles.value}
+            style={!isLargeText && (isCompact ? styles.compactValue : styles.value)}
           >
             {value}
           </Text>
@@ -40,6 +44,8 @@ export function DetailRows({ rows }: { rows: readonly DetailRow[] }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   row: { paddingVertical: spacing.sm },
-  columns: { flexDirection: "row", gap: spacing.lg },
+  columns: { flexDirection: "row", columnGap: spacing.lg },
+  compactRow: { flexWrap: "wrap", alignItems: "baseline" },
+  compactValue: { flexGrow: 1, textAlign: "right" },
   value: { flex: 1, textAlign: "right" },
 });

@@ -10,6 +10,9 @@ import { Text } from "./text";
 // bar's height in the bottom inset.
 const TAB_EDGES: ScreenProps["edges"] = Platform.OS === "ios" ? ["top", "bottom"] : ["top"];
 
+// Keeps "Transactions" and two buttons on one line of a 360-point screen.
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 interface TabScreenProps extends Omit<ScreenProps, "edges" | "header"> {
   title?: string;
   /** Buttons beside the title. */
@@ -24,7 +27,12 @@ export function TabScreen({ title, actions, ...screenProps }: TabScreenProps) {
       header={
         title ? (
           <View style={styles.titleBar}>
-            <Text role="heading" variant="largeTitle" style={styles.title}>
+            <Text
+              role="heading"
+              variant="largeTitle"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             {actions}

@@ -55,7 +55,10 @@ export function getReceiptNotice(transaction: Transaction): ReceiptNotice | null
   const finalTone = direction === "debit" ? "accent" : "neutral";
   return {
     tone: status === "pending" ? "warning" : finalTone,
-    message: i18n.t(`receipts.notices.${outcome}`, { amount: formatNaira(amountKobo + feeKobo) }),
+    message: i18n.t(`receipts.notices.${outcome}`, {
+      amount: formatNaira(amountKobo + feeKobo),
+      count: transaction.cardCount,
+    }),
   };
 }
 

@@ -71,10 +71,7 @@ export function useShareReceipt(transaction: Transaction, query: UseQueryResult<
     }
   }
 
-  const preparation = useMutation({
-    mutationFn: prepareContent,
-    onSuccess: (openDialog) => setIsSheetOpen(openDialog === null),
-  });
+  const preparation = useMutation({ mutationFn: prepareContent });
   const dialog = useMutation({
     mutationFn: (openDialog: DialogOpener) => openDialog(),
     onError: () => setIsSheetOpen(true),
@@ -88,7 +85,11 @@ export function useShareReceipt(transaction: Transaction, query: UseQueryResult<
     pendingMethod: preparation.isPending ? preparation.variables : null,
     isCopied: preparation.data === null,
     hasFailed: preparation.isIdle ? dialog.isError : preparation.isError,
-    selectMethod: preparation.mutate,
+    // Unlike the hook's own onSuccess, this one runs after `preparation.data` is set.
+    selectMethod: (method: ShareMethod) =>
+      preparation.mutate(method, {
+        onSuccess: (openDialog) => setIsSheetOpen(openDialog === null),
+      }),
     openSheet() {
       dialog.reset();
       setIsSheetOpen(true);

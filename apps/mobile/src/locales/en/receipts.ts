@@ -38,7 +38,8 @@ export const receipts = {
   notices: {
     pending:
       "Please don’t pay again. If this doesn’t go through, we’ll put {{amount}} in your wallet.",
-    failed: "Your money is safe. We added the card’s {{amount}} to your wallet.",
+    failed_one: "Your money is safe. We added the card’s {{amount}} to your wallet.",
+    failed_other: "Your money is safe. We added the cards’ {{amount}} to your wallet.",
     reversed: "Your money is safe. We returned {{amount}} to your wallet.",
     voidedSale: "Kaadi cancelled this card. It can’t be used, and you owe nothing for it.",
     reversedDebit: "We returned {{amount}} to your wallet.",
