@@ -20,7 +20,7 @@ from kaadi.transactions.schemas import TransactionResponse
 # An assumption: the provider states no limit on how late it can reverse a successful payout.
 REVERSAL_WINDOW = timedelta(days=3)
 JOB_INTERVAL = timedelta(days=1)
-SEARCH_RETRY_DELAYS_SECONDS = (10, 60, 600)
+RETRY_DELAYS_SECONDS = (10, 30, 60, 600)
 
 
 @shared_task(name="kaadi.payments.late_reversals.requery_recent_payouts")
@@ -31,17 +31,23 @@ def check_recent_payouts() -> None:
 
 @shared_task(name="kaadi.payments.late_reversals.check_payouts_of_day")
 def check_payouts_of_day(iso_date: str, attempt_index: int = 0) -> None:
-    """Re-query each payout that the search contradicts. Only that query can move money."""
+    """Re-query each payout that the search contradicts. Only that query can move money.
+
+    The search and the query can both fail, so the check repeats until nothing is contradicted.
+    """
     try:
         pairs = match_payouts(date.fromisoformat(iso_date))
     except ProviderUnavailableError as error:
-        _retry_search(iso_date, attempt_index, error)
+        _repeat_check(iso_date, attempt_index, str(error))
         return
     for pair in pairs:
-        if pair.stored and pair.mismatch:
-            enqueue_task(run_requery.name, str(pair.stored.id))
-        elif pair.stored is None and pair.reported and pair.reported.transaction_id:
+        if pair.stored is None and pair.reported and pair.reported.transaction_id:
             alert_unknown_payout(pair.reported.transaction_id)
+    contradicted_ids = [pair.stored.id for pair in pairs if pair.stored and pair.mismatch]
+    for transaction_id in contradicted_ids:
+        enqueue_task(run_requery.name, str(transaction_id))
+    if contradicted_ids:
+        _repeat_check(iso_date, attempt_index, f"{len(contradicted_ids)} payout(s) do not match")
 
 
 def alert_unknown_payout(transaction_id: UUID) -> None:
@@ -83,15 +89,15 @@ def _list_dates_to_check() -> list[date]:
     return sorted({*creation_dates, *window_dates})
 
 
-def _retry_search(iso_date: str, attempt_index: int, error: ProviderUnavailableError) -> None:
-    if attempt_index < len(SEARCH_RETRY_DELAYS_SECONDS):
-        delay_seconds = SEARCH_RETRY_DELAYS_SECONDS[attempt_index]
+def _repeat_check(iso_date: str, attempt_index: int, cause: str) -> None:
+    if attempt_index < len(RETRY_DELAYS_SECONDS):
+        delay_seconds = RETRY_DELAYS_SECONDS[attempt_index]
         enqueue_task(
             check_payouts_of_day.name, iso_date, attempt_index + 1, delay_seconds=delay_seconds
         )
     else:
         commit_alert(
-            f"payout_search_failed:{get_lagos_today()}",
-            f"The nightly search for reversed payouts of {iso_date} failed: {error}. "
+            f"payout_check_failed:{get_lagos_today()}",
+            f"The nightly check of the payouts of {iso_date} failed: {cause}. "
             f"Run 'provider reconcile --from {iso_date} --to {get_lagos_today()}'.",
         )
