@@ -3,13 +3,20 @@
 from collections import Counter
 from collections.abc import Callable, Iterable, Iterator
 
-from fault_run.balances import calculate_expected_balances
+from fault_run.balances import calculate_expected_accounts, calculate_expected_balances
 from fault_run.provider.orders import Behaviour
 from fault_run.records import Records
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.payments.settlement import REFUNDED_STATUSES
 from kaadi.payments.types import EXTERNAL_TYPES, PAYOUT_TYPES
 from kaadi.transactions.receipt_numbers import format_receipt_number
+
+
+def check_accounts(records: Records) -> Iterator[str]:
+    for account, expected_kobo in calculate_expected_accounts(records).items():
+        balance_kobo = records.server.balances_by_account[account]
+        if balance_kobo != expected_kobo:
+            yield f"Account {account} holds {balance_kobo} kobo, expected {expected_kobo}"
 
 
 def check_balances(records: Records) -> Iterator[str]:
@@ -113,6 +120,7 @@ def check_unsent_orders_are_refunded(records: Records) -> Iterator[str]:
 
 
 CHECKS_BY_RULE: dict[str, Callable[[Records], Iterable[str]]] = {
+    "The ledger's accounts match the provider's record": check_accounts,
     "No kobo is lost or created": check_balances,
     "Debts equal sales less voids and remittances": check_debts,
     "No order is sent twice": check_orders_are_unique,

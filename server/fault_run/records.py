@@ -15,9 +15,11 @@ from fault_run.card_network import CardNetwork
 from fault_run.client import Outcome
 from fault_run.provider.orders import Order
 from fault_run.workload import Payment
+from kaadi.db.models.ledger import AccountKind
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet
+from kaadi.ledger.accounts import read_account_balance
 from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.runtime import open_connection
@@ -36,6 +38,7 @@ class StoredTransaction(NamedTuple):
 class ServerState:
     transactions_by_id: dict[UUID, StoredTransaction]
     balances_by_phone: dict[str, int]
+    balances_by_account: dict[AccountKind, int]
     ledger_discrepancies: list[str]
     network_discrepancies: list[str]
     # The output of `flask transactions list-unresolved`, and the text of every alert email.
@@ -90,12 +93,14 @@ def read_server_state(
             .join_from(User, Wallet)
             .where(User.id.in_([customer.id for customer in customers]))
         ).all()
+        balances_by_account = {kind: read_account_balance(connection, kind) for kind in AccountKind}
     listing = current_app.test_cli_runner().invoke(
         args=["transactions", "list-unresolved"], catch_exceptions=False
     )
     return ServerState(
         transactions_by_id={row.id: StoredTransaction(*row) for row in transactions},
         balances_by_phone={wallet.phone: wallet.balance_kobo for wallet in wallets},
+        balances_by_account=balances_by_account,
         ledger_discrepancies=reconcile_ledger(),
         network_discrepancies=list(network.find_discrepancies()),
         unresolved_listing=listing.stdout,

@@ -11,6 +11,8 @@ from dev.fakes.payment_provider import TOKEN_LENGTH
 from kaadi.clock import get_current_time
 
 STATUS_CHANGE_DELAY_SECONDS = 8
+ORDER_FEE_KOBO = 1_075
+VEND_COMMISSION_KOBO = 150
 LATE_RECORD_DELAY_SECONDS = 45
 
 

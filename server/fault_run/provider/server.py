@@ -17,11 +17,19 @@ from dev.fakes.monnify_responses import (
     build_vend,
 )
 from fault_run.provider.catalogue import catalogue_blueprint
-from fault_run.provider.orders import PAYOUT_WEIGHTS, VEND_WEIGHTS, Behaviour, Order
+from fault_run.provider.orders import (
+    ORDER_FEE_KOBO,
+    PAYOUT_WEIGHTS,
+    VEND_COMMISSION_KOBO,
+    VEND_WEIGHTS,
+    Behaviour,
+    Order,
+)
 from kaadi.gateways.monnify.catalogue import BILLS_PATH
 from kaadi.gateways.monnify.client import ORDER_READ_TIMEOUT_SECONDS
 from kaadi.gateways.monnify.payout_search import SEARCH_PATH
 from kaadi.gateways.monnify.payouts import PAYOUT_PATH
+from kaadi.money import to_decimal_naira
 
 # The share of all requests that get HTTP 503 without being processed.
 OUTAGE_PROBABILITY = 0.01
@@ -111,8 +119,16 @@ def _respond_to_order(order: Order) -> ResponseReturnValue:
 
 def _describe_order(order: Order) -> JsonObject:
     reference, naira = order.transaction_id.hex, Decimal(order.amount_kobo).scaleb(-2)
+    fee = to_decimal_naira(ORDER_FEE_KOBO)
     status = order.get_status()
     if request.path.startswith(PAYOUT_PATH):
-        return build_payout(status, reference=reference, amount=naira)
+        return build_payout(status, reference=reference, amount=naira, fee=fee)
     token = order.token if status == "SUCCESS" else None
-    return build_vend(status, vendReference=reference, vendAmount=naira, token=token)
+    return build_vend(
+        status,
+        vendReference=reference,
+        vendAmount=naira,
+        payableAmount=naira + fee,
+        commission=to_decimal_naira(VEND_COMMISSION_KOBO),
+        token=token,
+    )
