@@ -68,11 +68,14 @@ test("Transactions: every status, a long name and a large amount", async ({ page
 });
 
 test("Transactions: an adjustment", async ({ page }) => {
-  await openApp(page, await signInSeededUser("customer"), "/transactions?type=adjustment");
-  await getTransactionRows(page).first().waitFor();
+  await openApp(page, await signInSeededUser("customer"), "/transactions");
+  await pressButton(page, "Type");
+  await page.getByRole("radio", { name: "Adjustments" }).click();
+  const row = getTransactionRows(page).first().filter({ hasText: "Kaadi adjustment" });
+  await row.waitFor();
   await captureScreen(page, "transactions-adjustment");
 
-  await getTransactionRows(page).first().click();
+  await row.click();
   await page.getByText("Receipt no.").waitFor();
   await captureScreen(page, "receipt-adjustment");
 });
