@@ -101,7 +101,7 @@ export function getDetailRows(transaction: Transaction): ReceiptRow[] {
     ...getCounterpartyFields(transaction),
     ["cardUsed", type === "card_sale" && status === "successful" && cardUse],
     ["units", transaction.units],
-    ["narration", transaction.narration],
+    [transaction.type === "adjustment" ? "reason" : "narration", transaction.narration],
     ["fee", feeKobo > 0 ? formatNaira(feeKobo) : zeroFeeLabel],
     ["total", feeKobo > 0 && formatNaira(amountKobo + feeKobo)],
     ["balanceAfter", !isRefunded && balanceAfterKobo !== null && formatNaira(balanceAfterKobo)],

@@ -3,7 +3,7 @@ import type { AndroidSymbol, SFSymbol } from "expo-symbols";
 /** Every icon of the app, as an SF Symbol and a Material Symbol. */
 export const icons = {
   add: { ios: "plus", android: "add" },
-  adjustment: { ios: "plusminus", android: "exposure" },
+  adjustment: { ios: "slider.horizontal.3", android: "tune" },
   airtime: { ios: "iphone", android: "smartphone" },
   arrowUp: { ios: "arrow.up", android: "arrow_upward" },
   backspace: { ios: "delete.left", android: "backspace" },

@@ -63,6 +63,7 @@ export const receipts = {
     token: "Token",
     units: "Units",
     narration: "Narration",
+    reason: "Reason",
     fee: "Fee",
     total: "Total",
     balanceAfter: "Balance after",
