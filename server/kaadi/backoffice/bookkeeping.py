@@ -11,7 +11,7 @@ from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.ledger.journal import build_credit, build_debit, post_entries
 from kaadi.money import format_naira
-from kaadi.transactions.posting import Posting, post_adjustment, reverse_transactions
+from kaadi.transactions.posting import AccountUpdate, post_adjustment, reverse_transactions
 from kaadi.transactions.records import read_transaction_by_reference
 from kaadi.transactions.schemas import TransactionResponse
 
@@ -38,7 +38,7 @@ def post_cash_change(
 
 def adjust_wallet(
     connection: Connection, account: Account, change_kobo: int, reason: str
-) -> Posting:
+) -> AccountUpdate:
     """Add the signed `change_kobo` to the wallet of the locked `account`, even if it is frozen."""
     check_profile_complete(account)
     _check_balance(account, -change_kobo)
@@ -47,7 +47,7 @@ def adjust_wallet(
 
 def reverse_wallet_transfer(
     connection: Connection, key: TransactionKey
-) -> list[tuple[Account, Posting]]:
+) -> list[tuple[Account, AccountUpdate]]:
     """Reverse the transfer of which `key` is either side. Return the sender's side first."""
     (sender, debit), (recipient, credit) = sides = _lock_transfer(connection, key)
     if debit.status is TransactionStatus.REVERSED:
@@ -55,8 +55,8 @@ def reverse_wallet_transfer(
     if sender.phone is None:
         raise CommandError(f"The sender's account {sender.user_id} is closed; reopen it first")
     _check_balance(recipient, credit.amount_kobo)
-    sender_posting, recipient_posting = reverse_transactions(connection, sides)
-    return [(sender, sender_posting), (recipient, recipient_posting)]
+    sender_update, recipient_update = reverse_transactions(connection, sides)
+    return [(sender, sender_update), (recipient, recipient_update)]
 
 
 def _lock_transfer(

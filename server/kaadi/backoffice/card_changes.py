@@ -24,7 +24,7 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus, Transac
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.payments.funding import redeem_into_wallet
 from kaadi.realtime.events import LiveEvent
-from kaadi.transactions.posting import Posting
+from kaadi.transactions.posting import AccountUpdate
 
 UNSOLD_STATUSES = [CardStatus.ISSUED, CardStatus.ALLOCATED]
 
@@ -92,7 +92,7 @@ def void_sales(connection: Connection, agent_id: UUID, start_time: datetime) -> 
     return summary
 
 
-def redeem_damaged_card(connection: Connection, account: Account, serial: str) -> Posting:
+def redeem_damaged_card(connection: Connection, account: Account, serial: str) -> AccountUpdate:
     """Credit a sold card to the locked `account` without its PIN."""
     check_profile_complete(account)
     if account.wallet_status is WalletStatus.FROZEN:

@@ -40,7 +40,7 @@ from kaadi.cli.parameters import (
 )
 from kaadi.money import format_naira
 from kaadi.runtime import begin_transaction, open_connection
-from kaadi.transactions.posting import emit_posting
+from kaadi.transactions.posting import emit_account_update
 
 card_commands = CommandGroup("cards", help="Issue, inspect, void and redeem scratch cards.")
 
@@ -214,13 +214,13 @@ def run_redeem_command(serial: str, phone: str, reason: str) -> None:
     """
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
-        posting = redeem_damaged_card(connection, account, serial)
+        funding = redeem_damaged_card(connection, account, serial)
         record_audit(connection, account.user_id, serial=serial, phone=phone, reason=reason)
-        record_credit_alert(connection, account.user_id, posting.transaction.amount_kobo, reason)
-    emit_posting(posting)
+        record_credit_alert(connection, account.user_id, funding.transaction.amount_kobo, reason)
+    emit_account_update(funding)
     click.echo(
-        f"Credited {format_naira(posting.transaction.amount_kobo)} to "
-        f"{format_user(account.full_name, phone)}, receipt {posting.transaction.receipt_number}."
+        f"Credited {format_naira(funding.transaction.amount_kobo)} to "
+        f"{format_user(account.full_name, phone)}, receipt {funding.transaction.receipt_number}."
     )
 
 

@@ -32,7 +32,7 @@ from kaadi.gateways.payment_provider import ProviderOutcome
 from kaadi.money import format_naira
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.spreadsheets import write_csv_file
-from kaadi.transactions.posting import emit_posting
+from kaadi.transactions.posting import emit_account_update
 from kaadi.transactions.receipt_numbers import format_receipt_number
 
 transaction_commands = CommandGroup(
@@ -132,17 +132,17 @@ def run_reverse_command(transaction_key: TransactionKey, reason: str) -> None:
     """
     with begin_transaction() as connection:
         sides = reverse_wallet_transfer(connection, transaction_key)
-        for account, posting in sides:
-            receipt_number = posting.transaction.receipt_number
+        for account, account_update in sides:
+            receipt_number = account_update.transaction.receipt_number
             record_audit(connection, account.user_id, receipt_number=receipt_number, reason=reason)
         sender, refund = sides[0]
         record_credit_alert(connection, sender.user_id, refund.transaction.amount_kobo, reason)
-    for account, posting in sides:
-        emit_posting(posting)
+    for account, account_update in sides:
+        emit_account_update(account_update)
         click.echo(
-            f"Reversed {posting.transaction.receipt_number}. The balance of "
+            f"Reversed {account_update.transaction.receipt_number}. The balance of "
             f"{format_user(account.full_name, account.phone)} is now "
-            f"{format_naira(posting.wallet.balance_kobo)}."
+            f"{format_naira(account_update.wallet.balance_kobo)}."
         )
 
 

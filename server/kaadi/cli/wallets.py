@@ -11,7 +11,7 @@ from kaadi.cli.output import format_user
 from kaadi.cli.parameters import PHONE, require_reason
 from kaadi.money import format_naira
 from kaadi.runtime import begin_transaction
-from kaadi.transactions.posting import emit_posting
+from kaadi.transactions.posting import emit_account_update
 
 wallet_commands = CommandGroup("wallets", help="Correct wallet balances.")
 
@@ -27,8 +27,8 @@ def run_adjust_command(phone: str, change_kobo: int, reason: str) -> None:
     """
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
-        posting = adjust_wallet(connection, account, change_kobo, reason)
-        receipt_number = posting.transaction.receipt_number
+        account_update = adjust_wallet(connection, account, change_kobo, reason)
+        receipt_number = account_update.transaction.receipt_number
         record_audit(
             connection,
             account.user_id,
@@ -39,8 +39,8 @@ def run_adjust_command(phone: str, change_kobo: int, reason: str) -> None:
         )
         if change_kobo > 0:
             record_credit_alert(connection, account.user_id, change_kobo, reason)
-    emit_posting(posting)
+    emit_account_update(account_update)
     click.echo(
         f"The balance of {format_user(account.full_name, phone)} is now "
-        f"{format_naira(posting.wallet.balance_kobo)}, receipt {receipt_number}."
+        f"{format_naira(account_update.wallet.balance_kobo)}, receipt {receipt_number}."
     )

@@ -12,7 +12,7 @@ from kaadi.payments.deposits import check_free_resend
 from kaadi.payments.schemas import TransferRequest, WalletPaymentRequest
 from kaadi.payments.types import PAYMENT_TYPES
 from kaadi.transactions.counterparties import Recipient
-from kaadi.transactions.posting import NewTransaction, Posting, post_transaction
+from kaadi.transactions.posting import AccountUpdate, NewTransaction, post_transaction
 from kaadi.wallets import limits
 
 
@@ -22,7 +22,7 @@ def pay_from_wallet(
     request: WalletPaymentRequest,
     transaction_type: TransactionType,
     recipient: Recipient,
-) -> Posting:
+) -> AccountUpdate:
     debit = authorize_wallet_debit(connection, account, request, transaction_type, recipient)
     return post_transaction(connection, account, debit)
 

@@ -20,7 +20,7 @@ from kaadi.errors import ApiError, ErrorCode
 from kaadi.payments.schemas import DepositRequest
 from kaadi.payments.types import PAYMENT_TYPES
 from kaadi.transactions.counterparties import Recipient
-from kaadi.transactions.posting import NewTransaction, Posting, post_transaction
+from kaadi.transactions.posting import AccountUpdate, NewTransaction, post_transaction
 from kaadi.wallets import limits
 
 
@@ -42,7 +42,7 @@ def pay_with_cards(
     request: DepositRequest,
     cards: list[Card],
     recipient: Recipient,
-) -> Posting:
+) -> AccountUpdate:
     check_outflow_allowed(account)
     for card_index, card in enumerate(cards):
         with _attach_card_index(card_index):

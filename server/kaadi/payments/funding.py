@@ -18,7 +18,12 @@ from kaadi.payments.pipeline import read_stored_payment
 from kaadi.payments.schemas import CardRecoveryRequest, PaymentResponse, RedeemRequest
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import CardCounterparty
-from kaadi.transactions.posting import NewTransaction, Posting, emit_posting, post_transaction
+from kaadi.transactions.posting import (
+    AccountUpdate,
+    NewTransaction,
+    emit_account_update,
+    post_transaction,
+)
 
 
 def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> PaymentResponse:
@@ -33,14 +38,14 @@ def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> 
         if not claim_reference(connection, user_id, request):
             return read_stored_payment(connection, user_id, request.reference)
         check_outflow_allowed(account)
-        posting = redeem_into_wallet(connection, account, card, request.reference)
-    emit_posting(posting)
-    return PaymentResponse.from_transaction(posting.transaction, posting.wallet)
+        account_update = redeem_into_wallet(connection, account, card, request.reference)
+    emit_account_update(account_update)
+    return PaymentResponse.from_transaction(account_update.transaction, account_update.wallet)
 
 
 def redeem_into_wallet(
     connection: Connection, account: Account, card: Card, reference: UUID
-) -> Posting:
+) -> AccountUpdate:
     credit = NewTransaction(
         reference=reference,
         type=TransactionType.CARD_FUND,

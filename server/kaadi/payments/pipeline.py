@@ -32,7 +32,7 @@ from kaadi.payments.schemas import (
 from kaadi.payments.settlement import apply_provider_result
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import Recipient
-from kaadi.transactions.posting import Posting, emit_posting
+from kaadi.transactions.posting import AccountUpdate, emit_account_update
 from kaadi.transactions.records import read_transaction_by_reference
 from kaadi.transactions.schemas import TransactionResponse
 from kaadi.wallets.balances import read_wallet
@@ -66,10 +66,10 @@ def execute_payment(
         account = lock_account(connection, user_id)
         if not claim_reference(connection, user_id, request):
             return read_stored_payment(connection, user_id, request.reference)
-        posting = post_debit(connection, account, recipient=recipient)
-    emit_posting(posting)
+        account_update = post_debit(connection, account, recipient=recipient)
+    emit_account_update(account_update)
 
-    payment = _send_and_settle(user_id, account.full_name or "", posting)
+    payment = _send_and_settle(user_id, account.full_name or "", account_update)
     schedule_early_requery(payment)
     return payment
 
@@ -82,7 +82,7 @@ def read_stored_payment(connection: Connection, user_id: UUID, reference: UUID) 
 
 def _verify_funding_source(
     user_id: UUID, request: DepositRequest | WalletPaymentRequest, transaction_type: TransactionType
-) -> partial[Posting]:
+) -> partial[AccountUpdate]:
     """Verify the card PINs or the transaction PIN, and return the function that takes the money."""
     if isinstance(request, DepositRequest):
         return partial(pay_with_cards, request=request, cards=verify_card_pins(user_id, request))
@@ -106,9 +106,11 @@ def _resolve_recipient(request: DepositRequest | WalletPaymentRequest) -> Recipi
     raise ValueError(f"operation {request.operation} has no recipient at the provider")
 
 
-def _send_and_settle(user_id: UUID, sender_name: str, posting: Posting) -> PaymentResponse:
+def _send_and_settle(
+    user_id: UUID, sender_name: str, account_update: AccountUpdate
+) -> PaymentResponse:
     """The payment is accepted, so a database failure leaves it pending and is not raised."""
-    pending = posting.transaction
+    pending = account_update.transaction
     result = send_order(pending, sender_name)
     try:
         transaction = _store_result(pending.id, result)
@@ -122,7 +124,7 @@ def _send_and_settle(user_id: UUID, sender_name: str, posting: Posting) -> Payme
             provider_ref=result.provider_ref,
             error=type(error).__name__,
         )
-        return PaymentResponse.from_transaction(pending, posting.wallet)
+        return PaymentResponse.from_transaction(pending, account_update.wallet)
 
 
 def _store_result(transaction_id: UUID, result: ProviderResult) -> TransactionResponse:

@@ -12,8 +12,8 @@ from kaadi.ledger.journal import build_debit, post_entries
 from kaadi.payments.types import PAYMENT_TYPES, FundingSource
 from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import (
+    AccountUpdate,
     NewTransaction,
-    Posting,
     build_wallet_entry,
     insert_transactions,
     reverse_transactions,
@@ -25,8 +25,8 @@ from kaadi.wallets.balances import remove_outflow
 
 def refund_payment(
     connection: Connection, account: Account, payment: TransactionResponse
-) -> tuple[TransactionResponse, Posting]:
-    """Return the payment in its final status, and the posting that credited the wallet."""
+) -> tuple[TransactionResponse, AccountUpdate]:
+    """Return the payment in its final status, and the update that credited the wallet."""
     if PAYMENT_TYPES[payment.type].funding_source is FundingSource.CARD:
         return _fail_deposit(connection, account, payment)
     [refund] = reverse_transactions(connection, [(account, payment)])
@@ -35,7 +35,7 @@ def refund_payment(
 
 def _fail_deposit(
     connection: Connection, account: Account, deposit: TransactionResponse
-) -> tuple[TransactionResponse, Posting]:
+) -> tuple[TransactionResponse, AccountUpdate]:
     card_fund = _build_card_fund(connection, deposit)
     entries = [
         build_debit(AccountKind.PROVIDER_PENDING, deposit.amount_kobo),

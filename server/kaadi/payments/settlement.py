@@ -25,7 +25,7 @@ from kaadi.payments.refunds import refund_payment
 from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction
-from kaadi.transactions.posting import Posting, emit_posting
+from kaadi.transactions.posting import AccountUpdate, emit_account_update
 from kaadi.transactions.records import update_transaction
 from kaadi.transactions.schemas import TransactionResponse
 
@@ -42,7 +42,7 @@ def apply_provider_result(
     No other code changes the status of an external payment. `before_apply` runs in the
     same database transaction, with the payer's account locked, and may raise to cancel.
     """
-    refund: Posting | None = None
+    refund: AccountUpdate | None = None
     with begin_transaction() as connection:
         account = lock_account(connection, _read_payer_id(connection, transaction_id))
         if before_apply is not None:
@@ -167,10 +167,10 @@ def _alert_if_closed(
 
 
 def _emit_settlement(
-    account: Account, transaction: TransactionResponse, refund: Posting | None
+    account: Account, transaction: TransactionResponse, refund: AccountUpdate | None
 ) -> None:
-    # The posting of a reversal already contains the payment; a deposit's refund is a second one.
+    # The update of a reversal already contains the payment; a deposit's refund is a second one.
     if refund is None or refund.transaction.id != transaction.id:
         emit_event(account.auth_id, LiveEvent.TRANSACTION_UPDATED, transaction)
     if refund is not None:
-        emit_posting(refund)
+        emit_account_update(refund)

@@ -14,7 +14,7 @@ from kaadi.payments.pipeline import read_stored_payment
 from kaadi.payments.schemas import PaymentResponse, TransferRequest
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.transactions.counterparties import WalletCounterparty
-from kaadi.transactions.posting import NewTransaction, emit_posting, post_transactions
+from kaadi.transactions.posting import NewTransaction, emit_account_update, post_transactions
 
 
 def transfer_to_wallet(
@@ -50,8 +50,8 @@ def transfer_to_wallet(
             connection, [(sender, new_debit), (recipient, new_credit)]
         )
         save_beneficiary(connection, sender_id, recipient_details)
-    emit_posting(debit)
-    emit_posting(credit)
+    emit_account_update(debit)
+    emit_account_update(credit)
     return PaymentResponse.from_transaction(debit.transaction, debit.wallet)
 
 

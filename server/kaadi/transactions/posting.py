@@ -58,7 +58,7 @@ class NewTransaction:
 
 
 @dataclass(frozen=True)
-class Posting:
+class AccountUpdate:
     """A stored transaction, and the wallet of its owner afterwards."""
 
     auth_id: UUID
@@ -68,14 +68,14 @@ class Posting:
 
 def post_transaction(
     connection: Connection, account: Account, new_transaction: NewTransaction
-) -> Posting:
-    [posting] = post_transactions(connection, [(account, new_transaction)])
-    return posting
+) -> AccountUpdate:
+    [account_update] = post_transactions(connection, [(account, new_transaction)])
+    return account_update
 
 
 def post_transactions(
     connection: Connection, sides: Sequence[tuple[Account, NewTransaction]]
-) -> list[Posting]:
+) -> list[AccountUpdate]:
     """Store one transaction, or both sides of a wallet transfer, with one ledger posting."""
     _, first_transaction = sides[0]
     entries = [entry for side in sides for entry in _build_entries(*side)]
@@ -85,7 +85,7 @@ def post_transactions(
 
 def post_adjustment(
     connection: Connection, account: Account, change_kobo: int, reason: str
-) -> Posting:
+) -> AccountUpdate:
     """Add the signed `change_kobo` to the balance. The wallet's owner sees `reason`."""
     adjustment = NewTransaction(
         type=TransactionType.ADJUSTMENT,
@@ -99,7 +99,7 @@ def post_adjustment(
 
 def reverse_transactions(
     connection: Connection, sides: Sequence[tuple[Account, TransactionResponse]]
-) -> list[Posting]:
+) -> list[AccountUpdate]:
     """Undo a wallet payment, or both sides of a wallet transfer. The payer's side comes first.
 
     The entries are rebuilt, not read, because release 1.0.0 stored only the wallet's entry.
@@ -108,7 +108,7 @@ def reverse_transactions(
     entries = [entry for side in sides for entry in _build_entries(*side)]
     balances = reverse_entries(connection, LedgerEvent.TRANSACTION_REVERSAL, entries, payment.id)
     remove_outflow(connection, payer.user_id, payment.amount_kobo, payment.created_at)
-    postings = []
+    account_updates = []
     for account, transaction in sides:
         reversed_transaction = update_transaction(
             connection,
@@ -119,27 +119,29 @@ def reverse_transactions(
             version=transaction.version + 1,
         )
         wallet = read_wallet(connection, account.user_id)
-        postings.append(Posting(account.auth_id, reversed_transaction, wallet))
-    return postings
+        account_updates.append(AccountUpdate(account.auth_id, reversed_transaction, wallet))
+    return account_updates
 
 
 def insert_transactions(
     connection: Connection,
     sides: Sequence[tuple[Account, NewTransaction]],
     balances: Mapping[UUID, int],
-) -> list[Posting]:
+) -> list[AccountUpdate]:
     """Store transactions whose entries are posted. `balances` is the result of `post_entries`."""
     rows = [_build_row(account, new, balances.get(account.wallet_id)) for account, new in sides]
     stored_rows = connection.execute(_INSERT_TRANSACTIONS, rows).mappings()
     transactions_by_id = {row["id"]: build_transaction_response(row) for row in stored_rows}
-    postings = []
+    account_updates = []
     for account, new_transaction in sides:
         if new_transaction.is_outflow:
             wallet = add_outflow(connection, account.user_id, new_transaction.amount_kobo)
         else:
             wallet = read_wallet(connection, account.user_id)
-        postings.append(Posting(account.auth_id, transactions_by_id[new_transaction.id], wallet))
-    return postings
+        account_updates.append(
+            AccountUpdate(account.auth_id, transactions_by_id[new_transaction.id], wallet)
+        )
+    return account_updates
 
 
 def build_wallet_entry(
@@ -152,10 +154,10 @@ def build_wallet_entry(
     )
 
 
-def emit_posting(posting: Posting) -> None:
-    """Send the live updates for `posting`. Call after the commit."""
-    emit_event(posting.auth_id, LiveEvent.TRANSACTION_UPDATED, posting.transaction)
-    emit_event(posting.auth_id, LiveEvent.WALLET_UPDATED, posting.wallet)
+def emit_account_update(account_update: AccountUpdate) -> None:
+    """Send the live updates for `account_update`. Call after the commit."""
+    emit_event(account_update.auth_id, LiveEvent.TRANSACTION_UPDATED, account_update.transaction)
+    emit_event(account_update.auth_id, LiveEvent.WALLET_UPDATED, account_update.wallet)
 
 
 def _build_entries(
