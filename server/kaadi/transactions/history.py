@@ -69,7 +69,7 @@ def list_transactions(user: SessionUser, query: TransactionQuery) -> Transaction
         statement = _build_statement(
             tuple(parameters),
             _filter_types(scope, query),
-            (query.status,) if query.status else tuple(TransactionStatus),
+            tuple(sorted(set(query.status or TransactionStatus))),
             query.search,
             query.limit + 1,
         )

@@ -90,7 +90,9 @@ class ScopeQuery(QueryModel):
 
 class TransactionQuery(ScopeQuery, PageQuery):
     type: list[TransactionType] = Field(default=[], description="Repeat it to match several types.")
-    status: TransactionStatus | None = None
+    status: list[TransactionStatus] = Field(
+        default=[], description="Repeat it to match several statuses."
+    )
     start_date: LagosDate | None = None
     end_date: LagosDate | None = None
     reference: UUID | None = Field(

@@ -71,6 +71,17 @@ def test_filters_by_status(client):
     assert list_history_ids(client, customer, status="pending") == [pending]
 
 
+def test_filters_by_several_statuses(client):
+    customer = create_customer()
+    failed = add_transaction(customer, "2027-01-02T09:00:00Z", type="card_deposit", status="failed")
+    refunded = add_transaction(customer, "2027-01-01T09:00:00Z", type="airtime", status="reversed")
+    add_transaction(customer, type="airtime")
+
+    ids = list_history_ids(client, customer, status=["failed", "reversed", "failed"])
+
+    assert ids == [failed, refunded]
+
+
 def test_date_range_covers_whole_lagos_days(client):
     customer = create_customer()
     add_transaction(customer, "2027-01-04T22:59:59Z")

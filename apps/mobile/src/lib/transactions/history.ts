@@ -61,8 +61,13 @@ function findSettledPage(
  * has no unresolved transaction. Opening the list and `reload` drop the later pages.
  */
 export function useTransactionList(parameters: TransactionListParameters) {
-  const { type, dateRange, ...otherParameters } = parameters;
-  const filters = { ...otherParameters, ...dateRange, type: type && [type] };
+  const { type, status, dateRange, ...otherParameters } = parameters;
+  const filters = {
+    ...otherParameters,
+    ...dateRange,
+    type: type && [type],
+    status: status && [status],
+  };
   const queryKey = queryKeys.transactionList(filters);
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
