@@ -1,14 +1,16 @@
 """The resources of the running app, available wherever a Flask application context is active."""
 
-from contextlib import AbstractContextManager
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager, nullcontext
 from dataclasses import dataclass
 
 from celery import Celery
-from flask import current_app
+from flask import current_app, g
 from flask_socketio import SocketIO
 from sqlalchemy import Connection
 
 from kaadi.db.database import Database
+from kaadi.db.write_slots import hold_write_slot
 from kaadi.gateways import Gateways
 from kaadi.settings import Settings
 
@@ -37,6 +39,9 @@ def open_connection() -> AbstractContextManager[Connection]:
     return get_runtime().database.open_connection()
 
 
-def begin_transaction() -> AbstractContextManager[Connection]:
+@contextmanager
+def begin_transaction() -> Iterator[Connection]:
     """Begin a database transaction that commits on exit and rolls back on an exception."""
-    return get_runtime().database.begin_transaction()
+    write_slot = hold_write_slot(g.current_user.id) if "current_user" in g else nullcontext()
+    with write_slot, get_runtime().database.begin_transaction() as connection:
+        yield connection
