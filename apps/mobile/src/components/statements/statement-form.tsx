@@ -17,14 +17,13 @@ import {
   useStatementDownload,
 } from "@/lib/statements/use-statement-download";
 import { getErrorMessage } from "@/lib/text/error-messages";
-import { getMonthRange, validateDateRange } from "@/lib/time/date-range";
+import { getPresetRange, validateDateRange } from "@/lib/time/date-range";
 import { getToday } from "@/lib/time/dates";
 
 import { StatementResult } from "./statement-result";
 
 function buildDefaultRequest(): StatementRequest {
-  const today = getToday();
-  return { startDate: getMonthRange(today).startDate, endDate: today, format: "pdf" };
+  return { ...getPresetRange("last7Days", getToday()), format: "pdf" };
 }
 
 export function StatementForm() {

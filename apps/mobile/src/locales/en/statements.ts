@@ -5,8 +5,8 @@ export const statements = {
   format: "File type",
   formats: { pdf: "PDF", csv: "CSV" },
   formatHints: {
-    pdf: "Ready to print or send, with every payment, fee and refund.",
-    csv: "Opens in Excel or Google Sheets, with every payment, fee and refund.",
+    pdf: "Ready to print or send.",
+    csv: "Opens in Excel or Google Sheets.",
   },
   submit: "Get statement",
   ready: "Your statement is ready",
