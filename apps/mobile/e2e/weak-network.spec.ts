@@ -9,16 +9,31 @@ import {
   expireUnresolvedRequests,
   openApp,
   pressButton,
+  runOperatorCommand,
   test,
 } from "./helpers";
+import { createGroup, scanBarcode } from "./helpers/agents";
 import { getBalanceButton } from "./helpers/cards";
-import { createWalletTransfer } from "./helpers/transactions";
+import { createWalletTransfer, sellCard } from "./helpers/transactions";
 import { VALUE_WRITES } from "./helpers/value-writes";
 
 async function restartWithWorkingNetwork(page: Page): Promise<void> {
   await page.goto("about:blank");
   await page.unrouteAll();
   await page.goto("/");
+}
+
+/** Lets the next request to `apiPath` commit, then fails its response and every later request. */
+async function failNetworkAfterCommit(page: Page, apiPath: string): Promise<void> {
+  await page.route(API_URL + apiPath, async (route) => {
+    await route.fetch();
+    // The reachability check still passes, as it does on a network that is merely weak.
+    await page.route(
+      ({ origin, pathname }) => origin === API_URL && pathname !== "/health",
+      (laterRoute) => laterRoute.abort(),
+    );
+    await route.abort();
+  });
 }
 
 for (const { name, apiPath, successText, earlierText, createForm } of VALUE_WRITES) {
@@ -61,6 +76,42 @@ for (const { name, apiPath, successText, earlierText, createForm } of VALUE_WRIT
     });
   });
 }
+
+test("a sale that cannot be checked has a banner on Home until it is known", async ({ page }) => {
+  const { agent, addCards } = await createGroup();
+  const [{ serial }] = await addCards("allocated", 2);
+  await blockLiveUpdates(page);
+  await openApp(page, agent);
+  await pressButton(page, "Record sale");
+  await failNetworkAfterCommit(page, "/agent/sales");
+  await scanBarcode(page, serial);
+  await pressButton(page, "Record sale");
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+
+  await pressButton(page, "Close");
+  await expect(page.getByText(/^Can’t check yet if your last sale/)).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(page.getByTestId("sales-today")).toHaveText("₦500.00");
+  await pressButton(page, "Record sale");
+  await scanBarcode(page, serial);
+  await expect(page.getByText(/^You sold this card at \d\d:\d\d/)).toBeVisible();
+});
+
+test("an open Home follows an agent's sale and the void of its card", async ({ page }) => {
+  const { superAgent, agent, addCards } = await createGroup();
+  const [{ serial }] = await addCards("allocated", 1);
+  const socketOpening = page.waitForEvent("websocket");
+  await openApp(page, superAgent);
+  await socketOpening;
+  await expect(page.getByTestId("sales-today")).toHaveText("₦0.00");
+
+  await sellCard(agent, serial);
+  await expect(page.getByTestId("sales-today")).toHaveText("₦500.00");
+
+  await runOperatorCommand("cards", "void", serial, "--allow-sold", "--reason", "Stolen");
+  await expect(page.getByTestId("sales-today")).toHaveText("₦0.00");
+});
 
 test("live updates resume as soon as the network returns", async ({ page, context }) => {
   const [user, sender] = [await createUser(), await createUser({ balanceKobo: 100_000 })];

@@ -109,7 +109,7 @@ describe("submitRequest", () => {
 
     expect(await submitRequest(send)).toMatchObject({ code: "NETWORK_FAILED" });
     expect(send).not.toHaveBeenCalled();
-    expect(getStatus()).toBeUndefined();
+    expect(getStatus()).toBe("notSent");
   });
 
   test("sends nothing if the expiry cannot be saved", async () => {
@@ -121,7 +121,7 @@ describe("submitRequest", () => {
 
     expect(await submitRequest(send)).toEqual(new Error("disk is full"));
     expect(send).not.toHaveBeenCalled();
-    expect(getStatus()).toBeUndefined();
+    expect(getStatus()).toBe("notSent");
   });
 
   test("sends once when called twice in one frame", async () => {
