@@ -11,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     bindparam,
     case,
+    func,
     insert,
     select,
     update,
@@ -105,10 +106,8 @@ def record_sale_event(
 
 def select_last_remittance_time(debt_id: SQLColumnExpression[UUID]) -> ColumnElement[datetime]:
     return (
-        select(DebtEvent.created_at)
+        select(func.max(DebtEvent.created_at))
         .where(DebtEvent.debt_id == debt_id, _IS_UNREVERSED_REMITTANCE)
-        .order_by(DebtEvent.sequence_number.desc())
-        .limit(1)
         .label("last_remittance_at")
     )
 

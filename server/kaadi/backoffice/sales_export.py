@@ -6,7 +6,7 @@ from functools import cache
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import Connection, RowMapping, exists, func, select
+from sqlalchemy import Connection, Executable, Text, cast, exists, func, select
 from sqlalchemy.orm import aliased
 
 from kaadi.api.fields import format_national_phone
@@ -68,37 +68,36 @@ def require_super_agent_id(connection: Connection, phone: str) -> UUID:
 def write_sales_file(export: SalesExport, output_path: Path) -> int:
     """Create `output_path` and return its row count."""
     with begin_transaction() as connection:
-        rows = (_build_row(sales, export) for sales in _stream_sales(connection, export))
+        disable_timeouts(connection)
+        rows = _generate_rows(connection, export)
         return write_csv_file(output_path, export.group_column_names + AMOUNT_COLUMN_NAMES, rows)
 
 
-def _stream_sales(connection: Connection, export: SalesExport) -> Iterator[RowMapping]:
-    group_columns = [_sales.c[name] for name in [*export.group_column_names, "denomination_kobo"]]
+def _generate_rows(connection: Connection, export: SalesExport) -> Iterator[list[object]]:
+    # A phone number repeats on many rows, and parsing it is slow.
+    format_phone = cache(format_national_phone)
+    phone_indexes = [
+        index for index, name in enumerate(export.group_column_names) if name.endswith("_phone")
+    ]
+    for *cells, denomination_kobo, card_count in connection.execute(_select_sales(export)):
+        for index in phone_indexes:
+            # A closed account has no phone number.
+            cells[index] = cells[index] and format_phone(cells[index])
+        denomination_naira = to_decimal_naira(denomination_kobo)
+        yield [*cells, denomination_naira, card_count, denomination_naira * card_count]
+
+
+def _select_sales(export: SalesExport) -> Executable:
+    """Select the group columns as text, then the denomination and the card count."""
+    group_columns = [_sales.c[name] for name in export.group_column_names]
+    text_columns = [func.coalesce(cast(column, Text), "") for column in group_columns]
     statement = (
-        select(*group_columns, func.sum(_sales.c.card_count).label("card_count"))
+        select(*text_columns, _sales.c.denomination_kobo, func.sum(_sales.c.card_count))
         .where(_sales.c.sale_date.between(export.date_range.start_date, export.date_range.end_date))
-        .group_by(*group_columns)
-        .order_by(*group_columns)
+        .group_by(*group_columns, _sales.c.denomination_kobo)
+        .order_by(*group_columns, _sales.c.denomination_kobo)
         .execution_options(yield_per=FETCH_ROW_COUNT)
     )
     if export.super_agent_id is not None:
         statement = statement.where(_sales.c.super_agent_id == export.super_agent_id)
-    disable_timeouts(connection)
-    return connection.execute(statement).mappings()
-
-
-def _build_row(sales: RowMapping, export: SalesExport) -> list[object]:
-    return [
-        *(_format_text(name, sales[name]) for name in export.group_column_names),
-        to_decimal_naira(sales["denomination_kobo"]),
-        sales["card_count"],
-        to_decimal_naira(sales["denomination_kobo"] * sales["card_count"]),
-    ]
-
-
-# Each name, phone and ID repeats on many rows, and parsing a phone number is slow.
-@cache
-def _format_text(column_name: str, value: object) -> str:
-    if value is None:
-        return ""
-    return format_national_phone(str(value)) if column_name.endswith("_phone") else str(value)
+    return statement

@@ -53,6 +53,7 @@ def _create_debt_events() -> None:
     )
     op.create_index(None, "debt_events", ["debt_id", "sequence_number"])
     op.create_index(None, "debt_events", ["super_agent_id", "sequence_number"])
+    op.create_index(None, "debt_events", ["debt_id", "kind", "created_at"])
 
 
 def _create_invitations() -> None:

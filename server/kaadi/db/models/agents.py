@@ -75,6 +75,7 @@ class DebtEvent(Base):
     __table_args__ = (
         Index(None, "debt_id", "sequence_number"),
         Index(None, "super_agent_id", "sequence_number"),
+        Index(None, "debt_id", "kind", "created_at"),
     )
 
     id: Mapped[PrimaryKey]
