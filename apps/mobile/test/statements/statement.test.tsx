@@ -37,7 +37,7 @@ test("downloads the chosen dates and shares the file", async () => {
 test("a locked balance needs the fingerprint before a statement is shared", async () => {
   const { device, restart } = await renderStatement();
   await restart("/profile");
-  await fireEvent(await screen.findByLabelText(/Ask before showing/), "valueChange", true);
+  await fireEvent(await screen.findByLabelText("Fingerprint or face unlock"), "valueChange", true);
   await restart("/statement");
   device.biometrics.authenticate.mockResolvedValue(false);
   await pressButton("Get statement");
