@@ -21,7 +21,8 @@ def queue_expensive_request() -> Iterator[None]:
     """Run one expensive request of the current user at a time. Also works as a view decorator.
 
     Excess requests wait instead of being refused at once, because a client that resends after
-    each refusal would keep the worker busy. Enter it before opening a database connection.
+    each refusal would keep the worker busy. So enter it before any rate limit, and before
+    opening a database connection.
     """
     lock = _locks_by_user_id.setdefault(get_current_user().id, Semaphore())
     is_queued = not lock.acquire(blocking=False)

@@ -54,8 +54,8 @@ def get_transaction(path: IdPath) -> TransactionDetailResponse:
 
 @receipts_blueprint.get("/transactions/<id>/receipt", responses={200: _PNG_RESPONSE})
 @allow_any_role
-@limiter.limit("20/minute", key_func=get_user_rate_limit_key)
 @queue_expensive_request()
+@limiter.limit("20/minute", key_func=get_user_rate_limit_key)
 def get_receipt_image(path: IdPath) -> Response:
     """Get a shareable image of one of the caller's own transactions. It omits the balance."""
     user = get_current_user()

@@ -36,8 +36,8 @@ class StatementQuery(DateRangeQuery):
     "/statement", responses={200: describe_file_response(*_CONTENT_TYPES.values())}
 )
 @allow_any_role
-@limiter.limit("10/minute", key_func=get_user_rate_limit_key)
 @queue_expensive_request()
+@limiter.limit("10/minute", key_func=get_user_rate_limit_key)
 def get_statement(query: StatementQuery) -> Response:
     """Get the caller's statement for at most 366 inclusive days in Africa/Lagos and 10,000 rows."""
     statement = read_statement(get_current_user().id, query.start_date, query.end_date)

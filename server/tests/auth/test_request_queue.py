@@ -56,3 +56,11 @@ def test_concurrent_requests_all_succeed(client):
     responses = run_concurrently([lambda: get_statistics(client, customer)] * 3)
 
     assert [response.status_code for response in responses] == [200] * 3
+
+
+def test_request_past_a_rate_limit_still_waits_in_the_queue(client, busy_customer):
+    path = "/statement?startDate=2027-01-04&endDate=2027-01-10&format=csv"
+
+    responses = [client.get(path, headers=busy_customer.headers) for _ in range(11)]
+
+    assert responses[-1].json["message"] == "Too many concurrent requests"
