@@ -4,7 +4,6 @@ Sales reorder the list between pages. So every page is sorted as the list was at
 ledger entry when the first page was read, which lists each agent exactly once.
 """
 
-import re
 from datetime import date, timedelta
 from functools import lru_cache
 from typing import Annotated, Any, NamedTuple
@@ -49,10 +48,10 @@ from kaadi.db.models.ledger import Debt, LedgerEntry, LedgerPosting
 from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.db.text_search import fold_text, match_search
 from kaadi.ledger.accounts import NET_DEBIT_KOBO, sum_kobo
 from kaadi.runtime import open_connection
 from kaadi.transactions.schemas import LagosDate
-from kaadi.transactions.search import fold_text, match_words
 
 _JsonInteger = Annotated[int, Field(ge=-MAX_JSON_INTEGER, le=MAX_JSON_INTEGER)]
 
@@ -65,9 +64,6 @@ class _Cursor(NamedTuple):
 
 
 _CURSOR_ADAPTER = TypeAdapter(_Cursor)
-_PHONE_SEARCH = re.compile(r"[\W\d]*\d[\W\d]*")
-# Without a plus sign, 234 is the calling code only before a complete number.
-_CALLING_CODE = re.compile(r"^\+2340?|^2340?(?=\d{10})")
 
 _IS_GROUP_MEMBER = User.super_agent_id == bindparam("super_agent_id")
 _COUNT_AGENTS = select(func.count()).where(_IS_GROUP_MEMBER)
@@ -175,7 +171,9 @@ def _build_page_statement(
     agents = _SELECT_AGENTS.add_columns(_SORT_KOBO[sort].label("sort_kobo")).cte("agents")
     matches = select(agents).order_by(*_list_sort_keys(agents)).limit(limit)
     if search:
-        matches = matches.where(_match_search(agents, search))
+        national_phone = func.replace(agents.c.phone, "+234", "0")
+        searched_text = func.concat_ws(" ", agents.c.full_name, agents.c.phone, national_phone)
+        matches = matches.where(match_search(searched_text, search))
     if cursor is not None:
         matches = matches.where(_match_after_cursor(agents, cursor))
     page = matches.subquery("page")
@@ -220,10 +218,3 @@ def _match_after_cursor(agents: CTE, cursor: _Cursor) -> ColumnElement[bool]:
         fold_text(last_name.scalar_subquery()),
         literal(cursor.agent_id),
     )
-
-
-def _match_search(agents: CTE, search: str) -> ColumnElement[bool]:
-    if _PHONE_SEARCH.fullmatch(search):
-        digits = _CALLING_CODE.sub("0", re.sub(r"[^\d+]", "", search))
-        return func.strpos(func.replace(agents.c.phone, "+234", "0"), digits) > 0
-    return match_words(agents.c.full_name, search)

@@ -17,6 +17,7 @@ from kaadi.db.models.agents import Outlet
 from kaadi.db.models.cards import CardBatch, ScratchCard
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
+from kaadi.db.text_search import match_search
 from kaadi.idempotency import claim_reference
 from kaadi.outlets.schemas import (
     ListedOutlet,
@@ -26,7 +27,6 @@ from kaadi.outlets.schemas import (
     OutletResponse,
 )
 from kaadi.runtime import begin_transaction, open_connection
-from kaadi.transactions.search import match_words
 
 _CURSOR_ADAPTER = TypeAdapter(UUID)
 
@@ -102,7 +102,7 @@ def list_outlets(query: OutletQuery) -> OutletPage:
     statement = _SELECT_LISTED_OUTLETS.limit(query.limit + 1)
     if query.search:
         searched_text = func.concat_ws(" ", Outlet.town, Outlet.name, Outlet.address)
-        statement = statement.where(match_words(searched_text, query.search))
+        statement = statement.where(match_search(searched_text, query.search))
     if query.cursor is not None:
         statement = statement.where(_match_after_cursor(query.cursor))
     with open_connection() as connection:

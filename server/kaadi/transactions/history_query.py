@@ -1,13 +1,8 @@
-"""Selects an owner's newest transactions at a cost that does not depend on their number.
-
-The history indexes are ordered by (owner, type, status, time). The statement takes the newest
-entries of each (type, status) pair and merges them. An index on (owner, time) would instead skip
-over every other row to find a rare type or status, such as an agent's few wallet transactions.
-"""
+"""Builds the statements that select one page of an owner's transactions, newest first."""
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import ARRAY, CTE, ColumnElement, Executable, FromClause, cast, func, select, true
+from sqlalchemy import ARRAY, ColumnElement, Executable, cast, func, select, true
 from sqlalchemy.dialects.postgresql import array
 
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
@@ -21,21 +16,18 @@ def select_newest_transactions(
     types: Iterable[TransactionType],
     statuses: Iterable[TransactionStatus],
     limit: int,
-    user_ids: CTE | None = None,
 ) -> Executable:
-    """Select the newest `limit` matching transactions, newest first.
+    """Select `limit` transactions at a cost that does not depend on the owner's row count.
 
-    With `user_ids`, only those users' transactions are read, from each user's own index entries.
+    The history indexes are ordered by (owner, type, status, time). The statement takes the newest
+    entries of each (type, status) pair and merges them. An index on (owner, time) would instead
+    skip over every other row to find a rare type or status, such as an agent's wallet transactions.
     """
     # PostgreSQL reuses its plan only if the statement shows the length of each array.
     type_values = func.unnest(cast(array(types), ARRAY(Transaction.type.type)))
     status_values = func.unnest(cast(array(statuses), ARRAY(Transaction.status.type)))
     each_type = type_values.table_valued("value").render_derived("each_type")
     each_status = status_values.table_valued("value").render_derived("each_status")
-    index_prefixes: FromClause = each_type.join(each_status, true())
-    if user_ids is not None:
-        index_prefixes = index_prefixes.join(user_ids, true())
-        conditions = [*conditions, Transaction.user_id == user_ids.c.id]
     candidates = (
         select(Transaction.created_at, Transaction.id)
         .where(Transaction.type == each_type.c.value, Transaction.status == each_status.c.value)
@@ -47,8 +39,16 @@ def select_newest_transactions(
     )
     newest_ids = (
         select(candidates.c.id)
-        .select_from(index_prefixes.join(candidates, true()))
+        .select_from(each_type.join(each_status, true()).join(candidates, true()))
         .order_by(candidates.c.created_at.desc(), candidates.c.id.desc())
         .limit(limit)
     )
+    return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids)).order_by(*_NEWEST_FIRST)
+
+
+def select_matching_transactions(
+    conditions: Sequence[ColumnElement[bool]], limit: int
+) -> Executable:
+    """Select the IDs first, so that a search index evaluates `conditions` without the table."""
+    newest_ids = select(Transaction.id).where(*conditions).order_by(*_NEWEST_FIRST).limit(limit)
     return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids)).order_by(*_NEWEST_FIRST)

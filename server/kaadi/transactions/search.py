@@ -1,95 +1,81 @@
-"""Converts search text, as people type it, to a condition on transactions."""
+"""Converts search text to a condition on transactions. docs/database.md explains the design.
 
-import re
+The conditions use only columns that the search indexes include.
+"""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, case, func, literal_column
+from collections.abc import Collection
+from contextlib import suppress
+from datetime import date, datetime, timedelta
 
-from kaadi.db.models.transactions import Transaction, TransactionType
+from sqlalchemy import ColumnElement, and_, or_, true
+
+from kaadi.clock import LAGOS, get_day_start, get_lagos_today
+from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
+from kaadi.db.models.wallets import Direction
+from kaadi.db.text_search import match_term, split_terms
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 
-_NAME_KEYS = (
-    "fullName",
-    "accountName",
-    "customerName",
-    "agentName",
-    "bankName",
-    "billerName",
-    "planName",
-    "network",
-    "customerRef",
+_IS_CREDIT = Transaction.direction == Direction.CREDIT
+_IS_LINKED = Transaction.linked_transaction_id.is_not(None)
+# The fixed words of rows and receipts: the type that shows them, its condition, and the words.
+_LABELS = (
+    (TransactionType.CARD_FUND, true(), "card serial added to your wallet"),
+    (TransactionType.CARD_FUND, ~_IS_LINKED, "scratch cards funding"),
+    (TransactionType.CARD_FUND, _IS_LINKED, "deposits refunds"),
+    (TransactionType.CARD_DEPOSIT, true(), "bank deposits deposited to account session id"),
+    (TransactionType.TRANSFER_WALLET, true(), "kaadi wallet transfers account"),
+    (TransactionType.TRANSFER_WALLET, ~_IS_CREDIT, "sent to"),
+    (TransactionType.TRANSFER_WALLET, _IS_CREDIT, "received from"),
+    (TransactionType.TRANSFER_BANK, true(), "bank transfers sent to account session id fees"),
+    (TransactionType.AIRTIME, true(), "airtime sent to phone"),
+    (TransactionType.DATA, true(), "data bundles sent to phone"),
+    (TransactionType.BILL, true(), "bills payments paid to account meter smartcard token units"),
+    (TransactionType.CARD_SALE, true(), "scratch cards sales sold serial agent"),
+    (TransactionType.ADJUSTMENT, true(), "kaadi balance adjustments"),
 )
-_NUMBER_KEYS = ("phone", "accountNumber", "customerRef", "serial")
-# A zero after the country code, separators, and the direction marks around a copied number.
-_NUMBER_PUNCTUATION = re.compile(
-    r"(?<=234)\s*\(0\)|(?<=\+234)\s*0|[\s().+\-\u2010-\u2015\u202a-\u202e]"
-)
-
-_HOOKED_LETTERS = "ƁɓƊɗƘƙƳƴ"
-_PLAIN_LETTERS = "bbddkkyy"
-# Combining tone marks, dots above and below, and apostrophes.
-_IGNORED_CHARACTERS = "\u0300\u0301\u0302\u0303\u0304\u0307\u0308\u030c\u0323\u0329'’ʼ"
-
-# Words that the app shows for a transaction and that no counterparty field contains.
-_IS_CARD_FUND = Transaction.type == TransactionType.CARD_FUND
-_TYPE_LABEL = case(
-    (_IS_CARD_FUND & Transaction.linked_transaction_id.is_not(None), "deposit refund"),
-    (_IS_CARD_FUND, "scratch card"),
-    (Transaction.type == TransactionType.CARD_DEPOSIT, "deposit"),
-    (Transaction.type == TransactionType.AIRTIME, "airtime"),
-    (Transaction.type == TransactionType.DATA, "data"),
-    (Transaction.type == TransactionType.ADJUSTMENT, "kaadi balance adjustment"),
-)
+# Whole words only, because Success is a name. A failed wallet payment has the status reversed.
+_STATUSES_BY_WORD = {status.value: [status] for status in TransactionStatus} | {
+    "failed": [TransactionStatus.FAILED, TransactionStatus.REVERSED]
+}
+_DATE_FORMATS = ("%d %b %Y", "%d %B %Y", "%d %b %Y, %H:%M")
 
 
-def is_receipt_number(search: str) -> bool:
-    """Require the prefix, because an eight-letter name also parses as a receipt number."""
-    return search.upper().startswith("KD") and parse_receipt_number(search) is not None
-
-
-def parse_digits(search: str) -> str | None:
-    """Return the digits of `search`, or None if it is not a number."""
-    digits = _NUMBER_PUNCTUATION.sub("", search)
-    return digits if digits.isdecimal() else None
-
-
-def build_search_condition(search: str) -> ColumnElement[bool]:
+def build_search_condition(search: str, types: Collection[TransactionType]) -> ColumnElement[bool]:
+    """Match every term of `search`, or all of it as a receipt number or a date."""
     sequence_number = parse_receipt_number(search)
-    if is_receipt_number(search):
+    # Without its prefix, a receipt number may also be a name or a number of eight characters.
+    if sequence_number is not None and search.upper().startswith("KD"):
         return Transaction.sequence_number == sequence_number
-    digits = parse_digits(search)
-    condition = _match_number(digits) if digits else _match_names(search)
-    if sequence_number is None:
-        return condition
-    return condition | (Transaction.sequence_number == sequence_number)
-
-
-def fold_text(text: SQLColumnExpression[str | None] | str) -> ColumnElement[str]:
-    """Convert to lower case without diacritics, so that "adebayo" equals "Adébáyọ̀"."""
-    decomposed_text = func.normalize(text, literal_column("NFD"))
-    # translate deletes the characters that have no counterpart in its last argument.
-    return func.lower(
-        func.translate(decomposed_text, _HOOKED_LETTERS + _IGNORED_CHARACTERS, _PLAIN_LETTERS),
-        type_=Text,
+    term_conditions = (
+        or_(*_match_labels(term[0].lower(), types), match_term(Transaction.search_text, term))
+        for term in split_terms(search)
     )
+    condition = and_(true(), *term_conditions)
+    if sequence_number is not None:
+        condition |= Transaction.sequence_number == sequence_number
+    if day := _parse_date(search):
+        start_time, end_time = get_day_start(day), get_day_start(day + timedelta(days=1))
+        condition |= (Transaction.created_at >= start_time) & (Transaction.created_at < end_time)
+    return condition
 
 
-def match_words(text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
-    """Require that `text` contains each word of `search`, in any order."""
-    return and_(*(func.strpos(fold_text(text), fold_text(word)) > 0 for word in search.split()))
+def _match_labels(word: str, types: Collection[TransactionType]) -> list[ColumnElement[bool]]:
+    """Labels outside `types` are omitted, because an alternative rules out the trigram index."""
+    conditions: list[ColumnElement[bool]] = [
+        (Transaction.type == label_type) & condition
+        for label_type, condition, label in _LABELS
+        if label_type in types and f" {word}" in f" {label}"
+    ]
+    if word in _STATUSES_BY_WORD:
+        conditions.append(Transaction.status.in_(_STATUSES_BY_WORD[word]))
+    return conditions
 
 
-def _match_number(digits: str) -> ColumnElement[bool]:
-    national_phone = func.replace(Transaction.counterparty["phone"].astext, "+234", "0")
-    numbers = func.concat_ws(" ", national_phone, *_list_counterparty_fields(_NUMBER_KEYS))
-    return func.strpos(numbers, digits) > 0
-
-
-def _match_names(search: str) -> ColumnElement[bool]:
-    names = func.concat_ws(
-        " ", _TYPE_LABEL, Transaction.narration, *_list_counterparty_fields(_NAME_KEYS)
-    )
-    return match_words(names, search)
-
-
-def _list_counterparty_fields(keys: tuple[str, ...]) -> list[ColumnElement[str]]:
-    return [Transaction.counterparty[key].astext for key in keys]
+def _parse_date(search: str) -> date | None:
+    """Parse a date as a receipt shows it. The default year is the current one."""
+    for text in (search, f"{search} {get_lagos_today().year}"):
+        for date_format in _DATE_FORMATS:
+            with suppress(ValueError):
+                day = datetime.strptime(text, date_format).replace(tzinfo=LAGOS).date()
+                return day if date.min < day < date.max else None
+    return None

@@ -1,10 +1,21 @@
+import textwrap
+from uuid import UUID
+
 import pytest
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
+from kaadi.db.models.transactions import TransactionType
 from kaadi.gateways.payment_provider import PaymentKind
-from kaadi.transactions.counterparties import CardCounterparty, WalletCounterparty
-from tests.helpers.history import add_transaction, list_history_ids, list_history_values
+from kaadi.receipts.content import get_receipt_title
+from kaadi.transactions.counterparties import BankCounterparty, CardCounterparty, WalletCounterparty
+from kaadi.transactions.history import read_own_transaction
+from tests.helpers.history import (
+    add_transaction,
+    get_history,
+    list_history_ids,
+    list_history_values,
+)
 from tests.helpers.requests import (
     post_airtime,
     post_bank_transfer,
@@ -38,6 +49,13 @@ def add_transfer(customer, full_name="Tunde Adeyemi"):
         ("Sa'adatu Ɗanjuma", "Sa’adatu"),
         ("Chịọma Ṅwosu", "chioma nwosu"),
         ("Bisi Akinwale", "Akinwale"),
+        ("Babatunde Adébáyọ̀", "bayo"),
+        ("OKAFOR CHINEDU EMEKA", "Chinedu Okafor."),
+        ("EZE,NGOZI ADA", "Ngozi, Eze"),
+        ("Funke Ade-Bello", "ade–bello"),
+        ("A&B STORES", "a&b"),
+        ("A.B. Musa", "A.B. Musa"),
+        ("Mu\u202esa Bello", "musa"),
     ],
 )
 def test_finds_a_name_as_people_type_it(client, customer, full_name, search):
@@ -56,7 +74,14 @@ def test_finds_a_name_as_people_type_it(client, customer, full_name, search):
         "+234 (0) 803-000-0001",
         "+234 0803 000 0001",
         "\u202a+234 803 000 0001\u202c",
+        "\u200e0803 000 0001",
+        "0803\u202f000\u202f0001",
+        "0803.000.0001",
+        "+234 803 000",
         "0803 00",
+        "tunde 0803 000 0001",
+        "1000 0803 000 0001",
+        "0803 000 0001 1000",
     ],
 )
 def test_finds_a_phone_number_as_people_type_it(client, customer, search):
@@ -65,21 +90,167 @@ def test_finds_a_phone_number_as_people_type_it(client, customer, search):
     assert list_history_ids(client, customer, search=search) == [transfer]
 
 
+def test_search_of_two_letters_matches_only_the_start_of_a_word(client, customer):
+    transfer = add_transfer(customer, "Musa Okeke")
+    add_transfer(customer, "Musa Sokoto")
+
+    assert list_history_ids(client, customer, search="Ok") == [transfer]
+
+
+def test_groups_of_a_phone_number_do_not_match_a_similar_number(client, customer):
+    add_transfer(customer)
+
+    assert list_history_ids(client, customer, search="0803 000 0000") == []
+
+
 @pytest.mark.parametrize(
-    ("search", "expected_type"),
+    ("search", "expected_types"),
     [
-        ("MTN airtime", "airtime"),
-        ("MTN data", "data"),
-        ("Scratch card", "card_fund"),
-        ("Deposit", "card_deposit"),
+        ("MTN airtime", {"airtime"}),
+        ("MTN data", {"data"}),
+        ("Scratch card", {"card_fund"}),
+        ("Deposit", {"card_deposit"}),
+        ("wallet", {"transfer_wallet", "card_fund"}),
+        ("transfer", {"transfer_wallet", "transfer_bank"}),
+        ("bank transf", {"transfer_bank"}),
+        ("electricity", {"bill"}),
+        ("Bill payment", {"bill"}),
+        ("prepaid meter", {"bill"}),
     ],
 )
-def test_finds_a_type_by_its_label_in_the_app(client, customer, search, expected_type):
+def test_finds_a_type_by_its_label_in_the_app(client, customer, search, expected_types):
     post_airtime(client, customer, 10_000)
     post_data(client, customer)
     post_deposit(client, customer, create_card().card_pin)
+    post_bank_transfer(client, customer, 50_000)
+    post_bill(client, customer, 100_000)
 
-    assert list_history_values(client, customer, "type", search=search) == [expected_type]
+    assert set(list_history_values(client, customer, "type", search=search)) == expected_types
+
+
+@pytest.mark.parametrize("transaction_type", TransactionType)
+def test_finds_each_type_by_the_title_of_its_receipt(client, transaction_type):
+    user = create_customer()
+    transaction_id = add_transaction(user, type=transaction_type)
+    title = get_receipt_title(read_own_transaction(user.id, UUID(transaction_id)))
+
+    assert list_history_ids(client, user, search=title) == [transaction_id]
+
+
+def test_received_finds_only_incoming_transfers(client, customer):
+    credit = add_transaction(customer, direction="credit")
+
+    assert list_history_ids(client, customer, search="Received from Ngozi") == [credit]
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_statuses"),
+    [
+        ("Pending", {"pending"}),
+        ("successful", {"successful"}),
+        ("reversed transfer", {"reversed"}),
+        ("failed", {"failed", "reversed"}),
+        ("Success", set()),
+    ],
+)
+def test_finds_a_status_by_its_whole_word(client, customer, search, expected_statuses):
+    for status in ("pending", "failed", "reversed"):
+        add_transaction(customer, type="transfer_bank", status=status)
+
+    assert set(list_history_values(client, customer, "status", search=search)) == expected_statuses
+
+
+@pytest.mark.parametrize(
+    "search",
+    [
+        "12750",
+        "12,750",
+        "12750.00",
+        "₦12,750.00",
+        "−₦12,750.00",
+        "N12750",
+        "NGN 12,750",
+        "₦25.00",
+        "₦12,775.00",
+        "90817",
+        "order 90817",
+        "Zenith 2088413952",
+        "208 841 3952 zenith ₦12,750",
+        "2088413952 12750",
+        "Session ID: 000013270105120000123456789012",
+    ],
+)
+def test_finds_a_bank_transfer_by_the_values_on_its_receipt(client, customer, search):
+    recipient = BankCounterparty(
+        bank_code="057", bank_name="Zenith Bank", account_number="2088413952", account_name="ADA"
+    )
+    transfer = add_transaction(
+        customer,
+        type="transfer_bank",
+        counterparty=recipient,
+        amount_kobo=1_275_000,
+        fee_kobo=2_500,
+        narration="Order 90817",
+        session_id="000013270105120000123456789012",
+    )
+
+    assert list_history_ids(client, customer, search=search) == [transfer]
+
+
+@pytest.mark.parametrize("search", ["₦500", "500.00", "+₦500.00"])
+def test_amount_does_not_match_part_of_a_larger_amount(client, customer, search):
+    for amount_kobo in (50_000, 150_000, 500_000):
+        add_transaction(customer, amount_kobo=amount_kobo)
+
+    assert list_history_values(client, customer, "amountKobo", search=search) == [50_000]
+
+
+@pytest.mark.parametrize(
+    "narration",
+    ["Invoice 12-345", "For 0806 555 1234", "Owing N7,300", "1.5GB", "Birthday 🎂🙏🏾", "شكرا"],
+)
+def test_finds_a_narration_by_its_own_text(client, customer, narration):
+    transfer = add_transaction(customer, narration=narration)
+
+    assert list_history_ids(client, customer, search=narration) == [transfer]
+
+
+def test_narration_that_expands_when_folded_fits_the_index(client, customer):
+    ligatures = "".join(map(chr, range(0x3300, 0x3358))) + "\ufdfa" * 112
+    transfer = add_transaction(customer, amount_kobo=73_100, narration=ligatures)
+
+    assert list_history_ids(client, customer, search="₦731") == [transfer]
+
+
+def test_finds_a_token_that_arrived_after_the_payment_was_stored(client, customer):
+    bill = post_bill(client, customer, 100_000).json
+    search = " ".join(textwrap.wrap(bill["token"], 4))
+
+    assert list_history_ids(client, customer, search=search) == [bill["id"]]
+
+
+@pytest.mark.parametrize("search", ["3 Jan 2027", "3 january", "3 Jan 2027, 00:30"])
+def test_finds_the_transactions_of_a_lagos_day(client, time_machine, search):
+    time_machine.move_to("2027-01-08T09:00:00Z")
+    user = create_customer()
+    add_transaction(user, "2027-01-02T22:30:00Z")
+    transfer = add_transaction(user, "2027-01-02T23:30:00Z")
+
+    assert list_history_ids(client, user, search=search) == [transfer]
+
+
+def test_search_continues_after_the_cursor(client, customer):
+    ids = [add_transaction(customer, f"2027-01-0{day}T09:00Z", narration="Rent") for day in "321"]
+    cursor = get_history(client, customer, search="rent", limit=2).json["nextCursor"]
+
+    assert list_history_ids(client, customer, search="rent", cursor=cursor) == ids[2:]
+
+
+def test_search_applies_the_filters(client, customer):
+    add_transaction(customer, narration="Rent")
+    transfer = add_transaction(customer, narration="Rent", status="reversed")
+
+    assert list_history_ids(client, customer, search="rent", status="reversed") == [transfer]
 
 
 def test_finds_the_refund_of_a_failed_deposit(client, customer, payment_provider):

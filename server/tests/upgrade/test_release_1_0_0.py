@@ -23,6 +23,7 @@ from kaadi.runtime import begin_transaction
 from tests.helpers.agents import post_sale
 from tests.helpers.commands import run_command, run_with_reason
 from tests.helpers.databases import use_database
+from tests.helpers.history import list_history_values
 from tests.helpers.requests import (
     post_airtime,
     post_bank_transfer,
@@ -79,6 +80,19 @@ def test_token_reads_the_same_wallet_and_history(client, name):
     assert wallet.items() >= expected["wallet"].items()
     for transaction, expected_transaction in zip(history, expected["history"], strict=True):
         assert transaction.items() >= expected_transaction.items()
+
+
+@pytest.mark.parametrize(
+    ("user", "search", "expected_types"),
+    [
+        (CUSTOMER, "ogunleye adebayo", ["transfer_wallet"]),
+        (CUSTOMER, "6877 2589 1160 5178 3158", ["bill"]),
+        (CUSTOMER, "₦200.00", ["airtime"]),
+        (AGENT, "0057", ["card_sale"]),
+    ],
+)
+def test_stored_transactions_are_searchable(client, user, search, expected_types):
+    assert list_history_values(client, user, "type", search=search) == expected_types
 
 
 def test_opening_posting_holds_wallets_sold_cards_and_pending_payments():

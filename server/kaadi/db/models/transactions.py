@@ -53,6 +53,15 @@ _CARD_USED_AT = (
 IS_FREE_RESEND = text(
     "type = 'transfer_bank' AND status <> 'reversed' AND linked_transaction_id IS NOT NULL"
 )
+# A search filters on these columns without visiting the table.
+_SEARCHED_COLUMNS = [
+    "type",
+    "status",
+    "direction",
+    "sequence_number",
+    "linked_transaction_id",
+    "search_text",
+]
 
 
 class Transaction(Base):
@@ -80,6 +89,30 @@ class Transaction(Base):
             "created_at",
             "id",
             postgresql_where=text("super_agent_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_transactions_search",
+            "user_id",
+            "created_at",
+            "id",
+            postgresql_include=_SEARCHED_COLUMNS,
+        ),
+        Index(
+            "ix_transactions_group_search",
+            "super_agent_id",
+            "created_at",
+            "id",
+            postgresql_include=_SEARCHED_COLUMNS,
+            postgresql_where=text("super_agent_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_transactions_sale_trigrams",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where=text("type = 'card_sale'"),
+            # In kB. Every search reads the whole list of pending entries.
+            postgresql_with={"gin_pending_list_limit": 256},
         ),
         Index("ix_transactions_unresolved", "created_at", postgresql_where=text("is_unresolved")),
         Index(
@@ -145,6 +178,14 @@ class Transaction(Base):
     is_unresolved: Mapped[bool] = mapped_column(
         Computed(
             "status = 'pending' OR status = 'successful' AND requires_token AND token IS NULL",
+            persisted=True,
+        )
+    )
+    # The names, numbers and amounts that a row or receipt shows, folded by `fold_text`.
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "build_search_text("
+            "counterparty, amount_kobo, fee_kobo, token, units, session_id, narration)",
             persisted=True,
         )
     )
