@@ -1,12 +1,13 @@
 """The colours, logo and typeface of every image, page and PDF that the server draws."""
 
 import textwrap
-import unicodedata
 from collections.abc import Callable
 from functools import cache
 
 import fontpkg
 import uharfbuzz
+
+from kaadi.text import normalize_text
 
 BACKGROUND_COLOR = "#FBFAF8"
 SURFACE_COLOR = "#F1F0EC"
@@ -30,11 +31,7 @@ FONT_FAMILY = "Inter"
 def remove_missing_glyphs(text: str) -> str:
     """Remove what FONT_FAMILY would draw as a box, such as emoji and Arabic, and format marks."""
     code_points = _load_font_code_points()
-    characters = (
-        character
-        for character in text
-        if ord(character) in code_points and unicodedata.category(character) != "Cf"
-    )
+    characters = (character for character in normalize_text(text) if ord(character) in code_points)
     return " ".join("".join(characters).split())
 
 

@@ -4,14 +4,17 @@ import csv
 from collections.abc import Iterable, Sequence
 from pathlib import Path
 
+from kaadi.text import normalize_text
+
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 
 
 def escape_cell(value: object) -> object:
     """Prefix text that a spreadsheet would read as a formula, or as a number that loses digits."""
-    if isinstance(value, str) and (value.startswith(FORMULA_PREFIXES) or value.isdecimal()):
-        return f"'{value}"
-    return value
+    if not isinstance(value, str):
+        return value
+    text = normalize_text(value)
+    return f"'{text}" if text.startswith(FORMULA_PREFIXES) or text.isdecimal() else text
 
 
 def write_csv_file(

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from typing import Annotated
 
-from pydantic import AfterValidator, BeforeValidator, StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from kaadi.api.fields import SINGLE_LINE_TEXT
 from kaadi.errors import ApiError, ErrorCode
@@ -12,21 +12,11 @@ from kaadi.errors import ApiError, ErrorCode
 MIN_NAME_LENGTH = 2
 MAX_NAME_LENGTH = 80
 
-# Characters without a glyph outside Unicode's format category: Hangul fillers, the blank Braille
-# pattern, the grapheme joiner and variation selectors.
-_BLANK_CHARACTERS = re.compile(r"[\u115f\u1160\u3164\uffa0\u2800\u034f\ufe00-\ufe0f]")
 # Whole words only, because Kaadiri and Emeka Adibe are real names.
 _RESERVED_WORDS = re.compile(r"\b(k ?a ?a ?d ?[il1]|support|admin|customer ?(care|service))\b")
 _RESERVED_COMPOUNDS = re.compile(
     r"kaad[il1](support|admin|customer|care|help|team|official|wallet)"
 )
-
-
-def _remove_invisible_characters(value: object) -> object:
-    if not isinstance(value, str):
-        return value
-    text = _BLANK_CHARACTERS.sub("", value)
-    return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
 def _require_letter(full_name: str) -> str:
@@ -39,7 +29,6 @@ FullName = Annotated[
     str,
     StringConstraints(min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH),
     SINGLE_LINE_TEXT,
-    BeforeValidator(_remove_invisible_characters),
     AfterValidator(_require_letter),
 ]
 

@@ -9,6 +9,7 @@ from kaadi.accounts.names import FullName
 from kaadi.api.fields import (
     MAX_JSON_INTEGER,
     NewPin,
+    NormalizedText,
     SixDigitCode,
     TransactionPin,
 )
@@ -22,7 +23,7 @@ class UserResponse(ApiModel):
 
     id: UUID
     phone: str
-    full_name: str | None
+    full_name: NormalizedText | None
     role: Role
     is_profile_complete: bool
     pin_locked_until: datetime | None

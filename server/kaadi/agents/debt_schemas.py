@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kaadi.api.fields import TransactionPin
+from kaadi.api.fields import NormalizedText, TransactionPin
 from kaadi.api.models import ApiModel, ExpiringWriteRequest, QueryModel, WriteRequest
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.agents import DebtEventKind
@@ -50,7 +50,7 @@ class DebtEventResponse(DebtChange):
     card_count: int
     serial: str | None = Field(description="The card of a voided sale.")
     agent_id: UUID | None = Field(description="Null for a super agent's own debt.")
-    agent_name: str | None
+    agent_name: NormalizedText | None
 
 
 class DebtEventPage(ApiModel):
@@ -79,7 +79,7 @@ class RemittanceQuery(QueryModel):
 class RemittanceResponse(DebtChange):
     reference: UUID
     agent_id: UUID
-    agent_name: str
+    agent_name: NormalizedText
     amount_kobo: int
 
 

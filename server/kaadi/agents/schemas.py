@@ -9,7 +9,7 @@ from pydantic import Field, StrictBool, StringConstraints, computed_field
 
 from kaadi.agents.debt_schemas import MAX_DEBT_AMOUNT_KOBO, DebtResponse
 from kaadi.agents.serial_ranges import SerialBounds, SerialRange
-from kaadi.api.fields import SINGLE_LINE_TEXT, AmountKobo, PinDigits, TransactionPin
+from kaadi.api.fields import SINGLE_LINE_TEXT, AmountKobo, NormalizedText, PinDigits, TransactionPin
 from kaadi.api.models import ApiModel, ExpiringWriteRequest, WriteRequest
 from kaadi.api.pagination import PageQuery
 from kaadi.cards.schemas import Serial
@@ -68,7 +68,7 @@ class StockResponse(ApiModel):
 
 
 class Contact(ApiModel):
-    name: str
+    name: NormalizedText
     phone: str
 
 
@@ -107,7 +107,7 @@ class AgentQuery(PageQuery):
 
 class AgentSummary(ApiModel):
     id: UUID
-    name: str
+    name: NormalizedText
     phone: str
     is_frozen: bool
     is_suspended: bool
@@ -122,7 +122,7 @@ class AgentPage(ApiModel):
 
 
 class OutletSummary(ApiModel):
-    name: str
+    name: NormalizedText
     town: str
 
 
@@ -202,8 +202,8 @@ class MovementResponse(ApiModel):
     reference: UUID
     kind: MovementKind
     agent_id: UUID | None = Field(description="Null for a loss or void of unallocated cards.")
-    agent_name: str | None
-    super_agent_name: str
+    agent_name: NormalizedText | None
+    super_agent_name: NormalizedText
     denomination_kobo: int
     quantity: int
     serial_ranges: list[SerialRange]

@@ -1,23 +1,25 @@
 """Field types that normalize input as people type or paste it."""
 
-import re
-import unicodedata
 from typing import Annotated
 
 import phonenumbers
+import regex
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+
+from kaadi.text import normalize_text
 
 # The largest integer that JavaScript represents exactly.
 MAX_JSON_INTEGER = 2**53 - 1
 NIGERIA_CALLING_CODE = 234
 
-_DIGIT_SEPARATORS = re.compile(r"[\s\-\u2010-\u2015]")
-_CONTROL_OR_SURROGATE = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
+_DIGIT_SEPARATORS = regex.compile(r"[\s\p{Dash}]")
+_CONTROL_OR_SURROGATE = regex.compile(r"(?![\t\n\r])[\p{Control}\p{Surrogate}]")
 _INVALID_PHONE_MESSAGE = "phone must be a Nigerian mobile number, such as 0803 000 0001"
 
 
 def normalize_phone(text: str) -> str:
     """Return `text` in E.164 format, or raise ValueError unless it is a Nigerian mobile number."""
+    text = normalize_text(text)
     # phonenumbers would convert letters to keypad digits, turning a typo into another number.
     if any(character.isalpha() for character in text):
         raise ValueError(_INVALID_PHONE_MESSAGE)
@@ -38,26 +40,29 @@ def format_national_phone(e164_phone: str) -> str:
 
 
 def remove_separators(value: object) -> object:
-    return _DIGIT_SEPARATORS.sub("", value) if isinstance(value, str) else value
+    return _DIGIT_SEPARATORS.sub("", normalize_text(value)) if isinstance(value, str) else value
 
 
-def normalize_text(value: object) -> object:
+def parse_text(value: object) -> object:
     if not isinstance(value, str):
         return value
     if _CONTROL_OR_SURROGATE.search(value):
         raise ValueError("text must not contain control characters or lone surrogates")
-    return unicodedata.normalize("NFC", value).strip()
+    return normalize_text(value).strip()
 
 
-def normalize_line(value: object) -> object:
-    text = normalize_text(value)
+def parse_line(value: object) -> object:
+    text = parse_text(value)
     return " ".join(text.split()) if isinstance(text, str) else text
 
 
 # List these after a field's length or pattern constraints, which then apply to the result.
 WITHOUT_SEPARATORS = BeforeValidator(remove_separators)
-MULTILINE_TEXT = BeforeValidator(normalize_text)
-SINGLE_LINE_TEXT = BeforeValidator(normalize_line)
+MULTILINE_TEXT = BeforeValidator(parse_text)
+SINGLE_LINE_TEXT = BeforeValidator(parse_line)
+
+# For a response field whose value comes from the provider or may have been stored unnormalized.
+NormalizedText = Annotated[str, AfterValidator(normalize_text)]
 
 AmountKobo = Annotated[int, Field(strict=True, gt=0, le=MAX_JSON_INTEGER)]
 Phone = Annotated[

@@ -35,7 +35,7 @@ def save_beneficiary(connection: Connection, user_id: UUID, recipient: Counterpa
             "user_id": user_id,
             "kind": recipient.kind,
             "recipient_key": _build_recipient_key(recipient),
-            "recipient": recipient.model_dump(mode="json"),
+            "recipient": recipient.model_dump(),
             "last_used_at": get_current_time(),
         },
     )

@@ -4,9 +4,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
-from kaadi.api.fields import SINGLE_LINE_TEXT
+from kaadi.api.fields import SINGLE_LINE_TEXT, NormalizedText
 from kaadi.api.models import ApiModel, QueryModel, WriteRequest
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import BeneficiaryKind
@@ -23,7 +23,9 @@ class BeneficiaryRenameRequest(WriteRequest):
     operation = "BeneficiaryRenameRequest"
 
     label: Annotated[
-        str, StringConstraints(min_length=1, max_length=MAX_LABEL_LENGTH), SINGLE_LINE_TEXT
+        Annotated[str, StringConstraints(max_length=MAX_LABEL_LENGTH), SINGLE_LINE_TEXT] | None,
+        AfterValidator(lambda label: label or None),
+        Field(description="Null or blank text clears the label."),
     ]
 
 
@@ -34,7 +36,7 @@ class BeneficiaryRemovalQuery(WriteRequest, QueryModel):
 class BeneficiaryResponse(ApiModel):
     id: UUID
     kind: BeneficiaryKind
-    label: str | None = Field(description="Null until the user renames the beneficiary.")
+    label: NormalizedText | None = Field(description="Null until the user renames the beneficiary.")
     recipient: Recipient = Field(discriminator="kind")
     last_used_at: datetime
 

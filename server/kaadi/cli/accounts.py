@@ -30,7 +30,7 @@ from kaadi.backoffice.transaction_lookup import list_latest_transactions
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import format_user, print_fields
-from kaadi.cli.parameters import FULL_NAME, PHONE, require_reason
+from kaadi.cli.parameters import FULL_NAME, PHONE, RECORD_ID, require_reason
 from kaadi.cli.transactions import print_transactions
 from kaadi.clock import get_current_time
 from kaadi.db.models.users import Role, User
@@ -226,7 +226,7 @@ def run_close_command(phone: str, keep_balance: bool, reason: str) -> None:
 
 
 @account_commands.command("reopen")
-@click.argument("user_id", type=click.UUID)
+@click.argument("user_id", type=RECORD_ID)
 @click.argument("phone", type=PHONE)
 @require_reason
 def run_reopen_command(user_id: UUID, phone: str, reason: str) -> None:

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.output import print_table
-from kaadi.cli.parameters import PHONE
+from kaadi.cli.parameters import PHONE, add_normalization
 from kaadi.db.models.audit import AuditRecord
 from kaadi.db.models.users import User
 from kaadi.runtime import open_connection
@@ -19,7 +19,12 @@ audit_commands = CommandGroup("audit", help="Read the audit records of operator 
 
 @audit_commands.command("list")
 @click.option("--phone", type=PHONE, help="Only the records of its account and earlier holders.")
-@click.option("--limit", type=click.IntRange(1, MAX_RECORD_COUNT), default=50, show_default=True)
+@click.option(
+    "--limit",
+    type=add_normalization(click.IntRange(1, MAX_RECORD_COUNT)),
+    default=50,
+    show_default=True,
+)
 def run_list_command(phone: str | None, limit: int) -> None:
     """List the commands that changed data, newest first."""
     statement = select(AuditRecord).order_by(AuditRecord.id.desc()).limit(limit)

@@ -35,6 +35,7 @@ from kaadi.cli.parameters import (
     LAGOS_TIME,
     NAIRA_AS_KOBO,
     PHONE,
+    RECORD_ID,
     SERIAL,
     require_reason,
 )
@@ -161,7 +162,7 @@ def run_void_range_command(first_serial: str, last_serial: str, reason: str) -> 
 
 
 @card_commands.command("void-batch")
-@click.argument("batch_id", type=click.UUID)
+@click.argument("batch_id", type=RECORD_ID)
 @require_reason
 def run_void_batch_command(batch_id: UUID, reason: str) -> None:
     """Void the unsold cards of a batch, and list the sold ones.

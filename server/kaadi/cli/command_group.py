@@ -8,12 +8,15 @@ from sqlalchemy.exc import OperationalError
 from kaadi.backoffice.errors import CommandError
 from kaadi.errors import ApiError
 from kaadi.gateways.payment_provider import ProviderUnavailableError
+from kaadi.text import normalize_text
 
 
 class CommandGroup(AppGroup):
     """Reports an expected failure as one line on stderr with exit code 1, not as a traceback."""
 
     def invoke(self, ctx: click.Context) -> object:
+        # Click applies it to the names of commands and options, and to choices.
+        ctx.token_normalize_func = normalize_text
         try:
             return super().invoke(ctx)
         except BrokenPipeError:

@@ -12,12 +12,13 @@ from pydantic import TypeAdapter, ValidationError
 from stdnum import luhn
 
 from kaadi.accounts.names import FullName
-from kaadi.api.fields import normalize_line, normalize_phone, remove_separators
+from kaadi.api.fields import normalize_phone, parse_line, remove_separators
 from kaadi.backoffice.batches import MAX_BATCH_SIZE
 from kaadi.backoffice.transaction_lookup import TransactionKey
 from kaadi.cards.serials import SERIAL_PATTERN
 from kaadi.clock import LAGOS
 from kaadi.money import KOBO_PER_NAIRA
+from kaadi.text import normalize_text
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 
 MAX_LINE_LENGTH = 200
@@ -44,9 +45,13 @@ class ParsedType(click.ParamType[Value, str]):
         self, value: str, param: click.Parameter | None, ctx: click.Context | None
     ) -> Value:
         try:
-            return self._parse_text(value.strip())
+            return self._parse_text(normalize_text(str(value)).strip())
         except ValueError as error:
             self.fail(str(error), param, ctx)
+
+
+def add_normalization(click_type: click.ParamType[Value, str]) -> ParsedType[Value]:
+    return ParsedType(click_type.name, lambda text: click_type.convert(text, None, None))
 
 
 def _parse_amount_kobo(text: str) -> int:
@@ -114,8 +119,8 @@ def _parse_transaction_key(text: str) -> TransactionKey:
         ) from None
 
 
-def _parse_line(text: str) -> str:
-    line = str(normalize_line(text))
+def _parse_text_line(text: str) -> str:
+    line = str(parse_line(text))
     if not 1 <= len(line) <= MAX_LINE_LENGTH:
         raise ValueError(f"text must have 1 to {MAX_LINE_LENGTH} characters, got {len(line)}")
     return line
@@ -136,7 +141,8 @@ SERIAL = ParsedType("serial", _parse_serial)
 LAGOS_DATE = ParsedType("YYYY-MM-DD", _parse_date)
 LAGOS_TIME = ParsedType("YYYY-MM-DD HH:MM", _parse_lagos_time)
 TRANSACTION_KEY = ParsedType("transaction", _parse_transaction_key)
-TEXT_LINE = ParsedType("text", _parse_line)
+TEXT_LINE = ParsedType("text", _parse_text_line)
+RECORD_ID = add_normalization(click.UUID)
 FILE_PATH = click.Path(dir_okay=False, readable=False, path_type=Path)
 
 require_reason = click.option(

@@ -8,14 +8,14 @@ from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.restoration import revoke_all_credentials, skip_receipt_numbers, skip_serials
 from kaadi.cli.audit_recording import record_audit
 from kaadi.cli.command_group import CommandGroup
-from kaadi.cli.parameters import LAGOS_DATE, require_reason
+from kaadi.cli.parameters import LAGOS_DATE, add_normalization, require_reason
 from kaadi.cli.provider import MAX_RECONCILED_DAYS, print_mismatches
 from kaadi.clock import get_lagos_today
 from kaadi.db.database import disable_timeouts
 from kaadi.payments.payout_matching import match_payouts
 from kaadi.runtime import begin_transaction
 
-SKIP_COUNT = click.IntRange(1, 100_000_000)
+SKIP_COUNT = add_normalization(click.IntRange(1, 100_000_000))
 
 restore_commands = CommandGroup("restore", help="Recover from the restore of an older backup.")
 

@@ -6,7 +6,7 @@ from uuid import UUID
 import click
 from sqlalchemy import Connection
 
-from kaadi.api.fields import normalize_text
+from kaadi.api.fields import parse_text
 from kaadi.api.pagination import PageQuery
 from kaadi.backoffice.account_lookup import lock_account_by_phone, require_account
 from kaadi.backoffice.errors import CommandError
@@ -35,7 +35,7 @@ support_commands = CommandGroup("support", help="Read and answer users' messages
 
 
 def _parse_reply(text: str) -> str:
-    body = str(normalize_text(text))
+    body = str(parse_text(text))
     if not 1 <= len(body) <= MAX_BODY_LENGTH:
         raise ValueError(f"a reply must have 1 to {MAX_BODY_LENGTH} characters, got {len(body)}")
     return body

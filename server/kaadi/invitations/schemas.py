@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from kaadi.api.fields import Phone, TransactionPin
+from kaadi.api.fields import NormalizedText, Phone, TransactionPin
 from kaadi.api.models import ApiModel, QueryModel, WriteRequest
 
 
@@ -12,7 +12,7 @@ class InviteeQuery(QueryModel):
 
 
 class InviteeResponse(ApiModel):
-    name: str
+    name: NormalizedText
     phone: str
 
 
@@ -41,7 +41,7 @@ class InvitationDeclineRequest(WriteRequest):
 
 class InvitationResponse(InviteeResponse):
     id: UUID
-    super_agent_name: str
+    super_agent_name: NormalizedText
     super_agent_phone: str
     created_at: datetime
     expires_at: datetime

@@ -2,7 +2,7 @@
 
 from pydantic import ConfigDict, Field
 
-from kaadi.api.fields import Phone
+from kaadi.api.fields import NormalizedText, Phone
 from kaadi.api.models import ApiModel, QueryModel
 from kaadi.gateways.payment_provider import BillCategory, MeterType, Network
 from kaadi.payments.schemas import CatalogueCode
@@ -13,7 +13,7 @@ class WalletLookupRequest(ApiModel):
 
 
 class BillCustomerResponse(ApiModel):
-    customer_name: str
+    customer_name: NormalizedText
     price_kobo: int | None = Field(description="If set, it replaces the price of `planCode`.")
     minimum_kobo: int | None
     maximum_kobo: int | None
@@ -35,7 +35,7 @@ class BillerResponse(ApiModel):
     model_config = ConfigDict(from_attributes=True)
 
     code: str
-    name: str
+    name: NormalizedText
     category: BillCategory
 
 
@@ -47,7 +47,7 @@ class PlanResponse(ApiModel):
     model_config = ConfigDict(from_attributes=True)
 
     code: str
-    name: str
+    name: NormalizedText
     price_kobo: int | None = Field(description="Null if the user enters the amount.")
     minimum_kobo: int | None
     maximum_kobo: int | None

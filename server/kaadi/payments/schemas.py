@@ -11,7 +11,7 @@ from kaadi.api.fields import (
     AmountKobo,
     Phone,
     TransactionPin,
-    normalize_line,
+    parse_line,
     remove_separators,
 )
 from kaadi.api.models import ApiModel, ExpiringWriteRequest
@@ -36,7 +36,7 @@ def _require_known_bank(bank_code: str) -> str:
 def _normalize_customer_ref(value: object) -> object:
     """A hyphen separates the digits of a number, but is part of an ID such as an email address."""
     digits = remove_separators(value)
-    return digits if isinstance(digits, str) and digits.isdecimal() else normalize_line(value)
+    return digits if isinstance(digits, str) and digits.isdecimal() else parse_line(value)
 
 
 BankCode = Annotated[str, Field(examples=["058"]), AfterValidator(_require_known_bank)]

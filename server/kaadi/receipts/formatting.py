@@ -5,6 +5,7 @@ import unicodedata
 from datetime import date, datetime
 
 from kaadi.clock import LAGOS
+from kaadi.text import normalize_text
 
 _WORD = re.compile(r"[^\s,.&/()-]+")
 _VOWEL = re.compile("[aeiouy]")
@@ -25,12 +26,12 @@ def format_lagos_time(instant: datetime) -> str:
 
 def format_account_name(name: str) -> str:
     """Convert a name from a bank or biller to title case, as the app's formatAccountName does."""
-    return _WORD.sub(lambda match: _format_word(match[0]), name)
+    return _WORD.sub(lambda match: _format_word(match[0]), normalize_text(name))
 
 
 def shorten_name(name: str) -> str:
     """Reduce every word but the first to its initial: "Musa Bello" becomes "Musa B."."""
-    words = re.findall(r"\w[^\s,]*", name)
+    words = re.findall(r"\w[^\s,]*", normalize_text(name))
     return " ".join([*words[:1], *(f"{word[0]}." for word in words[1:])])
 
 

@@ -16,6 +16,7 @@ from kaadi.errors import ApiError, ErrorCode
 from kaadi.receipts.content import describe_account, get_counterparty_name, get_receipt_title
 from kaadi.runtime import open_connection
 from kaadi.statements.document import Statement, StatementRow
+from kaadi.text import normalize_text
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.schemas import TransactionResponse
 
@@ -99,7 +100,7 @@ def read_statement(user_id: UUID, start_date: date, end_date: date) -> Statement
         deposits = connection.execute(_SELECT_DEPOSITS, parameters).mappings()
         deposit_rows = [_build_row(build_transaction_response(deposit)) for deposit in deposits]
     return Statement(
-        owner_name=owner.full_name,
+        owner_name=normalize_text(owner.full_name),
         owner_phone=format_national_phone(owner.phone),
         start_date=start_date,
         end_date=end_date,

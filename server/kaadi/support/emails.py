@@ -19,6 +19,7 @@ from kaadi.runtime import begin_transaction, get_runtime
 from kaadi.support.photos import PHOTO_CONTENT_TYPE, read_photo
 from kaadi.support.thread import read_message_by_reference
 from kaadi.support.transcript import TOPIC_LABELS, format_message_lines
+from kaadi.text import normalize_text
 
 logger = structlog.get_logger()
 
@@ -74,7 +75,7 @@ def _build_email(connection: Connection, user_id: UUID, reference: UUID) -> Mail
     return MailMessage(
         recipient=get_runtime().settings.support_email,
         subject=f"Kaadi support: {TOPIC_LABELS[message.topic]} ({phone})",
-        body="\n".join([sender_line, "", *format_message_lines(message)]),
+        body=normalize_text("\n".join([sender_line, "", *format_message_lines(message)])),
         attachments=(_build_attachment(connection, user_id, message.id),) if message.photo else (),
     )
 

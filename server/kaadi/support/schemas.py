@@ -7,7 +7,7 @@ from uuid import UUID
 from flask_openapi.models.file import FileStorage
 from pydantic import Field, Json, StringConstraints
 
-from kaadi.api.fields import MULTILINE_TEXT, SINGLE_LINE_TEXT
+from kaadi.api.fields import MULTILINE_TEXT, SINGLE_LINE_TEXT, NormalizedText
 from kaadi.api.models import ApiModel, WriteRequest
 from kaadi.db.models.support import MAX_BODY_LENGTH, SupportTopic
 from kaadi.db.models.transactions import TransactionType
@@ -65,8 +65,8 @@ class SupportMessageResponse(ApiModel):
     id: UUID
     reference: UUID
     topic: SupportTopic
-    body: str
-    area: str | None
+    body: NormalizedText
+    area: NormalizedText | None
     transaction: AttachedTransaction | None
     photo: PhotoSize | None
     from_staff: bool

@@ -2,16 +2,18 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import Field, PlainSerializer
 
+from kaadi.api.fields import NormalizedText
 from kaadi.api.models import ApiModel
 from kaadi.gateways.payment_provider import BillCategory, MeterType, Network
+from kaadi.text import normalize_text
 
 
 class CardCounterparty(ApiModel):
     kind: Literal["card"] = "card"
     serial: str
-    agent_name: str | None = Field(default=None, description="Set on a card sale only.")
+    agent_name: NormalizedText | None = Field(default=None, description="Set on a card sale only.")
 
 
 class BankCounterparty(ApiModel):
@@ -19,13 +21,14 @@ class BankCounterparty(ApiModel):
     bank_code: str
     bank_name: str
     account_number: str
-    account_name: str
+    # Stored unmodified, because a payout must repeat the bank's name. Only JSON is normalized.
+    account_name: Annotated[str, PlainSerializer(normalize_text, when_used="json")]
 
 
 class WalletCounterparty(ApiModel):
     kind: Literal["wallet"] = "wallet"
     phone: str
-    full_name: str
+    full_name: NormalizedText
 
 
 class PhoneCounterparty(ApiModel):
@@ -35,18 +38,18 @@ class PhoneCounterparty(ApiModel):
     phone: str
     network: Network
     plan_code: str | None = None
-    plan_name: str | None = None
+    plan_name: NormalizedText | None = None
 
 
 class BillerCounterparty(ApiModel):
     kind: Literal["biller"] = "biller"
     category: BillCategory
     biller_code: str
-    biller_name: str
+    biller_name: NormalizedText
     customer_ref: str
-    customer_name: str
+    customer_name: NormalizedText
     plan_code: str
-    plan_name: str
+    plan_name: NormalizedText
     meter_type: MeterType | None
 
 

@@ -193,7 +193,7 @@ def _build_row(
     is_pending = new_transaction.type in EXTERNAL_TYPES
     return {
         **vars(new_transaction),
-        "counterparty": new_transaction.counterparty.model_dump(mode="json"),
+        "counterparty": new_transaction.counterparty.model_dump(),
         "user_id": account.user_id,
         "status": TransactionStatus.PENDING if is_pending else TransactionStatus.SUCCESSFUL,
         "balance_after_kobo": balance_after_kobo,

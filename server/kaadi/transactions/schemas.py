@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, computed_field, model_validator
 
-from kaadi.api.fields import SINGLE_LINE_TEXT
+from kaadi.api.fields import SINGLE_LINE_TEXT, NormalizedText
 from kaadi.api.models import ApiModel, QueryModel
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
@@ -35,7 +35,7 @@ class TransactionResponse(ApiModel):
     amount_kobo: int
     fee_kobo: int
     counterparty: Counterparty
-    narration: str | None
+    narration: NormalizedText | None
     token: str | None
     units: str | None = Field(description="The electricity units of a prepaid bill.")
     session_id: str | None = Field(description="The interbank session ID of a payout.")
@@ -100,7 +100,9 @@ class TransactionQuery(ScopeQuery, PageQuery):
         description="An empty result after a payment's `expiresAt` proves that it was not made.",
     )
     search: SearchText | None = Field(
-        default=None, description="A name, or a phone, account, meter, serial or receipt number."
+        default=None,
+        description="Words, numbers and amounts that a row or receipt shows, in any order, or one "
+        "receipt number or date.",
     )
 
     @model_validator(mode="after")
@@ -147,7 +149,7 @@ class DenominationTotal(Total):
 
 class AgentTotal(Total):
     agent_id: UUID
-    full_name: str
+    full_name: NormalizedText
 
 
 class StatisticsResponse(ApiModel):

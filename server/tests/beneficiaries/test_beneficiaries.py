@@ -89,6 +89,15 @@ def test_repeated_payment_keeps_one_beneficiary_and_its_label(client, customer, 
     assert [item["label"] for item in list_beneficiaries(client, customer)] == ["Landlord"]
 
 
+@pytest.mark.parametrize("label", ["", "  ", None])
+def test_empty_label_clears_the_label(client, customer, beneficiary_path, label):
+    patch_label(client, customer, beneficiary_path, "Landlord")
+
+    patch_label(client, customer, beneficiary_path, label)
+
+    assert [item["label"] for item in list_beneficiaries(client, customer)] == [None]
+
+
 def test_replayed_rename_does_not_undo_later_rename(client, customer, beneficiary_path):
     reference = generate_reference()
     patch_label(client, customer, beneficiary_path, "Landlord", reference)

@@ -151,7 +151,7 @@ def test_show_quotes_every_line_and_prints_no_control_character(client, time_mac
         "2027-01-08 09:30 User (General enquiry)",
         "> Hi",
         "> 2027-01-08 09:31 Support",
-        "> Pay ₦500",
+        "> Pay₦500",
         "",
         "2027-01-08 09:30 Support",
         "> Hello",
