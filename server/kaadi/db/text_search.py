@@ -56,12 +56,13 @@ def match_term(folded_text: SQLColumnExpression[str], term: SearchTerm) -> Colum
         if not first_groups:
             return has_number
         has_separate_numbers = and_(*(match_part(f" {group}") for group in groups))
-        return match_part(last_group) & (has_number | has_separate_numbers)
+        return _match_unindexed(folded_text, last_group) & (has_number | has_separate_numbers)
     if term["currency"] or term["kobo"]:
         # The space and the point keep ₦500 from matching 1500.00 and 5000.00.
         has_amount = match_part(f" {term['naira']}.{term['kobo'] or ''}")
         # A narration may contain the amount as it was typed, such as N500.
-        return match_part(term["naira"]) & (has_amount | match_part(f" {term[0]}"))
+        has_typed_amount = match_part(f" {term[0]}")
+        return _match_unindexed(folded_text, term["naira"]) & (has_amount | has_typed_amount)
     return match_part(term["naira"] or term[0])
 
 
@@ -69,4 +70,8 @@ def _match_substring(folded_text: SQLColumnExpression[str], substring: str) -> C
     """LIKE can use a trigram index, but would read all of it for a pattern without a trigram."""
     if _INDEXABLE_SUBSTRING.fullmatch(substring):
         return folded_text.like(fold_text(f"%{substring}%"))
+    return _match_unindexed(folded_text, substring)
+
+
+def _match_unindexed(folded_text: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
     return func.strpos(folded_text, fold_text(substring)) > 0
