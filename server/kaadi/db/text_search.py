@@ -50,6 +50,7 @@ def match_term(folded_text: SQLColumnExpression[str], term: SearchTerm) -> Colum
     if _SHORT_WORD.fullmatch(term.string):
         return match_part(f" {term[0]}")
     # Below, a part that all alternatives share precedes them, so most rows need one comparison.
+    # It avoids LIKE, whose selectivity the planner would count twice.
     if term["number"]:
         *first_groups, last_group = groups = regex.findall(r"\d+", term["number"])
         has_number = match_part("".join(groups))
