@@ -13,7 +13,7 @@ import {
   test,
 } from "./helpers";
 import { createGroup, recordSale, scanBarcode } from "./helpers/agents";
-import { submitCardPin } from "./helpers/cards";
+import { confirmDeposit, fillCardPin } from "./helpers/cards";
 import { sellCard } from "./helpers/transactions";
 
 function formatRange(firstCard: { serial: string }, lastCard: { serial: string }): string {
@@ -160,8 +160,8 @@ test("a card goes from the issue command through allocation and sale to a deposi
 
   await test.step("the customer deposits it", async () => {
     await openApp(page, await createUser(), "/deposit?bankCode=058&accountNumber=0123456789");
-    await submitCardPin(page, cardPin);
-    await pressButton(page, "Deposit ₦2,000.00");
+    await fillCardPin(page, cardPin);
+    await confirmDeposit(page);
     await expect(page.getByText("Deposited to Chinedu Etim")).toBeVisible();
   });
 });

@@ -9,7 +9,7 @@ import {
   readBody,
   test,
 } from "./helpers";
-import { getBalanceButton, submitCardPin } from "./helpers/cards";
+import { fillCardPin, getBalanceButton, submitCardPin } from "./helpers/cards";
 import { readBalanceKobo } from "./helpers/payments";
 
 test("acceptance check 2: redeeming a sold ₦1,000 card funds the wallet", async ({ page }) => {
@@ -40,7 +40,7 @@ test("acceptance check 3: a reused card is refused and the balance does not chan
   });
   await openApp(page, user, "/fund");
 
-  await submitCardPin(page, cardPin);
+  await fillCardPin(page, cardPin);
 
   await expect(page.getByRole("alert")).toHaveText("This card has already been used");
   expect(await readBalanceKobo(user)).toBe(100_000);
@@ -50,7 +50,7 @@ test("acceptance check 4: an allocated but unsold card is not activated", async 
   const { cardPin } = await createCard({ valueKobo: 100_000, status: "allocated" });
   await openApp(page, await createUser(), "/fund");
 
-  await submitCardPin(page, cardPin);
+  await fillCardPin(page, cardPin);
 
   await expect(page.getByRole("alert")).toHaveText("Card not activated; ask your agent");
 });

@@ -7,7 +7,7 @@ import {
   pressButton,
   test,
 } from "./helpers";
-import { getBalanceButton, submitCardPin } from "./helpers/cards";
+import { getBalanceButton, fillCardPin } from "./helpers/cards";
 
 const OFFLINE_LABEL = /^Offline — last updated \d\d:\d\d$/;
 
@@ -45,7 +45,7 @@ test("a revoked session returns to sign-in and deletes the saved balance", async
   await pressButton(page, "Fund wallet");
   await createApiClient(user).POST("/auth/sign-out");
 
-  await submitCardPin(page, "1234567890123456");
+  await fillCardPin(page, "1234567890123456");
 
   await expect(page.getByRole("textbox", { name: "Phone number" })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("balanceKobo");

@@ -2,9 +2,21 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 
 import { createSuperAgentApi } from "@test/helpers/agent-fixtures";
+import {
+  confirmDeposit,
+  createDepositApi,
+  enterCard,
+  SAVED_ACCOUNT_NAME,
+} from "@test/helpers/deposit-steps";
 import { createFakeApi, type FakeApi, neverRespond } from "@test/helpers/fake-api";
-import { buildTransaction } from "@test/helpers/fixtures";
+import { BILLER_COUNTERPARTY, buildTransaction } from "@test/helpers/fixtures";
 import { layOutList, scrollList, scrollToListEnd } from "@test/helpers/lists";
+import { buildBeneficiary } from "@test/helpers/payment-fixtures";
+import {
+  createPaymentApi,
+  enterTransactionPin,
+  getContinueButton,
+} from "@test/helpers/payment-steps";
 import {
   advanceTime,
   emitLiveEvent,
@@ -14,10 +26,16 @@ import {
 } from "@test/helpers/render-app";
 
 const LIST_TEST_ID = "transaction-list";
+// Longer than any findBy query waits, so that only advanceTime completes a request.
+const ROUND_TRIP_MS = 8000;
 
 async function navigateTo(href: Href) {
   await act(() => router.navigate(href));
   await advanceTime(0);
+}
+
+function completeRoundTrip() {
+  return advanceTime(ROUND_TRIP_MS + 100);
 }
 
 function receiveTransaction() {
@@ -171,4 +189,40 @@ test("Allocate lists the agents without waiting for the stock", async () => {
   await renderApp({ api, url: "/allocate" });
 
   expect(await screen.findByRole("heading", { name: "Who gets the cards?" })).toBeOnTheScreen();
+});
+
+test("one card reaches a saved account in two round trips", async () => {
+  const app = await renderApp({ api: createDepositApi(), url: "/deposit" });
+  await screen.findByRole("button", { name: SAVED_ACCOUNT_NAME });
+  app.api.latencyMs = ROUND_TRIP_MS;
+
+  await pressButton(SAVED_ACCOUNT_NAME);
+  await enterCard(2000);
+  await completeRoundTrip();
+  await confirmDeposit();
+  await completeRoundTrip();
+
+  expect(app.getPathname()).toBe("/transaction/deposit-1");
+  expect(app.api.getRequests("POST /lookups/bank-account")).toEqual([]);
+});
+
+test("a saved biller is paid in two round trips, with no catalogue cached", async () => {
+  const savedBill = buildBeneficiary({
+    ...BILLER_COUNTERPARTY,
+    category: "tv",
+    billerCode: "dstv",
+    planCode: "dstv-yanga",
+  });
+  const app = await renderApp({ api: createPaymentApi([savedBill]), url: "/bills" });
+  await screen.findByRole("button", { name: /45012345678/ });
+  app.api.latencyMs = ROUND_TRIP_MS;
+
+  await pressButton(/45012345678/);
+  await completeRoundTrip();
+  await fireEvent.press(getContinueButton());
+  await enterTransactionPin();
+  await completeRoundTrip();
+
+  expect(app.getPathname()).toBe("/transaction/payment-1");
+  expect(app.api.getRequests("POST /lookups/bill-customer")).toHaveLength(1);
 });

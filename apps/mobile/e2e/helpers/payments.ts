@@ -24,7 +24,7 @@ export async function selectBankRecipient(page: Page): Promise<void> {
 }
 
 export async function openConfirmation(page: Page): Promise<void> {
-  await pressButton(page, "Continue");
+  await pressButton(page, /^(Continue|Deposit ₦.+)$/);
   await page.getByRole("dialog", { name: "Confirm payment" }).waitFor();
 }
 

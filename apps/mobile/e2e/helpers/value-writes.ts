@@ -5,7 +5,7 @@ import type { TransactionType } from "@/lib/api/types";
 import { createApiClient, readBody } from "./api";
 import { enterPin, pressButton } from "./app";
 import { enterPartialCardPin, submitSerial } from "./card-recovery";
-import { fillBankAccount } from "./cards";
+import { selectDepositAccount } from "./cards";
 import { createCard, createUser, type TestUser } from "./dev-routes";
 import { fillField, openConfirmation, selectBankRecipient, selectOption } from "./payments";
 
@@ -42,7 +42,7 @@ async function createPaymentForm(
     fillForm: (page) => fillFields(page).then(() => openConfirmation(page)),
     confirm: (page) =>
       type === "card_deposit"
-        ? pressButton(page, /^Deposit ₦/)
+        ? pressButton(page, "Confirm deposit")
         : enterPin(page, user.transactionPin),
     countWrites: async () =>
       (await readBody(createApiClient(user).GET("/transactions", { params }))).items.length,
@@ -85,7 +85,7 @@ export const VALUE_WRITES: ValueWrite[] = [
     earlierText: /₦500.00 \(Babatunde Bello, GTBank deposit\) went through/,
     createForm: () =>
       createPaymentForm("card_deposit", "/deposit", async (page) => {
-        await fillBankAccount(page);
+        await selectDepositAccount(page);
         await fillNewCardPin(page);
       }),
   },

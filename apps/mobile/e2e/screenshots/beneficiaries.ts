@@ -11,10 +11,10 @@ import { fillField } from "../helpers/payments";
 
 test("saved recipients", async ({ page }) => {
   await openApp(page, await signInSeededUser("customer"), "/deposit");
-  await page.getByRole("button", { name: "Saved recipients" }).waitFor();
+  await page.getByRole("button", { name: "See all" }).waitFor();
   await captureScreen(page, "beneficiaries-deposit");
 
-  await pressButton(page, "Saved recipients");
+  await pressButton(page, "See all");
   await captureScreen(page, "beneficiaries-list");
 
   await page.getByRole("searchbox").fill("Nobody");

@@ -1,5 +1,4 @@
 import {
-  API_URL,
   captureScreen,
   createCard,
   createUser,
@@ -8,7 +7,7 @@ import {
   pressButton,
   test,
 } from "../helpers";
-import { fillBankAccount, submitCardPin } from "../helpers/cards";
+import { fillCardPin, submitCardPin } from "../helpers/cards";
 
 const WRONG_PIN = "0001";
 
@@ -27,7 +26,11 @@ test("Fund wallet", async ({ page, context }) => {
   await captureScreen(page, "fund-offline");
 
   await context.setOffline(false);
-  await submitCardPin(page, cardPin);
+  await fillCardPin(page, cardPin);
+  await page.getByText("Where should it go?").waitFor();
+  await captureScreen(page, "fund-destination");
+
+  await pressButton(page, "Continue");
   await enterPin(page, user.transactionPin.slice(0, 2));
   await captureScreen(page, "fund-confirmation");
 
@@ -39,12 +42,12 @@ test("Fund wallet", async ({ page, context }) => {
 test("Fund wallet with wrong card PINs", async ({ page }) => {
   await openApp(page, await createUser(), "/fund");
   for (const digit of "1234") {
-    await submitCardPin(page, `482109375512660${digit}`);
+    await fillCardPin(page, `482109375512660${digit}`);
     await page.getByRole("alert").waitFor();
   }
   await captureScreen(page, "fund-wrong-card");
 
-  await submitCardPin(page, "4821093755126605");
+  await fillCardPin(page, "4821093755126605");
   await page.getByText("Too many wrong card PINs").waitFor();
   await captureScreen(page, "fund-card-entry-locked");
 });
@@ -64,43 +67,4 @@ test("the confirmation sheet before a payment", async ({ page, context }) => {
   await enterPin(page, WRONG_PIN.repeat(2));
   await page.getByRole("timer").waitFor();
   await captureScreen(page, "confirmation-locked");
-});
-
-test("Deposit to bank", async ({ page }) => {
-  await openApp(page, await createUser(), "/deposit");
-  await page.getByRole("textbox", { name: "Account number" }).waitFor();
-  await captureScreen(page, "deposit-empty");
-
-  await fillBankAccount(page);
-  await pressButton(page, "Bank, GTBank");
-  await captureScreen(page, "deposit-bank-picker");
-
-  await page.getByRole("dialog").getByRole("button", { name: "GTBank" }).click();
-  await page.getByRole("textbox", { name: "Narration" }).fill("School fees");
-  await submitCardPin(
-    page,
-    (await createCard({ valueKobo: 200_000, status: "allocated" })).cardPin,
-  );
-  await page.getByRole("alert").waitFor();
-  await captureScreen(page, "deposit-card-refused");
-
-  await submitCardPin(page, (await createCard({ valueKobo: 200_000 })).cardPin);
-  await page.getByRole("dialog").waitFor();
-  await captureScreen(page, "deposit-confirmation");
-
-  await page.route(`${API_URL}/deposits`, (route) => route.abort());
-  await pressButton(page, "Deposit ₦2,000.00");
-  await page.getByText("Checking your payment").waitFor();
-  await captureScreen(page, "confirmation-unknown");
-});
-
-test("a refused deposit", async ({ page }) => {
-  const json = { code: "BANK_UNAVAILABLE", message: "The bank is unavailable" };
-  await page.route(`${API_URL}/deposits`, (route) => route.fulfill({ status: 424, json }));
-  await openApp(page, await createUser(), "/deposit");
-  await fillBankAccount(page);
-  await submitCardPin(page, (await createCard({ valueKobo: 200_000 })).cardPin);
-  await pressButton(page, "Deposit ₦2,000.00");
-  await page.getByText("No money was moved").waitFor();
-  await captureScreen(page, "confirmation-refused");
 });

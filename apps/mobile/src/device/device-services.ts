@@ -31,7 +31,7 @@ export interface Barcode {
 }
 
 export interface BarcodeScannerProps {
-  barcodeType: "code128" | "qr";
+  barcodeTypes: readonly ("code128" | "qr")[];
   isTorchOn: boolean;
   /** Called repeatedly for as long as a barcode is in view. No event reports that it has left. */
   onScan(barcode: Barcode): void;

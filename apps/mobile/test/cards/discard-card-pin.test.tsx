@@ -3,7 +3,9 @@ import { router } from "expo-router";
 
 import { fillField, pressButton, renderApp } from "@test/helpers/render-app";
 
-describe.each(["/fund", "/deposit"])("Back from %s", (url) => {
+const URLS = ["/fund", "/deposit?bankCode=058&accountNumber=0123456785"];
+
+describe.each(URLS)("Back from %s", (url) => {
   async function goBackWithCardPin(text: string) {
     const app = await renderApp({ url });
     await fillField("Card PIN", text);

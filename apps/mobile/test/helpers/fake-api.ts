@@ -79,6 +79,8 @@ export function createFakeApi() {
   const api = {
     /** The default response of GET /home. */
     home: buildHome(),
+    /** Delays every response, so that a test can count round trips on the fake clock. */
+    latencyMs: 0,
     on: (route: Route, handler: Handler) => void handlers.set(route, handler),
     getRequests: (route: Route) => requests.get(route) ?? [],
   };
@@ -88,6 +90,7 @@ export function createFakeApi() {
     if (!route) return refuse("NOT_FOUND", {}, 404);
     const recordedRequest = await recordRequest(route, request);
     requests.set(route, [...api.getRequests(route), recordedRequest]);
+    if (api.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, api.latencyMs));
     const result = await handlers.get(route)?.(recordedRequest);
     if (result instanceof Response) return result;
     return createResponse(result, result === undefined ? 204 : 200);

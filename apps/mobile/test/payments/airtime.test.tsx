@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
+import { refuse } from "@test/helpers/fake-api";
 import { PHONE_COUNTERPARTY } from "@test/helpers/fixtures";
 import { advanceTime, fillField, pressButton, renderApp } from "@test/helpers/render-app";
 import { buildBeneficiary } from "@test/helpers/payment-fixtures";
 import {
   createPaymentApi,
+  enterTransactionPin,
   getContinueButton,
   PAYMENT_FIELDS,
   selectOption,
@@ -96,4 +98,18 @@ test("one kobo below the minimum is refused before the PIN", async () => {
   await advanceTime(1000);
   expect(screen.getByRole("alert")).toHaveTextContent("The minimum is ₦50.00");
   expect(getContinueButton()).toBeDisabled();
+});
+
+test.each([
+  ["AMOUNT_BELOW_MINIMUM", "The smallest top-up on MTN is ₦100.00."],
+  ["CUSTOMER_NOT_FOUND", "MTN couldn’t find 0803 000 0001. Check the number and the network."],
+] as const)("the refusal %s names the network", async (code, expectedMessage) => {
+  const { api } = await renderApp({ api: createPaymentApi(), url: "/airtime" });
+  api.on("POST /airtime", () => refuse(code, { limitKobo: 10_000 }));
+  await fillField("Amount", "50");
+
+  await pressButton("Continue");
+  await enterTransactionPin();
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

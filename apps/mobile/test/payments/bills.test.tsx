@@ -6,6 +6,7 @@ import { advanceTime, fillField, pressButton, renderApp } from "@test/helpers/re
 import { buildBeneficiary } from "@test/helpers/payment-fixtures";
 import {
   createPaymentApi,
+  enterTransactionPin,
   getContinueButton,
   PAYMENT_FIELDS,
   selectOption,
@@ -96,6 +97,59 @@ test("the customer's own minimum applies when it is above the biller's", async (
 
   expect(await screen.findByText("The minimum is ₦1,500.00")).toBeVisible();
   expect(getContinueButton()).toBeDisabled();
+});
+
+test("the customer's own maximum applies", async () => {
+  const api = await openElectricityBill();
+  api.on("POST /lookups/bill-customer", () => ({ customerName: "A ETIM", maximumKobo: 150_000 }));
+  await selectOption("₦2,000");
+
+  await enterCustomerRef("Meter number", "45012345678");
+
+  expect(await screen.findByText("The maximum is ₦1,500.00 at a time")).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test("the customer's own price replaces the amount field", async () => {
+  const api = await openElectricityBill();
+  api.on("POST /lookups/bill-customer", () => ({ customerName: "A ETIM", priceKobo: 812_500 }));
+
+  await enterCustomerRef("Meter number", "45012345678");
+
+  expect(await submitPayment(api, "POST /bills")).toMatchObject({ amountKobo: 812_500 });
+});
+
+describe("a plan other than the one that was looked up", () => {
+  async function selectSecondPlan() {
+    const api = createPaymentApi();
+    api.on("POST /lookups/bill-customer", () => ({ customerName: "A ETIM", priceKobo: 410_000 }));
+    await renderApp({ api, url: "/bills/dstv?category=tv&customerRef=7023456781" });
+    await selectOption(/^Yanga/);
+    return api;
+  }
+
+  test("keeps the catalogue's price", async () => {
+    const api = await selectSecondPlan();
+
+    expect(await submitPayment(api, "POST /bills")).toMatchObject({ amountKobo: 600_000 });
+  });
+
+  test("can be paid at the customer's own price after PRICE_CHANGED", async () => {
+    const api = await selectSecondPlan();
+    api.on("POST /bills", ({ body }) =>
+      body.amountKobo === 725_000
+        ? buildTransaction({ type: "bill", amountKobo: 725_000 })
+        : refuse("PRICE_CHANGED", { priceKobo: 725_000 }),
+    );
+    await pressButton("Continue");
+    await enterTransactionPin();
+    await pressButton("Go back");
+
+    await pressButton("Continue");
+    await enterTransactionPin();
+
+    expect(await screen.findByTestId("receipt-amount")).toHaveTextContent("₦7,250.00");
+  });
 });
 
 test("a saved meter fills its number and its meter type", async () => {

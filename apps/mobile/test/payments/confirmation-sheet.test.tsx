@@ -185,7 +185,7 @@ describe("with an unknown outcome", () => {
     await submitPayment(failWithServerError);
     await pressButton("Close");
 
-    await continueToSheet();
+    await pressButton("Continue");
 
     expect(await screen.findByText("Checking your payment")).toBeVisible();
   });
@@ -194,6 +194,7 @@ describe("with an unknown outcome", () => {
     await submitPayment(failWithServerError);
     await pressButton("Close");
 
+    await pressButton("Use a different card");
     await continueToSheet("9999888877776666");
 
     expect(await screen.findByText(/Your new payment hasn’t been sent\.$/)).toBeVisible();

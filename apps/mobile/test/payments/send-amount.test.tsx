@@ -104,7 +104,7 @@ test.each([
   ["-5", "The amount can’t be negative."],
   ["99.99", "The minimum is ₦100.00"],
   ["200,000.01", "The maximum is ₦200,000.00 at a time"],
-  ["30,000.01", "That’s over your daily limit. You have ₦30,000.00 left today."],
+  ["30,000.01", "You have ₦30,000.00 left of your ₦500,000.00 daily limit. It resets at midnight."],
   ["24,325.01", "Insufficient balance"],
 ])("the amount %p is refused before the PIN: %s", async (text, expectedMessage) => {
   await openBankTransfer(buildWallet({ remainingDailyLimitKobo: 3_000_000 }));

@@ -105,7 +105,9 @@ test("a failed deposit says that the card's value is in the wallet", async () =>
   await renderReceipt({ type: "card_deposit", status: "failed", balanceAfterKobo: 100_000 });
 
   expect(
-    screen.getByText("Your money is safe. We added the card’s ₦1,000.00 to your wallet."),
+    screen.getByText(
+      "Your money is safe. We added ₦1,000.00 to your wallet, with one free bank transfer.",
+    ),
   ).toBeOnTheScreen();
 });
 

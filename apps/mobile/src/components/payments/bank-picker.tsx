@@ -10,6 +10,9 @@ import { SearchField } from "@/components/ui/search-field";
 import { type Bank, searchBanks } from "@/lib/formats/banks";
 import { spacing } from "@/lib/ui/theme";
 
+// The default of 21 keeps about 100 rows mounted, which each search keystroke replaces.
+const RENDERED_VIEWPORT_COUNT = 5;
+
 interface BankPickerProps {
   selectedBank: Bank | undefined;
   suggestedBanks: Bank[];
@@ -35,6 +38,7 @@ export function BankPicker({ selectedBank, suggestedBanks, onSelect }: BankPicke
       ) : (
         <FlatList
           data={banks}
+          windowSize={RENDERED_VIEWPORT_COUNT}
           keyExtractor={(bank) => bank.code}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}

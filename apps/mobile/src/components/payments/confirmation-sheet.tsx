@@ -37,6 +37,7 @@ export function ConfirmationSheet({ payment }: { payment: Payment }) {
         <RequestFooter
           request={request}
           confirmLabel={order?.confirmLabel}
+          describeError={order?.describeError}
           onConfirm={payment.confirm}
           onClose={payment.close}
         />

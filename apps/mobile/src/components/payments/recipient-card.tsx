@@ -1,12 +1,18 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
+import { describeRecipient } from "@/lib/beneficiaries/presentation";
+import type { Recipient } from "@/lib/beneficiaries/types";
 import { sizes, spacing } from "@/lib/ui/theme";
+
+import { LookupStatus } from "./lookup-status";
 
 // At a larger scale, a long name pushes the amount's keypad off a 640 pt screen.
 const MAX_FONT_SCALE = 1.3;
@@ -34,6 +40,45 @@ export function RecipientCard({ name, details, avatar, onChange }: RecipientCard
       </View>
       {onChange && <Button variant="link" label={t("common.change")} onPress={onChange} />}
     </Card>
+  );
+}
+
+interface RecipientLookupCardProps {
+  /** Undefined until `lookup` has confirmed the name. */
+  recipient: Recipient<"wallet" | "bank"> | undefined;
+  lookup: UseQueryResult<unknown>;
+  /** The phone or account number, which is shown while there is no name. */
+  addressText: string;
+  onChange: () => void;
+}
+
+export function RecipientLookupCard({
+  recipient,
+  lookup,
+  addressText,
+  onChange,
+}: RecipientLookupCardProps) {
+  const { t } = useTranslation();
+  if (recipient) {
+    const description = describeRecipient(recipient);
+    const avatar =
+      recipient.kind === "bank" ? (
+        <Avatar name={recipient.bankName} tone="monogram" />
+      ) : (
+        <Avatar name={description.name} tone="raised" />
+      );
+    return <RecipientCard {...description} avatar={avatar} onChange={onChange} />;
+  }
+  return (
+    <>
+      <RecipientCard
+        name={t(lookup.isFetching ? "payments.lookup.checking" : "send.nameNotConfirmed")}
+        details={addressText}
+        avatar={<Avatar icon="person" tone="raised" />}
+        onChange={onChange}
+      />
+      {lookup.fetchStatus === "idle" && <LookupStatus query={lookup} name={undefined} />}
+    </>
   );
 }
 

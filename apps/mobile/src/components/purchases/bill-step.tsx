@@ -37,7 +37,14 @@ export function BillStep({ biller, draft }: { biller: Biller; draft: BillDraft }
 
   return (
     <Screen
-      footer={<PurchaseFooter order={order} check={form.check} plan={plan} />}
+      footer={
+        <PurchaseFooter
+          order={order}
+          check={form.check}
+          plan={plan}
+          onRefused={form.applyRefusal}
+        />
+      }
       onRefresh={plansQuery.refetch}
     >
       <StaleDataBanner query={plansQuery} />

@@ -1,22 +1,18 @@
 import { View } from "react-native";
 
 import { BalanceCaption } from "@/components/payments/balance-caption";
-import { PaymentAction } from "@/components/payments/payment-action";
+import { PaymentAction, type PaymentActionProps } from "@/components/payments/payment-action";
 import { FooterDivider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
-import type { PaymentOrder } from "@/lib/payments/orders";
-import type { AmountCheck } from "@/lib/payments/use-amount-check";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
 
-interface PurchaseFooterProps {
-  order: PaymentOrder | undefined;
-  check: AmountCheck;
+interface PurchaseFooterProps extends PaymentActionProps {
   plan?: Plan;
 }
 
 /** A plan with a fixed price has no amount field, so its price and its error are shown here. */
-export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
+export function PurchaseFooter({ check, plan, ...actionProps }: PurchaseFooterProps) {
   return (
     <>
       <View>
@@ -31,7 +27,7 @@ export function PurchaseFooter({ order, check, plan }: PurchaseFooterProps) {
           errorMessage={plan?.priceKobo ? check.errorMessage : undefined}
         />
       </View>
-      <PaymentAction order={order} check={check} />
+      <PaymentAction {...actionProps} check={check} />
     </>
   );
 }

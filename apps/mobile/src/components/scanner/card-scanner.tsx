@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
@@ -14,9 +14,17 @@ import { createFrameReader, type FrameSize } from "@/lib/scanner/frame-reader";
 import { ColorSchemeContext, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const CARD_CODES = {
-  serial: { barcodeType: "code128", frame: { width: 0.8, height: 0.4 }, parseText: parseSerial },
-  pin: { barcodeType: "qr", frame: { width: 0.6, height: 0.6 }, parseText: parseCardPin },
+  serial: { barcodeTypes: ["code128"], frame: { width: 0.8, height: 0.4 }, parseText: parseSerial },
+  // The serial's barcode is read too, to recognize a card whose panel is not scratched.
+  pin: {
+    barcodeTypes: ["qr", "code128"],
+    frame: { width: 0.5, height: 0.8 },
+    parseText: parseCardPin,
+  },
 } as const;
+
+// A scratched card shows both codes, so its serial is ignored for this long after its QR code.
+const SERIAL_IGNORE_DURATION_MS = 3000;
 
 interface ViewfinderProps {
   /** The serial's barcode, or the QR code under the scratch panel. Read only at mount. */
@@ -49,7 +57,7 @@ export function CardScanner({ style, ...props }: ViewfinderProps & Pick<ViewProp
           <EmptyState
             icon="camera"
             tone="warning"
-            message={t("scanner.permissionBlocked")}
+            message={t("scanner.permissionBlocked", { field: t(`scanner.fields.${props.code}`) })}
             action={{ label: t("common.openSettings"), onPress: openSettings }}
           />
         )}
@@ -62,14 +70,25 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { BarcodeScanner, playHaptic } = useDevice();
-  const { barcodeType, frame, parseText } = CARD_CODES[code];
+  const { barcodeTypes, frame, parseText } = CARD_CODES[code];
   const [readBarcode] = useState(() => createFrameReader(frame));
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [warning, setWarning] = useState<string>();
   const [hasFailed, setHasFailed] = useState(false);
+  const lastCodeTime = useRef(0);
   useAnnouncement(warning);
 
   function handleScan(barcode: Barcode) {
+    const isUnexpectedSerial = code === "pin" && parseSerial(barcode.text).value !== undefined;
+    if (!isUnexpectedSerial) {
+      lastCodeTime.current = Date.now();
+      readCode(barcode);
+    } else if (Date.now() - lastCodeTime.current > SERIAL_IGNORE_DURATION_MS) {
+      setWarning(t("scanner.panelNotScratched"));
+    }
+  }
+
+  function readCode(barcode: Barcode) {
     const change = isPaused ? undefined : readBarcode(barcode);
     if (!change) return;
     const digits = change.kind === "single" ? parseText(change.text).value : undefined;
@@ -90,7 +109,7 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
       <EmptyState
         icon="camera"
         tone="warning"
-        message={t("scanner.startFailed")}
+        message={t("scanner.startFailed", { field: t(`scanner.fields.${code}`) })}
         action={{ label: t("scanner.restart"), onPress: () => setHasFailed(false) }}
       />
     );
@@ -98,7 +117,7 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
   return (
     <>
       <BarcodeScanner
-        barcodeType={barcodeType}
+        barcodeTypes={barcodeTypes}
         isTorchOn={isTorchOn}
         onScan={handleScan}
         onError={() => setHasFailed(true)}

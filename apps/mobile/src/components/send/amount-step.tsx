@@ -1,18 +1,20 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AmountPresets } from "@/components/payments/amount-presets";
-import { LookupStatus } from "@/components/payments/lookup-status";
+import { NarrationButton } from "@/components/payments/narration-button";
 import { PaymentAction } from "@/components/payments/payment-action";
-import { RecipientCard } from "@/components/payments/recipient-card";
+import { RecipientLookupCard } from "@/components/payments/recipient-card";
 import { OfflineBanner } from "@/components/queries/offline-banner";
 import { RequestBanner } from "@/components/requests/request-banner";
-import { Avatar } from "@/components/ui/avatar";
+import { Banner } from "@/components/ui/banner";
 import { Keypad } from "@/components/ui/keypad";
 import { Screen } from "@/components/ui/screen";
-import { describeRecipient } from "@/lib/beneficiaries/presentation";
+import { Text } from "@/components/ui/text";
+import { formatNaira } from "@/lib/formats/money";
 import { parseNarration } from "@/lib/payments/narration";
 import { buildTransferOrder } from "@/lib/payments/orders";
 import { useAmountForm } from "@/lib/payments/use-amount-form";
@@ -25,10 +27,11 @@ import {
   type TransferDraft,
   useRecipientLookup,
 } from "@/lib/send/recipients";
+import { useFreeResend } from "@/lib/send/use-free-resend";
+import { getErrorMessage } from "@/lib/text/error-messages";
 import { spacing } from "@/lib/ui/theme";
 
 import { AmountDisplay } from "./amount-display";
-import { NarrationButton } from "./narration-button";
 
 const PRESETS_KOBO = [100_000, 200_000, 500_000, 1_000_000];
 // Below this height one row holds the presets, and then the narration once there is an amount.
@@ -41,21 +44,31 @@ interface AmountStepProps {
 
 export function AmountStep({ address, draft }: AmountStepProps) {
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const recipient = useRecipientLookup(address).data;
-  const amountForm = useAmountForm(TRANSFER_TYPES[address.kind], draft.amountText);
+  const lookup = useRecipientLookup(address);
+  const failedDepositId = address.kind === "bank" ? draft.failedDepositId : undefined;
+  const freeResend = useFreeResend(failedDepositId);
+  const isFeeKnown = !failedDepositId || freeResend.data !== undefined;
+  const amountForm = useAmountForm(TRANSFER_TYPES[address.kind], draft.amountText, {
+    // Until the answer arrives, a fee would show "Insufficient balance" for a whole refund.
+    freeUpToKobo: isFeeKnown ? freeResend.data : Infinity,
+  });
+  const { amountKobo, feeKobo, text: amountText } = amountForm;
   const [narrationText, setNarrationText] = useState(draft.narrationText ?? "");
   const limits = useInputLimits();
   const narration = parseNarration(narrationText, limits);
   const order =
-    recipient && amountForm.amountKobo && !narration.validationError
-      ? buildTransferOrder(recipient, narration.value, amountForm.amountKobo)
+    lookup.data && amountKobo && isFeeKnown && !narration.validationError
+      ? buildTransferOrder(lookup.data, {
+          amountKobo,
+          narration: narration.value,
+          failedDepositId: feeKobo === 0 ? failedDepositId : undefined,
+        })
       : undefined;
-  const amountText = amountForm.text;
 
   const changeRecipient = () =>
     router.dismissTo({
       pathname: "/send",
-      params: { kind: address.kind, amountText, narrationText },
+      params: { ...draft, kind: address.kind, amountText, narrationText },
     });
 
   return (
@@ -65,8 +78,14 @@ export function AmountStep({ address, draft }: AmountStepProps) {
     >
       <OfflineBanner />
       <RequestBanner />
-      <TransferRecipient address={address} onChange={changeRecipient} />
+      <RecipientLookupCard
+        recipient={lookup.data}
+        lookup={lookup}
+        addressText={formatTransferAddress(address)}
+        onChange={changeRecipient}
+      />
       <View style={[styles.amount, !isCompact && styles.spaciousAmount]}>
+        {failedDepositId && <FreeResendStatus query={freeResend} />}
         <AmountDisplay form={amountForm} />
         {(!isCompact || amountText !== "") && (
           <NarrationButton value={narrationText} onChangeText={setNarrationText} />
@@ -84,31 +103,24 @@ export function AmountStep({ address, draft }: AmountStepProps) {
   );
 }
 
-function TransferRecipient({
-  address,
-  onChange,
-}: {
-  address: TransferAddress;
-  onChange: () => void;
-}) {
+function FreeResendStatus({ query }: { query: UseQueryResult<number> }) {
   const { t } = useTranslation();
-  const lookup = useRecipientLookup(address);
-  const description = lookup.data && describeRecipient(lookup.data);
-
-  if (description) {
-    const avatar = <Avatar name={description.name} tone="raised" />;
-    return <RecipientCard {...description} avatar={avatar} onChange={onChange} />;
+  const { data: freeUpToKobo, error } = query;
+  if (freeUpToKobo === undefined && error) {
+    const retryAction = { label: t("common.tryAgain"), onPress: () => void query.refetch() };
+    return <Banner tone="danger" message={getErrorMessage(error)} action={retryAction} />;
   }
+  const fallbackText = t(freeUpToKobo === 0 ? "send.resend.used" : "send.resend.checking");
   return (
-    <>
-      <RecipientCard
-        name={t(lookup.isFetching ? "payments.lookup.checking" : "send.nameNotConfirmed")}
-        details={formatTransferAddress(address)}
-        avatar={<Avatar icon="person" tone="raised" />}
-        onChange={onChange}
-      />
-      {lookup.fetchStatus === "idle" && <LookupStatus query={lookup} name={undefined} />}
-    </>
+    <Text
+      variant="caption"
+      weight="medium"
+      color={freeUpToKobo ? "accent" : "textSecondary"}
+      align="center"
+      maxFontSizeMultiplier={1.3}
+    >
+      {freeUpToKobo ? t("send.resend.free", { amount: formatNaira(freeUpToKobo) }) : fallbackText}
+    </Text>
   );
 }
 

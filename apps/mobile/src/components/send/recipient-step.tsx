@@ -3,21 +3,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { RecentRecipients } from "@/components/beneficiaries/recent-recipients";
+import { MatchingRecipients } from "@/components/beneficiaries/recent-recipients";
 import { BankAccountFields } from "@/components/payments/bank-account-fields";
 import { LookupStatus } from "@/components/payments/lookup-status";
 import { PhoneField } from "@/components/payments/phone-field";
 import { OfflineBanner } from "@/components/queries/offline-banner";
-import { QueryFallback } from "@/components/queries/query-state";
 import { RequestBanner } from "@/components/requests/request-banner";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { SkeletonRows } from "@/components/ui/skeleton";
-import { matchesSearch } from "@/lib/beneficiaries/presentation";
-import { useBeneficiaries } from "@/lib/beneficiaries/queries";
-import type { RecipientPickerProps } from "@/lib/beneficiaries/types";
 import { useBankAccountForm } from "@/lib/payments/use-bank-account-form";
 import { usePhoneForm } from "@/lib/payments/use-phone-form";
 import { useIsOnline } from "@/lib/queries/connectivity";
@@ -32,7 +26,6 @@ import { spacing } from "@/lib/ui/theme";
 type TransferKind = TransferAddress["kind"];
 
 const TRANSFER_KINDS = ["wallet", "bank"] as const;
-const MAX_RECENT_COUNT = 6;
 
 interface RecipientStepProps {
   initialKind: TransferKind;
@@ -86,32 +79,6 @@ export function RecipientStep({ initialKind, draft }: RecipientStepProps) {
         onSelect={openAmountStep}
       />
     </Screen>
-  );
-}
-
-/** The recent recipients whose number contains what has been typed so far. */
-function MatchingRecipients({
-  searchText,
-  ...pickerProps
-}: RecipientPickerProps<TransferKind> & { searchText: string }) {
-  const { t } = useTranslation();
-  const { query, beneficiaries } = useBeneficiaries(pickerProps.kind);
-  const matches = beneficiaries.filter((beneficiary) => matchesSearch(beneficiary, searchText));
-  const placeholder = query.data ? (
-    <EmptyState icon="people" message={t("beneficiaries.empty")} />
-  ) : (
-    <QueryFallback
-      query={query}
-      errorTitle={t("beneficiaries.loadFailed")}
-      skeleton={<SkeletonRows count={3} />}
-    />
-  );
-
-  return (
-    <>
-      <RecentRecipients {...pickerProps} beneficiaries={matches.slice(0, MAX_RECENT_COUNT)} />
-      {beneficiaries.length === 0 && searchText === "" && placeholder}
-    </>
   );
 }
 

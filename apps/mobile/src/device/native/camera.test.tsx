@@ -43,7 +43,7 @@ describe("BarcodeScanner", () => {
 
   async function renderScanner({ isTorchOn = false } = {}) {
     const handlers = { onScan: jest.fn(), onError: jest.fn() };
-    await render(<BarcodeScanner barcodeType="code128" isTorchOn={isTorchOn} {...handlers} />);
+    await render(<BarcodeScanner barcodeTypes={["code128"]} isTorchOn={isTorchOn} {...handlers} />);
     const layout = { x: 0, y: 0, width: 320, height: 400 };
     await emitCameraEvent("layout", { nativeEvent: { layout } });
     return handlers;

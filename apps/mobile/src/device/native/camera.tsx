@@ -35,7 +35,7 @@ export function BarcodeScanner(props: BarcodeScannerProps) {
   return isInBackground ? null : <CameraPreview {...props} />;
 }
 
-function CameraPreview({ barcodeType, isTorchOn, onScan, onError }: BarcodeScannerProps) {
+function CameraPreview({ barcodeTypes, isTorchOn, onScan, onError }: BarcodeScannerProps) {
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [isReady, setIsReady] = useState(false);
   const reportTimeout = useEffectEvent(onError);
@@ -61,7 +61,7 @@ function CameraPreview({ barcodeType, isTorchOn, onScan, onError }: BarcodeScann
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={isTorchOn}
-      barcodeScannerSettings={{ barcodeTypes: [barcodeType] }}
+      barcodeScannerSettings={{ barcodeTypes: [...barcodeTypes] }}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
       onBarcodeScanned={reportBarcode}
       onCameraReady={() => setIsReady(true)}

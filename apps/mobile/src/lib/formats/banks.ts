@@ -47,10 +47,6 @@ const SORTED_BANKS: Bank[] = [
   ...banks.filter((bank) => !POPULAR_BANK_CODES.includes(bank.code)),
 ];
 
-export function findBank(bankCode: string | undefined): Bank | undefined {
-  return SORTED_BANKS.find((bank) => bank.code === bankCode);
-}
-
 function normalizeSearchText(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9]/g, "");
 }

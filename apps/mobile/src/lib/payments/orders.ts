@@ -1,6 +1,13 @@
+import { hasErrorCode } from "@/lib/api/api-error";
 import type { TransactionType } from "@/lib/api/types";
 import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import type { Recipient } from "@/lib/beneficiaries/types";
+import {
+  type EnteredCard,
+  findRefusedCard,
+  getPinEnding,
+  sumCardValues,
+} from "@/lib/cards/entered-cards";
 import { formatAccountName } from "@/lib/formats/account-name";
 import { formatNaira } from "@/lib/formats/money";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
@@ -8,7 +15,8 @@ import { formatPhone } from "@/lib/formats/phone";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
 import type { BillCustomer } from "@/lib/purchases/use-bill-customer-form";
 import type { PhoneLine } from "@/lib/purchases/use-top-up-form";
-import { getTransferAddress } from "@/lib/send/recipients";
+import { getTransferAddress, TRANSFER_TYPES } from "@/lib/send/recipients";
+import { getErrorMessage } from "@/lib/text/error-messages";
 import { i18n } from "@/lib/text/i18n";
 
 import type { PaymentRecipient } from "./duplicates";
@@ -26,28 +34,52 @@ export interface PaymentOrder {
   recipient?: PaymentRecipient;
   /** Replaces the PIN keypad with a button, for a payment that takes no transaction PIN. */
   confirmLabel?: string;
+  /** Replaces `getErrorMessage`, to name the card or the network that a refusal is about. */
+  describeError?: (error: unknown) => string;
   request: PaymentRequest;
+}
+
+function getRecipientRows(recipient: Recipient<"wallet" | "bank">, narration: string | null) {
+  const label = i18n.t(recipient.kind === "bank" ? "send.account" : "send.wallet");
+  return [
+    { label, value: describeRecipient(recipient).details },
+    ...(narration ? [{ label: i18n.t("send.narration"), value: narration }] : []),
+  ];
+}
+
+interface TransferFields {
+  amountKobo: number;
+  narration: string | null;
+  /** Claims that deposit's free resend. */
+  failedDepositId?: string;
 }
 
 export function buildTransferOrder(
   recipient: Recipient<"wallet" | "bank">,
-  narration: string | null,
-  amountKobo: number,
+  transfer: TransferFields,
 ): PaymentOrder {
-  const { name, details } = describeRecipient(recipient);
-  const isBank = recipient.kind === "bank";
-  const fields = { recipient: getTransferAddress(recipient), narration, amountKobo };
+  const fields = { recipient: getTransferAddress(recipient), ...transfer };
   return {
-    type: isBank ? "transfer_bank" : "transfer_wallet",
-    amountKobo,
-    title: i18n.t("send.confirmation", { name }),
-    rows: [
-      { label: i18n.t(isBank ? "send.account" : "send.wallet"), value: details },
-      ...(narration ? [{ label: i18n.t("send.narration"), value: narration }] : []),
-    ],
+    type: TRANSFER_TYPES[recipient.kind],
+    amountKobo: transfer.amountKobo,
+    title: i18n.t("send.confirmation", { name: describeRecipient(recipient).name }),
+    rows: getRecipientRows(recipient, transfer.narration),
     recipient,
     request: { path: "/transfers", fields },
   };
+}
+
+/** Only the network knows its subscribers and its minimum, so the form cannot check either. */
+function describeTopUpError(error: unknown, line: PhoneLine): string {
+  const network = NETWORK_NAMES[line.network];
+  if (hasErrorCode(error, "CUSTOMER_NOT_FOUND")) {
+    return i18n.t("purchases.unknownSubscriber", { network, phone: formatPhone(line.phone) });
+  }
+  if (hasErrorCode(error, "AMOUNT_BELOW_MINIMUM") && error.details.limitKobo) {
+    const minimum = formatNaira(error.details.limitKobo);
+    return i18n.t("purchases.networkMinimum", { network, minimum });
+  }
+  return getErrorMessage(error);
 }
 
 export function buildAirtimeOrder(line: PhoneLine, amountKobo: number): PaymentOrder {
@@ -57,6 +89,7 @@ export function buildAirtimeOrder(line: PhoneLine, amountKobo: number): PaymentO
     title: i18n.t("purchases.airtime.confirmation", { phone: formatPhone(line.phone) }),
     rows: [{ label: i18n.t("purchases.network"), value: NETWORK_NAMES[line.network] }],
     recipient: { kind: "phone", phone: line.phone },
+    describeError: (error) => describeTopUpError(error, line),
     request: { path: "/airtime", fields: { ...line, amountKobo } },
   };
 }
@@ -72,6 +105,7 @@ export function buildDataOrder(line: PhoneLine, plan: Plan, amountKobo: number):
       { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
     ],
     recipient: { kind: "phone", phone: line.phone },
+    describeError: (error) => describeTopUpError(error, line),
     request: { path: "/data", fields },
   };
 }
@@ -97,38 +131,42 @@ export function buildBillOrder(
   };
 }
 
-function getPaidWithCardRow() {
-  return { label: i18n.t("cards.paidWith"), value: i18n.t("cards.cardName") };
+function getPaidWithRow(cardCount: number) {
+  return { label: i18n.t("cards.paidWith"), value: i18n.t("receipts.cards", { count: cardCount }) };
 }
 
-export function buildFundingOrder(cardPin: string, amountKobo: number): PaymentOrder {
+export function buildFundingOrder({ pin, valueKobo }: EnteredCard): PaymentOrder {
   return {
     type: "card_fund",
-    amountKobo,
+    amountKobo: valueKobo,
     title: i18n.t("cards.fund.confirmation"),
-    rows: [getPaidWithCardRow()],
-    request: { path: "/cards/redeem", fields: { cardPin } },
+    rows: [getPaidWithRow(1)],
+    request: { path: "/cards/redeem", fields: { cardPin: pin } },
   };
 }
 
 export function buildDepositOrder(
   recipient: Recipient<"bank">,
-  { cardPin, narration = null }: { cardPin: string; narration?: string | null },
-  amountKobo: number,
+  cards: EnteredCard[],
+  narration: string | null,
 ): PaymentOrder {
-  const { name, details } = describeRecipient(recipient);
   const { bankCode, accountNumber } = recipient;
+  const [cardPin, ...additionalCardPins] = cards.map(({ pin }) => pin);
+  const fields = { bankCode, accountNumber, cardPin, additionalCardPins, narration };
   return {
     type: "card_deposit",
-    amountKobo,
-    title: i18n.t("cards.deposit.confirmation", { name }),
-    rows: [
-      { label: i18n.t("cards.deposit.account"), value: details },
-      ...(narration ? [{ label: i18n.t("cards.deposit.narration"), value: narration }] : []),
-      getPaidWithCardRow(),
-    ],
+    amountKobo: sumCardValues(cards),
+    title: i18n.t("deposit.confirmation", { name: describeRecipient(recipient).name }),
+    rows: [...getRecipientRows(recipient, narration), getPaidWithRow(cards.length)],
     recipient,
-    confirmLabel: i18n.t("cards.deposit.confirm", { amount: formatNaira(amountKobo) }),
-    request: { path: "/deposits", fields: { bankCode, accountNumber, cardPin, narration } },
+    confirmLabel: i18n.t("deposit.confirm"),
+    describeError: (error) => describeDepositError(error, cards),
+    request: { path: "/deposits", fields },
   };
+}
+
+function describeDepositError(error: unknown, cards: EnteredCard[]): string {
+  const card = findRefusedCard(cards, error);
+  const message = getErrorMessage(error);
+  return card ? i18n.t("cards.refusal", { digits: getPinEnding(card.pin), message }) : message;
 }

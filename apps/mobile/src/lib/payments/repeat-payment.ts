@@ -8,7 +8,7 @@ const FORM_PATHS = {
   airtime: "/airtime",
   data: "/data",
   bill: "/bills",
-  // A deposit is repeated from the wallet, as a bank transfer to the same account.
+  // A failed deposit is resent from the wallet, as a bank transfer with no fee.
   card_deposit: "/send",
   card_fund: null,
   card_sale: null,

@@ -10,7 +10,7 @@ import { getErrorMessage } from "@/lib/text/error-messages";
 import { i18n } from "@/lib/text/i18n";
 
 import {
-  type AmountRange,
+  type AmountTerms,
   calculateFee,
   getAmountBounds,
   predictRefusal,
@@ -47,7 +47,7 @@ function formatLimitsHint(
 export function useAmountCheck(
   type: WalletPaymentType,
   amountKobo: number | undefined,
-  range: AmountRange = {},
+  terms: AmountTerms = {},
 ): AmountCheck {
   const { data: config, error: configError } = useConfig();
   const wallet = useWallet();
@@ -61,11 +61,11 @@ export function useAmountCheck(
     const errorMessage = configError ? getErrorMessage(configError) : undefined;
     return { amountKobo, balanceKobo, errorMessage, isPayable: false };
   }
-  const limitsHint = formatLimitsHint(getAmountBounds(type, config, range), wallet);
+  const limitsHint = formatLimitsHint(getAmountBounds(type, config, terms), wallet);
   if (!amountKobo) return { balanceKobo, limitsHint, isPayable: false };
 
-  const feeKobo = calculateFee(type, amountKobo, config);
-  const refusal = predictRefusal({ ...range, type, amountKobo, config, wallet, cappedUntil });
+  const feeKobo = calculateFee(type, amountKobo, config, terms.freeUpToKobo);
+  const refusal = predictRefusal({ ...terms, type, amountKobo, config, wallet, cappedUntil });
   return {
     amountKobo,
     feeKobo,

@@ -4,7 +4,7 @@ import { formatNairaShort, parseAmount } from "@/lib/formats/money";
 import { getValidationMessage } from "@/lib/text/error-messages";
 import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 
-import type { AmountRange, WalletPaymentType } from "./limits";
+import type { AmountTerms, WalletPaymentType } from "./limits";
 import { type AmountCheck, useAmountCheck } from "./use-amount-check";
 
 const TYPING_DELAY_MS = 900;
@@ -22,12 +22,12 @@ export function formatAmountText(amountKobo: number): string {
 export function useAmountForm(
   type: WalletPaymentType,
   initialText = "",
-  range?: AmountRange,
+  terms?: AmountTerms,
 ): AmountForm {
   const [text, setText] = useState(initialText);
   const isTyping = useDebouncedValue(text, TYPING_DELAY_MS) !== text;
   const { value: amountKobo, validationError } = parseAmount(text);
-  const check = useAmountCheck(type, amountKobo, range);
+  const check = useAmountCheck(type, amountKobo, terms);
   const errorMessage = (text && getValidationMessage(validationError)) || check.errorMessage;
   // "1,000" begins as an amount below the minimum and then has a misplaced comma.
   const mayBeIncomplete = isTyping && (validationError !== undefined || check.isBelowMinimum);

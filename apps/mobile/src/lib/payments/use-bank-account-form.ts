@@ -6,7 +6,6 @@ import type { Schemas } from "@/lib/api/types";
 import {
   ACCOUNT_NUMBER_LENGTH,
   type Bank,
-  findBank,
   parseAccountNumber,
   suggestBanks,
 } from "@/lib/formats/banks";
@@ -14,7 +13,7 @@ import { extractDigits } from "@/lib/formats/digits";
 import { queryKeys } from "@/lib/queries/keys";
 import { getValidationMessage } from "@/lib/text/error-messages";
 
-interface BankAccount {
+export interface BankAccount {
   bankCode: string;
   accountNumber: string;
 }
@@ -32,7 +31,6 @@ export interface BankAccountForm {
   setAccountNumberText: (text: string) => void;
   validateAccountNumber: () => void;
   selectBank: (bank: Bank) => void;
-  selectAccount: (account: BankAccount) => void;
 }
 
 export function useBankAccountLookup(
@@ -46,9 +44,9 @@ export function useBankAccountLookup(
   });
 }
 
-export function useBankAccountForm(initialAccount: Partial<BankAccount> = {}): BankAccountForm {
-  const [digits, setDigits] = useState(initialAccount.accountNumber ?? "");
-  const [bank, setBank] = useState(findBank(initialAccount.bankCode));
+export function useBankAccountForm(): BankAccountForm {
+  const [digits, setDigits] = useState("");
+  const [bank, setBank] = useState<Bank>();
   const [isEditing, setIsEditing] = useState(false);
   const { value: accountNumber, validationError } = parseAccountNumber(digits);
   const lookup = useBankAccountLookup(
@@ -69,9 +67,5 @@ export function useBankAccountForm(initialAccount: Partial<BankAccount> = {}): B
     },
     validateAccountNumber: () => setIsEditing(false),
     selectBank: setBank,
-    selectAccount: (account) => {
-      setDigits(account.accountNumber);
-      setBank(findBank(account.bankCode));
-    },
   };
 }

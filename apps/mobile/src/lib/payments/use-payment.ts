@@ -36,7 +36,7 @@ function showReceipt({ id, type }: Transaction): void {
 }
 
 /** Connects a form to `ConfirmationSheet`. A payment accepted in the sheet opens its receipt. */
-export function usePayment(): Payment {
+export function usePayment(onRefused?: (error: ApiError) => void): Payment {
   const queryClient = useQueryClient();
   const wallet = useWallet();
   const [order, setOrder] = useState<PaymentOrder>();
@@ -44,7 +44,11 @@ export function usePayment(): Payment {
   const [isOpen, setIsOpen] = useState(false);
   const walletBeforePayment = walletAtFirstAttempt ?? wallet;
 
-  function refreshRefusedData(error: ApiError): void {
+  function handleRefusal(error: ApiError): void {
+    onRefused?.(error);
+    if (hasErrorCode(error, "RESEND_UNAVAILABLE")) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.freeResends });
+    }
     const isPlanOutdated = hasErrorCode(error, "PRICE_CHANGED", "PLAN_NOT_FOUND");
     if (isPlanOutdated) void queryClient.invalidateQueries({ queryKey: queryKeys.plans });
     if (hasErrorCode(error, "INSUFFICIENT_BALANCE", "DAILY_LIMIT_EXCEEDED", "WALLET_FROZEN")) {
@@ -55,7 +59,7 @@ export function usePayment(): Payment {
   const request = useTrackedRequest(paymentKind, {
     isShown: isOpen,
     onAccepted: showReceipt,
-    onRefused: refreshRefusedData,
+    onRefused: handleRefusal,
   });
 
   function open(newOrder: PaymentOrder): void {

@@ -15,6 +15,10 @@ export const BILL_CATEGORIES = ["electricity", "tv", "internet"] as const;
 // The server refuses a stale price with PRICE_CHANGED, so an old copy is safe to show.
 const STALE_TIME_MS = 600_000;
 
+export function getBiller(recipient: Schemas["BillerCounterparty"]): Biller {
+  return { code: recipient.billerCode, name: recipient.billerName, category: recipient.category };
+}
+
 function selectItems<Item>({ items }: { items: Item[] }): Item[] {
   return items;
 }

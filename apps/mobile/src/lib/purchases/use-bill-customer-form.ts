@@ -16,8 +16,11 @@ export function parseCustomerRef(
   text: string,
   limits: InputLimits,
 ): ParseResult<string, "customerRefCharacters" | "customerRefLength"> {
-  const customerRef = text.replace(/[\s\p{Pd}\p{Cf}]/gu, "");
-  if (/[^0-9A-Za-z@._/]/.test(customerRef)) return { validationError: "customerRefCharacters" };
+  const trimmedText = text.replace(/\p{Cf}/gu, "").trim();
+  // A hyphen separates the digits of a number, but is part of any other ID.
+  const digits = trimmedText.replace(/[\s\p{Pd}]/gu, "");
+  const customerRef = /^\d+$/.test(digits) ? digits : trimmedText;
+  if (/[^0-9A-Za-z@._/+-]/.test(customerRef)) return { validationError: "customerRefCharacters" };
   if (
     customerRef.length < limits.minCustomerRefLength ||
     customerRef.length > limits.maxCustomerRefLength

@@ -1,12 +1,17 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
+import type { ApiError } from "@/lib/api/api-error";
 import { type AmountCheck, useAmountCheck } from "@/lib/payments/use-amount-check";
 import { type AmountForm, formatAmountText, useAmountForm } from "@/lib/payments/use-amount-form";
 
 import { type Biller, useBillerPlans } from "./catalogue";
 import { listMeterTypes, type MeterType, type Plan } from "./plans";
-import { type BillCustomerForm, useBillCustomerForm } from "./use-bill-customer-form";
+import {
+  type BillCustomer,
+  type BillCustomerForm,
+  useBillCustomerForm,
+} from "./use-bill-customer-form";
 import { type PlanSelection, usePlanSelection } from "./use-plan-selection";
 
 /** The values that a saved recipient or an earlier payment fills in. */
@@ -28,6 +33,24 @@ export interface BillForm {
   amountForm: AmountForm | undefined;
   check: AmountCheck;
   selectMeterType: (meterType: MeterType) => void;
+  /** Takes the price from a PRICE_CHANGED refusal. */
+  applyRefusal: (error: ApiError) => void;
+}
+
+/** The price in a PRICE_CHANGED refusal. If it is the customer's own, no catalogue has it. */
+interface PriceQuote {
+  customerRef: string;
+  planCode: string;
+  priceKobo: number;
+}
+
+function applyCustomerTerms(plan: Plan, customer: BillCustomer): Plan {
+  return {
+    ...plan,
+    priceKobo: customer.priceKobo ?? plan.priceKobo,
+    minimumKobo: Math.max(plan.minimumKobo ?? 0, customer.minimumKobo ?? 0),
+    maximumKobo: Math.min(plan.maximumKobo ?? Infinity, customer.maximumKobo ?? Infinity),
+  };
 }
 
 export function useBillForm(biller: Biller, draft: BillDraft): BillForm {
@@ -37,22 +60,31 @@ export function useBillForm(biller: Biller, draft: BillDraft): BillForm {
   const [selectedMeterType, setSelectedMeterType] = useState<MeterType>();
   const draftPlan = allPlans.find(({ code }) => code === draft.planCode);
   const meterType = selectedMeterType ?? draftPlan?.meterType ?? meterTypes.at(0);
-  const plans = allPlans.filter((plan) => plan.meterType === null || plan.meterType === meterType);
+  const listedPlans = allPlans.filter(
+    (plan) => plan.meterType === null || plan.meterType === meterType,
+  );
+
+  // Any plan of the meter type identifies the customer, so choosing another repeats no lookup.
+  const lookupPlan = listedPlans.find((plan) => plan === draftPlan) ?? listedPlans.at(0);
+  const lookupPlanCode = plansQuery.data ? lookupPlan?.code : draft.planCode;
+  const customerForm = useBillCustomerForm(biller, lookupPlanCode, draft.customerRef);
+  const { customer } = customerForm;
+  const [quote, setQuote] = useState<PriceQuote>();
+  const plans = listedPlans.map((listedPlan) => {
+    const plan =
+      customer && listedPlan === lookupPlan ? applyCustomerTerms(listedPlan, customer) : listedPlan;
+    const isQuoted = quote?.planCode === plan.code && quote.customerRef === customer?.customerRef;
+    return isQuoted ? { ...plan, priceKobo: quote.priceKobo } : plan;
+  });
 
   const selection = usePlanSelection(
     plansQuery.data && plans,
     draft.planCode ? { code: draft.planCode, priceKobo: draft.amountKobo ?? null } : undefined,
   );
-  // Any plan of the meter type identifies the customer, so choosing another repeats no lookup.
-  const customerForm = useBillCustomerForm(biller, plans.at(0)?.code, draft.customerRef);
   const { plan } = selection;
-  const range = {
-    minimumKobo: Math.max(plan?.minimumKobo ?? 0, customerForm.customer?.minimumKobo ?? 0),
-    maximumKobo: plan?.maximumKobo,
-  };
   const draftAmountText = draft.amountKobo ? formatAmountText(draft.amountKobo) : "";
-  const amountForm = useAmountForm("bill", draftAmountText, range);
-  const priceCheck = useAmountCheck("bill", plan?.priceKobo ?? undefined, range);
+  const amountForm = useAmountForm("bill", draftAmountText, plan);
+  const priceCheck = useAmountCheck("bill", plan?.priceKobo ?? undefined);
   const hasOpenAmount = plan?.priceKobo === null;
 
   return {
@@ -67,6 +99,10 @@ export function useBillForm(biller: Biller, draft: BillDraft): BillForm {
     selectMeterType: (newMeterType) => {
       setSelectedMeterType(newMeterType);
       selection.select(undefined);
+    },
+    applyRefusal: ({ details: { priceKobo } }) => {
+      if (!priceKobo || !customer || !plan) return;
+      setQuote({ customerRef: customer.customerRef, planCode: plan.code, priceKobo });
     },
   };
 }

@@ -19,8 +19,13 @@ export function useConfig(): UseQueryResult<Config> {
   return useQuery(configQueryOptions);
 }
 
-/** Returns the limits that the server last sent, or those at build time. Sends no request. */
-export function useInputLimits(): InputLimits {
+/** Returns the config that the server last sent, or the one at build time. Sends no request. */
+export function useCachedConfig(): Config {
   const { data: config } = useQuery({ ...configQueryOptions, enabled: false });
-  return (config ?? bundledConfig).inputLimits;
+  // A JSON import widens each enum value to string.
+  return config ?? (bundledConfig as Config);
+}
+
+export function useInputLimits(): InputLimits {
+  return useCachedConfig().inputLimits;
 }

@@ -10,6 +10,7 @@ export const queryKeys = {
   transactionList: (filters: object = {}) => ["transactionList", filters] as const,
   statistics: (parameters: object = {}) => ["statistics", parameters] as const,
   beneficiaries: ["beneficiaries"],
+  freeResends: ["freeResend"],
   plans: ["plans"],
   billers: (category: string) => ["billers", category] as const,
   agentOverviews: ["agentOverview"],

@@ -75,6 +75,11 @@ export function getNextPayment(transaction: Transaction): NextPayment | null {
       href: { pathname: "/deposit", params: { bankCode, accountNumber, narration } },
     };
   }
+  if (isDepositRefund(transaction)) {
+    const params = { repeatId: transaction.linkedTransactionId };
+    const label = i18n.t("receipts.actions.sendRefund");
+    return { icon: "send", label, href: { pathname: "/send", params } };
+  }
   const href = getRepeatHref(transaction);
   if (href === null || isUnresolved) return null;
   return type === "card_deposit"

@@ -11,7 +11,12 @@ import { queryKeys } from "@/lib/queries/keys";
 export type TransferAddress = Schemas["TransferRequest"]["recipient"];
 
 /** The amount step's input, which is kept while the user changes the recipient. */
-export type TransferDraft = { amountText?: string; narrationText?: string };
+export type TransferDraft = {
+  amountText?: string;
+  narrationText?: string;
+  /** The failed deposit whose refund is being sent. */
+  failedDepositId?: string;
+};
 
 export const TRANSFER_TYPES = { wallet: "transfer_wallet", bank: "transfer_bank" } as const;
 

@@ -16,7 +16,12 @@ export function getErrorMessage(error: unknown): string {
   }
   if (code === "DAILY_LIMIT_EXCEEDED" && details.cappedUntil) {
     const remaining = formatNaira(details.remainingKobo ?? 0);
-    return i18n.t("errors.pinResetCap", { remaining, time: formatDateTime(details.cappedUntil) });
+    const limit = formatNaira(details.limitKobo ?? 0);
+    return i18n.t("errors.pinResetCap", {
+      limit,
+      remaining,
+      time: formatDateTime(details.cappedUntil),
+    });
   }
   // The attempts run out at a freeze instead of a lock.
   if (details.attemptsUntilFreeze && details.attemptsUntilFreeze === details.attemptsRemaining) {

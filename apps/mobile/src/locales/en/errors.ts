@@ -47,7 +47,8 @@ export const errors = {
     INSUFFICIENT_BALANCE: "Insufficient balance",
     AMOUNT_BELOW_MINIMUM: "The minimum is {{limit}}",
     AMOUNT_ABOVE_MAXIMUM: "The maximum is {{limit}} at a time",
-    DAILY_LIMIT_EXCEEDED: "That’s over your daily limit. You have {{remaining}} left today.",
+    DAILY_LIMIT_EXCEEDED:
+      "You have {{remaining}} left of your {{limit}} daily limit. It resets at midnight.",
     WALLET_FROZEN: "Your wallet is frozen. Contact support to use it again.",
     REQUEST_EXPIRED: "That took too long to reach us, so nothing was paid. Try again.",
     PRICE_CHANGED: "The price is now {{price}}. Check it before you pay.",
@@ -81,7 +82,7 @@ export const errors = {
     IMAGE_TOO_LARGE: "That photo is too large. Choose a smaller one.",
   },
   pinResetCap:
-    "Your PIN was reset, so your limit is lower until {{time}}. You have {{remaining}} left.",
+    "Your PIN was reset, so your limit is {{limit}} until {{time}}. You have {{remaining}} left.",
   freezeWarning_one: "Wrong PIN. One more will freeze your wallet.",
   freezeWarning_other: "Wrong PIN. {{count}} more will freeze your wallet.",
   attemptsRemaining_one: "{{message}} 1 attempt left.",

@@ -5,6 +5,7 @@ import { cardRecovery } from "./card-recovery";
 import { cards } from "./cards";
 import { common } from "./common";
 import { debts } from "./debts";
+import { deposit } from "./deposit";
 import { errors } from "./errors";
 import { home } from "./home";
 import { invitations } from "./invitations";
@@ -33,6 +34,7 @@ export const en = {
   cards,
   common,
   debts,
+  deposit,
   errors,
   home,
   invitations,

@@ -2,6 +2,8 @@ export const purchases = {
   network: "Network",
   chooseNetwork: "Choose this number’s network below.",
   ownNumber: "My number",
+  unknownSubscriber: "{{network}} couldn’t find {{phone}}. Check the number and the network.",
+  networkMinimum: "The smallest top-up on {{network}} is {{minimum}}.",
   airtime: {
     title: "Buy airtime",
     confirmation: "Airtime for {{phone}}",

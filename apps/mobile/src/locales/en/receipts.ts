@@ -38,7 +38,8 @@ export const receipts = {
   notices: {
     pending:
       "Please don’t pay again. If this doesn’t go through, we’ll put {{amount}} in your wallet.",
-    failed_one: "Your money is safe. We added the card’s {{amount}} to your wallet.",
+    failed_one:
+      "Your money is safe. We added {{amount}} to your wallet, with one free bank transfer.",
     failed_other: "Your money is safe. We added the cards’ {{amount}} to your wallet.",
     reversed: "Your money is safe. We returned {{amount}} to your wallet.",
     voidedSale: "Kaadi cancelled this card. It can’t be used, and you owe nothing for it.",
@@ -109,6 +110,7 @@ export const receipts = {
     report: "Report a problem",
     payAgain: "Pay again",
     depositAgain: "Deposit again",
+    sendRefund: "Send to a bank",
     sendFromWallet: "Send from wallet instead",
   },
   share: {

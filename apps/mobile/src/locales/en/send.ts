@@ -8,6 +8,11 @@ export const send = {
   nameNotConfirmed: "Name not confirmed",
   feeAndTotal: "Fee {{fee}} · Total {{total}}",
   noFeeAndTotal: "No fee · Total {{total}}",
+  resend: {
+    checking: "Checking your refund…",
+    free: "Your refund goes free, up to {{amount}}",
+    used: "You’ve already sent this refund without a fee",
+  },
   narration: "Narration",
   addNarration: "Add a narration",
   editNarration: "Edit narration, {{narration}}",

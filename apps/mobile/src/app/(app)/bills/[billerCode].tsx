@@ -5,14 +5,19 @@ import { BillStep } from "@/components/purchases/bill-step";
 import { BillersFallback, type BillParameters } from "@/components/purchases/biller-step";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { useBillers } from "@/lib/purchases/catalogue";
+import { useBeneficiaries } from "@/lib/beneficiaries/queries";
+import { getBiller, useBillers } from "@/lib/purchases/catalogue";
 
 export default function BillScreen() {
   const { t } = useTranslation();
   const { category, billerCode, customerRef, planCode, amountKobo } =
     useLocalSearchParams<BillParameters>();
   const billersQuery = useBillers(category);
-  const biller = billersQuery.data?.find(({ code }) => code === billerCode);
+  // A saved bill names its biller, so its form opens before the list has loaded.
+  const savedBillers = useBeneficiaries("biller").beneficiaries.map(({ recipient }) =>
+    getBiller(recipient),
+  );
+  const biller = (billersQuery.data ?? savedBillers).find(({ code }) => code === billerCode);
   const fallback = billersQuery.data ? (
     <EmptyState
       icon="bill"

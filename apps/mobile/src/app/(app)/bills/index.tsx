@@ -4,13 +4,14 @@ import { PaymentRoute } from "@/components/payments/payment-route";
 import { BillStep } from "@/components/purchases/bill-step";
 import { BillerStep } from "@/components/purchases/biller-step";
 import type { Transaction } from "@/lib/api/types";
+import { getBiller } from "@/lib/purchases/catalogue";
 
 function renderForm(payment?: Transaction) {
   if (payment?.counterparty.kind !== "biller") return <BillerStep />;
-  const { billerCode, billerName, category, customerRef, planCode } = payment.counterparty;
+  const { customerRef, planCode } = payment.counterparty;
   return (
     <BillStep
-      biller={{ code: billerCode, name: billerName, category }}
+      biller={getBiller(payment.counterparty)}
       draft={{ customerRef, planCode, amountKobo: payment.amountKobo }}
     />
   );

@@ -18,6 +18,7 @@ export default function SendAmountScreen() {
     accountNumber = "",
     amountText,
     narrationText,
+    failedDepositId,
   } = useLocalSearchParams<AmountParameters>();
   const address: TransferAddress = phone
     ? { kind: "wallet", phone }
@@ -26,7 +27,7 @@ export default function SendAmountScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t("send.title") }} />
-      <AmountStep address={address} draft={{ amountText, narrationText }} />
+      <AmountStep address={address} draft={{ amountText, narrationText, failedDepositId }} />
     </>
   );
 }

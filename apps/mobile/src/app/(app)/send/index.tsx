@@ -12,7 +12,7 @@ import type { TransferDraft } from "@/lib/send/recipients";
 
 export default function SendScreen() {
   const { t } = useTranslation();
-  const { kind, amountText, narrationText } = useLocalSearchParams<
+  const { kind, amountText, narrationText, failedDepositId } = useLocalSearchParams<
     TransferDraft & { kind?: string }
   >();
   // The amount step needs the fees, which load while the user enters the recipient.
@@ -23,13 +23,14 @@ export default function SendScreen() {
       return (
         <RecipientStep
           initialKind={kind === "bank" ? kind : "wallet"}
-          draft={{ amountText, narrationText }}
+          draft={{ amountText, narrationText, failedDepositId }}
         />
       );
     }
     const draft = {
       amountText: formatAmountText(payment.amountKobo),
       narrationText: payment.narration ?? "",
+      failedDepositId: payment.status === "failed" ? payment.id : undefined,
     };
     return <AmountStep address={payment.counterparty} draft={draft} />;
   }

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { NarrationField } from "@/components/payments/narration-field";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { ErrorText } from "@/components/ui/error-text";
 import { Sheet } from "@/components/ui/sheet";
+import { TextField } from "@/components/ui/text-field";
 import { parseNarration } from "@/lib/payments/narration";
 import { useInputLimits } from "@/lib/queries/config";
 import { getValidationMessage } from "@/lib/text/error-messages";
@@ -22,6 +22,7 @@ export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const limits = useInputLimits();
   const { value: narration, validationError } = parseNarration(value, limits);
+  const errorMessage = getValidationMessage(validationError, limits.maxNarrationLength);
   const hasNarration = narration !== null;
   const closeSheet = () => setIsOpen(false);
 
@@ -35,20 +36,19 @@ export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
         }
         onPress={() => setIsOpen(true)}
       />
-      {!isOpen && (
-        <ErrorText
-          message={getValidationMessage(validationError, limits.maxNarrationLength)}
-          align="center"
-        />
-      )}
+      {!isOpen && <ErrorText message={errorMessage} align="center" />}
       <Sheet
         isOpen={isOpen}
         accessibilityLabel={t("send.addNarration")}
         footer={<Button label={t("common.done")} onPress={closeSheet} />}
         onClose={closeSheet}
       >
-        <NarrationField
+        <TextField
           autoFocus
+          label={t("payments.narration")}
+          placeholder={t("payments.narrationPlaceholder")}
+          error={errorMessage}
+          enterKeyHint="done"
           value={value}
           onChangeText={onChangeText}
           onSubmitEditing={closeSheet}
@@ -59,5 +59,5 @@ export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "center" },
+  container: { alignItems: "center", maxWidth: "100%" },
 });

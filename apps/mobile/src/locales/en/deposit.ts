@@ -1,0 +1,41 @@
+export const deposit = {
+  title: "Deposit to bank",
+  accountHeading: "Who gets the money?",
+  firstCard: "Enter the PIN under the silver panel",
+  nextCard: "Add another card",
+  emptyTitle: "Have several cards?",
+  limits: "One deposit takes up to {{count}} cards and {{maximum}}.",
+  cardCount_one: "1 card",
+  cardCount_other: "{{count}} cards",
+  total: "Total {{amount}}",
+  excludedCard: "{{amount}} not included",
+  removeCard: "Remove the card with PIN ending {{digits}}",
+  aboveMaximum: "That’s over {{maximum}}. Remove a card.",
+  aboveLimit: "That’s {{excess}} over your limit today. Remove a card.",
+  note: "One payment, one receipt. No fee.",
+  submit: "Deposit",
+  submitAmount: "Deposit {{amount}}",
+  confirmation: "Deposit to {{name}}",
+  confirm: "Confirm deposit",
+  blocks: {
+    frozen: {
+      title: "Your wallet is frozen",
+      message: "You can’t deposit until support unfreezes it. Your cards keep their value.",
+      action: "Contact support",
+    },
+    pin: {
+      title: "Too many wrong PINs",
+      message: "Payments are locked for now. Your cards keep their value. Try again in",
+      action: "Forgot PIN?",
+    },
+    cardEntry: {
+      title: "Too many wrong card PINs",
+      message: "Card entry is locked for now. Your cards keep their value. Try again in",
+      action: "Contact support",
+    },
+    dailyLimit: {
+      title: "You’ve reached your limit",
+      action: "See limits and fees",
+    },
+  },
+} as const;
