@@ -12,6 +12,7 @@ from kaadi.clock import LAGOS, DateRange
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.money import to_decimal_naira
+from kaadi.payments.deliveries import IS_LOSS
 from kaadi.transactions.receipt_numbers import format_receipt_number
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 
@@ -37,6 +38,8 @@ COLUMN_NAMES = [
     "transaction_id",
 ]
 
+_IS_DELIVERED = (Transaction.status == TransactionStatus.SUCCESSFUL) | IS_LOSS
+
 _format_phone = lru_cache(maxsize=100_000)(format_national_phone)
 
 
@@ -48,7 +51,11 @@ def stream_export_rows(connection: Connection, date_range: DateRange) -> Iterato
     """Yield the values of COLUMN_NAMES, oldest transaction first."""
     statement = (
         SELECT_TRANSACTIONS.add_columns(
-            Transaction.user_id, Transaction.provider_ref, User.full_name, User.phone
+            Transaction.user_id,
+            Transaction.provider_ref,
+            _IS_DELIVERED.label("is_delivered"),
+            User.full_name,
+            User.phone,
         )
         .join(User, User.id == Transaction.user_id)
         .where(_match_range(date_range))
@@ -91,8 +98,7 @@ def _build_row(transaction: RowMapping) -> list[object]:
 
 def _get_posted_charge(transaction: RowMapping, column_name: str) -> Decimal:
     """The provider can report a fee for a failed payment too, which the ledger does not post."""
-    is_posted = transaction["status"] is TransactionStatus.SUCCESSFUL
-    return to_decimal_naira((transaction[column_name] or 0) if is_posted else 0)
+    return to_decimal_naira((transaction[column_name] or 0) if transaction["is_delivered"] else 0)
 
 
 def _to_lagos_time(instant: datetime) -> datetime:

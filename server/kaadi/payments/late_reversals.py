@@ -31,9 +31,9 @@ def check_recent_payouts() -> None:
 
 @shared_task(name="kaadi.payments.late_reversals.check_payouts_of_day")
 def check_payouts_of_day(iso_date: str, attempt_index: int = 0) -> None:
-    """Re-query each payout that the search contradicts. Only that query can move money.
+    """Re-query each payout that the search contradicts or that lacks its fee.
 
-    The search and the query can both fail, so the check repeats until nothing is contradicted.
+    Only that query can move money. It and the search can both fail, so the check repeats.
     """
     try:
         pairs = match_payouts(date.fromisoformat(iso_date))
@@ -43,11 +43,12 @@ def check_payouts_of_day(iso_date: str, attempt_index: int = 0) -> None:
     for pair in pairs:
         if pair.stored is None and pair.reported and pair.reported.transaction_id:
             alert_unknown_payout(pair.reported.transaction_id)
-    contradicted_ids = [pair.stored.id for pair in pairs if pair.stored and pair.mismatch]
-    for transaction_id in contradicted_ids:
+    requery_ids = [pair.stored.id for pair in pairs if pair.stored and pair.needs_status_query]
+    for transaction_id in requery_ids:
         enqueue_task(run_requery.name, str(transaction_id))
-    if contradicted_ids:
-        _repeat_check(iso_date, attempt_index, f"{len(contradicted_ids)} payout(s) do not match")
+    if requery_ids:
+        cause = f"{len(requery_ids)} payout(s) do not match or have no fee"
+        _repeat_check(iso_date, attempt_index, cause)
 
 
 def alert_unknown_payout(transaction_id: UUID) -> None:

@@ -41,11 +41,11 @@ def check_provider_balance(failure_count: int = 0) -> None:
 @shared_task(name="kaadi.payments.monitoring.check_ledger")
 def check_ledger() -> None:
     try:
-        problems = reconcile_ledger()
+        discrepancies = reconcile_ledger()
     except SQLAlchemyError as error:
-        problems = [f"The reconciliation did not finish: it raised {type(error).__name__}"]
-    if problems:
-        commit_alert(f"reconciliation_failed:{get_lagos_today()}", "\n".join(problems))
+        discrepancies = [f"The reconciliation did not finish: it raised {type(error).__name__}"]
+    if discrepancies:
+        commit_alert(f"reconciliation_failed:{get_lagos_today()}", "\n".join(discrepancies))
 
 
 def _handle_balance_failure(error: ProviderUnavailableError, failure_count: int) -> None:

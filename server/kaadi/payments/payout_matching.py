@@ -10,6 +10,7 @@ from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from kaadi.clock import get_day_start
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderPayout
+from kaadi.payments.deliveries import IS_LOSS
 from kaadi.payments.types import PAYOUT_TYPES
 from kaadi.runtime import get_runtime, open_connection
 
@@ -28,6 +29,7 @@ class Mismatch(StrEnum):
     NOT_AT_PROVIDER = "not at the provider"
     AMOUNT_DIFFERS = "amount differs"
     STATUS_DIFFERS = "status differs"
+    PAID_AND_REFUNDED = "paid and refunded"
 
 
 @dataclass(frozen=True)
@@ -37,6 +39,12 @@ class StoredPayout:
     status: TransactionStatus
     amount_kobo: int
     created_at: datetime
+    provider_fee_kobo: int | None
+    is_loss: bool
+
+    @property
+    def expected_outcome(self) -> ProviderOutcome:
+        return ProviderOutcome.SUCCESSFUL if self.is_loss else OUTCOMES_BY_STATUS[self.status]
 
 
 @dataclass(frozen=True)
@@ -50,13 +58,24 @@ class PayoutPair:
     def mismatch(self) -> Mismatch | None:
         if self.stored is None:
             return Mismatch.NOT_IN_DATABASE
-        expected_outcome = OUTCOMES_BY_STATUS[self.stored.status]
+        expected_outcome = self.stored.expected_outcome
         if self.reported is None:
             # The provider keeps no record of an order that it refused or never received.
             return None if expected_outcome is ProviderOutcome.FAILED else Mismatch.NOT_AT_PROVIDER
         if self.reported.amount_kobo != self.stored.amount_kobo:
             return Mismatch.AMOUNT_DIFFERS
-        return None if self.reported.outcome is expected_outcome else Mismatch.STATUS_DIFFERS
+        if self.reported.outcome is not expected_outcome:
+            return Mismatch.STATUS_DIFFERS
+        return Mismatch.PAID_AND_REFUNDED if self.stored.is_loss else None
+
+    @property
+    def needs_status_query(self) -> bool:
+        """Whether a status query could correct the payout's outcome or add its missing fee."""
+        if self.stored is None:
+            return False
+        is_delivered = self.stored.expected_outcome is ProviderOutcome.SUCCESSFUL
+        lacks_fee = is_delivered and self.stored.provider_fee_kobo is None
+        return lacks_fee or self.mismatch not in (None, Mismatch.PAID_AND_REFUNDED)
 
 
 def match_payouts(lagos_date: date) -> list[PayoutPair]:
@@ -97,6 +116,8 @@ def _list_stored_payouts(*conditions: ColumnElement[bool]) -> list[StoredPayout]
             Transaction.status,
             Transaction.amount_kobo,
             Transaction.created_at,
+            Transaction.provider_fee_kobo,
+            IS_LOSS,
         )
         .where(Transaction.type.in_(PAYOUT_TYPES), *conditions)
         .order_by(Transaction.created_at)

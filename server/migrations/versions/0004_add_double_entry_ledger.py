@@ -33,6 +33,8 @@ LEDGER_EVENT = sa.Enum(
     "provider_success",
     "provider_reversal",
     "success_after_refund",
+    "loss_reversal",
+    "late_charge",
     "provider_funding",
     "capital",
     "correction",

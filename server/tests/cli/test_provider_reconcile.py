@@ -8,6 +8,7 @@ from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from dev.fakes.tables import provider_payouts
 from kaadi.gateways.payment_provider import PaymentKind, PayoutOrder
+from kaadi.payments.requery import requery_transaction
 from tests.helpers.commands import run_command
 from tests.helpers.requests import post_deposit
 from tests.helpers.state import execute_statement
@@ -65,6 +66,15 @@ def test_refunded_payout_that_the_provider_never_recorded_matches(client, paymen
     execute_statement(delete(provider_payouts))
 
     assert run_reconcile().stdout.startswith("1 of 1 payout(s) match.")
+
+
+def test_payout_that_was_paid_and_refunded_is_listed(client, payment_provider):
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
+    deposit = deposit_card(client)
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.SUCCESSFUL)
+    requery_transaction(UUID(deposit["id"]))
+
+    assert "paid and refunded" in run_reconcile().stdout
 
 
 def test_payout_recorded_by_the_provider_after_midnight_matches_once(client, time_machine):

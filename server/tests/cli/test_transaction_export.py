@@ -65,6 +65,16 @@ def test_reversed_payout_has_no_provider_fee(client, customer, export_rows):
     assert (row["status"], row["provider_fee_naira"]) == ("reversed", "0.00")
 
 
+def test_payout_that_was_paid_and_refunded_has_its_provider_fee(client, customer, export_rows):
+    transfer = post_bank_transfer(client, customer, 50_000).json
+    apply_provider_result(transfer["id"], ProviderResult(ProviderOutcome.FAILED))
+    apply_provider_result(transfer["id"], ProviderResult(ProviderOutcome.SUCCESSFUL))
+
+    [row] = export_rows()
+
+    assert (row["status"], row["provider_fee_naira"]) == ("reversed", "10.00")
+
+
 @pytest.mark.parametrize(
     ("narration", "expected"),
     [("=1+1", "'=1+1"), ("0012", "'0012"), ('Ọ̀ṣun, "rent"', 'Ọ̀ṣun, "rent"')],

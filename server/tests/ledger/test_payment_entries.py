@@ -13,7 +13,11 @@ from tests.helpers.state import get_account_balances, get_transaction
 
 EQUITY = {"equity": -100_000}
 SUCCESS = ProviderResult(ProviderOutcome.SUCCESSFUL, fee_kobo=750)
+SUCCESS_WITHOUT_FEE = ProviderResult(ProviderOutcome.SUCCESSFUL)
 FAILURE = ProviderResult(ProviderOutcome.FAILED, fee_kobo=999)
+DELIVERED = {"provider_float": -100_750, "provider_fees": 750}
+REFUNDED = {"wallet": 100_000}
+LOSS = DELIVERED | REFUNDED | {"adjustments": 100_000}
 
 
 @pytest.fixture(autouse=True)
@@ -31,20 +35,24 @@ def apply_results(payment, results):
     ("results", "expected_balances"),
     [
         pytest.param([], {"provider_pending": 100_000}, id="pending"),
+        pytest.param([SUCCESS, SUCCESS], DELIVERED, id="successful"),
+        pytest.param([FAILURE, FAILURE], REFUNDED, id="failed"),
+        pytest.param([SUCCESS, FAILURE], REFUNDED, id="failure after success"),
+        pytest.param([FAILURE, SUCCESS, SUCCESS], LOSS, id="success after refund"),
+        pytest.param([FAILURE, SUCCESS, FAILURE, FAILURE], REFUNDED, id="reversed loss"),
+        pytest.param([FAILURE, SUCCESS, FAILURE, SUCCESS], REFUNDED, id="loss is posted once"),
+        pytest.param([SUCCESS_WITHOUT_FEE, SUCCESS, SUCCESS], DELIVERED, id="late fee"),
+        pytest.param([SUCCESS_WITHOUT_FEE, SUCCESS, FAILURE], REFUNDED, id="reversed late fee"),
+        pytest.param([SUCCESS_WITHOUT_FEE, FAILURE], REFUNDED, id="fee only in the reversal"),
         pytest.param(
-            [SUCCESS, SUCCESS], {"provider_float": -100_750, "provider_fees": 750}, id="successful"
+            [ProviderResult(ProviderOutcome.FAILED), SUCCESS_WITHOUT_FEE, SUCCESS],
+            LOSS,
+            id="late fee of a loss",
         ),
-        pytest.param([FAILURE, FAILURE], {"wallet": 100_000}, id="failed"),
-        pytest.param([SUCCESS, FAILURE], {"wallet": 100_000}, id="failure after success"),
         pytest.param(
-            [FAILURE, SUCCESS, SUCCESS],
-            {
-                "wallet": 100_000,
-                "adjustments": 100_000,
-                "provider_float": -100_750,
-                "provider_fees": 750,
-            },
-            id="success after refund",
+            [SUCCESS, ProviderResult(ProviderOutcome.PENDING, fee_kobo=0)],
+            DELIVERED,
+            id="stale response after success",
         ),
     ],
 )
@@ -92,6 +100,17 @@ def test_details_of_an_earlier_response_are_kept_and_posted(client):
         "provider_commission": 2_000,
         "provider_fees": 750,
     }
+
+
+def test_fee_and_commission_can_arrive_separately_after_the_success(client):
+    bill = post_bill(client, create_customer(100_000), 100_000).json
+    commission = ProviderResult(ProviderOutcome.SUCCESSFUL, commission_kobo=2_000)
+
+    apply_results(bill, [SUCCESS_WITHOUT_FEE, SUCCESS, commission])
+
+    stored = get_transaction(bill["id"])
+    assert (stored.provider_fee_kobo, stored.provider_commission_kobo) == (750, 2_000)
+    assert get_account_balances()["provider_float"] == -98_750
 
 
 def test_providers_charges_are_not_sent_to_the_payer(client):

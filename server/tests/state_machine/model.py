@@ -50,6 +50,7 @@ class Transaction:
     was_not_found: bool = False
     has_reported_charges: bool = False
     is_delivered_after_refund: bool = False
+    is_loss_reversed: bool = False
 
     @property
     def total_kobo(self):
@@ -80,15 +81,22 @@ class Transaction:
         self.was_not_found = is_not_found
 
     def apply_outcome(self, outcome, is_from_provider=True):
-        if outcome == "successful" and self.status != "successful" and is_from_provider:
+        if outcome == "successful" and is_from_provider:
             self.has_reported_charges = True
         if self.status in ("failed", "reversed"):
-            self.is_delivered_after_refund |= outcome == "successful"
+            self._apply_outcome_after_refund(outcome)
         elif outcome == "successful":
             self.status = "successful"
         elif outcome == "failed":
             self.status = "failed" if self.type == "card_deposit" else "reversed"
             self.wallet.balance_kobo += self.total_kobo
+
+    def _apply_outcome_after_refund(self, outcome):
+        if outcome == "successful" and not self.is_loss_reversed:
+            self.is_delivered_after_refund = True
+        elif outcome == "failed" and self.is_delivered_after_refund:
+            self.is_delivered_after_refund = False
+            self.is_loss_reversed = True
 
 
 @dataclass(eq=False)

@@ -190,6 +190,14 @@ def test_failed_payment_is_refunded_once(name, expected_balance_kobo):
     assert get_balance_kobo(CUSTOMER) == expected_balance_kobo
 
 
+def test_fee_of_an_earlier_success_is_not_taken_from_the_opening_float():
+    success = ProviderResult(ProviderOutcome.SUCCESSFUL, fee_kobo=1_000)
+
+    apply_provider_result(get_transaction_id("successful_transfer"), success)
+
+    assert get_account_balances() == OPENING_BALANCES
+
+
 def test_wallet_transfer_is_reversed():
     run_with_reason("transactions", "reverse", get_transaction_id("wallet_transfer"))
 

@@ -48,6 +48,10 @@ class LedgerEvent(StrEnum):
     PROVIDER_SUCCESS = "provider_success"
     PROVIDER_REVERSAL = "provider_reversal"
     SUCCESS_AFTER_REFUND = "success_after_refund"
+    # The mirror of SUCCESS_AFTER_REFUND.
+    LOSS_REVERSAL = "loss_reversal"
+    # A provider's fee or commission that was first reported after the success.
+    LATE_CHARGE = "late_charge"
     PROVIDER_FUNDING = "provider_funding"
     CAPITAL = "capital"
     CORRECTION = "correction"
