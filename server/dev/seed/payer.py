@@ -8,8 +8,15 @@ from dev.factories import Login
 from dev.seed.inventory import Inventory
 from kaadi.api.models import WriteRequest
 from kaadi.db.models.transactions import TransactionType
+from kaadi.payments.bank_transfers import transfer_to_bank
+from kaadi.payments.deposits import deposit_cards
 from kaadi.payments.funding import fund_wallet
-from kaadi.payments.pipeline import execute_payment
+from kaadi.payments.purchases import make_purchase
+from kaadi.payments.recipients import (
+    resolve_airtime_recipient,
+    resolve_bill_recipient,
+    resolve_data_recipient,
+)
 from kaadi.payments.schemas import (
     AirtimeRequest,
     BillRequest,
@@ -39,7 +46,7 @@ class Payer:
         request = self._build_request(
             DepositRequest, card_pin=card_pin, narration=narration, **account
         )
-        execute_payment(self.user.id, request, TransactionType.CARD_DEPOSIT)
+        deposit_cards(self.user.id, request)
 
     def send_money(self, amount_kobo: int, recipient: RecipientFields, narration: str) -> None:
         request = self._build_request(
@@ -48,21 +55,21 @@ class Payer:
         if request.recipient.kind == "wallet":
             transfer_to_wallet(self.user.id, request.recipient.phone, request)
         else:
-            execute_payment(self.user.id, request, TransactionType.TRANSFER_BANK)
+            transfer_to_bank(self.user.id, request.recipient, request)
 
     def buy_airtime(self, amount_kobo: int, phone: RecipientFields) -> None:
         request = self._build_request(AirtimeRequest, amount_kobo=amount_kobo, **phone)
-        execute_payment(self.user.id, request, TransactionType.AIRTIME)
+        make_purchase(self.user.id, request, TransactionType.AIRTIME, resolve_airtime_recipient)
 
     def buy_data(self, amount_kobo: int, phone: RecipientFields, plan_code: str) -> None:
         request = self._build_request(
             DataRequest, amount_kobo=amount_kobo, plan_code=plan_code, **phone
         )
-        execute_payment(self.user.id, request, TransactionType.DATA)
+        make_purchase(self.user.id, request, TransactionType.DATA, resolve_data_recipient)
 
     def pay_bill(self, amount_kobo: int, account: RecipientFields) -> None:
         request = self._build_request(BillRequest, amount_kobo=amount_kobo, **account)
-        execute_payment(self.user.id, request, TransactionType.BILL)
+        make_purchase(self.user.id, request, TransactionType.BILL, resolve_bill_recipient)
 
     def _build_request(self, request_class: type[Request], /, **fields: object) -> Request:
         return request_class.model_validate(

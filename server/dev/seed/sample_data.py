@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 import time_machine
+from flask import current_app
 
 from dev.seed.agent_activity import schedule_agent_activity
 from dev.seed.inventory import Inventory
@@ -22,4 +23,6 @@ def create_sample_data() -> None:
     schedule_wallet_activity(timeline, inventory, users)
     schedule_network_activity(timeline, inventory, users)
     schedule_support_thread(timeline, users.customer)
-    timeline.run_events()
+    # A payment enters a rate limit, which needs a request. One without an endpoint is exempt.
+    with current_app.test_request_context():
+        timeline.run_events()

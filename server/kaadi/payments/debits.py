@@ -1,6 +1,4 @@
-"""Payments from the wallet."""
-
-from uuid import UUID
+"""Builds a payment from the wallet, and checks any payment against its payer's limits."""
 
 from sqlalchemy import Connection
 
@@ -8,52 +6,34 @@ from kaadi.accounts.locking import Account
 from kaadi.auth.transaction_pin import check_outflow_allowed
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
-from kaadi.payments.deposits import check_free_resend
-from kaadi.payments.schemas import TransferRequest, WalletPaymentRequest
-from kaadi.payments.types import PAYMENT_TYPES
+from kaadi.payments.schemas import WalletPaymentRequest
+from kaadi.payments.types import PAYMENT_TYPES, FundingSource
 from kaadi.transactions.counterparties import Recipient
-from kaadi.transactions.posting import AccountUpdate, NewTransaction, post_transaction
+from kaadi.transactions.posting import NewTransaction
 from kaadi.wallets import limits
 
 
-def pay_from_wallet(
-    connection: Connection,
-    account: Account,
-    request: WalletPaymentRequest,
-    transaction_type: TransactionType,
-    recipient: Recipient,
-) -> AccountUpdate:
-    debit = authorize_wallet_debit(connection, account, request, transaction_type, recipient)
-    return post_transaction(connection, account, debit)
-
-
-def authorize_wallet_debit(
-    connection: Connection,
-    account: Account,
-    request: WalletPaymentRequest,
-    transaction_type: TransactionType,
-    recipient: Recipient,
-    linked_transaction_id: UUID | None = None,
+def build_wallet_debit(
+    request: WalletPaymentRequest, transaction_type: TransactionType, recipient: Recipient
 ) -> NewTransaction:
-    """Check the locks, the limits and the balance, and return the transaction to post."""
-    check_outflow_allowed(account)
-    payment_type = PAYMENT_TYPES[transaction_type]
-    amount_kobo = request.amount_kobo
-    fee_kobo = payment_type.calculate_fee(amount_kobo)
-    if isinstance(request, TransferRequest) and request.failed_deposit_id is not None:
-        check_free_resend(connection, account, request.failed_deposit_id, amount_kobo)
-        fee_kobo, linked_transaction_id = 0, request.failed_deposit_id
-    limits.check_amount_range(amount_kobo, payment_type.minimum_kobo, payment_type.maximum_kobo)
-    limits.check_daily_limit(connection, account, amount_kobo)
-    limits.check_balance(account, amount_kobo + fee_kobo)
-
     return NewTransaction(
         reference=request.reference,
         type=transaction_type,
         direction=Direction.DEBIT,
-        amount_kobo=amount_kobo,
-        fee_kobo=fee_kobo,
+        amount_kobo=request.amount_kobo,
+        fee_kobo=PAYMENT_TYPES[transaction_type].calculate_fee(request.amount_kobo),
         counterparty=recipient,
-        narration=request.narration if isinstance(request, TransferRequest) else None,
-        linked_transaction_id=linked_transaction_id,
     )
+
+
+def check_payment_allowed(
+    connection: Connection, account: Account, payment: NewTransaction
+) -> None:
+    """Check the locks, the limits and the balance of the locked `account`."""
+    payment_type = PAYMENT_TYPES[payment.type]
+    amount_kobo = payment.amount_kobo
+    check_outflow_allowed(account)
+    limits.check_amount_range(amount_kobo, payment_type.minimum_kobo, payment_type.maximum_kobo)
+    limits.check_daily_limit(connection, account, amount_kobo)
+    if payment_type.funding_source is FundingSource.WALLET:
+        limits.check_balance(account, amount_kobo + payment.fee_kobo)

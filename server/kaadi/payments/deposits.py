@@ -1,30 +1,57 @@
-"""Deposits of one or several cards, and the free resend of a deposit that failed."""
+"""Deposits of one or several cards in a bank account."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import Connection, exists, select
+from sqlalchemy import Connection
 
-from kaadi.accounts.locking import Account
+from kaadi.accounts.locking import lock_account, read_account
+from kaadi.auth.name_lookups import limit_payment_lookups
 from kaadi.auth.transaction_pin import check_outflow_allowed
 from kaadi.cards.redemption import Card, check_redeemable, redeem_card, verify_card_pin
-from kaadi.db.models.transactions import (
-    IS_FREE_RESEND,
-    Transaction,
-    TransactionStatus,
-    TransactionType,
-)
+from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.errors import ApiError, ErrorCode
-from kaadi.payments.schemas import DepositRequest
-from kaadi.payments.types import PAYMENT_TYPES
-from kaadi.transactions.counterparties import Recipient
-from kaadi.transactions.posting import AccountUpdate, NewTransaction, post_transaction
-from kaadi.wallets import limits
+from kaadi.idempotency import claim_reference
+from kaadi.payments.debits import check_payment_allowed
+from kaadi.payments.pipeline import find_stored_payment, read_stored_payment, send_payment
+from kaadi.payments.recipients import resolve_bank_recipient
+from kaadi.payments.schemas import DepositRequest, PaymentResponse
+from kaadi.runtime import begin_transaction, open_connection
+from kaadi.transactions.posting import NewTransaction, post_transaction
 
 
-def verify_card_pins(user_id: UUID, request: DepositRequest) -> list[Card]:
+def deposit_cards(user_id: UUID, request: DepositRequest) -> PaymentResponse:
+    if stored_payment := find_stored_payment(user_id, request):
+        return stored_payment
+    with open_connection() as connection:
+        check_outflow_allowed(read_account(connection, user_id))
+    cards = _verify_card_pins(user_id, request)
+    with limit_payment_lookups:
+        recipient = resolve_bank_recipient(request)
+    deposit = NewTransaction(
+        reference=request.reference,
+        type=TransactionType.CARD_DEPOSIT,
+        direction=Direction.DEBIT,
+        amount_kobo=sum(card.value_kobo for card in cards),
+        counterparty=recipient,
+        narration=request.narration,
+        card_id=cards[0].id,
+        card_count=len(cards),
+    )
+
+    with begin_transaction() as connection:
+        account = lock_account(connection, user_id)
+        if not claim_reference(connection, user_id, request):
+            return read_stored_payment(connection, user_id, request.reference)
+        _redeem_cards(connection, cards, user_id, deposit.id)
+        check_payment_allowed(connection, account, deposit)
+        account_update = post_transaction(connection, account, deposit)
+    return send_payment(account, account_update)
+
+
+def _verify_card_pins(user_id: UUID, request: DepositRequest) -> list[Card]:
     """Stop at the first wrong PIN, so that one request is one guess."""
     cards: list[Card] = []
     for card_index, card_pin in enumerate([request.card_pin, *request.additional_card_pins]):
@@ -36,65 +63,17 @@ def verify_card_pins(user_id: UUID, request: DepositRequest) -> list[Card]:
     return cards
 
 
-def pay_with_cards(
-    connection: Connection,
-    account: Account,
-    request: DepositRequest,
-    cards: list[Card],
-    recipient: Recipient,
-) -> AccountUpdate:
-    check_outflow_allowed(account)
+def _redeem_cards(
+    connection: Connection, cards: list[Card], user_id: UUID, deposit_id: UUID
+) -> None:
+    # Check in the request's order, so that a refusal names the first unusable card.
     for card_index, card in enumerate(cards):
         with _attach_card_index(card_index):
             check_redeemable(card)
-    total_kobo = sum(card.value_kobo for card in cards)
-    payment_type = PAYMENT_TYPES[TransactionType.CARD_DEPOSIT]
-    limits.check_amount_range(total_kobo, payment_type.minimum_kobo, payment_type.maximum_kobo)
-    limits.check_daily_limit(connection, account, total_kobo)
-
-    deposit = NewTransaction(
-        reference=request.reference,
-        type=TransactionType.CARD_DEPOSIT,
-        direction=Direction.DEBIT,
-        amount_kobo=total_kobo,
-        counterparty=recipient,
-        narration=request.narration,
-        card_id=cards[0].id,
-        card_count=len(cards),
-    )
     # Lock rows in card ID order to prevent a deadlock with another deposit or a void.
     for card in sorted(cards, key=lambda card: card.id):
         with _attach_card_index(cards.index(card)):
-            redeem_card(connection, card, account.user_id, deposit.id)
-    return post_transaction(connection, account, deposit)
-
-
-def read_resendable_amount(connection: Connection, user_id: UUID, deposit_id: UUID) -> int:
-    """Return the amount of a failed deposit until a resend of it stands, and otherwise 0."""
-    deposit = connection.execute(
-        select(Transaction.status, Transaction.amount_kobo).where(
-            Transaction.id == deposit_id,
-            Transaction.user_id == user_id,
-            Transaction.type == TransactionType.CARD_DEPOSIT,
-        )
-    ).one_or_none()
-    if deposit is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"Deposit {deposit_id} was not found")
-    is_resent = connection.scalar(
-        select(exists().where(Transaction.linked_transaction_id == deposit_id, IS_FREE_RESEND))
-    )
-    is_resendable = deposit.status is TransactionStatus.FAILED and not is_resent
-    return deposit.amount_kobo if is_resendable else 0
-
-
-def check_free_resend(
-    connection: Connection, account: Account, deposit_id: UUID, amount_kobo: int
-) -> None:
-    resendable_kobo = read_resendable_amount(connection, account.user_id, deposit_id)
-    if resendable_kobo == 0:
-        message = f"Deposit {deposit_id} has not failed, or has already been resent"
-        raise ApiError(ErrorCode.RESEND_UNAVAILABLE, message)
-    limits.check_amount_range(amount_kobo, minimum_kobo=None, maximum_kobo=resendable_kobo)
+            redeem_card(connection, card, user_id, deposit_id)
 
 
 @contextmanager

@@ -5,18 +5,15 @@ from uuid import UUID
 from sqlalchemy import Connection
 
 from kaadi.accounts.locking import Account, lock_account
-from kaadi.auth.transaction_pin import (
-    check_outflow_allowed,
-    verify_transaction_pin,
-)
+from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
 from kaadi.cards.recovery import verify_partial_card_pin
 from kaadi.cards.redemption import Card, redeem_card, verify_card_pin
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
-from kaadi.idempotency import claim_reference, is_replay
-from kaadi.payments.pipeline import read_stored_payment
+from kaadi.idempotency import claim_reference
+from kaadi.payments.pipeline import find_stored_payment, read_stored_payment
 from kaadi.payments.schemas import CardRecoveryRequest, PaymentResponse, RedeemRequest
-from kaadi.runtime import begin_transaction, open_connection
+from kaadi.runtime import begin_transaction
 from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import (
     AccountUpdate,
@@ -27,10 +24,9 @@ from kaadi.transactions.posting import (
 
 
 def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> PaymentResponse:
+    if stored_payment := find_stored_payment(user_id, request):
+        return stored_payment
     verify_transaction_pin(user_id, request.transaction_pin, request.reference)
-    with open_connection() as connection:
-        if is_replay(connection, user_id, request):
-            return read_stored_payment(connection, user_id, request.reference)
     card = _verify_card(user_id, request)
 
     with begin_transaction() as connection:

@@ -2,12 +2,18 @@
 
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_any_role, get_current_user
-from kaadi.auth.name_lookups import limit_payment_lookups, limit_wallet_transfer_refusals
+from kaadi.auth.name_lookups import limit_wallet_transfer_refusals
 from kaadi.db.models.transactions import TransactionType
+from kaadi.payments.bank_transfers import read_resendable_amount, transfer_to_bank
 from kaadi.payments.clock_check import check_host_clock
-from kaadi.payments.deposits import read_resendable_amount
+from kaadi.payments.deposits import deposit_cards
 from kaadi.payments.funding import fund_wallet
-from kaadi.payments.pipeline import execute_payment
+from kaadi.payments.purchases import make_purchase
+from kaadi.payments.recipients import (
+    resolve_airtime_recipient,
+    resolve_bill_recipient,
+    resolve_data_recipient,
+)
 from kaadi.payments.schemas import (
     AirtimeRequest,
     BillRequest,
@@ -45,9 +51,7 @@ def recover_card(body: CardRecoveryRequest) -> PaymentResponse:
 @allow_any_role
 def create_deposit(body: DepositRequest) -> PaymentResponse:
     """Pay the whole value of one or several scratch cards to a bank account."""
-    return execute_payment(
-        get_current_user().id, body, TransactionType.CARD_DEPOSIT, limit_payment_lookups
-    )
+    return deposit_cards(get_current_user().id, body)
 
 
 @payments_blueprint.get("/deposits/<id>/resend", responses={200: ResendResponse})
@@ -67,25 +71,27 @@ def create_transfer(body: TransferRequest) -> PaymentResponse:
     if body.recipient.kind == "wallet":
         with limit_wallet_transfer_refusals():
             return transfer_to_wallet(user_id, body.recipient.phone, body)
-    return execute_payment(user_id, body, TransactionType.TRANSFER_BANK, limit_payment_lookups)
+    return transfer_to_bank(user_id, body.recipient, body)
 
 
 @payments_blueprint.post("/airtime", responses={200: PaymentResponse})
 @allow_any_role
 def buy_airtime(body: AirtimeRequest) -> PaymentResponse:
     """Buy airtime."""
-    return execute_payment(get_current_user().id, body, TransactionType.AIRTIME)
+    return make_purchase(
+        get_current_user().id, body, TransactionType.AIRTIME, resolve_airtime_recipient
+    )
 
 
 @payments_blueprint.post("/data", responses={200: PaymentResponse})
 @allow_any_role
 def buy_data(body: DataRequest) -> PaymentResponse:
     """Buy a data bundle."""
-    return execute_payment(get_current_user().id, body, TransactionType.DATA)
+    return make_purchase(get_current_user().id, body, TransactionType.DATA, resolve_data_recipient)
 
 
 @payments_blueprint.post("/bills", responses={200: PaymentResponse})
 @allow_any_role
 def pay_bill(body: BillRequest) -> PaymentResponse:
     """Pay a TV, electricity or internet bill."""
-    return execute_payment(get_current_user().id, body, TransactionType.BILL, limit_payment_lookups)
+    return make_purchase(get_current_user().id, body, TransactionType.BILL, resolve_bill_recipient)

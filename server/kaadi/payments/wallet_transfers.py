@@ -1,5 +1,6 @@
 """Transfers between two Kaadi wallets, which need no payment provider."""
 
+from dataclasses import replace
 from uuid import UUID, uuid4
 
 from kaadi.accounts.locking import Account, find_account_by_phone, lock_transfer_accounts
@@ -9,7 +10,7 @@ from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.idempotency import claim_reference
-from kaadi.payments.debits import authorize_wallet_debit
+from kaadi.payments.debits import build_wallet_debit, check_payment_allowed
 from kaadi.payments.pipeline import read_stored_payment
 from kaadi.payments.schemas import PaymentResponse, TransferRequest
 from kaadi.runtime import begin_transaction, open_connection
@@ -29,14 +30,12 @@ def transfer_to_wallet(
         recipient_details = _build_counterparty(recipient)
 
         credit_id = uuid4()
-        new_debit = authorize_wallet_debit(
-            connection,
-            sender,
-            request,
-            TransactionType.TRANSFER_WALLET,
-            recipient_details,
+        new_debit = replace(
+            build_wallet_debit(request, TransactionType.TRANSFER_WALLET, recipient_details),
+            narration=request.narration,
             linked_transaction_id=credit_id,
         )
+        check_payment_allowed(connection, sender, new_debit)
         new_credit = NewTransaction(
             id=credit_id,
             type=TransactionType.TRANSFER_WALLET,
