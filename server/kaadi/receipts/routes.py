@@ -95,11 +95,5 @@ def _build_verification_url(transaction: TransactionResponse) -> str:
 
 
 def _render_page(template_name: str, **context: object) -> str:
-    settings = get_runtime().settings
-    return render_template(
-        template_name,
-        brand=brand,
-        support_phone=settings.support_phone,
-        support_email=settings.support_email,
-        **context,
-    )
+    support_phone = get_runtime().settings.support_phone
+    return render_template(template_name, brand=brand, support_phone=support_phone, **context)

@@ -22,10 +22,7 @@ from kaadi.receipts.content import (
 )
 from kaadi.receipts.formatting import format_lagos_time, shorten_name
 from kaadi.runtime import open_connection
-from kaadi.transactions.counterparties import (
-    BillerCounterparty,
-    Recipient,
-)
+from kaadi.transactions.counterparties import BillerCounterparty, Recipient
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.schemas import TransactionResponse
@@ -91,4 +88,6 @@ def _build_verification(transaction: TransactionResponse, owner_name: str) -> Ve
 
 
 def _mask_number(number: str) -> str:
-    return f"••••••{number[-_VISIBLE_DIGIT_COUNT:]}"
+    """Show at most half of `number`, because a biller's reference can have only four characters."""
+    visible_count = min(_VISIBLE_DIGIT_COUNT, len(number) // 2)
+    return f"••••••{number[-visible_count:]}"

@@ -31,7 +31,7 @@
     {% if support_phone -%}
     Call <a href="tel:{{ support_phone | replace(' ', '') }}">{{ support_phone }}</a>
     {%- else -%}
-    Email <a href="mailto:{{ support_email }}">{{ support_email }}</a>
+    Open Support in the Kaadi app.
     {%- endif %}
   </footer>
 </body>

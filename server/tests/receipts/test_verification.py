@@ -1,4 +1,5 @@
 import re
+from dataclasses import replace
 from datetime import UTC, datetime
 from io import BytesIO
 from uuid import UUID
@@ -11,6 +12,7 @@ from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.payments.requery import requery_transaction
+from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.history import add_transaction
 from tests.helpers.receipts import get_receipt_image, get_verification_url
 from tests.helpers.requests import post_bank_transfer, post_bill, post_deposit
@@ -114,10 +116,28 @@ def test_markup_in_a_name_stays_text(client):
     assert parse_rows(page)["From"] == "A&lt;script&gt;alert(1)&lt;/script&gt;"
 
 
-def test_page_has_a_support_contact(client):
+def test_page_has_the_support_phone(client):
     customer = create_customer()
 
-    assert "support@kaadi.example" in open_page(client, customer, add_transaction(customer)).text
+    assert "tel:+2348000000000" in open_page(client, customer, add_transaction(customer)).text
+
+
+def test_page_without_a_support_phone_shows_no_mailbox(client, app, runtime, monkeypatch):
+    settings = runtime.settings.model_copy(update={"support_phone": None})
+    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, settings=settings))
+    customer = create_customer()
+
+    page = open_page(client, customer, add_transaction(customer))
+
+    assert "Open Support in the Kaadi app" in page.text
+    assert "@kaadi.example" not in page.text
+
+
+def test_short_customer_reference_is_masked(client):
+    customer = create_customer(balance_kobo=900_000)
+    bill = post_bill(client, customer, 300_000, customerRef="4501").json
+
+    assert parse_rows(open_page(client, customer, bill["id"]))["Meter"] == "••••••01"
 
 
 def test_url_has_the_host_that_the_phone_called(client):
