@@ -27,6 +27,8 @@ def create_pdf(title: str) -> FPDF:
     """Return an A4 document with no pages, whose font is Inter."""
     pdf = FPDF()
     pdf.set_title(title)
+    # By default, "{nb}" in any text is replaced with the page count.
+    pdf.alias_nb_pages("")
     pdf.add_font(FONT_FAMILY, fname=fontpkg.path(FONT_FAMILY))
     pdf.set_font(FONT_FAMILY)
     return pdf

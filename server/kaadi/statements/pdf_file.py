@@ -6,6 +6,7 @@ As a program, it reads a pickled Statement from standard input and writes to sta
 import pickle
 import sys
 import unicodedata
+from functools import cache
 
 from fpdf import FPDF
 
@@ -160,11 +161,23 @@ def _draw_row(pdf: FPDF, row: StatementRow, lines: list[tuple[str, str]]) -> Non
 
 
 def _wrap_text(pdf: FPDF, text: str) -> list[str]:
-    return brand.wrap_text(text, pdf.get_string_width, _DESCRIPTION_WIDTH)
+    return brand.wrap_text(text, lambda line: _measure_text(pdf, line), _DESCRIPTION_WIDTH)
 
 
 def _draw_right_aligned(pdf: FPDF, right: float, baseline: float, text: str) -> None:
-    pdf.text(right - pdf.get_string_width(text), baseline, text)
+    pdf.text(right - _measure_text(pdf, text), baseline, text)
+
+
+def _measure_text(pdf: FPDF, text: str) -> float:
+    """Add cached widths, because `get_string_width` costs as much as drawing the text."""
+    font_size = pdf.font_size
+    return sum(_measure_character(pdf, font_size, character) for character in text)
+
+
+@cache
+def _measure_character(pdf: FPDF, font_size: float, character: str) -> float:
+    """`font_size` is the current size of `pdf`, and serves only as part of the cache key."""
+    return pdf.get_string_width(character)
 
 
 def _draw_line(pdf: FPDF, left: float, baseline: float, text: str) -> None:

@@ -1,10 +1,11 @@
 """Builds a statement from a wallet's ledger entries and its owner's deposits."""
 
 from collections.abc import Iterator
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import RowMapping, bindparam, func, select, union_all
+from sqlalchemy import Connection, RowMapping, bindparam, func, select, union_all
 
 from kaadi.api.fields import format_national_phone
 from kaadi.clock import get_current_time, get_day_start
@@ -24,12 +25,17 @@ from kaadi.transactions.schemas import TransactionResponse
 MAX_ROW_COUNT = 10_000
 # A gevent worker serves its other requests while it waits for the next batch.
 _BATCH_SIZE = 100
+# Hosts' clocks differ, so entries this close in time can have been posted in the opposite order.
+_CLOCK_SKEW_MARGIN = timedelta(hours=1)
 
 _IS_WALLET_ENTRY = LedgerEntry.wallet_id == bindparam("wallet_id")
+_IS_EARLIER_ENTRY = _IS_WALLET_ENTRY & (LedgerEntry.created_at < bindparam("boundary_time"))
 _IS_ENTRY_IN_RANGE = (
     _IS_WALLET_ENTRY
-    & (LedgerEntry.created_at >= bindparam("start_time"))
-    & (LedgerEntry.created_at < bindparam("end_time"))
+    & (LedgerEntry.sequence_number > bindparam("opening_sequence_number"))
+    & (LedgerEntry.sequence_number <= bindparam("closing_sequence_number"))
+    # ix_ledger_entries_wallet_history has the time before the sequence number.
+    & LedgerEntry.created_at.between(bindparam("start_time"), bindparam("max_entry_time"))
 )
 _IS_DEPOSIT_IN_RANGE = (
     (Transaction.user_id == bindparam("user_id"))
@@ -53,10 +59,13 @@ _COUNT_ROWS = select(func.count()).select_from(
     .limit(MAX_ROW_COUNT + 1)
     .subquery()
 )
-_SELECT_OPENING_BALANCE = (
-    select(LedgerEntry.balance_after_kobo)
-    .where(_IS_WALLET_ENTRY, LedgerEntry.created_at < bindparam("start_time"))
-    .order_by(LedgerEntry.created_at.desc(), LedgerEntry.sequence_number.desc())
+_LATEST_ENTRY_TIME = (
+    select(func.max(LedgerEntry.created_at)).where(_IS_EARLIER_ENTRY).scalar_subquery()
+)
+_SELECT_BOUNDARY = (
+    select(LedgerEntry.sequence_number, LedgerEntry.balance_after_kobo.label("balance_kobo"))
+    .where(_IS_EARLIER_ENTRY, LedgerEntry.created_at >= _LATEST_ENTRY_TIME - _CLOCK_SKEW_MARGIN)
+    .order_by(LedgerEntry.sequence_number.desc())
     .limit(1)
 )
 _SELECT_ENTRIES = (
@@ -78,23 +87,35 @@ _SELECT_DEPOSITS = (
 )
 
 
+class _Boundary(NamedTuple):
+    """The last posted of a wallet's entries that are dated before some time."""
+
+    sequence_number: int = 0
+    balance_kobo: int = 0
+
+
 def read_statement(user_id: UUID, start_date: date, end_date: date) -> Statement:
+    start_time, end_time = get_day_start(start_date), get_day_start(end_date + timedelta(days=1))
     with open_connection() as connection:
         # One snapshot, so that a failed deposit and its refund appear together or not at all.
         connection.execution_options(isolation_level="REPEATABLE READ")
         owner = connection.execute(_SELECT_OWNER, {"user_id": user_id}).one()
+        opening = _read_boundary(connection, owner.wallet_id, start_time)
+        closing = _read_boundary(connection, owner.wallet_id, end_time)
         parameters = {
             "user_id": user_id,
             "wallet_id": owner.wallet_id,
-            "start_time": get_day_start(start_date),
-            "end_time": get_day_start(end_date + timedelta(days=1)),
+            "start_time": start_time,
+            "end_time": end_time,
+            "max_entry_time": end_time + _CLOCK_SKEW_MARGIN,
+            "opening_sequence_number": opening.sequence_number,
+            "closing_sequence_number": closing.sequence_number,
         }
         if connection.execute(_COUNT_ROWS, parameters).scalar_one() > MAX_ROW_COUNT:
             raise ApiError(
                 ErrorCode.STATEMENT_TOO_LARGE,
                 f"startDate to endDate must contain at most {MAX_ROW_COUNT:,} rows",
             )
-        opening_balance_kobo = connection.scalar(_SELECT_OPENING_BALANCE, parameters) or 0
         entries = connection.execute(_SELECT_ENTRIES, parameters).mappings()
         wallet_rows = [row for entry in entries for row in _build_entry_rows(entry)]
         deposits = connection.execute(_SELECT_DEPOSITS, parameters).mappings()
@@ -105,11 +126,17 @@ def read_statement(user_id: UUID, start_date: date, end_date: date) -> Statement
         start_date=start_date,
         end_date=end_date,
         created_at=get_current_time(),
-        opening_balance_kobo=opening_balance_kobo,
-        closing_balance_kobo=opening_balance_kobo + sum(row.amount_kobo for row in wallet_rows),
+        opening_balance_kobo=opening.balance_kobo,
+        closing_balance_kobo=closing.balance_kobo,
         wallet_rows=wallet_rows,
         deposit_rows=deposit_rows,
     )
+
+
+def _read_boundary(connection: Connection, wallet_id: UUID, boundary_time: datetime) -> _Boundary:
+    parameters = {"wallet_id": wallet_id, "boundary_time": boundary_time}
+    entry = connection.execute(_SELECT_BOUNDARY, parameters).mappings().first()
+    return _Boundary(**entry) if entry else _Boundary()
 
 
 def _build_entry_rows(entry: RowMapping) -> Iterator[StatementRow]:

@@ -85,6 +85,34 @@ def test_range_ends_at_midnight_in_lagos(client, customer, time_machine):
     ]
 
 
+def test_opening_balance_includes_an_entry_from_a_slow_clock(client, customer, time_machine):
+    post_airtime(client, customer, 10_000)
+    time_machine.shift(-20)
+    post_airtime(client, customer, 20_000)
+
+    assert read_csv_rows(get_statement(client, customer, startDate="2027-01-06")) == [
+        ("Opening balance", "", "", "4700.00"),
+        ("Closing balance", "", "", "4700.00"),
+    ]
+
+
+def test_entry_is_counted_once_if_clocks_disagree_at_midnight(client, customer, time_machine):
+    time_machine.move_to(datetime(2027, 1, 7, 23, 0, 10, tzinfo=UTC), tick=False)
+    post_airtime(client, customer, 10_000)
+    time_machine.shift(-20)
+    post_airtime(client, customer, 20_000)
+
+    next_statement = get_statement(client, customer, startDate="2027-01-08", endDate="2027-01-08")
+
+    assert read_csv_rows(get_statement(client, customer))[1:] + read_csv_rows(next_statement) == [
+        ("Airtime", "100.00", "", "4900.00"),
+        ("Airtime", "200.00", "", "4700.00"),
+        ("Closing balance", "", "", "4700.00"),
+        ("Opening balance", "", "", "4700.00"),
+        ("Closing balance", "", "", "4700.00"),
+    ]
+
+
 def test_new_wallet_has_zero_balances_and_no_rows_of_another_user(client, customer):
     post_airtime(client, customer, 10_000)
     post_deposit(client, customer, create_card().card_pin)
@@ -114,6 +142,14 @@ def test_pdf_has_the_owner_and_the_rows_without_emoji(client, customer):
     assert "Ọláolúwa Ɗanjuma" in page
     assert "Cake money" in " ".join(page.split())
     assert "₦3,990.00" in page
+
+
+def test_pdf_does_not_replace_a_narration_with_the_page_count(client, customer):
+    post_bank_transfer(client, customer, 100_000, narration="Ọ̀ {nb}")
+
+    [page] = read_pdf_pages(get_statement(client, customer, format="pdf"))
+
+    assert "{nb}" in page
 
 
 def test_pdf_keeps_every_row_across_pages(client, customer):
