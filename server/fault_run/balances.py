@@ -7,7 +7,7 @@ from fault_run.records import Records
 from fault_run.workload import OPENING_BALANCE_KOBO, Payment
 from kaadi.db.models.ledger import AccountKind
 from kaadi.db.models.transactions import TransactionType
-from kaadi.payments.types import PAYOUT_TYPES
+from kaadi.payment_types import PAYOUT_TYPES
 
 
 def calculate_expected_balances(records: Records) -> dict[str, int]:

@@ -7,8 +7,8 @@ from fault_run.balances import calculate_expected_accounts, calculate_expected_b
 from fault_run.provider.orders import Behaviour
 from fault_run.records import Records
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
+from kaadi.payment_types import EXTERNAL_TYPES, PAYOUT_TYPES
 from kaadi.payments.settlement import REFUNDED_STATUSES
-from kaadi.payments.types import EXTERNAL_TYPES, PAYOUT_TYPES
 from kaadi.transactions.receipt_numbers import format_receipt_number
 
 

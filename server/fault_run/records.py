@@ -21,7 +21,7 @@ from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet
 from kaadi.ledger.accounts import read_account_balance
 from kaadi.ledger.reconciliation import reconcile_ledger
-from kaadi.payments.types import EXTERNAL_TYPES
+from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.runtime import open_connection
 
 

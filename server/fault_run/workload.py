@@ -9,7 +9,7 @@ from fault_run.provider import catalogue
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.transactions import TransactionType
 from kaadi.money import KOBO_PER_NAIRA
-from kaadi.payments.types import PAYMENT_TYPES
+from kaadi.payment_types import PAYMENT_TYPES
 
 OPENING_BALANCE_KOBO = 2_000_000
 CARD_VALUE_KOBO = 500_000

@@ -1,6 +1,5 @@
 """Every route of the API."""
 
-from kaadi.accounts.routes import account_blueprint
 from kaadi.agents.debt_routes import debts_blueprint
 from kaadi.agents.routes import agents_blueprint
 from kaadi.api.application import ApiApplication
@@ -15,8 +14,9 @@ from kaadi.outlets.routes import outlets_blueprint
 from kaadi.payments.lookup_routes import lookups_blueprint
 from kaadi.payments.routes import payments_blueprint
 from kaadi.payments.webhook import webhook_blueprint
+from kaadi.profile.routes import account_blueprint
 from kaadi.receipts.routes import receipts_blueprint, verification_blueprint
-from kaadi.sms.webhook import sms_webhook_blueprint
+from kaadi.sms_webhook import sms_webhook_blueprint
 from kaadi.statements.routes import statements_blueprint
 from kaadi.support.routes import support_blueprint
 from kaadi.transactions.routes import transactions_blueprint

@@ -11,19 +11,19 @@ from kaadi.beneficiaries.schemas import MAX_LABEL_LENGTH
 from kaadi.cards.pins import MAX_UNREADABLE_DIGITS
 from kaadi.db.models.support import MAX_BODY_LENGTH
 from kaadi.db.models.transactions import TransactionType
-from kaadi.payments.schemas import (
-    MAX_CUSTOMER_REF_LENGTH,
-    MAX_DEPOSIT_CARD_COUNT,
-    MAX_NARRATION_LENGTH,
-    MIN_CUSTOMER_REF_LENGTH,
-)
-from kaadi.payments.types import (
+from kaadi.payment_types import (
     MAX_PAYMENT_KOBO,
     MIN_AIRTIME_KOBO,
     MIN_TRANSFER_KOBO,
     PAYMENT_TYPES,
     FeeTier,
     FundingSource,
+)
+from kaadi.payments.schemas import (
+    MAX_CUSTOMER_REF_LENGTH,
+    MAX_DEPOSIT_CARD_COUNT,
+    MAX_NARRATION_LENGTH,
+    MIN_CUSTOMER_REF_LENGTH,
 )
 from kaadi.support.photo_encoder import MAX_PIXEL_COUNT
 from kaadi.support.photos import MAX_PHOTO_BYTES
@@ -73,7 +73,13 @@ class ConfigResponse(ApiModel):
 
 CONFIG = ConfigResponse(
     payment_types=[
-        PaymentRules(type=transaction_type, **vars(payment_type))
+        PaymentRules(
+            type=transaction_type,
+            funding_source=payment_type.funding_source,
+            fee_tiers=list(payment_type.fee_tiers),
+            minimum_kobo=payment_type.minimum_kobo,
+            maximum_kobo=payment_type.maximum_kobo,
+        )
         for transaction_type, payment_type in PAYMENT_TYPES.items()
     ],
     input_limits=InputLimits(

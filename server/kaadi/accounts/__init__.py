@@ -1,1 +1,1 @@
-"""An account is a user and their wallet: locking, freezing, the profile and closure."""
+"""An account is a user and their wallet: its records, locking, freezing and name rules."""

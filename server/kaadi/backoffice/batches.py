@@ -22,7 +22,7 @@ from kaadi.db.database import disable_timeouts
 from kaadi.db.models.cards import ScratchCard
 from kaadi.db.models.users import Role, User
 from kaadi.money import KOBO_PER_NAIRA, format_naira
-from kaadi.payments.types import MAX_PAYMENT_KOBO, MIN_TRANSFER_KOBO
+from kaadi.payment_types import MAX_PAYMENT_KOBO, MIN_TRANSFER_KOBO
 from kaadi.runtime import begin_transaction
 
 MAX_BATCH_SIZE = 1_000_000

@@ -11,9 +11,9 @@ from kaadi.backoffice.transaction_lookup import require_transaction
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
+from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.payments.requery import REQUERY_MIN_AGE, query_provider_status
 from kaadi.payments.settlement import REFUNDED_STATUSES, apply_provider_result
-from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.transactions.schemas import TransactionResponse
 
 FINAL_OUTCOMES = (ProviderOutcome.SUCCESSFUL, ProviderOutcome.FAILED)

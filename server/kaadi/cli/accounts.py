@@ -6,8 +6,6 @@ from uuid import UUID
 import click
 from sqlalchemy import select
 
-from kaadi.accounts.closure import close_account, erase_personal_data
-from kaadi.accounts.closure_rules import count_unresolved, find_operator_refusal
 from kaadi.accounts.freezing import freeze_account, unfreeze_account
 from kaadi.accounts.locking import Account
 from kaadi.accounts.names import check_name_allowed
@@ -36,6 +34,8 @@ from kaadi.clock import get_current_time
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.money import format_naira
+from kaadi.profile.closure import close_account, erase_personal_data
+from kaadi.profile.closure_rules import count_unresolved, find_operator_refusal
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction, open_connection
 from kaadi.wallets.balances import read_wallet

@@ -8,6 +8,7 @@ from kaadi.db.models.ledger import AccountKind, Debt, LedgerEntry
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction, Wallet
 from kaadi.ledger.accounts import NET_DEBIT_KOBO, select_account_balance, sum_kobo
+from kaadi.payment_types import CARD_FUNDED_TYPES
 from kaadi.runtime import begin_transaction
 
 MAX_REPORTED_ROWS = 100
@@ -23,7 +24,7 @@ _WALLET_CHANGE_KOBO = case(
     else_=-(Transaction.amount_kobo + Transaction.fee_kobo),
 )
 _WALLET_TRANSACTION_TOTAL = select(sum_kobo(_WALLET_CHANGE_KOBO)).where(
-    Transaction.type.not_in([TransactionType.CARD_DEPOSIT, TransactionType.CARD_SALE]),
+    Transaction.type.not_in([*CARD_FUNDED_TYPES, TransactionType.CARD_SALE]),
     Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESSFUL]),
 )
 _NEGATED_AGENT_DEBT_TOTAL = select(-sum_kobo(Debt.balance_kobo)).where(

@@ -6,8 +6,8 @@ from kaadi.accounts.locking import Account
 from kaadi.auth.transaction_pin import check_outflow_allowed
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
+from kaadi.payment_types import PAYMENT_TYPES, FundingSource
 from kaadi.payments.schemas import WalletPaymentRequest
-from kaadi.payments.types import PAYMENT_TYPES, FundingSource
 from kaadi.transactions.counterparties import Recipient
 from kaadi.transactions.posting import NewTransaction
 from kaadi.wallets import limits

@@ -10,9 +10,9 @@ from kaadi.alerts.recording import commit_alert
 from kaadi.clock import LAGOS, get_current_time, get_lagos_today
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderUnavailableError
+from kaadi.payment_types import PAYOUT_TYPES
 from kaadi.payments.payout_matching import match_payouts
 from kaadi.payments.requery import run_requery
-from kaadi.payments.types import PAYOUT_TYPES
 from kaadi.runtime import open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.schemas import TransactionResponse

@@ -9,7 +9,7 @@ from kaadi.db.models.ledger import AccountKind, LedgerEvent
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.ledger.journal import build_debit, post_entries
-from kaadi.payments.types import PAYMENT_TYPES, FundingSource
+from kaadi.payment_types import PAYMENT_TYPES, FundingSource
 from kaadi.transactions.counterparties import CardCounterparty
 from kaadi.transactions.posting import (
     AccountUpdate,

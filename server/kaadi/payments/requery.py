@@ -19,9 +19,9 @@ from kaadi.gateways.payment_provider import (
     ProviderUnavailableError,
     StatusQuery,
 )
+from kaadi.payment_types import PAYMENT_KIND_BY_TYPE
 from kaadi.payments.clock_check import check_host_clock
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.payments.types import PAYMENT_KIND_BY_TYPE
 from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.schemas import TransactionResponse

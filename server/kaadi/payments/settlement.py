@@ -12,10 +12,10 @@ from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
+from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.payments import deliveries
 from kaadi.payments.late_outcomes import queue_late_outcome_sms
 from kaadi.payments.refunds import refund_payment
-from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction
 from kaadi.transactions.posting import AccountUpdate, emit_account_update

@@ -11,9 +11,9 @@ from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.transactions import Transaction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import InvalidSignatureError
+from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.payments.late_reversals import alert_if_outside_reversal_window, alert_unknown_payout
 from kaadi.payments.requery import run_requery
-from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.runtime import begin_transaction, get_runtime, open_connection
 from kaadi.task_queue import enqueue_task
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response

@@ -12,6 +12,7 @@ from kaadi.brand import BRAND_GRADIENT_COLORS
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.money import format_naira
+from kaadi.payment_types import PAYMENT_TYPES
 from kaadi.receipts.formatting import format_account_name, format_lagos_time
 from kaadi.transactions.counterparties import (
     BankCounterparty,
@@ -33,13 +34,8 @@ CARD_COLORS_BY_STATUS = {
 }
 
 _TYPE_TITLES = {
+    **{key: payment_type.title for key, payment_type in PAYMENT_TYPES.items()},
     TransactionType.CARD_FUND: "Wallet funding",
-    TransactionType.CARD_DEPOSIT: "Bank deposit",
-    TransactionType.TRANSFER_WALLET: "Wallet transfer",
-    TransactionType.TRANSFER_BANK: "Bank transfer",
-    TransactionType.AIRTIME: "Airtime",
-    TransactionType.DATA: "Data bundle",
-    TransactionType.BILL: "Bill payment",
     TransactionType.CARD_SALE: "Card sale",
     TransactionType.ADJUSTMENT: "Balance adjustment",
 }

@@ -10,10 +10,11 @@ from sqlalchemy import Connection, RowMapping, bindparam, func, select, union_al
 from kaadi.api.fields import format_national_phone
 from kaadi.clock import get_current_time, get_day_start
 from kaadi.db.models.ledger import LedgerEntry
-from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
+from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Direction, Wallet
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.payment_types import CARD_FUNDED_TYPES
 from kaadi.receipts.content import describe_account, get_counterparty_name, get_receipt_title
 from kaadi.runtime import open_connection
 from kaadi.statements.document import Statement, StatementRow
@@ -39,7 +40,7 @@ _IS_ENTRY_IN_RANGE = (
 )
 _IS_DEPOSIT_IN_RANGE = (
     (Transaction.user_id == bindparam("user_id"))
-    & (Transaction.type == TransactionType.CARD_DEPOSIT)
+    & Transaction.type.in_(CARD_FUNDED_TYPES)
     # ix_transactions_history has the status before the time.
     & Transaction.status.in_(TransactionStatus)
     & (Transaction.created_at >= bindparam("start_time"))
@@ -156,7 +157,7 @@ def _build_entry_rows(entry: RowMapping) -> Iterator[StatementRow]:
     )
     if fee_kobo:
         yield row._replace(
-            description=f"{prefix}Transfer fee",
+            description=f"{prefix}{get_receipt_title(transaction)} fee",
             details="",
             amount_kobo=fee_kobo,
             balance_kobo=entry["entry_balance_kobo"],

@@ -16,7 +16,7 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus, Transac
 from kaadi.db.models.wallets import Direction
 from kaadi.gateways.payment_provider import MeterType
 from kaadi.ledger.journal import Entry, build_credit, build_debit, post_entries, reverse_entries
-from kaadi.payments.types import EXTERNAL_TYPES, PAYMENT_TYPES, FundingSource
+from kaadi.payment_types import EXTERNAL_TYPES, PAYMENT_TYPES, FundingSource
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.transactions.counterparties import BillerCounterparty, Counterparty, OperatorCounterparty
 from kaadi.transactions.records import (

@@ -13,23 +13,19 @@ from kaadi.clock import LAGOS, get_day_start, get_lagos_today
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.db.text_search import match_term, split_terms
+from kaadi.payment_types import PAYMENT_TYPES
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 
 _IS_CREDIT = Transaction.direction == Direction.CREDIT
 _IS_LINKED = Transaction.linked_transaction_id.is_not(None)
 # The fixed words of rows and receipts: the type that shows them, its condition, and the words.
 _LABELS = (
+    *((key, true(), payment_type.search_words) for key, payment_type in PAYMENT_TYPES.items()),
     (TransactionType.CARD_FUND, true(), "card serial added to your wallet"),
     (TransactionType.CARD_FUND, ~_IS_LINKED, "scratch cards funding"),
     (TransactionType.CARD_FUND, _IS_LINKED, "deposits refunds"),
-    (TransactionType.CARD_DEPOSIT, true(), "bank deposits deposited to account session id"),
-    (TransactionType.TRANSFER_WALLET, true(), "kaadi wallet transfers account"),
     (TransactionType.TRANSFER_WALLET, ~_IS_CREDIT, "sent to"),
     (TransactionType.TRANSFER_WALLET, _IS_CREDIT, "received from"),
-    (TransactionType.TRANSFER_BANK, true(), "bank transfers sent to account session id fees"),
-    (TransactionType.AIRTIME, true(), "airtime sent to phone"),
-    (TransactionType.DATA, true(), "data bundles sent to phone"),
-    (TransactionType.BILL, true(), "bills payments paid to account meter smartcard token units"),
     (TransactionType.CARD_SALE, true(), "scratch cards sales sold serial agent"),
     (TransactionType.ADJUSTMENT, true(), "kaadi balance adjustments"),
 )

@@ -11,7 +11,7 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus, Transac
 from kaadi.db.models.wallets import Direction
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.money import KOBO_PER_NAIRA
-from kaadi.payments.types import PAYMENT_TYPES
+from kaadi.payment_types import PAYMENT_TYPES
 
 PIN_RESET_CAP_KOBO = 20_000 * KOBO_PER_NAIRA
 

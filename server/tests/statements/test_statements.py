@@ -1,4 +1,5 @@
 import csv
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
@@ -6,7 +7,9 @@ from pypdfium2 import PdfDocument
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
+from kaadi.db.models.transactions import TransactionType
 from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.payment_types import PAYMENT_TYPES, FeeTier
 from kaadi.statements import reading
 from tests.helpers.requests import (
     post_airtime,
@@ -49,11 +52,21 @@ def test_debit_fee_and_refund_each_have_a_running_balance(client, customer, paym
     assert read_csv_rows(get_statement(client, customer)) == [
         ("Opening balance", "", "", "5000.00"),
         ("Bank transfer to Chinedu Etim", "1000.00", "", "4000.00"),
-        ("Transfer fee", "10.00", "", "3990.00"),
+        ("Bank transfer fee", "10.00", "", "3990.00"),
         ("Refund: Bank transfer to Chinedu Etim", "", "1000.00", "4990.00"),
-        ("Refund: Transfer fee", "", "10.00", "5000.00"),
+        ("Refund: Bank transfer fee", "", "10.00", "5000.00"),
         ("Closing balance", "", "", "5000.00"),
     ]
+
+
+def test_fee_follows_the_definition_of_its_payment_type(client, customer, monkeypatch):
+    fee_tiers = (FeeTier(up_to_kobo=None, fee_kobo=500),)
+    airtime = replace(PAYMENT_TYPES[TransactionType.AIRTIME], fee_tiers=fee_tiers)
+    monkeypatch.setitem(PAYMENT_TYPES, TransactionType.AIRTIME, airtime)
+
+    post_airtime(client, customer, 10_000)
+
+    assert ("Airtime fee", "5.00", "", "4895.00") in read_csv_rows(get_statement(client, customer))
 
 
 def test_deposits_follow_the_closing_balance(client, customer, payment_provider):

@@ -4,8 +4,6 @@ from http import HTTPStatus
 
 from flask import Response
 
-from kaadi.accounts.closure import close_own_account, preview_closure
-from kaadi.accounts.profile import change_name, change_transaction_pin, complete_profile
 from kaadi.accounts.schemas import (
     ClosurePreviewResponse,
     ClosureRequest,
@@ -26,6 +24,8 @@ from kaadi.auth.access import (
 from kaadi.auth.pin_reset import reset_transaction_pin, verify_reset_code
 from kaadi.auth.sessions import read_session_user, rotate_auth_id
 from kaadi.auth.transaction_pin import verify_transaction_pin
+from kaadi.profile.changes import change_name, change_transaction_pin, complete_profile
+from kaadi.profile.closure import close_own_account, preview_closure
 from kaadi.runtime import begin_transaction, open_connection
 
 account_blueprint = create_blueprint("account")

@@ -14,8 +14,8 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ClosureBlocker
 from kaadi.money import KOBO_PER_NAIRA, format_naira
+from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.payments.late_reversals import REVERSAL_WINDOW
-from kaadi.payments.types import EXTERNAL_TYPES
 from kaadi.wallets.pin_reset_cap import IS_OUTFLOW
 
 MAX_FORFEIT_KOBO = 100 * KOBO_PER_NAIRA - 1

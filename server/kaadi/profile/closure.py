@@ -8,7 +8,6 @@ from uuid import UUID
 
 from sqlalchemy import Connection, delete, select
 
-from kaadi.accounts.closure_rules import find_owner_refusal
 from kaadi.accounts.freezing import freeze_account
 from kaadi.accounts.locking import Account, lock_account
 from kaadi.accounts.records import audit_owner_action, update_user
@@ -24,6 +23,7 @@ from kaadi.db.models.transactions import Beneficiary
 from kaadi.db.models.users import OtpChallenge, PinResetCode, Role
 from kaadi.errors import ApiError, ClosureBlocker, ErrorCode
 from kaadi.idempotency import claim_reference
+from kaadi.profile.closure_rules import find_owner_refusal
 from kaadi.runtime import begin_transaction
 from kaadi.transactions.posting import post_adjustment
 

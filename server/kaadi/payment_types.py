@@ -27,6 +27,10 @@ class FeeTier(ApiModel):
 
 @dataclass(frozen=True, kw_only=True)
 class PaymentType:
+    # Shown on receipts and statements.
+    title: str
+    # The fixed words of its rows and receipts, by which history search finds it.
+    search_words: str
     funding_source: FundingSource = FundingSource.WALLET
     # None if the money stays within Kaadi.
     provider_operation: PaymentKind | None
@@ -44,12 +48,20 @@ class PaymentType:
 
 PAYMENT_TYPES = {
     TransactionType.CARD_DEPOSIT: PaymentType(
-        funding_source=FundingSource.CARD, provider_operation=PaymentKind.PAYOUT
+        title="Bank deposit",
+        search_words="bank deposits deposited to account session id",
+        funding_source=FundingSource.CARD,
+        provider_operation=PaymentKind.PAYOUT,
     ),
     TransactionType.TRANSFER_WALLET: PaymentType(
-        provider_operation=None, minimum_kobo=MIN_TRANSFER_KOBO
+        title="Wallet transfer",
+        search_words="kaadi wallet transfers account",
+        provider_operation=None,
+        minimum_kobo=MIN_TRANSFER_KOBO,
     ),
     TransactionType.TRANSFER_BANK: PaymentType(
+        title="Bank transfer",
+        search_words="bank transfers sent to account session id fees",
         provider_operation=PaymentKind.PAYOUT,
         minimum_kobo=MIN_TRANSFER_KOBO,
         fee_tiers=(
@@ -59,12 +71,29 @@ PAYMENT_TYPES = {
         ),
     ),
     TransactionType.AIRTIME: PaymentType(
-        provider_operation=PaymentKind.TOP_UP, minimum_kobo=MIN_AIRTIME_KOBO
+        title="Airtime",
+        search_words="airtime sent to phone",
+        provider_operation=PaymentKind.TOP_UP,
+        minimum_kobo=MIN_AIRTIME_KOBO,
     ),
-    TransactionType.DATA: PaymentType(provider_operation=PaymentKind.TOP_UP),
-    TransactionType.BILL: PaymentType(provider_operation=PaymentKind.BILL),
+    TransactionType.DATA: PaymentType(
+        title="Data bundle",
+        search_words="data bundles sent to phone",
+        provider_operation=PaymentKind.TOP_UP,
+    ),
+    TransactionType.BILL: PaymentType(
+        title="Bill payment",
+        search_words="bills payments paid to account meter smartcard token units",
+        provider_operation=PaymentKind.BILL,
+    ),
 }
 
+# The types that never pass through a wallet.
+CARD_FUNDED_TYPES = tuple(
+    transaction_type
+    for transaction_type, payment_type in PAYMENT_TYPES.items()
+    if payment_type.funding_source is FundingSource.CARD
+)
 PAYMENT_KIND_BY_TYPE = {
     transaction_type: payment_type.provider_operation
     for transaction_type, payment_type in PAYMENT_TYPES.items()
