@@ -14,8 +14,11 @@ import {
 } from "./helpers";
 import { createGroup, scanBarcode } from "./helpers/agents";
 import { getBalanceButton } from "./helpers/cards";
+import { NETWORK_WRITES } from "./helpers/network-writes";
 import { createWalletTransfer, sellCard } from "./helpers/transactions";
-import { VALUE_WRITES } from "./helpers/value-writes";
+import { PAYMENT_WRITES } from "./helpers/value-writes";
+
+const VALUE_WRITES = [...PAYMENT_WRITES, ...NETWORK_WRITES];
 
 async function restartWithWorkingNetwork(page: Page): Promise<void> {
   await page.goto("about:blank");

@@ -19,7 +19,7 @@ export interface WriteForm {
   countWrites(): Promise<number>;
 }
 
-interface ValueWrite {
+export interface ValueWrite {
   name: string;
   apiPath: string;
   /** Shown when the write is accepted while its form is open. */
@@ -57,8 +57,7 @@ async function enterAmount(page: Page): Promise<void> {
   for (const digit of "500") await pressButton(page, digit);
 }
 
-/** Every kind of write that moves value. */
-export const VALUE_WRITES: ValueWrite[] = [
+export const PAYMENT_WRITES: ValueWrite[] = [
   {
     name: "wallet funding",
     apiPath: "/cards/redeem",

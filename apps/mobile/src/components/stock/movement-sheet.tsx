@@ -68,12 +68,7 @@ export function MovementSheet(props: MovementSheetProps) {
         isAccepted ? (
           <CompletionButtons {...props} onDone={exitFlow} />
         ) : (
-          <ConfirmationFooter
-            key={request.reference}
-            {...props}
-            attempt={attempt}
-            onClose={closeSheet}
-          />
+          <ConfirmationFooter {...props} attempt={attempt} onClose={closeSheet} />
         )
       }
     >
@@ -99,6 +94,7 @@ function ConfirmationFooter(props: MovementSheetProps & { attempt: MovementAttem
   // The keypad would hide the serials on a small screen, so a loss takes two steps.
   const [isPinRequested, setIsPinRequested] = useState(false);
   const hasOutcome = request.step !== "confirming" && request.step !== "submitting";
+  if (hasOutcome && isPinRequested) setIsPinRequested(false);
 
   if (hasOutcome || isPinRequested) {
     return (
