@@ -38,7 +38,7 @@ export function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerPro
       style={[
         StyleSheet.absoluteFill,
         styles.input,
-        { backgroundImage: `radial-gradient(${isTorchOn ? "#5C635D" : "#393E3A"}, #161816)` },
+        { backgroundImage: `radial-gradient(${isTorchOn ? "#5C635D" : "#454A46"}, #323532)` },
       ]}
     />
   );

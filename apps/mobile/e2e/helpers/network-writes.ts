@@ -77,7 +77,7 @@ export const NETWORK_WRITES: ValueWrite[] = [
     name: "allocation",
     apiPath: "/superagent/allocations",
     successText: "Allocated to Ifeanyi Eze",
-    earlierText: /^Allocated to Ifeanyi Eze: 10 × ₦500/,
+    earlierText: /^Allocated to Ifeanyi Eze earlier: 10 × ₦500/,
     createForm: () =>
       createMovementForm("allocation", "/allocate", (page) =>
         pressButton(page, "Allocate 10 cards"),
@@ -87,7 +87,7 @@ export const NETWORK_WRITES: ValueWrite[] = [
     name: "recall",
     apiPath: "/superagent/recalls",
     successText: "Recalled from Ifeanyi Eze",
-    earlierText: /^Recalled from Ifeanyi Eze: 10 × ₦500/,
+    earlierText: /^Recalled from Ifeanyi Eze earlier: 10 × ₦500/,
     createForm: () =>
       createMovementForm("recall", "/recall", (page) => pressButton(page, "Recall 10 cards")),
   },
@@ -95,7 +95,7 @@ export const NETWORK_WRITES: ValueWrite[] = [
     name: "loss",
     apiPath: "/superagent/losses",
     successText: "Lost cards cancelled",
-    earlierText: /^Lost cards cancelled: 10 × ₦500/,
+    earlierText: /^Lost cards cancelled earlier: 10 × ₦500/,
     createForm: () =>
       createMovementForm("loss", "/report-lost", async (page, { transactionPin }) => {
         await pressButton(page, "Cancel 10 cards");

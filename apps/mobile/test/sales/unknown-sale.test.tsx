@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { failWithNetworkError, neverRespond } from "@test/helpers/fake-api";
+import { failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { advanceTime, emitLiveEvent, pressButton } from "@test/helpers/render-app";
 import {
   FIRST_SERIAL,
@@ -31,6 +31,16 @@ test("Try again sends the same reference", async () => {
 
   await screen.findByText("₦500 card sold");
   expect(api.getRequests("POST /agent/sales")[1].body.reference).toBe(sale.reference);
+});
+
+test("a retry that meets an outage shows the reason", async () => {
+  const { api } = await loseSaleResponse();
+  api.on("POST /agent/sales", () => refuse("SERVICE_UNAVAILABLE", {}, 503));
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText(/^Kaadi is busy right now/)).toBeVisible();
+  expect(screen.getByText(/We couldn’t confirm this sale/)).toBeVisible();
 });
 
 test("a lookup confirms the sale without a second request", async () => {

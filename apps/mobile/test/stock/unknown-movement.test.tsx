@@ -61,5 +61,5 @@ test("the allocation is reported once a lookup succeeds", async () => {
 
   await advanceTime(3000);
 
-  expect(await screen.findByText("Allocated to Bisi Afolabi: 10 × ₦500.")).toBeVisible();
+  expect(await screen.findByText("Allocated to Bisi Afolabi earlier: 10 × ₦500.")).toBeVisible();
 });

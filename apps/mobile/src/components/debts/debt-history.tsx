@@ -106,11 +106,13 @@ function DebtEventRow({ event, creditorName, showsAgent, onReverse }: DebtEventR
     () => reversibleUntil !== null && Date.parse(reversibleUntil) > getServerTime(),
   );
   const onPress = isReversible ? onReverse : undefined;
-  const lines = [showsAgent && agentName, detail, onPress && t("debts.reversal.hint")];
+  const eventTitle = getEventTitle(event, creditorName);
+  const name = showsAgent ? agentName : null;
+  const subtitle = name ? `${eventTitle} · ${detail}` : detail;
   return (
     <ListRow
-      title={getEventTitle(event, creditorName)}
-      subtitle={lines.filter(Boolean).join("\n")}
+      title={name ?? eventTitle}
+      subtitle={onPress ? `${subtitle}\n${t("debts.reversal.hint")}` : subtitle}
       leading={
         <Avatar icon={EVENT_ICONS[kind]} tone={kind === "remittance" ? "accent" : "neutral"} />
       }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PinActionSheet } from "@/components/agents/pin-action-sheet";
@@ -19,7 +20,9 @@ import type { AmountConfirmationProps } from "./agent-amount-form";
 export function RemittanceSheet({ agent, amountKobo, onClose, onDone }: AmountConfirmationProps) {
   const { t } = useTranslation();
   const request = useTrackedRequest(remittanceRequestKind);
-  const { result, trackedRequest } = request;
+  const { result } = request;
+  // A later `agent.debtKobo` may already include this remittance.
+  const [initialDebtKobo] = useState(agent.debtKobo);
   const title = t(result ? "debts.remittance.successTitle" : "debts.remittance.confirmTitle");
   useAnnouncement(result && title);
 
@@ -51,12 +54,9 @@ export function RemittanceSheet({ agent, amountKobo, onClose, onDone }: AmountCo
     >
       {result && <SuccessMark />}
       <AmountText amountKobo={amountKobo} align="center" />
-      {/* While the outcome is unknown, `agent.debtKobo` may already include this remittance. */}
-      {trackedRequest?.status !== "unknown" && (
-        <Text variant="detail" color="textSecondary" align="center">
-          {describeDebtAfterRemittance(result?.balanceAfterKobo ?? agent.debtKobo - amountKobo)}
-        </Text>
-      )}
+      <Text variant="detail" color="textSecondary" align="center">
+        {describeDebtAfterRemittance(result?.balanceAfterKobo ?? initialDebtKobo - amountKobo)}
+      </Text>
     </Sheet>
   );
 }

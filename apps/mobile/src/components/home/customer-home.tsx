@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { InvitationCards } from "@/components/invitations/received-invitations";
 import { FailureNotices } from "@/components/payments/failure-notices";
 import { QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
 import { RequestBanner } from "@/components/requests/request-banner";
@@ -20,7 +20,7 @@ import { FrozenBanner } from "./frozen-banner";
 import { HomeHeader } from "./home-header";
 import { RecentTransactions } from "./recent-transactions";
 
-export function CustomerHome({ invitations }: { invitations?: ReactNode }) {
+export function CustomerHome() {
   const { t } = useTranslation();
   const query = useHome();
   const isOnline = useIsOnline();
@@ -44,7 +44,7 @@ export function CustomerHome({ invitations }: { invitations?: ReactNode }) {
         isLoading={isLoading}
         isFundingDisabled={areActionsDisabled}
       />
-      {invitations}
+      <InvitationCards />
       {/* Without the tiles, an error and its retry button fit on a small screen. */}
       {!query.isLoadingError && <ActionTiles disabled={areActionsDisabled} />}
       {query.data ? (

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { createContext, type PropsWithChildren, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -21,13 +21,29 @@ import { getErrorMessage } from "@/lib/text/error-messages";
 import { formatDayAndMonth, toLagosDate } from "@/lib/time/dates";
 import { spacing, useTheme } from "@/lib/ui/theme";
 
+const OpenInvitationContext = createContext<(invitation: Invitation) => void>(() => undefined);
+
+/** Holds the sheet above the tabs, because an acceptance changes the role, which remounts them. */
+export function InvitationSheetProvider({ children }: PropsWithChildren) {
+  const [invitation, setInvitation] = useState<Invitation>();
+  return (
+    <OpenInvitationContext value={setInvitation}>
+      {children}
+      {invitation && (
+        <InvitationSheet invitation={invitation} onClose={() => setInvitation(undefined)} />
+      )}
+    </OpenInvitationContext>
+  );
+}
+
 /** A customer's unanswered invitations to become an agent. */
-export function InvitationCards({ onOpen }: { onOpen(invitation: Invitation): void }) {
+export function InvitationCards() {
+  const openInvitation = use(OpenInvitationContext);
   return useHome().data?.invitations.map((invitation) => (
     <InvitationCard
       key={invitation.id}
       invitation={invitation}
-      onPress={() => onOpen(invitation)}
+      onPress={() => openInvitation(invitation)}
     />
   ));
 }
@@ -54,7 +70,7 @@ interface InvitationSheetProps {
   onClose(): void;
 }
 
-export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
+function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   const { t } = useTranslation();
   const { updateUser } = useSession();
   const home = useHome();

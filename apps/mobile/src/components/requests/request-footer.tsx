@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { ErrorText } from "@/components/ui/error-text";
 import { SheetNotice } from "@/components/ui/sheet-notice";
-import { hasErrorCode } from "@/lib/api/api-error";
+import { hasSpecificReason } from "@/lib/api/api-error";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import type { RequestResult, TrackedRequest } from "@/lib/requests/request-store";
 import { getResolutionDeadline } from "@/lib/requests/tracker";
@@ -137,7 +137,6 @@ function UnknownOutcome({
     isOnline && !trackedRequest.hasLookupFailed && remainingSeconds > 0
       ? t(`requests.${key}.message`, { ...texts, time: formatCountdown(remainingSeconds) })
       : t(`requests.${key}.unreachableMessage`, texts);
-  const hasReason = error !== null && !hasErrorCode(error, "NETWORK_FAILED", "INTERNAL_ERROR");
 
   return (
     <>
@@ -147,7 +146,7 @@ function UnknownOutcome({
         title={t(`requests.${key}.title`, texts)}
         message={message}
       >
-        {hasReason && (
+        {hasSpecificReason(error) && (
           <ErrorText message={describeError(error)} align="center" maxFontSizeMultiplier={1.4} />
         )}
       </SheetNotice>

@@ -14,7 +14,7 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
-import { isRefusal } from "@/lib/api/api-error";
+import { hasSpecificReason } from "@/lib/api/api-error";
 import { parseSerial } from "@/lib/formats/card-numbers";
 import { groupDigits, removeNonDigits } from "@/lib/formats/digits";
 import { formatNaira } from "@/lib/formats/money";
@@ -113,12 +113,11 @@ function SaleSerialField({ sale, onScanPress }: { sale: CardSale; onScanPress():
 
 function SaleOutcomeBanner({ sale: { step, request } }: { sale: CardSale }) {
   const { t } = useTranslation();
-  if (request.step === "notSent") return <Banner message={t("sales.notSent")} />;
   if (step.name !== "unknown") return null;
   return (
     <>
       <Banner tone="warning" icon="clock" message={t("sales.unknown")} />
-      {isRefusal(request.error) && (
+      {hasSpecificReason(request.error) && (
         <Banner tone="danger" message={getSaleErrorMessage(request.error)} />
       )}
     </>

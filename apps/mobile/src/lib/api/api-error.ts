@@ -30,3 +30,8 @@ export function hasErrorCode<Code extends ApiErrorCode>(
 export function isRefusal(error: unknown): error is ApiError & { isRefusal: true } {
   return error instanceof ApiError && error.isRefusal;
 }
+
+/** Whether `error` says more than that the request got no answer. */
+export function hasSpecificReason(error: unknown): boolean {
+  return error !== null && !hasErrorCode(error, "NETWORK_FAILED", "INTERNAL_ERROR");
+}

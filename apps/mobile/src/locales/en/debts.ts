@@ -36,7 +36,7 @@ export const debts = {
     fullAmount: "Everything owed · {{amount}}",
     confirmTitle: "Confirm you were paid",
     successTitle: "Payment recorded",
-    outcome: "{{amount}} from {{name}} was recorded.",
+    outcome: "{{amount}} from {{name}} was recorded earlier.",
     balanceAfter: {
       owed: "That leaves {{amount}} to pay.",
       prepaid: "That’s {{amount}} more than was owed. It counts towards their next sales.",

@@ -6,7 +6,7 @@ export const invitations = {
     title: "Invite to sell your cards",
     message: "They have 7 days to accept. Their sales count towards what you owe Kaadi.",
     successTitle: "Invitation sent",
-    successMessage: "Ask them to open Kaadi and accept it on Home.",
+    successMessage: "Ask them to open Kaadi and accept it.",
   },
   sent: {
     title: "Waiting for an answer",

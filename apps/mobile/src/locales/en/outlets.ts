@@ -2,7 +2,7 @@ export const outlets = {
   search: {
     title: "Find cards",
     chooseState: "Which state are you in?",
-    chooseStateDetail: "We’ll show the agents there who have cards now.",
+    chooseStateDetail: "We’ll show who has cards there now.",
     placeholder: "Search by town",
     count_one: "1 agent has cards",
     count_other: "{{count, number}} agents have cards",

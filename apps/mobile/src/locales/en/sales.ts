@@ -39,11 +39,11 @@ export const sales = {
     },
     credit_limit: {
       title: "You’ve reached your credit limit",
-      message: "Pay {{name}} to sell again. Call {{phone}}.",
+      message: "Pay {{name}} to sell again. Call\u00A0{{phone}}.",
     },
     group_credit_limit: {
       title: "Your group has reached its limit",
-      message: "You can sell again when {{name}} pays Kaadi. Call {{phone}}.",
+      message: "You can sell again when {{name}} pays Kaadi. Call\u00A0{{phone}}.",
     },
     pinLock: "You can sell again in {{time}}.",
   },

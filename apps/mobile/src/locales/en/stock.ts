@@ -39,7 +39,7 @@ export const stock = {
   movement: {
     faceValue: "Face value {{amount}}",
     stockChanged: "The stock changed, so nothing was moved. Check these serials and confirm again.",
-    outcome: "{{title}}: {{cards}}.",
+    outcome: "{{title}} earlier: {{cards}}.",
     nextAgent: "Next agent",
   },
   allocation: {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { InvitationSheetProvider } from "@/components/invitations/received-invitations";
 import { useDevice } from "@/device/device-services";
 import { useHome } from "@/lib/queries/home";
 import { useCurrentUser } from "@/lib/session/session";
@@ -29,6 +30,10 @@ export default function TabsLayout() {
     icon: TAB_ICONS[name],
     badge: name === "support" && unreadCount ? String(unreadCount) : undefined,
   }));
-  // Native tabs cannot be added or removed, so another role gets another navigator.
-  return <Tabs key={role} tabs={tabs} />;
+  return (
+    <InvitationSheetProvider>
+      {/* Native tabs cannot be added or removed, so another role gets another navigator. */}
+      <Tabs key={role} tabs={tabs} />
+    </InvitationSheetProvider>
+  );
 }
