@@ -1,5 +1,5 @@
 import { createCards, createUser, enterPin, expect, openApp, pressButton, test } from "./helpers";
-import { createGroup, recordSale, scanBarcode } from "./helpers/agents";
+import { createGroup, inviteCustomer, recordSale, scanBarcode } from "./helpers/agents";
 import { fillField } from "./helpers/payments";
 import { sellCard } from "./helpers/transactions";
 
@@ -17,7 +17,6 @@ test("an invited agent sells up to the limit, pays and sells again", async ({
     superAgentId: superAgent.id,
   });
   await openApp(groupPage, superAgent);
-  await openApp(agentPage, invitee);
 
   await test.step("the super agent invites the customer", async () => {
     await pressButton(groupPage, "Add agent");
@@ -30,6 +29,7 @@ test("an invited agent sells up to the limit, pays and sells again", async ({
   });
 
   await test.step("the customer accepts on Home", async () => {
+    await openApp(agentPage, invitee);
     await pressButton(agentPage, /^Hauwa Yusuf invited you/);
     await pressButton(agentPage, "Accept");
     await enterPin(agentPage, invitee.transactionPin);
@@ -73,6 +73,22 @@ test("an invited agent sells up to the limit, pays and sells again", async ({
     await pressButton(agentPage, /^You owe Hauwa Yusuf/);
     await expect(agentPage.getByTestId("debt-balance")).toHaveText("₦500.00");
   });
+});
+
+test("an invitation appears on an open Home", async ({ page }) => {
+  const customer = await createUser();
+  // A Socket.IO packet that starts with "40" confirms the connection.
+  const connection = page
+    .waitForEvent("websocket")
+    .then((socket) =>
+      socket.waitForEvent("framereceived", ({ payload }) => String(payload).startsWith("40")),
+    );
+  await Promise.all([connection, openApp(page, customer)]);
+  await page.getByText("No transactions yet").waitFor();
+
+  await inviteCustomer(await createUser({ role: "super_agent" }), customer);
+
+  await expect(page.getByText("Hauwa Yusuf invited you")).toBeVisible();
 });
 
 test("the sale that passes ₦20,000 takes the PIN and continues", async ({ page }) => {
