@@ -3,7 +3,7 @@ import { createGroup, inviteCustomer, recordSale, scanBarcode } from "./helpers/
 import { fillField } from "./helpers/payments";
 import { sellCard } from "./helpers/transactions";
 
-test("an invited agent sells up to the limit, pays and sells again", async ({
+test("an invited agent sells up to the limit, pays and sells again @main", async ({
   page: groupPage,
   secondPage: agentPage,
 }) => {
@@ -115,7 +115,7 @@ test("a pause stops an open scanner", async ({ page, secondPage }) => {
   await expect(secondPage.getByRole("heading", { name: "Your selling is paused" })).toBeVisible();
 });
 
-test("a customer finds the shop that an agent listed", async ({ page, secondPage }) => {
+test("a customer finds the shop that an agent listed @main", async ({ page, secondPage }) => {
   const { agent, addCards } = await createGroup();
   await addCards("allocated", 1);
   await openApp(page, agent, "/shop");

@@ -93,7 +93,7 @@ test("Try again after a lost response shows the first deposit's receipt", async 
   expect(items.filter(({ type }) => type === "card_deposit")).toHaveLength(1);
 });
 
-test("four cards make one payout with one receipt", async ({ page }) => {
+test("four cards make one payout with one receipt @main", async ({ page }) => {
   const user = await createUser();
   await openApp(page, user, "/deposit");
   await selectDepositAccount(page);

@@ -23,7 +23,7 @@ test("the limits reflect today’s payments", async ({ page }) => {
   await expect(page.getByText("₦500.00 of ₦500,000.00 used. Resets at midnight.")).toBeVisible();
 });
 
-test("a changed PIN approves the next payment", async ({ page }) => {
+test("a changed PIN approves the next payment @main", async ({ page }) => {
   const customer = await createUser({ balanceKobo: 100_000 });
   await openApp(page, customer, "/profile");
 

@@ -43,7 +43,7 @@ test("a data purchase for another number debits the plan's price", async ({ page
   expect(await readBalanceKobo(user)).toBe(300_000);
 });
 
-test("a prepaid electricity receipt has a token that can be copied", async ({ page }) => {
+test("a prepaid electricity receipt has a token that can be copied @main", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });
   await openApp(page, user);
   await pressButton(page, "Bills");

@@ -19,7 +19,7 @@ test("totals count only successful transactions", async ({ page }) => {
   await expect(page.getByLabel("Money out, ₦1,000.00")).toBeVisible();
 });
 
-test("a type opens the transactions that make up its total", async ({ page }) => {
+test("a type opens the transactions that make up its total @main", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });
   await createAirtimePurchase(user, 20_000);
   await createAirtimePurchase(user, 50_000);

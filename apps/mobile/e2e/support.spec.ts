@@ -75,7 +75,7 @@ test("the contact buttons open the configured phone number and email address", a
   await expect.poll(() => openedUrls).toEqual(["tel:+2348000000000", "mailto:support@kaadi.test"]);
 });
 
-test("a reply appears live in the open thread", async ({ page }) => {
+test("a reply appears live in the open thread @main", async ({ page }) => {
   const customer = await createUser();
   await openApp(page, customer, "/support");
   await expect(page.getByText("How can we help?")).toBeVisible();

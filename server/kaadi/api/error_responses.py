@@ -105,10 +105,10 @@ def render_api_error(error: ApiError) -> Response:
 
 def render_validation_error(error: ValidationError) -> Response:
     fields = {
-        ".".join(map(str, problem["loc"])) or "body": problem["msg"].removeprefix("Value error, ")
-        for problem in error.errors()[:MAX_REPORTED_FIELDS]
+        ".".join(map(str, detail["loc"])) or "body": detail["msg"].removeprefix("Value error, ")
+        for detail in error.errors()[:MAX_REPORTED_FIELDS]
     }
-    message = "; ".join(f"{name}: {problem}" for name, problem in fields.items())
+    message = "; ".join(f"{name}: {text}" for name, text in fields.items())
     return render_api_error(ApiError(ErrorCode.VALIDATION_FAILED, message, fields=fields))
 
 

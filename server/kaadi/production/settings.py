@@ -44,10 +44,10 @@ def load_production_settings() -> ProductionSettings:
     try:
         return ProductionSettings()
     except ValidationError as error:
-        problems = [_describe_problem(problem["loc"], problem["msg"]) for problem in error.errors()]
-        raise InvalidSettingsError(f"Invalid settings: {'; '.join(problems)}") from None
+        messages = [_describe_error(detail["loc"], detail["msg"]) for detail in error.errors()]
+        raise InvalidSettingsError(f"Invalid settings: {'; '.join(messages)}") from None
 
 
-def _describe_problem(location: tuple[int | str, ...], message: str) -> str:
+def _describe_error(location: tuple[int | str, ...], message: str) -> str:
     variable_names = [str(name).upper() for name in location]
     return ": ".join([*variable_names, message.removeprefix("Value error, ")])

@@ -47,7 +47,7 @@ def test_typed_value_is_normalized(parameter_type, text, expected):
         (TEXT_LINE, " ", "1 to 200 characters"),
     ],
 )
-def test_invalid_value_names_the_problem(parameter_type, text, expected_message):
+def test_invalid_value_names_the_cause(parameter_type, text, expected_message):
     with pytest.raises(click.BadParameter, match=expected_message):
         parameter_type(text)
 

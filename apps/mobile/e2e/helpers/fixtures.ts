@@ -1,22 +1,22 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
-import { collectConsoleProblems } from "./console-problems";
+import { collectConsoleErrors } from "./console-errors";
 import { setProviderModes } from "./dev-routes";
 
 interface Fixtures {
-  consoleProblems: Set<string>;
+  consoleErrors: Set<string>;
   providerReset: void;
   /** A second phone, with its own storage. */
   secondPage: Page;
 }
 
 export const test = baseTest.extend<Fixtures>({
-  consoleProblems: [
+  consoleErrors: [
     async ({ context }, provide) => {
-      const problems = new Set<string>();
-      collectConsoleProblems(context, problems);
-      await provide(problems);
-      expect([...problems], "console errors and warnings").toEqual([]);
+      const errors = new Set<string>();
+      collectConsoleErrors(context, errors);
+      await provide(errors);
+      expect([...errors], "console errors and warnings").toEqual([]);
     },
     { auto: true },
   ],
@@ -28,9 +28,9 @@ export const test = baseTest.extend<Fixtures>({
     },
     { auto: true },
   ],
-  secondPage: async ({ browser, consoleProblems }, provide) => {
+  secondPage: async ({ browser, consoleErrors }, provide) => {
     const context = await browser.newContext();
-    collectConsoleProblems(context, consoleProblems);
+    collectConsoleErrors(context, consoleErrors);
     await provide(await context.newPage());
     await context.close();
   },

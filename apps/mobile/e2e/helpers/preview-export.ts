@@ -7,6 +7,9 @@ import { API_URL, APP_DIRECTORY, REPOSITORY_DIRECTORY } from "./environment";
 
 export const EXPORT_DIRECTORY = path.join(APP_DIRECTORY, "dev/dist");
 
+// Only a development build logs React's warnings.
+const BUILD_OPTION = process.env.E2E_BUILD === "development" ? "--dev" : "--no-minify";
+const EXPORT_ARGUMENTS = ["export", "--platform", "web", BUILD_OPTION];
 const GENERATED_PATH_PATTERN = /^dev\/(\.expo|dist|node_modules|public)\/|\.test\.tsx?$/;
 
 /** Exports the browser preview, unless the last export was made from the same inputs. */
@@ -15,7 +18,7 @@ export function exportPreview(): void {
   if (existsSync(markerPath)) return;
 
   console.log("Exporting the browser preview…");
-  execFileSync(require.resolve("expo/bin/cli"), ["export", "--platform", "web", "--no-minify"], {
+  execFileSync(require.resolve("expo/bin/cli"), EXPORT_ARGUMENTS, {
     cwd: path.join(APP_DIRECTORY, "dev"),
     env: { ...process.env, KAADI_API_URL: API_URL, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: "pipe",
@@ -31,7 +34,7 @@ function hashInputs(): string {
     .map((entry) => path.join(entry.parentPath, entry.name))
     .filter((filePath) => !GENERATED_PATH_PATTERN.test(path.relative(APP_DIRECTORY, filePath)));
 
-  const hash = createHash("sha256").update(API_URL);
+  const hash = createHash("sha256").update(API_URL).update(BUILD_OPTION);
   for (const filePath of [path.join(REPOSITORY_DIRECTORY, "package-lock.json"), ...sourcePaths]) {
     hash.update(filePath).update(readFileSync(filePath));
   }

@@ -8,13 +8,13 @@ const DISCONNECTED_PATTERN = /net::ERR_INTERNET_DISCONNECTED|WebSocket is closed
 // Software WebGL logs a performance hint whenever it composites a chart's canvas.
 const WEBGL_HINT_PATTERN = /GL Driver Message \(OpenGL, Performance/;
 
-/** Adds each uncaught exception, console error and console warning to `problems`. */
-export function collectConsoleProblems(context: BrowserContext, problems: Set<string>): void {
-  context.on("weberror", (webError) => problems.add(String(webError.error().stack)));
+/** Adds each uncaught exception, console error and console warning to `errors`. */
+export function collectConsoleErrors(context: BrowserContext, errors: Set<string>): void {
+  context.on("weberror", (webError) => errors.add(String(webError.error().stack)));
   context.on("console", (message) => {
-    const isProblem = message.type() === "error" || message.type() === "warning";
-    if (isProblem && !isExpectedBrowserMessage(message)) {
-      problems.add(`${message.text()} (${message.location().url})`);
+    const isErrorOrWarning = message.type() === "error" || message.type() === "warning";
+    if (isErrorOrWarning && !isExpectedBrowserMessage(message)) {
+      errors.add(`${message.text()} (${message.location().url})`);
     }
   });
 }
