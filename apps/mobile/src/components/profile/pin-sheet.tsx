@@ -28,7 +28,7 @@ export function PinSheet({ title, description, confirmation }: PinSheetProps) {
         />
       }
     >
-      <Text variant="detail" color="textSecondary" align="center">
+      <Text variant="detail" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
         {description}
       </Text>
     </Sheet>

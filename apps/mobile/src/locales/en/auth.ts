@@ -28,7 +28,7 @@ export const auth = {
     notices: {
       resent: "We sent you a new code.",
       sendLimit: "We can’t send another code yet. Enter the last one you got.",
-      used: "That code was right, but the connection dropped before you were signed in. Each code works once.",
+      used: "That code was right, but the connection dropped. You need a new one.",
       expired: "Your SMS code expired. Get a new one to continue.",
     },
     warning: "Never share this code with anyone.",
