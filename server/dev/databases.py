@@ -13,14 +13,23 @@ from dev.settings import SERVER_DIRECTORY, DevEnvironment
 from kaadi.db.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 
 PYPROJECT_PATH = SERVER_DIRECTORY / "pyproject.toml"
+EMPTY_TEMPLATE_NAME = "template0"
 
 
-def create_database_if_missing(database_url: str) -> None:
+def build_database_url(database_name: str) -> str:
+    """Return the URL of `database_name` on the server of the dev database."""
+    url = parse_database_url(DevEnvironment().database_url).set(database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
+def create_database_if_missing(database_url: str, template_name: str = EMPTY_TEMPLATE_NAME) -> None:
     with connect_to_server(database_url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": parse_database_url(database_url).database}):
             name = _quote_database_name(connection, database_url)
-            connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING UTF8 TEMPLATE template0")
+            connection.exec_driver_sql(
+                f"CREATE DATABASE {name} ENCODING UTF8 TEMPLATE {template_name}"
+            )
 
 
 def drop_database(database_url: str) -> None:
@@ -45,12 +54,12 @@ def migrate_database(database_url: str, revision: str = "head") -> None:
 
 
 @contextmanager
-def create_temporary_database(revision: str = "head") -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of the dev database."""
-    database_name = f"kaadi_test_{uuid4().hex[:12]}"
-    url = parse_database_url(DevEnvironment().database_url).set(database=database_name)
-    database_url = url.render_as_string(hide_password=False)
-    create_database_if_missing(database_url)
+def create_temporary_database(
+    revision: str = "head", template_name: str = EMPTY_TEMPLATE_NAME
+) -> Iterator[str]:
+    """Yield the URL of a migrated copy of the database `template_name`."""
+    database_url = build_database_url(f"kaadi_test_{uuid4().hex[:12]}")
+    create_database_if_missing(database_url, template_name)
     try:
         migrate_database(database_url, revision)
         yield database_url
