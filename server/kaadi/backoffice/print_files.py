@@ -17,7 +17,6 @@ from sqlalchemy import ColumnElement, false
 from kaadi.backoffice.errors import CommandError
 from kaadi.cards.issuing import PrintedCard
 from kaadi.cards.pins import hash_card_pin
-from kaadi.cards.sheets import render_card_sheets
 from kaadi.db.models.cards import ScratchCard
 from kaadi.money import to_decimal_naira
 
@@ -52,7 +51,7 @@ def write_partial_file(output_path: Path, batch_id: UUID, cards: Iterable[Printe
     try:
         with os.fdopen(descriptor, "wb") as partial_file:
             if is_pdf_path(output_path):
-                partial_file.write(render_card_sheets(cards, f"{PDF_TITLE_PREFIX}{batch_id}"))
+                _write_pdf(partial_file, batch_id, cards)
             else:
                 _write_csv(partial_file, cards)
             partial_file.flush()
@@ -82,6 +81,13 @@ def publish_print_file(output_path: Path) -> None:
         ) from error
     partial_path.unlink()
     _sync_directory(output_path.parent)
+
+
+def _write_pdf(partial_file: BinaryIO, batch_id: UUID, cards: Iterable[PrintedCard]) -> None:
+    # Imported here, so that web workers and other commands do not load fpdf2.
+    from kaadi.cards.sheets import render_card_sheets
+
+    partial_file.write(render_card_sheets(cards, f"{PDF_TITLE_PREFIX}{batch_id}"))
 
 
 def _write_csv(partial_file: BinaryIO, cards: Iterable[PrintedCard]) -> None:

@@ -13,7 +13,6 @@ from kaadi.api.application import create_blueprint, describe_file_response
 from kaadi.api.rate_limits import limiter
 from kaadi.auth.access import allow_any_role, get_current_user, get_user_rate_limit_key
 from kaadi.auth.request_queue import queue_expensive_request
-from kaadi.statements import pdf_file
 from kaadi.statements.csv_file import write_statement_csv
 from kaadi.statements.document import Statement
 from kaadi.statements.reading import read_statement
@@ -57,7 +56,7 @@ def _run_pdf_process(statement: Statement) -> bytes:
     """Draw in a child process: 10,000 rows take seconds of CPU time, which would stall a worker."""
     with _pdf_process_semaphore:
         return subprocess.check_output(
-            [sys.executable, "-m", pdf_file.__name__],
+            [sys.executable, "-m", "kaadi.statements.pdf_file"],
             input=pickle.dumps(statement),
             cwd=Path(current_app.root_path).parent,
             timeout=PDF_TIMEOUT_SECONDS,
