@@ -2,12 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import Connection, insert, update
+from sqlalchemy import Connection, bindparam, insert, update
 
 from kaadi.clock import get_current_time, to_lagos_date
 from kaadi.db.models.audit import AuditRecord
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet
+
+_UPDATE_USER = update(User).where(User.id == bindparam("user_id"))
 
 
 def create_account(connection: Connection, phone: str) -> UUID:
@@ -23,7 +25,7 @@ def create_account(connection: Connection, phone: str) -> UUID:
 
 
 def update_user(connection: Connection, user_id: UUID, **column_values: object) -> None:
-    connection.execute(update(User).where(User.id == user_id).values(**column_values))
+    connection.execute(_UPDATE_USER, {"user_id": user_id, **column_values})
 
 
 def update_wallet(connection: Connection, wallet_id: UUID, **column_values: object) -> None:

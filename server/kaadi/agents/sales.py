@@ -11,9 +11,9 @@ from kaadi.accounts.records import update_user
 from kaadi.agents.credit import Seller, alert_if_near_limit, check_sale_not_blocked, read_seller
 from kaadi.agents.daily_sales import increment_daily_sales
 from kaadi.agents.debt_history import record_sale_event
-from kaadi.agents.live_updates import emit_network_update
 from kaadi.agents.membership import check_active_role
 from kaadi.agents.schemas import SaleRequest, SellableCardResponse
+from kaadi.api.models import ApiModel
 from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time, to_lagos_date
@@ -81,7 +81,8 @@ def record_sale(agent_id: UUID, request: SaleRequest) -> TransactionResponse:
         _apply_sale(connection, agent_id, card, sale)
         alert_if_near_limit(connection, seller, card.value_kobo)
     emit_event(agent.auth_id, LiveEvent.TRANSACTION_UPDATED, sale)
-    emit_network_update([agent_id, card.super_agent_id])
+    for account in accounts.values():
+        emit_event(account.auth_id, LiveEvent.NETWORK_UPDATED, ApiModel())
     return sale
 
 

@@ -31,11 +31,26 @@ def verify_transaction_pin(user_id: UUID, transaction_pin: str, reference: UUID 
     """
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
+        if is_pin_accepted(account, transaction_pin):
+            return
         if reference is not None and is_reference_claimed(connection, reference):
             return
         refusal = _check_pin(connection, account, transaction_pin)
     if refusal is not None:
         raise refusal
+
+
+def is_pin_accepted(account: Account, transaction_pin: str) -> bool:
+    """Return whether `verify_transaction_pin` would pass without changing the failure count.
+
+    The caller must hold the lock of `account`, so that concurrent guesses are counted in turn.
+    """
+    return (
+        account.wallet_status is WalletStatus.ACTIVE
+        and account.pin_fail_count == 0
+        and account.pin_locked_until is None
+        and is_current_pin(account, transaction_pin)
+    )
 
 
 def check_outflow_allowed(account: Account) -> None:
@@ -69,8 +84,7 @@ def _check_pin(connection: Connection, account: Account, transaction_pin: str) -
     check_outflow_allowed(account)
     if not is_current_pin(account, transaction_pin):
         return _count_wrong_pin(connection, account)
-    if account.pin_fail_count > 0:
-        update_user(connection, account.user_id, pin_fail_count=0, pin_locked_until=None)
+    update_user(connection, account.user_id, pin_fail_count=0, pin_locked_until=None)
     return None
 
 

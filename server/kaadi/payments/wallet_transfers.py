@@ -1,11 +1,15 @@
 """Transfers between two Kaadi wallets, which need no payment provider."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import replace
 from uuid import UUID, uuid4
 
+from sqlalchemy import Connection
+
 from kaadi.accounts.locking import Account, find_account_by_phone, lock_transfer_accounts
 from kaadi.auth.name_lookups import require_recipient
-from kaadi.auth.transaction_pin import verify_transaction_pin
+from kaadi.auth.transaction_pin import is_pin_accepted, verify_transaction_pin
 from kaadi.beneficiaries.records import save_beneficiary
 from kaadi.db.models.transactions import TransactionType
 from kaadi.db.models.wallets import Direction
@@ -21,9 +25,7 @@ from kaadi.transactions.posting import NewTransaction, emit_account_update, post
 def transfer_to_wallet(
     sender_id: UUID, recipient_phone: str, request: TransferRequest
 ) -> PaymentResponse:
-    verify_transaction_pin(sender_id, request.transaction_pin, request.reference)
-    with begin_transaction() as connection:
-        sender, recipient = lock_transfer_accounts(connection, sender_id, recipient_phone)
+    with _begin_transfer(sender_id, recipient_phone, request) as (connection, sender, recipient):
         if not claim_reference(connection, sender_id, request):
             return read_stored_payment(connection, sender_id, request.reference)
         recipient = require_recipient(sender_id, recipient)
@@ -58,6 +60,24 @@ def resolve_wallet_recipient(sender_id: UUID, recipient_phone: str) -> WalletCou
     with open_connection() as connection:
         recipient = find_account_by_phone(connection, recipient_phone)
     return _build_counterparty(require_recipient(sender_id, recipient))
+
+
+@contextmanager
+def _begin_transfer(
+    sender_id: UUID, recipient_phone: str, request: TransferRequest
+) -> Iterator[tuple[Connection, Account, Account | None]]:
+    """Verify the PIN, and yield a database transaction with both accounts locked.
+
+    Only an attempt that changes the failure count needs a separate transaction before it.
+    """
+    with begin_transaction() as connection:
+        sender, recipient = lock_transfer_accounts(connection, sender_id, recipient_phone)
+        if is_pin_accepted(sender, request.transaction_pin):
+            yield connection, sender, recipient
+            return
+    verify_transaction_pin(sender_id, request.transaction_pin, request.reference)
+    with begin_transaction() as connection:
+        yield connection, *lock_transfer_accounts(connection, sender_id, recipient_phone)
 
 
 def _build_counterparty(account: Account) -> WalletCounterparty:

@@ -96,3 +96,43 @@ def test_crossing_transfers_never_deadlock(client):
     assert {response.status_code for response in responses} == {200}
     assert (get_balance_kobo(first), get_balance_kobo(second)) == (1_250_000, 750_000)
     assert reconcile_ledger() == []
+
+
+def test_twenty_concurrent_transfers_with_a_wrong_pin_get_three_checks(client, sender, recipient):
+    transfer = partial(
+        post_wallet_transfer, client, sender, recipient.phone, 30_000, transactionPin="9713"
+    )
+
+    responses = run_concurrently([transfer] * 20)
+
+    codes = sorted(response.json["code"] for response in responses)
+    assert codes == ["PIN_INVALID"] * 2 + ["PIN_LOCKED"] * 18
+    assert get_balance_kobo(sender) == 100_000
+
+
+def test_transfer_succeeds_after_a_wrong_pin(client, sender, recipient):
+    set_user_columns(sender, pin_fail_count=1)
+
+    post_wallet_transfer(client, sender, recipient.phone, 30_000)
+
+    assert (get_balance_kobo(sender), get_balance_kobo(recipient)) == (70_000, 30_000)
+
+
+def test_refused_transfer_with_the_correct_pin_resets_the_failure_count(client, sender, recipient):
+    set_user_columns(sender, pin_fail_count=2)
+    post_wallet_transfer(client, sender, recipient.phone, 200_000)
+
+    response = post_wallet_transfer(client, sender, recipient.phone, 30_000, transactionPin="9713")
+
+    assert response.json["attemptsRemaining"] == 2
+
+
+@pytest.mark.parametrize("transaction_pin", ["2580", "9713"])
+def test_refusal_of_a_frozen_sender_does_not_depend_on_the_pin(client, sender, transaction_pin):
+    freeze_wallet(sender)
+
+    response = post_wallet_transfer(
+        client, sender, "+2348099999999", 30_000, transactionPin=transaction_pin
+    )
+
+    assert response.json["code"] == "WALLET_FROZEN"
