@@ -72,8 +72,10 @@ _COUNT_AGENTS = select(func.count()).where(_IS_GROUP_MEMBER)
 _debt_entry_number = select(func.max(LedgerEntry.sequence_number)).where(
     LedgerEntry.debt_id == Debt.id
 )
-_SELECT_ENTRY_NUMBER = select(func.max(_debt_entry_number.scalar_subquery())).where(
-    Debt.super_agent_id == bindparam("super_agent_id")
+_LATEST_ENTRY_NUMBER = (
+    select(func.coalesce(func.max(_debt_entry_number.scalar_subquery()), 0))
+    .where(Debt.super_agent_id == bindparam("super_agent_id"))
+    .scalar_subquery()
 )
 
 _sales = (
@@ -106,11 +108,13 @@ _later_sales_change = (
         Transaction.created_at < bindparam("day_end"),
     )
 )
-_SORT_KOBO = {
-    AgentSort.SALES: _SELECT_AGENTS.selected_columns.sold_kobo
-    - _later_sales_change.scalar_subquery(),
-    AgentSort.DEBT: _SELECT_AGENTS.selected_columns.debt_kobo
-    - _later_debt_change.scalar_subquery(),
+_CURRENT_KOBO = {
+    AgentSort.SALES: _SELECT_AGENTS.selected_columns.sold_kobo,
+    AgentSort.DEBT: _SELECT_AGENTS.selected_columns.debt_kobo,
+}
+_LATER_CHANGE_KOBO = {
+    AgentSort.SALES: _later_sales_change.scalar_subquery(),
+    AgentSort.DEBT: _later_debt_change.scalar_subquery(),
 }
 
 
@@ -122,23 +126,22 @@ def list_agents(super_agent_id: UUID, query: AgentQuery) -> AgentPage:
     cursor = decode_cursor(_CURSOR_ADAPTER, query.cursor) if query.cursor else None
     sale_date = cursor.sale_date if cursor else get_lagos_today()
     statement = _build_page_statement(query.sort, query.search, cursor, query.limit + 1)
+    parameters = {
+        "super_agent_id": super_agent_id,
+        "entry_number": cursor.entry_number if cursor else None,
+        "sale_date": sale_date,
+        "day_start": get_day_start(sale_date),
+        "day_end": get_day_start(sale_date + timedelta(days=1)),
+    }
     with open_connection() as connection:
-        entry_number = (
-            cursor.entry_number if cursor else _read_entry_number(connection, super_agent_id)
-        )
-        parameters = {
-            "super_agent_id": super_agent_id,
-            "entry_number": entry_number,
-            "sale_date": sale_date,
-            "day_start": get_day_start(sale_date),
-            "day_end": get_day_start(sale_date + timedelta(days=1)),
-        }
         rows = connection.execute(statement, parameters).mappings().all()
 
     next_cursor = None
     if len(rows) > query.limit:
         last_row = rows[query.limit - 1]
-        last_key = _Cursor(entry_number, sale_date, last_row["sort_kobo"], last_row["id"])
+        last_key = _Cursor(
+            last_row["entry_number"], sale_date, last_row["sort_kobo"], last_row["id"]
+        )
         next_cursor = encode_cursor(_CURSOR_ADAPTER, last_key)
     items = [_build_summary(row, sale_date) for row in rows[: query.limit]]
     return AgentPage(items=items, next_cursor=next_cursor)
@@ -168,7 +171,9 @@ def _build_page_statement(
     sort: AgentSort, search: str, cursor: _Cursor | None, limit: int
 ) -> Executable:
     """Cached, because building the statement takes as long as running it."""
-    agents = _SELECT_AGENTS.add_columns(_SORT_KOBO[sort].label("sort_kobo")).cte("agents")
+    sort_kobo = _CURRENT_KOBO[sort] - _LATER_CHANGE_KOBO[sort] if cursor else _CURRENT_KOBO[sort]
+    entry_number = literal(cursor.entry_number, BigInteger) if cursor else _LATEST_ENTRY_NUMBER
+    agents = _SELECT_AGENTS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
     matches = select(agents).order_by(*_list_sort_keys(agents)).limit(limit)
     if search:
         national_phone = func.replace(agents.c.phone, "+234", "0")
@@ -177,11 +182,8 @@ def _build_page_statement(
     if cursor is not None:
         matches = matches.where(_match_after_cursor(agents, cursor))
     page = matches.subquery("page")
-    return _select_summaries(page).order_by(*_list_sort_keys(page))
-
-
-def _read_entry_number(connection: Connection, super_agent_id: UUID) -> int:
-    return connection.scalar(_SELECT_ENTRY_NUMBER, {"super_agent_id": super_agent_id}) or 0
+    summaries = _select_summaries(page).add_columns(entry_number.label("entry_number"))
+    return summaries.order_by(*_list_sort_keys(page))
 
 
 def _select_summaries(agents: FromClause) -> Select[*tuple[Any, ...]]:  # Any: the columns vary.

@@ -113,7 +113,7 @@ def test_moved_agent_shows_no_sales_of_former_group(client):
     assert get_agents(client, new_super_agent)["items"][0]["salesToday"]["cardCount"] == 0
 
 
-def test_agent_list_takes_two_statements_after_authentication(client):
+def test_agent_list_takes_one_statement_after_authentication(client):
     group = create_group()
     for index in range(5):
         sell_new_cards(client, add_agent(group, f"Agent {index}"), 1)
@@ -121,7 +121,7 @@ def test_agent_list_takes_two_statements_after_authentication(client):
     with record_statements() as statements:
         get_agents(client, group.super_agent)
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_agent_detail_has_serial_ranges(client):
