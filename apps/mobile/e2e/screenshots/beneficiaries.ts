@@ -21,7 +21,7 @@ test("saved recipients", async ({ page }) => {
   await captureScreen(page, "beneficiaries-no-match");
 
   await pressButton(page, "Clear search");
-  await page.getByRole("button", { name: "Rename or remove" }).first().click();
+  await page.getByRole("dialog").getByRole("button", { name: "Rename or remove" }).first().click();
   await fillField(page, "Nickname", "Landlord");
   await captureScreen(page, "beneficiaries-rename");
 

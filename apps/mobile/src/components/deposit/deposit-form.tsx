@@ -67,7 +67,7 @@ export function DepositForm({
 
   function getBackHandler() {
     if (isAccountStep) return entry.cards.length <= 1 ? onBack : undefined;
-    return selectedRecipient ? openAccountStep : undefined;
+    return selectedRecipient && !limits.block ? openAccountStep : undefined;
   }
 
   const handleBack = getBackHandler();

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
@@ -10,7 +10,7 @@ import { useAnnouncement } from "@/components/ui/use-announcement";
 import { type Barcode, useDevice } from "@/device/device-services";
 import { useCameraPermission } from "@/device/use-camera-permission";
 import { parseCardPin, parseSerial } from "@/lib/formats/card-numbers";
-import { createFrameReader, type FrameSize } from "@/lib/scanner/frame-reader";
+import { createFrameReader, createPanelDetector, type FrameSize } from "@/lib/scanner/frame-reader";
 import { ColorSchemeContext, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const CARD_CODES = {
@@ -22,9 +22,6 @@ const CARD_CODES = {
     parseText: parseCardPin,
   },
 } as const;
-
-// A scratched card shows both codes, so its serial is ignored for this long after its QR code.
-const SERIAL_IGNORE_DURATION_MS = 3000;
 
 interface ViewfinderProps {
   /** The serial's barcode, or the QR code under the scratch panel. Read only at mount. */
@@ -75,21 +72,13 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [warning, setWarning] = useState<string>();
   const [hasFailed, setHasFailed] = useState(false);
-  const lastCodeTime = useRef(0);
+  const [isPanelCovered] = useState(createPanelDetector);
   useAnnouncement(warning);
 
   function handleScan(barcode: Barcode) {
     const isUnexpectedSerial = code === "pin" && parseSerial(barcode.text).value !== undefined;
-    if (!isUnexpectedSerial) {
-      lastCodeTime.current = Date.now();
-      readCode(barcode);
-    } else if (Date.now() - lastCodeTime.current > SERIAL_IGNORE_DURATION_MS) {
-      setWarning(t("scanner.panelNotScratched"));
-    }
-  }
-
-  function readCode(barcode: Barcode) {
-    const change = isPaused ? undefined : readBarcode(barcode);
+    if (isPanelCovered(isUnexpectedSerial)) setWarning(t("scanner.panelNotScratched"));
+    const change = isPaused || isUnexpectedSerial ? undefined : readBarcode(barcode);
     if (!change) return;
     const digits = change.kind === "single" ? parseText(change.text).value : undefined;
     if (digits) {

@@ -2,6 +2,8 @@ import type { Barcode } from "@/device/device-services";
 
 // expo-camera repeats an unchanged result every 500 ms.
 const OUT_OF_VIEW_TIMEOUT_MS = 1000;
+// A scratched card shows both codes, so its serial is ignored for this long after its QR code.
+const SERIAL_IGNORE_DURATION_MS = 3000;
 
 /** A rectangle at the center of the preview, in fractions of the preview's width and height. */
 export interface FrameSize {
@@ -43,5 +45,15 @@ export function createFrameReader(frame: FrameSize): (barcode: Barcode) => Frame
     hadMultiple = hasMultiple;
     if (!isChanged) return undefined;
     return hasMultiple ? { kind: "multiple" } : { kind: "single", text: barcode.text };
+  };
+}
+
+/** Returns a function that takes each camera event and returns whether only a serial is in view. */
+export function createPanelDetector(): (isSerial: boolean) => boolean {
+  let lastQrCodeTime = 0;
+
+  return (isSerial) => {
+    if (!isSerial) lastQrCodeTime = Date.now();
+    return Date.now() - lastQrCodeTime > SERIAL_IGNORE_DURATION_MS;
   };
 }
