@@ -36,6 +36,7 @@ COLUMN_NAMES = [
     "session_id",
     "user_id",
     "transaction_id",
+    "linked_transaction_id",
 ]
 
 _IS_DELIVERED = (Transaction.status == TransactionStatus.SUCCESSFUL) | IS_LOSS
@@ -93,6 +94,7 @@ def _build_row(transaction: RowMapping) -> list[object]:
         transaction["session_id"],
         str(transaction["user_id"]),
         str(transaction["id"]),
+        str(transaction["linked_transaction_id"] or ""),
     ]
 
 

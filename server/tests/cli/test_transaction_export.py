@@ -3,12 +3,12 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from dev.factories import create_customer
+from dev.factories import create_card, create_customer
 from kaadi.clock import LAGOS
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.payments.settlement import apply_provider_result
 from tests.helpers.commands import run_command
-from tests.helpers.requests import post_airtime, post_bank_transfer
+from tests.helpers.requests import post_airtime, post_bank_transfer, post_deposit
 
 
 @pytest.fixture
@@ -73,6 +73,15 @@ def test_payout_that_was_paid_and_refunded_has_its_provider_fee(client, customer
     [row] = export_rows()
 
     assert (row["status"], row["provider_fee_naira"]) == ("reversed", "10.00")
+
+
+def test_refund_of_a_deposit_is_linked_to_it(client, customer, export_rows):
+    deposit = post_deposit(client, customer, create_card().card_pin).json
+    apply_provider_result(deposit["id"], ProviderResult(ProviderOutcome.FAILED))
+
+    _, refund = export_rows()
+
+    assert (refund["type"], refund["linked_transaction_id"]) == ("card_fund", deposit["id"])
 
 
 @pytest.mark.parametrize(
