@@ -99,12 +99,13 @@ class ErrorCode(StrEnum):
 
 
 class SalesBlock(StrEnum):
-    """The cause of SALES_SUSPENDED or CREDIT_LIMIT_EXCEEDED."""
+    """Why an agent cannot sell a card."""
 
     SUSPENDED = "suspended"
     GROUP_FROZEN = "group_frozen"
     CREDIT_LIMIT = "credit_limit"
     GROUP_CREDIT_LIMIT = "group_credit_limit"
+    PIN_RESET_CAP = "pin_reset_cap"
 
 
 class ErrorDetails(TypedDict, total=False):

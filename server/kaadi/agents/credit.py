@@ -1,6 +1,7 @@
 """Debts and credit limits, and what they and suspension allow an agent to sell."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Connection, SQLColumnExpression, bindparam, case, func, select
@@ -14,6 +15,7 @@ from kaadi.db.models.wallets import Wallet, WalletStatus
 from kaadi.errors import ApiError, ErrorCode, SalesBlock
 from kaadi.ledger.accounts import sum_kobo
 from kaadi.money import KOBO_PER_NAIRA, format_naira
+from kaadi.wallets.pin_reset_cap import IS_SALE, read_remaining_cap
 
 DEFAULT_AGENT_LIMIT_KOBO = 200_000 * KOBO_PER_NAIRA
 DEFAULT_SUPER_AGENT_LIMIT_KOBO = 5_000_000 * KOBO_PER_NAIRA
@@ -30,6 +32,7 @@ SELECT_DEBTORS = select(
     User.super_agent_id,
     User.is_suspended,
     User.sold_without_pin_kobo,
+    User.pin_reset_at,
     Debt.id.label("debt_id"),
     func.coalesce(Debt.balance_kobo, 0).label("debt_kobo"),
     func.coalesce(User.credit_limit_kobo, _default_limit_kobo).label("credit_limit_kobo"),
@@ -52,6 +55,7 @@ SELLERS = (
         _agent.c.credit_limit_kobo,
         _agent.c.is_suspended,
         _agent.c.sold_without_pin_kobo,
+        _agent.c.pin_reset_at,
         _agent.c.super_agent_id,
         _super_agent.c.full_name.label("super_agent_name"),
         _super_agent.c.phone.label("super_agent_phone"),
@@ -77,6 +81,7 @@ class Seller:
     credit_limit_kobo: int
     is_suspended: bool
     sold_without_pin_kobo: int
+    pin_reset_at: datetime | None
     super_agent_id: UUID
     super_agent_name: str
     super_agent_phone: str
@@ -93,11 +98,13 @@ def read_seller(connection: Connection, agent_id: UUID) -> Seller:
     return Seller(**row._asdict())
 
 
-def build_agent_debt(seller: Seller) -> DebtResponse:
+def read_agent_debt(connection: Connection, seller: Seller) -> DebtResponse:
+    available_kobo = seller.available_kobo
+    cap_kobo = read_remaining_cap(connection, seller.agent_id, seller.pin_reset_at, IS_SALE)
     return DebtResponse(
         balance_kobo=seller.debt_kobo,
         credit_limit_kobo=seller.credit_limit_kobo,
-        available_kobo=seller.available_kobo,
+        available_kobo=available_kobo if cap_kobo is None else min(available_kobo, cap_kobo),
     )
 
 

@@ -28,7 +28,7 @@ def get_debt() -> DebtResponse:
     with open_connection() as connection:
         if user.role is Role.SUPER_AGENT:
             return credit.read_super_agent_debt(connection, user.id)
-        return credit.build_agent_debt(credit.read_seller(connection, user.id))
+        return credit.read_agent_debt(connection, credit.read_seller(connection, user.id))
 
 
 @debts_blueprint.get("/debt/history", responses={200: DebtEventPage})

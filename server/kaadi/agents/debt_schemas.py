@@ -20,7 +20,8 @@ class DebtResponse(ApiModel):
     balance_kobo: int = Field(description="Negative after an overpayment.")
     credit_limit_kobo: int
     available_kobo: int = Field(
-        description="What can still be sold. For an agent, the group's limit bounds it too."
+        description="What can still be sold. For an agent, the group's limit and the cap after a "
+        "PIN reset bound it too."
     )
 
 

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import Connection, bindparam, select
 
 from kaadi.agents.credit import (
-    build_agent_debt,
     find_sales_block,
+    read_agent_debt,
     read_seller,
     read_super_agent_debt,
     sum_agent_debts,
@@ -19,6 +19,7 @@ from kaadi.agents.stock import list_stock_levels, match_agent_stock, match_unall
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.agents import DailySale
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
+from kaadi.errors import SalesBlock
 from kaadi.runtime import open_connection
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 
@@ -43,13 +44,18 @@ def read_agent_home(agent_id: UUID) -> AgentHomeResponse:
         seller = read_seller(connection, agent_id)
         stock_levels = _list_agent_stock_levels(connection, agent_id)
         values_kobo = [level.denomination_kobo for level in stock_levels if level.card_count]
+        min_value_kobo = min(values_kobo, default=1)
+        debt = read_agent_debt(connection, seller)
+        sales_block = find_sales_block(seller, min_value_kobo)
+        if sales_block is None and min_value_kobo > debt.available_kobo:
+            sales_block = SalesBlock.PIN_RESET_CAP
         return AgentHomeResponse(
             sales_today=sum_sales_today(connection, DailySale.agent_id == agent_id),
             stock_levels=stock_levels,
             recent_sales=[build_transaction_response(row) for row in rows],
-            debt=build_agent_debt(seller),
+            debt=debt,
             super_agent=Contact(name=seller.super_agent_name, phone=seller.super_agent_phone),
-            sales_block=find_sales_block(seller, min(values_kobo, default=1)),
+            sales_block=sales_block,
         )
 
 

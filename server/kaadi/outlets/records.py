@@ -3,10 +3,11 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, bindparam, func, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, bindparam, case, func, or_, select, true, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
+from kaadi.accounts.cooldowns import PIN_RESET_COOLDOWN
 from kaadi.accounts.locking import lock_account
 from kaadi.agents.credit import SELLERS
 from kaadi.agents.membership import check_active_role
@@ -27,11 +28,25 @@ from kaadi.outlets.schemas import (
     OutletResponse,
 )
 from kaadi.runtime import begin_transaction, open_connection
+from kaadi.wallets.pin_reset_cap import IS_SALE, select_remaining_cap
 
 _CURSOR_ADAPTER = TypeAdapter(UUID)
 
+# NULL, which LEAST ignores, unless the cap is in force.
+_remaining_cap_kobo = case(
+    (
+        SELLERS.c.pin_reset_at > bindparam("cap_cutoff"),
+        select_remaining_cap(SELLERS.c.agent_id, SELLERS.c.pin_reset_at, IS_SALE).scalar_subquery(),
+    )
+)
+_sellable_kobo = func.least(SELLERS.c.available_kobo, _remaining_cap_kobo).label("sellable_kobo")
 # The limit makes PostgreSQL plan this subquery apart; planning one join of all the tables is slow.
-_seller = select(SELLERS).where(SELLERS.c.agent_id == Outlet.agent_id).limit(1).lateral("seller")
+_seller = (
+    select(SELLERS, _sellable_kobo)
+    .where(SELLERS.c.agent_id == Outlet.agent_id)
+    .limit(1)
+    .lateral("seller")
+)
 # One index seek per denomination, so that the cost does not depend on an agent's card count.
 _denominations = (
     select(CardBatch.denomination_kobo.label("value_kobo"))
@@ -49,7 +64,7 @@ _first_serial = (
 )
 _sellable_denominations = (
     select(_denominations.c.value_kobo)
-    .where(_denominations.c.value_kobo <= _seller.c.available_kobo, _first_serial.is_not(None))
+    .where(_denominations.c.value_kobo <= _seller.c.sellable_kobo, _first_serial.is_not(None))
     .order_by(_denominations.c.value_kobo)
     .correlate_except(_denominations)
 )
@@ -105,10 +120,10 @@ def list_outlets(query: OutletQuery) -> OutletPage:
         statement = statement.where(match_search(searched_text, query.search))
     if query.cursor is not None:
         statement = statement.where(_match_after_cursor(query.cursor))
+    now = get_current_time()
+    parameters = {"state": query.state, "now": now, "cap_cutoff": now - PIN_RESET_COOLDOWN}
     with open_connection() as connection:
-        rows = connection.execute(
-            statement, {"state": query.state, "now": get_current_time()}
-        ).all()
+        rows = connection.execute(statement, parameters).all()
     items = [ListedOutlet(**row._asdict()) for row in rows[: query.limit]]
     next_cursor = encode_cursor(_CURSOR_ADAPTER, items[-1].id) if len(rows) > query.limit else None
     return OutletPage(items=items, next_cursor=next_cursor)

@@ -3,13 +3,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Connection, func, select
+from sqlalchemy import ColumnElement, Connection, Select, SQLColumnExpression, func, select
 
 from kaadi.accounts.cooldowns import PIN_RESET_COOLDOWN, get_cooldown_end
 from kaadi.accounts.locking import Account
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
 from kaadi.errors import ApiError, ErrorCode
+from kaadi.ledger.accounts import sum_kobo
 from kaadi.money import KOBO_PER_NAIRA
 from kaadi.payment_types import PAYMENT_TYPES
 
@@ -46,12 +47,18 @@ def read_remaining_cap(
     """Return None, without a query, unless the cap is in force."""
     if get_cooldown_end(pin_reset_at, PIN_RESET_COOLDOWN) is None:
         return None
-    used_kobo = connection.scalar(
-        select(func.sum(Transaction.amount_kobo)).where(
-            Transaction.user_id == user_id,
-            is_counted,
-            Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESSFUL]),
-            Transaction.created_at >= pin_reset_at,
-        )
+    return connection.scalar(select_remaining_cap(user_id, pin_reset_at, is_counted))
+
+
+def select_remaining_cap(
+    user_id: UUID | SQLColumnExpression[UUID],
+    pin_reset_at: datetime | SQLColumnExpression[datetime | None] | None,
+    is_counted: ColumnElement[bool],
+) -> Select[int]:
+    """The result applies only within PIN_RESET_COOLDOWN of `pin_reset_at`."""
+    return select(func.greatest(PIN_RESET_CAP_KOBO - sum_kobo(Transaction.amount_kobo), 0)).where(
+        Transaction.user_id == user_id,
+        is_counted,
+        Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESSFUL]),
+        Transaction.created_at >= pin_reset_at,
     )
-    return max(PIN_RESET_CAP_KOBO - int(used_kobo or 0), 0)

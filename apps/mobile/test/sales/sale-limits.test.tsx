@@ -25,6 +25,7 @@ describe("a limit or suspension", () => {
     ["group_frozen", "Your group can’t sell for now"],
     ["credit_limit", "You’ve reached your credit limit"],
     ["group_credit_limit", "Your group has reached its limit"],
+    ["pin_reset_cap", "You’ve reached your limit for now"],
   ] as const)("%s is shown on Home with whom to call", async (salesBlock, expectedTitle) => {
     await renderApp({ api: createBlockedApi(salesBlock) });
 

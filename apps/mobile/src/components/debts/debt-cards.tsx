@@ -18,6 +18,7 @@ import {
   type LimitedDebt,
 } from "@/lib/debts/presentation";
 import { formatNaira } from "@/lib/formats/money";
+import { usePinResetCapDeadline } from "@/lib/session/locks";
 import { radii, spacing, useTheme } from "@/lib/ui/theme";
 
 /** Decorative: the adjacent text states the same amounts. */
@@ -32,6 +33,7 @@ function LimitMeter(debt: LimitedDebt) {
 }
 
 export function AgentDebtCard({ debt, creditorName }: { debt: Debt; creditorName: string }) {
+  const hasPinResetCap = usePinResetCapDeadline() !== null;
   const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => router.navigate("/debt")}>
@@ -47,7 +49,7 @@ export function AgentDebtCard({ debt, creditorName }: { debt: Debt; creditorName
         <LimitMeter {...debt} />
         <View style={styles.columns}>
           <Text variant="caption" color="textSecondary" style={styles.fill}>
-            {describeAvailableCredit(debt)}
+            {describeAvailableCredit(debt, hasPinResetCap)}
           </Text>
           <Icon name="chevronRight" size={16} color="textSecondary" />
         </View>

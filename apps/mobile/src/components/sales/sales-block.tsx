@@ -21,13 +21,14 @@ const BLOCK_ICONS = {
   group_frozen: "pause",
   credit_limit: "limits",
   group_credit_limit: "limits",
+  pin_reset_cap: "limits",
 } as const;
 
 interface SalesBlock {
   icon: IconName;
   title: string;
   message: string;
-  /** Who can end the block. Undefined for a PIN lock. */
+  /** Whom to call. Undefined for a PIN lock. */
   contact?: Contact;
 }
 

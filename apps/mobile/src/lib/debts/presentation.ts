@@ -37,15 +37,13 @@ export function describeDebtAfterRemittance(debtKobo: number): string {
   return i18n.t(`debts.remittance.balanceAfter.${getBalanceKind(debtKobo)}`, { amount });
 }
 
-export function describeAvailableCredit({
-  balanceKobo,
-  creditLimitKobo,
-  availableKobo,
-}: Debt): string {
+export function describeAvailableCredit(debt: Debt, hasPinResetCap: boolean): string {
+  const { balanceKobo, creditLimitKobo, availableKobo } = debt;
   if (availableKobo === 0) return i18n.t("debts.available.none");
-  const isLimitedByGroup = availableKobo < creditLimitKobo - balanceKobo;
   const amount = formatNaira(availableKobo);
-  return i18n.t(`debts.available.${isLimitedByGroup ? "group" : "own"}`, { amount });
+  const isOwnLimit = availableKobo >= creditLimitKobo - balanceKobo;
+  if (isOwnLimit) return i18n.t("debts.available.own", { amount });
+  return i18n.t(`debts.available.${hasPinResetCap ? "capped" : "group"}`, { amount });
 }
 
 /** Returns a fraction from 0 to 1. */

@@ -9,6 +9,7 @@ export const debts = {
   available: {
     own: "You can sell {{amount}} more before you pay.",
     group: "You can sell {{amount}} more within your group’s limit.",
+    capped: "You can sell {{amount}} more after your PIN reset.",
     none: "You can’t sell more for now.",
   },
   groupNearLimit: "Your agents can sell only {{amount}} more before you pay Kaadi.",

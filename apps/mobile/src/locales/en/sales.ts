@@ -45,6 +45,10 @@ export const sales = {
       title: "Your group has reached its limit",
       message: "You can sell again when {{name}} pays Kaadi. Call\u00A0{{phone}}.",
     },
+    pin_reset_cap: {
+      title: "You’ve reached your limit for now",
+      message: "It ends 24 hours after your PIN reset. You can tell {{name}} on {{phone}}.",
+    },
     pinLock: "You can sell again in {{time}}.",
   },
   salesCard: {
