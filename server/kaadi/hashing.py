@@ -15,6 +15,7 @@ class HashPurpose(StrEnum):
     PIN_RESET_CODE = "pin_reset_code"
     DEVICE_KEY = "device_key"
     CARD_PIN = "card_pin"
+    CARD_RECOVERY = "card_recovery"
     REQUEST = "request"
     RECEIPT = "receipt"
 

@@ -1,6 +1,6 @@
 """Locks card entry for a user who guesses PINs."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import Connection, select
 
@@ -23,10 +23,7 @@ def check_card_entry_allowed(account: Account) -> None:
 def count_wrong_card_pin(connection: Connection, account: Account) -> ApiError:
     """Count the attempt and return its refusal. A correct PIN does not reset the count."""
     now = get_current_time()
-    earlier_times = connection.execute(
-        select(User.card_failure_times).where(User.id == account.user_id)
-    ).scalar_one()
-    failure_times = [time for time in earlier_times if time > now - FAILURE_WINDOW] + [now]
+    failure_times = [*read_recent_failure_times(connection, account), now]
     locked_until = now + LOCK_DURATION if len(failure_times) >= MAX_FAILURES else None
     update_user(
         connection,
@@ -36,8 +33,19 @@ def count_wrong_card_pin(connection: Connection, account: Account) -> ApiError:
     )
     if locked_until is not None:
         return build_lock_error(ErrorCode.CARD_ENTRY_LOCKED, locked_until)
+    return build_wrong_pin_error(len(failure_times))
+
+
+def read_recent_failure_times(connection: Connection, account: Account) -> list[datetime]:
+    failure_times = connection.execute(
+        select(User.card_failure_times).where(User.id == account.user_id)
+    ).scalar_one()
+    return [time for time in failure_times if time > get_current_time() - FAILURE_WINDOW]
+
+
+def build_wrong_pin_error(failure_count: int) -> ApiError:
     return ApiError(
         ErrorCode.CARD_INVALID,
         "No card has this PIN",
-        attempts_remaining=MAX_FAILURES - len(failure_times),
+        attempts_remaining=MAX_FAILURES - failure_count,
     )

@@ -7,14 +7,22 @@ from uuid import UUID
 
 from sqlalchemy import Connection, select, update
 
-from kaadi.accounts.locking import lock_account, read_account
+from kaadi.accounts.locking import Account, lock_account, read_account
+from kaadi.accounts.records import update_user
 from kaadi.alerts.recording import record_alert
-from kaadi.auth.request_queue import queue_expensive_request
-from kaadi.cards.entry_lock import check_card_entry_allowed, count_wrong_card_pin
+from kaadi.cards.entry_lock import (
+    MAX_FAILURES,
+    build_wrong_pin_error,
+    check_card_entry_allowed,
+    count_wrong_card_pin,
+    read_recent_failure_times,
+)
 from kaadi.cards.pins import UNREADABLE_DIGIT, hash_card_pin
 from kaadi.cards.redemption import Card, find_card_by_serial
 from kaadi.cards.serials import check_serial
 from kaadi.db.models.cards import ScratchCard
+from kaadi.db.models.users import User
+from kaadi.hashing import HashPurpose, hash_secret
 from kaadi.runtime import begin_transaction, open_connection
 
 MAX_FAILURES_PER_CARD = 10
@@ -24,21 +32,35 @@ PAUSE_SECONDS = 0.001
 
 def verify_partial_card_pin(user_id: UUID, serial: str, partial_card_pin: str) -> Card:
     """Like verify_card_pin, for a PIN with unreadable digits. A mismatch reveals nothing."""
-    with queue_expensive_request():
-        with open_connection() as connection:
-            check_card_entry_allowed(read_account(connection, user_id))
-        check_serial(serial)
-        # Every candidate is hashed, so that the response time does not show whether serial exists.
-        candidate_hashes = _hash_candidate_pins(partial_card_pin)
+    entry_hash = hash_secret(HashPurpose.CARD_RECOVERY, serial + partial_card_pin, user_id)
+    with open_connection() as connection:
+        _check_entry(connection, read_account(connection, user_id), entry_hash)
+    check_serial(serial)
+    # Every candidate is hashed, so that the response time does not show whether serial exists.
+    candidate_hashes = _hash_candidate_pins(partial_card_pin)
 
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
-        check_card_entry_allowed(account)
+        _check_entry(connection, account, entry_hash)
         card = find_card_by_serial(connection, serial)
         if card is not None and _check_recovery(connection, card, candidate_hashes):
             return card
+        failed_hashes = [*_read_failed_hashes(connection, user_id), entry_hash]
+        update_user(connection, user_id, failed_recovery_hashes=failed_hashes[-MAX_FAILURES:])
         refusal = count_wrong_card_pin(connection, account)
     raise refusal
+
+
+def _check_entry(connection: Connection, account: Account, entry_hash: bytes) -> None:
+    """A repeated wrong entry, such as a retry after a lost response, is refused and not counted."""
+    check_card_entry_allowed(account)
+    if entry_hash in _read_failed_hashes(connection, account.user_id):
+        raise build_wrong_pin_error(len(read_recent_failure_times(connection, account)))
+
+
+def _read_failed_hashes(connection: Connection, user_id: UUID) -> list[bytes]:
+    statement = select(User.failed_recovery_hashes).where(User.id == user_id)
+    return connection.execute(statement).scalar_one()
 
 
 def _check_recovery(connection: Connection, card: Card, candidate_hashes: set[bytes]) -> bool:

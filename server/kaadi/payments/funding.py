@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Connection
 
 from kaadi.accounts.locking import Account, lock_account
+from kaadi.auth.request_queue import queue_expensive_request
 from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
 from kaadi.cards.recovery import verify_partial_card_pin
 from kaadi.cards.redemption import Card, redeem_card, verify_card_pin
@@ -26,8 +27,7 @@ from kaadi.transactions.posting import (
 def fund_wallet(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> PaymentResponse:
     if stored_payment := find_stored_payment(user_id, request):
         return stored_payment
-    verify_transaction_pin(user_id, request.transaction_pin, request.reference)
-    card = _verify_card(user_id, request)
+    card = _verify_pins(user_id, request)
 
     with begin_transaction() as connection:
         account = lock_account(connection, user_id)
@@ -54,7 +54,10 @@ def redeem_into_wallet(
     return post_transaction(connection, account, credit)
 
 
-def _verify_card(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> Card:
+def _verify_pins(user_id: UUID, request: RedeemRequest | CardRecoveryRequest) -> Card:
     if isinstance(request, RedeemRequest):
+        verify_transaction_pin(user_id, request.transaction_pin, request.reference)
         return verify_card_pin(user_id, request.card_pin)
-    return verify_partial_card_pin(user_id, request.serial, request.partial_card_pin)
+    with queue_expensive_request():
+        verify_transaction_pin(user_id, request.transaction_pin, request.reference)
+        return verify_partial_card_pin(user_id, request.serial, request.partial_card_pin)

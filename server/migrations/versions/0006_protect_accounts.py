@@ -24,6 +24,12 @@ def upgrade() -> None:
     op.add_column("users", sa.Column("pin_reset_at", sa.DateTime(timezone=True)))
     op.add_column("users", sa.Column("name_changed_at", sa.DateTime(timezone=True)))
     op.add_column(
+        "users",
+        sa.Column(
+            "failed_recovery_hashes", sa.ARRAY(sa.LargeBinary), server_default="{}", nullable=False
+        ),
+    )
+    op.add_column(
         "otp_challenges", sa.Column("is_used", sa.Boolean(), server_default="false", nullable=False)
     )
     op.add_column(

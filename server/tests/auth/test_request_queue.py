@@ -2,12 +2,12 @@ from uuid import uuid4
 
 import pytest
 
-from dev.factories import create_customer
+from dev.factories import create_card, create_customer
 from kaadi.auth import request_queue
 from kaadi.auth.access import enforce_access_rule
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.history import get_history, get_statistics
-from tests.helpers.requests import post_wallet_transfer
+from tests.helpers.requests import WRONG_PIN, post_wallet_transfer, post_with_pin
 
 
 @pytest.fixture
@@ -64,3 +64,12 @@ def test_request_past_a_rate_limit_still_waits_in_the_queue(client, busy_custome
     responses = [client.get(path, headers=busy_customer.headers) for _ in range(11)]
 
     assert responses[-1].json["message"] == "Too many concurrent requests"
+
+
+def test_card_recovery_is_queued_before_its_transaction_pin_is_checked(client, busy_customer):
+    card = create_card()
+    fields = {"serial": card.serial, "partialCardPin": card.card_pin, "transactionPin": WRONG_PIN}
+
+    response = post_with_pin(client, busy_customer, "/cards/recover", fields)
+
+    assert response.json["code"] == "RATE_LIMITED"

@@ -52,12 +52,41 @@ def test_mismatch_reveals_nothing_about_card(client, status):
 
 def test_mismatches_count_toward_card_entry_lock(client):
     customer, card = create_customer(), create_card()
-    for _ in range(5):
-        post_recovery(client, customer, card.serial, WRONG_PARTIAL_PIN)
+    for digit in "12345":
+        post_recovery(client, customer, card.serial, digit + WRONG_PARTIAL_PIN[1:])
 
     response = post_recovery(client, customer, card.serial, card.card_pin)
 
     assert response.json["code"] == "CARD_ENTRY_LOCKED"
+
+
+def test_repeated_entry_spends_no_attempt_of_the_user(client):
+    customer, card = create_customer(), create_card()
+
+    responses = [
+        post_recovery(client, customer, card.serial, digit + WRONG_PARTIAL_PIN[1:])
+        for digit in "1121"
+    ]
+
+    assert [response.json["attemptsRemaining"] for response in responses] == [4, 4, 3, 3]
+
+
+def test_entry_repeated_concurrently_does_not_block_the_card(client):
+    customer, card = create_customer(), create_card()
+    guess_from_many_accounts(client, card, 8)
+    run_concurrently([partial(post_recovery, client, customer, card.serial, WRONG_PARTIAL_PIN)] * 3)
+
+    response = post_recovery(client, customer, card.serial, mask_digits(card.card_pin, [3]))
+
+    assert response.json["status"] == "successful"
+
+
+def test_refused_digits_are_accepted_with_their_own_serial(client):
+    customer, card = create_customer(), create_card()
+    partial_pin = mask_digits(card.card_pin, [3])
+    post_recovery(client, customer, UNKNOWN_SERIAL, partial_pin)
+
+    assert post_recovery(client, customer, card.serial, partial_pin).json["status"] == "successful"
 
 
 def test_mistyped_serial_has_its_own_error(client):

@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, func, text
+from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, LargeBinary, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaadi.db.models.base import Base, Kobo, PrimaryKey
@@ -47,6 +47,10 @@ class User(Base):
         ARRAY(DateTime(timezone=True)), server_default="{}"
     )
     card_entry_locked_until: Mapped[datetime | None]
+    # Identifies the latest wrong entries of damaged cards, so that a repetition is not counted.
+    failed_recovery_hashes: Mapped[list[bytes]] = mapped_column(
+        ARRAY(LargeBinary), server_default="{}"
+    )
     # The auth_id that the current freeze revoked, whose holder is told the cause.
     frozen_auth_id: Mapped[UUID | None]
     # Identifies the device of the latest sign-in. Any other device needs the PIN.
