@@ -13,6 +13,8 @@ from kaadi.db.database import parse_database_url
 from kaadi.gateways import Gateways
 
 PREFLIGHT_MAX_AGE_SECONDS = 3600
+# No hourly limit, because test suites sign up all their users from one address.
+SIGN_UP_SETTINGS = {"sign_up_limit_per_network": "200/minute", "sign_up_codes_per_hour": 1_000_000}
 
 
 def create_dev_app(database_url: str) -> Flask:
@@ -20,7 +22,8 @@ def create_dev_app(database_url: str) -> Flask:
     gateways = Gateways(
         FakePaymentProvider(fake_engine), ConsoleSmsSender(fake_engine), ConsoleMailSender()
     )
-    app = create_app(build_dev_settings(database_url), gateways, allowed_socket_origins="*")
+    settings = build_dev_settings(database_url).model_copy(update=SIGN_UP_SETTINGS)
+    app = create_app(settings, gateways, allowed_socket_origins="*")
     app.register_api(dev_blueprint)
     # The app reads the server's time from the Date header.
     CORS(app, expose_headers=["Date"], max_age=PREFLIGHT_MAX_AGE_SECONDS)

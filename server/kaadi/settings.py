@@ -5,6 +5,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_KEY_LENGTH = 32
 APP_VERSION_PATTERN = r"^[0-9]{1,5}\.[0-9]{1,5}\.[0-9]{1,5}$"
+RATE_LIMIT_PATTERN = r"^[1-9][0-9]*/(minute|hour|day)(;[1-9][0-9]*/(minute|hour|day))*$"
 
 
 class EnvironmentSettings(BaseSettings):
@@ -25,6 +26,7 @@ class Settings(EnvironmentSettings):
     low_provider_balance_kobo: int = Field(default=100_000_000, ge=0)
     min_app_version: str = Field(default="1.0.0", pattern=APP_VERSION_PATTERN)
     sign_up_codes_per_hour: int = Field(default=2_000, ge=1)
+    sign_up_limit_per_network: str = Field(default="50/minute;300/hour", pattern=RATE_LIMIT_PATTERN)
     trusted_proxy_count: int = Field(default=0, ge=0)
     database_pool_size: int = Field(default=5, ge=1)
     database_statement_timeout_ms: int = Field(default=10_000, ge=1)

@@ -14,7 +14,7 @@ from kaadi.db.models.users import OtpChallenge
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.sms_sender import SmsNotSentError
 from kaadi.hashing import HashPurpose, hash_secret, matches_hash
-from kaadi.runtime import begin_transaction
+from kaadi.runtime import begin_transaction, open_connection
 from kaadi.sms.delivery import send_sms
 
 logger = structlog.get_logger()
@@ -47,6 +47,14 @@ def send_otp(phone: str) -> None:
             expires_at=send_time + OTP_LIFETIME,
             is_used=False,
         )
+
+
+def is_otp_pending(phone: str) -> bool:
+    """Return whether a code was sent to `phone` and not used."""
+    with open_connection() as connection:
+        statement = select(OtpChallenge).where(OtpChallenge.phone == phone)
+        challenge = connection.execute(statement).mappings().first()
+    return challenge is not None and _has_unused_code(challenge)
 
 
 def check_otp(connection: Connection, phone: str, otp_code: str) -> ApiError | None:

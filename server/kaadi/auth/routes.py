@@ -5,10 +5,8 @@ from http import HTTPStatus
 from kaadi.accounts.schemas import UserResponse
 from kaadi.api.application import create_blueprint
 from kaadi.api.rate_limits import limiter
-from kaadi.auth.access import (
-    allow_anonymous,
-)
-from kaadi.auth.otp import OTP_LIFETIME, send_otp
+from kaadi.auth.access import allow_anonymous
+from kaadi.auth.otp import OTP_LIFETIME, is_otp_pending, send_otp
 from kaadi.auth.schemas import OtpRequest, OtpResponse, SessionResponse, VerifyRequest
 from kaadi.auth.sessions import issue_access_token
 from kaadi.auth.sign_in import sign_in
@@ -18,6 +16,7 @@ from kaadi.auth.sign_up_quota import consume_sign_up_quota
 SIGN_IN_LIMIT_PER_NETWORK = "300/minute"
 
 sign_in_blueprint = create_blueprint("sign_in", requires_token=False)
+_verification_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="verification")
 
 
 @sign_in_blueprint.post("/auth/otp", responses={200: OtpResponse})
@@ -34,9 +33,12 @@ def request_otp(body: OtpRequest) -> OtpResponse:
 
 @sign_in_blueprint.post("/auth/verify", responses={200: SessionResponse})
 @allow_anonymous
-@limiter.limit(SIGN_IN_LIMIT_PER_NETWORK)
 def verify_otp(body: VerifyRequest) -> SessionResponse:
     """Exchange a sign-in code, and on a new device the PIN, for an access token."""
+    # A pending code has its own limit on failures, so its holder can sign in during a flood.
+    if not is_otp_pending(body.phone):
+        with _verification_limit:
+            pass
     user = sign_in(body)
     return SessionResponse(
         access_token=issue_access_token(user.auth_id), user=UserResponse.model_validate(user)

@@ -11,8 +11,6 @@ from kaadi.api.rate_limits import limiter
 from kaadi.clock import format_lagos_hour, get_current_time
 from kaadi.runtime import get_runtime, open_connection
 
-SIGN_UP_LIMIT_PER_NETWORK = "50/minute;300/hour"
-
 
 def consume_sign_up_quota(phone: str) -> None:
     """Count a code for `phone` unless it is registered. Raises RateLimitExceeded."""
@@ -25,6 +23,10 @@ def consume_sign_up_quota(phone: str) -> None:
         pass
     with _hourly_budget:
         pass
+
+
+def _get_network_limit() -> str:
+    return get_runtime().settings.sign_up_limit_per_network
 
 
 def _get_hourly_budget() -> str:
@@ -40,7 +42,7 @@ def _alert_budget_exhausted(breached_limit: RequestLimit) -> None:
     )
 
 
-_network_limit = limiter.shared_limit(SIGN_UP_LIMIT_PER_NETWORK, scope="sign_up")
+_network_limit = limiter.shared_limit(_get_network_limit, scope="sign_up")
 _hourly_budget = limiter.shared_limit(
     _get_hourly_budget, scope="sign_up", key_func=lambda: "all", on_breach=_alert_budget_exhausted
 )

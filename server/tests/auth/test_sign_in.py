@@ -203,3 +203,16 @@ def test_sign_in_revokes_token_of_other_device(client, receive_otp):
     post_verify(client, receive_otp(customer.phone), customer.phone, transactionPin="2580")
 
     assert client.get("/me", headers=customer.headers).json["code"] == "UNAUTHENTICATED"
+
+
+def test_verifications_without_a_pending_code_are_limited_per_address(client):
+    statuses = [post_verify(client, "000000").status_code for _ in range(301)]
+
+    assert statuses[-2:] == [401, 429]
+
+
+def test_holder_of_a_code_signs_in_during_a_flood_from_the_same_address(client, receive_otp):
+    for _ in range(301):
+        post_verify(client, "000000")
+
+    assert post_verify(client, receive_otp()).status_code == 200
