@@ -41,7 +41,8 @@ class KannelSettings(EnvironmentSettings):
     kannel_username: str
     kannel_password: SecretStr
     kannel_sender_id: str = "Kaadi"
-    kannel_report_origin: HttpUrl | None = None
+    # The default is the address of gunicorn on the same host as Kannel.
+    kannel_report_origin: HttpUrl = HttpUrl("http://127.0.0.1:8000")
 
 
 class KannelSmsSender:
@@ -49,6 +50,8 @@ class KannelSmsSender:
         self._settings = settings
 
     def send_sms(self, message: OutgoingSms) -> None:
+        # Kannel replaces %d with the status.
+        report_path = f"{REPORT_PATH}?id={message.id}&status=%d"
         parameters = {
             "username": self._settings.kannel_username,
             "password": self._settings.kannel_password.get_secret_value(),
@@ -56,8 +59,9 @@ class KannelSmsSender:
             "to": message.phone,
             "text": message.text,
             "validity": str(message.validity // timedelta(minutes=1)),
+            "dlr-mask": str(sum(KannelReportStatus)),
+            "dlr-url": urljoin(str(self._settings.kannel_report_origin), report_path),
             **({} if message.text.isascii() else UNICODE_PARAMETERS),
-            **self._build_report_parameters(message),
         }
         try:
             response = requests.get(
@@ -76,16 +80,6 @@ class KannelSmsSender:
             raise SmsNotSentError(f"Kannel returned HTTP {response.status_code}")
         if response.text.startswith(QUEUED_RESPONSE_PREFIX):
             logger.warning("sms_queued_while_network_link_is_down")
-
-    def _build_report_parameters(self, message: OutgoingSms) -> dict[str, str]:
-        origin = self._settings.kannel_report_origin
-        if origin is None:
-            return {}
-        return {
-            "dlr-mask": str(sum(KannelReportStatus)),
-            # Kannel replaces %d with the status.
-            "dlr-url": urljoin(str(origin), f"{REPORT_PATH}?id={message.id}&status=%d"),
-        }
 
 
 def _was_connected(error: requests.RequestException) -> bool:

@@ -84,5 +84,5 @@ def check_sms_delivery() -> None:
                 connection,
                 f"sms_reports_missing:{get_lagos_today()}",
                 f"{overdue_count} {sample} have no delivery report. Check Kannel's link to the "
-                "network, and that KANNEL_REPORT_ORIGIN is set and reachable from Kannel.",
+                "network, and that Kannel reaches Kaadi at KANNEL_REPORT_ORIGIN.",
             )

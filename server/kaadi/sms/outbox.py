@@ -29,7 +29,10 @@ def queue_sms(connection: Connection, user_id: UUID, text: str) -> None:
 
 @shared_task(name="kaadi.sms.send_queued_sms")
 def send_queued_sms() -> None:
-    """Send every queued message. After a gateway failure, the next scheduled run continues."""
+    """Send every unexpired message. After a gateway failure, the next scheduled run continues."""
+    with begin_transaction() as connection:
+        expiry_cutoff = get_current_time() - QUEUED_SMS_VALIDITY
+        connection.execute(delete(QueuedSms).where(QueuedSms.created_at <= expiry_cutoff))
     while _send_next_message():
         pass
 

@@ -22,9 +22,14 @@ def kannel(tmp_path_factory):
 
 
 def create_sender(url, password=KANNEL_PASSWORD):
-    return KannelSmsSender(
-        KannelSettings(kannel_url=url, kannel_username=KANNEL_USERNAME, kannel_password=password)
+    """Delivery reports return to the test's Kannel, so that none reaches another server."""
+    settings = KannelSettings(
+        kannel_url=url,
+        kannel_username=KANNEL_USERNAME,
+        kannel_password=password,
+        kannel_report_origin=url,
     )
+    return KannelSmsSender(settings)
 
 
 def build_sms(phone, text):
@@ -75,3 +80,18 @@ def test_connection_error_omits_the_password_and_text():
     formatted_error = "".join(traceback.format_exception(raised.value))
     assert KANNEL_PASSWORD not in formatted_error
     assert "482913" not in formatted_error
+
+
+@responses.activate
+def test_delivery_reports_are_requested_by_default():
+    responses.get(MOCK_URL, status=202)
+    settings = KannelSettings(
+        kannel_url=MOCK_URL, kannel_username="kaadi", kannel_password="secret"
+    )
+    message = build_sms("+2348030000007", OTP_TEXT)
+
+    KannelSmsSender(settings).send_sms(message)
+
+    assert responses.calls[0].request.params["dlr-url"] == (
+        f"http://127.0.0.1:8000/webhooks/kannel?id={message.id}&status=%d"
+    )

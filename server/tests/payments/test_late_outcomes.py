@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import pytest
@@ -98,3 +98,16 @@ def test_message_is_sent_after_a_gateway_outage(client, customer, settle_and_sen
     send_queued_sms.run()
 
     assert len(sms_sender.messages) == 1
+
+
+def test_message_refused_for_a_day_is_discarded(
+    client, customer, settle_and_send, sms_sender, time_machine
+):
+    sms_sender.is_available = False
+    settle_and_send(post_bill(client, customer, 500_000).json, FAILURE)
+    time_machine.shift(timedelta(days=1))
+    sms_sender.is_available = True
+
+    send_queued_sms.run()
+
+    assert sms_sender.messages == []

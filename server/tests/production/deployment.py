@@ -57,6 +57,8 @@ class Deployment:
             "REDIS_URL": redis_url,
             "MONNIFY_BASE_URL": self.monnify.base_url,
             "KANNEL_URL": self.kannel.sendsms_url,
+            # The instances have no port yet, and no report may reach a server outside the test.
+            "KANNEL_REPORT_ORIGIN": self.kannel.sendsms_url,
             "MAIL_SERVER": LOOPBACK_ADDRESS,
             "MAIL_PORT": str(self.smtp_server.port),
             "MAIL_ENCRYPTION": "none",
