@@ -32,6 +32,7 @@ def upgrade() -> None:
     _create_debt_events()
     _create_invitations()
     _create_outlets()
+    _reverse_sales_of_void_cards()
 
 
 def _create_debt_events() -> None:
@@ -83,3 +84,28 @@ def _create_outlets() -> None:
         sa.Column("is_listed", sa.Boolean(), nullable=False),
     )
     op.create_index(None, "outlets", ["state", "town", "name", "id"])
+
+
+def _reverse_sales_of_void_cards() -> None:
+    """Release 1.0.0 left such a sale successful. It has no ledger entries to reverse."""
+    op.execute("""
+        WITH reversed_sales AS (
+            UPDATE transactions
+            SET status = 'reversed', completed_at = cards.voided_at, version = version + 1
+            FROM scratch_cards AS cards
+            WHERE cards.id = card_id AND cards.status = 'void' AND type = 'card_sale'
+            RETURNING transactions.agent_id, transactions.super_agent_id, amount_kobo,
+                (created_at AT TIME ZONE 'Africa/Lagos')::date AS sale_date
+        )
+        UPDATE daily_sales
+        SET card_count = daily_sales.card_count - reversals.sale_count
+        FROM (
+            SELECT agent_id, super_agent_id, amount_kobo, sale_date, count(*) AS sale_count
+            FROM reversed_sales GROUP BY agent_id, super_agent_id, amount_kobo, sale_date
+        ) AS reversals
+        WHERE daily_sales.agent_id = reversals.agent_id
+            AND daily_sales.super_agent_id = reversals.super_agent_id
+            AND daily_sales.denomination_kobo = reversals.amount_kobo
+            AND daily_sales.sale_date = reversals.sale_date
+    """)
+    op.execute("DELETE FROM daily_sales WHERE card_count = 0")

@@ -2,6 +2,7 @@
 
 All cards are worth ₦5,000. The customer holds ₦5,780 and has three pending payments: a ₦500 bank
 transfer, a deposit and ₦200 of airtime. The recipient holds ₦6,500. One sold card is unredeemed.
+The operator voided the card of the latest of the agent's seven sales.
 """
 
 import json
@@ -70,7 +71,7 @@ def get_transaction_id(name):
     return IDS_BY_REFERENCE[REFERENCES[name]]
 
 
-@pytest.mark.parametrize("name", ["customer", "recipient", "agent"])
+@pytest.mark.parametrize("name", ["customer", "recipient"])
 def test_token_reads_the_same_wallet_and_history(client, name):
     expected, headers = RELEASE["users"][name], LOGINS[name].headers
 
@@ -80,6 +81,22 @@ def test_token_reads_the_same_wallet_and_history(client, name):
     assert wallet.items() >= expected["wallet"].items()
     for transaction, expected_transaction in zip(history, expected["history"], strict=True):
         assert transaction.items() >= expected_transaction.items()
+
+
+def test_only_the_sale_of_the_void_card_changes(client):
+    _, *expected_sales = RELEASE["users"]["agent"]["history"]
+
+    voided_sale, *sales = client.get("/transactions", headers=AGENT.headers).json["items"]
+
+    assert voided_sale["status"] == "reversed"
+    for sale, expected_sale in zip(sales, expected_sales, strict=True):
+        assert sale.items() >= expected_sale.items()
+
+
+def test_sale_of_the_void_card_leaves_the_total(client):
+    home = client.get("/agent/home", headers=AGENT.headers).json
+
+    assert home["salesToday"]["cardCount"] == 6
 
 
 @pytest.mark.parametrize(
