@@ -1,8 +1,11 @@
 import type { ExpoConfig } from "expo/config";
 
+import { version } from "../package.json";
+
 const config: ExpoConfig = {
   name: "Kaadi",
   slug: "kaadi-preview",
+  version,
   platforms: ["web"],
   userInterfaceStyle: "automatic",
   web: { output: "single", favicon: "../assets/icon.png" },

@@ -3,6 +3,8 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const { version } = require("../package.json");
+
 // Skia's browser build downloads CanvasKit from the public directory.
 fs.cpSync(
   require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm"),
@@ -13,8 +15,9 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = ["../src", "../../../node_modules"].map((directory) =>
   path.join(__dirname, directory),
 );
-// The web build inlines the app config into a module whose cache key ignores the environment.
+// The web build inlines the app config into a module whose cache key ignores these values.
 config.cacheVersion = [
+  version,
   process.env.KAADI_API_URL,
   process.env.KAADI_SUPPORT_PHONE,
   process.env.KAADI_SUPPORT_EMAIL,

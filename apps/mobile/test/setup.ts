@@ -45,6 +45,6 @@ jest.mock("expo-constants", () => {
   return {
     ...actualModule,
     __esModule: true,
-    default: { ...actualModule.default, expoConfig: { scheme: "kaadi", version: "1.0.0", extra } },
+    default: { ...actualModule.default, expoConfig: { scheme: "kaadi", version: "2.0.0", extra } },
   };
 });

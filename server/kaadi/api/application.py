@@ -34,7 +34,7 @@ class ApiApplication(OpenAPI):
     def __init__(self) -> None:
         super().__init__(
             "kaadi",
-            info={"title": "Kaadi API", "version": "1.0.0"},
+            info={"title": "Kaadi API", "version": "2.0.0"},
             security_schemes={"bearer": {"type": "http", "scheme": "bearer"}},
             validation_error_model=ErrorResponse,
             validation_error_callback=render_validation_error,

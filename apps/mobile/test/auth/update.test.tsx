@@ -17,7 +17,7 @@ function launchOutdatedApp() {
 test("a request carries the app’s version", async () => {
   const { api } = await renderApp();
 
-  expect(api.getRequests("GET /home")[0].headers.get("X-App-Version")).toBe("1.0.0");
+  expect(api.getRequests("GET /home")[0].headers.get("X-App-Version")).toBe("2.0.0");
 });
 
 test("a refused version replaces the app and keeps the session", async () => {
