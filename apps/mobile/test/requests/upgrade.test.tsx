@@ -70,6 +70,11 @@ function buildSavedState() {
   });
   queryClient.setQueryData(["config"], CONFIG);
   queryClient.setQueryData(["transaction", DEPOSIT.id], DEPOSIT);
+  queryClient.setQueryData(["transaction", "deposit-2"], {
+    ...DEPOSIT,
+    id: "deposit-2",
+    narration: "Rent \u202E005",
+  });
   queryClient.setQueryData(["transactionList", { scope: "wallet" }], {
     pages: [{ items: [DEPOSIT], nextCursor: null }],
     pageParams: [""],
@@ -106,6 +111,7 @@ describe("the query cache of release 1.0.0", () => {
   test.each([
     ["/", "Musa Bello"],
     ["/transaction/deposit-1", "KD-7Q4M-X2PA"],
+    ["/transaction/deposit-2", "Rent 005"],
   ])("opens %s offline", async (url, expectedText) => {
     await setOnline(false);
 

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Transaction, User } from "@/lib/api/types";
-import { createFakeApi, failWithServerError, type FakeApi, refuse } from "@test/helpers/fake-api";
+import {
+  createFakeApi,
+  failWithNetworkError,
+  failWithServerError,
+  type FakeApi,
+  refuse,
+} from "@test/helpers/fake-api";
 import { buildTransaction } from "@test/helpers/fixtures";
 import { layOutList, scrollToListEnd } from "@test/helpers/lists";
 import {
@@ -69,6 +75,14 @@ test("combines the type, status and date filters", async () => {
   });
 });
 
+test("the Failed filter includes reversed transactions", async () => {
+  const { api } = await renderHistory();
+
+  await selectFilter("Status", "Failed");
+
+  expect(await getLastQuery(api)).toEqual({ scope: "wallet", status: "failed,reversed" });
+});
+
 test("a filter from a link can be removed", async () => {
   const { api } = await renderHistory("/history?type=bill");
 
@@ -96,7 +110,7 @@ test("dates in the wrong order cannot be applied", async () => {
 test("searches once, after the user stops typing", async () => {
   const { api } = await renderHistory();
 
-  await typeSearch("M", "Mu", "Musa ");
+  await typeSearch("M", "Mu", "\u200EMusa ");
 
   await screen.findByText("Nothing matches your search or filters.");
   const searches = api.getRequests("GET /transactions").flatMap(({ query }) => query.search ?? []);
@@ -167,6 +181,29 @@ test("a receipt opens from a cached page after an offline restart", async () => 
   await restart(`/transaction/${TRANSFER.id}`);
 
   expect(await screen.findByText("Sent to Tunde Adeyemi")).toBeOnTheScreen();
+});
+
+test("an offline search finds the saved transactions", async () => {
+  await renderHistory();
+  await setOnline(false);
+
+  await typeSearch("adeyemi tunde");
+  await layOutList("transaction-list");
+
+  expect(await screen.findByText("Tunde Adeyemi")).toBeOnTheScreen();
+  expect(screen.getByText("Offline — only what’s saved on your phone")).toBeOnTheScreen();
+});
+
+test("a search that cannot reach the server finds the saved transactions", async () => {
+  const { api } = await renderHistory();
+  api.on("GET /transactions", failWithNetworkError);
+
+  await typeSearch("tunde");
+  await advanceTime(2000);
+  await layOutList("transaction-list");
+
+  expect(await screen.findByText("Tunde Adeyemi")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });
 
 test("a filter that is not cached says so offline, instead of showing no matches", async () => {

@@ -49,7 +49,7 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
   const { mutate, isPending, error } = useRenameBeneficiary(beneficiary.id);
   const limits = useInputLimits();
   const { value: label, validationError } = parseLabel(text, limits);
-  const saveLabel = () => label && mutate(label, { onSuccess: onDone });
+  const saveLabel = () => label !== undefined && mutate(label, { onSuccess: onDone });
 
   return (
     <>
@@ -58,9 +58,7 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
         placeholder={t("beneficiaries.nicknamePlaceholder")}
         hint={t("beneficiaries.nicknameHint")}
         value={text}
-        error={
-          text === "" ? undefined : getValidationMessage(validationError, limits.maxLabelLength)
-        }
+        error={getValidationMessage(validationError, limits.maxLabelLength)}
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="done"
@@ -78,7 +76,7 @@ function RenameForm({ beneficiary, onDone, onRemove }: EditorProps & { onRemove:
         />
         <Button
           label={t("common.save")}
-          disabled={!label}
+          disabled={label === undefined}
           isLoading={isPending}
           style={styles.action}
           onPress={saveLabel}

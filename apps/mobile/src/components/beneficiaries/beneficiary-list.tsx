@@ -6,7 +6,7 @@ import { NextPageStatus, StaleDataBanner } from "@/components/queries/query-stat
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
-import { matchesSearch } from "@/lib/beneficiaries/presentation";
+import { searchBeneficiaries } from "@/lib/beneficiaries/presentation";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import type { Beneficiary, BeneficiaryKind, RecipientPickerProps } from "@/lib/beneficiaries/types";
 import { spacing } from "@/lib/ui/theme";
@@ -48,7 +48,7 @@ export function BeneficiaryList<Kind extends BeneficiaryKind>({
         <StaleDataBanner query={query} />
       </View>
       <FlatList
-        data={beneficiaries.filter((beneficiary) => matchesSearch(beneficiary, searchText))}
+        data={searchBeneficiaries(beneficiaries, searchText)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <BeneficiaryRow

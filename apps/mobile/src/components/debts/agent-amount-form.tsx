@@ -11,7 +11,7 @@ import { Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import type { AgentDetail } from "@/lib/agents/types";
 import { formatAgentDebt } from "@/lib/debts/presentation";
-import { parseAmount } from "@/lib/formats/money";
+import { applyAmountEdit, parseAmount } from "@/lib/formats/money";
 import { formatAmountText } from "@/lib/payments/use-amount-form";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { getValidationMessage } from "@/lib/text/error-messages";
@@ -85,7 +85,7 @@ export function AgentAmountForm(props: AgentAmountFormProps) {
         inputMode="decimal"
         autoComplete="off"
         selectTextOnFocus
-        onChangeText={changeText}
+        onChangeText={(editedText) => changeText(applyAmountEdit(text, editedText))}
       />
       <ChipRow>
         {presets.map((preset) => (

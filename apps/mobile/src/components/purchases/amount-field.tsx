@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AmountPresets } from "@/components/payments/amount-presets";
 import { TextField } from "@/components/ui/text-field";
+import { applyAmountEdit } from "@/lib/formats/money";
 import type { AmountForm } from "@/lib/payments/use-amount-form";
 import { spacing } from "@/lib/ui/theme";
 
@@ -19,7 +20,7 @@ export function AmountField({ form, presetsKobo }: { form: AmountForm; presetsKo
         hint={form.limitsHint}
         inputMode="decimal"
         autoComplete="off"
-        onChangeText={(text) => form.setText(text.replace(/^\s*₦/, ""))}
+        onChangeText={(text) => form.setText(applyAmountEdit(form.text, text))}
       />
       <AmountPresets form={form} presetsKobo={presetsKobo} columnCount={3} />
     </View>

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SearchField } from "@/components/ui/search-field";
 import { SelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { parseLocality } from "@/lib/support/draft";
-import { STATES } from "@/lib/support/states";
+import { searchStates, STATES } from "@/lib/support/states";
 import type { Composer } from "@/lib/support/use-composer";
 import { spacing } from "@/lib/ui/theme";
 
@@ -73,12 +75,31 @@ interface StatePickerProps {
 }
 
 export function StatePicker({ value, onSelect }: StatePickerProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const stateNames = searchStates(searchText);
   return (
-    <View style={styles.states}>
-      {STATES.map((name) => (
-        <Chip key={name} label={name} isSelected={name === value} onPress={() => onSelect(name)} />
-      ))}
-    </View>
+    <>
+      <SearchField
+        value={searchText}
+        placeholder={t("support.area.searchStates")}
+        onChangeText={setSearchText}
+      />
+      {stateNames.length === 0 ? (
+        <EmptyState icon="search" message={t("support.area.noStateFound")} />
+      ) : (
+        <View style={styles.states}>
+          {stateNames.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === value}
+              onPress={() => onSelect(name)}
+            />
+          ))}
+        </View>
+      )}
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
 import { TabScreen } from "@/components/ui/tab-screen";
+import { normalizeLine } from "@/lib/formats/text";
 import { useCurrentUser } from "@/lib/session/session";
 import { useDebouncedValue } from "@/lib/time/use-debounced-value";
 import type { TransactionFilters, TransactionSource } from "@/lib/transactions/filters";
@@ -36,7 +37,7 @@ export function HistoryScreen({
   const [filters, setFilters] = useState(initialFilters);
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const search = useDebouncedValue(searchText?.trim() || undefined);
+  const search = useDebouncedValue(normalizeLine(searchText ?? "") || undefined);
   const parameters = { ...source, ...filters, search };
   const isFiltered = [search, ...Object.values(filters)].some(Boolean);
   const isGroupSales = role === "super_agent" && source.scope === "sales" && !source.agentId;

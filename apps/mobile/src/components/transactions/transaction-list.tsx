@@ -1,9 +1,10 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { type UseInfiniteQueryResult, useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { NextPageStatus, QueryFallback, StaleDataBanner } from "@/components/queries/query-state";
+import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -13,6 +14,7 @@ import { hasErrorCode } from "@/lib/api/api-error";
 import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
 import { useClockValue } from "@/lib/time/use-clock-value";
+import { searchCachedTransactions } from "@/lib/transactions/cached-search";
 import {
   groupByDay,
   type HistoryItem,
@@ -38,11 +40,18 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
   const requestNextPage = useNextPageRequest(query, hasScrolled);
   const refreshControl = useRefreshControl(reload);
   const pages = query.data?.pages;
-  const items = groupByDay(pages?.flatMap((page) => page.items) ?? []);
+  const queryClient = useQueryClient();
+  const isUnreachable = query.isPaused || hasErrorCode(query.error, "NETWORK_FAILED");
+  const cachedMatches =
+    !pages && isUnreachable ? searchCachedTransactions(queryClient, parameters) : [];
+  const items = groupByDay(pages?.flatMap((page) => page.items) ?? cachedMatches);
 
   return (
     <View testID="transaction-results" style={styles.results}>
-      <View style={styles.padded}>{pages && <StaleDataBanner query={query} />}</View>
+      <View style={styles.padded}>
+        {pages && <StaleDataBanner query={query} />}
+        {cachedMatches.length > 0 && <CachedMatchesBanner query={query} />}
+      </View>
       {items.length === 0 ? (
         <ScrollView
           refreshControl={refreshControl}
@@ -91,6 +100,19 @@ function DayHeading({ date }: { date: LagosDate }) {
     <Text role="heading" variant="label" color="textSecondary" style={styles.dayHeading}>
       {label}
     </Text>
+  );
+}
+
+function CachedMatchesBanner({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  const retryAction = { label: t("common.tryAgain"), onPress: query.refetch };
+  return (
+    <Banner
+      tone="warning"
+      icon="offline"
+      message={t("transactions.cachedOnly")}
+      action={query.isPaused ? undefined : retryAction}
+    />
   );
 }
 

@@ -11,6 +11,10 @@ test("collapses whitespace", () => {
   expect(parseFullName("  Amaka \u00A0 Obi\n", 80)).toEqual({ value: "Amaka Obi" });
 });
 
+test("removes a direction override", () => {
+  expect(parseFullName("Amaka \u202EObi", 80)).toEqual({ value: "Amaka Obi" });
+});
+
 test("replaces a pasted control character, which the server refuses", () => {
   expect(parseFullName("Amaka\u0085Obi", 80)).toEqual({ value: "Amaka Obi" });
 });

@@ -1,4 +1,5 @@
 import type { ParseResult } from "@/lib/formats/parse-result";
+import { normalizeLine } from "@/lib/formats/text";
 import { useInputLimits } from "@/lib/queries/config";
 import { i18n } from "@/lib/text/i18n";
 
@@ -6,11 +7,7 @@ export function parseFullName(
   text: string,
   maxLength: number,
 ): ParseResult<string, "nameMissing" | "nameTooLong"> {
-  const fullName = text
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
-    .normalize("NFC")
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim();
+  const fullName = normalizeLine(text);
   const letterCount = fullName.match(/\p{L}/gu)?.length ?? 0;
   if (letterCount < 2) return { validationError: "nameMissing" };
   if ([...fullName].length > maxLength) return { validationError: "nameTooLong" };

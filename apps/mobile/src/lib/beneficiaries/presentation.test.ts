@@ -6,7 +6,7 @@ import {
   WALLET_COUNTERPARTY,
 } from "@test/helpers/fixtures";
 
-import { describeBeneficiary, matchesSearch } from "./presentation";
+import { describeBeneficiary, searchBeneficiaries } from "./presentation";
 
 test.each([
   [BANK_COUNTERPARTY, "GTBank · 0123456785"],
@@ -21,14 +21,19 @@ test.each([
 });
 
 test.each([
-  ["olaoluwa", true],
-  ["MUM", true],
-  ["08030", true],
-  ["+234 803 000 0002", true],
-  ["0805", false],
-  [".*", false],
-])("the search %p matches: %p", (searchText, isMatchExpected) => {
-  const recipient = { ...WALLET_COUNTERPARTY, fullName: "Ọláolúwa Adébáyọ̀" };
+  ["olaoluwa", ["Mum"]],
+  ["MUM", ["Mum"]],
+  ["+234 803 000", ["Mum"]],
+  ["Sa’adatu", ["Shop"]],
+  ["bello gtbank 6785", ["Shop"]],
+  ["0805", []],
+])("the search %p finds %p", (searchText, expectedLabels) => {
+  const beneficiaries = [
+    buildBeneficiary({ ...WALLET_COUNTERPARTY, fullName: "Ọláolúwa Adébáyọ̀" }, "Mum"),
+    buildBeneficiary({ ...BANK_COUNTERPARTY, accountName: "SA'ADATU BELLO" }, "Shop"),
+  ];
 
-  expect(matchesSearch(buildBeneficiary(recipient, "Mum"), searchText)).toBe(isMatchExpected);
+  const matches = searchBeneficiaries(beneficiaries, searchText);
+
+  expect(matches.map(({ label }) => label)).toEqual(expectedLabels);
 });

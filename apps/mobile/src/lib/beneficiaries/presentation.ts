@@ -2,16 +2,15 @@ import type { InputLimits } from "@/lib/api/types";
 import { formatAccountName } from "@/lib/formats/account-name";
 import { NETWORK_NAMES } from "@/lib/formats/networks";
 import type { ParseResult } from "@/lib/formats/parse-result";
-import { formatPhone, parsePhone } from "@/lib/formats/phone";
+import { formatPhone } from "@/lib/formats/phone";
+import { searchItems } from "@/lib/formats/search";
+import { normalizeLine } from "@/lib/formats/text";
 
 import type { Beneficiary, Recipient } from "./types";
 
-export function parseLabel(
-  text: string,
-  limits: InputLimits,
-): ParseResult<string, "labelEmpty" | "labelTooLong"> {
-  const label = text.normalize("NFC").trim();
-  if (label === "") return { validationError: "labelEmpty" };
+/** An empty label is valid, and clears the nickname. */
+export function parseLabel(text: string, limits: InputLimits): ParseResult<string, "labelTooLong"> {
+  const label = normalizeLine(text);
   return [...label].length > limits.maxLabelLength
     ? { validationError: "labelTooLong" }
     : { value: label };
@@ -48,17 +47,12 @@ export function describeBeneficiary({ label, recipient }: Beneficiary): Recipien
   return { name: label, details: recipient.kind === "phone" ? `${details} · ${name}` : details };
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\p{M}\s-]/gu, "")
-    .toLowerCase();
-}
-
-/** Matches a label, name or number, ignoring case, tone marks and separators. */
-export function matchesSearch({ label, recipient }: Beneficiary, searchText: string): boolean {
-  const { name, details } = describeRecipient(recipient);
-  // Without its prefix, a phone number also matches the banks that use it as an account number.
-  const searchTerm = parsePhone(searchText).value?.replace("+234", "") ?? foldText(searchText);
-  return [label ?? "", name, details].some((text) => foldText(text).includes(searchTerm));
+export function searchBeneficiaries<Item extends Beneficiary>(
+  beneficiaries: Item[],
+  searchText: string,
+): Item[] {
+  return searchItems(beneficiaries, searchText, ({ label, recipient }) => {
+    const { name, details } = describeRecipient(recipient);
+    return [label, name, details];
+  });
 }

@@ -1,4 +1,6 @@
-const DIGIT_SEQUENCE = /\d(?:[ \t\u00A0.\u2010-\u2015-]*\d)*/g;
+import { normalizeText } from "./text";
+
+const DIGIT_SEQUENCE = /\d(?:[ \t.\p{Pd}]*\d)*/gu;
 
 export function removeNonDigits(text: string): string {
   return text.replace(/\D/g, "");
@@ -9,7 +11,7 @@ export function removeNonDigits(text: string): string {
  * numbers. Without exactly one such number it returns every digit, so that nothing is truncated.
  */
 export function extractDigits(text: string, digitCount: number): string {
-  const numbers = (text.match(DIGIT_SEQUENCE) ?? []).map(removeNonDigits);
+  const numbers = (normalizeText(text).match(DIGIT_SEQUENCE) ?? []).map(removeNonDigits);
   const [match, ...otherMatches] = numbers.filter((digits) => digits.length === digitCount);
   return match !== undefined && otherMatches.length === 0 ? match : removeNonDigits(text);
 }

@@ -1,8 +1,10 @@
 import { formatWithMask, type Mask, type MaskArray } from "react-native-mask-input";
 
+import { normalizeText } from "./text";
+
 /** Formats `text` with `mask`, or returns it unchanged if masking would drop a character. */
 export function applyMask(text: string, mask: Mask): string {
-  const compactText = text.replace(/[\s-]/g, "");
+  const compactText = normalizeText(text).replace(/[\s\p{Pd}]/gu, "");
   const { masked, unmasked } = formatWithMask({ text: compactText, mask });
   return unmasked === compactText ? masked : text;
 }

@@ -1,4 +1,4 @@
-import { formatNaira, formatNairaShort, parseAmount, splitNaira } from "./money";
+import { applyAmountEdit, formatNaira, formatNairaShort, parseAmount, splitNaira } from "./money";
 
 describe("formatNaira", () => {
   test.each([
@@ -27,6 +27,8 @@ describe("parseAmount", () => {
   test.each([
     ["5,000", 500_000],
     ["₦1,024.35", 102_435],
+    ["1500\u202C", 150_000],
+    ["\u200E₦1,500.00", 150_000],
     ["N500", 50_000],
     ["#500", 50_000],
     ["NGN 1 500.00\n", 150_000],
@@ -54,4 +56,17 @@ describe("parseAmount", () => {
   ])("rejects %j as %s", (text, expected) => {
     expect(parseAmount(text)).toEqual({ validationError: expected });
   });
+});
+
+test.each([
+  ["1,000", "1,0000", "10,000"],
+  ["1,000", "1,00", "100"],
+  ["1,000.50", "1,2000.50", "12,000.50"],
+  ["1,000", "1000", "1000"],
+  ["1,000", "1,000,", "1,000,"],
+  ["99,9", "99,99", "99,99"],
+  ["1,000", "100,00", "100,00"],
+  ["", "\u200E₦1,500.00", "1,500.00"],
+])("applyAmountEdit turns the edit of %j to %j into %j", (text, editedText, expectedText) => {
+  expect(applyAmountEdit(text, editedText)).toBe(expectedText);
 });

@@ -7,6 +7,8 @@ test.each([
   "2348030000001",
   "+234 (0) 803-000-0001",
   "\u202A+234\u00A0803\u00A0000\u00A00001\u202C",
+  "0803\u202F000\u202F0001",
+  "0803\u2060000\u20110001",
   "Tel: 08030000001\n",
 ])("parsePhone normalizes %j to E.164", (text) => {
   expect(parsePhone(text)).toEqual({ value: "+2348030000001" });

@@ -1,14 +1,13 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 import type { ParseResult } from "./parse-result";
+import { normalizeLine } from "./text";
 
 export type PhoneValidationError = "phoneInvalid";
 
 /** Parses a Nigerian mobile number in any common notation into E.164. */
 export function parsePhone(text: string): ParseResult<string, PhoneValidationError> {
-  // Contact and chat apps add invisible direction marks to a copied number.
-  const visibleText = text.replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, "");
-  const phoneNumber = parsePhoneNumberFromString(visibleText, "NG");
+  const phoneNumber = parsePhoneNumberFromString(normalizeLine(text), "NG");
   if (phoneNumber?.country !== "NG" || !phoneNumber.isValid())
     return { validationError: "phoneInvalid" };
   return { value: phoneNumber.number };

@@ -1,3 +1,4 @@
+import { normalizeLine } from "@/lib/formats/text";
 import { i18n } from "@/lib/text/i18n";
 
 import type { Outlet, StateName } from "./requests";
@@ -17,10 +18,6 @@ interface OutletFormResult {
   outlet: Outlet | undefined;
 }
 
-function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, " ");
-}
-
 function getTextError(field: OutletTextField, text: string): string | undefined {
   const characterCount = [...text].length;
   const maxLength = MAX_LENGTHS[field];
@@ -30,7 +27,7 @@ function getTextError(field: OutletTextField, text: string): string | undefined 
 
 export function validateOutlet(values: OutletValues): OutletFormResult {
   const { state, isListed } = values;
-  const [name, town, address] = [values.name, values.town, values.address].map(collapseWhitespace);
+  const [name, town, address] = [values.name, values.town, values.address].map(normalizeLine);
   const errors = {
     name: getTextError("name", name),
     state: state ? undefined : i18n.t("support.area.stateRequired"),

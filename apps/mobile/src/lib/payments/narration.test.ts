@@ -7,6 +7,7 @@ const { inputLimits } = buildConfig();
 test.each([
   [" School\nfees ", "School fees"],
   ["<b>rent</b>", "<b>rent</b>"],
+  ["Rent \u202E005", "Rent 005"],
   ["  ", null],
 ])("parseNarration normalizes %j to %j", (text, expected) => {
   expect(parseNarration(text, inputLimits)).toEqual({ value: expected });

@@ -3,8 +3,12 @@ import { useState } from "react";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import { detectNetwork, type Network } from "@/lib/formats/networks";
 import { COUNTRY_CODE } from "@/lib/formats/phone-input";
+import { isKeystroke } from "@/lib/formats/text";
 import { getNationalDigits, type PhoneForm, usePhoneForm } from "@/lib/payments/use-phone-form";
 import { useCurrentUser } from "@/lib/session/session";
+
+// Deleting more than the last two of ten digits starts another number.
+const MIN_RETAINED_DIGIT_COUNT = 8;
 
 export interface PhoneLine {
   phone: string;
@@ -33,7 +37,7 @@ export function useTopUpForm(initialLine: PhoneLine | undefined): TopUpForm {
 
   function changeText(newText: string): void {
     phoneForm.setText(newText);
-    if (detectPrefixNetwork(newText) !== detectPrefixNetwork(text)) selectNetwork(undefined);
+    if (!isSameNumber(text, newText)) selectNetwork(undefined);
   }
 
   function selectPhone(newPhone: string): void {
@@ -52,4 +56,16 @@ export function useTopUpForm(initialLine: PhoneLine | undefined): TopUpForm {
 
 function detectPrefixNetwork(text: string): Network | undefined {
   return detectNetwork(COUNTRY_CODE + getNationalDigits(text)) ?? undefined;
+}
+
+/** Whether an edit continues or corrects the number in `text`. A paste replaces it. */
+function isSameNumber(text: string, editedText: string): boolean {
+  const digits = getNationalDigits(text);
+  const editedDigits = getNationalDigits(editedText);
+  if (editedDigits === digits) return true;
+  return (
+    isKeystroke(digits, editedDigits) &&
+    editedDigits.length >= Math.min(digits.length, MIN_RETAINED_DIGIT_COUNT) &&
+    detectPrefixNetwork(editedText) === detectPrefixNetwork(text)
+  );
 }

@@ -1,6 +1,7 @@
 import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
 
 import type { Home, Schemas, Transaction } from "@/lib/api/types";
+import { normalizeText } from "@/lib/formats/text";
 
 type DehydratedQuery = DehydratedState["queries"][number];
 
@@ -48,9 +49,15 @@ function migrateData({ queryKey: [root, part], state: { data } }: DehydratedQuer
   }
 }
 
-/** Adds the fields that the responses cached by release 1.0.0 lack. */
+function normalizeStrings<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value), (_, field: unknown) =>
+    typeof field === "string" ? normalizeText(field) : field,
+  );
+}
+
+/** Normalizes the text of the responses cached by release 1.0.0, and adds their missing fields. */
 export function migrateQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
-  return queries
+  return normalizeStrings(queries)
     .map((query) => ({ ...query, state: { ...query.state, data: migrateData(query) } }))
     .filter(({ state }) => state.data !== undefined);
 }

@@ -94,20 +94,28 @@ export function storeTransaction(queryClient: QueryClient, incoming: Transaction
   void queryClient.invalidateQueries({ queryKey: queryKeys.beneficiaries, refetchType: "none" });
 }
 
+function getListedCopies(queryClient: QueryClient, filters?: object): Transaction[] {
+  return queryClient
+    .getQueriesData<TransactionPages>({ queryKey: queryKeys.transactionList(filters) })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
+}
+
 function getTransactionCopies(queryClient: QueryClient): Transaction[] {
   const recent = queryClient.getQueryData<Home>(queryKeys.home)?.recentTransactions ?? [];
-  const listed = queryClient
-    .getQueriesData<TransactionPages>({ queryKey: queryKeys.transactionList() })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
   const details = queryClient
     .getQueriesData<Transaction>({ queryKey: queryKeys.transactionDetails })
     .flatMap(([, transaction]) => transaction ?? []);
-  return [...recent, ...listed, ...details];
+  return [...recent, ...getListedCopies(queryClient), ...details];
 }
 
 /** Returns every transaction in the cache, newest first. */
 export function getCachedTransactions(queryClient: QueryClient): Transaction[] {
   return deduplicateTransactions(getTransactionCopies(queryClient));
+}
+
+/** A sale has no agent ID, so only the lists requested for `agentId` can be used. */
+export function getCachedAgentSales(queryClient: QueryClient, agentId: string): Transaction[] {
+  return deduplicateTransactions(getListedCopies(queryClient, { agentId }));
 }
 
 /** Returns the latest copy of a transaction in any query, so that its detail opens offline. */

@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { MovementKind, StockItem, StockSelection } from "@/lib/agents/types";
 import { parseSerial } from "@/lib/formats/card-numbers";
 import { removeNonDigits } from "@/lib/formats/digits";
+import { normalizeLine } from "@/lib/formats/text";
 import { useInputLimits } from "@/lib/queries/config";
 import { getValidationMessage } from "@/lib/text/error-messages";
 import { i18n } from "@/lib/text/i18n";
@@ -28,7 +29,7 @@ export interface MovementFormResult {
 
 /** Returns undefined unless `text` is a positive whole number. */
 export function parseQuantity(text: string): number | undefined {
-  if (!WHOLE_NUMBER.test(text.trim())) return undefined;
+  if (!WHOLE_NUMBER.test(normalizeLine(text))) return undefined;
   return Number(removeNonDigits(text)) || undefined;
 }
 
@@ -64,7 +65,7 @@ export function validateMovementForm(
       ? sourceItems[0]
       : sourceItems.find(({ denominationKobo }) => denominationKobo === values.denominationKobo);
   const quantity = parseQuantity(values.quantityText);
-  const serial = values.serialText.trim() ? parseSerial(values.serialText) : undefined;
+  const serial = normalizeLine(values.serialText) ? parseSerial(values.serialText) : undefined;
   const errors = {
     denomination: item ? undefined : i18n.t("stock.form.validation.denominationEmpty"),
     quantity: getQuantityError(quantity, item, maxQuantity),

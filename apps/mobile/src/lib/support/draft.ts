@@ -1,5 +1,6 @@
 import { formatNaira } from "@/lib/formats/money";
 import type { ParseResult } from "@/lib/formats/parse-result";
+import { normalizeLine, normalizeText } from "@/lib/formats/text";
 import { i18n } from "@/lib/text/i18n";
 import type { IconName } from "@/lib/ui/icons";
 
@@ -12,10 +13,9 @@ export const EMPTY_DRAFT: Draft = { ...NO_SUBJECT, body: "", photo: null };
 
 /** Returns `text` as the server stores it, without the control characters that it refuses. */
 export function normalizeBody(text: string): string {
-  return text
+  return normalizeText(text)
     .replace(/\r\n?/g, "\n")
     .replace(/(?![\n\t])\p{Cc}/gu, " ")
-    .normalize("NFC")
     .trim();
 }
 
@@ -38,7 +38,7 @@ export function getContent({ topic, area, transaction, body, photo }: Draft): Me
 }
 
 function hasUserInput({ body, photo }: Draft): boolean {
-  return body.trim() !== "" || photo !== null;
+  return normalizeBody(body) !== "" || photo !== null;
 }
 
 /** Starts a message with `content`. Anything that the user wrote in `draft` is saved for later. */
@@ -67,7 +67,7 @@ export function openSavedDraft(draft: Draft): Draft {
 export function parseLocality(
   text: string,
 ): ParseResult<string, "localityRequired" | "localityTooLong"> {
-  const locality = normalizeBody(text).replace(/\s+/g, " ");
+  const locality = normalizeLine(text);
   if (locality === "") return { validationError: "localityRequired" };
   if (countCharacters(locality) > MAX_LOCALITY_LENGTH)
     return { validationError: "localityTooLong" };

@@ -1,3 +1,5 @@
+import { searchItems } from "@/lib/formats/search";
+
 /** Nigeria's 36 states and the Federal Capital Territory. */
 export const STATES = [
   "Abia",
@@ -38,3 +40,7 @@ export const STATES = [
   "Yobe",
   "Zamfara",
 ] as const;
+
+export function searchStates(searchText: string): (typeof STATES)[number][] {
+  return searchItems(STATES, searchText.replace(/\sstate\b/i, ""), (name) => [name]);
+}

@@ -88,7 +88,7 @@ export function useComposer() {
   }
 
   function attachArea(area: string): void {
-    const body = draft.body.trim() || i18n.t("support.drafts.no_cards");
+    const body = normalizeBody(draft.body) || i18n.t("support.drafts.no_cards");
     updateDraft({ topic: "no_cards", area, transaction: null, body });
   }
 

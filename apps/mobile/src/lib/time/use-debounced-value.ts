@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
 
+import { normalizeLine } from "@/lib/formats/text";
+
 /** Returns `value` once it has stayed unchanged for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs = 350): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
@@ -13,7 +15,7 @@ export function useDebouncedValue<Value>(value: Value, delayMs = 350): Value {
 /** A search field's text, and the term to request once typing has paused. */
 export function useSearchText() {
   const [text, setText] = useState("");
-  const debouncedText = useDebouncedValue(text.trim());
+  const debouncedText = useDebouncedValue(normalizeLine(text));
   // Clearing the field restores the whole list without the delay.
   return { text, setText, term: text === "" ? "" : debouncedText };
 }

@@ -19,6 +19,11 @@ export const STATUSES: readonly Transaction["status"][] = [
   "reversed",
 ];
 
+/** A failed wallet payment is refunded and has the status `reversed`, so Failed includes it. */
+export function getMatchingStatuses(status: Transaction["status"]): Transaction["status"][] {
+  return status === "failed" ? ["failed", "reversed"] : [status];
+}
+
 /** Whose transactions a screen shows. */
 export interface TransactionSource {
   scope: Schemas["TransactionScope"];

@@ -13,7 +13,7 @@ import type { Schemas, Transaction } from "@/lib/api/types";
 import { queryKeys } from "@/lib/queries/keys";
 import { type LagosDate, toLagosDate } from "@/lib/time/dates";
 
-import type { TransactionFilters, TransactionSource } from "./filters";
+import { getMatchingStatuses, type TransactionFilters, type TransactionSource } from "./filters";
 
 export type HistoryItem =
   | { kind: "day"; key: string; date: LagosDate }
@@ -66,7 +66,7 @@ export function useTransactionList(parameters: TransactionListParameters) {
     ...otherParameters,
     ...dateRange,
     type: type && [type],
-    status: status && [status],
+    status: status && getMatchingStatuses(status),
   };
   const queryKey = queryKeys.transactionList(filters);
   const queryClient = useQueryClient();

@@ -47,6 +47,8 @@ export const support = {
     description: "Tell us where you are, and we’ll help you find an agent with cards.",
     state: "State",
     statePlaceholder: "Choose your state",
+    searchStates: "Search states",
+    noStateFound: "No state matches that name.",
     stateRequired: "Choose your state.",
     locality: "Town or area",
     localityPlaceholder: "Like Nsukka or Sabon Gari",

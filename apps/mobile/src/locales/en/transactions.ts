@@ -47,6 +47,7 @@ export const transactions = {
   recordSale: "Record sale",
   allocateCards: "Allocate cards",
   noMatches: "Nothing matches your search or filters.",
+  cachedOnly: "Offline — only what’s saved on your phone",
   loadFailed: "We couldn’t load your transactions",
   row: {
     scratchCard: "Scratch card",
