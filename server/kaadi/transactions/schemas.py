@@ -143,6 +143,13 @@ class DayTotal(Total):
     date: date
 
 
+class FlowTotal(Total):
+    """The money that moved in one direction."""
+
+    by_type: list[TypeTotal] = Field(description="Largest amount first.")
+    by_day: list[DayTotal] = Field(description="Oldest first; omits days without transactions.")
+
+
 class DenominationTotal(Total):
     denomination_kobo: int
 
@@ -166,3 +173,5 @@ class StatisticsResponse(ApiModel):
     by_agent: list[AgentTotal] = Field(
         description="Largest amount first; empty unless the scope is a super agent's group."
     )
+    inflow: FlowTotal = Field(description="Credits and, unlike moneyInKobo, deposited cards.")
+    outflow: FlowTotal = Field(description="Debits, including deposits.")

@@ -1,5 +1,6 @@
-"""Totals of successful transactions by type, Lagos day, denomination and agent."""
+"""Totals of successful transactions by direction, type, Lagos day, denomination and agent."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from functools import cache
 from operator import itemgetter
@@ -9,6 +10,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Executable,
+    RowMapping,
     Uuid,
     and_,
     bindparam,
@@ -30,7 +32,12 @@ from kaadi.db.models.transactions import Transaction, TransactionStatus, Transac
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Direction
 from kaadi.runtime import open_connection
-from kaadi.transactions.schemas import StatisticsQuery, StatisticsResponse, TransactionScope
+from kaadi.transactions.schemas import (
+    FlowTotal,
+    StatisticsQuery,
+    StatisticsResponse,
+    TransactionScope,
+)
 from kaadi.transactions.scopes import WALLET_TYPES, authorize_scope
 
 _DIMENSIONS = ("type", "date", "denomination_kobo", "agent_id")
@@ -95,6 +102,23 @@ def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResp
         by_day=sorted(rows_by_dimension["date"], key=itemgetter("date")),
         by_denomination=rows_by_dimension["denomination_kobo"],
         by_agent=[] if "user_id" in scope.owner_ids else rows_by_dimension["agent_id"],
+        inflow=_build_flow_total(rows, "inflow_kobo", "inflow_count"),
+        outflow=_build_flow_total(rows, "money_out_kobo", "outflow_count"),
+    )
+
+
+def _build_flow_total(rows: Sequence[RowMapping], amount_key: str, count_key: str) -> FlowTotal:
+    totals = [
+        {**row, "amount_kobo": row[amount_key], "count": row[count_key]}
+        for row in rows
+        if row[count_key]
+    ]
+    type_totals = [total for total in totals if total["type"]]
+    return FlowTotal(
+        amount_kobo=sum(total["amount_kobo"] for total in type_totals),
+        count=sum(total["count"] for total in type_totals),
+        by_type=sorted(type_totals, key=itemgetter("amount_kobo"), reverse=True),
+        by_day=sorted((total for total in totals if total["date"]), key=itemgetter("date")),
     )
 
 
@@ -113,6 +137,8 @@ def _build_statement(
     }[scope_name].columns
     dimensions = subtotals[_DIMENSIONS]
     is_credit = subtotals.direction == Direction.CREDIT
+    # A deposit is one debit, but its cards come in before the payout goes out.
+    is_inflow = is_credit | (subtotals.type == TransactionType.CARD_DEPOSIT)
     return (
         select(
             *dimensions,
@@ -122,6 +148,9 @@ def _build_statement(
             _sum_column(subtotals.amount_kobo).label("amount_kobo"),
             _sum_column(case((is_credit, subtotals.amount_kobo))).label("money_in_kobo"),
             _sum_column(case((~is_credit, subtotals.amount_kobo))).label("money_out_kobo"),
+            _sum_column(case((is_inflow, subtotals.amount_kobo))).label("inflow_kobo"),
+            _sum_column(case((is_inflow, subtotals.transaction_count))).label("inflow_count"),
+            _sum_column(case((~is_credit, subtotals.transaction_count))).label("outflow_count"),
             _sum_column(subtotals.fee_kobo).label("fee_kobo"),
         )
         .group_by(func.grouping_sets(*dimensions, tuple_()))

@@ -26,6 +26,8 @@ def test_totals_are_zero_without_transactions(client):
         "byDay": [],
         "byDenomination": [],
         "byAgent": [],
+        "inflow": {"amountKobo": 0, "count": 0, "byType": [], "byDay": []},
+        "outflow": {"amountKobo": 0, "count": 0, "byType": [], "byDay": []},
     }
 
 
@@ -39,6 +41,52 @@ def test_separates_money_in_money_out_and_fees(client):
     assert totals["moneyInKobo"] == 500_000
     assert totals["moneyOutKobo"] == 200_000
     assert totals["feeKobo"] == 1000
+
+
+def test_inflow_and_outflow_split_one_type_on_one_day(client):
+    customer = create_customer()
+    add_transaction(customer, type="transfer_wallet", direction="credit", amount_kobo=500_000)
+    add_transaction(customer, type="transfer_wallet", direction="debit", amount_kobo=20_000)
+    add_transaction(customer, type="bill", amount_kobo=300_000)
+
+    totals = get_statistics(client, customer).json
+
+    assert totals["inflow"] == {
+        "amountKobo": 500_000,
+        "count": 1,
+        "byType": [{"type": "transfer_wallet", "amountKobo": 500_000, "count": 1}],
+        "byDay": [{"date": "2027-01-05", "amountKobo": 500_000, "count": 1}],
+    }
+    assert totals["outflow"] == {
+        "amountKobo": 320_000,
+        "count": 2,
+        "byType": [
+            {"type": "bill", "amountKobo": 300_000, "count": 1},
+            {"type": "transfer_wallet", "amountKobo": 20_000, "count": 1},
+        ],
+        "byDay": [{"date": "2027-01-05", "amountKobo": 320_000, "count": 2}],
+    }
+
+
+@pytest.mark.parametrize("flow_name", ["inflow", "outflow"])
+def test_deposit_counts_in_both_flows(client, flow_name):
+    customer = create_customer()
+    post_deposit(client, customer, create_card(200_000).card_pin)
+
+    assert get_statistics(client, customer).json[flow_name]["byType"] == [
+        {"type": "card_deposit", "amountKobo": 200_000, "count": 1}
+    ]
+
+
+def test_deposit_counts_once_outside_the_flows(client):
+    customer = create_customer()
+    post_deposit(client, customer, create_card(200_000).card_pin)
+
+    totals = get_statistics(client, customer).json
+
+    assert totals["totalKobo"] == 200_000
+    assert totals["moneyInKobo"] == 0
+    assert totals["moneyOutKobo"] == 200_000
 
 
 def test_totals_by_type_start_with_the_largest(client):
