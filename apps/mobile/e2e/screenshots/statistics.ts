@@ -17,15 +17,18 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
 
 test("Statistics: wallet", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("customer"), "/statistics");
-  await page.getByText("Daily volume").waitFor();
+  await page.getByText("Money out by day").waitFor();
   await captureScreen(page, "statistics-week");
 
   await page.getByRole("tab", { name: "This month" }).click();
-  await page.getByText("Daily volume").waitFor();
+  await page.getByText("Money out by day").waitFor();
   await captureScreen(page, "statistics-month");
 
-  await scrollToHeading(page, "By type");
+  await scrollToHeading(page, "Money out by type");
   await captureScreen(page, "statistics-by-type");
+
+  await page.getByRole("radio", { name: "Money in" }).click();
+  await captureScreen(page, "statistics-money-in");
 
   await page.getByRole("tab", { name: "Custom" }).click();
   await page.getByLabel("From").fill("2020-01-01");
@@ -33,7 +36,7 @@ test("Statistics: wallet", async ({ page, context }) => {
 
   await pressButton(page, "Last 12 months");
   await pressButton(page, "Apply");
-  await page.getByText("Monthly volume").waitFor();
+  await page.getByText("Money in by month").waitFor();
   await context.setOffline(true);
   await captureScreen(page, "statistics-year-offline");
 });
@@ -44,13 +47,16 @@ test("Statistics: no transactions, then one", async ({ page }) => {
   await captureScreen(page, "statistics-empty");
 
   await openApp(page, await createUser({ balanceKobo: 999_999_999 }), "/statistics");
-  await page.getByText("Daily volume").waitFor();
+  await page.getByText("Money in by day").waitFor();
   await captureScreen(page, "statistics-one-transaction");
+
+  await page.getByRole("radio", { name: "Money out" }).click();
+  await captureScreen(page, "statistics-no-money-out");
 });
 
 test("Statistics: group sales", async ({ page }) => {
   await openApp(page, await signInSeededUser("super_agent"), "/insights?scope=sales");
-  await page.getByText("Daily volume").waitFor();
+  await page.getByText("Sales by day").waitFor();
   await captureScreen(page, "statistics-sales");
 
   await scrollToHeading(page, "By card value");
@@ -67,7 +73,7 @@ test("Statistics: one agent with a long name", async ({ page }) => {
   await captureScreen(page, "transactions-one-agent");
 
   await pressButton(page, "View statistics");
-  await page.getByRole("heading", { name: "Daily volume" }).waitFor();
+  await page.getByRole("heading", { name: "Sales by day" }).waitFor();
   await captureScreen(page, "statistics-one-agent");
 });
 

@@ -49,6 +49,11 @@ test("Transactions: search, then offline", async ({ page, context }) => {
   await getTransactionRows(page).filter({ hasText: "Scratch card" }).first().waitFor();
   await context.setOffline(true);
   await captureScreen(page, "transactions-offline");
+
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("bank");
+  await page.getByText("only what’s saved").waitFor();
+  await captureScreen(page, "transactions-search-offline");
 });
 
 test("Transactions: every status, a long name and a large amount", async ({ page }) => {

@@ -27,7 +27,24 @@ const WALLET_STATISTICS: Statistics = {
   ],
   byDenomination: [],
   byAgent: [],
+  inflow: {
+    amountKobo: 1_500_000,
+    count: 2,
+    byType: [{ type: "card_fund", amountKobo: 1_500_000, count: 2 }],
+    byDay: [
+      { date: "2027-01-04", amountKobo: 270_000, count: 1 },
+      { date: "2027-01-05", amountKobo: 1_230_000, count: 1 },
+    ],
+  },
+  outflow: {
+    amountKobo: 500_000,
+    count: 1,
+    byType: [{ type: "bill", amountKobo: 500_000, count: 1 }],
+    byDay: [{ date: "2027-01-05", amountKobo: 500_000, count: 1 }],
+  },
 };
+
+const EMPTY_FLOW = { amountKobo: 0, count: 0, byType: [], byDay: [] };
 
 const GROUP_STATISTICS: Statistics = {
   ...WALLET_STATISTICS,
@@ -56,6 +73,10 @@ async function renderStatistics(statistics = WALLET_STATISTICS, url = "/statisti
 async function selectPeriod(name: string) {
   await fireEvent.press(screen.getByRole("tab", { name }));
   await advanceTime(100);
+}
+
+async function selectMoneyIn() {
+  await fireEvent.press(screen.getByRole("radio", { name: /^Money in/ }));
 }
 
 async function touchBar(name: RegExp) {
@@ -89,14 +110,14 @@ test("a custom range requests its dates", async () => {
   await pressButton("Last 12 months");
   await pressButton("Apply");
 
-  await screen.findByText("Monthly volume");
+  await screen.findByText("Money out by month");
   expect(api.getRequests("GET /stats").at(-1)?.query).toMatchObject({
     startDate: "2026-02-01",
     endDate: "2027-01-08",
   });
 });
 
-test.each(["Money in, ₦15,000.00", "Money out, ₦5,000.00", "Tue, 5 Jan, ₦17,300.00"])(
+test.each(["Money in, ₦15,000.00", "Money out, ₦5,000.00", "Tue, 5 Jan, ₦5,000.00"])(
   "a screen reader gets the figure: %s",
   async (label) => {
     await renderStatistics();
@@ -108,13 +129,48 @@ test.each(["Money in, ₦15,000.00", "Money out, ₦5,000.00", "Tue, 5 Jan, ₦1
 test("a screen reader gets a type's count, amount and percentage", async () => {
   await renderStatistics();
 
+  await selectMoneyIn();
+
   expect(screen.getByRole("button", { name: /^Scratch cards/ })).toHaveAccessibleName(
-    /2 transactions.*₦15,000\.00.*75%/,
+    /2 transactions.*₦15,000\.00.*100%/,
   );
+});
+
+test("the Money in tile replaces the charts of money out", async () => {
+  await renderStatistics();
+
+  await selectMoneyIn();
+
+  expect(screen.getByText("Tue, 5 Jan · ₦12,300.00")).toBeOnTheScreen();
+  expect(screen.queryByText("Bills")).toBeNull();
+});
+
+test("the selected tile is kept when the period changes", async () => {
+  await renderStatistics();
+  await selectMoneyIn();
+
+  await selectPeriod("This month");
+
+  expect(screen.getByText("Money in by day")).toBeOnTheScreen();
+});
+
+test("a period without money out opens on money in", async () => {
+  await renderStatistics({ ...WALLET_STATISTICS, outflow: EMPTY_FLOW });
+
+  expect(screen.getByRole("radio", { name: "Money in, ₦15,000.00" })).toBeChecked();
+});
+
+test("a direction without transactions says so", async () => {
+  await renderStatistics({ ...WALLET_STATISTICS, inflow: EMPTY_FLOW });
+
+  await selectMoneyIn();
+
+  expect(screen.getByText("No money came in during this period.")).toBeOnTheScreen();
 });
 
 test("touching a bar shows its value", async () => {
   await renderStatistics();
+  await selectMoneyIn();
 
   await touchBar(/^Mon, 4 Jan/);
 
@@ -128,7 +184,7 @@ test("changing the period selects its highest bar", async () => {
 
   await selectPeriod("This week");
 
-  expect(screen.getByText("Tue, 5 Jan · ₦17,300.00")).toBeOnTheScreen();
+  expect(screen.getByText("Tue, 5 Jan · ₦5,000.00")).toBeOnTheScreen();
 });
 
 test("a type opens its successful transactions for the same dates", async () => {
@@ -156,7 +212,7 @@ test("a period without transactions shows an empty state instead of charts", asy
   await renderStatistics({ ...WALLET_STATISTICS, count: 0, byType: [], byDay: [] });
 
   expect(screen.getByText("No successful transactions in this period.")).toBeOnTheScreen();
-  expect(screen.queryByText("Daily volume")).toBeNull();
+  expect(screen.queryByText(/ by day$/)).toBeNull();
 });
 
 test("a failed request shows an error", async () => {

@@ -91,6 +91,24 @@ test("a filter from a link can be removed", async () => {
   expect(await getLastQuery(api)).toEqual({ scope: "wallet" });
 });
 
+test("pressing an active filter opens its options with the current one checked", async () => {
+  await renderHistory("/history?type=bill");
+
+  await pressButton("Type, Bills");
+
+  expect(screen.getByRole("radio", { name: "Bills" })).toBeChecked();
+});
+
+test("editing the date filter starts from its dates", async () => {
+  const { api } = await renderHistory("/history?startDate=2024-03-01&endDate=2024-03-08");
+
+  await pressButton(/^Dates, /);
+  await fillField("To", "2024-03-09");
+  await pressButton("Apply");
+
+  expect(await getLastQuery(api)).toMatchObject({ startDate: "2024-03-01", endDate: "2024-03-09" });
+});
+
 test("ignores invalid filters in a link", async () => {
   const { api } = await renderHistory("/history?type=loan&startDate=soon&endDate=2027-13-40");
 

@@ -18,7 +18,7 @@ import { useInputLimits } from "@/lib/queries/config";
 import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages";
 import { spacing } from "@/lib/ui/theme";
 
-import { BeneficiaryAvatar } from "./recipient-avatar";
+import { RecipientAvatar } from "./recipient-avatar";
 
 interface EditorProps {
   beneficiary: Beneficiary;
@@ -32,7 +32,7 @@ export function BeneficiaryEditor(props: EditorProps) {
     <>
       <RecipientCard
         {...describeRecipient(props.beneficiary.recipient)}
-        avatar={<BeneficiaryAvatar beneficiary={props.beneficiary} isOnCard />}
+        avatar={<RecipientAvatar recipient={props.beneficiary.recipient} tone="raised" />}
       />
       {isRemoving ? (
         <RemovalForm {...props} onCancel={() => setIsRemoving(false)} />

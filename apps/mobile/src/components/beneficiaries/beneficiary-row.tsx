@@ -7,7 +7,7 @@ import { describeBeneficiary } from "@/lib/beneficiaries/presentation";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
 import { spacing } from "@/lib/ui/theme";
 
-import { BeneficiaryAvatar } from "./recipient-avatar";
+import { RecipientAvatar } from "./recipient-avatar";
 
 interface BeneficiaryRowProps {
   beneficiary: Beneficiary;
@@ -25,7 +25,7 @@ export function BeneficiaryRow({ beneficiary, onSelect, onEdit }: BeneficiaryRow
         <ListRow
           title={name}
           subtitle={details}
-          leading={<BeneficiaryAvatar beneficiary={beneficiary} />}
+          leading={<RecipientAvatar recipient={beneficiary.recipient} label={beneficiary.label} />}
           onPress={onSelect}
           onLongPress={onEdit}
         />

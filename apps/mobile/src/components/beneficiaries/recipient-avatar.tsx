@@ -1,8 +1,7 @@
 import { Avatar } from "@/components/ui/avatar";
-import { describeBeneficiary } from "@/lib/beneficiaries/presentation";
-import type { Beneficiary } from "@/lib/beneficiaries/types";
+import type { Recipient } from "@/lib/beneficiaries/types";
 import { type Network, NETWORK_NAMES } from "@/lib/formats/networks";
-import { networkColors } from "@/lib/ui/theme";
+import { networkColors, type Tone } from "@/lib/ui/theme";
 
 export function NetworkAvatar({ network, size }: { network: Network; size?: number }) {
   const foreground = network === "mtn" ? "onFoil" : "onBrand";
@@ -15,19 +14,22 @@ export function NetworkAvatar({ network, size }: { network: Network; size?: numb
   );
 }
 
-interface BeneficiaryAvatarProps {
-  beneficiary: Beneficiary;
-  isOnCard?: boolean;
+interface RecipientAvatarProps {
+  recipient: Recipient;
+  /** The nickname and tone apply to a wallet, which has no bank, network or biller. */
+  label?: string | null;
+  tone?: Tone | "raised";
 }
 
-export function BeneficiaryAvatar({ beneficiary, isOnCard }: BeneficiaryAvatarProps) {
-  const { recipient } = beneficiary;
-  if (recipient.kind === "phone") return <NetworkAvatar network={recipient.network} />;
-  return (
-    <Avatar
-      name={describeBeneficiary(beneficiary).name}
-      icon={recipient.kind === "biller" ? recipient.category : undefined}
-      tone={isOnCard ? "raised" : "neutral"}
-    />
-  );
+export function RecipientAvatar({ recipient, label, tone }: RecipientAvatarProps) {
+  switch (recipient.kind) {
+    case "bank":
+      return <Avatar name={recipient.bankName} tone="monogram" />;
+    case "biller":
+      return <Avatar name={recipient.billerName} tone="monogram" />;
+    case "phone":
+      return <NetworkAvatar network={recipient.network} />;
+    case "wallet":
+      return <Avatar name={label ?? recipient.fullName} tone={tone} />;
+  }
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { CardLockBanner } from "@/components/cards/card-lock-banner";
 import { ConfirmationSheet } from "@/components/payments/confirmation-sheet";
@@ -10,6 +10,7 @@ import { Heading } from "@/components/ui/heading";
 import { Keypad } from "@/components/ui/keypad";
 import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/components/ui/use-announcement";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
 import { openSupport } from "@/lib/support/support-link";
@@ -24,11 +25,12 @@ function getTextKey({ needsSupport, isRefused }: CardRecovery) {
 export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
   const { t } = useTranslation();
   const { serial, needsSupport, payment } = recovery;
+  const isLargeText = useIsLargeText();
   const textKey = getTextKey(recovery);
   useScreenCaptureBlock();
   useAnnouncement(needsSupport ? t("cardRecovery.tooManyHeading") : undefined);
 
-  const footer = needsSupport ? (
+  const button = needsSupport ? (
     <Button
       label={t("cardRecovery.askSupport")}
       onPress={() => openSupport({ draft: "damaged_card", serial })}
@@ -40,28 +42,33 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
       onPress={recovery.openConfirmation}
     />
   );
+  const footer = (
+    <>
+      <Keypad
+        action={{
+          label: t("cardRecovery.unreadableKey"),
+          onPress: () => recovery.appendDigit(UNREADABLE_DIGIT),
+        }}
+        disabled={payment.isOpen}
+        onKeyPress={recovery.appendDigit}
+        onDelete={recovery.deleteDigit}
+      />
+      {button}
+    </>
+  );
   return (
     <>
       <Screen footer={footer} contentStyle={styles.content}>
         <OfflineBanner />
         <RequestBanner />
         <CardLockBanner />
+        {/* A large heading would push the digits out of view. */}
+        {isLargeText && <DamagedCard recovery={recovery} />}
         <Heading
           title={t(`cardRecovery.${textKey}Heading`)}
           description={t(`cardRecovery.${textKey}Description`)}
         />
-        <DamagedCard recovery={recovery} />
-        <View style={styles.keypad}>
-          <Keypad
-            action={{
-              label: t("cardRecovery.unreadableKey"),
-              onPress: () => recovery.appendDigit(UNREADABLE_DIGIT),
-            }}
-            disabled={payment.isOpen}
-            onKeyPress={recovery.appendDigit}
-            onDelete={recovery.deleteDigit}
-          />
-        </View>
+        {!isLargeText && <DamagedCard recovery={recovery} />}
       </Screen>
       <ConfirmationSheet payment={payment} />
     </>
@@ -70,5 +77,4 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  keypad: { flexGrow: 1, justifyContent: "flex-end" },
 });

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
 import { formatCompactNaira, getAxisMaximum } from "@/lib/statistics/figures";
 import type { VolumeBar } from "@/lib/statistics/volume";
-import { spacing, useTheme } from "@/lib/ui/theme";
+import { type ColorName, spacing, useTheme } from "@/lib/ui/theme";
 
 const PLOT_HEIGHT = 128;
 const MIN_HEIGHT_RATIO = 2 / PLOT_HEIGHT;
@@ -20,12 +20,13 @@ const LABEL_WIDTH = 64;
 
 interface BarChartProps {
   bars: VolumeBar[];
+  color: ColorName;
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
 /** The labels and columns are native views, because a screen reader cannot read a canvas. */
-export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
+export function BarChart({ bars, color, selectedIndex, onSelect }: BarChartProps) {
   const [plotWidth, setPlotWidth] = useState(0);
   const columnWidth = plotWidth / bars.length;
   const maxKobo = getAxisMaximum(Math.max(...bars.map(({ amountKobo }) => amountKobo)));
@@ -56,6 +57,7 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
       >
         <BarCanvas
           bars={bars}
+          color={color}
           selectedIndex={selectedIndex}
           maxKobo={maxKobo}
           columnWidth={columnWidth}
@@ -89,7 +91,7 @@ interface BarCanvasProps extends Omit<BarChartProps, "onSelect"> {
   columnWidth: number;
 }
 
-function BarCanvas({ bars, selectedIndex, maxKobo, columnWidth }: BarCanvasProps) {
+function BarCanvas({ bars, color, selectedIndex, maxKobo, columnWidth }: BarCanvasProps) {
   const { colors } = useTheme();
   const data = bars.map(({ amountKobo }, index) => ({
     index,
@@ -114,7 +116,7 @@ function BarCanvas({ bars, selectedIndex, maxKobo, columnWidth }: BarCanvasProps
               chartBounds={chartBounds}
               barWidth={Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH)}
               roundedCorners={BAR_CORNERS}
-              color={bars[index].amountKobo === 0 ? colors.textSecondary : colors.accent}
+              color={bars[index].amountKobo === 0 ? colors.textSecondary : colors[color]}
               opacity={index === selectedIndex ? 1 : 0.36}
             />
           ))

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
 import { formatNaira, formatNairaShort } from "@/lib/formats/money";
 import type { Statistics } from "@/lib/statistics/queries";
@@ -13,7 +14,7 @@ import { type HistoryParameters, WALLET_TYPES } from "@/lib/transactions/filters
 import { spacing, useTheme } from "@/lib/ui/theme";
 
 import { BreakdownCard } from "./breakdown-card";
-import { TotalRow, TotalTiles } from "./totals";
+import { TotalOptions, TotalRow, TotalTiles } from "./totals";
 import { VolumeCard } from "./volume-card";
 
 interface ReportProps {
@@ -23,32 +24,72 @@ interface ReportProps {
   onOpenHistory(filter: Pick<HistoryParameters, "type" | "status" | "agentId" | "agentName">): void;
 }
 
-export function WalletReport({ statistics, range, onOpenHistory }: ReportProps) {
+const FLOWS = ["inflow", "outflow"] as const;
+const FLOW_COLORS = { inflow: "accent", outflow: "text" } as const;
+
+export type Flow = (typeof FLOWS)[number];
+
+interface WalletReportProps extends ReportProps {
+  /** Undefined until the user presses a tile. */
+  selectedFlow: Flow | undefined;
+  onSelectFlow(flow: Flow): void;
+}
+
+export function WalletReport({ selectedFlow, onSelectFlow, ...props }: WalletReportProps) {
+  const { t } = useTranslation();
+  const { statistics } = props;
+  const { feeKobo, inflow, outflow } = statistics;
+  const flow = selectedFlow ?? (outflow.count > 0 ? "outflow" : "inflow");
+  const hasDeposits = inflow.byType.some(({ type }) => type === "card_deposit");
+
+  return (
+    <>
+      <TotalOptions
+        label={t("statistics.flow")}
+        options={FLOWS.map((option) => ({
+          label: t(`statistics.${option}.title`),
+          value: formatNaira(statistics[option].amountKobo),
+          color: FLOW_COLORS[option],
+          isSelected: option === flow,
+          onSelect: () => onSelectFlow(option),
+        }))}
+      />
+      <FlowCharts key={flow} flow={flow} {...props} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t("statistics.successfulOnly")}
+        {hasDeposits && `\n${t("statistics.depositsCountTwice")}`}
+        {feeKobo > 0 && `\n${t("statistics.fees", { amount: formatNaira(feeKobo) })}`}
+      </Text>
+    </>
+  );
+}
+
+function FlowCharts({ flow, statistics, range, onOpenHistory }: ReportProps & { flow: Flow }) {
   const { t } = useTranslation();
   const { chartColors } = useTheme();
-  const { moneyInKobo, moneyOutKobo, feeKobo, totalKobo, byDay, byType } = statistics;
+  const { amountKobo: totalKobo, byDay, byType } = statistics[flow];
+  if (byType.length === 0)
+    return <EmptyState icon="chart" message={t(`statistics.${flow}.empty`)} />;
+
+  const subject = t(`statistics.${flow}.title`);
   const slices = byType.map(({ type, amountKobo, count }) => ({
-    label: t(`transactions.types.${type}`),
+    label:
+      flow === "inflow" && type === "card_deposit"
+        ? t("statistics.depositedCards")
+        : t(`transactions.types.${type}`),
     countLabel: t("statistics.transactionCount", { count }),
     amountKobo,
     color: chartColors[WALLET_TYPES.indexOf(type)],
     onPress: () => onOpenHistory({ type, status: "successful" }),
   }));
-
   return (
     <>
-      <TotalTiles
-        totals={[
-          { label: t("statistics.moneyIn"), value: formatNaira(moneyInKobo), color: "accent" },
-          { label: t("statistics.moneyOut"), value: formatNaira(moneyOutKobo) },
-        ]}
+      <VolumeCard subject={subject} color={FLOW_COLORS[flow]} range={range} dayTotals={byDay} />
+      <BreakdownCard
+        title={t("statistics.byType", { subject })}
+        slices={slices}
+        totalKobo={totalKobo}
       />
-      <VolumeCard range={range} dayTotals={byDay} />
-      <BreakdownCard title={t("statistics.byType")} slices={slices} totalKobo={totalKobo} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t("statistics.successfulOnly")}
-        {feeKobo > 0 && `\n${t("statistics.fees", { amount: formatNaira(feeKobo) })}`}
-      </Text>
     </>
   );
 }
@@ -74,7 +115,7 @@ export function SalesReport({ statistics, range, onOpenHistory }: ReportProps) {
           { label: t("statistics.cardsSold"), value: String(statistics.count) },
         ]}
       />
-      <VolumeCard range={range} dayTotals={byDay} />
+      <VolumeCard subject={t("statistics.sales")} color="accent" range={range} dayTotals={byDay} />
       <BreakdownCard title={t("statistics.byDenomination")} slices={slices} totalKobo={totalKobo} />
       {byAgent.length > 0 && <AgentTotals statistics={statistics} onOpenHistory={onOpenHistory} />}
     </>

@@ -14,7 +14,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
-import { useStatistics } from "@/lib/statistics/queries";
+import { type Statistics, useStatistics } from "@/lib/statistics/queries";
 import {
   type DateRange,
   formatDateRange,
@@ -27,7 +27,7 @@ import { useClockValue } from "@/lib/time/use-clock-value";
 import type { HistoryParameters, TransactionSource } from "@/lib/transactions/filters";
 import { spacing } from "@/lib/ui/theme";
 
-import { SalesReport, WalletReport } from "./reports";
+import { type Flow, SalesReport, WalletReport } from "./reports";
 
 const PERIODS = ["week", "month", "custom"] as const;
 const PERIOD_RANGE_GETTERS = { week: getWeekRange, month: getMonthRange };
@@ -46,12 +46,12 @@ export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenP
   const today = useClockValue(getToday);
   const [period, setPeriod] = useState<"week" | "month" | DateRange>("week");
   const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const [selectedFlow, setSelectedFlow] = useState<Flow>();
   const isCustom = typeof period === "object";
   const range = isCustom ? period : PERIOD_RANGE_GETTERS[period](today);
   const rangeLabel = formatDateRange(range);
   const query = useStatistics({ ...source, ...range });
   const Frame = isTab ? TabScreen : StackScreen;
-  const Report = source.scope === "sales" ? SalesReport : WalletReport;
 
   const chooseDates = () => setIsChoosingDates(true);
   const openHistory = (filter: HistoryParameters) =>
@@ -59,6 +59,20 @@ export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenP
       pathname: "/history",
       params: { ...source, ...limitEndDate(range, today), ...filter },
     });
+
+  function renderReport(statistics: Statistics) {
+    const props = { statistics, range, onOpenHistory: openHistory };
+    return source.scope === "sales" ? (
+      <SalesReport key={rangeLabel} {...props} />
+    ) : (
+      <WalletReport
+        key={rangeLabel}
+        {...props}
+        selectedFlow={selectedFlow}
+        onSelectFlow={setSelectedFlow}
+      />
+    );
+  }
 
   return (
     <Frame
@@ -99,14 +113,7 @@ export function StatisticsScreen({ source, agentName, isTab }: StatisticsScreenP
           action={{ label: t("statistics.chooseDates"), onPress: chooseDates }}
         />
       )}
-      {query.data && query.data.count > 0 && (
-        <Report
-          key={rangeLabel}
-          statistics={query.data}
-          range={range}
-          onOpenHistory={openHistory}
-        />
-      )}
+      {query.data && query.data.count > 0 && renderReport(query.data)}
       {isChoosingDates && (
         <DateRangeSheet
           initialRange={range}

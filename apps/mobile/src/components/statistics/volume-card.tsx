@@ -8,16 +8,19 @@ import { formatNaira } from "@/lib/formats/money";
 import type { Statistics } from "@/lib/statistics/queries";
 import { buildVolumeBars, getInterval } from "@/lib/statistics/volume";
 import type { DateRange } from "@/lib/time/date-range";
-import { spacing } from "@/lib/ui/theme";
+import { type ColorName, spacing } from "@/lib/ui/theme";
 
 import { BarChart } from "./bar-chart";
 
 interface VolumeCardProps {
+  /** What the bars measure, such as "Sales". */
+  subject: string;
+  color: ColorName;
   range: DateRange;
   dayTotals: Statistics["byDay"];
 }
 
-export function VolumeCard({ range, dayTotals }: VolumeCardProps) {
+export function VolumeCard({ subject, color, range, dayTotals }: VolumeCardProps) {
   const { t } = useTranslation();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const bars = buildVolumeBars(range, dayTotals);
@@ -29,13 +32,18 @@ export function VolumeCard({ range, dayTotals }: VolumeCardProps) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" variant="headline">
-          {t(`statistics.volume.${getInterval(range)}`)}
+          {t(`statistics.volume.${getInterval(range)}`, { subject })}
         </Text>
         <Text variant="detail" color="textSecondary">
           {`${label} · ${formatNaira(amountKobo)}`}
         </Text>
       </View>
-      <BarChart bars={bars} selectedIndex={selectedIndex} onSelect={setTouchedIndex} />
+      <BarChart
+        bars={bars}
+        color={color}
+        selectedIndex={selectedIndex}
+        onSelect={setTouchedIndex}
+      />
     </Card>
   );
 }

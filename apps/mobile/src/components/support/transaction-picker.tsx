@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { QueryFallback } from "@/components/queries/query-state";
-import { Avatar } from "@/components/ui/avatar";
+import { TransactionAvatar } from "@/components/transactions/transaction-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { SkeletonRows } from "@/components/ui/skeleton";
@@ -13,7 +13,6 @@ import { formatRelativeDateTime } from "@/lib/time/dates";
 import {
   formatSignedAmount,
   getStatusLabel,
-  getTransactionIcon,
   getTransactionTitle,
 } from "@/lib/transactions/presentation";
 
@@ -40,7 +39,7 @@ export function TransactionPicker({ onSelect }: { onSelect: (transaction: Transa
         {transactions.map((transaction, index) => (
           <ListRow
             key={transaction.id}
-            leading={<Avatar icon={getTransactionIcon(transaction)} />}
+            leading={<TransactionAvatar transaction={transaction} />}
             title={getTransactionTitle(transaction)}
             subtitle={`${getStatusLabel(transaction.status)} · ${formatRelativeDateTime(transaction.createdAt)}`}
             value={formatSignedAmount(transaction)}

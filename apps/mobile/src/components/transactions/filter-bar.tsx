@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip, ChipRow } from "@/components/ui/chip";
+import { Chip, ChipRow, RemovableChip } from "@/components/ui/chip";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { formatDateRange } from "@/lib/time/date-range";
 import {
@@ -54,6 +54,7 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
           label: t(`transactions.types.${value}`),
           icon: TRANSACTION_TYPE_ICONS[value],
         }))}
+        value={type}
         onSelect={(value) => onChange({ ...filters, type: value })}
         onClose={closeSheet}
       />
@@ -61,11 +62,13 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
         isOpen={openFilter === "status"}
         title={t("transactions.filters.status")}
         options={STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
+        value={status}
         onSelect={(value) => onChange({ ...filters, status: value })}
         onClose={closeSheet}
       />
       {openFilter === "dateRange" && (
         <DateRangeSheet
+          initialRange={dateRange}
           onApply={(value) => onChange({ ...filters, dateRange: value })}
           onClose={closeSheet}
         />
@@ -85,12 +88,12 @@ function FilterChip({ label, value, onOpen, onRemove }: FilterChipProps) {
   const { t } = useTranslation();
   if (!value) return <Chip label={label} trailingIcon="chevronDown" onPress={onOpen} />;
   return (
-    <Chip
-      isSelected
+    <RemovableChip
       label={value}
-      trailingIcon="close"
-      accessibilityLabel={t("transactions.filters.remove", { value })}
-      onPress={onRemove}
+      accessibilityLabel={`${label}, ${value}`}
+      removalLabel={t("transactions.filters.remove", { value })}
+      onPress={onOpen}
+      onRemove={onRemove}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 
+import { RecipientAvatar } from "@/components/beneficiaries/recipient-avatar";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -11,11 +12,12 @@ import { useClockValue } from "@/lib/time/use-clock-value";
 import {
   formatSignedAmount,
   getStatusLabel,
-  getTransactionIcon,
   getTransactionSubtitle,
   getTransactionTitle,
+  isDepositRefund,
   isWalletCredit,
   STATUS_COLORS,
+  TRANSACTION_TYPE_ICONS,
 } from "@/lib/transactions/presentation";
 
 interface TransactionRowProps {
@@ -39,7 +41,7 @@ function useSubtitle({ transaction, showsDate }: TransactionRowProps): string {
 
 export function TransactionRow(props: TransactionRowProps) {
   const { transaction, hasDivider = true } = props;
-  const { id, counterparty } = transaction;
+  const { id } = transaction;
   const title = getTransactionTitle(transaction);
   const subtitle = useSubtitle(props);
 
@@ -47,13 +49,7 @@ export function TransactionRow(props: TransactionRowProps) {
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={
-        <Avatar
-          name={title}
-          icon={counterparty.kind === "wallet" ? undefined : getTransactionIcon(transaction)}
-          tone={isWalletCredit(transaction) ? "accent" : "neutral"}
-        />
-      }
+      leading={<TransactionAvatar transaction={transaction} />}
       value={<TransactionAmount transaction={transaction} />}
       // Serials differ only in their last digits.
       wrapsText={transaction.type === "card_sale"}
@@ -61,6 +57,16 @@ export function TransactionRow(props: TransactionRowProps) {
       onPress={() => router.navigate({ pathname: "/transaction/[id]", params: { id } })}
     />
   );
+}
+
+export function TransactionAvatar({ transaction }: { transaction: Transaction }) {
+  const { type, counterparty } = transaction;
+  const tone = isWalletCredit(transaction) ? "accent" : "neutral";
+  if (counterparty.kind !== "card" && counterparty.kind !== "operator") {
+    return <RecipientAvatar recipient={counterparty} tone={tone} />;
+  }
+  const icon = isDepositRefund(transaction) ? "undo" : TRANSACTION_TYPE_ICONS[type];
+  return <Avatar icon={icon} tone={tone} />;
 }
 
 function TransactionAmount({ transaction }: { transaction: Transaction }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/lib/ui/icons";
-import { getInitials, getMonogramColor } from "@/lib/ui/monogram";
+import { getInitials, getMonogram } from "@/lib/ui/monogram";
 import { type ColorName, radii, sizes, type Tone, tones, useTheme } from "@/lib/ui/theme";
 
 import { Icon } from "./icon";
@@ -11,7 +11,7 @@ interface AvatarProps {
   /** Shown as initials when there is no `icon`. */
   name?: string;
   icon?: IconName;
-  /** `monogram` derives a colour from `name`, for banks and billers. */
+  /** `monogram` uses the colour and initials of the bank or biller `name`. */
   tone?: Tone | "raised" | "monogram";
   /** Replaces the colours of `tone`. */
   palette?: { foreground: ColorName; backgroundColor: string };
@@ -21,7 +21,7 @@ interface AvatarProps {
 const avatarTones = {
   ...tones,
   raised: { foreground: "text", background: "raised" },
-  monogram: { foreground: "onBrand", background: null },
+  monogram: { foreground: "onBrand", background: "surface" },
 } as const;
 
 export function Avatar({
@@ -32,10 +32,11 @@ export function Avatar({
   size = sizes.touchTarget,
 }: AvatarProps) {
   const { colors } = useTheme();
+  const monogram = tone === "monogram" ? getMonogram(name) : undefined;
   const toneColors = avatarTones[tone];
   const { foreground, backgroundColor } = palette ?? {
     foreground: toneColors.foreground,
-    backgroundColor: toneColors.background ? colors[toneColors.background] : getMonogramColor(name),
+    backgroundColor: monogram?.color ?? colors[toneColors.background],
   };
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
@@ -48,7 +49,7 @@ export function Avatar({
           allowFontScaling={false}
           style={{ fontSize: size * 0.34, lineHeight: size * 0.5 }}
         >
-          {getInitials(name)}
+          {monogram?.initials ?? getInitials(name)}
         </Text>
       )}
     </View>

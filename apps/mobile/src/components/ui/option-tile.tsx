@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
+import { Keyboard, StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 
 import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
@@ -13,6 +13,15 @@ export function OptionGrid({ label, children }: PropsWithChildren<{ label: strin
       {children}
     </View>
   );
+}
+
+export function useSelectionStyle(isSelected: boolean): ViewStyle {
+  const { colors } = useTheme();
+  return {
+    borderWidth: 1.5,
+    borderColor: isSelected ? colors.text : colors.surface,
+    backgroundColor: isSelected ? colors.background : colors.surface,
+  };
 }
 
 interface OptionTileProps extends PropsWithChildren {
@@ -32,10 +41,7 @@ export function OptionTile({
   onSelect,
   children,
 }: OptionTileProps) {
-  const { colors } = useTheme();
-  const tileColors = isSelected
-    ? { backgroundColor: colors.background, borderColor: colors.text }
-    : { backgroundColor: colors.surface, borderColor: colors.surface };
+  const selectionStyle = useSelectionStyle(isSelected);
 
   // Rounded down, because three cells of 100 / 3 percent can exceed their row and wrap.
   const widthPercent = Math.floor(10_000 / columnCount) / 100;
@@ -46,7 +52,7 @@ export function OptionTile({
         role="radio"
         aria-label={label}
         aria-checked={isSelected}
-        style={[styles.tile, tileColors, style]}
+        style={[styles.tile, selectionStyle, style]}
         onPress={() => {
           Keyboard.dismiss();
           onSelect();
@@ -69,7 +75,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
-    borderWidth: 1.5,
     borderRadius: radii.card,
     borderCurve: "continuous",
   },

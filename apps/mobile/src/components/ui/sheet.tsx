@@ -14,7 +14,7 @@ import Animated from "react-native-reanimated";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
+import { gradients, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { IconButton } from "./icon-button";
 import { CanAutoFocusContext } from "./input";
@@ -206,15 +206,25 @@ function SheetHeader({
 }
 
 function SheetBody({ isFullHeight, children }: Pick<SheetProps, "isFullHeight" | "children">) {
+  const { colors } = useTheme();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   if (isFullHeight) return <View style={styles.fill}>{children}</View>;
+  const isClipped = contentHeight - styles.content.paddingBottom > viewportHeight;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+      >
+        {children}
+      </ScrollView>
+      {isClipped && <View style={[styles.scrollEdge, { borderColor: colors.border }]} />}
+    </>
   );
 }
 
@@ -236,6 +246,14 @@ const styles = StyleSheet.create({
   header: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.capsule },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  // A shadow over the last visible points shows that the content continues under the footer.
+  scrollEdge: {
+    height: spacing.lg,
+    marginTop: -spacing.lg,
+    borderBottomWidth: 1,
+    backgroundImage: gradients.scrollEdge,
+    pointerEvents: "none",
+  },
   bottomEdge: { paddingTop: spacing.sm },
   footer: { gap: 10, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
 });

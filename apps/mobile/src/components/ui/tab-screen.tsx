@@ -30,6 +30,8 @@ export function TabScreen({ title, actions, ...screenProps }: TabScreenProps) {
             <Text
               role="heading"
               variant="largeTitle"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               style={styles.title}
             >

@@ -43,6 +43,7 @@ function migrateData({ queryKey: [root, part], state: { data } }: DehydratedQuer
       return part === "stock" ? data : undefined;
     case "agentDetail":
     case "config":
+    case "statistics":
       return undefined;
     default:
       return data;

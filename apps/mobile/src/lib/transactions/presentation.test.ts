@@ -1,28 +1,22 @@
 import { buildTransaction, PHONE_COUNTERPARTY } from "@test/helpers/fixtures";
 
-import {
-  formatSignedAmount,
-  getTransactionIcon,
-  getTransactionSubtitle,
-  getTransactionTitle,
-} from "./presentation";
+import { formatSignedAmount, getTransactionSubtitle, getTransactionTitle } from "./presentation";
 
 test.each([
-  ["card_fund", ["Scratch card", null, "card", "+₦1,000.00"]],
-  ["card_deposit", ["Musa Bello", "GTBank deposit", "bank", "₦1,000.00"]],
-  ["transfer_wallet", ["Tunde Adeyemi", "Wallet", "person", "−₦1,000.00"]],
-  ["transfer_bank", ["Musa Bello", "GTBank", "send", "−₦1,000.00"]],
-  ["airtime", ["MTN airtime", "0803 000 0001", "airtime", "−₦1,000.00"]],
-  ["data", ["MTN 3 GB", "0803 000 0001", "wifi", "−₦1,000.00"]],
-  ["bill", ["Ikeja Electric", "Prepaid", "electricity", "−₦1,000.00"]],
-  ["card_sale", ["2701 0004 4191", "Not used yet", "card", "₦1,000.00"]],
+  ["card_fund", ["Scratch card", null, "+₦1,000.00"]],
+  ["card_deposit", ["Musa Bello", "GTBank deposit", "₦1,000.00"]],
+  ["transfer_wallet", ["Tunde Adeyemi", "Wallet", "−₦1,000.00"]],
+  ["transfer_bank", ["Musa Bello", "GTBank", "−₦1,000.00"]],
+  ["airtime", ["MTN airtime", "0803 000 0001", "−₦1,000.00"]],
+  ["data", ["MTN 3 GB", "0803 000 0001", "−₦1,000.00"]],
+  ["bill", ["Ikeja Electric", "Prepaid", "−₦1,000.00"]],
+  ["card_sale", ["2701 0004 4191", "Not used yet", "₦1,000.00"]],
 ] as const)("a %s is presented as %j", (type, expected) => {
   const transaction = buildTransaction({ type });
 
   expect([
     getTransactionTitle(transaction),
     getTransactionSubtitle(transaction),
-    getTransactionIcon(transaction),
     formatSignedAmount(transaction),
   ]).toEqual(expected);
 });

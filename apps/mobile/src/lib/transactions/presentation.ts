@@ -92,12 +92,6 @@ export function getTransactionSubtitle(transaction: Transaction): string | null 
   }
 }
 
-export function getTransactionIcon(transaction: Transaction): IconName {
-  const { type, counterparty } = transaction;
-  if (isDepositRefund(transaction)) return "undo";
-  return counterparty.kind === "biller" ? counterparty.category : TRANSACTION_TYPE_ICONS[type];
-}
-
 /** A deposit and a card sale have no sign, because neither changes the wallet's balance. */
 export function formatSignedAmount({ type, direction, amountKobo }: Transaction): string {
   if (type === "card_deposit" || type === "card_sale") return formatNaira(amountKobo);

@@ -57,20 +57,23 @@ export type Tone = keyof typeof tones;
 export const gradients = {
   brand: "linear-gradient(135deg, #0D5A40, #06291E)",
   gold: "linear-gradient(135deg, #F0C56C, #D79A2B)",
+  scrollEdge: "linear-gradient(rgba(0, 0, 0, 0), rgba(0, 0, 0, 0.12))",
   foil: "linear-gradient(105deg, #CDD2D0, #F6F7F5 28%, #C4CAC8 52%, #EEF0ED 76%, #C9CECC)",
 };
 
 /** Each has a contrast of at least 4.5 with white text. */
-export const monogramColors = [
-  "#0A6B4A",
-  "#2A62B5",
-  "#9A5B00",
-  "#6E47AE",
-  "#B3401B",
-  "#0B6E7D",
-  "#A3306B",
-  "#4A5568",
-];
+export const monogramColors = {
+  green: "#0B7A4B",
+  blue: "#1F5FBF",
+  navy: "#27457F",
+  ochre: "#9A5B00",
+  purple: "#6E3FB5",
+  orange: "#C94A08",
+  red: "#C2202B",
+  teal: "#0B6E7D",
+  magenta: "#A3306B",
+  slate: "#566175",
+};
 
 /** The colours by which people know the mobile networks. */
 export const networkColors = {
