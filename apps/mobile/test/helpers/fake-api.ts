@@ -56,7 +56,7 @@ async function recordRequest(route: Route, request: Request): Promise<RecordedRe
   const isJson = request.headers.get("Content-Type") === "application/json";
   return {
     body: isJson ? JSON.parse(await request.text()) : {},
-    query: Object.fromEntries(new URL(request.url).searchParams),
+    query: parseQuery(new URL(request.url)),
     pathParameters: { ...matchRoute(route, request)?.groups },
     headers: request.headers,
   };
@@ -113,3 +113,10 @@ export function createFakeApi() {
 }
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
+
+/** Joins the values of a repeated parameter with commas. */
+function parseQuery({ searchParams }: URL): Record<string, string> {
+  return Object.fromEntries(
+    [...searchParams.keys()].map((name) => [name, searchParams.getAll(name).join()]),
+  );
+}

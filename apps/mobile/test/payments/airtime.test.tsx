@@ -44,6 +44,7 @@ test.each([
 test("a selected network is kept when the last digit is corrected", async () => {
   const { api } = await openAirtime();
   await selectOption("Glo");
+  await fillField("Phone number", "0803 000 000");
   await fillField("Phone number", "0803 000 0002");
   await fillField("Amount", "₦1,024.35");
 
@@ -61,6 +62,42 @@ test("another network's prefix replaces the selected network", async () => {
   await fillField("Phone number", "0802 000 0001");
 
   expect(screen.getByRole("radio", { name: "Airtel" })).toBeChecked();
+});
+
+test.each([
+  ["0806 555 1234", "mtn"],
+  ["0803 000 0008", "mtn"],
+  ["0803 000 0007", "airtel"],
+])("pasting %s over a Glo number buys airtime on %s", async (text, expectedNetwork) => {
+  const recipient = { ...PHONE_COUNTERPARTY, phone: "+2348030000007", network: "airtel" } as const;
+  const { api } = await openAirtime(createPaymentApi([buildBeneficiary(recipient)]));
+  await fillField("Phone number", "0803 000 0009");
+  await selectOption("Glo");
+  await selectOption("₦500");
+
+  await fillField("Phone number", text);
+
+  expect(await submitPayment(api, "POST /airtime")).toMatchObject({ network: expectedNetwork });
+});
+
+test("deleting three digits discards the selected network", async () => {
+  await openAirtime();
+  await selectOption("Glo");
+
+  for (const text of ["0803 000 000", "0803 000 00", "0803 000 0"]) {
+    await fillField("Phone number", text);
+  }
+
+  expect(screen.getByRole("radio", { name: "MTN" })).toBeChecked();
+});
+
+test("a digit typed after a preset extends the amount", async () => {
+  const { api } = await openAirtime();
+  await selectOption("₦1,000");
+
+  await fillField("Amount", "1,0000");
+
+  expect(await submitPayment(api, "POST /airtime")).toMatchObject({ amountKobo: 1_000_000 });
 });
 
 test("a ported number uses the network of its last purchase", async () => {

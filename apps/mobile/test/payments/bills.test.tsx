@@ -184,3 +184,21 @@ test("a biller that has left the catalogue leads back to the list", async () => 
 
   expect(await screen.findByRole("button", { name: /Ikeja Electric$/ })).toBeVisible();
 });
+
+test("a long list of billers can be searched by abbreviation", async () => {
+  const items = [
+    { code: "aedc", name: "Abuja Electricity" },
+    { code: "ekedc", name: "Eko Electricity" },
+    { code: "eedc", name: "Enugu Electricity" },
+    { code: "ibedc", name: "Ibadan Electricity" },
+    { code: "ikedc", name: "Ikeja Electric" },
+    { code: "kedco", name: "Kano Electricity" },
+  ].map((biller) => ({ ...biller, category: "electricity" as const }));
+  const api = createPaymentApi();
+  api.on("GET /billers", () => ({ items }));
+  await renderApp({ api, url: "/bills" });
+
+  await fillField("Search providers", "IKEDC ");
+
+  expect(screen.getByRole("button", { name: / Electric/ })).toHaveTextContent(/Ikeja Electric/);
+});

@@ -12,11 +12,13 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { OptionGrid, OptionTile } from "@/components/ui/option-tile";
 import { Screen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
 import { SectionHeader } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import type { Recipient } from "@/lib/beneficiaries/types";
+import { searchItems } from "@/lib/formats/search";
 import { filterPayments } from "@/lib/payments/duplicates";
 import {
   BILL_CATEGORIES,
@@ -28,6 +30,7 @@ import { getCachedTransactions } from "@/lib/queries/cache-updates";
 import { spacing } from "@/lib/ui/theme";
 
 const MAX_RECENT_COUNT = 3;
+const MIN_SEARCHABLE_COUNT = 6;
 
 export type BillParameters = Pick<Recipient<"biller">, "category" | "billerCode"> &
   Partial<Pick<Recipient<"biller">, "customerRef" | "planCode">> & { amountKobo?: string };
@@ -67,7 +70,7 @@ export function BillerStep() {
           </OptionTile>
         ))}
       </OptionGrid>
-      <BillerList category={category} />
+      <BillerList key={category} category={category} />
     </Screen>
   );
 }
@@ -98,6 +101,7 @@ function RecentBills() {
 function BillerList({ category }: { category: BillCategory }) {
   const { t } = useTranslation();
   const query = useBillers(category);
+  const [searchText, setSearchText] = useState("");
   const billers = query.data;
 
   if (!billers) return <BillersFallback query={query} />;
@@ -110,16 +114,28 @@ function BillerList({ category }: { category: BillCategory }) {
       />
     );
   }
+  // A code is often the abbreviation that people know, such as IKEDC.
+  const matches = searchItems(billers, searchText, ({ code, name }) => [name, code]);
   return (
     <View>
       <SectionHeader title={t("purchases.bills.billers")} />
-      {billers.map(({ code, name }, index) => (
+      {billers.length >= MIN_SEARCHABLE_COUNT && (
+        <View style={{ marginBottom: spacing.xs }}>
+          <SearchField
+            value={searchText}
+            placeholder={t("purchases.bills.search")}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
+      {matches.length === 0 && <EmptyState icon="search" message={t("purchases.bills.noMatch")} />}
+      {matches.map(({ code, name }, index) => (
         <ListRow
           key={code}
           title={name}
           leading={<Avatar name={name} tone="monogram" />}
           hasChevron
-          hasDivider={index < billers.length - 1}
+          hasDivider={index < matches.length - 1}
           onPress={() => openBill({ category, billerCode: code })}
         />
       ))}

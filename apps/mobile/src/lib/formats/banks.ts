@@ -3,6 +3,7 @@ import banks from "@/lib/api/generated/banks.json";
 import { extractDigits } from "./digits";
 import type { ParseResult } from "./parse-result";
 import { parsePhone } from "./phone";
+import { searchItems } from "./search";
 
 export const ACCOUNT_NUMBER_LENGTH = 10;
 
@@ -47,19 +48,14 @@ const SORTED_BANKS: Bank[] = [
   ...banks.filter((bank) => !POPULAR_BANK_CODES.includes(bank.code)),
 ];
 
-function normalizeSearchText(text: string): string {
-  return text.toLowerCase().replace(/[^a-z0-9]/g, "");
-}
-
-/** Ignores case, spaces and punctuation, so "gt bank" finds GTBank. Lists `firstBanks` first. */
+/** Lists the matches among `firstBanks` first. */
 export function searchBanks(searchText: string, firstBanks: Bank[] = []): Bank[] {
-  const normalizedText = normalizeSearchText(searchText);
-  return [...new Set([...firstBanks, ...SORTED_BANKS])].filter((bank) =>
-    // The suffix lets "Kuda bank" find Kuda.
-    [`${bank.name} bank`, FULL_NAMES_BY_CODE[bank.code] ?? ""].some((name) =>
-      normalizeSearchText(name).includes(normalizedText),
-    ),
-  );
+  const orderedBanks = [...new Set([...firstBanks, ...SORTED_BANKS])];
+  // The suffix lets "Kuda bank" find Kuda.
+  return searchItems(orderedBanks, searchText, ({ code, name }) => [
+    `${name} bank`,
+    FULL_NAMES_BY_CODE[code],
+  ]);
 }
 
 export function parseAccountNumber(

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { InputLimits, Schemas } from "@/lib/api/types";
 import type { ParseResult } from "@/lib/formats/parse-result";
+import { normalizeLine } from "@/lib/formats/text";
 import { useInputLimits } from "@/lib/queries/config";
 import { queryKeys } from "@/lib/queries/keys";
 import { getValidationMessage } from "@/lib/text/error-messages";
@@ -16,7 +17,7 @@ export function parseCustomerRef(
   text: string,
   limits: InputLimits,
 ): ParseResult<string, "customerRefCharacters" | "customerRefLength"> {
-  const trimmedText = text.replace(/\p{Cf}/gu, "").trim();
+  const trimmedText = normalizeLine(text);
   // A hyphen separates the digits of a number, but is part of any other ID.
   const digits = trimmedText.replace(/[\s\p{Pd}]/gu, "");
   const customerRef = /^\d+$/.test(digits) ? digits : trimmedText;

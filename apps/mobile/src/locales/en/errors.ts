@@ -103,7 +103,6 @@ export const errors = {
     cardPinTooShort: "Enter all 16 digits of the card PIN.",
     customerRefCharacters: "Enter only the number, as it’s printed on your bill or card.",
     customerRefLength: "That’s too short or too long. Check the number.",
-    labelEmpty: "Enter a nickname.",
     labelTooLong: "Keep the nickname to {{maxLength}} characters.",
     narrationTooLong: "Keep the narration to {{maxLength}} characters.",
     phoneInvalid: "Enter a Nigerian mobile number, like 0803 000 0000.",

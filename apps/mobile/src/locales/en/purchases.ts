@@ -38,6 +38,8 @@ export const purchases = {
       internet: "Internet",
     },
     billers: "Choose your provider",
+    search: "Search providers",
+    noMatch: "No provider matches that name.",
     noBillers: "No provider is available right now.",
     unknownBiller: "This provider is no longer available.",
     loadFailed: "We couldn’t load the providers",
