@@ -18,6 +18,10 @@ import { getCachedTransactions } from "@/lib/queries/cache-updates";
 import { useBalanceVisibility } from "@/lib/session/balance-privacy";
 import { i18n } from "@/lib/text/i18n";
 import { formatTime } from "@/lib/time/dates";
+import { spacing } from "@/lib/ui/theme";
+
+// At this scale the recipient, amount and fee fit above the keypad on a 640 pt screen.
+const SUMMARY_TEXT_PROPS = { align: "center", maxFontSizeMultiplier: 1.25 } as const;
 
 export function ConfirmationSheet({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
@@ -54,52 +58,54 @@ export function ConfirmationSheet({ payment }: { payment: Payment }) {
   );
 }
 
-function getAmountRows(
+function getBalanceRows(
   { type, amountKobo = 0, feeKobo = 0 }: PaymentOrder,
   balanceKobo: number | undefined,
 ): DetailRow[] {
-  const totalKobo = amountKobo + feeKobo;
-  const rows =
-    feeKobo === 0
-      ? [{ label: i18n.t("payments.fee"), value: i18n.t("payments.free") }]
-      : [
-          { label: i18n.t("payments.fee"), value: formatNaira(feeKobo) },
-          { label: i18n.t("payments.total"), value: formatNaira(totalKobo) },
-        ];
-  if (balanceKobo === undefined || type === "card_deposit") return rows;
-  const balanceAfterKobo = balanceKobo + (type === "card_fund" ? amountKobo : -totalKobo);
-  return [
-    ...rows,
-    { label: i18n.t("payments.balanceAfter"), value: formatNaira(balanceAfterKobo) },
-  ];
+  if (balanceKobo === undefined || type === "card_deposit") return [];
+  const balanceAfterKobo =
+    balanceKobo + (type === "card_fund" ? amountKobo : -amountKobo - feeKobo);
+  return [{ label: i18n.t("payments.balanceAfter"), value: formatNaira(balanceAfterKobo) }];
 }
 
 function PaymentSummary({ order, balanceKobo }: { order: PaymentOrder; balanceKobo?: number }) {
-  const { title, amountKobo, rows } = order;
+  const { t } = useTranslation();
+  const { title, subtitle, amountKobo, feeKobo } = order;
   if (amountKobo === undefined) {
     return (
       <>
         <Heading title={title} align="center" />
-        <DetailRows rows={rows} />
+        <DetailRows rows={order.rows} />
       </>
     );
   }
+  const rows = [...order.rows, ...getBalanceRows(order, balanceKobo)];
+  const feeText = feeKobo
+    ? t("payments.feeAndTotal", {
+        fee: formatNaira(feeKobo),
+        total: formatNaira(amountKobo + feeKobo),
+      })
+    : t("payments.noFee");
   return (
     <>
       <View>
-        <Text
-          role="heading"
-          variant="detail"
-          color="textSecondary"
-          align="center"
-          style={styles.title}
-        >
+        <Text role="heading" variant="headline" {...SUMMARY_TEXT_PROPS} style={styles.title}>
           {title}
         </Text>
-        <AmountText amountKobo={amountKobo} align="center" />
+        {subtitle && (
+          <Text variant="detail" color="textSecondary" {...SUMMARY_TEXT_PROPS}>
+            {subtitle}
+          </Text>
+        )}
+        <View style={styles.amount}>
+          <AmountText amountKobo={amountKobo} align="center" />
+        </View>
+        <Text variant="detail" color="textSecondary" {...SUMMARY_TEXT_PROPS}>
+          {feeText}
+        </Text>
       </View>
       <DuplicateWarning order={order} />
-      <DetailRows rows={[...rows, ...getAmountRows(order, balanceKobo)]} />
+      {rows.length > 0 && <DetailRows rows={rows} />}
     </>
   );
 }
@@ -122,4 +128,5 @@ function DuplicateWarning({ order }: { order: PaymentOrder }) {
 const styles = StyleSheet.create({
   // Keeps a long title clear of the close button.
   title: { paddingHorizontal: 32 },
+  amount: { marginTop: spacing.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { RecipientAvatar } from "@/components/beneficiaries/recipient-avatar";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -60,14 +61,8 @@ export function RecipientLookupCard({
 }: RecipientLookupCardProps) {
   const { t } = useTranslation();
   if (recipient) {
-    const description = describeRecipient(recipient);
-    const avatar =
-      recipient.kind === "bank" ? (
-        <Avatar name={recipient.bankName} tone="monogram" />
-      ) : (
-        <Avatar name={description.name} tone="raised" />
-      );
-    return <RecipientCard {...description} avatar={avatar} onChange={onChange} />;
+    const avatar = <RecipientAvatar recipient={recipient} tone="raised" />;
+    return <RecipientCard {...describeRecipient(recipient)} avatar={avatar} onChange={onChange} />;
   }
   return (
     <>

@@ -74,7 +74,16 @@ export function AmountStep({ address, draft }: AmountStepProps) {
   return (
     <Screen
       contentStyle={styles.content}
-      footer={<PaymentAction order={order} check={amountForm} />}
+      footer={
+        <>
+          <Keypad
+            hasDecimalPoint
+            onKeyPress={(key) => amountForm.setText((text) => appendKey(text, key))}
+            onDelete={() => amountForm.setText(deleteLastKey)}
+          />
+          <PaymentAction order={order} check={amountForm} />
+        </>
+      }
     >
       <OfflineBanner />
       <RequestBanner />
@@ -94,11 +103,6 @@ export function AmountStep({ address, draft }: AmountStepProps) {
       {(!isCompact || amountText === "") && (
         <AmountPresets form={amountForm} presetsKobo={PRESETS_KOBO} columnCount={4} />
       )}
-      <Keypad
-        hasDecimalPoint
-        onKeyPress={(key) => amountForm.setText((text) => appendKey(text, key))}
-        onDelete={() => amountForm.setText(deleteLastKey)}
-      />
     </Screen>
   );
 }

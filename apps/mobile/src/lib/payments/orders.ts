@@ -26,6 +26,8 @@ import type { PaymentRequest } from "./payment-request";
 export interface PaymentOrder {
   type: TransactionType;
   title: string;
+  /** Identifies the recipient in `title`: its account, network or meter. */
+  subtitle?: string;
   /** Undefined if only the server knows it, as for a damaged card. */
   amountKobo: number | undefined;
   feeKobo?: number;
@@ -39,12 +41,8 @@ export interface PaymentOrder {
   request: PaymentRequest;
 }
 
-function getRecipientRows(recipient: Recipient<"wallet" | "bank">, narration: string | null) {
-  const label = i18n.t(recipient.kind === "bank" ? "send.account" : "send.wallet");
-  return [
-    { label, value: describeRecipient(recipient).details },
-    ...(narration ? [{ label: i18n.t("send.narration"), value: narration }] : []),
-  ];
+function getNarrationRows(narration: string | null) {
+  return narration ? [{ label: i18n.t("send.narration"), value: narration }] : [];
 }
 
 interface TransferFields {
@@ -59,11 +57,13 @@ export function buildTransferOrder(
   transfer: TransferFields,
 ): PaymentOrder {
   const fields = { recipient: getTransferAddress(recipient), ...transfer };
+  const { name, details } = describeRecipient(recipient);
   return {
     type: TRANSFER_TYPES[recipient.kind],
     amountKobo: transfer.amountKobo,
-    title: i18n.t("send.confirmation", { name: describeRecipient(recipient).name }),
-    rows: getRecipientRows(recipient, transfer.narration),
+    title: i18n.t("send.confirmation", { name }),
+    subtitle: recipient.kind === "bank" ? details : i18n.t("receipts.wallet", { phone: details }),
+    rows: getNarrationRows(transfer.narration),
     recipient,
     request: { path: "/transfers", fields },
   };
@@ -87,7 +87,8 @@ export function buildAirtimeOrder(line: PhoneLine, amountKobo: number): PaymentO
     type: "airtime",
     amountKobo,
     title: i18n.t("purchases.airtime.confirmation", { phone: formatPhone(line.phone) }),
-    rows: [{ label: i18n.t("purchases.network"), value: NETWORK_NAMES[line.network] }],
+    subtitle: NETWORK_NAMES[line.network],
+    rows: [],
     recipient: { kind: "phone", phone: line.phone },
     describeError: (error) => describeTopUpError(error, line),
     request: { path: "/airtime", fields: { ...line, amountKobo } },
@@ -100,10 +101,8 @@ export function buildDataOrder(line: PhoneLine, plan: Plan, amountKobo: number):
     type: "data",
     amountKobo,
     title: i18n.t("purchases.data.confirmation", { phone: formatPhone(line.phone) }),
-    rows: [
-      { label: i18n.t("purchases.network"), value: NETWORK_NAMES[line.network] },
-      { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
-    ],
+    subtitle: NETWORK_NAMES[line.network],
+    rows: [{ label: i18n.t("purchases.plans.label"), value: describePlan(plan) }],
     recipient: { kind: "phone", phone: line.phone },
     describeError: (error) => describeTopUpError(error, line),
     request: { path: "/data", fields },
@@ -121,11 +120,8 @@ export function buildBillOrder(
     type: "bill",
     amountKobo,
     title: i18n.t("purchases.bills.confirmation", { name: biller.name }),
-    rows: [
-      { label: i18n.t("receipts.rows.customer"), value: formatAccountName(customerName) },
-      { label: i18n.t(`receipts.rows.${biller.category}`), value: customerRef },
-      { label: i18n.t("purchases.plans.label"), value: describePlan(plan) },
-    ],
+    subtitle: `${formatAccountName(customerName)} · ${customerRef}`,
+    rows: [{ label: i18n.t("purchases.plans.label"), value: describePlan(plan) }],
     recipient: { kind: "biller", billerCode: biller.code, customerRef },
     request: { path: "/bills", fields },
   };
@@ -157,7 +153,8 @@ export function buildDepositOrder(
     type: "card_deposit",
     amountKobo: sumCardValues(cards),
     title: i18n.t("deposit.confirmation", { name: describeRecipient(recipient).name }),
-    rows: [...getRecipientRows(recipient, narration), getPaidWithRow(cards.length)],
+    subtitle: describeRecipient(recipient).details,
+    rows: [...getNarrationRows(narration), getPaidWithRow(cards.length)],
     recipient,
     confirmLabel: i18n.t("deposit.confirm"),
     describeError: (error) => describeDepositError(error, cards),

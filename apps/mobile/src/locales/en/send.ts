@@ -17,6 +17,4 @@ export const send = {
   addNarration: "Add a narration",
   editNarration: "Edit narration, {{narration}}",
   confirmation: "Send to {{name}}",
-  account: "Account",
-  wallet: "Wallet",
 } as const;
