@@ -6,7 +6,7 @@ import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeader } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
-import { matchesSearch } from "@/lib/beneficiaries/presentation";
+import { searchBeneficiaries } from "@/lib/beneficiaries/presentation";
 import { useBeneficiaries } from "@/lib/beneficiaries/queries";
 import type { Beneficiary, BeneficiaryKind, RecipientPickerProps } from "@/lib/beneficiaries/types";
 
@@ -61,7 +61,7 @@ export function MatchingRecipients<Kind extends BeneficiaryKind>({
 }: RecipientPickerProps<Kind> & { searchText: string }) {
   const { t } = useTranslation();
   const { query, beneficiaries } = useBeneficiaries(pickerProps.kind);
-  const matches = beneficiaries.filter((beneficiary) => matchesSearch(beneficiary, searchText));
+  const matches = searchBeneficiaries(beneficiaries, searchText);
   const placeholder = query.data ? (
     <EmptyState icon="people" message={t("beneficiaries.empty")} />
   ) : (
