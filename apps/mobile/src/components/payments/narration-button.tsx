@@ -30,7 +30,7 @@ export function NarrationButton({ value, onChangeText }: NarrationButtonProps) {
     <View style={styles.container}>
       <Chip
         icon="edit"
-        label={hasNarration ? value : t("send.addNarration")}
+        label={hasNarration ? (narration ?? value) : t("send.addNarration")}
         accessibilityLabel={
           hasNarration ? t("send.editNarration", { narration: value }) : undefined
         }
