@@ -7,9 +7,10 @@ every transaction has one.
 import hmac
 from dataclasses import dataclass
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, func, select
 
 from kaadi.clock import get_current_time
+from kaadi.db.models.audit import AuditRecord
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.errors import ApiError, ErrorCode
@@ -36,8 +37,20 @@ _HEADLINES = {
     TransactionStatus.REVERSED: "This {subject} was reversed",
 }
 
+# The name that the first later change replaced, so that a rename cannot change who paid.
+_FORMER_NAME = (
+    select(AuditRecord.parameters["previous_name"].astext)
+    .where(
+        AuditRecord.user_id == Transaction.user_id,
+        AuditRecord.command == "accounts change-name",
+        AuditRecord.created_at > Transaction.created_at,
+    )
+    .order_by(AuditRecord.id)
+    .limit(1)
+    .scalar_subquery()
+)
 _SELECT_WITH_OWNER_NAME = (
-    SELECT_TRANSACTIONS.add_columns(User.full_name)
+    SELECT_TRANSACTIONS.add_columns(func.coalesce(_FORMER_NAME, User.full_name).label("full_name"))
     .join(User, User.id == Transaction.user_id)
     .where(Transaction.sequence_number == bindparam("sequence_number"))
 )

@@ -13,6 +13,7 @@ from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.payments.requery import requery_transaction
 from kaadi.runtime import EXTENSION_NAME
+from tests.helpers.commands import run_with_reason
 from tests.helpers.history import add_transaction
 from tests.helpers.receipts import get_receipt_image, get_verification_url
 from tests.helpers.requests import post_bank_transfer, post_bill, post_deposit
@@ -54,6 +55,16 @@ def test_page_shows_short_names_and_a_masked_account(client, time_machine):
         "Date": "8 Jan 2027, 09:41",
         "Receipt no.": transfer["receiptNumber"],
     }
+
+
+def test_page_shows_the_name_at_the_time_of_the_payment(client):
+    customer = create_customer(full_name="Amaka Obi", balance_kobo=900_000)
+    run_with_reason("accounts", "change-name", customer.phone, "Amaka Eze")
+    transfer = post_bank_transfer(client, customer, 100_000).json
+
+    run_with_reason("accounts", "change-name", customer.phone, "Musa Bello")
+
+    assert parse_rows(open_page(client, customer, transfer["id"]))["From"] == "Amaka E."
 
 
 def test_page_omits_the_narration_and_balance(client):
