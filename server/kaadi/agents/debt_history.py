@@ -34,11 +34,11 @@ REMITTANCE_REVERSAL_WINDOW = timedelta(hours=24)
 _CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, le=MAX_JSON_INTEGER)])
 
 _IS_AGENT_DEBT = Debt.debtor_id != Debt.super_agent_id
-_IS_UNREVERSED_REMITTANCE = (
-    DebtEvent.kind == DebtEventKind.REMITTANCE
-) & DebtEvent.reversed_at.is_(None)
+IS_UNREVERSED_REMITTANCE = (DebtEvent.kind == DebtEventKind.REMITTANCE) & DebtEvent.reversed_at.is_(
+    None
+)
 _reversible_until = case(
-    (_IS_AGENT_DEBT & _IS_UNREVERSED_REMITTANCE, DebtEvent.created_at + REMITTANCE_REVERSAL_WINDOW)
+    (_IS_AGENT_DEBT & IS_UNREVERSED_REMITTANCE, DebtEvent.created_at + REMITTANCE_REVERSAL_WINDOW)
 )
 SELECT_DEBT_EVENTS = (
     select(
@@ -107,7 +107,7 @@ def record_sale_event(
 def select_last_remittance_time(debt_id: SQLColumnExpression[UUID]) -> ColumnElement[datetime]:
     return (
         select(func.max(DebtEvent.created_at))
-        .where(DebtEvent.debt_id == debt_id, _IS_UNREVERSED_REMITTANCE)
+        .where(DebtEvent.debt_id == debt_id, IS_UNREVERSED_REMITTANCE)
         .label("last_remittance_at")
     )
 

@@ -38,6 +38,18 @@ def apply_remittance(
     )
 
 
+def apply_remittance_reversal(
+    connection: Connection, debt: LockedDebt, amount_kobo: int, remittance_id: UUID
+) -> None:
+    reverse_remittance(connection, remittance_id)
+    record_debt_event(connection, debt.id, DebtEventKind.REVERSAL, amount_kobo)
+    connection.execute(
+        update(DebtEvent)
+        .where(DebtEvent.id == remittance_id)
+        .values(reversed_at=get_current_time())
+    )
+
+
 def record_agent_remittance(super_agent_id: UUID, request: RemittanceRequest) -> RemittanceResponse:
     verify_transaction_pin(super_agent_id, request.transaction_pin, request.reference)
     has_reference = DebtEvent.reference == request.reference
@@ -67,16 +79,13 @@ def reverse_agent_remittance(
         if remittance.reversible_until is None:
             return remittance
         require_managed_agent(accounts, super_agent_id, agent_id)
-        now = get_current_time()
-        if now >= remittance.reversible_until:
+        if get_current_time() >= remittance.reversible_until:
             message = (
                 f"The remittance was reversible until {remittance.reversible_until.isoformat()}"
             )
             raise ApiError(ErrorCode.REVERSAL_EXPIRED, message)
         debt = lock_debt(connection, agent_id, super_agent_id)
-        reverse_remittance(connection, remittance_id)
-        record_debt_event(connection, debt.id, DebtEventKind.REVERSAL, remittance.amount_kobo)
-        connection.execute(update(DebtEvent).where(has_id).values(reversed_at=now))
+        apply_remittance_reversal(connection, debt, remittance.amount_kobo, remittance_id)
         remittance = _read_remittance(connection, super_agent_id, has_id)
     _emit_remittance(super_agent_id, remittance)
     return remittance

@@ -8,14 +8,20 @@ from sqlalchemy.orm import aliased
 
 from kaadi.accounts.locking import Account, lock_accounts
 from kaadi.agents.credit import SELECT_DEBTORS, SELLERS, sum_agent_debts
-from kaadi.agents.debt_history import record_debt_event, select_last_remittance_time
+from kaadi.agents.debt_history import (
+    IS_UNREVERSED_REMITTANCE,
+    record_debt_event,
+    select_last_remittance_time,
+)
+from kaadi.agents.remittances import apply_remittance_reversal
 from kaadi.agents.stock import match_agent_stock
 from kaadi.backoffice.errors import CommandError
-from kaadi.db.models.agents import DebtEventKind, Outlet
+from kaadi.db.models.agents import DebtEvent, DebtEventKind, Outlet
 from kaadi.db.models.ledger import Debt
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet
 from kaadi.ledger.debts import lock_debt, post_debt_correction
+from kaadi.money import format_naira
 
 
 def list_super_agent_debts(connection: Connection) -> Sequence[RowMapping]:
@@ -88,6 +94,27 @@ def adjust_debt(
     post_debt_correction(connection, debt, -change_kobo, reason)
     record_debt_event(connection, debt.id, DebtEventKind.ADJUSTMENT, change_kobo)
     return debt.balance_kobo + change_kobo
+
+
+def reverse_payment(connection: Connection, super_agent: Account, amount_kobo: int) -> int:
+    """Reverse the latest payment of `amount_kobo` by the locked `super_agent`; return the debt."""
+    debt = lock_debt(connection, super_agent.user_id, super_agent.user_id)
+    remittance_id = connection.scalar(
+        select(DebtEvent.id)
+        .where(
+            DebtEvent.debt_id == debt.id,
+            IS_UNREVERSED_REMITTANCE,
+            DebtEvent.amount_kobo == -amount_kobo,
+        )
+        .order_by(DebtEvent.sequence_number.desc())
+        .limit(1)
+    )
+    if remittance_id is None:
+        raise CommandError(
+            f"Account {super_agent.phone} has no unreversed payment of {format_naira(amount_kobo)}"
+        )
+    apply_remittance_reversal(connection, debt, amount_kobo, remittance_id)
+    return debt.balance_kobo + amount_kobo
 
 
 def get_group_id(account: Account) -> UUID:

@@ -14,6 +14,7 @@ from kaadi.backoffice.debts import (
     list_agent_debts,
     list_former_debts,
     list_super_agent_debts,
+    reverse_payment,
 )
 from kaadi.backoffice.errors import CommandError
 from kaadi.backoffice.roles import check_role
@@ -68,6 +69,23 @@ def run_record_payment_command(phone: str, amount_kobo: int, reason: str) -> Non
         f"Recorded {format_naira(amount_kobo)} from {format_user(account.full_name, phone)}. "
         f"The debt is now {format_naira(debt.balance_kobo - amount_kobo)}."
     )
+    emit_group_update(account)
+
+
+@debt_commands.command("reverse-payment")
+@click.argument("phone", type=PHONE)
+@click.argument("amount_kobo", metavar="AMOUNT", type=NAIRA_AS_KOBO)
+@require_reason
+def run_reverse_payment_command(phone: str, amount_kobo: int, reason: str) -> None:
+    """Undo a super agent's latest recorded payment of AMOUNT, in the debt and the bank balance."""
+    with begin_transaction() as connection:
+        account = lock_account_by_phone(connection, phone)
+        check_role(account, Role.SUPER_AGENT)
+        debt_kobo = reverse_payment(connection, account, amount_kobo)
+        record_audit(
+            connection, account.user_id, phone=phone, amount_kobo=amount_kobo, reason=reason
+        )
+    click.echo(f"Reversed {format_naira(amount_kobo)}. The debt is now {format_naira(debt_kobo)}.")
     emit_group_update(account)
 
 

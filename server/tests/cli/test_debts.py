@@ -51,6 +51,24 @@ def test_payment_moves_the_debt_to_the_operators_bank(client, group):
     assert (balances["operator_bank"], balances["super_agent_debt"]) == (100_000, 50_000)
 
 
+def test_reversal_undoes_only_the_payment_of_that_amount(group):
+    for amount in ("1000", "300"):
+        run_with_reason("debts", "record-payment", group.super_agent.phone, amount)
+
+    run_with_reason("debts", "reverse-payment", group.super_agent.phone, "1000")
+
+    assert get_account_balances() == {"operator_bank": 30_000, "super_agent_debt": -30_000}
+
+
+def test_payment_is_reversed_only_once(group):
+    run_with_reason("debts", "record-payment", group.super_agent.phone, "1000")
+    run_with_reason("debts", "reverse-payment", group.super_agent.phone, "1000")
+
+    result = run_with_reason("debts", "reverse-payment", group.super_agent.phone, "1000")
+
+    assert "has no unreversed payment of ₦1,000.00" in result.stderr
+
+
 def test_payment_reaches_the_groups_agents_live(group, emitted_events):
     run_with_reason("debts", "record-payment", group.super_agent.phone, "1000")
 

@@ -90,7 +90,7 @@ class DebtEvent(Base):
     card_count: Mapped[int] = mapped_column(server_default="0")
     # Set on a void only.
     serial: Mapped[str | None]
-    # reference and reversed_at are set on an agent's remittance only.
+    # Set on an agent's remittance only.
     reference: Mapped[UUID | None] = mapped_column(unique=True)
     reversed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
