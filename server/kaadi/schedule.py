@@ -3,12 +3,16 @@
 from celery.schedules import crontab
 
 from kaadi.alerts.delivery import DELIVERY_INTERVAL_SECONDS, send_operator_alerts
+from kaadi.payments.clock_check import check_worker_clock
 from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import REQUERY_INTERVAL_SECONDS, requery_pending_transactions
 from kaadi.sms.delivery import SMS_CHECK_INTERVAL_SECONDS, check_sms_delivery
 from kaadi.sms.outbox import OUTBOX_INTERVAL_SECONDS, send_queued_sms
 from kaadi.support.emails import EMAIL_RETRY_INTERVAL_SECONDS, email_support_messages
+
+# A worker compares the expiry with its own clock, so a fast one discards a short-lived task.
+NOTIFICATION_EXPIRY_SECONDS = 2 * 60 * 60
 
 BEAT_SCHEDULE = {
     "email-support-messages": {
@@ -24,18 +28,19 @@ BEAT_SCHEDULE = {
     "send-operator-alerts": {
         "task": send_operator_alerts.name,
         "schedule": DELIVERY_INTERVAL_SECONDS,
-        "options": {"expires": DELIVERY_INTERVAL_SECONDS},
+        "options": {"expires": NOTIFICATION_EXPIRY_SECONDS},
     },
     "send-queued-sms": {
         "task": send_queued_sms.name,
         "schedule": OUTBOX_INTERVAL_SECONDS,
-        "options": {"expires": OUTBOX_INTERVAL_SECONDS},
+        "options": {"expires": NOTIFICATION_EXPIRY_SECONDS},
     },
     "check-sms-delivery": {
         "task": check_sms_delivery.name,
         "schedule": SMS_CHECK_INTERVAL_SECONDS,
-        "options": {"expires": SMS_CHECK_INTERVAL_SECONDS},
+        "options": {"expires": NOTIFICATION_EXPIRY_SECONDS},
     },
+    "check-worker-clock": {"task": check_worker_clock.name, "schedule": crontab(minute="*/5")},
     "check-provider-balance": {
         "task": check_provider_balance.name,
         "schedule": crontab(minute="*/15"),

@@ -6,10 +6,12 @@ another's measures. PostgreSQL's clock is the reference for both.
 
 import socket
 import time
+from contextlib import suppress
 from datetime import datetime, timedelta
 from threading import Lock
 
 from cachetools import TTLCache, cached
+from celery import shared_task
 from sqlalchemy import func, select
 
 from kaadi.alerts.recording import commit_alert
@@ -35,6 +37,13 @@ def check_host_clock() -> None:
         "seconds. That host refuses payments and status queries until the clocks agree.",
     )
     raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The host's clock differs from the database's")
+
+
+@shared_task(name="kaadi.payments.check_worker_clock")
+def check_worker_clock() -> None:
+    """A worker with a fast clock discards status queries as expired, so they raise no alert."""
+    with suppress(ApiError):
+        check_host_clock()
 
 
 @cached(TTLCache(maxsize=1, ttl=SAMPLE_LIFETIME_SECONDS), lock=Lock())
