@@ -10,6 +10,7 @@ from kaadi.api.pagination import PageQuery, fetch_page
 from kaadi.clock import get_current_time
 from kaadi.db.models.agents import Invitation, InvitationStatus
 from kaadi.db.models.users import Role, User
+from kaadi.db.models.wallets import Wallet, WalletStatus
 from kaadi.invitations.schemas import InvitationPage, InvitationResponse
 from kaadi.runtime import open_connection
 
@@ -34,10 +35,11 @@ _SELECT_INVITATIONS = (
 _expiry_cutoff: BindParameter[datetime] = bindparam(
     "cutoff", callable_=lambda: get_current_time() - INVITATION_LIFETIME
 )
-_SELECT_PENDING = _SELECT_INVITATIONS.where(
+_SELECT_PENDING = _SELECT_INVITATIONS.join(Wallet, Wallet.user_id == _super_agent.id).where(
     Invitation.status == InvitationStatus.PENDING,
     Invitation.created_at > _expiry_cutoff,
     _super_agent.role == Role.SUPER_AGENT,
+    Wallet.status == WalletStatus.ACTIVE,
     _invitee.role == Role.CUSTOMER,
     _invitee.closed_at.is_(None),
 )

@@ -61,6 +61,14 @@ def assert_closed(client, super_agent, customer, invitation):
     assert post_acceptance(client, customer, invitation["id"]).json["code"] == "INVITATION_CLOSED"
 
 
+def test_invitation_of_a_frozen_super_agent_is_not_pending(
+    client, super_agent, customer, invitation
+):
+    freeze_wallet(super_agent)
+
+    assert_closed(client, super_agent, customer, invitation)
+
+
 def test_lookup_shows_the_name(client, super_agent, customer):
     assert get_invitee(client, super_agent, customer.phone).json["name"] == "Amaka Obi"
 
