@@ -59,6 +59,19 @@ test.each([
   },
 );
 
+test("Home names a PIN reset as the cause of a lower available amount", async () => {
+  const api = createAgentApi();
+  api.home.user.cappedUntil = "2099-01-09T08:26:00Z";
+  const debt = { balanceKobo: 0, availableKobo: 500_000, creditLimitKobo: 20_000_000 };
+  api.on("GET /agent/home", () => buildAgentHome({ debt }));
+
+  await renderApp({ api });
+
+  expect(
+    await screen.findByText("You can sell ₦5,000.00 more after your PIN reset."),
+  ).toBeVisible();
+});
+
 test("only a low denomination has the low-stock mark", async () => {
   await renderApp({ api: createAgentApi() });
 
