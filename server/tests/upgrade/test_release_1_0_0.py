@@ -15,6 +15,7 @@ from sqlalchemy import select
 from dev.databases import create_temporary_database, migrate_database
 from dev.factories import Login
 from kaadi.db.models.ledger import LedgerEntry
+from kaadi.db.models.support import SupportMessage
 from kaadi.db.models.wallets import Wallet
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.ledger.reconciliation import reconcile_ledger
@@ -62,6 +63,9 @@ def upgraded_database(time_machine):
         with begin_transaction() as connection:
             connection.exec_driver_sql("TRUNCATE alembic_version")
             connection.exec_driver_sql(DUMP_PATH.read_text("utf-8"))
+            connection.exec_driver_sql(
+                "UPDATE support_messages SET body = 'My card is 4821 7730 1956 0042.'"
+            )
         migrate_database(database_url)
         yield
         assert reconcile_ledger() == []
@@ -110,6 +114,10 @@ def test_sale_of_the_void_card_leaves_the_total(client):
 )
 def test_stored_transactions_are_searchable(client, user, search, expected_types):
     assert list_history_values(client, user, "type", search=search) == expected_types
+
+
+def test_card_pin_in_a_stored_support_message_is_masked():
+    assert fetch_rows(select(SupportMessage.body)) == [("My card is •••• •••• •••• 0042.",)]
 
 
 def test_opening_posting_holds_wallets_sold_cards_and_pending_payments():
