@@ -12,7 +12,7 @@ from kaadi.clock import LAGOS, DateRange
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.money import to_decimal_naira
-from kaadi.payments.deliveries import IS_LOSS
+from kaadi.transactions.deliveries import IS_LOSS
 from kaadi.transactions.receipt_numbers import format_receipt_number
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 

@@ -11,8 +11,8 @@ from kaadi.clock import get_day_start
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderPayout
 from kaadi.payment_types import PAYOUT_TYPES
-from kaadi.payments.deliveries import IS_LOSS
 from kaadi.runtime import get_runtime, open_connection
+from kaadi.transactions.deliveries import IS_LOSS
 
 # The provider records a payout a little after Kaadi does, possibly on the next day.
 SEARCH_MARGIN = timedelta(minutes=15)

@@ -13,11 +13,11 @@ from kaadi.clock import get_current_time
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.payment_types import EXTERNAL_TYPES
-from kaadi.payments import deliveries
 from kaadi.payments.late_outcomes import queue_late_outcome_sms
 from kaadi.payments.refunds import refund_payment
 from kaadi.realtime.events import LiveEvent, emit_event
 from kaadi.runtime import begin_transaction
+from kaadi.transactions import deliveries
 from kaadi.transactions.posting import AccountUpdate, emit_account_update
 from kaadi.transactions.records import read_transaction_by_reference, update_transaction
 from kaadi.transactions.schemas import TransactionResponse

@@ -24,6 +24,7 @@ from kaadi.receipts.content import (
 from kaadi.receipts.formatting import format_lagos_time, shorten_name
 from kaadi.runtime import open_connection
 from kaadi.transactions.counterparties import BillerCounterparty, Recipient
+from kaadi.transactions.deliveries import IS_LOSS
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 from kaadi.transactions.records import SELECT_TRANSACTIONS, build_transaction_response
 from kaadi.transactions.schemas import TransactionResponse
@@ -50,7 +51,9 @@ _FORMER_NAME = (
     .scalar_subquery()
 )
 _SELECT_WITH_OWNER_NAME = (
-    SELECT_TRANSACTIONS.add_columns(func.coalesce(_FORMER_NAME, User.full_name).label("full_name"))
+    SELECT_TRANSACTIONS.add_columns(
+        func.coalesce(_FORMER_NAME, User.full_name).label("full_name"), IS_LOSS.label("is_loss")
+    )
     .join(User, User.id == Transaction.user_id)
     .where(Transaction.sequence_number == bindparam("sequence_number"))
 )
@@ -74,11 +77,15 @@ def read_verification(path: str) -> Verification:
     if row is not None:
         transaction = build_transaction_response(row)
         if hmac.compare_digest(path.encode(), transaction.verification_path.encode()):
-            return _build_verification(transaction, row["full_name"] or "")
+            # The page is for the recipient, who has the money even if the payer was refunded.
+            status = TransactionStatus.SUCCESSFUL if row["is_loss"] else transaction.status
+            return _build_verification(transaction, status, row["full_name"] or "")
     raise ApiError(ErrorCode.NOT_FOUND, "No receipt has this verification path")
 
 
-def _build_verification(transaction: TransactionResponse, owner_name: str) -> Verification:
+def _build_verification(
+    transaction: TransactionResponse, status: TransactionStatus, owner_name: str
+) -> Verification:
     party = transaction.counterparty
     party_name = get_counterparty_name(transaction)
     if party_name and not isinstance(party, BillerCounterparty):
@@ -92,8 +99,8 @@ def _build_verification(transaction: TransactionResponse, owner_name: str) -> Ve
     # A successful refund or wallet funding must not pass for a payment to someone.
     subject = "payment" if isinstance(party, Recipient) else get_receipt_title(transaction).lower()
     return Verification(
-        status=transaction.status,
-        headline=_HEADLINES[transaction.status].format(subject=subject),
+        status=status,
+        headline=_HEADLINES[status].format(subject=subject),
         amount=format_naira(transaction.amount_kobo),
         check_time=format_lagos_time(get_current_time()),
         values_by_label={label: value for label, value in values_by_label.items() if value},

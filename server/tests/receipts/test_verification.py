@@ -40,6 +40,17 @@ def test_qr_code_opens_a_page_that_changes_when_the_payment_is_reversed(client, 
     assert "This payment was reversed" in client.get(url).text
 
 
+def test_payment_that_was_delivered_after_its_refund_is_successful(client, payment_provider):
+    customer = create_customer(balance_kobo=900_000)
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
+    transfer = post_bank_transfer(client, customer, 100_000).json
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.SUCCESSFUL)
+
+    requery_transaction(UUID(transfer["id"]))
+
+    assert "This payment was successful" in open_page(client, customer, transfer["id"]).text
+
+
 def test_page_shows_short_names_and_a_masked_account(client, time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 8, 41, tzinfo=UTC))
     customer = create_customer(full_name="Amaka Obi", balance_kobo=2_000_000)
