@@ -26,6 +26,8 @@ class Resolution:
     outcome: ProviderOutcome
     is_confirmed: bool
     token: str | None = field(repr=False)
+    fee_kobo: int | None = None
+    commission_kobo: int | None = None
 
 
 def resolve_payment(
@@ -44,8 +46,13 @@ def resolve_payment(
             )
         before_apply(connection)
 
-    token = provider_result.token or resolution.token
-    result = replace(provider_result, outcome=resolution.outcome, token=token)
+    result = replace(
+        provider_result,
+        outcome=resolution.outcome,
+        token=provider_result.token or resolution.token,
+        fee_kobo=provider_result.fee_kobo or resolution.fee_kobo,
+        commission_kobo=provider_result.commission_kobo or resolution.commission_kobo,
+    )
     return apply_provider_result(payment["id"], result, prepare_settlement)
 
 

@@ -24,7 +24,13 @@ from kaadi.cli.audit_recording import record_audit, record_credit_alert
 from kaadi.cli.command_group import CommandGroup
 from kaadi.cli.options import require_date_range
 from kaadi.cli.output import format_user, print_fields, print_table
-from kaadi.cli.parameters import FILE_PATH, TEXT_LINE, TRANSACTION_KEY, require_reason
+from kaadi.cli.parameters import (
+    FILE_PATH,
+    NAIRA_AS_KOBO,
+    TEXT_LINE,
+    TRANSACTION_KEY,
+    require_reason,
+)
 from kaadi.clock import DateRange
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.transactions import TransactionStatus
@@ -80,6 +86,12 @@ def run_show_command(transaction_key: TransactionKey) -> None:
 @click.argument("outcome", type=click.Choice(FINAL_OUTCOMES, case_sensitive=False))
 @click.option("--token", type=TEXT_LINE, help="The token of a prepaid electricity payment.")
 @click.option(
+    "--provider-fee", "fee_kobo", type=NAIRA_AS_KOBO, help="Used if the API reports no fee."
+)
+@click.option(
+    "--commission", "commission_kobo", type=NAIRA_AS_KOBO, help="Used if the API reports none."
+)
+@click.option(
     "--confirmed-by-provider",
     "is_confirmed",
     is_flag=True,
@@ -90,6 +102,8 @@ def run_resolve_command(
     transaction_key: TransactionKey,
     outcome: ProviderOutcome,
     token: str | None,
+    fee_kobo: int | None,
+    commission_kobo: int | None,
     is_confirmed: bool,
     reason: str,
 ) -> None:
@@ -115,7 +129,8 @@ def run_resolve_command(
         if outcome is ProviderOutcome.FAILED:
             record_credit_alert(connection, payment["user_id"], refund_kobo, reason)
 
-    resolved = resolve_payment(payment, Resolution(outcome, is_confirmed, token), record_resolution)
+    resolution = Resolution(outcome, is_confirmed, token, fee_kobo, commission_kobo)
+    resolved = resolve_payment(payment, resolution, record_resolution)
     status = _describe_status(resolved.status, resolved.is_unresolved)
     click.echo(f"{resolved.receipt_number} is now {status}.")
     if outcome is ProviderOutcome.FAILED:

@@ -113,6 +113,17 @@ def test_fee_and_commission_can_arrive_separately_after_the_success(client):
     assert get_account_balances()["provider_float"] == -98_750
 
 
+def test_operator_supplies_the_charges_that_the_provider_does_not_report(client, time_machine):
+    time_machine.move_to("2027-01-08T09:00:00Z")
+    bill = post_bill(client, create_customer(100_000), 100_000).json
+    time_machine.shift(3_600)
+    options = ["--confirmed-by-provider", "--provider-fee", "7.50", "--commission", "20"]
+
+    run_with_reason("transactions", "resolve", bill["id"], "successful", *options)
+
+    assert get_account_balances()["provider_float"] == -98_750
+
+
 def test_providers_charges_are_not_sent_to_the_payer(client):
     transfer = post_bank_transfer(client, create_customer(100_000), 99_000).json
 
