@@ -24,4 +24,5 @@ export const sharing: Sharing = {
   shareFile: ({ uri, baseName, format }) =>
     downloadFile(uri, `${baseName}.${htmlUris.has(uri) ? "html" : format}`),
   shareText: (text) => downloadFile(createBlobUrl(text), "shared.txt"),
+  deleteFiles: async () => htmlUris.clear(),
 };

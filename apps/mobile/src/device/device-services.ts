@@ -81,6 +81,8 @@ export interface Sharing {
   printPdf(baseName: string, html: string): Promise<LocalFile>;
   shareFile(file: LocalFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes every file that `saveFile` and `printPdf` have written. */
+  deleteFiles(): Promise<void>;
 }
 
 interface Clipboard {

@@ -76,6 +76,7 @@ export function createFakeDevice() {
     sharing: {
       shareText: createAsyncMock(),
       shareFile: createAsyncMock(),
+      deleteFiles: createAsyncMock(),
       saveFile: jest.fn(async (name: FileName, _bytes: Uint8Array) => buildLocalFile(name)),
       printPdf: jest.fn(async (baseName: string, _html: string) =>
         buildLocalFile({ baseName, format: "pdf" }),

@@ -1,8 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
-import { createFakeApi, failWithNetworkError, refuse } from "@test/helpers/fake-api";
+import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { buildUser } from "@test/helpers/fixtures";
-import { enterPin, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  enterPin,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 describe("changing the name", () => {
   async function submitName(fullName: string) {
@@ -54,7 +62,7 @@ describe("changing the name", () => {
 });
 
 describe("closing the account", () => {
-  function openClosure(preview = {}) {
+  function openClosure(preview = {}, url = "/close-account") {
     const api = createFakeApi();
     api.on("GET /me/closure", () => ({
       blocker: null,
@@ -63,7 +71,7 @@ describe("closing the account", () => {
       ...preview,
     }));
     api.on("POST /me/closure", () => undefined);
-    return renderApp({ api, url: "/close-account" });
+    return renderApp({ api, url });
   }
 
   test("the PIN closes it and leads to Welcome", async () => {
@@ -84,6 +92,27 @@ describe("closing the account", () => {
 
     await screen.findByText(/^Your account is closed/);
     expect(api.getRequests("POST /me/closure")).toMatchObject([{ body: { forfeitedKobo: 4050 } }]);
+  });
+
+  describe("with a hidden balance", () => {
+    beforeEach(async () => {
+      await openClosure({ balanceKobo: 4050 }, "/");
+      await pressButton(/^Wallet balance/);
+      await act(() => router.push("/close-account"));
+    });
+
+    test("the amount is not shown", async () => {
+      await pressButton("Give up my balance and close");
+
+      await screen.findByText("You’ll give up what’s left in your wallet.");
+      expect(screen.queryByText(/40\.50/)).toBeNull();
+    });
+
+    test("Show balance reveals the amount", async () => {
+      await pressButton("Show balance");
+
+      expect(await screen.findByText(/^You have ₦40.50 left/)).toBeOnTheScreen();
+    });
   });
 
   test("a blocker is explained before any PIN is asked", async () => {
@@ -119,6 +148,32 @@ describe("closing the account", () => {
     await enterPin("2580");
 
     expect(await screen.findByText(/^Your account is closed/)).toBeOnTheScreen();
+  });
+
+  test("a token rejected before the response times out is reported as the closure", async () => {
+    const { api } = await openClosure();
+    await pressButton("Close my account");
+    api.on("POST /me/closure", neverRespond);
+    await enterPin("2580");
+    api.on("GET /me/closure", () => refuse("UNAUTHENTICATED", {}, 401));
+    await setOnline(false);
+    await setOnline(true);
+    await screen.findByLabelText("Phone number");
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText(/^Your account is closed/)).toBeOnTheScreen();
+  });
+
+  test("a freeze after a lost request is not reported as the closure", async () => {
+    const { api } = await openClosure();
+    await pressButton("Close my account");
+    api.on("POST /me/closure", failWithNetworkError);
+    api.on("GET /me/closure", () => refuse("UNAUTHENTICATED", { isFrozen: true }, 401));
+
+    await enterPin("2580");
+
+    expect(await screen.findByText(/^Your account was frozen/)).toBeOnTheScreen();
   });
 
   test("a lost request is reported as unconfirmed", async () => {

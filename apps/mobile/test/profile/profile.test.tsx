@@ -86,6 +86,16 @@ test.each([
   expect(app.getPathname()).toBe(expectedPathname);
 });
 
+test("signing out deletes the saved receipts and statements", async () => {
+  const { device } = await renderApp({ url: "/profile" });
+  await pressButton("Sign out");
+  expect(device.sharing.deleteFiles).not.toHaveBeenCalled();
+
+  await pressButton("Yes, sign out");
+
+  expect(device.sharing.deleteFiles).toHaveBeenCalledTimes(1);
+});
+
 test("signing out warns about an unsent message", async () => {
   await renderApp({ url: "/support" });
   await setOnline(false);

@@ -15,6 +15,7 @@ import { isRefusal } from "@/lib/api/api-error";
 import { formatNaira } from "@/lib/formats/money";
 import { type PinConfirmation, useAccountClosure } from "@/lib/profile/account-changes";
 import { useIsOnline } from "@/lib/queries/connectivity";
+import { useBalanceVisibility } from "@/lib/session/balance-privacy";
 import { openSupport } from "@/lib/support/support-link";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { formatDateTime } from "@/lib/time/dates";
@@ -78,9 +79,12 @@ function ClosureForm({
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { isHidden, toggleVisibility } = useBalanceVisibility();
   const { failure } = confirmation;
   const amount = formatNaira(forfeitedKobo);
-  const variant = forfeitedKobo > 0 ? "withForfeit" : "withoutForfeit";
+  const forfeitVariant = isHidden ? "withHiddenForfeit" : "withForfeit";
+  const variant = forfeitedKobo > 0 ? forfeitVariant : "withoutForfeit";
+  const revealAction = { label: t("home.showBalance"), onPress: toggleVisibility };
 
   return (
     <StackScreen
@@ -106,7 +110,11 @@ function ClosureForm({
         description={t("profile.closure.description")}
       />
       {forfeitedKobo > 0 && (
-        <Banner tone="warning" message={t("profile.closure.forfeit", { amount })} />
+        <Banner
+          tone="warning"
+          message={t(`profile.closure.${forfeitVariant}.notice`, { amount })}
+          action={isHidden ? revealAction : undefined}
+        />
       )}
       <GroupedSection>
         {CONSEQUENCES.map(({ name, icon }, index) => (

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -33,9 +33,9 @@ test("shares a PDF under the given file name", async () => {
 
 test("replaces the file when a PDF is printed again", async () => {
   await sharing.printPdf("receipt", "pending");
-  await sharing.printPdf("receipt", "successful");
+  const { uri } = await sharing.printPdf("receipt", "successful");
 
-  expect(await new File(Paths.cache, "receipt.pdf").text()).toBe("PDF of successful");
+  expect(await new File(uri).text()).toBe("PDF of successful");
 });
 
 test("a saved file holds its bytes", async () => {
@@ -44,4 +44,13 @@ test("a saved file holds its bytes", async () => {
   const { uri } = await sharing.saveFile({ baseName: "receipt", format: "png" }, bytes);
 
   expect(await new File(uri).bytes()).toEqual(bytes);
+});
+
+test("deleteFiles deletes only the files saved before it", async () => {
+  const oldFile = await sharing.printPdf("statement", "<p>");
+
+  await sharing.deleteFiles();
+  const newFile = await sharing.printPdf("receipt", "<p>");
+
+  expect([oldFile, newFile].map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
 });

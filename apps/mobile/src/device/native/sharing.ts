@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -12,15 +12,17 @@ const SHARE_OPTIONS = {
   png: { mimeType: "image/png", UTI: "public.png" },
 };
 
-// Shared files stay in the cache directory: on Android, the receiving app may read them after
-// shareAsync resolves.
-function getCacheFile({ baseName, format }: FileName): File {
-  return new File(Paths.cache, `${baseName}.${format}`);
+// A file outlives its share, because on Android the receiver may read it after shareAsync resolves.
+const sharedDirectory = new Directory(Paths.cache, "shared");
+
+function prepareFile({ baseName, format }: FileName): File {
+  sharedDirectory.create({ idempotent: true });
+  return new File(sharedDirectory, `${baseName}.${format}`);
 }
 
 export const sharing: Sharing = {
   async saveFile(name, bytes) {
-    const file = getCacheFile(name);
+    const file = prepareFile(name);
     await file.write(bytes);
     return { ...name, uri: file.uri };
   },
@@ -30,7 +32,7 @@ export const sharing: Sharing = {
     const { base64 } = await printToFileAsync({ html, base64: true, ...A4_SIZE_POINTS });
     if (!base64) throw new Error(`printToFileAsync returned no base64 content for ${baseName}`);
     const name: FileName = { baseName, format: "pdf" };
-    const file = getCacheFile(name);
+    const file = prepareFile(name);
     await file.write(base64, { encoding: "base64" });
     return { ...name, uri: file.uri };
   },
@@ -39,5 +41,9 @@ export const sharing: Sharing = {
 
   async shareText(text) {
     await Share.share({ message: text });
+  },
+
+  async deleteFiles() {
+    if (sharedDirectory.exists) sharedDirectory.delete();
   },
 };

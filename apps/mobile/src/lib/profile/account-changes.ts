@@ -81,7 +81,7 @@ export function useNameChange(fullName: string): PinConfirmation {
 }
 
 export function useAccountClosure() {
-  const { setClosureExpected, finishClosure } = useSession();
+  const { setClosureExpected, finishClosure, signOutReasonStore } = useSession();
   const userId = useCurrentUser().id;
   const preview = useQuery({
     queryKey: queryKeys.accountClosure,
@@ -93,8 +93,12 @@ export function useAccountClosure() {
     gcTime: 0,
   });
 
-  function handleFailure(error: unknown): never {
-    if (!isRefusal(error)) setClosureExpected(true);
+  /** Rethrows `error`, unless another request has already shown that the closure succeeded. */
+  function handleFailure(error: unknown): void {
+    if (!isRefusal(error)) {
+      if (signOutReasonStore.getState() === "tokenRejected") return;
+      setClosureExpected(true);
+    }
     // Returns the new blocker, or rejects the token if the account was closed after all.
     if (!isPinRefusal(error)) void preview.refetch();
     throw error;

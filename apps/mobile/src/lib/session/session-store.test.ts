@@ -117,6 +117,33 @@ test("updateUser ignores another user's late response", async () => {
 });
 
 describe("signOut", () => {
+  test.each([
+    ["user-1", true],
+    ["user-2", false],
+  ])("with biometric unlock on, %s signs in to a locked balance: %s", async (id, expected) => {
+    const { store } = await createSignedInStore();
+    store.updateBalancePrivacy({ isBiometricUnlockEnabled: true });
+    await store.signOut();
+
+    await store.signIn({ accessToken: "token-2", user: buildUser({ id }) });
+
+    expect(store.getState()).toMatchObject({
+      isBiometricUnlockEnabled: expected,
+      isBalanceHidden: expected,
+    });
+  });
+
+  test("leaves a disabled biometric unlock off", async () => {
+    const { store } = await createSignedInStore();
+    store.updateBalancePrivacy({ isBiometricUnlockEnabled: true });
+    store.updateBalancePrivacy({ isBiometricUnlockEnabled: false });
+    await store.signOut();
+
+    await store.signIn({ accessToken: "token-2", user: buildUser({ id: "user-1" }) });
+
+    expect(store.getState()?.isBiometricUnlockEnabled).toBe(false);
+  });
+
   test("asks the server to revoke the token", async () => {
     const { store, api } = await createSignedInStore();
 

@@ -23,13 +23,15 @@ export interface Session extends BalancePrivacy {
   user: User;
 }
 
+type Credentials = Pick<Session, "accessToken" | "user">;
+
 /** `unreadable`: secure storage failed, and may still hold the session. */
 export type SignOutReason = "tokenRejected" | "frozen" | "closed" | "unreadable";
 
 /** The state is undefined until `restore` finishes, and null when signed out. */
 export interface SessionStore extends Omit<StoreApi<Session | null | undefined>, "setState"> {
   restore: () => Promise<void>;
-  signIn: (credentials: Pick<Session, "accessToken" | "user">) => Promise<void>;
+  signIn: (credentials: Credentials) => Promise<void>;
   signOut: () => Promise<void>;
   /** Why there is no session, unless the user signed out or never signed in. */
   signOutReasonStore: StoreApi<SignOutReason | null>;
@@ -40,6 +42,11 @@ export interface SessionStore extends Omit<StoreApi<Session | null | undefined>,
   updateBalancePrivacy: (changes: BalancePrivacy) => void;
 }
 
+// Outlives the session, or else signing out and in with an SMS code would reveal the balance.
+function getBiometricUnlockKey(userId: string): string {
+  return `kaadi.biometricUnlock.${userId}`;
+}
+
 async function readSession(secureStorage: SecureStorage): Promise<Session | null> {
   const isNewInstallation = await secureStorage.registerInstallation();
   if (isNewInstallation) return null;
@@ -48,9 +55,14 @@ async function readSession(secureStorage: SecureStorage): Promise<Session | null
 }
 
 function writeSession(secureStorage: SecureStorage, session: Session | null): Promise<unknown> {
-  return session
-    ? secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
-    : Promise.all([secureStorage.removeItem(SESSION_KEY), clearCachedData()]);
+  if (!session) return Promise.all([secureStorage.removeItem(SESSION_KEY), clearCachedData()]);
+  const unlockKey = getBiometricUnlockKey(session.user.id);
+  return Promise.all([
+    secureStorage.setItem(SESSION_KEY, JSON.stringify(session)),
+    session.isBiometricUnlockEnabled
+      ? secureStorage.setItem(unlockKey, "true")
+      : secureStorage.removeItem(unlockKey),
+  ]);
 }
 
 export function createSessionStore(secureStorage: SecureStorage): SessionStore {
@@ -87,7 +99,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   function handleRefusal({ code, details: { lockedUntil = null, isFrozen } }: ApiError): void {
     const user = getState()?.user;
     if (!user) return;
-    if (code === "UNAUTHENTICATED" && isClosureExpected) {
+    if (code === "UNAUTHENTICATED" && isClosureExpected && !isFrozen) {
       void finishClosure(user.id);
     } else if (code === "UNAUTHENTICATED") {
       signOutReasonStore.setState(isFrozen ? "frozen" : "tokenRejected");
@@ -102,6 +114,13 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
       signOutReasonStore.setState("unreadable");
       setState(null, true);
     });
+  }
+
+  async function signIn({ accessToken, user }: Credentials): Promise<void> {
+    const unlockKey = getBiometricUnlockKey(user.id);
+    const isEnabled = Boolean(await secureStorage.getItem(unlockKey).catch(() => null));
+    const privacy = { isBiometricUnlockEnabled: isEnabled, isBalanceHidden: isEnabled };
+    await setSession({ accessToken, user, ...privacy });
   }
 
   async function signOut(): Promise<void> {
@@ -123,7 +142,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     getInitialState,
     subscribe,
     restore,
-    signIn: ({ accessToken, user }) => setSession({ accessToken, user }),
+    signIn,
     signOut,
     signOutReasonStore,
     setClosureExpected: (isExpected) => {

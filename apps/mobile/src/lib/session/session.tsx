@@ -11,12 +11,17 @@ export type SessionStatus = "loading" | "signedOut" | "needsProfile" | "signedIn
 const SessionContext = createContext<SessionStore | null>(null);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  const { secureStorage } = useDevice();
+  const { secureStorage, sharing } = useDevice();
   const [store] = useState(() => createSessionStore(secureStorage));
+  const isSignedOut = useStore(store, (session) => session === null);
 
   useEffect(() => {
     void store.restore();
   }, [store]);
+
+  useEffect(() => {
+    if (isSignedOut) sharing.deleteFiles().catch(console.warn);
+  }, [isSignedOut, sharing]);
 
   return <SessionContext value={store}>{children}</SessionContext>;
 }
