@@ -73,6 +73,19 @@ test("the digits typed on Fund are carried over", async () => {
   expect(screen.getByLabelText("Card PIN so far: 4 8 2 1 0 9 missing")).toBeVisible();
 });
 
+test("a PIN that Fund refused cannot be sent again unchanged", async () => {
+  const { api } = await renderApp({ url: "/fund" });
+  api.on("POST /cards/lookup", () => refuse("CARD_INVALID", { attemptsRemaining: 4 }));
+  await fillField("Card PIN", "4821093755126604");
+  await screen.findByText(/4 attempts left/);
+
+  await pressButton(/scratched off/);
+  await enterCard("");
+
+  expect(screen.getByText("These digits didn’t match")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
 test("Back asks before it discards the digits", async () => {
   await renderApp({ url: "/fund/recover" });
   await enterCard("48");

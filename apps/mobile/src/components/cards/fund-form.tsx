@@ -89,7 +89,7 @@ function FundPinFields({ entry }: { entry: CardEntry }) {
           variant="link"
           label={t("cards.fund.recover")}
           style={styles.recoveryLink}
-          onPress={() => openCardRecovery(entry.digits)}
+          onPress={() => openCardRecovery(entry)}
         />
       </CardEntryFields>
     </>

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { createStore } from "zustand";
 
 import { hasErrorCode } from "@/lib/api/api-error";
+import type { CardEntry } from "@/lib/cards/use-card-entry";
 import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
 import { groupDigits } from "@/lib/formats/digits";
 import { usePayment } from "@/lib/payments/use-payment";
@@ -13,12 +14,14 @@ import { i18n } from "@/lib/text/i18n";
 
 export const UNREADABLE_DIGIT = "?";
 
+type TypedPin = Pick<CardEntry, "digits" | "isPinInvalid">;
+
 // Not a route parameter, because those are part of the screen's URL.
-const typedDigitsStore = createStore(() => "");
+const typedPinStore = createStore<TypedPin>(() => ({ digits: "", isPinInvalid: false }));
 
 /** Opens the recovery form with the digits of the card PIN that the user has already typed. */
-export function openCardRecovery(typedDigits: string): void {
-  typedDigitsStore.setState(typedDigits.slice(0, CARD_PIN_LENGTH));
+export function openCardRecovery({ digits, isPinInvalid }: TypedPin): void {
+  typedPinStore.setState({ digits: digits.slice(0, CARD_PIN_LENGTH), isPinInvalid });
   router.navigate("/fund/recover");
 }
 
@@ -29,21 +32,21 @@ export function useCardRecovery() {
   const isLocked = useLock("cardEntry") > 0;
   const [serial, setSerial] = useState("");
   const [isEditingSerial, setIsEditingSerial] = useState(true);
-  const [initialDigits] = useState(typedDigitsStore.getState);
-  const [partialCardPin, setPartialCardPin] = useState(initialDigits);
+  const [typedPin] = useState(typedPinStore.getState);
+  const [partialCardPin, setPartialCardPin] = useState(typedPin.digits);
   const [refusedEntries, setRefusedEntries] = useState<string[]>([]);
-  const payment = usePayment();
   const unreadableCount = [...partialCardPin].filter((digit) => digit === UNREADABLE_DIGIT).length;
   const request = { path: "/cards/recover", fields: { serial, partialCardPin } } as const;
 
   const entry = `${serial} ${partialCardPin}`;
+  const isEdited = partialCardPin !== typedPin.digits;
   // Repeating a refused entry would count toward the card entry lock again.
-  const isRefused = refusedEntries.includes(entry);
-  if (payment.isOpen && hasErrorCode(payment.request.error, "CARD_INVALID") && !isRefused) {
-    setRefusedEntries([...refusedEntries, entry]);
-  }
+  const isRefused = refusedEntries.includes(entry) || (typedPin.isPinInvalid && !isEdited);
+  const payment = usePayment((error) => {
+    if (hasErrorCode(error, "CARD_INVALID")) setRefusedEntries((entries) => [...entries, entry]);
+  });
 
-  useEffect(() => typedDigitsStore.setState(""), []);
+  useEffect(() => typedPinStore.setState(typedPinStore.getInitialState()), []);
 
   function openConfirmation(): void {
     payment.open({
@@ -66,7 +69,7 @@ export function useCardRecovery() {
     payment,
     openConfirmation,
     isRefused,
-    hasNewDigits: partialCardPin !== initialDigits && partialCardPin !== "",
+    hasNewDigits: isEdited && partialCardPin !== "",
     needsSupport: unreadableCount > maxUnreadableDigits,
     canSubmit: partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked && !isRefused,
     editSerial: () => setIsEditingSerial(true),

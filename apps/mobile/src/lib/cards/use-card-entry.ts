@@ -20,6 +20,8 @@ export interface CardEntry {
   usableCards: EnteredCard[];
   /** The PIN in the field. A successful lookup moves it to `cards`. */
   digits: string;
+  /** Whether the server has said that no card has the PIN in `digits`. */
+  isPinInvalid: boolean;
   errorMessage: string | undefined;
   isLookingUp: boolean;
   canLookUp: boolean;
@@ -121,6 +123,7 @@ export function useCardEntry(): CardEntry {
     cards,
     usableCards,
     digits,
+    isPinInvalid: hasErrorCode(lookup.error, "CARD_INVALID"),
     errorMessage: getMessage(),
     isLookingUp: lookup.isPending,
     canLookUp: !lookup.isPending && isLookupAllowed(digits),

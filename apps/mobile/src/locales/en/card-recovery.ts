@@ -8,7 +8,7 @@ export const cardRecovery = {
   pinHeading: "Enter the digits you can read",
   pinDescription: "Tap “Can’t read” for each missing one.",
   refusedHeading: "These digits didn’t match",
-  refusedDescription: "Check them and the serial number.",
+  refusedDescription: "Check them, and mark any you guessed.",
   unreadableKey: "Can’t read",
   unreadableDigit: "missing",
   pinLabel: "Card PIN so far: {{digits}}",
