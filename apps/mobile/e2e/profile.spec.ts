@@ -1,4 +1,5 @@
 import {
+  blockLiveUpdates,
   createCard,
   createUser,
   dropNextResponse,
@@ -95,7 +96,9 @@ test("a changed name is shown, and cannot be changed again at once", async ({ pa
   await enterPin(page, customer.transactionPin);
   await pressButton(page, "Done");
 
-  await expect(page.getByText("Amaka Eze", { exact: true })).toBeVisible();
+  await expect(
+    page.getByText("Amaka Eze", { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
   await pressButton(page, "Change name");
   await expect(page.getByText("You changed your name recently")).toBeVisible();
 });
@@ -114,7 +117,9 @@ test("a closure whose response is lost ends on Welcome with the true outcome", a
 
 test("a user frozen by the operator is told so", async ({ page }) => {
   const customer = await createUser();
+  await blockLiveUpdates(page);
   await openApp(page, customer);
+  await page.getByText("No transactions yet").waitFor();
 
   await runOperatorCommand("accounts", "freeze", customer.phone, "--reason", "Phone stolen");
   await page.reload();

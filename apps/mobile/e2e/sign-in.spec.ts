@@ -1,4 +1,5 @@
 import {
+  blockLiveUpdates,
   createApiClient,
   createUser,
   dropNextResponse,
@@ -12,11 +13,14 @@ import {
 } from "./helpers";
 import {
   enterWrongCodes,
+  enterWrongPins,
   generatePhone,
   openPinStep,
   requestOtpCode,
   signInWithPin,
 } from "./helpers/sign-in";
+
+const LOCKOUT_MESSAGES = ["4 attempts", "3 attempts", "2 attempts", "1 attempt", "Too many"];
 
 test.beforeEach(({ page }) => page.goto("/"));
 
@@ -49,13 +53,7 @@ test("a returning user skips set-up and stays signed in after a restart", async 
 test("five wrong codes lock the number, also after a restart", async ({ page }) => {
   const phone = generatePhone();
   const otpCode = await requestOtpCode(page, phone);
-  await enterWrongCodes(page, otpCode, [
-    "4 attempts",
-    "3 attempts",
-    "2 attempts",
-    "1 attempt",
-    "Too many",
-  ]);
+  await enterWrongCodes(page, otpCode, LOCKOUT_MESSAGES);
 
   await page.goto("/");
   await page.getByLabel("Phone number").fill(phone);
@@ -69,7 +67,9 @@ test("signing in on a second phone signs the first out and tells it why", async 
   secondPage,
 }) => {
   const user = await createUser();
+  await blockLiveUpdates(secondPage);
   await openApp(secondPage, user);
+  await secondPage.getByText("No transactions yet").waitFor();
   await signInWithPin(page, user);
   await expect(page.getByText("Amaka Obi")).toBeVisible();
 
@@ -107,7 +107,7 @@ test("a known phone signs in again without the PIN", async ({ page }) => {
 test("after five wrong PINs, a reset code signs in with a capped limit", async ({ page }) => {
   const user = await createUser();
   await openPinStep(page, user);
-  await enterPin(page, "9999".repeat(5));
+  await enterWrongPins(page, LOCKOUT_MESSAGES);
   await pressButton(page, "Reset my PIN");
   const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", user.phone);
 

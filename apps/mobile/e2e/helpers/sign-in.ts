@@ -27,6 +27,14 @@ export async function signInWithPin(page: Page, user: TestUser): Promise<void> {
   await enterPin(page, user.transactionPin);
 }
 
+/** Enters a wrong PIN for each of `expectedMessages` and waits for that message. */
+export async function enterWrongPins(page: Page, expectedMessages: string[]): Promise<void> {
+  for (const message of expectedMessages) {
+    await enterPin(page, "9999");
+    await page.getByText(message).waitFor();
+  }
+}
+
 /** Enters a wrong code for each of `expectedMessages` and waits for that message. */
 export async function enterWrongCodes(
   page: Page,

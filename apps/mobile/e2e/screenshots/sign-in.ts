@@ -9,7 +9,13 @@ import {
   refuseRequests,
   test,
 } from "../helpers";
-import { enterWrongCodes, generatePhone, openPinStep, requestOtpCode } from "../helpers/sign-in";
+import {
+  enterWrongCodes,
+  enterWrongPins,
+  generatePhone,
+  openPinStep,
+  requestOtpCode,
+} from "../helpers/sign-in";
 import { LONG_NAME } from "../helpers/transactions";
 
 test.beforeEach(async ({ page }) => {
@@ -96,14 +102,12 @@ test("new phone", async ({ page, context }) => {
   await openPinStep(page, await createUser());
   await captureScreen(page, "sign-in-new-phone");
 
-  await enterPin(page, "9999");
-  await page.getByText("4 attempts left").waitFor();
+  await enterWrongPins(page, ["4 attempts"]);
   await context.setOffline(true);
   await captureScreen(page, "sign-in-new-phone-wrong-offline");
 
   await context.setOffline(false);
-  await enterPin(page, "9999".repeat(4));
-  await page.getByText("Too many wrong PINs").waitFor();
+  await enterWrongPins(page, ["3 attempts", "2 attempts", "1 attempt", "Too many"]);
   await captureScreen(page, "sign-in-new-phone-locked");
 
   await pressButton(page, "Reset my PIN");
