@@ -48,7 +48,7 @@ from kaadi.db.models.ledger import Debt, LedgerEntry, LedgerPosting
 from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.users import User
 from kaadi.db.models.wallets import Wallet, WalletStatus
-from kaadi.db.text_search import fold_text, match_search
+from kaadi.db.text_search import match_search
 from kaadi.ledger.accounts import NET_DEBIT_KOBO, sum_kobo
 from kaadi.runtime import open_connection
 from kaadi.transactions.schemas import LagosDate
@@ -69,11 +69,8 @@ _IS_GROUP_MEMBER = User.super_agent_id == bindparam("super_agent_id")
 _COUNT_AGENTS = select(func.count()).where(_IS_GROUP_MEMBER)
 
 # A group's entries commit in the order of their numbers, under the super agent's account lock.
-_debt_entry_number = select(func.max(LedgerEntry.sequence_number)).where(
-    LedgerEntry.debt_id == Debt.id
-)
 _LATEST_ENTRY_NUMBER = (
-    select(func.coalesce(func.max(_debt_entry_number.scalar_subquery()), 0))
+    select(func.coalesce(func.max(Debt.last_entry_number), 0))
     .where(Debt.super_agent_id == bindparam("super_agent_id"))
     .scalar_subquery()
 )
@@ -89,6 +86,7 @@ _sales = (
 )
 _SELECT_AGENTS = (
     SELECT_DEBTORS.add_columns(
+        User.search_text,
         func.coalesce(_sales.c.card_count, 0).label("sold_count"),
         func.coalesce(_sales.c.amount_kobo, 0).label("sold_kobo"),
     )
@@ -176,9 +174,7 @@ def _build_page_statement(
     agents = _SELECT_AGENTS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
     matches = select(agents).order_by(*_list_sort_keys(agents)).limit(limit)
     if search:
-        national_phone = func.replace(agents.c.phone, "+234", "0")
-        searched_text = func.concat_ws(" ", agents.c.full_name, agents.c.phone, national_phone)
-        matches = matches.where(match_search(searched_text, search))
+        matches = matches.where(match_search(agents.c.search_text, search))
     if cursor is not None:
         matches = matches.where(_match_after_cursor(agents, cursor))
     page = matches.subquery("page")
@@ -209,14 +205,14 @@ def _build_summary(row: RowMapping, sale_date: date) -> AgentSummary:
 
 
 def _list_sort_keys(agents: FromClause) -> list[ColumnElement[Any]]:  # Any: the key types differ.
-    return [-agents.c.sort_kobo, fold_text(agents.c.full_name), agents.c.id]
+    return [-agents.c.sort_kobo, agents.c.search_text, agents.c.id]
 
 
 def _match_after_cursor(agents: CTE, cursor: _Cursor) -> ColumnElement[bool]:
     last_agent = agents.alias("last_agent")
-    last_name = select(last_agent.c.full_name).where(last_agent.c.id == cursor.agent_id)
+    last_text = select(last_agent.c.search_text).where(last_agent.c.id == cursor.agent_id)
     return tuple_(*_list_sort_keys(agents)) > tuple_(
         literal(-cursor.sort_kobo, BigInteger),
-        fold_text(last_name.scalar_subquery()),
+        last_text.scalar_subquery(),
         literal(cursor.agent_id),
     )

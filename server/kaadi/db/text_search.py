@@ -32,9 +32,8 @@ def fold_text(text: SQLColumnExpression[str | None] | str) -> ColumnElement[str]
     return func.fold_text(text, type_=Text)
 
 
-def match_search(text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
-    """Require that `text` contains each term of `search`, in any order."""
-    folded_text = fold_text(func.concat(" ", text))
+def match_search(folded_text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
+    """Require that `folded_text` contains each term of `search`, in any order."""
     return and_(true(), *(match_term(folded_text, term) for term in split_terms(search)))
 
 
@@ -44,7 +43,9 @@ def split_terms(search: str) -> list[SearchTerm]:
     return list(_TERM.finditer(_ZERO_AFTER_CALLING_CODE.sub("", compatible_search)))
 
 
-def match_term(folded_text: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
+def match_term(
+    folded_text: SQLColumnExpression[str | None], term: SearchTerm
+) -> ColumnElement[bool]:
     """`folded_text` must have a space before each word, including the first."""
     match_part = partial(_match_substring, folded_text)
     if _SHORT_WORD.fullmatch(term.string):
@@ -67,12 +68,16 @@ def match_term(folded_text: SQLColumnExpression[str], term: SearchTerm) -> Colum
     return match_part(term["naira"] or term[0])
 
 
-def _match_substring(folded_text: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
+def _match_substring(
+    folded_text: SQLColumnExpression[str | None], substring: str
+) -> ColumnElement[bool]:
     """LIKE can use a trigram index, but would read all of it for a pattern without a trigram."""
     if _INDEXABLE_SUBSTRING.fullmatch(substring):
         return folded_text.like(fold_text(f"%{substring}%"))
     return _match_unindexed(folded_text, substring)
 
 
-def _match_unindexed(folded_text: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
+def _match_unindexed(
+    folded_text: SQLColumnExpression[str | None], substring: str
+) -> ColumnElement[bool]:
     return func.strpos(folded_text, fold_text(substring)) > 0

@@ -116,8 +116,7 @@ def save_outlet(agent_id: UUID, request: OutletRequest) -> OutletResponse:
 def list_outlets(query: OutletQuery) -> OutletPage:
     statement = _SELECT_LISTED_OUTLETS.limit(query.limit + 1)
     if query.search:
-        searched_text = func.concat_ws(" ", Outlet.town, Outlet.name, Outlet.address)
-        statement = statement.where(match_search(searched_text, query.search))
+        statement = statement.where(match_search(Outlet.search_text, query.search))
     if query.cursor is not None:
         statement = statement.where(_match_after_cursor(query.cursor))
     now = get_current_time()

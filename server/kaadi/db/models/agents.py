@@ -4,7 +4,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, Text
 from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -131,4 +131,8 @@ class Outlet(Base):
     state: Mapped[str]
     town: Mapped[str]
     address: Mapped[str]
+    search_text: Mapped[str | None] = mapped_column(
+        Text(collation="C"),
+        Computed("fold_text(' ' || town || ' ' || name || ' ' || address)", persisted=True),
+    )
     is_listed: Mapped[bool]

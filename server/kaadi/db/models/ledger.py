@@ -68,6 +68,8 @@ class Debt(Base):
     super_agent_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Negative after an overpayment.
     balance_kobo: Mapped[Kobo] = mapped_column(server_default="0")
+    # The sequence number of the debt's latest ledger entry, set by a trigger.
+    last_entry_number: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class LedgerPosting(Base):

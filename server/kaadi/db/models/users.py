@@ -4,7 +4,18 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, LargeBinary, func, text
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    Computed,
+    DateTime,
+    ForeignKey,
+    Index,
+    LargeBinary,
+    Text,
+    func,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaadi.db.models.base import Base, Kobo, PrimaryKey
@@ -34,6 +45,14 @@ class User(Base):
     phone: Mapped[str | None] = mapped_column(unique=True)
     # full_name and pin_hash are NULL until the user completes the profile.
     full_name: Mapped[str | None]
+    # The agent list is sorted and searched by this text.
+    search_text: Mapped[str | None] = mapped_column(
+        Text(collation="C"),
+        Computed(
+            "fold_text(' ' || full_name || ' ' || phone || ' ' || replace(phone, '+234', '0'))",
+            persisted=True,
+        ),
+    )
     role: Mapped[Role] = mapped_column(server_default=Role.CUSTOMER.value)
     super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # NULL stands for the default of the role.
