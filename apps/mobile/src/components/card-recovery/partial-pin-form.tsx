@@ -13,6 +13,7 @@ import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
+import { useInputLimits } from "@/lib/queries/config";
 import { openSupport } from "@/lib/support/support-link";
 
 import { DamagedCard } from "./damaged-card";
@@ -26,9 +27,11 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
   const { t } = useTranslation();
   const { serial, needsSupport, payment } = recovery;
   const isLargeText = useIsLargeText();
+  const { maxUnreadableDigits } = useInputLimits();
   const textKey = getTextKey(recovery);
+  const heading = t(`cardRecovery.${textKey}Heading`, { maxUnreadableDigits });
   useScreenCaptureBlock();
-  useAnnouncement(needsSupport ? t("cardRecovery.tooManyHeading") : undefined);
+  useAnnouncement(needsSupport ? heading : undefined);
 
   const button = needsSupport ? (
     <Button
@@ -64,10 +67,7 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
         <CardLockBanner />
         {/* A large heading would push the digits out of view. */}
         {isLargeText && <DamagedCard recovery={recovery} />}
-        <Heading
-          title={t(`cardRecovery.${textKey}Heading`)}
-          description={t(`cardRecovery.${textKey}Description`)}
-        />
+        <Heading title={heading} description={t(`cardRecovery.${textKey}Description`)} />
         {!isLargeText && <DamagedCard recovery={recovery} />}
       </Screen>
       <ConfirmationSheet payment={payment} />

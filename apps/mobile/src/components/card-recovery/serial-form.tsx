@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { parseSerial } from "@/lib/formats/card-numbers";
 import { SERIAL_MASK } from "@/lib/formats/mask";
+import { useInputLimits } from "@/lib/queries/config";
 import { openSupport } from "@/lib/support/support-link";
 import { getValidationMessage } from "@/lib/text/error-messages";
 
@@ -19,6 +20,7 @@ interface SerialFormProps {
 
 export function SerialForm({ initialSerial, onSubmit }: SerialFormProps) {
   const { t } = useTranslation();
+  const { maxUnreadableDigits } = useInputLimits();
   const [serialText, setSerialText] = useState(initialSerial);
   const [error, setError] = useState<string>();
 
@@ -41,7 +43,7 @@ export function SerialForm({ initialSerial, onSubmit }: SerialFormProps) {
       <CardLockBanner />
       <Heading
         title={t("cardRecovery.serialHeading")}
-        description={t("cardRecovery.serialDescription")}
+        description={t("cardRecovery.serialDescription", { maxUnreadableDigits })}
       />
       <TextField
         autoFocus
@@ -58,7 +60,7 @@ export function SerialForm({ initialSerial, onSubmit }: SerialFormProps) {
       />
       <Button
         variant="link"
-        label={t("cardRecovery.tooManyLink")}
+        label={t("cardRecovery.tooManyLink", { maxUnreadableDigits })}
         onPress={() => validateSerial((serial) => openSupport({ draft: "damaged_card", serial }))}
       />
     </Screen>

@@ -1,7 +1,8 @@
 export const cardRecovery = {
   title: "Digits scratched off",
   serialHeading: "Enter the serial number",
-  serialDescription: "We can work out up to 4 missing digits of the PIN and fund your wallet.",
+  serialDescription:
+    "We can work out up to {{maxUnreadableDigits}} missing digits of the PIN and fund your wallet.",
   serialLabel: "Serial number",
   serialHint: "12 digits under the card’s barcode",
   serialOnCard: "Serial {{serial}}",
@@ -13,9 +14,9 @@ export const cardRecovery = {
   unreadableDigit: "missing",
   pinLabel: "Card PIN so far: {{digits}}",
   unreadableCount: "{{unreadableCount}} missing",
-  tooManyHeading: "More than 4 digits are missing",
+  tooManyHeading: "More than {{maxUnreadableDigits}} digits are missing",
   tooManyDescription: "Keep the card. Support can check it for you.",
-  tooManyLink: "More than 4 digits missing?",
+  tooManyLink: "More than {{maxUnreadableDigits}} digits missing?",
   askSupport: "Ask support",
   confirmation: "Add this card to your wallet",
   missingDigits: "Missing digits",
