@@ -7,6 +7,8 @@ const FAILED_REQUEST_PATTERN = /^Failed to load resource: (net::|.* status of (4
 const DISCONNECTED_PATTERN = /net::ERR_INTERNET_DISCONNECTED|WebSocket is closed before/;
 // Software WebGL logs a performance hint whenever it composites a chart's canvas.
 const WEBGL_HINT_PATTERN = /GL Driver Message \(OpenGL, Performance/;
+// A development build opens Metro's sockets, which a static export does not have.
+const METRO_SOCKET_PATTERN = /^WebSocket connection to '.*\/(hot|message)' failed/;
 
 /** Adds each uncaught exception, console error and console warning to `errors`. */
 export function collectConsoleErrors(context: BrowserContext, errors: Set<string>): void {
@@ -24,6 +26,7 @@ function isExpectedBrowserMessage(message: ConsoleMessage): boolean {
   return (
     (isApiRequest && FAILED_REQUEST_PATTERN.test(message.text())) ||
     DISCONNECTED_PATTERN.test(message.text()) ||
+    METRO_SOCKET_PATTERN.test(message.text()) ||
     WEBGL_HINT_PATTERN.test(message.text())
   );
 }

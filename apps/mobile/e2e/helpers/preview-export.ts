@@ -8,8 +8,8 @@ import { API_URL, APP_DIRECTORY, REPOSITORY_DIRECTORY } from "./environment";
 export const EXPORT_DIRECTORY = path.join(APP_DIRECTORY, "dev/dist");
 
 // Only a development build logs React's warnings.
-const BUILD_OPTION = process.env.E2E_BUILD === "development" ? "--dev" : "--no-minify";
-const EXPORT_ARGUMENTS = ["export", "--platform", "web", BUILD_OPTION];
+const BUILD_OPTIONS = process.env.E2E_BUILD === "development" ? ["--dev"] : [];
+const EXPORT_ARGUMENTS = ["export", "--platform", "web", "--no-minify", ...BUILD_OPTIONS];
 const GENERATED_PATH_PATTERN = /^dev\/(\.expo|dist|node_modules|public)\/|\.test\.tsx?$/;
 
 /** Exports the browser preview, unless the last export was made from the same inputs. */
@@ -34,7 +34,7 @@ function hashInputs(): string {
     .map((entry) => path.join(entry.parentPath, entry.name))
     .filter((filePath) => !GENERATED_PATH_PATTERN.test(path.relative(APP_DIRECTORY, filePath)));
 
-  const hash = createHash("sha256").update(API_URL).update(BUILD_OPTION);
+  const hash = createHash("sha256").update(API_URL).update(EXPORT_ARGUMENTS.join());
   for (const filePath of [path.join(REPOSITORY_DIRECTORY, "package-lock.json"), ...sourcePaths]) {
     hash.update(filePath).update(readFileSync(filePath));
   }
