@@ -119,7 +119,7 @@ test("cards reported as lost appear in the agent's stock movements", async ({
   await pressButton(page, "Report lost cards");
   await pressButton(page, "All 4");
   await pressButton(page, "Review serials");
-  await pressButton(page, "Cancel 4 cards");
+  await pressButton(page, "Report 4 cards lost");
   await enterPin(page, superAgent.transactionPin);
 
   await pressButton(secondPage, /^Hauwa Yusuf.*4 × ₦500, Lost$/);

@@ -122,6 +122,16 @@ test("a refresh also requests a later page that has a pending payment", async ()
   expect(getRequestedCursors(api)).toEqual(["first", "second", "first", "second"]);
 });
 
+test("a refresh after a reconnection requests every loaded page", async () => {
+  const api = await renderTwoPageHistory();
+  await loadSecondPage();
+
+  await emitLiveEvent("connect", undefined);
+  await advanceTime(100);
+
+  expect(getRequestedCursors(api)).toEqual(["first", "second", "first", "second"]);
+});
+
 test("a history requests no second page before it is scrolled", async () => {
   const api = await renderTwoPageHistory();
 
@@ -144,7 +154,7 @@ test("a hidden history requests no second page", async () => {
   expect(getRequestedCursors(api)).toEqual(["first"]);
 });
 
-test("a hidden and a visible history refresh with one request on reconnect", async () => {
+test("a hidden and a visible history request each page once on reconnect", async () => {
   const api = await renderTwoPageHistory();
   await navigateTo("/history?scope=wallet");
   await layOutList(LIST_TEST_ID);
@@ -154,7 +164,7 @@ test("a hidden and a visible history refresh with one request on reconnect", asy
   await setOnline(true);
   await advanceTime(100);
 
-  expect(getRequestedCursors(api)).toEqual(["first", "second", "first"]);
+  expect(getRequestedCursors(api)).toEqual(["first", "second", "first", "second"]);
 });
 
 test("a card sale does not refetch the wallet", async () => {

@@ -1,5 +1,9 @@
 """The response of GET /home."""
 
+from uuid import UUID
+
+from pydantic import Field
+
 from kaadi.accounts.schemas import UserResponse
 from kaadi.api.models import ApiModel
 from kaadi.invitations.schemas import InvitationResponse
@@ -11,5 +15,8 @@ class HomeResponse(ApiModel):
     user: UserResponse
     wallet: WalletResponse
     recent_transactions: list[TransactionResponse]
+    failed_payment_ids: list[UUID] = Field(
+        description="Up to five payments that failed or were reversed in the last seven days."
+    )
     unread_support_count: int
     invitations: list[InvitationResponse]

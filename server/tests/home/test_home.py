@@ -1,5 +1,11 @@
-from dev.factories import create_customer
-from tests.helpers.requests import post_airtime, post_bill
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from dev.factories import create_card, create_customer
+from dev.fakes.payment_provider import FakeMode
+from kaadi.gateways.payment_provider import PaymentKind
+from tests.helpers.requests import post_airtime, post_bank_transfer, post_bill, post_deposit
 
 
 def test_new_customer_has_zero_balance_and_no_transactions(client):
@@ -26,3 +32,31 @@ def test_home_with_five_bills_is_under_five_kilobytes(client):
         post_bill(client, customer, 100_000)
 
     assert len(client.get("/home", headers=customer.headers).data) < 5_000
+
+
+def test_home_lists_a_reversed_payment_that_is_not_recent(client, payment_provider):
+    customer = create_customer(balance_kobo=1_000_000)
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
+    post_bank_transfer(client, create_customer(balance_kobo=1_000_000), 100_000)
+    transfer = post_bank_transfer(client, customer, 100_000).json
+    for _ in range(5):
+        post_airtime(client, customer, 5_000)
+
+    home = client.get("/home", headers=customer.headers).json
+
+    assert home["failedPaymentIds"] == [transfer["id"]]
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(6, 1), (8, 0)])
+def test_home_lists_a_failed_deposit_for_seven_days(
+    client, payment_provider, time_machine, age_days, expected_count
+):
+    time_machine.move_to(datetime(2027, 1, 8, tzinfo=UTC))
+    customer = create_customer()
+    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
+    post_deposit(client, customer, create_card(100_000).card_pin)
+    time_machine.shift(timedelta(days=age_days))
+
+    home = client.get("/home", headers=customer.headers).json
+
+    assert len(home["failedPaymentIds"]) == expected_count

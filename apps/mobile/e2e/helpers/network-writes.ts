@@ -98,7 +98,7 @@ export const NETWORK_WRITES: ValueWrite[] = [
     earlierText: /^Lost cards cancelled earlier: 10 × ₦500/,
     createForm: () =>
       createMovementForm("loss", "/report-lost", async (page, { transactionPin }) => {
-        await pressButton(page, "Cancel 10 cards");
+        await pressButton(page, "Report 10 cards lost");
         await enterPin(page, transactionPin);
       }),
   },

@@ -5,9 +5,10 @@ import type { TransactionType } from "@/lib/api/types";
 import { createApiClient, readBody } from "./api";
 import { enterPin, pressButton } from "./app";
 import { enterPartialCardPin, submitSerial } from "./card-recovery";
-import { selectDepositAccount } from "./cards";
-import { createCard, createUser, type TestUser } from "./dev-routes";
+import { addNewCard, selectDepositAccount } from "./cards";
+import { createCard, createUser, setProviderModes, type TestUser } from "./dev-routes";
 import { fillField, openConfirmation, selectBankRecipient, selectOption } from "./payments";
+import { createDeposit } from "./transactions";
 
 /** One user's way through a form. `fillForm` and `confirm` can be repeated. */
 export interface WriteForm {
@@ -33,8 +34,9 @@ async function createPaymentForm(
   type: TransactionType,
   screenPath: string,
   fillFields: (page: Page) => Promise<void>,
+  hasEmptyWallet = type.startsWith("card_"),
 ): Promise<WriteForm> {
-  const user = await createUser(type.startsWith("card_") ? {} : { balanceKobo: 1_000_000 });
+  const user = await createUser(hasEmptyWallet ? {} : { balanceKobo: 1_000_000 });
   const params = { query: { type: [type] } };
   return {
     user,
@@ -47,6 +49,20 @@ async function createPaymentForm(
     countWrites: async () =>
       (await readBody(createApiClient(user).GET("/transactions", { params }))).items.length,
   };
+}
+
+/** The wallet holds only the two refunds, so a fee would make the second resend fail. */
+async function createResendForm(): Promise<WriteForm> {
+  const depositIds: string[] = [];
+  const openNextResend = async (page: Page) => {
+    await page.goto(`/send?repeatId=${depositIds.shift()}`);
+  };
+  const form = await createPaymentForm("transfer_bank", "/", openNextResend, true);
+  await setProviderModes({ payout: "failed" });
+  depositIds.push((await createDeposit(form.user, 50_000)).id);
+  depositIds.push((await createDeposit(form.user, 50_000)).id);
+  await setProviderModes({ payout: "successful" });
+  return form;
 }
 
 async function fillNewCardPin(page: Page): Promise<void> {
@@ -87,6 +103,25 @@ export const PAYMENT_WRITES: ValueWrite[] = [
         await selectDepositAccount(page);
         await fillNewCardPin(page);
       }),
+  },
+  {
+    name: "deposit of two cards",
+    apiPath: "/deposits",
+    successText: "Deposited to Babatunde Bello",
+    earlierText: /₦1,500.00 \(Babatunde Bello, .*\) went through/,
+    createForm: () =>
+      createPaymentForm("card_deposit", "/deposit", async (page) => {
+        await selectDepositAccount(page);
+        await addNewCard(page, 100_000);
+        await addNewCard(page, 50_000);
+      }),
+  },
+  {
+    name: "free resend",
+    apiPath: "/transfers",
+    successText: "Sent to Chinedu Etim",
+    earlierText: /₦500.00 \(Chinedu Etim, GTBank\) went through/,
+    createForm: createResendForm,
   },
   {
     name: "wallet transfer",

@@ -43,10 +43,10 @@ test("reporting lost cards", async ({ page }) => {
   await captureScreen(page, "loss-form");
 
   await pressButton(page, "Review serials");
-  await expect(page.getByRole("button", { name: "Cancel 10 cards" })).toBeEnabled();
+  await expect(page.getByRole("button", { name: "Report 10 cards lost" })).toBeEnabled();
   await captureScreen(page, "loss-review");
 
-  await pressButton(page, "Cancel 10 cards");
+  await pressButton(page, "Report 10 cards lost");
   await enterPin(page, superAgent.transactionPin);
   await expect(page.getByText("Lost cards cancelled")).toBeVisible();
   await captureScreen(page, "loss-success");

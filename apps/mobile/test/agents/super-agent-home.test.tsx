@@ -218,6 +218,16 @@ describe("agent detail", () => {
     expect(screen.getByRole("button", { name: "Allocate cards" })).toBeDisabled();
   });
 
+  test("a rate-limited read can be tried again", async () => {
+    const api = createSuperAgentApi();
+    api.on("GET /superagent/agents/{id}", () => refuse("RATE_LIMITED", {}, 429));
+
+    await renderApp({ api, url });
+
+    expect(await screen.findByRole("button", { name: "Try again" })).toBeVisible();
+    expect(screen.queryByText("This agent isn’t in your group.")).toBeNull();
+  });
+
   test("an agent of another group is not shown", async () => {
     const api = createSuperAgentApi();
     api.on("GET /superagent/agents/{id}", () => refuse("NOT_FOUND", {}, 404));

@@ -2,8 +2,6 @@ import { EventEmitter } from "node:events";
 
 class FakeSocket extends EventEmitter {
   connected = true;
-  /** The manager, which emits "reconnect". */
-  io = new EventEmitter();
   connect = jest.fn(() => this);
   disconnect = jest.fn(() => this);
 }

@@ -116,6 +116,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     user: buildUser(),
     wallet: buildWallet(),
     recentTransactions: [],
+    failedPaymentIds: [],
     unreadSupportCount: 0,
     invitations: [],
     ...overrides,

@@ -97,3 +97,31 @@ describe("a pending deposit that failed while the app was closed", () => {
     expect(screen.queryByText(FAILURE_NOTICE)).toBeNull();
   });
 });
+
+test("a cached transfer that was reversed after it left Recent has a notice on Home", async () => {
+  const transfer = buildTransaction({ type: "transfer_bank" });
+  const api = createFakeApi();
+  api.on("GET /transactions/{id}", () => transfer);
+  const { restart } = await renderApp({ api, url: `/transaction/${transfer.id}` });
+  await screen.findByText("Sent to Musa Bello");
+  const createdAt = getTimestampAfter(60_000);
+  api.home.recentTransactions = Array.from({ length: 5 }, () => buildTransaction({ createdAt }));
+  api.home.failedPaymentIds = [transfer.id];
+  api.on("GET /transactions/{id}", () => ({ ...transfer, status: "reversed", version: 2 }));
+
+  await restart("/");
+
+  expect(await screen.findByText(/failed. The money is back in your wallet.$/)).toBeVisible();
+});
+
+test("a cached Home says that its refresh is slow", async () => {
+  const { api, restart } = await renderApp();
+  api.on("GET /home", neverRespond);
+  await restart();
+  await advanceTime(1000);
+  expect(screen.queryByText("Checking for updates…")).toBeNull();
+
+  await advanceTime(3500);
+
+  expect(screen.getByText("Checking for updates…")).toBeVisible();
+});

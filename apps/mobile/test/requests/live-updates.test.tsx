@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createAgentApi, createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { getSocket, io } from "@test/helpers/fake-socket";
+import { buildTransaction } from "@test/helpers/fixtures";
 import { advanceTime, emitLiveEvent, renderApp, setOnline } from "@test/helpers/render-app";
 
 test("the token is sent in the handshake, over the websocket transport", async () => {
@@ -14,13 +15,14 @@ test("the token is sent in the handshake, over the websocket transport", async (
   );
 });
 
-test("a reconnection refreshes Home", async () => {
+test("a change between the launch and the first connection reaches Home", async () => {
   const { api } = await renderApp();
+  await advanceTime(100);
+  api.home.recentTransactions = [buildTransaction({ type: "transfer_bank" })];
 
-  await act(() => getSocket().io.emit("reconnect"));
-  await advanceTime(0);
+  await emitLiveEvent("connect", undefined);
 
-  expect(api.getRequests("GET /home")).toHaveLength(2);
+  expect(await screen.findByText("Musa Bello")).toBeVisible();
 });
 
 test("the connection that follows the network's return refreshes Home", async () => {

@@ -147,6 +147,18 @@ describe("failures", () => {
     expect(await screen.findByText("₦500.00")).toBeVisible();
   });
 
+  test("a rate-limited check can be repeated without another scan", async () => {
+    const { api } = await renderSaleScreen();
+    api.on("GET /agent/cards/{serial}", () => refuse("RATE_LIMITED", {}, 429));
+    await scanBarcode(FIRST_SERIAL);
+    await screen.findByRole("button", { name: "Try again" });
+    api.on("GET /agent/cards/{serial}", respondWithCard);
+
+    await pressButton("Try again");
+
+    expect(await screen.findByText("₦500.00")).toBeVisible();
+  });
+
   test("two taps in one frame send one reference", async () => {
     const { api } = await renderSaleScreen();
     await scanBarcode(FIRST_SERIAL);

@@ -127,7 +127,7 @@ describe("allocation", () => {
     await reviewCards("1,201");
 
     expect(screen.getByText("Not enough cards: 1,200 available.")).toBeVisible();
-    expect(screen.queryByText("Hand over these cards")).toBeNull();
+    expect(screen.queryByText("Serial numbers")).toBeNull();
   });
 
   test("the server's available count replaces the confirmation button", async () => {
@@ -212,7 +212,7 @@ test.each([
   api.on("POST /superagent/losses", () => buildMovement({ kind: "loss" }));
   await renderApp({ api, url });
   await reviewCards();
-  await pressButton("Cancel 10 cards");
+  await pressButton("Report 10 cards lost");
 
   await enterPin("2580");
 

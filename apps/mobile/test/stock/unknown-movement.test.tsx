@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { buildMovement, FIRST_TEN_CARDS } from "@test/helpers/agent-fixtures";
-import { failWithNetworkError } from "@test/helpers/fake-api";
+import { failWithNetworkError, neverRespond } from "@test/helpers/fake-api";
 import { renderAllocation, reviewCards } from "@test/helpers/movement-steps";
 import { advanceTime, pressButton } from "@test/helpers/render-app";
 
@@ -63,3 +63,34 @@ test("the allocation is reported once a lookup succeeds", async () => {
 
   expect(await screen.findByText("Allocated to Bisi Afolabi earlier: 10 × ₦500.")).toBeVisible();
 });
+
+test("the sheet says to hand over the cards only once the allocation is confirmed", async () => {
+  const { api, reference } = await loseAllocationResponse();
+  expect(screen.queryByText("Hand over these cards")).toBeNull();
+  const items = [buildMovement({ reference })];
+  api.on("GET /stock/movements", () => ({ items, nextCursor: null }));
+
+  await advanceTime(3000);
+
+  expect(await screen.findByText("Hand over these cards")).toBeOnTheScreen();
+});
+
+test.each([
+  ["stalls", neverRespond, "Checking for updates…"],
+  ["fails", failWithNetworkError, /^Couldn’t refresh/],
+])(
+  "a history whose refresh %s after an allocation does not claim to be empty",
+  async (_, respond, expectedText) => {
+    const { api } = await renderAllocation("/stock-movements?agentId=agent-1");
+    await pressButton("Allocate cards");
+    api.on("GET /stock/movements", respond);
+    await reviewCards();
+    await pressButton("Allocate 10 cards");
+
+    await pressButton("Done");
+    await advanceTime(4000);
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+    expect(screen.queryByText(/No cards have been allocated/)).toBeNull();
+  },
+);

@@ -159,6 +159,25 @@ test("a message queued when the session expires is sent after the next sign-in",
   expect(messages).toMatchObject([{ body: "Hello" }]);
 });
 
+test("the outbox of an ended session does not retry during the next one", async () => {
+  const { api, storeMessage } = createSupportApi();
+  const { promise: timeout, resolve: reachTimeout } = Promise.withResolvers<void>();
+  acceptSignIn(api);
+  api.on("POST /support/messages", () => timeout.then(failWithNetworkError));
+  await renderApp({ api, url: "/support" });
+  await sendMessage("Hello");
+  await signOut();
+  api.on("POST /support/messages", storeMessage);
+  await submitPhone();
+  await fillField("SMS code", "482913");
+  await advanceTime(100);
+
+  reachTimeout();
+  await advanceTime(6000);
+
+  expect(getPostedMessages(api)).toHaveLength(1);
+});
+
 test("a draft and a queued message saved by 1.0.0 are recovered", async () => {
   const { api, messages } = createSupportApi();
   const keyPrefix = `kaadi.user|https://api.kaadi.test|${api.home.user.id}`;

@@ -232,6 +232,26 @@ test("a photo picked after Android terminated the app opens in the draft", async
   expect(await screen.findByLabelText("Remove photo")).toBeOnTheScreen();
 });
 
+test("reaching the oldest message does not cancel a refresh that brings a reply", async () => {
+  const { api } = createSupportApi();
+  const question = buildSupportMessage({ body: "Where is my money?" });
+  const reply = buildSupportMessage({ body: "It is back in your wallet", fromStaff: true });
+  const { promise: refreshResponse, resolve: respond } = Promise.withResolvers<unknown>();
+  api.on("GET /support/messages", () => ({ items: [question], nextCursor: "older" }));
+  await renderApp({ api, url: "/support" });
+  await screen.findByText("Where is my money?");
+  api.on("GET /support/messages", ({ query }) =>
+    query.cursor ? { items: [], nextCursor: null } : refreshResponse,
+  );
+  await emitLiveEvent("connect", undefined);
+  await advanceTime(100);
+
+  await fireEvent(screen.getByTestId("message-list"), "endReached");
+  respond({ items: [reply, question], nextCursor: "older" });
+
+  expect(await screen.findByText("It is back in your wallet")).toBeOnTheScreen();
+});
+
 test("a live reply joins the open thread", async () => {
   const { api, messages } = createSupportApi();
   await renderApp({ api, url: "/support" });

@@ -1,8 +1,7 @@
 import { Stack } from "expo-router";
 
 import { stackOptions } from "@/components/navigation/stack-options";
-import { useLiveUpdates } from "@/lib/live-updates/live-updates";
-import { REQUEST_KINDS } from "@/lib/live-updates/request-kinds";
+import { REQUEST_KINDS, useLiveUpdates } from "@/lib/live-updates/live-updates";
 import { UnseenFailuresProvider } from "@/lib/payments/unseen-failures";
 import { RequestTrackerProvider } from "@/lib/requests/tracker-provider";
 import { useCurrentUser } from "@/lib/session/session";

@@ -7,7 +7,7 @@ import { StateSheet } from "@/components/outlets/state-sheet";
 import { StatePicker } from "@/components/support/area-form";
 import { Button } from "@/components/ui/button";
 import { Heading } from "@/components/ui/heading";
-import { useSavedStateName } from "@/lib/outlets/use-saved-state-name";
+import { useSavedStateName } from "@/lib/outlets/requests";
 import { openSupport } from "@/lib/support/support-link";
 import { useSearchText } from "@/lib/time/use-debounced-value";
 

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useAgent } from "@/lib/agents/queries";
 import type { AgentDetail } from "@/lib/agents/types";
-import { isRefusal } from "@/lib/api/api-error";
+import { isFinalRefusal } from "@/lib/api/api-error";
 
 interface AgentLoaderProps {
   agentId: string | undefined;
@@ -23,7 +23,7 @@ export function AgentLoader({ agentId, skeleton, children }: AgentLoaderProps) {
   const query = useAgent(agentId);
 
   // A refusal also hides the cached copy of an agent who has moved to another group.
-  if (!agentId || isRefusal(query.error)) {
+  if (!agentId || isFinalRefusal(query.error)) {
     return (
       <Screen>
         <EmptyState

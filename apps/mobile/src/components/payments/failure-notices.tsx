@@ -38,11 +38,14 @@ function FailureNotice({ payment }: { payment: Transaction }) {
       result?.reference === reference && "status" in result && result.status === status,
   );
   const isFailure = hasFailed(payment);
+  // The cached copy of a reversed payment is "successful" until it has been read again.
+  const isListedAsFailed = useHome().data?.failedPaymentIds.includes(id);
+  const isSuccess = status === "successful" && !isListedAsFailed;
 
   useEffect(() => {
-    if (status === "successful") unwatchPayment(id);
+    if (isSuccess) unwatchPayment(id);
     if (isFailure && isTracked) markFailureSeen(id);
-  }, [id, status, isFailure, isTracked, unwatchPayment, markFailureSeen]);
+  }, [id, isSuccess, isFailure, isTracked, unwatchPayment, markFailureSeen]);
 
   if (!isFailure || isTracked) return null;
   return <ResultBanner {...describePaymentOutcome(payment)} onSeen={() => markFailureSeen(id)} />;

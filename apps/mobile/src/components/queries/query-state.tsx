@@ -13,7 +13,7 @@ import { formatLastUpdate } from "@/lib/time/dates";
 import { OfflineBanner } from "./offline-banner";
 
 // A banner for a faster refresh would only make the screen jump.
-const REFRESH_BANNER_DELAY_MS = 500;
+const SLOW_REFRESH_DELAY_MS = 3000;
 
 interface QueryFallbackProps {
   query: UseQueryResult<unknown>;
@@ -33,15 +33,18 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProp
 
 interface StaleDataBannerProps {
   query: UseQueryResult<unknown>;
-  /** Also reports a running refresh of stale data, for a screen that states an outcome. */
-  showsRefresh?: boolean;
+  /** How long a refresh of stale data runs before it is reported. */
+  refreshDelayMs?: number;
 }
 
-/** Shows the age of cached data while offline or after a failed refresh. */
-export function StaleDataBanner({ query, showsRefresh }: StaleDataBannerProps) {
+/** Says that cached data may be outdated: offline, during a slow refresh or after a failed one. */
+export function StaleDataBanner({
+  query,
+  refreshDelayMs = SLOW_REFRESH_DELAY_MS,
+}: StaleDataBannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { dataUpdatedAt, isFetching, isStale } = query;
+  const { dataUpdatedAt, isRefetching, isStale } = query;
   if (!isOnline) return <OfflineBanner updatedAt={dataUpdatedAt} />;
   if (query.isRefetchError) {
     const message = dataUpdatedAt
@@ -50,16 +53,16 @@ export function StaleDataBanner({ query, showsRefresh }: StaleDataBannerProps) {
     const action = { label: t("common.tryAgain"), onPress: query.refetch };
     return <Banner tone="warning" message={message} action={action} />;
   }
-  return showsRefresh && isFetching && isStale ? <RefreshBanner /> : null;
+  return isRefetching && isStale ? <RefreshBanner delayMs={refreshDelayMs} /> : null;
 }
 
-function RefreshBanner() {
+function RefreshBanner({ delayMs }: { delayMs: number }) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), REFRESH_BANNER_DELAY_MS);
+    const timeout = setTimeout(() => setIsVisible(true), delayMs);
     return () => clearTimeout(timeout);
-  }, []);
+  }, [delayMs]);
   return isVisible ? <Banner icon="clock" message={t("queries.refreshing")} /> : null;
 }
 

@@ -18,6 +18,9 @@ import { ReceiptSummary } from "./receipt-summary";
 import { StatusTimeline } from "./status-timeline";
 import { PendingTokenCard, TokenCard } from "./token-card";
 
+// A receipt is shown as proof, so it reports a refresh sooner than other screens.
+const REFRESH_DELAY_MS = 500;
+
 interface ReceiptProps {
   transaction: Transaction;
   /** Whether the receipt ends a payment flow. */
@@ -37,7 +40,7 @@ export function Receipt({ transaction, isNew, query }: ReceiptProps) {
 
   return (
     <Screen footer={footer} onRefresh={async () => isOnline && query.refetch()}>
-      <StaleDataBanner query={query} showsRefresh />
+      <StaleDataBanner query={query} refreshDelayMs={REFRESH_DELAY_MS} />
       <ReceiptSummary transaction={transaction} isNew={isNew} />
       {notice && <Banner {...notice} />}
       {isSuccessful && isUnresolved && <PendingTokenCard />}

@@ -1,3 +1,4 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewProps } from "react-native";
@@ -8,8 +9,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { type Barcode, useDevice } from "@/device/device-services";
-import { useCameraPermission } from "@/device/use-camera-permission";
 import { parseCardPin, parseSerial } from "@/lib/formats/card-numbers";
+import { queryKeys } from "@/lib/queries/keys";
 import { createFrameReader, createPanelDetector, type FrameSize } from "@/lib/scanner/frame-reader";
 import { ColorSchemeContext, radii, spacing, useTheme } from "@/lib/ui/theme";
 
@@ -31,6 +32,24 @@ interface ViewfinderProps {
   onScan(digits: string): void;
   /** Called when the frame holds an unknown barcode or several barcodes. */
   onReject?(): void;
+}
+
+/** Reads the permission again whenever the app returns to the foreground, as from Settings. */
+function useCameraPermission() {
+  const { camera } = useDevice();
+  const queryClient = useQueryClient();
+  const { data: permission } = useQuery({
+    queryKey: queryKeys.cameraPermission,
+    queryFn: () => camera.getPermission(),
+    networkMode: "always",
+    staleTime: 0,
+  });
+
+  async function requestPermission() {
+    queryClient.setQueryData(queryKeys.cameraPermission, await camera.requestPermission());
+  }
+
+  return { permission, requestPermission };
 }
 
 /** Reads the one card in its frame, and handles the camera's permission and failures. */

@@ -26,8 +26,8 @@ import {
   type TransferAddress,
   type TransferDraft,
   useRecipientLookup,
+  useFreeResend,
 } from "@/lib/send/recipients";
-import { useFreeResend } from "@/lib/send/use-free-resend";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { spacing } from "@/lib/ui/theme";
 

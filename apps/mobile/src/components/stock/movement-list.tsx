@@ -34,6 +34,7 @@ export function MovementList({ agentId }: { agentId: string | undefined }) {
   const query = useStockMovements(agentId);
   const refreshAgentQueries = useRefreshAgentQueries();
   const hasUnresolvedMovement = useUnresolvedRequest("movement") !== undefined;
+  const isListCurrent = !hasUnresolvedMovement && !query.isFetching && !query.isError;
   const [openMovement, setOpenMovement] = useState<Movement>();
   return (
     <>
@@ -47,7 +48,7 @@ export function MovementList({ agentId }: { agentId: string | undefined }) {
             <RequestBanner />
           </>
         }
-        emptyState={!hasUnresolvedMovement && <EmptyMovements agentId={agentId} />}
+        emptyState={isListCurrent && <EmptyMovements agentId={agentId} />}
         errorTitle={t("stock.movements.loadFailed")}
         renderRow={(movement) => (
           <MovementRow movement={movement} onPress={() => setOpenMovement(movement)} />

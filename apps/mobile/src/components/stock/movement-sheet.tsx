@@ -12,7 +12,7 @@ import { SuccessMark } from "@/components/ui/success-mark";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { formatContact } from "@/lib/agents/presentation";
 import type { Contact, MovementKind, StockSelection } from "@/lib/agents/types";
-import { isRefusal } from "@/lib/api/api-error";
+import { isFinalRefusal } from "@/lib/api/api-error";
 import { formatPhone } from "@/lib/formats/phone";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { formatCardCount } from "@/lib/stock/presentation";
@@ -80,7 +80,10 @@ export function MovementSheet(props: MovementSheetProps) {
       {preview.isError ? (
         <Banner tone="danger" message={getMovementErrorMessage(preview.error, kind)} />
       ) : (
-        <MovementRanges title={t(`stock.${kind}.ranges`)} ranges={preview.data?.serialRanges} />
+        <MovementRanges
+          title={t(isAccepted ? `stock.${kind}.ranges` : "stock.movement.serials")}
+          ranges={preview.data?.serialRanges}
+        />
       )}
     </Sheet>
   );
@@ -106,7 +109,7 @@ function ConfirmationFooter(props: MovementSheetProps & { attempt: MovementAttem
       />
     );
   }
-  if (isRefusal(preview.error)) {
+  if (isFinalRefusal(preview.error)) {
     return <Button variant="secondary" label={t("common.change")} onPress={onClose} />;
   }
   if (preview.isError) {

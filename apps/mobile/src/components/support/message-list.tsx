@@ -6,6 +6,7 @@ import { Banner } from "@/components/ui/banner";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
+import { useNextPageRequest } from "@/lib/queries/use-next-page-request";
 import type { SupportMessagesQuery } from "@/lib/support/queries";
 import type { ThreadItem } from "@/lib/support/thread-items";
 import { formatRelativeDate, type LagosDate } from "@/lib/time/dates";
@@ -28,19 +29,14 @@ interface MessageListProps extends Pick<MessageCaptionProps, "onEdit"> {
 
 export function MessageList({ items, query, onEdit, onVisibleReferencesChange }: MessageListProps) {
   const listRef = useRef<FlatList<ThreadItem>>(null);
+  const requestOlderMessages = useNextPageRequest(query);
   const newestReference = items.at(-1)?.message.reference;
-  const newestStoredId = query.data?.[0]?.id;
+  const newestStoredId = query.data?.pages[0].items[0]?.id;
 
   // The list is inverted, so its newest row is at offset 0 whether or not it has been measured.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestReference, newestStoredId]);
-
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <FlatList
@@ -55,7 +51,7 @@ export function MessageList({ items, query, onEdit, onVisibleReferencesChange }:
       onViewableItemsChanged={({ viewableItems }) =>
         onVisibleReferencesChange(viewableItems.map(({ key }) => key))
       }
-      onEndReached={loadOlderMessages}
+      onEndReached={requestOlderMessages}
       ListFooterComponent={<ThreadStart query={query} />}
     />
   );

@@ -31,6 +31,11 @@ export function isRefusal(error: unknown): error is ApiError & { isRefusal: true
   return error instanceof ApiError && error.isRefusal;
 }
 
+/** Whether repeating the same read would be refused again. */
+export function isFinalRefusal(error: unknown): boolean {
+  return isRefusal(error) && error.code !== "RATE_LIMITED";
+}
+
 /** Whether `error` says more than that the request got no answer. */
 export function hasSpecificReason(error: unknown): boolean {
   return error !== null && !hasErrorCode(error, "NETWORK_FAILED", "INTERNAL_ERROR");

@@ -10,14 +10,27 @@ import { io, type Socket } from "socket.io-client";
 
 import { appConfig } from "@/lib/api/app-config";
 import type { Home, User, Wallet } from "@/lib/api/types";
+import { remittanceRequestKind } from "@/lib/debts/requests";
+import { paymentRequestKind } from "@/lib/payments/payment-request";
 import { storeWallet } from "@/lib/queries/cache-updates";
+import { renewConnectionId } from "@/lib/queries/connectivity";
 import { queryKeys } from "@/lib/queries/keys";
 import type { RequestResult } from "@/lib/requests/request-store";
-import type { RequestTracker } from "@/lib/requests/tracker";
+import type { RequestKind, RequestTracker } from "@/lib/requests/tracker";
 import { useRequestTracker } from "@/lib/requests/tracker-provider";
+import { saleRequestKind } from "@/lib/sales/sale-request";
 import { useSession } from "@/lib/session/session";
-import { storeSupportMessage } from "@/lib/support/message-cache";
+import { movementRequestKind } from "@/lib/stock/use-movement";
+import { storeSupportMessage } from "@/lib/support/queries";
 import type { SupportMessage } from "@/lib/support/types";
+
+/** Every kind of write that moves value. */
+export const REQUEST_KINDS: readonly RequestKind[] = [
+  paymentRequestKind,
+  saleRequestKind,
+  movementRequestKind,
+  remittanceRequestKind,
+];
 
 /** Queries that no change in the card network affects. */
 const WALLET_QUERY_KEYS = [
@@ -48,7 +61,7 @@ function subscribeToEvents(
   socket: Socket,
   { queryClient, tracker, updateUser }: LiveUpdateTargets,
 ): void {
-  for (const kind of tracker.kinds) {
+  for (const kind of REQUEST_KINDS) {
     socket.on(kind.liveEvent, (result: RequestResult) => tracker.acceptResult(kind, result));
   }
   socket.on("network.updated", () => invalidateNetworkQueries(queryClient));
@@ -74,16 +87,18 @@ function connectLiveUpdates(accessToken: string, targets: LiveUpdateTargets): ()
   });
   subscribeToEvents(socket, targets);
 
-  // The server does not replay the events that a disconnected client missed.
-  const refreshQueries = () =>
+  function refreshQueries(): void {
+    renewConnectionId();
     void targets.queryClient.invalidateQueries({}, { cancelRefetch: false });
-  socket.io.on("reconnect", refreshQueries);
+  }
+
+  // The server does not replay events, including those between a launch's reads and its connection.
+  socket.on("connect", refreshQueries);
 
   function reconnectNow(): void {
     refreshQueries();
-    // `connect` does nothing during a backoff, which `disconnect` cancels. It emits no "reconnect".
+    // `connect` does nothing during a backoff, which `disconnect` cancels.
     socket.disconnect().connect();
-    socket.off("connect", refreshQueries).once("connect", refreshQueries);
   }
 
   // After a network change, a dead socket counts as connected until its ping times out.

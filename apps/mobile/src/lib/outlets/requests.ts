@@ -1,15 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { createStore, useStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { queryKeys } from "@/lib/queries/keys";
+import { useCurrentUser } from "@/lib/session/session";
+import { getUserStorageKey } from "@/lib/session/user-storage";
 
 export type ListedOutlet = Schemas["ListedOutlet"];
 export type Outlet = Schemas["OutletResponse"];
 export type StateName = Outlet["state"];
 
 const OWN_OUTLET_KEY = queryKeys.agentOverview("outlet");
+
+function createSearchStore(userId: string) {
+  return createStore<{ stateName?: StateName }>()(
+    persist(() => ({}), {
+      name: getUserStorageKey(userId, "outletSearch"),
+      storage: createJSONStorage(() => AsyncStorage),
+    }),
+  );
+}
+
+/** The state in which the user looks for cards, remembered between visits. */
+export function useSavedStateName() {
+  const userId = useCurrentUser().id;
+  const [store] = useState(() => createSearchStore(userId));
+  const setStateName = (stateName: StateName) => void store.setState({ stateName });
+  return [useStore(store).stateName, setStateName] as const;
+}
 
 export function useOutlets(state: StateName, search: string) {
   return useInfiniteQuery({

@@ -65,7 +65,7 @@ export function describePaymentOutcome(payment: Transaction): ResultDescription 
   };
 }
 
-export const paymentKind: RequestKind<PaymentResult> = {
+export const paymentRequestKind: RequestKind<PaymentResult> = {
   name: "payment",
   liveEvent: "transaction.updated",
   lookUp: (reference) =>

@@ -8,10 +8,7 @@ import { useIsInForeground } from "@/lib/queries/connectivity";
 import { useHome } from "@/lib/queries/home";
 import { useCurrentUser } from "@/lib/session/session";
 import { getUserStorageKey } from "@/lib/session/user-storage";
-import { getServerTime } from "@/lib/time/server-clock";
 
-// After a sign-in nothing is known to be seen, so only recent failures are reported.
-const MAX_FAILURE_AGE_MS = 7 * 86_400_000;
 // Well above the number of transactions on Home, where an ID can reappear.
 const MAX_SEEN_ID_COUNT = 50;
 
@@ -28,11 +25,6 @@ const UnseenFailuresContext = createContext<StoreApi<UnseenFailures> | null>(nul
 
 export function hasFailed({ direction, status }: Transaction): boolean {
   return direction === "debit" && (status === "failed" || status === "reversed");
-}
-
-function needsWatching(transaction: Transaction): boolean {
-  const ageMs = getServerTime() - Date.parse(transaction.completedAt ?? transaction.createdAt);
-  return transaction.status === "pending" || (hasFailed(transaction) && ageMs < MAX_FAILURE_AGE_MS);
 }
 
 function createUnseenFailuresStore(userId: string) {
@@ -68,16 +60,19 @@ export function UnseenFailuresProvider({ children }: PropsWithChildren) {
   const userId = useCurrentUser().id;
   const [store] = useState(() => createUnseenFailuresStore(userId));
   const [isRestored, setIsRestored] = useState(false);
-  const recentTransactions = useHome().data?.recentTransactions;
+  const home = useHome().data;
 
   useEffect(() => {
     void Promise.resolve(store.persist.rehydrate()).then(() => setIsRestored(true));
   }, [store]);
 
   useEffect(() => {
-    if (!isRestored || !recentTransactions) return;
-    store.getState().watchPayments(recentTransactions.filter(needsWatching).map(({ id }) => id));
-  }, [store, isRestored, recentTransactions]);
+    if (!isRestored || !home) return;
+    const pendingPayments = home.recentTransactions.filter(({ status }) => status === "pending");
+    store
+      .getState()
+      .watchPayments([...pendingPayments.map(({ id }) => id), ...home.failedPaymentIds]);
+  }, [store, isRestored, home]);
 
   // A change before the restoration would overwrite the saved IDs.
   return isRestored ? (

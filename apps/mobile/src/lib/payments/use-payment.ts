@@ -10,7 +10,7 @@ import { queryKeys } from "@/lib/queries/keys";
 import { type RequestController, useTrackedRequest } from "@/lib/requests/use-tracked-request";
 
 import type { PaymentOrder } from "./orders";
-import { isSameRequest, paymentKind, sendPayment } from "./payment-request";
+import { isSameRequest, paymentRequestKind, sendPayment } from "./payment-request";
 
 export interface Payment {
   /** A copy, so that a catalogue refresh cannot change the price while the PIN is being entered. */
@@ -56,7 +56,7 @@ export function usePayment(onRefused?: (error: ApiError) => void): Payment {
     }
   }
 
-  const request = useTrackedRequest(paymentKind, {
+  const request = useTrackedRequest(paymentRequestKind, {
     isShown: isOpen,
     onAccepted: showReceipt,
     onRefused: handleRefusal,

@@ -21,6 +21,7 @@ function migrateHome(home: Home): Home {
     ...home,
     user: { ...home.user, cappedUntil: null, nameChangeAvailableAt: null },
     recentTransactions: home.recentTransactions.map(migrateTransaction),
+    failedPaymentIds: [],
     invitations: [],
   };
 }

@@ -4,7 +4,7 @@ import type { Home, Transaction } from "@/lib/api/types";
 
 import { findCachedTransaction, mergeHome, storeTransaction, storeWallet } from "./cache-updates";
 import { queryKeys } from "./keys";
-import { createQueryClient } from "./query-client";
+import { createQueryClient } from "./query-provider";
 
 const LIST_KEY = queryKeys.transactionList({ scope: "wallet" });
 const PENDING = buildTransaction({ type: "airtime", status: "pending", version: 1 });

@@ -1,9 +1,21 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { appConfig } from "@/lib/api/app-config";
+
+let connectionId = randomUUID();
+
+/** Identifies the live connection. Data that was read under another ID may have missed events. */
+export function getConnectionId(): string {
+  return connectionId;
+}
+
+export function renewConnectionId(): void {
+  connectionId = randomUUID();
+}
 
 /** Feeds NetInfo and AppState to TanStack Query. Returns the function that stops it. */
 export function monitorConnectivity(): () => void {

@@ -4,6 +4,7 @@ export const queryKeys = {
   supportMessages: ["supportMessages"],
   accountClosure: ["accountClosure"],
   biometricsAvailability: ["biometricsAvailability"],
+  cameraPermission: ["cameraPermission"],
   transactionDetails: ["transaction"],
   transaction: (transactionId: string) => ["transaction", transactionId] as const,
   /** Infinite queries with `{ items, nextCursor }` pages. Without filters it matches every list. */

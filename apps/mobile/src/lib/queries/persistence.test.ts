@@ -7,7 +7,7 @@ import {
 
 import { queryKeys } from "./keys";
 import { createPersistOptions } from "./persistence";
-import { createQueryClient } from "./query-client";
+import { createQueryClient } from "./query-provider";
 
 function saveCache(queryClient: QueryClient, isSignedIn = true) {
   return persistQueryClientSave({

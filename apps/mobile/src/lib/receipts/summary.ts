@@ -3,11 +3,23 @@ import type { Href } from "expo-router";
 import type { Transaction } from "@/lib/api/types";
 import { formatNaira } from "@/lib/formats/money";
 import { formatPhone } from "@/lib/formats/phone";
-import { getRepeatHref } from "@/lib/payments/repeat-payment";
 import { i18n } from "@/lib/text/i18n";
 import { getTransactionTitle, isDepositRefund } from "@/lib/transactions/presentation";
 import type { IconName } from "@/lib/ui/icons";
 import type { Tone } from "@/lib/ui/theme";
+
+const FORM_PATHS = {
+  transfer_wallet: "/send",
+  transfer_bank: "/send",
+  airtime: "/airtime",
+  data: "/data",
+  bill: "/bills",
+  // A failed deposit is resent from the wallet, as a bank transfer with no fee.
+  card_deposit: "/send",
+  card_fund: null,
+  card_sale: null,
+  adjustment: null,
+} as const;
 
 interface ReceiptNotice {
   tone: Tone;
@@ -85,4 +97,10 @@ export function getNextPayment(transaction: Transaction): NextPayment | null {
   return type === "card_deposit"
     ? { icon: "send", label: i18n.t("receipts.actions.sendFromWallet"), href }
     : { icon: "repeat", label: i18n.t("receipts.actions.payAgain"), href };
+}
+
+/** Returns the form that pays the same recipient again, or null if `transaction` is no payment. */
+function getRepeatHref({ id, type, direction }: Transaction): Href | null {
+  const pathname = FORM_PATHS[type];
+  return pathname && direction === "debit" ? { pathname, params: { repeatId: id } } : null;
 }

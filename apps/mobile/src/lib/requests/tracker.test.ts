@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { ApiError } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
-import { createQueryClient } from "@/lib/queries/query-client";
+import { createQueryClient } from "@/lib/queries/query-provider";
 import { synchronizeServerClock } from "@/lib/time/server-clock";
 import {
   createFakeApi,

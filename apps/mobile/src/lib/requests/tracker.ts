@@ -81,7 +81,7 @@ export class RequestTracker {
   constructor(
     private readonly userId: string,
     private readonly queryClient: QueryClient,
-    readonly kinds: readonly RequestKind[],
+    private readonly kinds: readonly RequestKind[],
   ) {
     this.store = createRequestStore(userId);
   }

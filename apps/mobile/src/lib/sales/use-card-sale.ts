@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { useRefreshAgentQueries } from "@/lib/agents/queries";
-import { hasErrorCode, isRefusal } from "@/lib/api/api-error";
+import { hasErrorCode, isFinalRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas, Transaction } from "@/lib/api/types";
 import { parseSerial } from "@/lib/formats/card-numbers";
@@ -55,7 +55,7 @@ function getSaleStep(
     if (step === "earlier" || !check.data) return { name: "earlier", serial };
     return { name: step === "submitting" ? "submitting" : "unknown", ...check.data };
   }
-  if (isRefusal(check.error)) {
+  if (isFinalRefusal(check.error)) {
     return { name: "refused", serial, message: getSaleErrorMessage(check.error) };
   }
   if (step === "notSent") return { name: "failed", serial, message: i18n.t("sales.notSent") };

@@ -38,6 +38,7 @@ export function createOutbox({ prepareRequest, onSent, ...persistence }: OutboxO
     rateLimitDeadlines: {},
   }));
   const timeouts: Partial<Record<MessageKind | "retry", ReturnType<typeof setTimeout>>> = {};
+  let isStarted = false;
   let isSending = false;
   let failureCount = 0;
 
@@ -110,7 +111,7 @@ export function createOutbox({ prepareRequest, onSent, ...persistence }: OutboxO
     await messageStore.restoration;
     deliveryStore.setState({ attempt: null });
     const message = findNextMessage();
-    if (!message || !onlineManager.isOnline()) return false;
+    if (!isStarted || !message || !onlineManager.isOnline()) return false;
     const { reference } = message;
     deliveryStore.setState({ attempt: { reference, status: "sending" } });
     try {
@@ -135,9 +136,12 @@ export function createOutbox({ prepareRequest, onSent, ...persistence }: OutboxO
 
   /** Sends now and at every reconnection. Returns the function that stops it. */
   function startSending(): () => void {
+    isStarted = true;
     void sendMessages();
     const unsubscribe = onlineManager.subscribe(() => void sendMessages());
     return () => {
+      // A later retry would overwrite the messages that the next session has saved.
+      isStarted = false;
       unsubscribe();
       Object.values(timeouts).forEach((timeout) => clearTimeout(timeout));
     };

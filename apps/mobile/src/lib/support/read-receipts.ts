@@ -1,22 +1,17 @@
-import { focusManager, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useIsFocused } from "expo-router";
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Home, Schemas } from "@/lib/api/types";
-import { useIsOnline } from "@/lib/queries/connectivity";
+import { useIsInForeground, useIsOnline } from "@/lib/queries/connectivity";
 import { useHome } from "@/lib/queries/home";
 import { queryKeys } from "@/lib/queries/keys";
 
 import type { SupportMessage } from "./types";
 
 const READ_RECEIPT_RETRY_COUNT = 3;
-
-function useIsScreenVisible(): boolean {
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  return useIsFocused() && isAppActive;
-}
 
 function useSendReadReceipt() {
   const queryClient = useQueryClient();
@@ -39,7 +34,8 @@ function useSendReadReceipt() {
 export function useReadReceipts(messages: SupportMessage[]) {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const isScreenVisible = useIsScreenVisible();
+  const isInForeground = useIsInForeground();
+  const isScreenVisible = useIsFocused() && isInForeground;
   const sendReadReceipt = useSendReadReceipt();
   const unreadCount = useHome().data?.unreadSupportCount ?? 0;
   const [visibleReferences, setVisibleReferences] = useState<string[]>([]);

@@ -7,10 +7,9 @@ import { useCurrentUser, useSession } from "@/lib/session/session";
 import { getUserStorageKey } from "@/lib/session/user-storage";
 
 import { EMPTY_DRAFT } from "./draft";
-import { storeSupportMessage } from "./message-cache";
 import { createOutbox, type Outbox } from "./outbox";
 import { createPersistedStore, type PersistedStore } from "./persisted-store";
-import { prepareMessageRequest } from "./queries";
+import { prepareMessageRequest, storeSupportMessage } from "./queries";
 import { openSupport } from "./support-link";
 import type { Draft, OutboxMessage } from "./types";
 

@@ -10,6 +10,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas, Transaction } from "@/lib/api/types";
+import { getConnectionId } from "@/lib/queries/connectivity";
 import { queryKeys } from "@/lib/queries/keys";
 import { type LagosDate, toLagosDate } from "@/lib/time/dates";
 
@@ -33,7 +34,7 @@ export function groupByDay(transactions: Transaction[]): HistoryItem[] {
 export type TransactionListParameters = TransactionSource &
   TransactionFilters & { search?: string };
 
-type TransactionPage = Schemas["TransactionPage"];
+type TransactionPage = Schemas["TransactionPage"] & { connectionId: string };
 type TransactionPages = InfiniteData<TransactionPage>;
 
 /** Extends `page` to the end of the cached page that it overlaps, so that the next cursor is cached. */
@@ -43,7 +44,7 @@ function alignPage(page: TransactionPage, cached: TransactionPages | undefined):
   for (const { items, nextCursor } of cached?.pages.slice(0, -1) ?? []) {
     const lastIndex = items.findIndex(({ id }) => id === lastId);
     if (lastIndex >= 0)
-      return { items: [...page.items, ...items.slice(lastIndex + 1)], nextCursor };
+      return { ...page, items: [...page.items, ...items.slice(lastIndex + 1)], nextCursor };
   }
   return page;
 }
@@ -58,7 +59,8 @@ function findSettledPage(
 
 /**
  * A refresh requests the first page, where new transactions appear, and reuses each later page that
- * has no unresolved transaction. Opening the list and `reload` drop the later pages.
+ * has no unresolved transaction and has missed no live event. Opening the list and `reload` drop
+ * the later pages.
  */
 export function useTransactionList(parameters: TransactionListParameters) {
   const { type, status, dateRange, ...otherParameters } = parameters;
@@ -75,11 +77,15 @@ export function useTransactionList(parameters: TransactionListParameters) {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: async ({ pageParam: cursor, signal }) => {
-      const cached = queryClient.getQueryData<TransactionPages>(queryKey);
+      const connectionId = getConnectionId();
+      const data = queryClient.getQueryData<TransactionPages>(queryKey);
+      const isReusable = data?.pages.every((page) => page.connectionId === connectionId);
+      const cached = isReusable ? data : undefined;
       const settledPage = cursor && findSettledPage(cursor, cached);
       if (settledPage) return settledPage;
       const params = { query: { ...filters, cursor: cursor || undefined } };
-      return alignPage(await callApi(apiClient.GET("/transactions", { params, signal })), cached);
+      const page = await callApi(apiClient.GET("/transactions", { params, signal }));
+      return alignPage({ ...page, connectionId }, cached);
     },
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
@@ -99,7 +105,7 @@ export function useTransactionList(parameters: TransactionListParameters) {
     await query.refetch();
   }
 
-  // Pages from an earlier launch have missed live events, so they must not be reused.
+  // A list opens at its top, so requesting its cached later pages again would waste mobile data.
   const reloadCachedPages = useEffectEvent(() => {
     if (query.data && query.data.pages.length > 1) void reload();
   });

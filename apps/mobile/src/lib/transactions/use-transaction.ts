@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
-import { isRefusal } from "@/lib/api/api-error";
+import { isFinalRefusal } from "@/lib/api/api-error";
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Transaction } from "@/lib/api/types";
 import { findCachedTransaction, selectLatest, storeTransaction } from "@/lib/queries/cache-updates";
@@ -38,6 +38,6 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
     initialDataUpdatedAt: 0,
     select: selectLatestCopy,
     refetchInterval: ({ state }) =>
-      state.error && !isRefusal(state.error) ? RETRY_INTERVAL_MS : getPollInterval(state.data),
+      state.error && !isFinalRefusal(state.error) ? RETRY_INTERVAL_MS : getPollInterval(state.data),
   });
 }

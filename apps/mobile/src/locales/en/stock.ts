@@ -38,6 +38,7 @@ export const stock = {
   },
   movement: {
     faceValue: "Face value {{amount}}",
+    serials: "Serial numbers",
     stockChanged: "The stock changed, so nothing was moved. Check these serials and confirm again.",
     outcome: "{{title}} earlier: {{cards}}.",
     nextAgent: "Next agent",
@@ -70,9 +71,9 @@ export const stock = {
     title: "Report lost cards",
     warning:
       "Lost cards are cancelled for good. Nobody can sell or use them, even if they’re found.",
-    reviewTitle: "Cancel lost cards",
+    reviewTitle: "Cancel lost cards for good",
     ranges: "Nobody can sell or use these cards",
-    confirm: "Cancel {{cardCount}}",
+    confirm: "Report {{cardCount}} lost",
     repeat: "Report more",
     completed: "Lost cards cancelled",
     completedForAgent: "Reported lost by {{name}}",

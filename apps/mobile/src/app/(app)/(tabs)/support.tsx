@@ -40,8 +40,9 @@ function SupportScreen() {
   const delivery = useStore(useSupportStores().outbox.deliveryStore);
   const isOnline = useIsOnline();
   useRefreshOnFocus(queryKeys.supportMessages);
-  const { setVisibleReferences, hasUnreadReplyAbove } = useReadReceipts(query.data ?? []);
-  const items = buildThreadItems(query.data ?? [], outboxMessages, delivery, isOnline);
+  const messages = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const { setVisibleReferences, hasUnreadReplyAbove } = useReadReceipts(messages);
+  const items = buildThreadItems(messages, outboxMessages, delivery, isOnline);
   const hasMessages = items.length > 0;
 
   return (
