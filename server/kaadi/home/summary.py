@@ -8,7 +8,8 @@ from sqlalchemy import Connection, bindparam
 from kaadi.accounts.schemas import UserResponse
 from kaadi.auth.sessions import SessionUser
 from kaadi.clock import get_current_time
-from kaadi.db.models.transactions import Direction, Transaction, TransactionStatus
+from kaadi.db.models.transactions import Transaction, TransactionStatus
+from kaadi.db.models.wallets import Direction
 from kaadi.home.schemas import HomeResponse
 from kaadi.invitations.queries import list_received_invitations
 from kaadi.runtime import open_connection
