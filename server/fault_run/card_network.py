@@ -116,7 +116,9 @@ class CardNetwork:
     def _race_void_and_redemption(
         self, record: AgentRecord, card: PrintedCard, send: PaymentSender, abort_event: Event
     ) -> None:
-        redemption = Instruction("/cards/redeem", CARD_VALUE_KOBO, {"cardPin": card.card_pin})
+        redemption = Instruction(
+            "/cards/redeem", CARD_VALUE_KOBO, {"cardPin": card.card_pin}, card_pins=[card.card_pin]
+        )
         with ThreadPoolExecutor(1) as executor:
             is_void = executor.submit(self._void_card, card.serial, abort_event)
             if send(Payment(TransactionType.CARD_FUND, record.buyer, redemption)).receipts:

@@ -49,10 +49,26 @@ def check_orders_were_requested(records: Records) -> Iterator[str]:
 
 def check_cards_are_used_once(records: Records) -> Iterator[str]:
     payments = records.accepted_payments_by_id.values()
-    card_pins = Counter(payment.instruction.fields.get("cardPin") for payment in payments)
-    for card_pin, count in card_pins.items():
-        if card_pin is not None and count > 1:
+    card_pins = Counter(pin for payment in payments for pin in payment.instruction.card_pins)
+    for count in card_pins.values():
+        if count > 1:
             yield f"One card paid for {count} transactions"
+
+
+def check_free_resends(records: Records) -> Iterator[str]:
+    stored_by_id = records.server.transactions_by_id
+    failed_ids = {row.id for row in stored_by_id.values() if row.status is TransactionStatus.FAILED}
+    refunded_ids = {row.id for row in stored_by_id.values() if row.status in REFUNDED_STATUSES}
+    resend_counts = Counter(
+        payment.instruction.failed_deposit_id
+        for transaction_id, payment in records.accepted_payments_by_id.items()
+        if payment.instruction.failed_deposit_id and transaction_id not in refunded_ids
+    )
+    for deposit_id, count in resend_counts.items():
+        if deposit_id not in failed_ids:
+            yield f"Deposit {deposit_id} was resent without having failed"
+        if count > 1:
+            yield f"Deposit {deposit_id} has {count} free resends that are not reversed"
 
 
 def check_deliveries_are_not_refunded(records: Records) -> Iterator[str]:
@@ -126,6 +142,7 @@ CHECKS_BY_RULE: dict[str, Callable[[Records], Iterable[str]]] = {
     "No order is sent twice": check_orders_are_unique,
     "Every order has the requested amount and destination": check_orders_were_requested,
     "No card is used twice": check_cards_are_used_once,
+    "Only a failed deposit is resent free, and only once": check_free_resends,
     "No payment is both delivered and refunded": check_deliveries_are_not_refunded,
     "Every successful payment was delivered": check_successes_were_delivered,
     "Every receipt stays true": check_receipts,

@@ -14,6 +14,7 @@ from fault_run.provider.server import Provider
 from fault_run.provider.webhooks import send_reversal_webhooks
 from fault_run.report import print_progress
 from fault_run.workload import Payment, Workload
+from kaadi.db.models.transactions import TransactionStatus, TransactionType
 
 CLIENT_COUNT = 48
 STRATEGY_WEIGHTS = {Strategy.LOOK_UP: 45, Strategy.RESEND: 45, Strategy.SEND_TWICE_AT_ONCE: 10}
@@ -26,6 +27,7 @@ class Load:
         self.outcomes: list[Outcome] = []
         self.faults: list[Fault] = []
         self._deployment = deployment
+        self._workload = workload
         self._payments = iter(workload.payments)
         self._network = network
         self._random = random
@@ -60,11 +62,24 @@ class Load:
     def _run_client(self, target_count: int) -> None:
         for payment in self._payments:
             outcome = self._send_payment(payment)
-            self.outcomes.append(outcome)
-            if outcome.receipts:
-                self._accepted_outcomes.append(outcome)
+            outcomes = [outcome, *self._resend_deposit(outcome)]
+            self.outcomes.extend(outcomes)
+            self._accepted_outcomes.extend([outcome for outcome in outcomes if outcome.receipts])
             if len(self._accepted_outcomes) >= target_count or self._abort_event.is_set():
                 return
+
+    def _resend_deposit(self, outcome: Outcome) -> list[Outcome]:
+        """Race two free resends of a deposit that has failed, or is pending and may yet fail."""
+        if outcome.payment.type is not TransactionType.CARD_DEPOSIT or not outcome.receipts:
+            return []
+        receipt = outcome.receipts[-1]
+        if receipt.status is TransactionStatus.SUCCESSFUL:
+            return []
+        resends = [
+            self._workload.generate_free_resend(outcome.payment, receipt.id) for _ in range(2)
+        ]
+        with ThreadPoolExecutor(len(resends)) as executor:
+            return list(executor.map(self._send_payment, resends))
 
     def _run_agent(self, record: AgentRecord, clients: list[Future[None]]) -> None:
         while record.cards and not any(client.done() for client in clients):

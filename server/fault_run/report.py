@@ -25,6 +25,14 @@ def print_figures(
     _print_counts("Faults", (fault.description for fault in faults))
     _print_counts("Accepted payments", (payment.type for payment in payments.values()))
     _print_counts("Final statuses", (transaction.status for transaction in transactions))
+    _print_counts(
+        "Deposits of several cards",
+        (row.status for row in transactions if len(payments[row.id].instruction.card_pins) > 1),
+    )
+    _print_counts(
+        "Free resends",
+        (row.status for row in transactions if payments[row.id].instruction.failed_deposit_id),
+    )
     _print_counts("Payments not made", (str(outcome.results[-1]) for outcome in refused_outcomes))
     _print_counts(
         "Payments with a lost response",

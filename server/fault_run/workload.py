@@ -1,5 +1,6 @@
 """Generates the customers, their cards and the payments that they will attempt."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from random import Random
 from uuid import UUID, uuid4
@@ -14,9 +15,12 @@ from kaadi.payment_types import PAYMENT_TYPES
 OPENING_BALANCE_KOBO = 2_000_000
 CARD_VALUE_KOBO = 500_000
 # Few enough customers that concurrent clients often use the same wallet.
-PAYMENTS_PER_CUSTOMER = 400
-# The share of card payments that use the card of the previous one, and so race with it.
+PAYMENTS_PER_CUSTOMER = 300
+# With fewer customers, a short run exceeds each one's limit of name lookups.
+MIN_CUSTOMER_COUNT = 20
+# The share of card payments that include a card of the previous one, and so race with it.
 CARD_REUSE_PROBABILITY = 0.05
+DEPOSIT_CARD_COUNTS = [1] * 6 + [2, 2, 3, 10]
 
 WEIGHTS_BY_TYPE = {
     TransactionType.CARD_FUND: 20,
@@ -38,6 +42,8 @@ class Instruction:
     fields: dict[str, object]
     destination: str | None = None
     lookup_path: str = "/transactions"
+    card_pins: Sequence[str] = ()
+    failed_deposit_id: UUID | None = None
 
 
 @dataclass(frozen=True)
@@ -50,19 +56,35 @@ class Payment:
     @property
     def total_kobo(self) -> int:
         amount_kobo = self.instruction.amount_kobo
+        if self.instruction.failed_deposit_id:
+            return amount_kobo
         return amount_kobo + PAYMENT_TYPES[self.type].calculate_fee(amount_kobo)
 
 
 class Workload:
     def __init__(self, payment_count: int, random: Random) -> None:
-        customer_count = max(payment_count // PAYMENTS_PER_CUSTOMER, 2)
+        customer_count = max(payment_count // PAYMENTS_PER_CUSTOMER, MIN_CUSTOMER_COUNT)
         self._random = random
-        self._cards = create_cards(CARD_VALUE_KOBO, payment_count + 1, CardStatus.SOLD)
         self.customers = [create_customer(OPENING_BALANCE_KOBO) for _ in range(customer_count)]
         types = random.choices(
             list(WEIGHTS_BY_TYPE), list(WEIGHTS_BY_TYPE.values()), k=payment_count
         )
+        deposit_card_count = types.count(TransactionType.CARD_DEPOSIT) * max(DEPOSIT_CARD_COUNTS)
+        card_count = 1 + types.count(TransactionType.CARD_FUND) + deposit_card_count
+        self._cards = create_cards(CARD_VALUE_KOBO, card_count, CardStatus.SOLD)
+        self._last_card_pins = [self._cards.pop().card_pin]
         self.payments = [self._generate_payment(payment_type) for payment_type in types]
+
+    def generate_free_resend(self, deposit: Payment, deposit_id: UUID) -> Payment:
+        account = self._generate_bank_account()
+        instruction = Instruction(
+            "/transfers",
+            deposit.instruction.amount_kobo,
+            {"recipient": {"kind": "bank", **account}, "failedDepositId": str(deposit_id)},
+            account["accountNumber"],
+            failed_deposit_id=deposit_id,
+        )
+        return Payment(TransactionType.TRANSFER_BANK, deposit.payer, instruction)
 
     def _generate_payment(self, payment_type: TransactionType) -> Payment:
         generate_instruction = {
@@ -77,12 +99,17 @@ class Workload:
         return Payment(payment_type, self._random.choice(self.customers), generate_instruction())
 
     def _generate_funding(self) -> Instruction:
-        return Instruction("/cards/redeem", CARD_VALUE_KOBO, {"cardPin": self._choose_card_pin()})
+        pins = self._choose_card_pins(1)
+        return Instruction("/cards/redeem", CARD_VALUE_KOBO, {"cardPin": pins[0]}, card_pins=pins)
 
     def _generate_deposit(self) -> Instruction:
         account = self._generate_bank_account()
-        fields: dict[str, object] = {"cardPin": self._choose_card_pin(), **account}
-        return Instruction("/deposits", CARD_VALUE_KOBO, fields, account["accountNumber"])
+        pins = self._choose_card_pins(self._random.choice(DEPOSIT_CARD_COUNTS))
+        fields: dict[str, object] = {"cardPin": pins[0], "additionalCardPins": pins[1:], **account}
+        total_kobo = CARD_VALUE_KOBO * len(pins)
+        return Instruction(
+            "/deposits", total_kobo, fields, account["accountNumber"], card_pins=pins
+        )
 
     def _generate_wallet_transfer(self) -> Instruction:
         phone = self._random.choice(self.customers).phone
@@ -119,7 +146,9 @@ class Workload:
     def _generate_number(self, prefix: str) -> str:
         return f"{prefix}{self._random.randrange(10**7):07}"
 
-    def _choose_card_pin(self) -> str:
-        if self._random.random() >= CARD_REUSE_PROBABILITY:
-            self._cards.pop()
-        return self._cards[-1].card_pin
+    def _choose_card_pins(self, count: int) -> list[str]:
+        card_pins = [self._cards.pop().card_pin for _ in range(count)]
+        if self._random.random() < CARD_REUSE_PROBABILITY:
+            card_pins[self._random.randrange(count)] = self._random.choice(self._last_card_pins)
+        self._last_card_pins = card_pins
+        return card_pins

@@ -1,4 +1,4 @@
-"""Applies each money operation to both the API and the model, and compares their states."""
+"""Applies each money operation to both the API and the model."""
 
 from contextlib import suppress
 from datetime import datetime
@@ -6,30 +6,28 @@ from functools import partial
 
 from hypothesis import strategies as st
 from hypothesis.stateful import (
-    RuleBasedStateMachine,
-    invariant,
     precondition,
     rule,
 )
-from sqlalchemy import select
 
 from dev.factories import create_cards, create_customer
 from dev.gateways import get_fake_payment_provider
 from kaadi.clock import LAGOS, get_current_time
 from kaadi.db.models.cards import CardStatus
-from kaadi.db.models.transactions import Transaction
-from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import REQUERY_MIN_AGE, list_unresolved_ids, requery_transaction
 from kaadi.transactions.receipt_numbers import format_receipt_number
 from tests.helpers.agents import create_group, post_sale
 from tests.helpers.commands import run_with_reason
-from tests.helpers.network import get_json, post_remittance, post_remittance_reversal
-from tests.helpers.requests import post_airtime, post_deposit, post_wallet_transfer
+from tests.helpers.network import post_remittance, post_remittance_reversal
+from tests.helpers.requests import (
+    post_airtime,
+    post_bank_transfer,
+    post_deposit,
+    post_wallet_transfer,
+)
 from tests.helpers.state import (
     delete_all_rows,
-    fetch_rows,
     freeze_wallet,
-    get_account_balances,
     get_transaction,
     set_user_columns,
 )
@@ -43,6 +41,7 @@ from tests.state_machine.driver import (
     post_funding,
     use_provider_outcome,
 )
+from tests.state_machine.invariants import MoneyInvariants
 from tests.state_machine.strategies import draw_item, pin_validity, user_indexes
 
 OPENING_BALANCES_KOBO = (200_000_000, 6_000_000, 0)
@@ -50,7 +49,7 @@ OPENING_BALANCES_KOBO = (200_000_000, 6_000_000, 0)
 START_TIME = datetime(2027, 1, 8, 23, 20, tzinfo=LAGOS)
 
 
-class MoneyMachine(RuleBasedStateMachine):
+class MoneyMachine(MoneyInvariants):
     def __init__(self, client, time_machine):
         super().__init__()
         time_machine.move_to(START_TIME.timestamp(), tick=False)
@@ -94,9 +93,19 @@ class MoneyMachine(RuleBasedStateMachine):
         if request:
             self.orders.append(request)
 
-    def send_deposit(self, index, card, outcome):
-        post_request = partial(post_deposit, self.client, self.users[index], card.card_pin)
-        self.send_order(post_request, partial(self.wallets[index].deposit_card, card), outcome)
+    def send_deposit(self, index, cards, outcome):
+        first_pin, *other_pins = [card.card_pin for card in cards]
+        post_request = partial(
+            post_deposit, self.client, self.users[index], first_pin, additionalCardPins=other_pins
+        )
+        self.send_order(post_request, partial(self.wallets[index].deposit_cards, cards), outcome)
+
+    def send_free_resend(self, order, amount_kobo, outcome):
+        deposit, payer = order.transaction, self.get_payer(order)
+        fields = {"failedDepositId": order.transaction_id}
+        post_request = partial(post_bank_transfer, self.client, payer, amount_kobo, **fields)
+        apply_to_model = partial(deposit.wallet.resend_deposit, deposit, amount_kobo)
+        self.send_order(post_request, apply_to_model, outcome)
 
     @rule(data=st.data(), pin_presences=st.lists(st.booleans(), min_size=1, max_size=4))
     def sell_cards(self, data, pin_presences):
@@ -134,8 +143,23 @@ class MoneyMachine(RuleBasedStateMachine):
         self.send_request(choose_pin(post_request, is_pin_valid), apply_to_model)
 
     @rule(data=st.data(), index=user_indexes, outcome=strategies.order_outcomes)
-    def deposit_card(self, data, index, outcome):
-        self.send_deposit(index, self.draw_card(data), outcome)
+    def deposit_any_cards(self, data, index, outcome):
+        cards = [self.draw_card(data) for _ in range(data.draw(st.integers(1, 3)))]
+        self.send_deposit(index, cards, outcome)
+
+    @rule(index=user_indexes, card_count=st.integers(1, 10), outcome=strategies.deposit_outcomes)
+    def deposit_sold_cards(self, index, card_count, outcome):
+        """Eight of these cards are exactly the maximum."""
+        cards = [self.add_card(2_500_000, CardStatus.SOLD) for _ in range(card_count)]
+        self.send_deposit(index, cards, outcome)
+
+    @precondition(lambda self: self.list_deposits())
+    @rule(data=st.data(), outcomes=st.lists(strategies.deposit_outcomes, min_size=1, max_size=3))
+    def resend_deposit(self, data, outcomes):
+        order = draw_item(data, self.list_deposits())
+        for outcome in outcomes:
+            amount_kobo = order.transaction.amount_kobo + data.draw(strategies.offsets_kobo)
+            self.send_free_resend(order, amount_kobo, outcome)
 
     @rule(
         index=user_indexes,
@@ -193,8 +217,9 @@ class MoneyMachine(RuleBasedStateMachine):
     @rule(index=user_indexes)
     def send_expired_request(self, index):
         expires_at = get_current_time().isoformat()
-        response = post_airtime(self.client, self.users[index], 5_000, expiresAt=expires_at)
-        assert response.json["code"] == "REQUEST_EXPIRED"
+        user = self.users[index]
+        post_request = partial(post_airtime, self.client, user, 5_000, expiresAt=expires_at)
+        self.send_request(post_request, self.wallets[index].refuse_expired_request)
 
     @precondition(lambda self: self.requests)
     @rule(data=st.data(), index=user_indexes)
@@ -250,50 +275,3 @@ class MoneyMachine(RuleBasedStateMachine):
         else:
             freeze_wallet(self.users[index])
             self.wallets[index].is_frozen = True
-
-    @invariant()
-    def check_wallets(self):
-        for user, expected in zip(self.users, self.wallets, strict=True):
-            wallet = self.client.get("/wallet", headers=user.headers).json
-            assert wallet["balanceKobo"] == expected.balance_kobo
-            assert wallet["remainingDailyLimitKobo"] == expected.remaining_daily_limit_kobo
-            assert (wallet["status"] == "frozen") == expected.is_frozen
-
-    @invariant()
-    def check_debts(self):
-        expected = self.expected_group
-        for user, home_path, debt_kobo in [
-            (self.group.agent, "/agent/home", expected.agent_debt_kobo),
-            (self.group.super_agent, "/superagent/home", expected.super_agent_debt_kobo),
-        ]:
-            home = get_json(self.client, user, home_path)
-            events = get_json(self.client, user, "/debt/history", limit=100)["items"]
-            assert home["debt"]["balanceKobo"] == debt_kobo
-            assert home["salesToday"]["amountKobo"] == expected.sold_today_kobo
-            assert sum(event["amountKobo"] for event in events) == debt_kobo
-
-    @invariant()
-    def check_statuses(self):
-        rows = fetch_rows(select(Transaction.id, Transaction.status))
-        statuses_by_id = {str(row.id): row.status for row in rows}
-        for request in self.requests:
-            assert statuses_by_id[request.transaction_id] == request.transaction.status
-
-    @invariant()
-    def check_each_order_was_sent_once(self):
-        payments = get_fake_payment_provider().list_payments()
-        assert [(str(row.transaction_id), row.amount_kobo, row.call_count) for row in payments] == [
-            (order.transaction_id, order.transaction.amount_kobo, 1)
-            for order in self.orders
-            if order.transaction.is_received_by_provider
-        ]
-
-    @invariant()
-    def check_ledger(self):
-        balances = get_account_balances()
-        del balances["equity"]
-        payments = [order.transaction for order in self.orders]
-        assert balances == self.expected_ledger.calculate_balances(
-            self.wallets, self.cards, payments, self.expected_group
-        )
-        assert reconcile_ledger() == []

@@ -39,7 +39,7 @@ class Card:
         refuse_if(self.status != "sold", CODE_BY_CARD_STATUS.get(self.status))
 
 
-@dataclass
+@dataclass(eq=False)
 class Transaction:
     wallet: "Wallet | None"
     type: str
@@ -51,10 +51,11 @@ class Transaction:
     has_reported_charges: bool = False
     is_delivered_after_refund: bool = False
     is_loss_reversed: bool = False
+    resent_deposit: "Transaction | None" = None
 
     @property
     def total_kobo(self):
-        if self.type != "transfer_bank":
+        if self.type != "transfer_bank" or self.resent_deposit:
             return self.amount_kobo
         if self.amount_kobo <= 500_000:
             return self.amount_kobo + 1_000
@@ -126,13 +127,34 @@ class Wallet:
         self.balance_kobo += card.value_kobo
         return Transaction(self, "card_fund", card.value_kobo)
 
-    def deposit_card(self, card):
+    def deposit_cards(self, cards):
         self._check_not_blocked()
-        card.check_redeemable()
-        refuse_if(card.value_kobo > self.remaining_daily_limit_kobo, "DAILY_LIMIT_EXCEEDED")
-        card.redeem()
-        self.outflows.append(Transaction(self, "card_deposit", card.value_kobo))
+        refuse_if(len({card.serial for card in cards}) < len(cards), "CARD_DUPLICATE")
+        for card in cards:
+            card.check_redeemable()
+        total_kobo = sum(card.value_kobo for card in cards)
+        refuse_if(total_kobo > MAXIMUM_KOBO, "AMOUNT_ABOVE_MAXIMUM")
+        refuse_if(total_kobo > self.remaining_daily_limit_kobo, "DAILY_LIMIT_EXCEEDED")
+        for card in cards:
+            card.redeem()
+        self.outflows.append(Transaction(self, "card_deposit", total_kobo))
         return self.outflows[-1]
+
+    def get_resendable_amount(self, deposit):
+        is_resent = any(
+            outflow.resent_deposit is deposit and outflow.status != "reversed"
+            for outflow in self.outflows
+        )
+        return deposit.amount_kobo if deposit.status == "failed" and not is_resent else 0
+
+    def resend_deposit(self, deposit, amount_kobo):
+        self._verify_pin(is_pin_valid=True)
+        resendable_kobo = self.get_resendable_amount(deposit)
+        refuse_if(resendable_kobo == 0, "RESEND_UNAVAILABLE")
+        refuse_if(amount_kobo > resendable_kobo, "AMOUNT_ABOVE_MAXIMUM")
+        return self._apply_debit(
+            Transaction(self, "transfer_bank", amount_kobo, resent_deposit=deposit)
+        )
 
     def transfer_to_wallet(self, recipient, amount_kobo, is_pin_valid):
         self._verify_pin(is_pin_valid)
@@ -150,8 +172,11 @@ class Wallet:
         self.balance_kobo += debit.amount_kobo
 
     def pay_amount(self, transaction_type, amount_kobo, is_pin_valid):
-        debit = Transaction(self, transaction_type, amount_kobo)
         self._verify_pin(is_pin_valid)
+        return self._apply_debit(Transaction(self, transaction_type, amount_kobo))
+
+    def _apply_debit(self, debit):
+        amount_kobo = debit.amount_kobo
         refuse_if(amount_kobo < MINIMUM_KOBO_BY_TYPE.get(debit.type, 0), "AMOUNT_BELOW_MINIMUM")
         refuse_if(amount_kobo > MAXIMUM_KOBO, "AMOUNT_ABOVE_MAXIMUM")
         refuse_if(amount_kobo > self.remaining_daily_limit_kobo, "DAILY_LIMIT_EXCEEDED")
@@ -159,6 +184,10 @@ class Wallet:
         self.balance_kobo -= debit.total_kobo
         self.outflows.append(debit)
         return debit
+
+    def refuse_expired_request(self):
+        self._verify_pin(is_pin_valid=True)
+        raise RefusalError("REQUEST_EXPIRED")
 
     def unfreeze(self):
         self.is_frozen = False

@@ -41,15 +41,19 @@ def test_every_outcome_pair_agrees_with_model(client, time_machine, order_outcom
     machine = MoneyMachine(client, time_machine)
     purchases = [(transaction_type, 150_000) for transaction_type in POST_PURCHASE_BY_TYPE]
     payments = [(purchase, order_outcome) for purchase in purchases]
+    cards = [machine.add_card(100_000, CardStatus.SOLD) for _ in range(4)]
 
     machine.pay_through_provider(index=0, is_pin_valid=True, payments=payments)
-    machine.send_deposit(0, machine.add_card(100_000, CardStatus.SOLD), order_outcome)
+    machine.send_deposit(0, cards[:2], order_outcome)
+    machine.send_deposit(0, cards[2:], "failed")
+    machine.send_free_resend(machine.orders[-1], 200_000, order_outcome)
     machine.advance_time_and_run_requery_job(timedelta(minutes=11), query_outcome)
     for order in machine.orders:
         compare_requery(order, query_outcome)
         compare_replay(order)
 
-    assert len(machine.orders) == 5
+    assert len(machine.orders) == 7
     machine.check_wallets()
+    machine.check_resendable_amounts()
     machine.check_each_order_was_sent_once()
     machine.check_ledger()
