@@ -118,6 +118,6 @@ test("Deposit that fails and is resent", async ({ page }) => {
   await addNewCard(page, 200_000);
   await confirmDeposit(page);
   await pressButton(page, "Send from wallet instead");
-  await page.getByText("Your refund goes free").waitFor();
+  await page.getByText("No fee on your").waitFor();
   await captureScreen(page, "deposit-resend");
 });

@@ -25,12 +25,12 @@ export const deposit = {
     },
     pin: {
       title: "Too many wrong PINs",
-      message: "Payments are locked for now. Your cards keep their value. Try again in",
+      message: "You can deposit again in",
       action: "Forgot PIN?",
     },
     cardEntry: {
       title: "Too many wrong card PINs",
-      message: "Card entry is locked for now. Your cards keep their value. Try again in",
+      message: "You can deposit again in",
       action: "Contact support",
     },
     dailyLimit: {

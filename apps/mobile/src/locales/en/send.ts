@@ -10,7 +10,7 @@ export const send = {
   noFeeAndTotal: "No fee · Total {{total}}",
   resend: {
     checking: "Checking your refund…",
-    free: "Your refund goes free, up to {{amount}}",
+    free: "No fee on your {{amount}} refund",
     used: "You’ve already sent this refund without a fee",
   },
   narration: "Narration",
