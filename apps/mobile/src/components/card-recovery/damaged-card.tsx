@@ -11,6 +11,9 @@ import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
 import { groupDigits } from "@/lib/formats/digits";
 import { gradients, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
+// Keeps the serial on one line, and the card above the keypad, on a 360×640 screen.
+const MAX_FONT_SCALE = 1.4;
+
 const GROUP_LENGTH = 4;
 
 /** The card with its serial and the PIN as entered so far. */
@@ -29,7 +32,14 @@ export function DamagedCard({ recovery }: { recovery: CardRecovery }) {
         onPress={recovery.editSerial}
         style={styles.serial}
       >
-        <Text variant="detail" weight="medium" color="onBrand" isTabular style={styles.serialText}>
+        <Text
+          variant="detail"
+          weight="medium"
+          color="onBrand"
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.serialText}
+        >
           {serialLabel}
         </Text>
         <Icon name="edit" size={18} color="onBrandSecondary" />
@@ -45,14 +55,25 @@ export function DamagedCard({ recovery }: { recovery: CardRecovery }) {
         ))}
       </FoilStrip>
       <View accessible aria-live="polite" style={styles.progress}>
-        <Text variant="caption" color="onBrandSecondary" isTabular>
+        <Text
+          variant="caption"
+          color="onBrandSecondary"
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {t("cards.digitCount", {
             enteredCount: partialCardPin.length,
             totalCount: CARD_PIN_LENGTH,
           })}
         </Text>
         {unreadableCount > 0 && (
-          <Text variant="caption" weight="medium" color="onBrand" isTabular>
+          <Text
+            variant="caption"
+            weight="medium"
+            color="onBrand"
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t("cardRecovery.unreadableCount", { unreadableCount })}
           </Text>
         )}

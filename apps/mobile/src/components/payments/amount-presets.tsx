@@ -25,7 +25,7 @@ export function AmountPresets({ form, presetsKobo, columnCount }: AmountPresetsP
           columnCount={isLargeText ? 2 : columnCount}
           onSelect={() => form.setText(formatAmountText(presetKobo))}
         >
-          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} adjustsFontSizeToFit>
             {formatNairaShort(presetKobo)}
           </Text>
         </OptionTile>

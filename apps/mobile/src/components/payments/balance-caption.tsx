@@ -14,7 +14,7 @@ export function BalanceCaption({
   const { t } = useTranslation();
   return (
     <View>
-      <ErrorText message={errorMessage} align="center" />
+      <ErrorText message={errorMessage} align="center" maxFontSizeMultiplier={1.4} />
       {balanceKobo !== undefined && (
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
           {t("payments.balance", { balance: formatNaira(balanceKobo) })}
