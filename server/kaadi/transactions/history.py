@@ -38,6 +38,7 @@ _CONDITIONS_BY_PARAMETER = {
     "cursor_id": tuple_(Transaction.created_at, Transaction.id) < _cursor,
     "start_time": Transaction.created_at >= bindparam("start_time"),
     "end_time": Transaction.created_at < bindparam("end_time"),
+    "direction": Transaction.direction == bindparam("direction"),
     "reference": Transaction.reference == bindparam("reference"),
 }
 
@@ -105,6 +106,8 @@ def _build_filter_parameters(query: TransactionQuery) -> dict[str, object]:
         parameters["start_time"] = get_day_start(query.start_date)
     if query.end_date:
         parameters["end_time"] = get_day_start(query.end_date + timedelta(days=1))
+    if query.direction:
+        parameters["direction"] = query.direction
     if query.reference:
         parameters["reference"] = query.reference
     return parameters

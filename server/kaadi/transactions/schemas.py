@@ -93,6 +93,7 @@ class TransactionQuery(ScopeQuery, PageQuery):
     status: list[TransactionStatus] = Field(
         default=[], description="Repeat it to match several statuses."
     )
+    direction: Direction | None = None
     start_date: LagosDate | None = None
     end_date: LagosDate | None = None
     reference: UUID | None = Field(

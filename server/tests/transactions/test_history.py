@@ -50,6 +50,14 @@ def test_type_outside_the_scope_gives_an_empty_page(client):
     assert list_history_ids(client, customer, scope="wallet", type="card_sale") == []
 
 
+def test_filters_by_direction(client):
+    customer = create_customer()
+    received = add_transaction(customer, type="transfer_wallet", direction="credit")
+    add_transaction(customer, type="transfer_wallet", direction="debit")
+
+    assert list_history_ids(client, customer, direction="credit") == [received]
+
+
 def test_filters_by_status(client):
     customer = create_customer()
     pending = add_transaction(customer, type="airtime", status="pending")

@@ -75,7 +75,7 @@ test("an electricity bill", async ({ page }) => {
 
   await fillField(page, "Meter number", "45012345678");
   await selectOption(page, "₦3,000");
-  await page.getByText("Adaeze Etim", { exact: true }).waitFor();
+  await page.getByText("Adaeze Etim", { exact: true }).filter({ visible: true }).waitFor();
   await captureScreen(page, "bills-electricity");
 
   await openConfirmation(page);

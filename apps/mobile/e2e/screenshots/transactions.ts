@@ -52,7 +52,7 @@ test("Transactions: search, then offline", async ({ page, context }) => {
 
   await pressButton(page, "Search");
   await page.getByRole("searchbox").fill("bank");
-  await page.getByText("only what’s saved").waitFor();
+  await page.getByText("saved transactions only").waitFor();
   await captureScreen(page, "transactions-search-offline");
 });
 

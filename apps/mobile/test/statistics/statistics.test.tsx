@@ -198,6 +198,25 @@ test("a type opens its successful transactions for the same dates", async () => 
   }
 });
 
+test.each([
+  ["transfer_wallet", /^Wallet transfers/, "credit"],
+  ["card_deposit", /^Deposited cards/, undefined],
+] as const)(
+  "money in of type %s opens its own transactions",
+  async (type, name, expectedDirection) => {
+    const byType = [{ type, amountKobo: 1_500_000, count: 2 }];
+    const inflow = { ...WALLET_STATISTICS.inflow, byType };
+    const { api } = await renderStatistics({ ...WALLET_STATISTICS, inflow });
+    await selectMoneyIn();
+
+    await pressButton(name);
+    await advanceTime(100);
+
+    const query = api.getRequests("GET /transactions").at(-1)?.query;
+    expect([query?.type, query?.direction]).toEqual([type, expectedDirection]);
+  },
+);
+
 test("a range longer than a year cannot be applied", async () => {
   await renderStatistics();
 

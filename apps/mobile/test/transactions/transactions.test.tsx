@@ -91,6 +91,14 @@ test("a filter from a link can be removed", async () => {
   expect(await getLastQuery(api)).toEqual({ scope: "wallet" });
 });
 
+test("removing a transfer filter also removes its direction", async () => {
+  const { api } = await renderHistory("/history?type=transfer_wallet&direction=debit");
+
+  await pressButton("Remove filter: Sent to wallets");
+
+  expect(await getLastQuery(api)).toEqual({ scope: "wallet" });
+});
+
 test("pressing an active filter opens its options with the current one checked", async () => {
   await renderHistory("/history?type=bill");
 
@@ -209,7 +217,7 @@ test("an offline search finds the saved transactions", async () => {
   await layOutList("transaction-list");
 
   expect(await screen.findByText("Tunde Adeyemi")).toBeOnTheScreen();
-  expect(screen.getByText("Offline — only what’s saved on your phone")).toBeOnTheScreen();
+  expect(screen.getByText("Offline — saved transactions only")).toBeOnTheScreen();
 });
 
 test("a search that cannot reach the server finds the saved transactions", async () => {

@@ -21,10 +21,11 @@ interface ReportProps {
   statistics: Statistics;
   range: DateRange;
   /** Opens the transactions behind one total, for the same dates. */
-  onOpenHistory(filter: Pick<HistoryParameters, "type" | "status" | "agentId" | "agentName">): void;
+  onOpenHistory(filter: HistoryParameters): void;
 }
 
 const FLOWS = ["inflow", "outflow"] as const;
+const FLOW_DIRECTIONS = { inflow: "credit", outflow: "debit" } as const;
 const FLOW_COLORS = { inflow: "accent", outflow: "text" } as const;
 
 export type Flow = (typeof FLOWS)[number];
@@ -80,7 +81,7 @@ function FlowCharts({ flow, statistics, range, onOpenHistory }: ReportProps & { 
     countLabel: t("statistics.transactionCount", { count }),
     amountKobo,
     color: chartColors[WALLET_TYPES.indexOf(type)],
-    onPress: () => onOpenHistory({ type, status: "successful" }),
+    onPress: () => onOpenHistory({ type, direction: FLOW_DIRECTIONS[flow], status: "successful" }),
   }));
   return (
     <>

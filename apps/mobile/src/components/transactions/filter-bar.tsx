@@ -26,12 +26,18 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
   const { t } = useTranslation();
   const [openFilter, setOpenFilter] = useState<keyof TransactionFilters | null>(null);
   const closeSheet = () => setOpenFilter(null);
-  const { type, status, dateRange } = filters;
+  const { type, direction, status, dateRange } = filters;
   const values = {
-    type: type && t(`transactions.types.${type}`),
+    type: direction
+      ? t(`transactions.transfers.${direction}`)
+      : type && t(`transactions.types.${type}`),
     status: status && getStatusLabel(status),
     dateRange: dateRange && formatDateRange(dateRange),
   };
+
+  function changeFilters(changes: TransactionFilters) {
+    onChange({ ...filters, ...changes, direction: "type" in changes ? undefined : direction });
+  }
 
   return (
     <>
@@ -42,7 +48,7 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
             label={t(`transactions.filters.${name}`)}
             value={values[name]}
             onOpen={() => setOpenFilter(name)}
-            onRemove={() => onChange({ ...filters, [name]: undefined })}
+            onRemove={() => changeFilters({ [name]: undefined })}
           />
         ))}
       </ChipRow>
@@ -55,7 +61,7 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
           icon: TRANSACTION_TYPE_ICONS[value],
         }))}
         value={type}
-        onSelect={(value) => onChange({ ...filters, type: value })}
+        onSelect={(value) => changeFilters({ type: value })}
         onClose={closeSheet}
       />
       <OptionSheet
@@ -63,13 +69,13 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
         title={t("transactions.filters.status")}
         options={STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
         value={status}
-        onSelect={(value) => onChange({ ...filters, status: value })}
+        onSelect={(value) => changeFilters({ status: value })}
         onClose={closeSheet}
       />
       {openFilter === "dateRange" && (
         <DateRangeSheet
           initialRange={dateRange}
-          onApply={(value) => onChange({ ...filters, dateRange: value })}
+          onApply={(value) => changeFilters({ dateRange: value })}
           onClose={closeSheet}
         />
       )}

@@ -13,11 +13,12 @@ import type { TransactionListParameters } from "./history";
 import { getStatusLabel, getTransactionSubtitle, getTransactionTitle } from "./presentation";
 
 function matchesFilters(transaction: Transaction, parameters: TransactionListParameters): boolean {
-  const { scope, type, status, dateRange } = parameters;
+  const { scope, type, direction, status, dateRange } = parameters;
   const date = toLagosDate(transaction.createdAt);
   return (
     scope === (transaction.type === "card_sale" ? "sales" : "wallet") &&
     (!type || type === transaction.type) &&
+    (!direction || direction === transaction.direction) &&
     (!status || getMatchingStatuses(status).includes(transaction.status)) &&
     (!dateRange || (date >= dateRange.startDate && date <= dateRange.endDate))
   );

@@ -32,12 +32,17 @@ export interface TransactionSource {
 
 export interface TransactionFilters {
   type?: TransactionType;
+  /** Narrows the type `transfer_wallet` to sent or received transfers. */
+  direction?: Transaction["direction"];
   status?: Transaction["status"];
   dateRange?: DateRange;
 }
 
 export type HistoryParameters = Partial<
-  Record<"scope" | "agentId" | "agentName" | "type" | "status" | "startDate" | "endDate", string>
+  Record<
+    "scope" | "agentId" | "agentName" | "type" | "direction" | "status" | "startDate" | "endDate",
+    string
+  >
 >;
 
 function isDate(text: string | undefined): text is string {
@@ -50,10 +55,13 @@ export function parseSource({ scope, agentId }: HistoryParameters): TransactionS
 
 /** Ignores invalid values, because route parameters can come from any link. */
 export function parseFilters(parameters: HistoryParameters): TransactionFilters {
-  const { type, status, startDate, endDate } = parameters;
+  const { type, direction, status, startDate, endDate } = parameters;
   const hasRange = isDate(startDate) && isDate(endDate) && startDate <= endDate;
+  const hasDirection =
+    type === "transfer_wallet" && (direction === "credit" || direction === "debit");
   return {
     type: WALLET_TYPES.find((walletType) => walletType === type),
+    direction: hasDirection ? direction : undefined,
     status: STATUSES.find((knownStatus) => knownStatus === status),
     dateRange: hasRange ? { startDate, endDate } : undefined,
   };

@@ -24,10 +24,12 @@ const BRANDS: Brand[] = [
   { pattern: /^DStv/i, color: "blue", initials: "DS" },
   { pattern: /^GOtv/i, color: "green", initials: "GO" },
   { pattern: /^StarTimes/i, color: "orange", initials: "ST" },
-  { pattern: /^(Ikeja|Enugu) Electric/i, color: "red" },
+  { pattern: /^Ikeja Electric/i, color: "red", initials: "IK" },
+  { pattern: /^Enugu Electric/i, color: "red", initials: "EN" },
   { pattern: /^(Abuja|Port Harcourt) Electric/i, color: "blue" },
-  { pattern: /^(Eko Electric|Spectranet)/i, color: "navy" },
-  { pattern: /^Ibadan Electric/i, color: "ochre" },
+  { pattern: /^Eko Electric/i, color: "navy", initials: "EK" },
+  { pattern: /^Spectranet/i, color: "navy" },
+  { pattern: /^Ibadan Electric/i, color: "ochre", initials: "IB" },
   { pattern: /^(Kano Electric|Smile\b)/i, color: "green" },
 ];
 

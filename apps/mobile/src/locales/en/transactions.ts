@@ -20,6 +20,7 @@ export const transactions = {
     card_sale: "Card sales",
     adjustment: "Adjustments",
   },
+  transfers: { credit: "Received from wallets", debit: "Sent to wallets" },
   filters: {
     type: "Type",
     status: "Status",
@@ -47,7 +48,7 @@ export const transactions = {
   recordSale: "Record sale",
   allocateCards: "Allocate cards",
   noMatches: "Nothing matches your search or filters.",
-  cachedOnly: "Offline — only what’s saved on your phone",
+  cachedOnly: "Offline — saved transactions only",
   loadFailed: "We couldn’t load your transactions",
   row: {
     scratchCard: "Scratch card",
