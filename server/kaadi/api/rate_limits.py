@@ -33,10 +33,10 @@ def register_rate_limits(app: Flask, redis_url: str, key_prefix: str) -> None:
         RATELIMIT_KEY_PREFIX=key_prefix,
     )
     limiter.init_app(app)
-    app.register_error_handler(RateLimitExceeded, _render_rate_limit_error)
+    app.register_error_handler(RateLimitExceeded, render_rate_limit_error)
 
 
-def _render_rate_limit_error(error: RateLimitExceeded) -> Response:
+def render_rate_limit_error(error: RateLimitExceeded) -> Response:
     api_error = ApiError(ErrorCode.RATE_LIMITED, f"Rate limit exceeded: {error.description}")
     if breached_limit := limiter.current_limit:
         api_error.details["retry_after_seconds"] = math.ceil(breached_limit.reset_at - time.time())

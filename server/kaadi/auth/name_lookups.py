@@ -6,22 +6,14 @@ from functools import partial
 from http import HTTPStatus
 from uuid import UUID
 
-from flask import Response
+from flask import Response, after_this_request
+from flask_limiter import RateLimitExceeded
 
 from kaadi.accounts.locking import Account
-from kaadi.api.rate_limits import limiter
+from kaadi.api.rate_limits import limiter, render_rate_limit_error
 from kaadi.auth.access import get_user_rate_limit_key
 from kaadi.db.models.wallets import WalletStatus
 from kaadi.errors import ApiError, ErrorCode
-
-
-def _is_refusal(response: Response) -> bool:
-    return response.status_code not in (HTTPStatus.OK, HTTPStatus.TOO_MANY_REQUESTS)
-
-
-def _is_unknown_recipient(response: Response) -> bool:
-    return bool(response.get_json()["code"] == ErrorCode.RECIPIENT_NOT_FOUND)
-
 
 # Prevents one user from enumerating the holders of phone and account numbers.
 _share_limit = partial(
@@ -32,9 +24,27 @@ _share_limit = partial(
 )
 
 limit_name_lookups = _share_limit()
-# The lookup of an accepted payment is not counted, because the payer has paid for it.
-limit_payment_lookups = _share_limit(deduct_when=_is_refusal)
-_limit_unknown_recipients = _share_limit(deduct_when=_is_unknown_recipient)
+# Refuses a request past the limit without counting it.
+_name_lookup_check = _share_limit(deduct_when=lambda _response: False)
+
+
+def limit_payment_lookup() -> None:
+    """Call before a payment's lookup. It counts unless the payment is accepted, and so paid for."""
+    with _name_lookup_check:
+        after_this_request(_count_refused_payment)
+
+
+def _count_refused_payment(response: Response) -> Response:
+    """Replace a refusal past the limit, since concurrent payments all pass the earlier check."""
+    if response.status_code in (HTTPStatus.OK, HTTPStatus.TOO_MANY_REQUESTS):
+        return response
+    try:
+        with limit_name_lookups:
+            return response
+    except RateLimitExceeded as error:
+        # After a 5xx status the payment may have been made, which a 429 would deny.
+        is_outcome_unknown = response.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
+        return response if is_outcome_unknown else render_rate_limit_error(error)
 
 
 @contextmanager
@@ -45,8 +55,11 @@ def limit_wallet_transfer_refusals() -> Iterator[None]:
     """
     try:
         yield
-    except ApiError:
-        with _limit_unknown_recipients:
+    except ApiError as error:
+        if error.code is ErrorCode.RECIPIENT_NOT_FOUND:
+            with limit_name_lookups:
+                raise
+        with _name_lookup_check:
             raise
 
 

@@ -4,9 +4,11 @@ import math
 from datetime import datetime, timedelta
 
 import structlog
+from flask_limiter import RateLimitExceeded
 from sqlalchemy import Connection, RowMapping, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from kaadi.api.rate_limits import limiter
 from kaadi.auth.lockouts import check_not_locked
 from kaadi.auth.random_digits import generate_digits
 from kaadi.clock import get_current_time
@@ -27,6 +29,10 @@ MAX_SENDS_PER_WINDOW = 5
 SEND_WINDOW = timedelta(minutes=15)
 INVALID_CODE_MESSAGE = "The code is wrong or has expired"
 SMS_TEMPLATE = "{otp_code} is your Kaadi code. It expires in 5 minutes. Never share it with anyone."
+# High, because carrier-grade NAT gives many subscribers the same IP address.
+SIGN_IN_LIMIT_PER_NETWORK = "300/minute"
+
+_network_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="otp")
 
 
 def send_otp(phone: str) -> None:
@@ -34,7 +40,12 @@ def send_otp(phone: str) -> None:
     send_time = _reserve_send(phone)
     otp_code = generate_digits(OTP_LENGTH)
     try:
-        send_sms(phone, SMS_TEMPLATE.format(otp_code=otp_code), validity=OTP_LIFETIME)
+        # Counted last, so that requests refused by another limit cannot exhaust it.
+        with _network_limit:
+            send_sms(phone, SMS_TEMPLATE.format(otp_code=otp_code), validity=OTP_LIFETIME)
+    except RateLimitExceeded:
+        _release_send(phone, send_time)
+        raise
     except SmsNotSentError as error:
         logger.error("otp_not_sent", error=str(error))
         _release_send(phone, send_time)

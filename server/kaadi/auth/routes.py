@@ -1,19 +1,14 @@
 """Routes for sign-in."""
 
-from http import HTTPStatus
-
 from kaadi.accounts.schemas import UserResponse
 from kaadi.api.application import create_blueprint
 from kaadi.api.rate_limits import limiter
 from kaadi.auth.access import allow_anonymous
-from kaadi.auth.otp import OTP_LIFETIME, is_otp_pending, send_otp
+from kaadi.auth.otp import OTP_LIFETIME, SIGN_IN_LIMIT_PER_NETWORK, is_otp_pending, send_otp
 from kaadi.auth.schemas import OtpRequest, OtpResponse, SessionResponse, VerifyRequest
 from kaadi.auth.sessions import issue_access_token
 from kaadi.auth.sign_in import sign_in
 from kaadi.auth.sign_up_quota import consume_sign_up_quota
-
-# High, because carrier-grade NAT gives many subscribers the same IP address.
-SIGN_IN_LIMIT_PER_NETWORK = "300/minute"
 
 sign_in_blueprint = create_blueprint("sign_in", requires_token=False)
 _verification_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="verification")
@@ -21,9 +16,6 @@ _verification_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="ver
 
 @sign_in_blueprint.post("/auth/otp", responses={200: OtpResponse})
 @allow_anonymous
-@limiter.limit(
-    SIGN_IN_LIMIT_PER_NETWORK, deduct_when=lambda response: response.status_code == HTTPStatus.OK
-)
 def request_otp(body: OtpRequest) -> OtpResponse:
     """Send a sign-in code by SMS."""
     consume_sign_up_quota(body.phone)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Connection, exists, select
 
 from kaadi.accounts.locking import lock_account
-from kaadi.auth.name_lookups import limit_payment_lookups
+from kaadi.auth.name_lookups import limit_payment_lookup
 from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.db.models.transactions import (
     IS_FREE_RESEND,
@@ -31,8 +31,8 @@ def transfer_to_bank(
     if stored_payment := find_stored_payment(user_id, request):
         return stored_payment
     verify_transaction_pin(user_id, request.transaction_pin, request.reference)
-    with limit_payment_lookups:
-        recipient = resolve_bank_recipient(bank_account)
+    limit_payment_lookup()
+    recipient = resolve_bank_recipient(bank_account)
     transfer = replace(
         build_wallet_debit(request, TransactionType.TRANSFER_BANK, recipient),
         narration=request.narration,

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Connection
 
 from kaadi.accounts.locking import lock_account, read_account
-from kaadi.auth.name_lookups import limit_payment_lookups
+from kaadi.auth.name_lookups import limit_payment_lookup
 from kaadi.auth.transaction_pin import check_outflow_allowed
 from kaadi.cards.redemption import Card, check_redeemable, redeem_card, verify_card_pin
 from kaadi.db.models.transactions import TransactionType
@@ -28,8 +28,8 @@ def deposit_cards(user_id: UUID, request: DepositRequest) -> PaymentResponse:
     with open_connection() as connection:
         check_outflow_allowed(read_account(connection, user_id))
     cards = _verify_card_pins(user_id, request)
-    with limit_payment_lookups:
-        recipient = resolve_bank_recipient(request)
+    limit_payment_lookup()
+    recipient = resolve_bank_recipient(request)
     deposit = NewTransaction(
         reference=request.reference,
         type=TransactionType.CARD_DEPOSIT,

@@ -1,6 +1,6 @@
 """Resolves what the client entered into a recipient, with names and prices from the provider."""
 
-from kaadi.auth.name_lookups import limit_payment_lookups
+from kaadi.auth.name_lookups import limit_payment_lookup
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import BillCustomer, Plan, RecipientNotFoundError
@@ -55,8 +55,8 @@ def resolve_data_recipient(request: DataRequest) -> PhoneCounterparty:
 def resolve_bill_recipient(request: BillRequest) -> BillerCounterparty:
     biller = get_biller(request.biller_code)
     plan = get_plan(biller, request.plan_code)
-    with limit_payment_lookups:
-        customer = validate_bill_customer(request)
+    limit_payment_lookup()
+    customer = validate_bill_customer(request)
     check_plan_amount(plan, customer, request.amount_kobo)
     return BillerCounterparty(
         category=biller.category,

@@ -1,10 +1,13 @@
 from dataclasses import replace
 from datetime import UTC, datetime
+from functools import partial
 
 import pytest
 
 from dev.factories import create_customer
+from kaadi.api.rate_limits import limiter
 from kaadi.runtime import EXTENSION_NAME
+from tests.helpers.concurrency import run_concurrently
 from tests.helpers.state import list_alert_causes
 
 ADDRESS = "198.51.100.1"
@@ -72,3 +75,27 @@ def test_exhausted_budget_alerts_once(client):
     request_sign_up_codes(client, 62, "198.51.100.{index}")
 
     assert list_alert_causes() == ["sign_up_sms_budget_exhausted:2027-01-08T10"]
+
+
+@pytest.fixture
+def set_limit_of_two_codes_per_address(monkeypatch):
+    network_limit = limiter.shared_limit("2/minute", scope="otp")
+    monkeypatch.setattr("kaadi.auth.otp._network_limit", network_limit)
+
+
+@pytest.mark.usefixtures("set_limit_of_two_codes_per_address")
+def test_concurrent_requests_do_not_exceed_the_limit_per_address(client, sms_sender):
+    phones = [create_customer().phone for _ in range(6)]
+
+    run_concurrently([partial(request_code, client, phone, ADDRESS) for phone in phones])
+
+    assert len(sms_sender.messages) == 2
+
+
+@pytest.mark.usefixtures("set_limit_of_two_codes_per_address")
+def test_request_refused_for_its_address_does_not_count_against_the_number(client):
+    phone = create_customer().phone
+    for _ in range(6):
+        request_code(client, phone, ADDRESS)
+
+    assert request_code(client, phone, OTHER_ADDRESS) == 200

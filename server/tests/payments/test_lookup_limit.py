@@ -1,10 +1,12 @@
 """The name lookups that payment routes make."""
 
+from functools import partial
 from unittest.mock import Mock
 
 import pytest
 
 from dev.factories import create_card, create_customer
+from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import (
     BANK_ACCOUNT,
     UNKNOWN_CARD_PIN,
@@ -55,6 +57,29 @@ def test_refused_payment_counts_as_a_lookup(client, customer, post_payment):
     responses = [post_payment(client, customer) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [422, 429]
+
+
+@pytest.mark.parametrize("post_payment", REFUSED_PAYMENTS.values(), ids=REFUSED_PAYMENTS.keys())
+def test_concurrent_refusals_do_not_exceed_the_limit(app, client, customer, post_payment):
+    post_lookups(client, customer, 29)
+
+    def post_in_app_context():
+        with app.app_context():
+            return post_payment(client, customer)
+
+    responses = run_concurrently([post_in_app_context] * 5)
+
+    assert sorted(response.status_code for response in responses) == [422, 429, 429, 429, 429]
+
+
+def test_server_error_past_the_limit_is_not_reported_as_a_refusal(client, customer, monkeypatch):
+    def exhaust_limit_and_raise(*_arguments):
+        run_concurrently([partial(post_lookups, client, customer, 30)])
+        raise RuntimeError("failure after the debit")
+
+    monkeypatch.setattr("kaadi.payments.bank_transfers.send_payment", exhaust_limit_and_raise)
+
+    assert post_bank_transfer(client, customer, 10_000).status_code == 500
 
 
 def test_accepted_payment_is_not_counted(client, customer):
