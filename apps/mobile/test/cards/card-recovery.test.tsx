@@ -96,6 +96,16 @@ test("Back asks before it discards the digits", async () => {
   expect(screen.getByLabelText("Card PIN so far: 4 8")).toBeVisible();
 });
 
+test("Back also asks after a fifth unreadable digit", async () => {
+  await renderApp({ url: "/fund/recover" });
+  await enterCard("48?????");
+
+  await act(() => router.back());
+  await pressButton("Cancel");
+
+  expect(screen.getByLabelText(/^Card PIN so far: 4 8 missing/)).toBeVisible();
+});
+
 test("a hidden balance is not shown on the success screen", async () => {
   const { api } = await renderApp();
   api.on("POST /cards/recover", () => buildTransaction());

@@ -14,7 +14,6 @@ import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
 import { useInputLimits } from "@/lib/queries/config";
-import { openSupport } from "@/lib/support/support-link";
 
 import { DamagedCard } from "./damaged-card";
 
@@ -25,7 +24,7 @@ function getTextKey({ needsSupport, isRefused }: CardRecovery) {
 
 export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
   const { t } = useTranslation();
-  const { serial, needsSupport, payment } = recovery;
+  const { needsSupport, payment } = recovery;
   const isLargeText = useIsLargeText();
   const { maxUnreadableDigits } = useInputLimits();
   const textKey = getTextKey(recovery);
@@ -34,10 +33,7 @@ export function PartialPinForm({ recovery }: { recovery: CardRecovery }) {
   useAnnouncement(needsSupport ? heading : undefined);
 
   const button = needsSupport ? (
-    <Button
-      label={t("cardRecovery.askSupport")}
-      onPress={() => openSupport({ draft: "damaged_card", serial })}
-    />
+    <Button label={t("cardRecovery.askSupport")} onPress={recovery.contactSupport} />
   ) : (
     <Button
       label={t("common.continue")}

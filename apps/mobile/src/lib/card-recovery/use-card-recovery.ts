@@ -10,6 +10,7 @@ import { usePayment } from "@/lib/payments/use-payment";
 import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { useLock } from "@/lib/session/locks";
+import { openSupport } from "@/lib/support/support-link";
 import { i18n } from "@/lib/text/i18n";
 
 export const UNREADABLE_DIGIT = "?";
@@ -35,6 +36,7 @@ export function useCardRecovery() {
   const [typedPin] = useState(typedPinStore.getState);
   const [partialCardPin, setPartialCardPin] = useState(typedPin.digits);
   const [refusedEntries, setRefusedEntries] = useState<string[]>([]);
+  const [isOpeningSupport, setIsOpeningSupport] = useState(false);
   const unreadableCount = [...partialCardPin].filter((digit) => digit === UNREADABLE_DIGIT).length;
   const request = { path: "/cards/recover", fields: { serial, partialCardPin } } as const;
 
@@ -47,6 +49,11 @@ export function useCardRecovery() {
   });
 
   useEffect(() => typedPinStore.setState(typedPinStore.getInitialState()), []);
+
+  // Navigates after the render that disables the discard confirmation, which would block it.
+  useEffect(() => {
+    if (isOpeningSupport) openSupport({ draft: "damaged_card", serial });
+  }, [isOpeningSupport, serial]);
 
   function openConfirmation(): void {
     payment.open({
@@ -71,6 +78,8 @@ export function useCardRecovery() {
     isRefused,
     hasNewDigits: isEdited && partialCardPin !== "",
     needsSupport: unreadableCount > maxUnreadableDigits,
+    isOpeningSupport,
+    contactSupport: () => setIsOpeningSupport(true),
     canSubmit: partialCardPin.length === CARD_PIN_LENGTH && isOnline && !isLocked && !isRefused,
     editSerial: () => setIsEditingSerial(true),
     confirmSerial: (enteredSerial: string) => {

@@ -18,7 +18,7 @@ export default function CardRecoveryScreen() {
         <PartialPinForm recovery={recovery} />
       )}
       <DiscardCardPinSheet
-        hasDigits={recovery.hasNewDigits && !recovery.needsSupport}
+        hasDigits={recovery.hasNewDigits && !recovery.isOpeningSupport}
         payment={recovery.payment}
         onDiscard={recovery.clearDigits}
       />
