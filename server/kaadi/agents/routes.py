@@ -5,6 +5,7 @@ from http import HTTPStatus
 from flask import Response
 
 from kaadi.agents import group, homes, management, movement_history, movements, sales, stock
+from kaadi.agents.live_updates import emit_group_update
 from kaadi.agents.schemas import (
     AgentDetailResponse,
     AgentHomeResponse,
@@ -28,13 +29,22 @@ from kaadi.agents.schemas import (
     SuperAgentHomeResponse,
 )
 from kaadi.api.application import create_blueprint
+from kaadi.api.error_responses import render_api_error
 from kaadi.api.models import IdPath
 from kaadi.auth.access import allow_roles, get_current_user
+from kaadi.auth.transaction_pin import PinFreezeError
 from kaadi.db.models.agents import MovementKind
 from kaadi.db.models.users import Role
 from kaadi.transactions.schemas import TransactionResponse
 
 agents_blueprint = create_blueprint("agents")
+
+
+@agents_blueprint.app_errorhandler(PinFreezeError)
+def handle_pin_freeze(error: PinFreezeError) -> Response:
+    """Update the frozen user's group, whichever route received the wrong PIN."""
+    emit_group_update(error.account)
+    return render_api_error(error)
 
 
 @agents_blueprint.get("/agent/cards/<serial>", responses={200: SellableCardResponse})

@@ -22,6 +22,14 @@ LOCK_DURATION = timedelta(minutes=30)
 ASCENDING_DIGITS = "01234567890"
 
 
+class PinFreezeError(ApiError):
+    """The refusal of the wrong PIN that froze `account`."""
+
+    def __init__(self, account: Account) -> None:
+        super().__init__(ErrorCode.WALLET_FROZEN, "Too many wrong PINs; contact support")
+        self.account = account
+
+
 def verify_transaction_pin(user_id: UUID, transaction_pin: str, reference: UUID | None) -> None:
     """Raise unless the PIN is correct and the account is neither locked nor frozen.
 
@@ -97,7 +105,7 @@ def _count_wrong_pin(connection: Connection, account: Account) -> ApiError:
     )
     if fail_count >= FAILURES_TO_FREEZE:
         set_wallet_status(connection, account, WalletStatus.FROZEN)
-        return ApiError(ErrorCode.WALLET_FROZEN, "Too many wrong PINs; contact support")
+        return PinFreezeError(account)
     if locked_until is not None:
         return build_lock_error(ErrorCode.PIN_LOCKED, locked_until)
     return ApiError(

@@ -21,6 +21,7 @@ from tests.helpers.requests import (
 )
 from tests.helpers.state import (
     freeze_wallet,
+    set_user_columns,
 )
 
 
@@ -75,6 +76,15 @@ def test_replayed_update_does_not_undo_a_later_one(client, group):
 def test_update_reaches_the_agent_live(client, group, emitted_events):
     patch_agent(client, group, isSuspended=True)
 
+    assert list_event_names(emitted_events, group.agent) == ["network.updated"]
+
+
+def test_freeze_by_wrong_pins_reaches_the_agent_live(client, group, emitted_events):
+    set_user_columns(group.super_agent, pin_fail_count=14)
+
+    refusal = post_airtime(client, group.super_agent, 10_000, transactionPin=WRONG_PIN).json
+
+    assert refusal["code"] == "WALLET_FROZEN"
     assert list_event_names(emitted_events, group.agent) == ["network.updated"]
 
 
