@@ -22,4 +22,7 @@ export const photos: Photos = {
     const response = await fetch(uri);
     return response.blob();
   },
+
+  // A data URL has no file.
+  deletePhotos: async () => undefined,
 };

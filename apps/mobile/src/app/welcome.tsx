@@ -29,7 +29,7 @@ function SignOutBanner() {
   const retryAction = { label: t("common.tryAgain"), onPress: restore };
   return (
     <Banner
-      tone={reason === "closed" ? "accent" : "warning"}
+      tone={reason === "closing" || reason === "closed" ? "accent" : "warning"}
       message={t(`auth.welcome.signedOut.${reason}`)}
       action={reason === "unreadable" ? retryAction : undefined}
     />

@@ -64,6 +64,8 @@ export interface Photos {
   getPendingPhoto(): Promise<Photo | null>;
   /** Returns a value for `FormData.append`, or null if the system has deleted the file. */
   readPhoto(uri: string): Promise<Blob | null>;
+  /** Deletes the app's copies of every picked photo. */
+  deletePhotos(): Promise<void>;
 }
 
 export interface FileName {

@@ -72,6 +72,7 @@ export function createFakeDevice() {
       pickPhoto: jest.fn(async (): Promise<Photo | null> => PHOTO),
       getPendingPhoto: jest.fn(async (): Promise<Photo | null> => null),
       readPhoto: jest.fn(async (_uri: string): Promise<Blob | null> => new Blob(["photo"])),
+      deletePhotos: createAsyncMock(),
     },
     sharing: {
       shareText: createAsyncMock(),

@@ -158,11 +158,21 @@ describe("closing the account", () => {
     api.on("GET /me/closure", () => refuse("UNAUTHENTICATED", {}, 401));
     await setOnline(false);
     await setOnline(true);
-    await screen.findByLabelText("Phone number");
+    await screen.findByText("Checking that your account was closed…");
 
     await advanceTime(15_000);
 
     expect(screen.getByText(/^Your account is closed/)).toBeOnTheScreen();
+  });
+
+  test("a closure refused for its token is reported as an expired sign-in", async () => {
+    const { api } = await openClosure();
+    await pressButton("Close my account");
+    api.on("POST /me/closure", () => refuse("UNAUTHENTICATED", {}, 401));
+
+    await enterPin("2580");
+
+    expect(await screen.findByText(/^Your sign-in expired/)).toBeOnTheScreen();
   });
 
   test("a freeze after a lost request is not reported as the closure", async () => {

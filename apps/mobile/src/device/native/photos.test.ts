@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 
@@ -64,4 +64,15 @@ test("reads a photo as a multipart value", async () => {
 
 test("returns null for a photo that the system has deleted", async () => {
   expect(await photos.readPhoto(new File(Paths.cache, "deleted.jpg").uri)).toBeNull();
+});
+
+test.each(["ImagePicker", "ImageManipulator"])("deletes the photos cached by %s", async (name) => {
+  const directory = new Directory(Paths.cache, name);
+  directory.create();
+  const file = new File(directory, "photo.jpg");
+  await file.write(new Uint8Array([1, 2, 3]));
+
+  await photos.deletePhotos();
+
+  expect(file.exists).toBe(false);
 });

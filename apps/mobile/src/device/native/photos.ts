@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
@@ -9,6 +9,8 @@ import {
 import { type Photo, PHOTO_BOUNDS, type Photos } from "@/device/device-services";
 
 const JPEG_QUALITY = 0.7;
+// Where expo-image-picker and expo-image-manipulator write their files.
+const CACHE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
 
 // Load options make the decoder downsample; `resize` would decode the whole photo first.
 async function downsamplePhoto(result: ImagePickerResult): Promise<Photo | null> {
@@ -33,5 +35,12 @@ export const photos: Photos = {
   async readPhoto(uri) {
     const file = new File(uri);
     return file.exists ? file : null;
+  },
+
+  async deletePhotos() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -81,7 +81,8 @@ export function useNameChange(fullName: string): PinConfirmation {
 }
 
 export function useAccountClosure() {
-  const { setClosureExpected, finishClosure, signOutReasonStore } = useSession();
+  const { setClosureExpected, setClosureInFlight, finishClosure, signOutReasonStore } =
+    useSession();
   const userId = useCurrentUser().id;
   const preview = useQuery({
     queryKey: queryKeys.accountClosure,
@@ -95,10 +96,11 @@ export function useAccountClosure() {
 
   /** Rethrows `error`, unless another request has already shown that the closure succeeded. */
   function handleFailure(error: unknown): void {
-    if (!isRefusal(error)) {
-      if (signOutReasonStore.getState() === "tokenRejected") return;
-      setClosureExpected(true);
+    if (signOutReasonStore.getState() === "closing") {
+      if (!isRefusal(error)) return;
+      signOutReasonStore.setState("tokenRejected");
     }
+    if (!isRefusal(error)) setClosureExpected(true);
     // Returns the new blocker, or rejects the token if the account was closed after all.
     if (!isPinRefusal(error)) void preview.refetch();
     throw error;
@@ -107,7 +109,10 @@ export function useAccountClosure() {
   const confirmation = usePinConfirmation(async (transactionPin) => {
     const forfeitedKobo = preview.data?.balanceKobo || undefined;
     const body = { reference: randomUUID(), transactionPin, forfeitedKobo };
-    await callApi(apiClient.POST("/me/closure", { body })).catch(handleFailure);
+    setClosureInFlight(true);
+    await callApi(apiClient.POST("/me/closure", { body }))
+      .finally(() => setClosureInFlight(false))
+      .catch(handleFailure);
     await finishClosure(userId);
   });
 

@@ -9,18 +9,18 @@ import { createSessionStore } from "./session-store";
 import { getUserStorageKey } from "./user-storage";
 
 async function createSignedInStore() {
-  const { secureStorage } = createFakeDevice();
-  const store = createSessionStore(secureStorage);
+  const { secureStorage, photos } = createFakeDevice();
+  const store = createSessionStore(secureStorage, photos);
   await store.signIn({ accessToken: "token-1", user: buildUser({ id: "user-1" }) });
 
   async function restoreSession() {
     await jest.advanceTimersByTimeAsync(0);
-    const restartedStore = createSessionStore(secureStorage);
+    const restartedStore = createSessionStore(secureStorage, photos);
     await restartedStore.restore();
     return restartedStore.getState();
   }
 
-  return { store, secureStorage, restoreSession, api: createFakeApi() };
+  return { store, secureStorage, photos, restoreSession, api: createFakeApi() };
 }
 
 async function receiveResponse(response: Response) {
@@ -172,4 +172,21 @@ describe("signOut", () => {
 
     expect((await AsyncStorage.multiGet(keys)).map(([, value]) => value)).toEqual([null, "saved"]);
   });
+});
+
+test("signing out deletes the picked photos", async () => {
+  const { store, photos } = await createSignedInStore();
+
+  await store.signOut();
+
+  expect(photos.deletePhotos).toHaveBeenCalledTimes(1);
+});
+
+test("a rejected token keeps the picked photos for unsent messages", async () => {
+  const { store, photos } = await createSignedInStore();
+
+  await receiveResponse(refuse("UNAUTHENTICATED", {}, 401));
+
+  expect(store.getState()).toBeNull();
+  expect(photos.deletePhotos).not.toHaveBeenCalled();
 });

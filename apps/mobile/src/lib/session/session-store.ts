@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
 
-import type { SecureStorage } from "@/device/device-services";
+import type { Photos, SecureStorage } from "@/device/device-services";
 import type { ApiError } from "@/lib/api/api-error";
 import { appConfig } from "@/lib/api/app-config";
 import { apiClient, setApiSession } from "@/lib/api/client";
@@ -25,8 +25,11 @@ export interface Session extends BalancePrivacy {
 
 type Credentials = Pick<Session, "accessToken" | "user">;
 
-/** `unreadable`: secure storage failed, and may still hold the session. */
-export type SignOutReason = "tokenRejected" | "frozen" | "closed" | "unreadable";
+/**
+ * `closing`: the token was rejected while a closure request was in flight.
+ * `unreadable`: secure storage failed, and may still hold the session.
+ */
+export type SignOutReason = "tokenRejected" | "frozen" | "closing" | "closed" | "unreadable";
 
 /** The state is undefined until `restore` finishes, and null when signed out. */
 export interface SessionStore extends Omit<StoreApi<Session | null | undefined>, "setState"> {
@@ -37,6 +40,7 @@ export interface SessionStore extends Omit<StoreApi<Session | null | undefined>,
   signOutReasonStore: StoreApi<SignOutReason | null>;
   /** While a closure's outcome is unknown, a rejected token means that it succeeded. */
   setClosureExpected: (isExpected: boolean) => void;
+  setClosureInFlight: (isInFlight: boolean) => void;
   finishClosure: (userId: string) => Promise<void>;
   updateUser: (user: User) => void;
   updateBalancePrivacy: (changes: BalancePrivacy) => void;
@@ -65,13 +69,14 @@ function writeSession(secureStorage: SecureStorage, session: Session | null): Pr
   ]);
 }
 
-export function createSessionStore(secureStorage: SecureStorage): SessionStore {
+export function createSessionStore(secureStorage: SecureStorage, photos: Photos): SessionStore {
   const { getState, getInitialState, setState, subscribe } = createStore<
     Session | null | undefined
   >(() => undefined);
   const signOutReasonStore = createStore<SignOutReason | null>(() => null);
   let lastWrite: Promise<unknown> = Promise.resolve();
   let isClosureExpected = false;
+  let isClosureInFlight = false;
 
   async function setSession(session: Session | null): Promise<void> {
     if (!session || session.accessToken !== getState()?.accessToken) {
@@ -102,7 +107,8 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     if (code === "UNAUTHENTICATED" && isClosureExpected && !isFrozen) {
       void finishClosure(user.id);
     } else if (code === "UNAUTHENTICATED") {
-      signOutReasonStore.setState(isFrozen ? "frozen" : "tokenRejected");
+      const reason = isClosureInFlight ? "closing" : "tokenRejected";
+      signOutReasonStore.setState(isFrozen ? "frozen" : reason);
       void setSession(null);
     }
     if (code === "PIN_LOCKED") updateUser({ ...user, pinLockedUntil: lockedUntil });
@@ -123,18 +129,23 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     await setSession({ accessToken, user, ...privacy });
   }
 
+  // Not called when a token is rejected, because an unsent message keeps its photo.
+  async function deleteUserData(userId: string): Promise<void> {
+    await Promise.all([clearUserStorage(userId), photos.deletePhotos().catch(console.warn)]);
+  }
+
   async function signOut(): Promise<void> {
     const userId = getState()?.user.id;
     // Not awaited, so that signing out works offline. The next sign-in also revokes the token.
     apiClient.POST("/auth/sign-out").catch(() => undefined);
     await setSession(null);
-    if (userId) await clearUserStorage(userId);
+    if (userId) await deleteUserData(userId);
   }
 
   async function finishClosure(userId: string): Promise<void> {
     signOutReasonStore.setState("closed");
     await setSession(null);
-    await clearUserStorage(userId);
+    await deleteUserData(userId);
   }
 
   return {
@@ -147,6 +158,9 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     signOutReasonStore,
     setClosureExpected: (isExpected) => {
       isClosureExpected = isExpected;
+    },
+    setClosureInFlight: (isInFlight) => {
+      isClosureInFlight = isInFlight;
     },
     finishClosure,
     updateUser,

@@ -11,8 +11,8 @@ export type SessionStatus = "loading" | "signedOut" | "needsProfile" | "signedIn
 const SessionContext = createContext<SessionStore | null>(null);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  const { secureStorage, sharing } = useDevice();
-  const [store] = useState(() => createSessionStore(secureStorage));
+  const { secureStorage, photos, sharing } = useDevice();
+  const [store] = useState(() => createSessionStore(secureStorage, photos));
   const isSignedOut = useStore(store, (session) => session === null);
 
   useEffect(() => {

@@ -9,6 +9,7 @@ export const auth = {
     signedOut: {
       tokenRejected: "Your sign-in expired, or your account was opened on another phone.",
       frozen: "Your account was frozen. Sign in to write to support.",
+      closing: "Checking that your account was closed…",
       closed: "Your account is closed. Thank you for using Kaadi.",
       unreadable: "We couldn’t open your saved sign-in.",
     },
