@@ -23,8 +23,12 @@ def mask_card_pins(text: str) -> str:
 
 def _mask_digit_run(run: re.Match[str]) -> str:
     """Prefer a spaced number inside `run`, so that a serial after a comma stays readable."""
-    masked_run = _SPACED_NUMBER.sub(_mask_number, run[0])
-    return masked_run if masked_run != run[0] else _mask_number(run)
+    for number in _SPACED_NUMBER.finditer(run[0]):
+        masked_number = _mask_number(number)
+        if masked_number != number[0]:
+            prefix, suffix = run[0][: number.start()], run[0][number.end() :]
+            return mask_card_pins(prefix) + masked_number + mask_card_pins(suffix)
+    return _mask_number(run)
 
 
 def _mask_number(number: re.Match[str]) -> str:
