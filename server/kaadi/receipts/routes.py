@@ -19,7 +19,7 @@ from kaadi.auth.access import (
 from kaadi.auth.request_queue import queue_expensive_request
 from kaadi.receipts.content import CARD_COLORS_BY_STATUS, build_receipt
 from kaadi.receipts.image import render_receipt_png
-from kaadi.receipts.verification import read_verification
+from kaadi.receipts.verification import read_owner_name, read_verification
 from kaadi.runtime import get_runtime
 from kaadi.transactions import history
 from kaadi.transactions.schemas import TransactionResponse
@@ -40,6 +40,7 @@ _PAGE_HEADERS = {
 
 class TransactionDetailResponse(TransactionResponse):
     verification_url: str = Field(description="The absolute form of `verificationPath`.")
+    owner_name: str | None = Field(description="The owner's name at the time of the transaction.")
 
 
 @receipts_blueprint.get("/transactions/<id>", responses={200: TransactionDetailResponse})
@@ -48,7 +49,9 @@ def get_transaction(path: IdPath) -> TransactionDetailResponse:
     """Get one of the caller's transactions, or a card sale from a super agent's own batch."""
     transaction = history.read_visible_transaction(get_current_user().id, path.id)
     return TransactionDetailResponse(
-        **dict(transaction), verification_url=_build_verification_url(transaction)
+        **dict(transaction),
+        verification_url=_build_verification_url(transaction),
+        owner_name=read_owner_name(path.id),
     )
 
 
@@ -58,10 +61,9 @@ def get_transaction(path: IdPath) -> TransactionDetailResponse:
 @limiter.limit("20/minute", key_func=get_user_rate_limit_key)
 def get_receipt_image(path: IdPath) -> Response:
     """Get a shareable image of one of the caller's own transactions. It omits the balance."""
-    user = get_current_user()
-    transaction = history.read_own_transaction(user.id, path.id)
+    transaction = history.read_own_transaction(get_current_user().id, path.id)
     image = render_receipt_png(
-        build_receipt(transaction, user.full_name), _build_verification_url(transaction)
+        build_receipt(transaction, read_owner_name(path.id)), _build_verification_url(transaction)
     )
     return Response(image, mimetype="image/png", headers={"Cache-Control": "no-store"})
 

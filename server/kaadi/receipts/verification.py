@@ -6,6 +6,7 @@ every transaction has one.
 
 import hmac
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
@@ -50,12 +51,16 @@ _FORMER_NAME = (
     .limit(1)
     .scalar_subquery()
 )
+_OWNER_NAME = func.coalesce(_FORMER_NAME, User.full_name).label("full_name")
 _SELECT_WITH_OWNER_NAME = (
-    SELECT_TRANSACTIONS.add_columns(
-        func.coalesce(_FORMER_NAME, User.full_name).label("full_name"), IS_LOSS.label("is_loss")
-    )
+    SELECT_TRANSACTIONS.add_columns(_OWNER_NAME, IS_LOSS.label("is_loss"))
     .join(User, User.id == Transaction.user_id)
     .where(Transaction.sequence_number == bindparam("sequence_number"))
+)
+_SELECT_OWNER_NAME = (
+    select(_OWNER_NAME)
+    .join_from(Transaction, User, User.id == Transaction.user_id)
+    .where(Transaction.id == bindparam("transaction_id"))
 )
 
 
@@ -66,6 +71,13 @@ class Verification:
     amount: str
     check_time: str
     values_by_label: dict[str, str]
+
+
+def read_owner_name(transaction_id: UUID) -> str | None:
+    """Return the name that the transaction's owner had when it was created."""
+    with open_connection() as connection:
+        name: str | None = connection.scalar(_SELECT_OWNER_NAME, {"transaction_id": transaction_id})
+    return name
 
 
 def read_verification(path: str) -> Verification:

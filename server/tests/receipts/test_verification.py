@@ -78,6 +78,18 @@ def test_page_shows_the_name_at_the_time_of_the_payment(client):
     assert parse_rows(open_page(client, customer, transfer["id"]))["From"] == "Amaka E."
 
 
+def test_name_change_alters_neither_the_image_nor_the_owner_name(client):
+    customer = create_customer(full_name="Amaka Obi", balance_kobo=900_000)
+    transfer_id = post_bank_transfer(client, customer, 100_000).json["id"]
+    original_image = get_receipt_image(client, customer, transfer_id).data
+
+    run_with_reason("accounts", "change-name", customer.phone, "Musa Bello")
+
+    detail = client.get(f"/transactions/{transfer_id}", headers=customer.headers).json
+    assert detail["ownerName"] == "Amaka Obi"
+    assert get_receipt_image(client, customer, transfer_id).data == original_image
+
+
 def test_page_omits_the_narration_and_balance(client):
     customer = create_customer(balance_kobo=900_000)
     transfer = post_bank_transfer(client, customer, 100_000, narration="School fees").json

@@ -50,6 +50,17 @@ test("a stale receipt is read again before it is shared", async () => {
   );
 });
 
+test("a PDF has the owner’s name at the time of the payment", async () => {
+  const { api, device, transaction } = await renderReceipt({ type: "transfer_bank" });
+  api.on("GET /transactions/{id}", () => ({ ...transaction, ownerName: "Amaka Eze" }));
+  await advanceTime(60_000);
+
+  await shareReceipt("Share as PDF");
+
+  const [[, html]] = device.sharing.printPdf.mock.calls;
+  expect(html).toContain("Amaka Eze");
+});
+
 test("a receipt that cannot be refreshed is not shared", async () => {
   const { api, device } = await renderReceipt({ type: "transfer_bank" });
   api.on("GET /transactions/{id}", failWithServerError);

@@ -1,5 +1,5 @@
 import { appConfig } from "@/lib/api/app-config";
-import type { Transaction } from "@/lib/api/types";
+import type { Schemas, Transaction } from "@/lib/api/types";
 import { formatNaira } from "@/lib/formats/money";
 import { i18n } from "@/lib/text/i18n";
 import { isDepositRefund } from "@/lib/transactions/presentation";
@@ -17,9 +17,10 @@ export interface SharedReceipt {
   verificationUrl: string | null;
 }
 
+/** `currentName` applies to a copy from a list or a live event, which has no `ownerName`. */
 export function buildSharedReceipt(
-  transaction: Transaction,
-  ownerName: string | null,
+  transaction: Transaction & Partial<Pick<Schemas["TransactionDetailResponse"], "ownerName">>,
+  currentName: string | null,
 ): SharedReceipt {
   const { type, status, amountKobo, verificationPath } = transaction;
   return {
@@ -29,7 +30,7 @@ export function buildSharedReceipt(
     amount: formatNaira(amountKobo),
     status,
     statusLabel: i18n.t(`receipts.shared.statuses.${status}`),
-    rows: getSharedRows(transaction, ownerName),
+    rows: getSharedRows(transaction, transaction.ownerName ?? currentName),
     verificationUrl: verificationPath ? appConfig.apiUrl + verificationPath : null,
   };
 }
