@@ -3,6 +3,7 @@
 from pydantic import Field
 
 from kaadi.accounts.names import MAX_NAME_LENGTH, MIN_NAME_LENGTH
+from kaadi.agents.debt_schemas import MAX_DEBT_AMOUNT_KOBO
 from kaadi.agents.schemas import MAX_MOVEMENT_QUANTITY
 from kaadi.api.application import create_blueprint
 from kaadi.api.models import ApiModel
@@ -11,6 +12,12 @@ from kaadi.beneficiaries.schemas import MAX_LABEL_LENGTH
 from kaadi.cards.pins import MAX_UNREADABLE_DIGITS
 from kaadi.db.models.support import MAX_BODY_LENGTH
 from kaadi.db.models.transactions import TransactionType
+from kaadi.outlets.schemas import (
+    MAX_OUTLET_ADDRESS_LENGTH,
+    MAX_OUTLET_NAME_LENGTH,
+    MAX_OUTLET_TOWN_LENGTH,
+    MIN_OUTLET_TEXT_LENGTH,
+)
 from kaadi.payment_types import (
     MAX_PAYMENT_KOBO,
     MIN_AIRTIME_KOBO,
@@ -58,6 +65,11 @@ class InputLimits(ApiModel):
     max_unreadable_digits: int
     max_movement_quantity: int
     max_statistics_day_count: int
+    min_outlet_text_length: int
+    max_outlet_name_length: int
+    max_outlet_town_length: int
+    max_outlet_address_length: int
+    max_debt_amount_kobo: int = Field(description="The maximum remittance or credit limit.")
 
 
 class ConfigResponse(ApiModel):
@@ -96,6 +108,11 @@ CONFIG = ConfigResponse(
         max_unreadable_digits=MAX_UNREADABLE_DIGITS,
         max_movement_quantity=MAX_MOVEMENT_QUANTITY,
         max_statistics_day_count=MAX_RANGE_DAY_COUNT,
+        min_outlet_text_length=MIN_OUTLET_TEXT_LENGTH,
+        max_outlet_name_length=MAX_OUTLET_NAME_LENGTH,
+        max_outlet_town_length=MAX_OUTLET_TOWN_LENGTH,
+        max_outlet_address_length=MAX_OUTLET_ADDRESS_LENGTH,
+        max_debt_amount_kobo=MAX_DEBT_AMOUNT_KOBO,
     ),
     daily_limit_kobo=DAILY_LIMIT_KOBO,
     pin_reset_cap_kobo=PIN_RESET_CAP_KOBO,

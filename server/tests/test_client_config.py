@@ -36,6 +36,11 @@ def test_config_lists_the_rules_of_each_payment_type(config):
         ("maxLabelLength", 40),
         ("maxCustomerRefLength", 50),
         ("maxMessageLength", 1000),
+        ("minOutletTextLength", 2),
+        ("maxOutletNameLength", 60),
+        ("maxOutletTownLength", 40),
+        ("maxOutletAddressLength", 120),
+        ("maxDebtAmountKobo", 100_000_000_000),
     ],
 )
 def test_config_lists_input_limit(config, name, expected_value):

@@ -11,16 +11,33 @@ from kaadi.api.pagination import PageQuery
 from kaadi.outlets.states import StateName, parse_state_name
 from kaadi.transactions.schemas import SearchText
 
+MIN_OUTLET_TEXT_LENGTH = 2
+MAX_OUTLET_NAME_LENGTH = 60
+MAX_OUTLET_TOWN_LENGTH = 40
+MAX_OUTLET_ADDRESS_LENGTH = 120
+
 State = Annotated[StateName, BeforeValidator(parse_state_name)]
 
 
 class OutletRequest(WriteRequest):
     operation = "OutletRequest"
 
-    name: Annotated[str, StringConstraints(min_length=2, max_length=60), SINGLE_LINE_TEXT]
+    name: Annotated[
+        str,
+        StringConstraints(min_length=MIN_OUTLET_TEXT_LENGTH, max_length=MAX_OUTLET_NAME_LENGTH),
+        SINGLE_LINE_TEXT,
+    ]
     state: State
-    town: Annotated[str, StringConstraints(min_length=2, max_length=40), SINGLE_LINE_TEXT]
-    address: Annotated[str, StringConstraints(min_length=2, max_length=120), SINGLE_LINE_TEXT]
+    town: Annotated[
+        str,
+        StringConstraints(min_length=MIN_OUTLET_TEXT_LENGTH, max_length=MAX_OUTLET_TOWN_LENGTH),
+        SINGLE_LINE_TEXT,
+    ]
+    address: Annotated[
+        str,
+        StringConstraints(min_length=MIN_OUTLET_TEXT_LENGTH, max_length=MAX_OUTLET_ADDRESS_LENGTH),
+        SINGLE_LINE_TEXT,
+    ]
     is_listed: StrictBool
 
 

@@ -13,11 +13,9 @@ import type { AgentDetail } from "@/lib/agents/types";
 import { formatAgentDebt } from "@/lib/debts/presentation";
 import { applyAmountEdit, parseAmount } from "@/lib/formats/money";
 import { formatAmountText } from "@/lib/payments/use-amount-form";
+import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { getValidationMessage } from "@/lib/text/error-messages";
-
-/** The API's maximum for a remittance and for a credit limit. */
-const MAX_AMOUNT_KOBO = 100_000_000_000;
 
 export interface AmountConfirmationProps {
   agent: AgentDetail;
@@ -36,10 +34,14 @@ interface AgentAmountFormProps {
   Confirmation: ComponentType<AmountConfirmationProps>;
 }
 
-function parseAgentAmount(text: string, allowsZero = false): ReturnType<typeof parseAmount> {
+function parseAgentAmount(
+  text: string,
+  maximumKobo: number,
+  allowsZero = false,
+): ReturnType<typeof parseAmount> {
   const result = parseAmount(text);
   if (result.value === 0 && !allowsZero) return { validationError: "amountEmpty" };
-  if (result.value && result.value > MAX_AMOUNT_KOBO) return { validationError: "amountTooLarge" };
+  if (result.value && result.value > maximumKobo) return { validationError: "amountTooLarge" };
   return result;
 }
 
@@ -48,9 +50,14 @@ export function AgentAmountForm(props: AgentAmountFormProps) {
   const { agent, label, hint, initialKobo, allowsZero, presets, Confirmation } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { maxDebtAmountKobo } = useInputLimits();
   const [text, setText] = useState(initialKobo === undefined ? "" : formatAmountText(initialKobo));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { value: amountKobo, validationError } = parseAgentAmount(text, allowsZero);
+  const { value: amountKobo, validationError } = parseAgentAmount(
+    text,
+    maxDebtAmountKobo,
+    allowsZero,
+  );
 
   function changeText(newText: string) {
     setText(newText);

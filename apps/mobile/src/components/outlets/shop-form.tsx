@@ -21,6 +21,7 @@ import {
   validateOutlet,
 } from "@/lib/outlets/outlet-form";
 import { type Outlet, useSaveOutlet } from "@/lib/outlets/requests";
+import { useInputLimits } from "@/lib/queries/config";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { getErrorMessage } from "@/lib/text/error-messages";
 
@@ -29,12 +30,13 @@ import { StateSheet } from "./state-sheet";
 export function ShopForm({ savedOutlet }: { savedOutlet: Outlet | null }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const inputLimits = useInputLimits();
   const save = useSaveOutlet();
   const [changes, setChanges] = useState<Partial<OutletValues>>();
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [isStateSheetOpen, setIsStateSheetOpen] = useState(false);
   const values = { ...EMPTY_OUTLET, ...savedOutlet, ...changes };
-  const { outlet, errors } = validateOutlet(values);
+  const { outlet, errors } = validateOutlet(values, inputLimits);
   const visibleErrors = areErrorsVisible ? errors : {};
 
   function changeValues(newValues: Partial<OutletValues>) {
