@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { useIsUpdateRequired } from "@/lib/api/client";
+import { SESSION_KEY } from "@/lib/session/session-store";
 
 import { createFakeApi, refuse } from "@test/helpers/fake-api";
 import { pressButton, renderApp } from "@test/helpers/render-app";
@@ -25,7 +26,7 @@ test("a refused version replaces the app and keeps the session", async () => {
 
   expect(await screen.findByText("Update Kaadi to continue")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Home tab")).toBeNull();
-  expect(device.secureStorage.removeItem).not.toHaveBeenCalled();
+  expect(await device.secureStorage.getItem(SESSION_KEY)).toContain("test-token");
 });
 
 test("the update button opens the platform’s store", async () => {
