@@ -1,7 +1,7 @@
 """Runs the clients, the agents, the provider's webhooks and the faults at the same time."""
 
 import time
-from concurrent.futures import Future, ThreadPoolExecutor
+from concurrent.futures import Future, ThreadPoolExecutor, as_completed
 from random import Random
 from threading import Event
 
@@ -48,7 +48,7 @@ class Load:
                     for record in self._network.records
                 ]
                 self._inject_faults(clients, payments_per_fault)
-                for client in clients + agents:
+                for client in as_completed(clients + agents):
                     client.result()
             finally:
                 self._abort_event.set()
