@@ -7,8 +7,8 @@ from sqlalchemy import select
 from kaadi.api.application import create_blueprint
 from kaadi.api.models import ApiModel
 from kaadi.auth.access import allow_anonymous
+from kaadi.clock_check import check_host_clock
 from kaadi.db.models.wallets import Wallet
-from kaadi.payments.clock_check import check_host_clock
 from kaadi.runtime import begin_transaction, open_connection
 
 health_blueprint = create_blueprint("health", requires_token=False)

@@ -3,7 +3,7 @@
 from celery.schedules import crontab
 
 from kaadi.alerts.delivery import DELIVERY_INTERVAL_SECONDS, send_operator_alerts
-from kaadi.payments.clock_check import check_worker_clock
+from kaadi.clock_check import check_worker_clock
 from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
 from kaadi.payments.requery import REQUERY_INTERVAL_SECONDS, requery_pending_transactions

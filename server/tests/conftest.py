@@ -13,11 +13,12 @@ from dev.fakes.payment_provider import FakePaymentProvider
 from dev.fakes.sms_sender import FakeSmsSender
 from dev.fakes.tables import create_fake_tables
 from dev.settings import build_dev_settings
+from kaadi import clock_check
 from kaadi.api.rate_limits import limiter
 from kaadi.app import create_app
 from kaadi.db.database import parse_database_url
 from kaadi.gateways import Gateways
-from kaadi.payments import catalogue, clock_check
+from kaadi.payments import catalogue
 from kaadi.runtime import get_runtime
 from tests.helpers.agents import create_group
 from tests.helpers.state import delete_all_rows

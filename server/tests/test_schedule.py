@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from dev.factories import create_customer
+from kaadi import clock_check
 from kaadi.clock import get_current_time
-from kaadi.payments import clock_check
 from kaadi.runtime import begin_transaction
 from kaadi.sms.outbox import queue_sms
 

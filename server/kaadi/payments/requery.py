@@ -11,6 +11,7 @@ from sqlalchemy import Connection, RowMapping, select
 
 from kaadi.alerts.recording import commit_alert
 from kaadi.clock import get_current_time
+from kaadi.clock_check import check_host_clock
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.gateways.payment_provider import (
     PaymentKind,
@@ -20,7 +21,6 @@ from kaadi.gateways.payment_provider import (
     StatusQuery,
 )
 from kaadi.payment_types import PAYMENT_KIND_BY_TYPE
-from kaadi.payments.clock_check import check_host_clock
 from kaadi.payments.settlement import apply_provider_result
 from kaadi.runtime import get_runtime, open_connection
 from kaadi.task_queue import enqueue_task

@@ -3,9 +3,9 @@
 from kaadi.api.application import create_blueprint
 from kaadi.auth.access import allow_any_role, get_current_user
 from kaadi.auth.name_lookups import limit_wallet_transfer_refusals
+from kaadi.clock_check import check_host_clock
 from kaadi.db.models.transactions import TransactionType
 from kaadi.payments.bank_transfers import read_resendable_amount, transfer_to_bank
-from kaadi.payments.clock_check import check_host_clock
 from kaadi.payments.deposits import deposit_cards
 from kaadi.payments.funding import fund_wallet
 from kaadi.payments.purchases import make_purchase

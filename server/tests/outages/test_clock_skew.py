@@ -8,9 +8,12 @@ import time_machine
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
+from kaadi.db.models.cards import CardStatus
 from kaadi.errors import ApiError
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
 from kaadi.payments.requery import requery_transaction
+from tests.helpers.agents import add_cards, create_group, post_allocation, post_sale
+from tests.helpers.network import post_remittance
 from tests.helpers.requests import generate_reference, post_bank_transfer, post_deposit
 from tests.helpers.state import get_balance_kobo, get_transaction, list_alert_causes
 
@@ -65,6 +68,29 @@ def test_fast_host_does_not_refund_a_recent_payout(client):
 def test_host_is_ready_within_30_seconds_of_the_database(client, skew_seconds, expected_status):
     with skew_clock(skew_seconds):
         assert client.get("/ready").status_code == expected_status
+
+
+def test_slow_host_refuses_a_sale(client):
+    group = create_group()
+    [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
+
+    with skew_clock(-660):
+        assert post_sale(client, group.agent, serial).status_code == 503
+
+
+def test_slow_host_refuses_an_allocation(client):
+    group = create_group()
+    add_cards(group, 1, CardStatus.ISSUED)
+
+    with skew_clock(-660):
+        assert post_allocation(client, group, 1).status_code == 503
+
+
+def test_slow_host_refuses_a_remittance(client):
+    group = create_group()
+
+    with skew_clock(-660):
+        assert post_remittance(client, group, 50_000).status_code == 503
 
 
 def test_skew_alerts_the_operator(client):

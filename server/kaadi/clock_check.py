@@ -1,7 +1,8 @@
 """Stops a host with a wrong clock from moving money.
 
 A payout that the provider does not know is refunded by its age, which one host's clock starts and
-another's measures. PostgreSQL's clock is the reference for both.
+another's measures. A slow host would also accept a request after its `expiresAt`, when the client
+has concluded that it was not made. PostgreSQL's clock is the reference for every host.
 """
 
 import socket
