@@ -2,7 +2,6 @@
 
 from dev.factories import add_funds, create_card, create_customer, create_super_agent
 from dev.gateways import get_fake_sms_sender
-from kaadi.auth.otp import send_otp
 from kaadi.auth.pin_reset import issue_pin_reset_code
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.cards import CardStatus
@@ -86,7 +85,7 @@ class Caller:
         agent_id = str(self._group.agent.id)
         match path.split("/")[1:]:
             case ["auth", "verify"]:
-                send_otp(self._customer.phone)
+                self._client.post("/auth/otp", json={"phone": self._customer.phone})
                 return {"otpCode": get_fake_sms_sender().get_latest_otp_code(self._customer.phone)}
             case ["beneficiaries", "{id}"]:
                 page = self._client.get("/beneficiaries", headers=self.user.headers).json
