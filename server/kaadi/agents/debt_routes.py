@@ -14,6 +14,7 @@ from kaadi.agents.debt_schemas import (
 from kaadi.api.application import create_blueprint
 from kaadi.api.models import IdPath
 from kaadi.auth.access import allow_roles, get_current_user
+from kaadi.clock_check import check_host_clock
 from kaadi.db.models.users import Role
 from kaadi.runtime import open_connection
 
@@ -42,6 +43,7 @@ def list_debt_events(query: DebtHistoryQuery) -> DebtEventPage:
 @allow_roles(Role.SUPER_AGENT)
 def record_remittance(body: RemittanceRequest) -> RemittanceResponse:
     """Record a payment that the caller received from an agent."""
+    check_host_clock()
     return remittances.record_agent_remittance(get_current_user().id, body)
 
 

@@ -25,7 +25,6 @@ from kaadi.agents.stock import match_agent_stock, match_unallocated_stock
 from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time
-from kaadi.clock_check import check_host_clock
 from kaadi.db.models.agents import MovementKind, StockMovement
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role
@@ -51,7 +50,6 @@ def preview_movement(
 
 def move_stock(super_agent_id: UUID, request: MovementRequest) -> MovementResponse:
     """Move every selected card, or none: a refusal rolls the update back."""
-    check_host_clock()
     with begin_transaction() as connection:
         accounts = _lock_parties(connection, super_agent_id, request.agent_id)
         if not claim_reference(connection, super_agent_id, request):

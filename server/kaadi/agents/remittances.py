@@ -15,7 +15,6 @@ from kaadi.agents.live_updates import emit_network_update, emit_to_users
 from kaadi.agents.membership import require_managed_agent
 from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.clock import get_current_time
-from kaadi.clock_check import check_host_clock
 from kaadi.db.models.agents import DebtEvent, DebtEventKind
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.idempotency import claim_reference
@@ -52,7 +51,6 @@ def apply_remittance_reversal(
 
 
 def record_agent_remittance(super_agent_id: UUID, request: RemittanceRequest) -> RemittanceResponse:
-    check_host_clock()
     verify_transaction_pin(super_agent_id, request.transaction_pin, request.reference)
     has_reference = DebtEvent.reference == request.reference
     with begin_transaction() as connection:

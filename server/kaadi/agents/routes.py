@@ -33,6 +33,7 @@ from kaadi.api.error_responses import render_api_error
 from kaadi.api.models import IdPath
 from kaadi.auth.access import allow_roles, get_current_user
 from kaadi.auth.transaction_pin import PinFreezeError
+from kaadi.clock_check import check_host_clock
 from kaadi.db.models.agents import MovementKind
 from kaadi.db.models.users import Role
 from kaadi.transactions.schemas import TransactionResponse
@@ -58,6 +59,7 @@ def get_sellable_card(path: SerialPath) -> SellableCardResponse:
 @allow_roles(Role.AGENT)
 def record_sale(body: SaleRequest) -> TransactionResponse:
     """Record the sale of a card, which activates it. Only the operator can undo a sale."""
+    check_host_clock()
     return sales.record_sale(get_current_user().id, body)
 
 
@@ -72,6 +74,7 @@ def preview_allocation(body: StockSelection) -> MovementPreviewResponse:
 @allow_roles(Role.SUPER_AGENT)
 def allocate_cards(body: AllocationRequest) -> MovementResponse:
     """Allocate cards from the caller's batches to one of the caller's agents."""
+    check_host_clock()
     return movements.move_stock(get_current_user().id, body)
 
 
@@ -86,6 +89,7 @@ def preview_recall(body: StockSelection) -> MovementPreviewResponse:
 @allow_roles(Role.SUPER_AGENT)
 def recall_cards(body: RecallRequest) -> MovementResponse:
     """Return an agent's unsold cards to the caller's unallocated stock."""
+    check_host_clock()
     return movements.move_stock(get_current_user().id, body)
 
 

@@ -17,7 +17,6 @@ from kaadi.api.models import ApiModel
 from kaadi.auth.transaction_pin import check_outflow_allowed, verify_transaction_pin
 from kaadi.cards.serials import check_serial
 from kaadi.clock import get_current_time, to_lagos_date
-from kaadi.clock_check import check_host_clock
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.users import Role
@@ -65,7 +64,6 @@ def read_sellable_card(agent_id: UUID, serial: str) -> SellableCardResponse:
 
 
 def record_sale(agent_id: UUID, request: SaleRequest) -> TransactionResponse:
-    check_host_clock()
     check_serial(request.serial)
     if request.transaction_pin is not None:
         verify_transaction_pin(agent_id, request.transaction_pin, request.reference)
