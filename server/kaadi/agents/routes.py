@@ -104,6 +104,7 @@ def preview_loss(body: CardSelection) -> MovementPreviewResponse:
 @allow_roles(Role.SUPER_AGENT)
 def report_loss(body: LossRequest) -> MovementResponse:
     """Permanently void unsold cards that the caller or one of the caller's agents lost."""
+    check_host_clock()
     return movements.report_loss(get_current_user().id, body)
 
 
