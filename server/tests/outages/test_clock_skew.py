@@ -12,13 +12,12 @@ from kaadi.db.models.cards import CardStatus
 from kaadi.errors import ApiError
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
 from kaadi.payments.requery import requery_transaction
-from tests.helpers.agents import add_cards, create_group, post_allocation, post_sale
+from tests.helpers.agents import add_cards, create_group, post_allocation, post_loss, post_sale
 from tests.helpers.network import post_remittance
 from tests.helpers.requests import (
     generate_reference,
     post_bank_transfer,
     post_deposit,
-    post_with_pin,
 )
 from tests.helpers.state import get_balance_kobo, get_transaction, list_alert_causes
 
@@ -93,10 +92,9 @@ def test_slow_host_refuses_an_allocation(client):
 
 def test_slow_host_refuses_a_loss(client):
     group = create_group()
-    fields = {"denominationKobo": 50_000, "quantity": 1}
 
     with skew_clock(-660):
-        response = post_with_pin(client, group.super_agent, "/superagent/losses", fields)
+        response = post_loss(client, group, 1)
 
     assert response.status_code == 503
 
