@@ -35,7 +35,7 @@ test("a recent transaction's row states its amount and status", async () => {
   await renderApp({ api });
 
   expect(
-    await screen.findByRole("button", { name: /MTN airtime.*Today.*−₦1,000.00.*Reversed$/ }),
+    await screen.findByRole("button", { name: /^M MTN airtime.*Today.*−₦1,000.00.*Reversed$/ }),
   ).toBeVisible();
 });
 
