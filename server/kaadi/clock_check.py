@@ -35,7 +35,8 @@ def check_host_clock() -> None:
     commit_alert(
         f"clock_skew:{host_name}:{to_lagos_date(database_time)}",
         f"The clock of {host_name} differs from PostgreSQL's by {skew.total_seconds():+.0f} "
-        "seconds. That host refuses payments and status queries until the clocks agree.",
+        "seconds. That host refuses payments and status queries until the clocks agree. "
+        "Check NTP on both hosts.",
     )
     raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The host's clock differs from the database's")
 

@@ -110,7 +110,9 @@ def run_resolve_command(
     """Settle a payment, or supply its missing token.
 
     The outcome "failed" refunds the payer. The command queries the provider first, and refuses an
-    outcome that contradicts its answer.
+    outcome that contradicts its answer. Without a final answer, a pending payment must be over
+    10 minutes old and needs --confirmed-by-provider. A successful payment is refunded only if the
+    provider reports it as failed.
     """
     with open_connection() as connection:
         payment = require_transaction(connection, transaction_key)
@@ -143,7 +145,8 @@ def run_resolve_command(
 def run_reverse_command(transaction_key: TransactionKey, reason: str) -> None:
     """Return a mistaken wallet transfer to its sender.
 
-    Either party's receipt identifies the transfer. Both then see it as reversed.
+    Either party's receipt identifies the transfer. Both then see it as reversed. It works on a
+    frozen wallet. If the recipient has spent part of it, move the rest with 'wallets adjust'.
     """
     with begin_transaction() as connection:
         sides = reverse_wallet_transfer(connection, transaction_key)

@@ -23,7 +23,8 @@ wallet_commands = CommandGroup("wallets", help="Correct wallet balances.")
 def run_adjust_command(phone: str, change_kobo: int, reason: str) -> None:
     """Add money to a wallet, or subtract it.
 
-    The user sees the adjustment and its reason in their history.
+    The user sees the adjustment and its reason in their history; statistics and limits omit it.
+    It works on a frozen wallet, and cannot make a balance negative.
     """
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)

@@ -45,7 +45,8 @@ def check_ledger() -> None:
     except SQLAlchemyError as error:
         discrepancies = [f"The reconciliation did not finish: it raised {type(error).__name__}"]
     if discrepancies:
-        commit_alert(f"reconciliation_failed:{get_lagos_today()}", "\n".join(discrepancies))
+        lines = ["Run 'ledger reconcile' and investigate at once.", *discrepancies]
+        commit_alert(f"reconciliation_failed:{get_lagos_today()}", "\n".join(lines))
 
 
 def _handle_balance_failure(error: ProviderUnavailableError, failure_count: int) -> None:
@@ -56,7 +57,10 @@ def _handle_balance_failure(error: ProviderUnavailableError, failure_count: int)
             check_provider_balance.name, failure_count, delay_seconds=BALANCE_RETRY_DELAY_SECONDS
         )
     else:
-        message = f"The provider's balance check failed {failure_count} times in a row: {error}."
+        message = (
+            f"The provider's balance check failed {failure_count} times in a row: {error}. "
+            "Run 'provider check'."
+        )
         _commit_daily_alert(ProviderCondition.BALANCE_CHECK_FAILED, message)
 
 

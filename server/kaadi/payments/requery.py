@@ -143,5 +143,6 @@ def _alert_if_overdue(transaction: TransactionResponse) -> None:
         commit_alert(
             f"unresolved_transaction:{transaction.id}",
             f"Transaction {transaction.receipt_number} ({transaction.type}, "
-            f"{transaction.amount_kobo} kobo) is pending or has no token after one hour.",
+            f"{transaction.amount_kobo} kobo) is pending or has no token after one hour. Find its "
+            "outcome in the provider's dashboard, then run 'transactions resolve'.",
         )

@@ -136,7 +136,7 @@ def _alert_if_closed(
             connection,
             f"refund_to_closed_account:{refunded.id}",
             f"{refunded.receipt_number} was refunded to the closed account {account.user_id}. "
-            "Run 'accounts reopen' so that its owner can withdraw the money.",
+            "Run 'accounts reopen' and 'accounts unfreeze', so that its owner can withdraw it.",
         )
 
 

@@ -59,7 +59,8 @@ def post_loss_once(connection: Connection, refunded: TransactionResponse) -> Non
         connection,
         f"success_after_refund:{refunded.id}",
         f"The provider reports success for {refunded.receipt_number} "
-        f"({refunded.amount_kobo} kobo), which was already refunded.",
+        f"({refunded.amount_kobo} kobo), which was already refunded. The loss is posted; "
+        "recover the amount from the payer.",
     )
 
 

@@ -53,7 +53,8 @@ def create_review_result(
     alert = ProviderAlert(
         f"provider_response_needs_review:{query.transaction_id}",
         f"For transaction {query.transaction_id}, Monnify reported {discrepancy}. "
-        f"No refund was made. Look up reference {provider_ref} in the Monnify dashboard.",
+        f"No refund was made. Look up reference {provider_ref} in the Monnify dashboard, then "
+        "run 'transactions resolve'.",
     )
     return ProviderResult(
         ProviderOutcome.PENDING, provider_ref, response_body=envelope.text, alert=alert
