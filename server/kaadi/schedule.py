@@ -3,6 +3,7 @@
 from celery.schedules import crontab
 
 from kaadi.alerts.delivery import DELIVERY_INTERVAL_SECONDS, send_operator_alerts
+from kaadi.auth.otp import delete_stale_challenges
 from kaadi.clock_check import check_worker_clock
 from kaadi.payments.late_reversals import check_recent_payouts
 from kaadi.payments.monitoring import check_ledger, check_provider_balance
@@ -48,6 +49,10 @@ BEAT_SCHEDULE = {
     "requery-recent-payouts": {
         "task": check_recent_payouts.name,
         "schedule": crontab(hour=1, minute=0),
+    },
+    "delete-stale-challenges": {
+        "task": delete_stale_challenges.name,
+        "schedule": crontab(hour=2, minute=0),
     },
     "check-ledger": {"task": check_ledger.name, "schedule": crontab(hour=3, minute=0)},
 }

@@ -36,8 +36,14 @@ def register_rate_limits(app: Flask, redis_url: str, key_prefix: str) -> None:
     app.register_error_handler(RateLimitExceeded, render_rate_limit_error)
 
 
+def get_retry_after_seconds() -> int:
+    """Return the seconds, at least one, until the limit that this request exceeded is reset."""
+    breached_limit = limiter.current_limit
+    return max(math.ceil(breached_limit.reset_at - time.time()), 1) if breached_limit else 1
+
+
 def render_rate_limit_error(error: RateLimitExceeded) -> Response:
-    api_error = ApiError(ErrorCode.RATE_LIMITED, f"Rate limit exceeded: {error.description}")
-    if breached_limit := limiter.current_limit:
-        api_error.details["retry_after_seconds"] = math.ceil(breached_limit.reset_at - time.time())
-    return render_api_error(api_error)
+    message = f"Rate limit exceeded: {error.description}"
+    return render_api_error(
+        ApiError(ErrorCode.RATE_LIMITED, message, retry_after_seconds=get_retry_after_seconds())
+    )

@@ -2,16 +2,22 @@
 
 import math
 from datetime import datetime, timedelta
+from functools import partial
 
 import structlog
+from celery import shared_task
 from flask_limiter import RateLimitExceeded
-from sqlalchemy import Connection, RowMapping, func, select, update
+from sqlalchemy import Connection, RowMapping, all_, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from kaadi.api.after_response import run_after_response
 from kaadi.api.rate_limits import limiter
 from kaadi.auth.lockouts import check_not_locked
 from kaadi.auth.random_digits import generate_digits
+from kaadi.auth.schemas import OtpResponse
+from kaadi.auth.sign_up_quota import consume_sign_up_quota, is_phone_registered
 from kaadi.clock import get_current_time
+from kaadi.db.database import disable_timeouts
 from kaadi.db.models.users import OtpChallenge
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.sms_sender import SmsNotSentError
@@ -27,6 +33,7 @@ MAX_FAILURES = 5
 LOCK_DURATION = timedelta(minutes=15)
 MAX_SENDS_PER_WINDOW = 5
 SEND_WINDOW = timedelta(minutes=15)
+CHALLENGE_RETENTION = timedelta(days=1)
 INVALID_CODE_MESSAGE = "The code is wrong or has expired"
 SMS_TEMPLATE = "{otp_code} is your Kaadi code. It expires in 5 minutes. Never share it with anyone."
 # High, because carrier-grade NAT gives many subscribers the same IP address.
@@ -35,21 +42,19 @@ SIGN_IN_LIMIT_PER_NETWORK = "300/minute"
 _network_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="otp")
 
 
-def send_otp(phone: str) -> None:
-    """Send a new code to `phone`. A refusal by the gateway leaves the previous code valid."""
+def send_otp(phone: str) -> OtpResponse:
+    """Send a new code to `phone`. A refusal by the gateway leaves the previous code valid.
+
+    While sign-ups are paused, the code of an unregistered number is stored but not sent. Nothing
+    before the response depends on the account, so neither its content nor its time reveals one.
+    """
     send_time = _reserve_send(phone)
     otp_code = generate_digits(OTP_LENGTH)
-    try:
-        # Counted last, so that requests refused by another limit cannot exhaust it.
-        with _network_limit:
-            send_sms(phone, SMS_TEMPLATE.format(otp_code=otp_code), validity=OTP_LIFETIME)
-    except RateLimitExceeded:
-        _release_send(phone, send_time)
-        raise
-    except SmsNotSentError as error:
-        logger.error("otp_not_sent", error=str(error))
-        _release_send(phone, send_time)
-        raise ApiError(ErrorCode.SMS_NOT_SENT, "The code was not sent; try again") from None
+    sign_up_pause_seconds = consume_sign_up_quota()
+    if sign_up_pause_seconds is None:
+        _send_code_or_release(phone, otp_code, send_time)
+    else:
+        run_after_response(partial(_send_code_if_registered, phone, otp_code))
     with begin_transaction() as connection:
         _update_challenge(
             connection,
@@ -58,6 +63,10 @@ def send_otp(phone: str) -> None:
             expires_at=send_time + OTP_LIFETIME,
             is_used=False,
         )
+    return OtpResponse(
+        expires_in_seconds=int(OTP_LIFETIME.total_seconds()),
+        sign_up_pause_seconds=sign_up_pause_seconds,
+    )
 
 
 def is_otp_pending(phone: str) -> bool:
@@ -92,6 +101,49 @@ def check_otp(connection: Connection, phone: str, otp_code: str) -> ApiError | N
 
 def consume_otp(connection: Connection, phone: str) -> None:
     _update_challenge(connection, phone, is_used=True, failure_count=0, send_times=[])
+
+
+@shared_task(name="kaadi.auth.otp.delete_stale_challenges")
+def delete_stale_challenges() -> None:
+    """Anyone can create a challenge for any number, so the table would otherwise only grow."""
+    now = get_current_time()
+    cutoff_time = literal(now - CHALLENGE_RETENTION, OtpChallenge.expires_at.type)
+    with begin_transaction() as connection:
+        disable_timeouts(connection)
+        connection.execute(
+            delete(OtpChallenge).where(
+                func.greatest(OtpChallenge.expires_at, OtpChallenge.locked_until) < cutoff_time,
+                cutoff_time > all_(OtpChallenge.send_times),
+            )
+        )
+
+
+def _send_code(phone: str, otp_code: str) -> None:
+    # Counted last, so that requests refused by another limit cannot exhaust it.
+    with _network_limit:
+        send_sms(phone, SMS_TEMPLATE.format(otp_code=otp_code), validity=OTP_LIFETIME)
+
+
+def _send_code_or_release(phone: str, otp_code: str, send_time: datetime) -> None:
+    try:
+        _send_code(phone, otp_code)
+    except RateLimitExceeded:
+        _release_send(phone, send_time)
+        raise
+    except SmsNotSentError as error:
+        logger.error("otp_not_sent", error=str(error))
+        _release_send(phone, send_time)
+        raise ApiError(ErrorCode.SMS_NOT_SENT, "The code was not sent; try again") from None
+
+
+def _send_code_if_registered(phone: str, otp_code: str) -> None:
+    """A failed send stays counted, as the unsent code of an unregistered number does."""
+    if not is_phone_registered(phone):
+        return
+    try:
+        _send_code(phone, otp_code)
+    except (RateLimitExceeded, SmsNotSentError) as error:
+        logger.error("otp_not_sent", error=str(error))
 
 
 def _reserve_send(phone: str) -> datetime:

@@ -4,11 +4,10 @@ from kaadi.accounts.schemas import UserResponse
 from kaadi.api.application import create_blueprint
 from kaadi.api.rate_limits import limiter
 from kaadi.auth.access import allow_anonymous
-from kaadi.auth.otp import OTP_LIFETIME, SIGN_IN_LIMIT_PER_NETWORK, is_otp_pending, send_otp
+from kaadi.auth.otp import SIGN_IN_LIMIT_PER_NETWORK, is_otp_pending, send_otp
 from kaadi.auth.schemas import OtpRequest, OtpResponse, SessionResponse, VerifyRequest
 from kaadi.auth.sessions import issue_access_token
 from kaadi.auth.sign_in import sign_in
-from kaadi.auth.sign_up_quota import consume_sign_up_quota
 
 sign_in_blueprint = create_blueprint("sign_in", requires_token=False)
 _verification_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="verification")
@@ -18,9 +17,7 @@ _verification_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="ver
 @allow_anonymous
 def request_otp(body: OtpRequest) -> OtpResponse:
     """Send a sign-in code by SMS."""
-    consume_sign_up_quota(body.phone)
-    send_otp(body.phone)
-    return OtpResponse(expires_in_seconds=int(OTP_LIFETIME.total_seconds()))
+    return send_otp(body.phone)
 
 
 @sign_in_blueprint.post("/auth/verify", responses={200: SessionResponse})

@@ -15,6 +15,10 @@ class OtpRequest(ApiModel):
 
 class OtpResponse(ApiModel):
     expires_in_seconds: int
+    sign_up_pause_seconds: int | None = Field(
+        description="If set, only registered numbers get a code for this long. It does not depend "
+        "on the requested number."
+    )
 
 
 class VerifyRequest(ApiModel):

@@ -131,6 +131,18 @@ test("SMS code notices", async ({ page }) => {
   await captureScreen(page, "sign-in-code-used");
 });
 
+test("sign-up pause", async ({ page }) => {
+  await page.route("**/auth/otp", async (route) => {
+    const json = { expiresInSeconds: 300, signUpPauseSeconds: 1500 };
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await page.goto("/");
+  await page.getByLabel("Phone number").fill((await createUser()).phone);
+  await pressButton(page, "Continue");
+  await page.getByText(/^New to Kaadi/).waitFor();
+  await captureScreen(page, "sign-in-code-sign-up-paused");
+});
+
 test("update required", async ({ page }) => {
   await refuseRequests(page, "/home", { code: "UPDATE_REQUIRED" });
   await openApp(page, await createUser());

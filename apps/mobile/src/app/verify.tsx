@@ -7,24 +7,32 @@ import { PinUpdateSteps } from "@/components/auth/pin-update-steps";
 import { ResetCodeStep } from "@/components/auth/reset-code-step";
 import { SignInPinForm, SignInPinLock } from "@/components/auth/sign-in-pin";
 import { ContactRow } from "@/components/support/contacts";
-import { useSignIn } from "@/lib/auth/use-sign-in";
+import { type CodeLimits, useSignIn } from "@/lib/auth/use-sign-in";
 import { parsePhone } from "@/lib/formats/phone";
 
 export default function VerifyScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ phone?: string; sendLimitSeconds?: string }>();
+  const params = useLocalSearchParams<{
+    phone?: string;
+    sendLimitSeconds?: string;
+    signUpPauseSeconds?: string;
+  }>();
   const { value: phone } = parsePhone(params.phone ?? "");
   if (!phone) return <Redirect href="/welcome" />;
   return (
     <>
       <Stack.Screen options={{ title: t("auth.verify.header") }} />
-      <SignInSteps phone={phone} sendLimitSeconds={Number(params.sendLimitSeconds) || undefined} />
+      <SignInSteps
+        phone={phone}
+        sendLimitSeconds={Number(params.sendLimitSeconds) || undefined}
+        signUpPauseSeconds={Number(params.signUpPauseSeconds) || undefined}
+      />
     </>
   );
 }
 
-function SignInSteps({ phone, sendLimitSeconds }: { phone: string; sendLimitSeconds?: number }) {
-  const signIn = useSignIn(phone, sendLimitSeconds);
+function SignInSteps({ phone, ...codeLimits }: { phone: string } & CodeLimits) {
+  const signIn = useSignIn(phone, codeLimits);
   // Back returns to the PIN step, because leaving this screen would cost another SMS code.
   usePreventRemove(signIn.step === "pinReset" && !signIn.isVerifying, signIn.cancelPinReset);
 

@@ -4,7 +4,12 @@ import { screen } from "@testing-library/react-native";
 import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
 import { advanceTime, fillField, pressButton } from "@test/helpers/render-app";
 
-import { openCodeScreen, openWelcome, submitPhone } from "@test/helpers/sign-in-steps";
+import {
+  acceptSignIn,
+  openCodeScreen,
+  openWelcome,
+  submitPhone,
+} from "@test/helpers/sign-in-steps";
 
 test("names the number that received the code", async () => {
   await openCodeScreen();
@@ -111,6 +116,30 @@ test("after too many sends with no valid code, Welcome says how long to wait", a
   await submitPhone();
 
   expect(await screen.findByText("Too many tries. Try again in 5 minutes.")).toBeOnTheScreen();
+});
+
+async function openCodeScreenDuringSignUpPause() {
+  const app = await openWelcome();
+  app.api.on("POST /auth/otp", () => ({ expiresInSeconds: 300, signUpPauseSeconds: 120 }));
+  await submitPhone();
+  return app;
+}
+
+test("while sign-ups are paused, a new user learns when to ask again", async () => {
+  await openCodeScreenDuringSignUpPause();
+
+  expect(await screen.findByText(/Sign-ups are busy. Tap Resend code in 2 minutes/)).toBeVisible();
+});
+
+test("a code that is sent after the pause replaces its notice", async () => {
+  const { api } = await openCodeScreenDuringSignUpPause();
+  await advanceTime(120_000);
+  acceptSignIn(api);
+
+  await pressButton("Resend code");
+
+  expect(await screen.findByText("We sent you a new code.")).toBeVisible();
+  expect(screen.queryByText(/^New to Kaadi/)).toBeNull();
 });
 
 test("offers Resend code only after 30 seconds", async () => {

@@ -2,7 +2,7 @@ import { createFakeApi, type FakeApi } from "./fake-api";
 import { advanceTime, fillField, pressButton, renderApp } from "./render-app";
 
 export function acceptSignIn(api: FakeApi) {
-  api.on("POST /auth/otp", () => undefined);
+  api.on("POST /auth/otp", () => ({ expiresInSeconds: 300, signUpPauseSeconds: null }));
   api.on("POST /auth/verify", () => ({ accessToken: "new-token", user: api.home.user }));
 }
 

@@ -30,8 +30,12 @@ export function OtpForm({ phone, form }: { phone: string; form: SignIn }) {
       <OfflineBanner />
       <Heading
         title={t("auth.verify.title")}
-        description={t("auth.verify.description", { phone: unbreakablePhone })}
+        description={t(
+          `auth.verify.${form.wasSignUpPaused ? "pausedDescription" : "description"}`,
+          { phone: unbreakablePhone },
+        )}
       />
+      {form.wasSignUpPaused && <SignUpPauseBanner remainingSeconds={form.signUpPauseSeconds} />}
       {form.notice && (
         <Banner
           tone={form.notice === "resent" ? "accent" : "warning"}
@@ -53,6 +57,15 @@ export function OtpForm({ phone, form }: { phone: string; form: SignIn }) {
       <Banner icon="lock" message={t("auth.verify.warning")} />
     </Screen>
   );
+}
+
+function SignUpPauseBanner({ remainingSeconds }: { remainingSeconds: number }) {
+  const { t } = useTranslation();
+  const message =
+    remainingSeconds > 0
+      ? t("auth.verify.signUpPaused", { count: Math.ceil(remainingSeconds / 60) })
+      : t("auth.verify.signUpResumed");
+  return <Banner tone="warning" message={message} />;
 }
 
 function SubmitButton({ form }: { form: SignIn }) {

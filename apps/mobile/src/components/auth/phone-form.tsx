@@ -47,7 +47,10 @@ export function PhoneForm() {
     setValidationError(newValidationError);
     if (!phone || request.isPending) return;
     request.mutate(phone, {
-      onSuccess: () => router.navigate({ pathname: "/verify", params: { phone } }),
+      onSuccess: ({ signUpPauseSeconds }) => {
+        const params = signUpPauseSeconds ? { phone, signUpPauseSeconds } : { phone };
+        router.navigate({ pathname: "/verify", params });
+      },
       onError: (error) => {
         const sendLimitSeconds = getResendDelaySeconds(error);
         if (!sendLimitSeconds) return;

@@ -28,11 +28,23 @@ function getDeadline(delaySeconds: number): number {
   return getServerTime() + delaySeconds * 1000;
 }
 
-/**
- * The steps after the phone number. A complete code is submitted as soon as it is entered.
- * `sendLimitSeconds` is set if no code was sent because the number has had too many.
- */
-export function useSignIn(phone: string, sendLimitSeconds: number | undefined) {
+function getSignUpDeadline(pauseSeconds: number | null | undefined): number | null {
+  return pauseSeconds ? getDeadline(pauseSeconds) : null;
+}
+
+export interface CodeLimits {
+  /** Set if no code was sent because the number has had too many. */
+  sendLimitSeconds?: number;
+  /** Set while the server sends codes only to registered numbers. */
+  signUpPauseSeconds?: number;
+}
+
+/** The steps after the phone number. A complete code is submitted as soon as it is entered. */
+export function useSignIn(phone: string, codeLimits: CodeLimits) {
+  const { sendLimitSeconds } = codeLimits;
+  const [signUpDeadline, setSignUpDeadline] = useState(() =>
+    getSignUpDeadline(codeLimits.signUpPauseSeconds),
+  );
   const [step, setStep] = useState<SignInStep>("code");
   const [isResettingPin, setIsResettingPin] = useState(false);
   const [otpCode, setOtpCode] = useState("");
@@ -43,7 +55,7 @@ export function useSignIn(phone: string, sendLimitSeconds: number | undefined) {
   );
   const resend = useRequestOtp();
 
-  function showNotice(newNotice: CodeNotice, resendDelaySeconds: number): void {
+  function showNotice(newNotice: CodeNotice | null, resendDelaySeconds: number): void {
     setNotice(newNotice);
     setResendDeadline(getDeadline(resendDelaySeconds));
   }
@@ -89,7 +101,10 @@ export function useSignIn(phone: string, sendLimitSeconds: number | undefined) {
   function resendCode(): void {
     changeCode("");
     resend.mutate(phone, {
-      onSuccess: () => showNotice("resent", RESEND_DELAY_SECONDS),
+      onSuccess: ({ signUpPauseSeconds }) => {
+        setSignUpDeadline(getSignUpDeadline(signUpPauseSeconds));
+        showNotice(signUpPauseSeconds ? null : "resent", RESEND_DELAY_SECONDS);
+      },
       onError: (refusal) => {
         const delaySeconds = getResendDelaySeconds(refusal);
         if (delaySeconds) showNotice("sendLimit", delaySeconds);
@@ -118,6 +133,8 @@ export function useSignIn(phone: string, sendLimitSeconds: number | undefined) {
     errorMessage: getMessage(),
     lockSeconds: useCountdown(lockDeadline),
     resendSeconds: useCountdown(resendDeadline),
+    wasSignUpPaused: signUpDeadline !== null,
+    signUpPauseSeconds: useCountdown(signUpDeadline),
     isVerifying: verification.isPending,
     isResending: resend.isPending,
     canRetry: verification.isError && otpCode.length === OTP_LENGTH,
