@@ -17,6 +17,7 @@ from kaadi.runtime import begin_transaction, open_connection
 from kaadi.support.emails import email_support_messages
 from kaadi.support.masking import mask_card_pins
 from kaadi.support.photos import Photo
+from kaadi.support.receipt_digits import find_receipt_digits
 from kaadi.support.schemas import PhotoMessageRequest, SupportMessageRequest, SupportMessageResponse
 from kaadi.support.thread import read_message_by_reference
 from kaadi.task_queue import enqueue_task
@@ -67,13 +68,14 @@ def send_message(
 def _insert_message(
     connection: Connection, user_id: UUID, request: SupportMessageRequest, photo: Photo | None
 ) -> None:
+    exempt_numbers = find_receipt_digits(connection, user_id, request.body)
     message_id = connection.execute(
         insert(SupportMessage)
         .values(
             user_id=user_id,
             reference=request.reference,
             topic=request.topic,
-            body=mask_card_pins(request.body),
+            body=mask_card_pins(request.body, exempt_numbers),
             area=mask_card_pins(request.area) if request.area else None,
             transaction_id=request.transaction_id,
             from_staff=False,
