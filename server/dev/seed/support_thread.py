@@ -8,7 +8,7 @@ from dev.seed.timeline import Timeline
 from kaadi.db.models.support import SupportTopic
 from kaadi.runtime import begin_transaction
 from kaadi.support.emails import email_support_messages
-from kaadi.support.replies import insert_reply
+from kaadi.support.replies import insert_reply, mark_messages_shown
 from kaadi.support.schemas import SupportMessageRequest
 from kaadi.support.sending import send_message
 
@@ -29,7 +29,9 @@ def _send_question(user: Login) -> None:
     request = SupportMessageRequest(
         reference=uuid4(), topic=SupportTopic.NO_CARDS, body=QUESTION, area=AREA
     )
-    send_message(user.id, request)
+    message = send_message(user.id, request)
+    with begin_transaction() as connection:
+        mark_messages_shown(connection, [message.id])
     # Otherwise the dev worker would email this answered message when it starts.
     email_support_messages.run()
 

@@ -23,7 +23,7 @@ from kaadi.support.replies import (
     count_unanswered_messages,
     insert_reply,
     list_unanswered_threads,
-    mark_message_shown,
+    mark_messages_shown,
     mark_thread_answered,
 )
 from kaadi.support.thread import list_messages
@@ -88,9 +88,8 @@ def run_show_command(phone: str, output_directory: Path | None, shows_all: bool)
             click.echo("\n" + "\n".join(map(format_cell, format_message_lines(message))))
             if output_directory and message.photo:
                 _save_photo(connection, account.user_id, message.id, output_directory)
-    if messages:
-        with begin_transaction() as connection:
-            mark_message_shown(connection, messages[0].id)
+    with begin_transaction() as connection:
+        mark_messages_shown(connection, [message.id for message in messages])
 
 
 @support_commands.command("reply")
@@ -103,7 +102,7 @@ def run_show_command(phone: str, output_directory: Path | None, shows_all: bool)
     help="The receipt number or ID of a transaction that the user can open from the reply.",
 )
 def run_reply_command(phone: str, body: str, transaction_key: TransactionKey | None) -> None:
-    """Send a reply. A message that arrived after `support show` stays unanswered."""
+    """Send a reply. A message that `support show` has not displayed stays unanswered."""
     with begin_transaction() as connection:
         account = lock_account_by_phone(connection, phone)
         transaction_id = None
@@ -144,7 +143,7 @@ def _print_unanswered_count(user_id: UUID) -> None:
     with open_connection() as connection:
         message_count = count_unanswered_messages(connection, user_id)
     if message_count:
-        click.echo(f"Unanswered messages that arrived after `support show`: {message_count}")
+        click.echo(f"Unanswered messages that `support show` has not displayed: {message_count}")
 
 
 def _save_photo(

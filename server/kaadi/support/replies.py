@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, func, insert, select, update
+from sqlalchemy import ARRAY, Connection, Uuid, any_, func, insert, literal, select, update
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kaadi.clock import get_current_time
@@ -44,10 +44,10 @@ def list_unanswered_threads(connection: Connection) -> list[UnansweredThread]:
     return [UnansweredThread(**row._asdict()) for row in rows]
 
 
-def mark_message_shown(connection: Connection, message_id: UUID) -> None:
+def mark_messages_shown(connection: Connection, message_ids: list[UUID]) -> None:
     connection.execute(
         update(SupportMessage)
-        .where(SupportMessage.id == message_id)
+        .where(SupportMessage.id == any_(literal(message_ids, ARRAY(Uuid))), _IS_UNANSWERED)
         .values(shown_at=get_current_time())
     )
 
@@ -73,16 +73,13 @@ def insert_reply(
 
 
 def mark_thread_answered(connection: Connection, user_id: UUID) -> int:
-    """Mark the messages up to the last one shown, or all if none was. Return their number."""
-    last_shown_time = connection.scalar(
-        select(func.max(SupportMessage.created_at)).where(
-            SupportMessage.user_id == user_id, SupportMessage.shown_at.is_not(None)
-        )
-    )
-    statement = update(SupportMessage).where(SupportMessage.user_id == user_id, _IS_UNANSWERED)
-    if last_shown_time is not None:
-        statement = statement.where(SupportMessage.created_at <= last_shown_time)
-    return connection.execute(statement.values(answered_at=get_current_time())).rowcount
+    """Mark the messages that `support show` displayed, and return their number."""
+    return connection.execute(
+        update(SupportMessage)
+        .where(SupportMessage.user_id == user_id, _IS_UNANSWERED)
+        .where(SupportMessage.shown_at.is_not(None))
+        .values(answered_at=get_current_time())
+    ).rowcount
 
 
 def count_unanswered_messages(connection: Connection, user_id: UUID) -> int:

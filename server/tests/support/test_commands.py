@@ -35,6 +35,7 @@ def test_list_orders_threads_by_their_oldest_unanswered_message(client):
     returning_customer, waiting_customer = create_customer(), create_customer()
     post_support_message(client, returning_customer)
     post_support_message(client, waiting_customer)
+    run_command("support", "show", returning_customer.phone)
     send_staff_reply(returning_customer)
     post_support_message(client, returning_customer)
 
@@ -44,6 +45,7 @@ def test_list_orders_threads_by_their_oldest_unanswered_message(client):
 def test_reply_removes_the_thread_from_the_list(client):
     customer = create_customer()
     post_support_message(client, customer)
+    run_command("support", "show", customer.phone)
 
     send_staff_reply(customer)
 
@@ -53,6 +55,7 @@ def test_reply_removes_the_thread_from_the_list(client):
 def test_mark_answered_removes_the_thread_without_a_reply(client):
     customer = create_customer()
     post_support_message(client, customer, "Thank you")
+    run_command("support", "show", customer.phone)
 
     run_command("support", "mark-answered", customer.phone)
 
@@ -69,8 +72,30 @@ def test_message_that_arrived_after_show_stays_unanswered(client, command, argum
 
     result = run_command("support", command, customer.phone, *arguments)
 
-    assert "Unanswered messages that arrived after `support show`: 1" in result.stdout
+    assert "Unanswered messages that `support show` has not displayed: 1" in result.stdout
     assert run_command("support", "list").stdout.split()[-2:] == ["1", "Later"]
+
+
+def test_reply_to_a_thread_that_was_never_shown_answers_nothing(client):
+    customer = create_customer()
+    post_support_message(client, customer)
+
+    send_staff_reply(customer)
+
+    assert list_unanswered_phones() == [customer.phone]
+
+
+def test_message_before_the_shown_page_stays_unanswered(client):
+    customer = create_customer()
+    post_support_message(client, customer, "Earlier")
+    for _ in range(30):
+        send_staff_reply(customer)
+    post_support_message(client, customer, "Shown")
+    run_command("support", "show", customer.phone)
+
+    send_staff_reply(customer)
+
+    assert run_command("support", "list").stdout.split()[-2:] == ["1", "Earlier"]
 
 
 def test_reply_answers_a_later_message_once_it_is_shown(client):

@@ -50,7 +50,7 @@ class SupportMessage(Base):
     transaction_id: Mapped[UUID | None] = mapped_column(ForeignKey("transactions.id"))
     from_staff: Mapped[bool]
     created_at: Mapped[datetime]
-    # Set on the newest message that each `support show` displayed.
+    # Set on each unanswered message that `support show` displayed.
     shown_at: Mapped[datetime | None]
     # Staff replies only.
     read_at: Mapped[datetime | None]
