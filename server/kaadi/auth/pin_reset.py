@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Connection, and_, delete, insert, select, update
+from sqlalchemy import ColumnElement, Connection, and_, delete, insert, select, update
 
 from kaadi.accounts.locking import Account, lock_account
 from kaadi.accounts.records import update_user, update_wallet
@@ -20,6 +20,7 @@ from kaadi.runtime import begin_transaction
 RESET_CODE_LENGTH = 6
 RESET_CODE_LIFETIME = timedelta(minutes=15)
 MAX_RESET_ATTEMPTS = 5
+INVALID_CODE_MESSAGE = "resetCode is wrong, expired or already used"
 
 
 def issue_pin_reset_code(connection: Connection, user_id: UUID) -> str:
@@ -41,7 +42,7 @@ def verify_reset_code(user_id: UUID, reset_code: str) -> None:
     """Raise unless `reset_code` is valid. The code stays usable."""
     with begin_transaction() as connection:
         lock_account(connection, user_id)
-        refusal = check_reset_code(connection, user_id, reset_code)
+        refusal = _check_reset_code(connection, user_id, reset_code)
     if refusal is not None:
         raise refusal
 
@@ -51,7 +52,7 @@ def reset_transaction_pin(user_id: UUID, request: PinResetRequest) -> None:
         account = lock_account(connection, user_id)
         if is_replay(connection, user_id, request):
             return
-        refusal = check_reset_code(connection, user_id, request.reset_code)
+        refusal = _check_reset_code(connection, user_id, request.reset_code)
         if refusal is None:
             claim_reference(connection, user_id, request)
             apply_pin_reset(connection, account, request.new_pin)
@@ -59,27 +60,20 @@ def reset_transaction_pin(user_id: UUID, request: PinResetRequest) -> None:
         raise refusal
 
 
-def check_reset_code(connection: Connection, user_id: UUID, reset_code: str) -> ApiError | None:
-    """Count a wrong code against the locked account, and return its refusal."""
-    is_usable = and_(
-        PinResetCode.user_id == user_id,
-        PinResetCode.attempts_remaining > 0,
-        PinResetCode.expires_at > get_current_time(),
-    )
-    code_hash = connection.scalar(select(PinResetCode.code_hash).where(is_usable))
-    if matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, reset_code, user_id):
+def check_sign_in_reset_code(
+    connection: Connection, user_id: UUID, reset_code: str
+) -> ApiError | None:
+    """Count a wrong code from a caller who may hold only the SMS code, and return its refusal.
+
+    These failures have their own count, so they cannot cancel the code for the owner's session.
+    The refusal omits that count, which would reveal that a code is pending.
+    """
+    is_usable = _match_usable_code(user_id) & (PinResetCode.sign_in_fail_count < MAX_RESET_ATTEMPTS)
+    if _is_correct_code(connection, is_usable, user_id, reset_code):
         return None
-    attempts_remaining = connection.scalar(
-        update(PinResetCode)
-        .where(is_usable)
-        .values(attempts_remaining=PinResetCode.attempts_remaining - 1)
-        .returning(PinResetCode.attempts_remaining)
-    )
-    return ApiError(
-        ErrorCode.RESET_CODE_INVALID,
-        "resetCode is wrong, expired or already used",
-        attempts_remaining=attempts_remaining or 0,
-    )
+    fail_count = PinResetCode.sign_in_fail_count + 1
+    connection.execute(update(PinResetCode).where(is_usable).values(sign_in_fail_count=fail_count))
+    return ApiError(ErrorCode.RESET_CODE_INVALID, INVALID_CODE_MESSAGE)
 
 
 def apply_pin_reset(connection: Connection, account: Account, new_pin: str) -> None:
@@ -92,6 +86,39 @@ def apply_pin_reset(connection: Connection, account: Account, new_pin: str) -> N
     )
     # The cap lowers the wallet's remaining limit, so clients must see a new version.
     update_wallet(connection, account.wallet_id)
+
+
+def _check_reset_code(connection: Connection, user_id: UUID, reset_code: str) -> ApiError | None:
+    """Count a wrong code against the locked account, and return its refusal."""
+    is_usable = _match_usable_code(user_id)
+    if _is_correct_code(connection, is_usable, user_id, reset_code):
+        return None
+    attempts_remaining = connection.scalar(
+        update(PinResetCode)
+        .where(is_usable)
+        .values(attempts_remaining=PinResetCode.attempts_remaining - 1)
+        .returning(PinResetCode.attempts_remaining)
+    )
+    return ApiError(
+        ErrorCode.RESET_CODE_INVALID,
+        INVALID_CODE_MESSAGE,
+        attempts_remaining=attempts_remaining or 0,
+    )
+
+
+def _match_usable_code(user_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        PinResetCode.user_id == user_id,
+        PinResetCode.attempts_remaining > 0,
+        PinResetCode.expires_at > get_current_time(),
+    )
+
+
+def _is_correct_code(
+    connection: Connection, is_usable: ColumnElement[bool], user_id: UUID, reset_code: str
+) -> bool:
+    code_hash = connection.scalar(select(PinResetCode.code_hash).where(is_usable))
+    return matches_hash(code_hash, HashPurpose.PIN_RESET_CODE, reset_code, user_id)
 
 
 def _delete_reset_code(connection: Connection, user_id: UUID) -> None:

@@ -5,7 +5,7 @@ from sqlalchemy import Connection, select
 from kaadi.accounts.locking import Account, lock_account, lock_account_of_phone
 from kaadi.accounts.records import create_account, update_user
 from kaadi.auth.otp import check_otp, consume_otp
-from kaadi.auth.pin_reset import apply_pin_reset, check_reset_code
+from kaadi.auth.pin_reset import apply_pin_reset, check_sign_in_reset_code
 from kaadi.auth.schemas import VerifyRequest
 from kaadi.auth.sessions import SessionUser, read_session_user, rotate_auth_id
 from kaadi.auth.transaction_pin import is_current_pin
@@ -70,7 +70,7 @@ def _is_new_device(connection: Connection, account: Account, device_key_hash: by
 def _reset_pin(
     connection: Connection, account: Account, reset_code: str, new_pin: str | None
 ) -> ApiError | None:
-    if refusal := check_reset_code(connection, account.user_id, reset_code):
+    if refusal := check_sign_in_reset_code(connection, account.user_id, reset_code):
         return refusal
     if new_pin is None:
         return ApiError(ErrorCode.PIN_REQUIRED, "newPin is required with resetCode")

@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 
 from dev.factories import create_customer
-from tests.helpers.accounts import NEW_PIN, issue_reset_code
+from tests.helpers.accounts import NEW_PIN, issue_reset_code, post_pin_reset
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.requests import WRONG_PIN, build_wrong_code, post_airtime
 from tests.helpers.state import freeze_wallet, get_user_row
@@ -144,13 +144,35 @@ def test_reset_clears_the_lock_and_replaces_the_pin(customer, request_code):
     assert request_code()(transactionPin=NEW_PIN).status_code == 200
 
 
-def test_wrong_reset_code_spends_an_attempt(customer, request_code):
-    verify = partial(request_code(), resetCode=build_wrong_code(issue_reset_code(customer)))
-    verify(newPin=NEW_PIN)
+def enter_wrong_reset_codes(verify, reset_code, attempt_count):
+    for _ in range(attempt_count):
+        verify(resetCode=build_wrong_code(reset_code), newPin=NEW_PIN)
 
-    error = verify(newPin=NEW_PIN).json
 
-    assert (error["code"], error["attemptsRemaining"]) == ("RESET_CODE_INVALID", 3)
+@pytest.mark.parametrize(("wrong_attempt_count", "expected_status"), [(4, 200), (5, 422)])
+def test_sign_in_allows_five_attempts_at_a_reset_code(
+    customer, request_code, wrong_attempt_count, expected_status
+):
+    reset_code = issue_reset_code(customer)
+    enter_wrong_reset_codes(request_code(), reset_code, wrong_attempt_count)
+
+    assert request_code()(resetCode=reset_code, newPin=NEW_PIN).status_code == expected_status
+
+
+def test_sms_code_alone_does_not_cancel_the_owners_reset_code(client, customer, request_code):
+    reset_code = issue_reset_code(customer)
+    enter_wrong_reset_codes(request_code(), reset_code, 10)
+
+    assert post_pin_reset(client, customer, reset_code).status_code == 200
+
+
+def test_sms_code_alone_does_not_reveal_a_pending_reset_code(customer, request_code):
+    wrong_code = build_wrong_code(issue_reset_code(customer))
+
+    assert request_code()(resetCode=wrong_code).json == {
+        "code": "RESET_CODE_INVALID",
+        "message": "resetCode is wrong, expired or already used",
+    }
 
 
 @pytest.mark.parametrize(

@@ -8,8 +8,7 @@ import { openCodeScreen, submitPhone } from "@test/helpers/sign-in-steps";
 /** Accepts the PIN 2580, or the reset code 135790 with a new PIN. */
 function requirePin(api: FakeApi) {
   api.on("POST /auth/verify", ({ body: { transactionPin, resetCode, newPin } }) => {
-    if (resetCode && resetCode !== "135790")
-      return refuse("RESET_CODE_INVALID", { attemptsRemaining: 4 });
+    if (resetCode && resetCode !== "135790") return refuse("RESET_CODE_INVALID");
     if (newPin || transactionPin === "2580")
       return { accessToken: "new-token", user: api.home.user };
     return transactionPin
@@ -89,9 +88,7 @@ test("a wrong reset code is refused before a new PIN is asked", async () => {
 
   await submitResetCode("000000");
 
-  expect(
-    await screen.findByText(/reset code is wrong or has expired. 4 attempts/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("That reset code is wrong or has expired.")).toBeOnTheScreen();
 });
 
 test("Back returns from Forgot PIN to the PIN step", async () => {

@@ -105,6 +105,8 @@ class PinResetCode(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     code_hash: Mapped[bytes]
     attempts_remaining: Mapped[int]
+    # Wrong codes at sign-in, which do not reduce attempts_remaining.
+    sign_in_fail_count: Mapped[int] = mapped_column(server_default="0")
     expires_at: Mapped[datetime]
 
 
