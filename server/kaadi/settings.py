@@ -24,6 +24,7 @@ class Settings(EnvironmentSettings):
     support_phone: str | None = None
 
     low_provider_balance_kobo: int = Field(default=100_000_000, ge=0)
+    provider_keeps_fee_on_failure: bool = False
     min_app_version: str = Field(default="2.0.0", pattern=APP_VERSION_PATTERN)
     sign_up_codes_per_hour: int = Field(default=2_000, ge=1)
     sign_up_limit_per_network: str = Field(default="50/minute;300/hour", pattern=RATE_LIMIT_PATTERN)

@@ -12,7 +12,7 @@ from kaadi.clock import LAGOS, DateRange
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.users import User
 from kaadi.money import to_decimal_naira
-from kaadi.transactions.deliveries import IS_LOSS
+from kaadi.transactions.deliveries import HAS_FAILURE_FEE, IS_LOSS
 from kaadi.transactions.receipt_numbers import format_receipt_number
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 
@@ -55,6 +55,7 @@ def stream_export_rows(connection: Connection, date_range: DateRange) -> Iterato
             Transaction.user_id,
             Transaction.provider_ref,
             _IS_DELIVERED.label("is_delivered"),
+            (_IS_DELIVERED | HAS_FAILURE_FEE).label("is_fee_posted"),
             User.full_name,
             User.phone,
         )
@@ -84,8 +85,8 @@ def _build_row(transaction: RowMapping) -> list[object]:
         transaction["direction"],
         to_decimal_naira(transaction["amount_kobo"]),
         to_decimal_naira(transaction["fee_kobo"]),
-        _get_posted_charge(transaction, "provider_fee_kobo"),
-        _get_posted_charge(transaction, "provider_commission_kobo"),
+        _get_posted_charge(transaction["provider_fee_kobo"], transaction["is_fee_posted"]),
+        _get_posted_charge(transaction["provider_commission_kobo"], transaction["is_delivered"]),
         transaction["full_name"],
         transaction["phone"] and _format_phone(transaction["phone"]),
         describe_counterparty(transaction["counterparty"]),
@@ -98,9 +99,9 @@ def _build_row(transaction: RowMapping) -> list[object]:
     ]
 
 
-def _get_posted_charge(transaction: RowMapping, column_name: str) -> Decimal:
-    """The provider can report a fee for a failed payment too, which the ledger does not post."""
-    return to_decimal_naira((transaction[column_name] or 0) if transaction["is_delivered"] else 0)
+def _get_posted_charge(reported_kobo: int | None, is_posted: bool) -> Decimal:
+    """The provider can report a charge for a failed payment without applying it."""
+    return to_decimal_naira((reported_kobo or 0) if is_posted else 0)
 
 
 def _to_lagos_time(instant: datetime) -> datetime:

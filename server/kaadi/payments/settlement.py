@@ -16,7 +16,7 @@ from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.payments.late_outcomes import queue_late_outcome_sms
 from kaadi.payments.refunds import refund_payment
 from kaadi.realtime.events import LiveEvent, emit_event
-from kaadi.runtime import begin_transaction
+from kaadi.runtime import begin_transaction, get_runtime
 from kaadi.transactions import deliveries
 from kaadi.transactions.posting import AccountUpdate, emit_account_update
 from kaadi.transactions.records import read_transaction_by_reference, update_transaction
@@ -56,6 +56,9 @@ def apply_provider_result(
                     deliveries.reverse_delivery(connection, previous)
                 transaction, refund = refund_payment(connection, account, previous)
                 _alert_if_closed(connection, account, transaction)
+        is_fee_kept = get_runtime().settings.provider_keeps_fee_on_failure
+        if result.outcome is ProviderOutcome.FAILED and is_fee_kept:
+            deliveries.post_failure_fee_once(connection, transaction)
         queue_late_outcome_sms(connection, account, previous, transaction)
 
     if transaction.version != previous.version:
@@ -78,6 +81,8 @@ def _record_provider_details(
     """A posted charge never changes, so that a reversal mirrors it. A missing one is added."""
     if result.alert is not None:
         record_alert(connection, result.alert.cause, result.alert.message)
+    if stored.status in REFUNDED_STATUSES and deliveries.is_failure_fee_posted(connection, stored):
+        result = replace(result, fee_kobo=stored.provider_fee_kobo)
     is_pending = stored.status is TransactionStatus.PENDING
     if is_pending or not deliveries.is_delivery_posted(connection, stored):
         return _store_provider_details(connection, stored.id, result)

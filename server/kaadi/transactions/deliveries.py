@@ -16,6 +16,7 @@ def _has_posting(event: LedgerEvent) -> ColumnElement[bool]:
 _WAS_LOSS_POSTED = _has_posting(LedgerEvent.SUCCESS_AFTER_REFUND)
 # The payment was both refunded and delivered, and the provider has not reversed it.
 IS_LOSS = _WAS_LOSS_POSTED & ~_has_posting(LedgerEvent.LOSS_REVERSAL)
+HAS_FAILURE_FEE = _has_posting(LedgerEvent.FAILURE_FEE)
 _IS_DELIVERY_POSTED = IS_LOSS | (
     _has_posting(LedgerEvent.PROVIDER_SUCCESS) & ~_has_posting(LedgerEvent.PROVIDER_REVERSAL)
 )
@@ -50,10 +51,20 @@ def post_late_charges(
         post_entries(connection, LedgerEvent.LATE_CHARGE, entries, memo=payment.receipt_number)
 
 
+def is_failure_fee_posted(connection: Connection, payment: TransactionResponse) -> bool:
+    return _matches_condition(connection, payment, HAS_FAILURE_FEE)
+
+
+def post_failure_fee_once(connection: Connection, refunded: TransactionResponse) -> None:
+    if refunded.provider_fee_kobo and not is_failure_fee_posted(connection, refunded):
+        entries = _build_float_entries(0, refunded.provider_fee_kobo, 0)
+        post_entries(connection, LedgerEvent.FAILURE_FEE, entries, refunded.id)
+
+
 def post_loss_once(connection: Connection, refunded: TransactionResponse) -> None:
     if _matches_condition(connection, refunded, _WAS_LOSS_POSTED):
         return
-    entries = _build_delivery_entries(refunded, AccountKind.ADJUSTMENTS)
+    entries = _build_loss_entries(connection, refunded)
     post_entries(connection, LedgerEvent.SUCCESS_AFTER_REFUND, entries, refunded.id)
     record_alert(
         connection,
@@ -67,7 +78,7 @@ def post_loss_once(connection: Connection, refunded: TransactionResponse) -> Non
 def reverse_any_loss(connection: Connection, refunded: TransactionResponse) -> None:
     if not _matches_condition(connection, refunded, IS_LOSS):
         return
-    entries = _build_delivery_entries(refunded, AccountKind.ADJUSTMENTS)
+    entries = _build_loss_entries(connection, refunded)
     reverse_entries(connection, LedgerEvent.LOSS_REVERSAL, entries, refunded.id)
     record_alert(
         connection,
@@ -82,6 +93,13 @@ def _matches_condition(
 ) -> bool:
     statement = select(Transaction.id).where(Transaction.id == payment.id, condition)
     return connection.scalar(statement) is not None
+
+
+def _build_loss_entries(connection: Connection, refunded: TransactionResponse) -> list[Entry]:
+    """The provider charges its fee once, so a fee that the failure posted is left out."""
+    if is_failure_fee_posted(connection, refunded):
+        refunded = refunded.model_copy(update={"provider_fee_kobo": 0})
+    return _build_delivery_entries(refunded, AccountKind.ADJUSTMENTS)
 
 
 def _build_delivery_entries(payment: TransactionResponse, source: AccountKind) -> list[Entry]:

@@ -52,6 +52,8 @@ class LedgerEvent(StrEnum):
     LOSS_REVERSAL = "loss_reversal"
     # A provider's fee or commission that was first reported after the success.
     LATE_CHARGE = "late_charge"
+    # The fee that the provider keeps for a failed or reversed payment.
+    FAILURE_FEE = "failure_fee"
     PROVIDER_FUNDING = "provider_funding"
     CAPITAL = "capital"
     CORRECTION = "correction"

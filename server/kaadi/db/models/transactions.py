@@ -167,7 +167,7 @@ class Transaction(Base):
     # The electricity units of a prepaid bill, and the interbank session ID of a payout.
     units: Mapped[str | None]
     session_id: Mapped[str | None]
-    # As the provider reported them. The ledger posts both only if the payment succeeds.
+    # As the provider reported them. kaadi.transactions.deliveries decides when they are posted.
     provider_fee_kobo: Mapped[Kobo | None]
     provider_commission_kobo: Mapped[Kobo | None]
     provider_ref: Mapped[str | None]
