@@ -1,11 +1,16 @@
 """Makes a database that was restored from an older backup safe to serve."""
 
-from sqlalchemy import Connection, delete, func, insert, select, update
+from collections.abc import Iterable
+from pathlib import Path
 
+from sqlalchemy import ARRAY, Connection, Uuid, any_, delete, func, insert, literal, select, update
+
+from kaadi.backoffice.errors import CommandError
 from kaadi.cards.issuing import lock_batches, read_next_sequence_number
 from kaadi.db.models.deployment import SerialGap
 from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.users import OtpChallenge, PinResetCode, User
+from kaadi.payments.order_log import LoggedOrder, parse_logged_orders
 
 
 def revoke_all_credentials(connection: Connection) -> int:
@@ -31,3 +36,19 @@ def skip_receipt_numbers(connection: Connection, count: int) -> None:
     )
     # nextval skips the first one.
     connection.execute(select(func.setval(sequence, func.nextval(sequence) + count - 1)))
+
+
+def list_lost_orders(connection: Connection, log_paths: Iterable[Path]) -> list[LoggedOrder]:
+    """Return each order of the log files that the database lacks, once."""
+    orders_by_id = {order.transaction_id: order for path in log_paths for order in _read_log(path)}
+    is_logged = Transaction.id == any_(literal(list(orders_by_id), ARRAY(Uuid)))
+    stored_ids = set(connection.scalars(select(Transaction.id).where(is_logged)))
+    return [order for order in orders_by_id.values() if order.transaction_id not in stored_ids]
+
+
+def _read_log(path: Path) -> list[LoggedOrder]:
+    try:
+        with path.open(encoding="utf-8") as log_file:
+            return list(parse_logged_orders(log_file))
+    except ValueError as error:
+        raise CommandError(f"{path} is not an uncompressed, undamaged log: {error}") from error

@@ -48,7 +48,7 @@ def deposit_cards(user_id: UUID, request: DepositRequest) -> PaymentResponse:
         _redeem_cards(connection, cards, user_id, deposit.id)
         check_payment_allowed(connection, account, deposit)
         account_update = post_transaction(connection, account, deposit)
-    return send_payment(account, account_update)
+    return send_payment(account, account_update, [card.serial for card in cards])
 
 
 def _verify_card_pins(user_id: UUID, request: DepositRequest) -> list[Card]:

@@ -1,6 +1,7 @@
 """The first and last steps of a payment: answer a replay; send the order and apply its result."""
 
 import time
+from collections.abc import Sequence
 from contextlib import suppress
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from kaadi.accounts.locking import Account
 from kaadi.api.models import WriteRequest
 from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.idempotency import is_replay
+from kaadi.payments.order_log import log_order
 from kaadi.payments.orders import send_order
 from kaadi.payments.requery import schedule_early_requery
 from kaadi.payments.schemas import PaymentResponse
@@ -41,7 +43,9 @@ def read_stored_payment(connection: Connection, user_id: UUID, reference: UUID) 
     return PaymentResponse.from_transaction(transaction, read_wallet(connection, user_id))
 
 
-def send_payment(payer: Account, account_update: AccountUpdate) -> PaymentResponse:
+def send_payment(
+    payer: Account, account_update: AccountUpdate, card_serials: Sequence[str] = ()
+) -> PaymentResponse:
     """Send a committed pending payment to the provider once, holding no lock or connection.
 
     The payment is accepted, so a database failure is not raised. After one, or if the process
@@ -49,6 +53,7 @@ def send_payment(payer: Account, account_update: AccountUpdate) -> PaymentRespon
     """
     emit_account_update(account_update)
     transaction, wallet = account_update.transaction, account_update.wallet
+    log_order(payer.user_id, transaction, card_serials)
     result = send_order(transaction, payer.full_name or "")
     try:
         settled_transaction = _store_result(transaction.id, result)

@@ -10,6 +10,7 @@ from dev.factories import create_card
 from dev.fakes.monnify_responses import build_event
 from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from kaadi.auth.random_digits import generate_digits
+from kaadi.payments.order_log import parse_logged_orders
 from tests.helpers.monnify_account import sign_webhook
 from tests.helpers.monnify_server import ACCESS_TOKEN
 from tests.helpers.requests import BANK_ACCOUNT, generate_reference
@@ -187,6 +188,14 @@ def test_provider_misconfiguration_is_emailed(deployment, monnify, customer, car
     [email] = wait_until(lambda: deployment.smtp_server.messages, "the alert email")
     assert email["To"] == "operator@kaadi.test"
     assert email["Subject"] == "Kaadi alert: provider payout otp enabled"
+
+
+def test_logged_deposit_names_its_card(deployment, customer, card_pin):
+    send_deposit(deployment.first_instance, customer, card_pin)
+
+    orders = parse_logged_orders(deployment.read_logs().splitlines())
+
+    assert ["270100000008"] in [order.card_serials for order in orders]
 
 
 def test_logs_contain_no_secret(deployment, customer, card_pin):
