@@ -39,6 +39,7 @@ class Nginx:
     url: str
     certificate_path: Path
     access_log_path: Path
+    error_log_path: Path
 
 
 @contextmanager
@@ -54,7 +55,12 @@ def run_nginx(upstream_urls: Sequence[str], log_path: Path) -> Iterator[Nginx]:
         with run_process(["nginx", "-p", directory, "-c", "nginx.conf"], log_path):
             wait_until(lambda: is_listening(port), f"nginx, whose log is {log_path}")
             url = f"https://{LOOPBACK_ADDRESS}:{port}"
-            yield Nginx(url, directory / "fullchain.pem", directory / "kaadi.log")
+            yield Nginx(
+                url,
+                directory / "fullchain.pem",
+                directory / "kaadi.log",
+                directory / "kaadi-error.log",
+            )
 
 
 def _render_site(directory: Path, port: int, upstream_urls: Sequence[str]) -> str:

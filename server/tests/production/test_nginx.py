@@ -149,3 +149,12 @@ def test_access_log_omits_the_url(recording_nginx):
     NginxClient(recording_nginx).get("/transactions?search=ngozi")
 
     assert "ngozi" not in wait_until(recording_nginx.access_log_path.read_text, "the log line")
+
+
+def test_error_log_omits_the_url_during_an_outage(start_nginx, stopped_instance_url):
+    nginx = start_nginx(stopped_instance_url)
+
+    NginxClient(nginx).get("/transactions?search=ngozi")
+
+    assert '"upstream_status":"502"' in wait_until(nginx.access_log_path.read_text, "the log line")
+    assert "ngozi" not in nginx.error_log_path.read_text()
