@@ -2,11 +2,12 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import datetime
 from typing import TypeVar
 
 from flask import current_app, g, request
 
-from kaadi.auth.sessions import SessionUser, authenticate_token
+from kaadi.auth.sessions import SessionUser, authenticate_token, get_token_issue_time
 from kaadi.db.models.users import Role
 from kaadi.errors import ApiError, ErrorCode
 
@@ -63,6 +64,10 @@ def enforce_access_rule() -> None:
 def get_current_user() -> SessionUser:
     user: SessionUser = g.current_user
     return user
+
+
+def get_sign_in_time() -> datetime:
+    return get_token_issue_time(_get_bearer_token())
 
 
 def get_user_rate_limit_key() -> str:

@@ -1,7 +1,7 @@
 """Access tokens. The subject is the user's `auth_id`, so one device is signed in at a time."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token, decode_token
@@ -80,6 +80,11 @@ def authenticate_token(access_token: str) -> SessionUser:
         ) from None
     with open_connection() as connection:
         return read_session_user(connection, auth_id)
+
+
+def get_token_issue_time(access_token: str) -> datetime:
+    """`access_token` must have been authenticated, but may have expired since."""
+    return datetime.fromtimestamp(decode_token(access_token, allow_expired=True)["iat"], UTC)
 
 
 def read_session_user(connection: Connection, auth_id: UUID) -> SessionUser:

@@ -16,7 +16,8 @@ class HomeResponse(ApiModel):
     wallet: WalletResponse
     recent_transactions: list[TransactionResponse]
     failed_payment_ids: list[UUID] = Field(
-        description="Up to five payments that failed or were reversed in the last seven days."
+        description="The last five payments to fail or be reversed, from seven days before the "
+        "sign-in."
     )
     unread_support_count: int
     invitations: list[InvitationResponse]

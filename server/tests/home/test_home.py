@@ -4,7 +4,9 @@ import pytest
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
-from kaadi.gateways.payment_provider import PaymentKind
+from kaadi.auth.sessions import issue_access_token
+from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
+from kaadi.payments.settlement import apply_provider_result
 from tests.helpers.requests import post_airtime, post_bank_transfer, post_bill, post_deposit
 
 
@@ -47,16 +49,46 @@ def test_home_lists_a_reversed_payment_that_is_not_recent(client, payment_provid
     assert home["failedPaymentIds"] == [transfer["id"]]
 
 
-@pytest.mark.parametrize(("age_days", "expected_count"), [(6, 1), (8, 0)])
-def test_home_lists_a_failed_deposit_for_seven_days(
-    client, payment_provider, time_machine, age_days, expected_count
-):
+def list_failed_payment_ids(client, headers):
+    return client.get("/home", headers=headers).json["failedPaymentIds"]
+
+
+@pytest.fixture
+def customer_with_failed_deposit(client, payment_provider, time_machine):
     time_machine.move_to(datetime(2027, 1, 8, tzinfo=UTC))
     customer = create_customer()
     payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
     post_deposit(client, customer, create_card(100_000).card_pin)
+    return customer
+
+
+def test_failure_is_listed_for_the_whole_session(
+    client, customer_with_failed_deposit, time_machine
+):
+    time_machine.shift(timedelta(days=29))
+
+    assert len(list_failed_payment_ids(client, customer_with_failed_deposit.headers)) == 1
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(6, 1), (8, 0)])
+def test_new_session_lists_the_failures_of_seven_days(
+    client, customer_with_failed_deposit, time_machine, age_days, expected_count
+):
     time_machine.shift(timedelta(days=age_days))
+    access_token = issue_access_token(customer_with_failed_deposit.auth_id)
 
-    home = client.get("/home", headers=customer.headers).json
+    failed_ids = list_failed_payment_ids(client, {"Authorization": f"Bearer {access_token}"})
 
-    assert len(home["failedPaymentIds"]) == expected_count
+    assert len(failed_ids) == expected_count
+
+
+def test_late_reversal_is_listed_before_the_failures_of_newer_payments(client, payment_provider):
+    customer = create_customer(balance_kobo=1_000_000)
+    transfer = post_bank_transfer(client, customer, 100_000).json
+    payment_provider.set_mode(PaymentKind.TOP_UP, FakeMode.FAILED)
+    for _ in range(5):
+        post_airtime(client, customer, 5_000)
+
+    apply_provider_result(transfer["id"], ProviderResult(ProviderOutcome.FAILED))
+
+    assert list_failed_payment_ids(client, customer.headers)[0] == transfer["id"]

@@ -53,6 +53,7 @@ _CARD_USED_AT = (
 IS_FREE_RESEND = text(
     "type = 'transfer_bank' AND status <> 'reversed' AND linked_transaction_id IS NOT NULL"
 )
+IS_FAILED_PAYMENT = text("status IN ('failed', 'reversed') AND direction = 'debit'")
 # A search filters on these columns without visiting the table.
 _SEARCHED_COLUMNS = [
     "type",
@@ -113,6 +114,12 @@ class Transaction(Base):
             postgresql_where=text("type = 'card_sale'"),
             # In kB. Every search reads the whole list of pending entries.
             postgresql_with={"gin_pending_list_limit": 256},
+        ),
+        Index(
+            "ix_transactions_failures",
+            "user_id",
+            "completed_at",
+            postgresql_where=IS_FAILED_PAYMENT,
         ),
         Index("ix_transactions_unresolved", "created_at", postgresql_where=text("is_unresolved")),
         Index(
