@@ -5,15 +5,11 @@ transfer, a deposit and ₦200 of airtime. The recipient holds ₦6,500. One sol
 The operator voided the card of the latest of the agent's seven sales.
 """
 
-import json
 from datetime import UTC, datetime
-from pathlib import Path
 
 import pytest
 from sqlalchemy import select
 
-from dev.databases import create_temporary_database, migrate_database
-from dev.factories import Login
 from kaadi.db.models.ledger import LedgerEntry
 from kaadi.db.models.support import SupportMessage
 from kaadi.db.models.wallets import Wallet
@@ -21,11 +17,10 @@ from kaadi.gateways.payment_provider import ProviderOutcome, ProviderResult
 from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.requery import REQUERY_MIN_AGE, list_unresolved_ids
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.runtime import begin_transaction
 from tests.helpers.agents import post_sale
 from tests.helpers.commands import run_command, run_with_reason
-from tests.helpers.databases import use_database
 from tests.helpers.history import list_history_values
+from tests.helpers.release_1_0_0 import DUMP, LOGINS, RELEASE, upgrade_dump
 from tests.helpers.requests import (
     post_airtime,
     post_bank_transfer,
@@ -35,13 +30,7 @@ from tests.helpers.requests import (
 )
 from tests.helpers.state import fetch_rows, get_account_balances, get_balance_kobo
 
-DUMP_PATH = Path(__file__).with_name("release_1_0_0.sql")
-RELEASE = json.loads(DUMP_PATH.with_suffix(".json").read_bytes())
 CARDS, REFERENCES = RELEASE["cards"], RELEASE["references"]
-LOGINS = {
-    name: Login(user["id"], None, user["phone"], None, user["access_token"])
-    for name, user in RELEASE["users"].items()
-}
 CUSTOMER, RECIPIENT, AGENT = LOGINS["customer"], LOGINS["recipient"], LOGINS["agent"]
 IDS_BY_REFERENCE = {
     transaction["reference"]: transaction["id"]
@@ -59,14 +48,7 @@ OPENING_BALANCES = {
 @pytest.fixture(autouse=True)
 def upgraded_database(time_machine):
     time_machine.move_to(datetime(2026, 12, 1, 12, tzinfo=UTC))
-    with create_temporary_database(revision="0002") as database_url, use_database(database_url):
-        with begin_transaction() as connection:
-            connection.exec_driver_sql("TRUNCATE alembic_version")
-            connection.exec_driver_sql(DUMP_PATH.read_text("utf-8"))
-            connection.exec_driver_sql(
-                "UPDATE support_messages SET body = 'My card is 4821 7730 1956 0042.'"
-            )
-        migrate_database(database_url)
+    with upgrade_dump(DUMP, "UPDATE support_messages SET body = 'My card is 4821 7730 1956 0042.'"):
         yield
         assert reconcile_ledger() == []
 
