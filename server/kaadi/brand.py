@@ -1,4 +1,4 @@
-"""The colours, logo and typeface of every image, page and PDF that the server draws."""
+"""The colours, logo and typefaces of every image, page and PDF that the server draws."""
 
 import textwrap
 from collections.abc import Callable
@@ -26,18 +26,29 @@ LOGO_STROKE_WIDTH = 7
 WATERMARK_OPACITY = 0.09
 
 FONT_FAMILY = "Inter"
+ARABIC_FONT_FAMILY = "Noto Sans Arabic"
 
 
-def remove_missing_glyphs(text: str) -> str:
-    """Remove what FONT_FAMILY would draw as a box, such as emoji and Arabic, and format marks."""
-    code_points = _load_font_code_points()
-    characters = (character for character in normalize_text(text) if ord(character) in code_points)
-    return " ".join("".join(characters).split())
+def find_font_family(character: str) -> str | None:
+    """Return the first family that has a glyph for `character`."""
+    for family in (FONT_FAMILY, ARABIC_FONT_FAMILY):
+        if ord(character) in _load_font_code_points(family):
+            return family
+    return None
+
+
+def needs_arabic_font(text: str) -> bool:
+    return not text.isascii() and ARABIC_FONT_FAMILY in map(find_font_family, text)
+
+
+def replace_missing_glyphs(text: str) -> str:
+    """Return `text` without what the fonts would draw as a box, and without format marks."""
+    return " ".join("".join(map(_replace_missing_glyph, normalize_text(text))).split())
 
 
 def wrap_text(text: str, measure_width: Callable[[str], float], max_width: float) -> list[str]:
     """Split the drawable part of `text` into lines that fit, inside a word if necessary."""
-    text = remove_missing_glyphs(text)
+    text = replace_missing_glyphs(text)
     lines = [text] if text else []
     while long_lines := [
         (line, width) for line in lines if (width := measure_width(line)) > max_width
@@ -47,6 +58,13 @@ def wrap_text(text: str, measure_width: Callable[[str], float], max_width: float
     return lines
 
 
+def _replace_missing_glyph(character: str) -> str:
+    """An emoji is left out. A letter or digit is marked, so that no name changes unnoticed."""
+    if character.isprintable() and find_font_family(character):
+        return character
+    return "?" if character.isalnum() else ""
+
+
 @cache
-def _load_font_code_points() -> frozenset[int]:
-    return frozenset(uharfbuzz.Face(fontpkg.path(FONT_FAMILY).read_bytes()).unicodes)
+def _load_font_code_points(family: str) -> frozenset[int]:
+    return frozenset(uharfbuzz.Face(fontpkg.path(family).read_bytes()).unicodes)

@@ -29,9 +29,15 @@ def create_pdf(title: str) -> FPDF:
     pdf.set_title(title)
     # By default, "{nb}" in any text is replaced with the page count.
     pdf.alias_nb_pages("")
-    pdf.add_font(FONT_FAMILY, fname=fontpkg.path(FONT_FAMILY))
-    pdf.set_font(FONT_FAMILY)
+    set_font_family(pdf, FONT_FAMILY)
     return pdf
+
+
+def set_font_family(pdf: FPDF, family: str) -> None:
+    """Add the font on its first use, because each added font is subset and embedded."""
+    if family.lower() not in pdf.fonts:
+        pdf.add_font(family, fname=fontpkg.path(family))
+    pdf.set_font(family)
 
 
 @contextmanager

@@ -1,10 +1,18 @@
-from kaadi.brand import remove_missing_glyphs, wrap_text
+from kaadi.brand import replace_missing_glyphs, wrap_text
 
 
 def test_font_has_the_naira_sign_and_nigerian_letters():
     text = "₦ẸẹỌọṢṣỊịỤụṄṅƁɓƊɗƘƙƳƴ\u0300\u0301"
 
-    assert remove_missing_glyphs(text) == text
+    assert replace_missing_glyphs(text) == text
+
+
+def test_arabic_is_kept():
+    assert replace_missing_glyphs("Eid عيد مبارك 🎉") == "Eid عيد مبارك"
+
+
+def test_letter_without_a_glyph_is_marked():
+    assert replace_missing_glyphs("李明") == "??"
 
 
 def test_long_text_wraps_between_words():

@@ -8,12 +8,13 @@ from io import BytesIO
 
 import segno
 from fontpkg.pil import truetype
-from PIL import Image
+from PIL import Image, features
 from PIL.ImageDraw import ImageDraw
 from PIL.ImageFont import FreeTypeFont
 
 from kaadi import brand
 from kaadi.receipts.content import CARD_COLORS_BY_STATUS, Receipt
+from kaadi.text_runs import TextRun, split_text_runs
 
 _WIDTH = 840
 _MARGIN = 40
@@ -29,6 +30,8 @@ _CARD_HEIGHT = 272
 _ROWS_TOP = _HEADER_HEIGHT + _CARD_HEIGHT + _GAP
 _ROW_PADDING = 14
 _LINE_HEIGHT = 40
+# From the middle of a line.
+_BASELINE_OFFSET = 10
 # Fits the 30 digits of a session ID.
 _VALUE_WIDTH = 546
 _QR_PANEL_HEIGHT = 288
@@ -49,7 +52,7 @@ def render_receipt_png(receipt: Receipt, verification_url: str) -> bytes:
     lines_by_label = {
         label: lines
         for label, value in receipt.values_by_label.items()
-        if (lines := brand.wrap_text(value, _load_value_font().getlength, _VALUE_WIDTH))
+        if (lines := brand.wrap_text(value, _measure_value, _VALUE_WIDTH))
     }
     rows_height = sum(map(_get_row_height, lines_by_label.values())) + 2 * _ROW_PADDING
     qr_panel_top = _ROWS_TOP + rows_height + _GAP
@@ -73,13 +76,32 @@ def render_receipt_png(receipt: Receipt, verification_url: str) -> bytes:
 
 
 @cache
-def _load_font(size: int, weight: int = 400) -> FreeTypeFont:
-    font: FreeTypeFont = truetype(brand.FONT_FAMILY, size, weight)
+def _load_font(size: int, weight: int = 400, family: str = brand.FONT_FAMILY) -> FreeTypeFont:
+    font: FreeTypeFont = truetype(family, size, weight)
     return font
 
 
-def _load_value_font() -> FreeTypeFont:
-    return _load_font(27, 500)
+def _load_value_font(run: TextRun) -> FreeTypeFont:
+    return _load_font(27, 500, run.font_family)
+
+
+def _measure_run(run: TextRun) -> float:
+    return _load_value_font(run).getlength(run.text)
+
+
+def _measure_value(line: str) -> float:
+    return sum(map(_measure_run, split_text_runs(line)))
+
+
+def _draw_value(canvas: ImageDraw, line: str, baseline: int) -> None:
+    """Draw `line` against the right edge."""
+    right: float = _TEXT_RIGHT
+    for run in reversed(split_text_runs(line)):
+        # Pillow's basic layout, on a host without libfribidi, accepts no direction.
+        direction = run.direction if features.check("raqm") else None
+        font = _load_value_font(run)
+        canvas.text((right, baseline), run.text, brand.TEXT_COLOR, font, "rs", direction=direction)
+        right -= _measure_run(run)
 
 
 def _get_row_height(lines: list[str]) -> int:
@@ -114,8 +136,7 @@ def _draw_rows(canvas: ImageDraw, lines_by_label: dict[str, list[str]]) -> None:
     for label, lines in lines_by_label.items():
         canvas.text((_TEXT_LEFT, middle), label, brand.SECONDARY_TEXT_COLOR, _load_font(27), "lm")
         for index, line in enumerate(lines):
-            position = (_TEXT_RIGHT, middle + index * _LINE_HEIGHT)
-            canvas.text(position, line, brand.TEXT_COLOR, _load_value_font(), "rm")
+            _draw_value(canvas, line, middle + _BASELINE_OFFSET + index * _LINE_HEIGHT)
         middle += _get_row_height(lines)
 
 

@@ -12,9 +12,16 @@ from fpdf import FPDF
 
 from kaadi import brand
 from kaadi.money import format_naira
-from kaadi.pdf import create_pdf, draw_brand_background, draw_logo, use_semibold_text
+from kaadi.pdf import (
+    create_pdf,
+    draw_brand_background,
+    draw_logo,
+    set_font_family,
+    use_semibold_text,
+)
 from kaadi.receipts.formatting import format_date, format_lagos_time
 from kaadi.statements.document import Statement, StatementRow
+from kaadi.text_runs import split_text_runs
 
 _LEFT, _RIGHT, _TOP, _BOTTOM = 14, 196, 14, 278
 _BANNER_HEIGHT = 46
@@ -64,7 +71,7 @@ def _draw_banner(pdf: FPDF, statement: Statement, period: str) -> None:
         pdf.text(_LEFT + 9.5, 17.2, "Kaadi")
     with use_semibold_text(pdf, 12, brand.ON_BRAND_COLOR):
         _draw_right_aligned(pdf, _RIGHT, 15, "Account statement")
-        _draw_line(pdf, _LEFT, 32, brand.remove_missing_glyphs(statement.owner_name))
+        _draw_line(pdf, _LEFT, 32, brand.replace_missing_glyphs(statement.owner_name))
     with pdf.local_context(font_size_pt=9, text_color=brand.ON_BRAND_SECONDARY_COLOR):
         _draw_right_aligned(pdf, _RIGHT, 20.5, period)
         pdf.text(_LEFT, 37.5, statement.owner_phone)
@@ -177,19 +184,25 @@ def _measure_text(pdf: FPDF, text: str) -> float:
 @cache
 def _measure_character(pdf: FPDF, font_size: float, character: str) -> float:
     """`font_size` is the current size of `pdf`, and serves only as part of the cache key."""
-    return pdf.get_string_width(character)
+    set_font_family(pdf, brand.find_font_family(character) or brand.FONT_FAMILY)
+    width = pdf.get_string_width(character)
+    set_font_family(pdf, brand.FONT_FAMILY)
+    return width
 
 
 def _draw_line(pdf: FPDF, left: float, baseline: float, text: str) -> None:
-    """Shape only the text that needs it to position a tone mark, because shaping is slow."""
-    if not any(map(unicodedata.combining, text)):
+    """Shape only Arabic, and text with a tone mark to position, because shaping is slow."""
+    if not any(map(unicodedata.combining, text)) and not brand.needs_arabic_font(text):
         pdf.text(left, baseline, text)
         return
-    pdf.set_text_shaping(True)
     # `cell` puts the baseline 0.8 of the font size below its top.
     pdf.set_xy(left, baseline - 0.8 * pdf.font_size)
-    pdf.cell(text=text)
+    for run in split_text_runs(text):
+        set_font_family(pdf, run.font_family)
+        pdf.set_text_shaping(True, direction=run.direction)
+        pdf.cell(text=run.text)
     pdf.set_text_shaping(False)
+    set_font_family(pdf, brand.FONT_FAMILY)
 
 
 if __name__ == "__main__":

@@ -44,9 +44,12 @@ def render_narration(narration):
     ("narration", "expected_narration"),
     [
         ("Happy birthday 🎂🙏🏾", "Happy birthday"),
-        ("Eid عيد مبارك gift", "Eid gift"),
         ("👩‍👩‍👧", ""),
     ],
 )
-def test_characters_without_a_glyph_are_left_out(narration, expected_narration):
+def test_emoji_are_left_out(narration, expected_narration):
     assert render_narration(narration) == render_narration(expected_narration)
+
+
+def test_arabic_words_of_equal_length_are_drawn_differently():
+    assert render_narration("موسى") != render_narration("محمد")

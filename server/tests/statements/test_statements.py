@@ -157,6 +157,14 @@ def test_pdf_has_the_owner_and_the_rows_without_emoji(client, customer):
     assert "₦3,990.00" in page
 
 
+def test_pdf_names_a_recipient_in_arabic(client, customer):
+    post_wallet_transfer(client, customer, create_customer(full_name="محمد").phone, 100_000)
+
+    [page] = read_pdf_pages(get_statement(client, customer, format="pdf"))
+
+    assert "محمد" in page
+
+
 def test_pdf_does_not_replace_a_narration_with_the_page_count(client, customer):
     post_bank_transfer(client, customer, 100_000, narration="Ọ̀ {nb}")
 
