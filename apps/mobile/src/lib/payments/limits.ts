@@ -18,6 +18,8 @@ export interface AmountCheckInput extends AmountTerms {
   wallet: Wallet | undefined;
   /** The end of the lower limit that follows a PIN reset. */
   cappedUntil?: string | null;
+  /** Leaves the balance to the server, so that trying amounts reveals nothing without the PIN. */
+  isBalanceLocked?: boolean;
 }
 
 function getPaymentRules(type: TransactionType, config: Config): Schemas["PaymentRules"] {
@@ -69,6 +71,7 @@ export function predictRefusal(input: AmountCheckInput): ApiError | null {
   if (amountKobo > wallet.remainingDailyLimitKobo) {
     return createDailyLimitError(config, wallet.remainingDailyLimitKobo, cappedUntil);
   }
+  if (input.isBalanceLocked) return null;
   const totalKobo = amountKobo + calculateFee(type, amountKobo, config, input.freeUpToKobo);
   return totalKobo > wallet.balanceKobo ? new ApiError("INSUFFICIENT_BALANCE") : null;
 }

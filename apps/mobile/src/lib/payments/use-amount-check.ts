@@ -55,7 +55,8 @@ export function useAmountCheck(
   const isOnline = useIsOnline();
   // The balance may already include the payment that this form's sheet is still waiting for.
   const isAwaitingOutcome = useUnresolvedRequest("payment")?.resultListener !== undefined;
-  const balanceKobo = useBalanceVisibility().isHidden ? undefined : wallet?.balanceKobo;
+  const { isHidden, isLocked: isBalanceLocked } = useBalanceVisibility();
+  const balanceKobo = isHidden ? undefined : wallet?.balanceKobo;
 
   if (!config) {
     const errorMessage = configError ? getErrorMessage(configError) : undefined;
@@ -65,7 +66,15 @@ export function useAmountCheck(
   if (!amountKobo) return { balanceKobo, limitsHint, isPayable: false };
 
   const feeKobo = calculateFee(type, amountKobo, config, terms.freeUpToKobo);
-  const refusal = predictRefusal({ ...terms, type, amountKobo, config, wallet, cappedUntil });
+  const refusal = predictRefusal({
+    ...terms,
+    type,
+    amountKobo,
+    config,
+    wallet,
+    cappedUntil,
+    isBalanceLocked,
+  });
   return {
     amountKobo,
     feeKobo,

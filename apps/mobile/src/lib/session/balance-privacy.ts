@@ -25,6 +25,8 @@ export function useBiometricUnlockPreference(): {
 
 export function useBalanceVisibility(): {
   isHidden: boolean;
+  /** Hidden, and shown only after the fingerprint or face. */
+  isLocked: boolean;
   toggleVisibility: () => Promise<void>;
   /** Asks for the fingerprint or face if the balance is locked. */
   authorizeBalanceAccess: () => Promise<boolean>;
@@ -33,17 +35,17 @@ export function useBalanceVisibility(): {
   const { biometrics } = useDevice();
   const { session, updateBalancePrivacy } = useSession();
   const isHidden = session?.isBalanceHidden ?? false;
+  const isLocked = isHidden && (session?.isBiometricUnlockEnabled ?? false);
 
   async function authorizeBalanceAccess(): Promise<boolean> {
-    const needsUnlock = isHidden && session?.isBiometricUnlockEnabled;
-    return !needsUnlock || biometrics.authenticate(t("home.unlockBalance"));
+    return !isLocked || biometrics.authenticate(t("home.unlockBalance"));
   }
 
   async function toggleVisibility(): Promise<void> {
     if (await authorizeBalanceAccess()) updateBalancePrivacy({ isBalanceHidden: !isHidden });
   }
 
-  return { isHidden, toggleVisibility, authorizeBalanceAccess };
+  return { isHidden, isLocked, toggleVisibility, authorizeBalanceAccess };
 }
 
 /** With biometric unlock enabled, hides the balance in the app switcher and on leaving the app. */
