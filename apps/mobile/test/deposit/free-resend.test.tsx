@@ -35,6 +35,16 @@ async function openResend(api = createResendApi()) {
   return api;
 }
 
+test("Home's notice of the failure leads to the resend", async () => {
+  const api = createResendApi();
+  api.home.failedPaymentIds = ["deposit-1"];
+  await renderApp({ api });
+
+  await pressButton("View");
+
+  expect(await screen.findByRole("button", { name: "Send from wallet instead" })).toBeVisible();
+});
+
 test("a wallet that holds only the refund sends all of it to the same account", async () => {
   const api = createResendApi();
   api.home.wallet.balanceKobo = 200_000;

@@ -4,6 +4,17 @@ class FakeSocket extends EventEmitter {
   connected = true;
   connect = jest.fn(() => this);
   disconnect = jest.fn(() => this);
+  private catchAllListener?: () => void;
+
+  onAny(listener: () => void) {
+    this.catchAllListener = listener;
+  }
+
+  /** As in socket.io-client, `onAny` runs first, and only for the server's own events. */
+  override emit(eventName: string, payload?: unknown): boolean {
+    if (eventName !== "connect") this.catchAllListener?.();
+    return super.emit(eventName, payload);
+  }
 }
 
 let latestSocket = new FakeSocket();

@@ -3,6 +3,7 @@ import {
   matchQuery,
   onlineManager,
   type QueryClient,
+  type QueryFilters,
   useQueryClient,
 } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -57,10 +58,26 @@ function invalidateNetworkQueries(queryClient: QueryClient): void {
   });
 }
 
+/** A read in flight may predate a change. It is not cancelled, so that its screen fills sooner. */
+function repeatReadsInFlight(queryClient: QueryClient, filters?: QueryFilters): void {
+  const queries = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: "fetching" });
+  for (const { promise, queryKey } of queries) {
+    void promise?.then(
+      () => queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+      // A failed or cancelled read stores nothing.
+      () => undefined,
+    );
+  }
+}
+
 function subscribeToEvents(
   socket: Socket,
   { queryClient, tracker, updateUser }: LiveUpdateTargets,
 ): void {
+  // A first read has no data for an event to update, and an invalidation does not restart it.
+  socket.onAny(() =>
+    repeatReadsInFlight(queryClient, { predicate: ({ state }) => state.data === undefined }),
+  );
   for (const kind of REQUEST_KINDS) {
     socket.on(kind.liveEvent, (result: RequestResult) => tracker.acceptResult(kind, result));
   }
@@ -93,7 +110,10 @@ function connectLiveUpdates(accessToken: string, targets: LiveUpdateTargets): ()
   }
 
   // The server does not replay events, including those between a launch's reads and its connection.
-  socket.on("connect", refreshQueries);
+  socket.on("connect", () => {
+    repeatReadsInFlight(targets.queryClient);
+    refreshQueries();
+  });
 
   function reconnectNow(): void {
     refreshQueries();
