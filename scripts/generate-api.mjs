@@ -1,4 +1,4 @@
-// Writes the server's OpenAPI file, and the app's API types, bank list and default limits.
+// Writes the server's OpenAPI file, and the app's API types, bank and word lists, and default limits.
 import { execSync } from "node:child_process";
 import { cpSync, writeFileSync } from "node:fs";
 
@@ -15,4 +15,8 @@ cpSync("server/kaadi/gateways/banks.json", `${OUTPUT_DIRECTORY}/banks.json`);
 writeFileSync(
   `${OUTPUT_DIRECTORY}/config.json`,
   execSync(`poetry -C server run python -c "${PRINT_CONFIG}"`),
+);
+writeFileSync(
+  `${OUTPUT_DIRECTORY}/word-lists.json`,
+  execSync("poetry -C server run python -m kaadi.word_lists"),
 );

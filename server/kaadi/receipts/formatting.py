@@ -10,8 +10,8 @@ from kaadi.text import normalize_text
 _WORD = re.compile(r"[^\s,.&/()-]+")
 _VOWEL = re.compile("[aeiouy]")
 # Any other word without a vowel is an initialism, such as MTN or PLC.
-_TITLE_CASE_ABBREVIATIONS = {"dr", "ltd", "mr", "mrs", "ms", "st"}
-_INITIALISMS_WITH_VOWELS = {
+TITLE_CASE_ABBREVIATIONS = ("dr", "ltd", "mr", "mrs", "ms", "st")
+INITIALISMS_WITH_VOWELS = (
     "aedc",
     "eedc",
     "ekedc",
@@ -21,7 +21,7 @@ _INITIALISMS_WITH_VOWELS = {
     "nysc",
     "uba",
     "waec",
-}
+)
 
 
 def format_date(value: date) -> str:
@@ -50,9 +50,9 @@ def _format_word(word: str) -> str:
     lowercase_word = word.lower()
     has_vowel = _VOWEL.search(unicodedata.normalize("NFD", lowercase_word))
     is_initialism = (
-        lowercase_word in _INITIALISMS_WITH_VOWELS
+        lowercase_word in INITIALISMS_WITH_VOWELS
         if has_vowel
-        else lowercase_word not in _TITLE_CASE_ABBREVIATIONS
+        else lowercase_word not in TITLE_CASE_ABBREVIATIONS
     )
     is_mixed_case = word not in (lowercase_word, word.upper())
     return word if is_initialism or is_mixed_case else word.capitalize()

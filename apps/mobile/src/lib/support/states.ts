@@ -1,46 +1,10 @@
+import wordLists from "@/lib/api/generated/word-lists.json";
 import { searchItems } from "@/lib/formats/search";
+import type { StateName } from "@/lib/outlets/requests";
 
-/** Nigeria's 36 states and the Federal Capital Territory. */
-export const STATES = [
-  "Abia",
-  "Abuja (FCT)",
-  "Adamawa",
-  "Akwa Ibom",
-  "Anambra",
-  "Bauchi",
-  "Bayelsa",
-  "Benue",
-  "Borno",
-  "Cross River",
-  "Delta",
-  "Ebonyi",
-  "Edo",
-  "Ekiti",
-  "Enugu",
-  "Gombe",
-  "Imo",
-  "Jigawa",
-  "Kaduna",
-  "Kano",
-  "Katsina",
-  "Kebbi",
-  "Kogi",
-  "Kwara",
-  "Lagos",
-  "Nasarawa",
-  "Niger",
-  "Ogun",
-  "Ondo",
-  "Osun",
-  "Oyo",
-  "Plateau",
-  "Rivers",
-  "Sokoto",
-  "Taraba",
-  "Yobe",
-  "Zamfara",
-] as const;
+// JSON has no literal types. The list and the type are generated from the same server definition.
+export const STATES = wordLists.states as StateName[];
 
-export function searchStates(searchText: string): (typeof STATES)[number][] {
+export function searchStates(searchText: string): StateName[] {
   return searchItems(STATES, searchText.replace(/\sstate\b/i, ""), (name) => [name]);
 }
