@@ -49,7 +49,7 @@ class PaymentType:
 PAYMENT_TYPES = {
     TransactionType.CARD_DEPOSIT: PaymentType(
         title="Bank deposit",
-        search_words="bank deposits deposited to account session id",
+        search_words="bank deposits deposited to account session id paid with kaadi cards",
         funding_source=FundingSource.CARD,
         provider_operation=PaymentKind.PAYOUT,
     ),

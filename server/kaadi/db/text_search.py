@@ -1,10 +1,20 @@
-"""Matches search text, as people type it, against text in the database."""
+"""Matches search text, as people type it, against the `search_text` column of a table.
+
+The column has a space before each word. The SQL function `fold_text` drops case, tone marks, hooks,
+hyphens and apostrophes from it and from each term. Every term must match, in any order and anywhere
+in a word, so "bayo" finds Adébáyọ̀. A search of one or two letters matches the start of a word, and
+an amount with ₦ or decimals does not match a larger amount.
+
+The columns are generated and stored, so a migration that changes one of their functions must drop
+and add them again.
+"""
 
 import unicodedata
-from functools import partial
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 
 import regex
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, or_, select, true
 
 _ZERO_AFTER_CALLING_CODE = regex.compile(r"(?<=\b234) ?\(0\)|(?<=\+234\W*)0")
 _SEPARATOR = r"[ ().\p{Dash}]"
@@ -14,70 +24,92 @@ _AMOUNT = (
     r"\+?(?:(?P<currency>₦|NGN|N) ?|(?=[\d,]+\.\d|\d+,\d))"
     rf"(?P<naira>\d+(?:,\d+)*)(?:\.(?P<kobo>\d\d?))?{_END_OF_NUMBER}"
 )
-_DIGIT_GROUPS = rf"\+?\d+(?:{_SEPARATOR}+(?!{_PHONE}|{_AMOUNT})\d+)*{_END_OF_NUMBER}"
+_TIME = r"(?P<hour>\d\d?):(?P<minute>\d\d)\b"
+_DIGIT_GROUPS = rf"\+?\d+(?:{_SEPARATOR}+(?!{_PHONE}|{_AMOUNT}|{_TIME})\d+)*{_END_OF_NUMBER}"
 _WORD = r"[^ ().,:;·\"“”\p{Dash}]+"
 _TERM = regex.compile(
-    rf"{_AMOUNT}|(?P<number>{_PHONE}|{_DIGIT_GROUPS})|{_WORD}(?:(?<=\d)\.{_WORD})?",
+    rf"{_TIME}|{_AMOUNT}|(?P<number>(?P<phone>{_PHONE})|{_DIGIT_GROUPS})"
+    rf"|{_WORD}(?:(?<=\d)\.{_WORD})?",
     regex.IGNORECASE,
 )
 _SHORT_WORD = regex.compile(r"\p{Letter}{1,2}")
-# Has a trigram, for which the start of a word suffices, and no character that LIKE interprets.
-_INDEXABLE_SUBSTRING = regex.compile(r"(?= [[:alnum:]]|.*[[:alnum:]]{3})[^%_\\]+")
+# The start of a word is a trigram too. Whether other scripts have any depends on LC_CTYPE.
+_TRIGRAM = regex.compile(r"[ .:&/][a-zA-Z0-9]|(?:[a-zA-Z0-9][\u0300-\u036f]*){3}")
+_LIKE_METACHARACTER = regex.compile(r"[\\%_]")
+_REGEX_METACHARACTER = regex.compile(r"[\\^$.|?*+()[\]{}]")
+_ESCAPED_MATCH = r"\\\g<0>"
 
 SearchTerm = regex.Match[str]
+SearchColumn = SQLColumnExpression[str | None]
 
 
-def fold_text(text: SQLColumnExpression[str | None] | str) -> ColumnElement[str]:
-    """Call the database function that drops case, tone marks, hooks and apostrophes."""
-    return func.fold_text(text, type_=Text)
+@dataclass(frozen=True)
+class Clause:
+    """Matches text that contains any of `substrings`, once folded, or any of `tags`, as it is."""
+
+    substrings: Sequence[str]
+    tags: Sequence[str] = ()
+
+    @property
+    def is_indexable(self) -> bool:
+        """A substring without a trigram would make PostgreSQL read a whole trigram index."""
+        return all(_TRIGRAM.search(unicodedata.normalize("NFD", text)) for text in self.substrings)
 
 
-def match_search(folded_text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
-    """Require that `folded_text` contains each term of `search`, in any order."""
-    return and_(true(), *(match_term(folded_text, term) for term in split_terms(search)))
+def match_search(column: SearchColumn, search: str) -> ColumnElement[bool]:
+    clauses = (clause for term in split_terms(search) for clause in build_clauses(term))
+    return match_clauses(column, clauses)
 
 
 def split_terms(search: str) -> list[SearchTerm]:
-    """Split `search` into amounts, numbers and words. A number may contain spaces."""
+    """Split `search` into times, amounts, numbers and words. A number may contain spaces."""
     compatible_search = unicodedata.normalize("NFKC", search)
     return list(_TERM.finditer(_ZERO_AFTER_CALLING_CODE.sub("", compatible_search)))
 
 
-def match_term(
-    folded_text: SQLColumnExpression[str | None], term: SearchTerm
-) -> ColumnElement[bool]:
-    """`folded_text` must have a space before each word, including the first."""
-    match_part = partial(_match_substring, folded_text)
+def build_clauses(term: SearchTerm, tags: Sequence[str] = ()) -> list[Clause]:
+    """Return clauses that all match a text with `term` or with one of `tags`."""
     if _SHORT_WORD.fullmatch(term.string):
-        return match_part(f" {term[0]}")
-    # Below, a part that all alternatives share precedes them, so most rows need one comparison.
-    # It avoids LIKE, whose selectivity the planner would count twice.
+        return [Clause([f" {term[0]}"], tags)]
     if term["number"]:
-        *first_groups, last_group = groups = regex.findall(r"\d+", term["number"])
-        has_number = match_part("".join(groups))
-        if not first_groups:
-            return has_number
-        has_separate_numbers = and_(*(match_part(f" {group}") for group in groups))
-        return _match_unindexed(folded_text, last_group) & (has_number | has_separate_numbers)
+        groups = regex.findall(r"\d+", term["number"])
+        if term["phone"] or len(groups) == 1:
+            return [Clause(["".join(groups)], tags)]
+        # The groups are one number, or each starts its own. The last rules out the most rows.
+        return [Clause(["".join(groups), f" {group}"], tags) for group in reversed(groups)]
     if term["currency"] or term["kobo"]:
-        # The space and the point keep ₦500 from matching 1500.00 and 5000.00.
-        has_amount = match_part(f" {term['naira']}.{term['kobo'] or ''}")
-        # A narration may contain the amount as it was typed, such as N500.
-        has_typed_amount = match_part(f" {term[0]}")
-        return _match_unindexed(folded_text, term["naira"]) & (has_amount | has_typed_amount)
-    return match_part(term["naira"] or term[0])
+        # The space and the point keep ₦500 from matching 1500.00 and 5000.00. A narration may
+        # contain the amount as it was typed, such as N500.
+        return [Clause([f" {term['naira']}.{term['kobo'] or ''}", f" {term[0]}"], tags)]
+    return [Clause([term["naira"] or term[0]], tags)]
 
 
-def _match_substring(
-    folded_text: SQLColumnExpression[str | None], substring: str
-) -> ColumnElement[bool]:
-    """LIKE can use a trigram index, but would read all of it for a pattern without a trigram."""
-    if _INDEXABLE_SUBSTRING.fullmatch(substring):
-        return folded_text.like(fold_text(f"%{substring}%"))
-    return _match_unindexed(folded_text, substring)
+def match_clauses(column: SearchColumn, clauses: Iterable[Clause]) -> ColumnElement[bool]:
+    """Build the condition that is fastest to evaluate on many rows. It uses no index."""
+    return and_(true(), *(_match_clause(column, clause) for clause in clauses))
 
 
-def _match_unindexed(
-    folded_text: SQLColumnExpression[str | None], substring: str
-) -> ColumnElement[bool]:
-    return func.strpos(folded_text, fold_text(substring)) > 0
+def match_trigrams(column: SearchColumn, clause: Clause) -> ColumnElement[bool]:
+    """Build the condition for a trigram index. Unlike OR, it shares one index scan with others."""
+    if len(clause.substrings) == 1 and not clause.tags:
+        # LIKE is several times faster than a regular expression on each row that the index returns.
+        escaped_substring = _LIKE_METACHARACTER.sub(_ESCAPED_MATCH, clause.substrings[0])
+        return column.like(_fold_text(f"%{escaped_substring}%"))
+    alternatives = (_escape_regex(substring) for substring in clause.substrings)
+    tag_alternatives = "".join(f"|{_escape_regex(tag)}" for tag in clause.tags)
+    return column.regexp_match(_fold_text("|".join(alternatives)) + tag_alternatives)
+
+
+def _match_clause(column: SearchColumn, clause: Clause) -> ColumnElement[bool]:
+    # Without the subquery, a prepared statement would fold the substring again for each row.
+    substrings = (select(_fold_text(text)).scalar_subquery() for text in clause.substrings)
+    return or_(*(func.strpos(column, text) > 0 for text in (*clause.tags, *substrings)))
+
+
+def _fold_text(text: str) -> ColumnElement[str]:
+    return func.fold_text(text, type_=Text)
+
+
+def _escape_regex(text: str) -> str:
+    """Unlike `regex.escape`, escape no character that `fold_text` then drops."""
+    return _REGEX_METACHARACTER.sub(_ESCAPED_MATCH, text)

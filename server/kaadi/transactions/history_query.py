@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import array
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.transactions.records import SELECT_TRANSACTIONS
 
-_NEWEST_FIRST = (Transaction.created_at.desc(), Transaction.id.desc())
+NEWEST_FIRST = (Transaction.created_at.desc(), Transaction.id.desc())
 
 
 def select_newest_transactions(
@@ -32,7 +32,7 @@ def select_newest_transactions(
         select(Transaction.created_at, Transaction.id)
         .where(Transaction.type == each_type.c.value, Transaction.status == each_status.c.value)
         .where(*conditions)
-        .order_by(*_NEWEST_FIRST)
+        .order_by(*NEWEST_FIRST)
         .limit(limit)
         .correlate_except(Transaction)
         .lateral("candidates")
@@ -43,12 +43,4 @@ def select_newest_transactions(
         .order_by(candidates.c.created_at.desc(), candidates.c.id.desc())
         .limit(limit)
     )
-    return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids)).order_by(*_NEWEST_FIRST)
-
-
-def select_matching_transactions(
-    conditions: Sequence[ColumnElement[bool]], limit: int
-) -> Executable:
-    """Select the IDs first, so that a search index evaluates `conditions` without the table."""
-    newest_ids = select(Transaction.id).where(*conditions).order_by(*_NEWEST_FIRST).limit(limit)
-    return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids)).order_by(*_NEWEST_FIRST)
+    return SELECT_TRANSACTIONS.where(Transaction.id.in_(newest_ids)).order_by(*NEWEST_FIRST)

@@ -2,7 +2,8 @@
 
 A receipt number is the transaction's sequence number in Crockford's base 32. The number is first
 multiplied by an odd constant modulo 2**40, which is reversible and spreads consecutive values
-apart, so that a misheard character is unlikely to name another transaction.
+apart, so that a misheard character is unlikely to name another transaction. The SQL function
+`build_search_tags` computes the same encoding.
 """
 
 import re
@@ -20,6 +21,7 @@ _TO_CROCKFORD = str.maketrans(_BASE32HEX_ALPHABET, _CROCKFORD_ALPHABET)
 _FROM_CROCKFORD = str.maketrans(_CROCKFORD_ALPHABET + "OIL", _BASE32HEX_ALPHABET + "011")
 # A line copied from a shared receipt has its label before the prefix.
 _RECEIPT_NUMBER = re.compile(r"(?:.*KD)?([0-9A-TV-Z]{8})")
+_FRAGMENT = re.compile(r"([0-9A-TV-Z]{1,8})")
 
 
 def format_receipt_number(sequence_number: int) -> str:
@@ -35,3 +37,12 @@ def parse_receipt_number(text: str) -> int | None:
         return None
     value = int.from_bytes(b32hexdecode(match[1].translate(_FROM_CROCKFORD)))
     return value * _INVERSE_MULTIPLIER % _MODULUS
+
+
+def format_receipt_fragment(text: str) -> str | None:
+    """Return one or both groups of a receipt number, or their start, with a hyphen before each."""
+    match = _FRAGMENT.fullmatch(re.sub("[ -]", "", text).upper())
+    if match is None:
+        return None
+    code = match[1].translate(_FROM_CROCKFORD).translate(_TO_CROCKFORD)
+    return f"-{code[:4]}-{code[4:]}".rstrip("-")

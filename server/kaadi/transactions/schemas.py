@@ -102,8 +102,7 @@ class TransactionQuery(ScopeQuery, PageQuery):
     )
     search: SearchText | None = Field(
         default=None,
-        description="Words, numbers and amounts that a row or receipt shows, in any order, or one "
-        "receipt number or date.",
+        description="Words, numbers, amounts and a date that a row or receipt shows, in any order.",
     )
 
     @model_validator(mode="after")

@@ -1,77 +1,59 @@
-"""Converts search text to a condition on transactions. docs/database.md explains the design.
+"""Interprets the text of a history search. kaadi.db.text_search has the rules for one term."""
 
-The conditions use only columns that the search indexes include.
-"""
+from dataclasses import dataclass
 
-from collections.abc import Collection
-from contextlib import suppress
-from datetime import date, datetime, timedelta
+import regex
+from sqlalchemy import ColumnElement, true
 
-from sqlalchemy import ColumnElement, and_, or_, true
-
-from kaadi.clock import LAGOS, get_day_start, get_lagos_today
-from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
-from kaadi.db.models.wallets import Direction
-from kaadi.db.text_search import match_term, split_terms
-from kaadi.payment_types import PAYMENT_TYPES
+from kaadi.clock import get_day_start
+from kaadi.db.models.transactions import Transaction
+from kaadi.db.text_search import Clause, build_clauses, split_terms
 from kaadi.transactions.receipt_numbers import parse_receipt_number
+from kaadi.transactions.search_dates import extract_date
+from kaadi.transactions.search_tags import list_tags
 
-_IS_CREDIT = Transaction.direction == Direction.CREDIT
-_IS_LINKED = Transaction.linked_transaction_id.is_not(None)
-# The fixed words of rows and receipts: the type that shows them, its condition, and the words.
-_LABELS = (
-    *((key, true(), payment_type.search_words) for key, payment_type in PAYMENT_TYPES.items()),
-    (TransactionType.CARD_FUND, true(), "card serial added to your wallet"),
-    (TransactionType.CARD_FUND, ~_IS_LINKED, "scratch cards funding"),
-    (TransactionType.CARD_FUND, _IS_LINKED, "deposits refunds"),
-    (TransactionType.TRANSFER_WALLET, ~_IS_CREDIT, "sent to"),
-    (TransactionType.TRANSFER_WALLET, _IS_CREDIT, "received from"),
-    (TransactionType.CARD_SALE, true(), "scratch cards sales sold serial agent"),
-    (TransactionType.ADJUSTMENT, true(), "kaadi balance adjustments"),
+# The label of a line that was copied from a receipt, unless it identifies a type.
+_FIELD_LABEL = regex.compile(
+    r"^(?:receipt(?: no\.?| number)?|status|date|plan|customer|narration|reason|fee|total"
+    r"|balance after|new balance|(?:from|to)(?=:)):? (?=.)",
+    regex.IGNORECASE,
 )
-# Whole words only, because Success is a name. A failed wallet payment has the status reversed.
-_STATUSES_BY_WORD = {status.value: [status] for status in TransactionStatus} | {
-    "failed": [TransactionStatus.FAILED, TransactionStatus.REVERSED]
-}
-_DATE_FORMATS = ("%d %b %Y", "%d %B %Y", "%d %b %Y, %H:%M")
+_STATUS_NOTE = regex.compile(r" — not (?:paid|confirmed yet)\b")
+_NOT_USED = regex.compile(r"\b(?:not used(?: yet)?|(?:used:? )?not yet)\b", regex.IGNORECASE)
+_RECEIPT_NUMBER = regex.compile(r"\bKD\W*\w{4}\W*\w{4}\b", regex.IGNORECASE)
+# A group of four characters, or both groups, may itself start with KD.
+_RECEIPT_PREFIX = regex.compile(r"\bKD(?!\w{2}\b|\w{6}\b)", regex.IGNORECASE)
 
 
-def build_search_condition(search: str, types: Collection[TransactionType]) -> ColumnElement[bool]:
-    """Match every term of `search`, or all of it as a receipt number or a date."""
-    sequence_number = parse_receipt_number(search)
-    # Without its prefix, a receipt number may also be a name or a number of eight characters.
-    if sequence_number is not None and search.upper().startswith("KD"):
-        return Transaction.sequence_number == sequence_number
-    term_conditions = (
-        or_(*_match_labels(term[0].lower(), types), match_term(Transaction.search_text, term))
-        for term in split_terms(search)
-    )
-    condition = and_(true(), *term_conditions)
-    if sequence_number is not None:
-        condition |= Transaction.sequence_number == sequence_number
-    if day := _parse_date(search):
-        start_time, end_time = get_day_start(day), get_day_start(day + timedelta(days=1))
-        condition |= (Transaction.created_at >= start_time) & (Transaction.created_at < end_time)
-    return condition
+@dataclass(frozen=True)
+class Interpretation:
+    """Matches the transactions that satisfy `condition` and all of `clauses`."""
+
+    condition: ColumnElement[bool]
+    clauses: list[Clause]
 
 
-def _match_labels(word: str, types: Collection[TransactionType]) -> list[ColumnElement[bool]]:
-    """Labels outside `types` are omitted, because an alternative rules out the trigram index."""
-    conditions: list[ColumnElement[bool]] = [
-        (Transaction.type == label_type) & condition
-        for label_type, condition, label in _LABELS
-        if label_type in types and f" {word}" in f" {label}"
+def interpret_search(search: str) -> list[Interpretation]:
+    """A date is also interpreted as text, because May is a name and "June rent" a narration."""
+    receipt_match = _RECEIPT_NUMBER.search(search)
+    if receipt_match and (sequence_number := parse_receipt_number(receipt_match[0])):
+        return [Interpretation(Transaction.sequence_number == sequence_number, [])]
+    search = _STATUS_NOTE.sub("", _FIELD_LABEL.sub("", search))
+    search = _NOT_USED.sub("unused", search)
+    interpretations = [Interpretation(true(), _parse_clauses(search))]
+    if date_match := extract_date(search):
+        is_in_range = (Transaction.created_at >= get_day_start(date_match.start_date)) & (
+            Transaction.created_at < get_day_start(date_match.end_date)
+        )
+        clauses = _parse_clauses(date_match.remaining_search)
+        interpretations.append(Interpretation(is_in_range, clauses))
+    return interpretations
+
+
+def _parse_clauses(search: str) -> list[Clause]:
+    return [
+        clause
+        for part_index, part in enumerate(_RECEIPT_PREFIX.split(search, maxsplit=1))
+        for term in split_terms(part)
+        for clause in build_clauses(term, list_tags(term, follows_receipt_prefix=part_index > 0))
     ]
-    if word in _STATUSES_BY_WORD:
-        conditions.append(Transaction.status.in_(_STATUSES_BY_WORD[word]))
-    return conditions
-
-
-def _parse_date(search: str) -> date | None:
-    """Parse a date as a receipt shows it. The default year is the current one."""
-    for text in (search, f"{search} {get_lagos_today().year}"):
-        for date_format in _DATE_FORMATS:
-            with suppress(ValueError):
-                day = datetime.strptime(text, date_format).replace(tzinfo=LAGOS).date()
-                return day if date.min < day < date.max else None
-    return None

@@ -1,7 +1,12 @@
 import pytest
 
-from tests.helpers.agents import add_agent, create_group, move_agent, sell_new_cards
+from dev.factories import create_cards, create_customer
+from kaadi.db.models.cards import CardStatus
+from tests.helpers.agents import add_agent, create_group, move_agent, post_sale, sell_new_cards
 from tests.helpers.history import list_history_values
+from tests.helpers.requests import post_redemption
+
+pytestmark = pytest.mark.usefixtures("search_index")
 
 
 @pytest.fixture
@@ -70,3 +75,23 @@ def test_name_and_end_of_a_serial_find_one_sale(client, group):
     serial = list_serials(client, group.agent)[-1]
 
     assert list_serials(client, group.super_agent, search=f"eze card {serial[4:]}") == [serial]
+
+
+@pytest.fixture
+def used_serial(client, group):
+    [card] = create_cards(50_000, 1, CardStatus.ALLOCATED, group.super_agent.id, group.agent.id)
+    post_sale(client, group.agent, card.serial)
+    post_redemption(client, create_customer(), card.card_pin)
+    return card.serial
+
+
+@pytest.mark.parametrize("search", ["Used", "Card used"])
+def test_used_finds_the_sales_of_redeemed_cards(client, group, used_serial, search):
+    assert list_serials(client, group.agent, search=search) == [used_serial]
+
+
+@pytest.mark.parametrize("search", ["Not used yet", "not used", "unused eze", "Card used Not yet"])
+def test_not_used_finds_the_sales_of_unredeemed_cards(client, group, used_serial, search):
+    unused_serials = set(list_serials(client, group.agent)) - {used_serial}
+
+    assert set(list_serials(client, group.agent, search=search)) == unused_serials

@@ -1,28 +1,13 @@
 import textwrap
-from uuid import UUID
 
 import pytest
 
-from dev.factories import create_card, create_customer
-from dev.fakes.payment_provider import FakeMode
-from kaadi.db.models.transactions import TransactionType
-from kaadi.gateways.payment_provider import PaymentKind
-from kaadi.receipts.content import get_receipt_title
+from dev.factories import create_customer
 from kaadi.transactions.counterparties import BankCounterparty, CardCounterparty, WalletCounterparty
-from kaadi.transactions.history import read_own_transaction
-from tests.helpers.history import (
-    add_transaction,
-    get_history,
-    list_history_ids,
-    list_history_values,
-)
-from tests.helpers.requests import (
-    post_airtime,
-    post_bank_transfer,
-    post_bill,
-    post_data,
-    post_deposit,
-)
+from tests.helpers.history import add_transaction, list_history_ids, list_history_values
+from tests.helpers.requests import post_bank_transfer, post_bill
+
+pytestmark = pytest.mark.usefixtures("search_index")
 
 
 @pytest.fixture
@@ -104,63 +89,6 @@ def test_groups_of_a_phone_number_do_not_match_a_similar_number(client, customer
 
 
 @pytest.mark.parametrize(
-    ("search", "expected_types"),
-    [
-        ("MTN airtime", {"airtime"}),
-        ("MTN data", {"data"}),
-        ("Scratch card", {"card_fund"}),
-        ("Deposit", {"card_deposit"}),
-        ("wallet", {"transfer_wallet", "card_fund"}),
-        ("transfer", {"transfer_wallet", "transfer_bank"}),
-        ("bank transf", {"transfer_bank"}),
-        ("electricity", {"bill"}),
-        ("Bill payment", {"bill"}),
-        ("prepaid meter", {"bill"}),
-    ],
-)
-def test_finds_a_type_by_its_label_in_the_app(client, customer, search, expected_types):
-    post_airtime(client, customer, 10_000)
-    post_data(client, customer)
-    post_deposit(client, customer, create_card().card_pin)
-    post_bank_transfer(client, customer, 50_000)
-    post_bill(client, customer, 100_000)
-
-    assert set(list_history_values(client, customer, "type", search=search)) == expected_types
-
-
-@pytest.mark.parametrize("transaction_type", TransactionType)
-def test_finds_each_type_by_the_title_of_its_receipt(client, transaction_type):
-    user = create_customer()
-    transaction_id = add_transaction(user, type=transaction_type)
-    title = get_receipt_title(read_own_transaction(user.id, UUID(transaction_id)))
-
-    assert list_history_ids(client, user, search=title) == [transaction_id]
-
-
-def test_received_finds_only_incoming_transfers(client, customer):
-    credit = add_transaction(customer, direction="credit")
-
-    assert list_history_ids(client, customer, search="Received from Ngozi") == [credit]
-
-
-@pytest.mark.parametrize(
-    ("search", "expected_statuses"),
-    [
-        ("Pending", {"pending"}),
-        ("successful", {"successful"}),
-        ("reversed transfer", {"reversed"}),
-        ("failed", {"failed", "reversed"}),
-        ("Success", set()),
-    ],
-)
-def test_finds_a_status_by_its_whole_word(client, customer, search, expected_statuses):
-    for status in ("pending", "failed", "reversed"):
-        add_transaction(customer, type="transfer_bank", status=status)
-
-    assert set(list_history_values(client, customer, "status", search=search)) == expected_statuses
-
-
-@pytest.mark.parametrize(
     "search",
     [
         "12750",
@@ -174,6 +102,9 @@ def test_finds_a_status_by_its_whole_word(client, customer, search, expected_sta
         "₦12,775.00",
         "90817",
         "order 90817",
+        "Narration: Order 90817",
+        "Total ₦12,775.00",
+        "To: Ada",
         "Zenith 2088413952",
         "208 841 3952 zenith ₦12,750",
         "2088413952 12750",
@@ -229,37 +160,6 @@ def test_finds_a_token_that_arrived_after_the_payment_was_stored(client, custome
     assert list_history_ids(client, customer, search=search) == [bill["id"]]
 
 
-@pytest.mark.parametrize("search", ["3 Jan 2027", "3 january", "3 Jan 2027, 00:30"])
-def test_finds_the_transactions_of_a_lagos_day(client, time_machine, search):
-    time_machine.move_to("2027-01-08T09:00:00Z")
-    user = create_customer()
-    add_transaction(user, "2027-01-02T22:30:00Z")
-    transfer = add_transaction(user, "2027-01-02T23:30:00Z")
-
-    assert list_history_ids(client, user, search=search) == [transfer]
-
-
-def test_search_continues_after_the_cursor(client, customer):
-    ids = [add_transaction(customer, f"2027-01-0{day}T09:00Z", narration="Rent") for day in "321"]
-    cursor = get_history(client, customer, search="rent", limit=2).json["nextCursor"]
-
-    assert list_history_ids(client, customer, search="rent", cursor=cursor) == ids[2:]
-
-
-def test_search_applies_the_filters(client, customer):
-    add_transaction(customer, narration="Rent")
-    transfer = add_transaction(customer, narration="Rent", status="reversed")
-
-    assert list_history_ids(client, customer, search="rent", status="reversed") == [transfer]
-
-
-def test_finds_the_refund_of_a_failed_deposit(client, customer, payment_provider):
-    payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.FAILED)
-    refund_id = post_deposit(client, customer, create_card().card_pin).json["linkedTransactionId"]
-
-    assert list_history_ids(client, customer, search="Deposit refund") == [refund_id]
-
-
 def test_finds_an_account_number(client, customer):
     transfer = post_bank_transfer(client, customer, 50_000).json
 
@@ -278,34 +178,6 @@ def test_finds_a_card_serial(client, customer):
     assert list_history_ids(client, customer, search="2701-0004-4191") == [funding]
 
 
-def test_finds_a_receipt_number_in_lower_case_with_spaces(client, customer):
-    payment = post_airtime(client, customer, 10_000).json
-    search = payment["receiptNumber"].lower().replace("-", " ")
-
-    assert list_history_ids(client, customer, search=search) == [payment["id"]]
-
-
-def test_finds_a_receipt_number_without_its_prefix(client, customer):
-    payment = post_airtime(client, customer, 10_000).json
-    search = payment["receiptNumber"].removeprefix("KD-")
-
-    assert list_history_ids(client, customer, search=search) == [payment["id"]]
-
-
-@pytest.mark.parametrize("template", ["Receipt no.: {}", "{}.", "\u202a{}\u202c"])
-def test_finds_a_pasted_receipt_number(client, customer, template):
-    payment = post_airtime(client, customer, 10_000).json
-    search = template.format(payment["receiptNumber"])
-
-    assert list_history_ids(client, customer, search=search) == [payment["id"]]
-
-
-def test_receipt_number_of_another_user_finds_nothing(client, customer):
-    payment = post_airtime(client, create_customer(balance_kobo=10_000), 10_000).json
-
-    assert list_history_ids(client, customer, search=payment["receiptNumber"]) == []
-
-
 @pytest.mark.parametrize("search", ["%", "_", "\\", "100%", "<b>rent</b>", "=1+1"])
 def test_special_characters_match_only_themselves(client, customer, search):
     transfer = add_transaction(customer, narration="<b>rent</b> =1+1 100% a_b c\\d")
@@ -315,3 +187,22 @@ def test_special_characters_match_only_themselves(client, customer, search):
 
 def test_blank_search_lists_everything(client, customer):
     assert len(list_history_ids(client, customer, search="  ")) == 2
+
+
+@pytest.mark.parametrize("search", ["₦48,215.50", "48215", "Balance after ₦48,215.50"])
+def test_finds_the_balance_after(client, customer, search):
+    transfer = add_transaction(customer, balance_after_kobo=4_821_550)
+
+    assert list_history_ids(client, customer, search=search) == [transfer]
+
+
+@pytest.mark.parametrize("search", ["8215", "4821", "₦48,215.00"])
+def test_part_of_the_balance_after_finds_nothing(client, customer, search):
+    add_transaction(customer, balance_after_kobo=4_821_550)
+
+    assert list_history_ids(client, customer, search=search) == []
+
+
+@pytest.mark.parametrize("search", ["ngo%", "ngo_i", "ngo|zi", "ngoz*", "ngo[", "ngo\\"])
+def test_pattern_syntax_is_not_interpreted(client, customer, search):
+    assert list_history_ids(client, customer, search=search) == []

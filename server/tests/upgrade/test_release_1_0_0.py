@@ -92,6 +92,7 @@ def test_sale_of_the_void_card_leaves_the_total(client):
         (CUSTOMER, "6877 2589 1160 5178 3158", ["bill"]),
         (CUSTOMER, "₦200.00", ["airtime"]),
         (AGENT, "0057", ["card_sale"]),
+        (AGENT, "used", ["card_sale"] * 5),
     ],
 )
 def test_stored_transactions_are_searchable(client, user, search, expected_types):

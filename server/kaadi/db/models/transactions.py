@@ -12,14 +12,12 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
-    select,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, column_property, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column
 
 from kaadi.db.models.base import Base, Kobo, PrimaryKey
-from kaadi.db.models.cards import ScratchCard
 from kaadi.db.models.wallets import Direction
 
 
@@ -42,27 +40,13 @@ class TransactionStatus(StrEnum):
     REVERSED = "reversed"
 
 
-# Text, because SQLAlchemy does not correlate a subquery in the RETURNING clause of an INSERT.
-_CARD_USED_AT = (
-    select(ScratchCard.redeemed_at)
-    .where(text("transactions.type = 'card_sale' AND scratch_cards.id = transactions.card_id"))
-    .correlate(None)
-    .label("card_used_at")
-)
 # A bank transfer that is linked to a failed deposit, and has not been reversed.
 IS_FREE_RESEND = text(
     "type = 'transfer_bank' AND status <> 'reversed' AND linked_transaction_id IS NOT NULL"
 )
 IS_FAILED_PAYMENT = text("status IN ('failed', 'reversed') AND direction = 'debit'")
 # A search filters on these columns without visiting the table.
-_SEARCHED_COLUMNS = [
-    "type",
-    "status",
-    "direction",
-    "sequence_number",
-    "linked_transaction_id",
-    "search_text",
-]
+_SEARCHED_COLUMNS = ["type", "status", "direction", "search_text"]
 
 
 class Transaction(Base):
@@ -91,12 +75,13 @@ class Transaction(Base):
             "id",
             postgresql_where=text("super_agent_id IS NOT NULL"),
         ),
+        # kaadi.transactions.search_query explains the next three indexes.
         Index(
             "ix_transactions_search",
             "user_id",
             "created_at",
             "id",
-            postgresql_include=_SEARCHED_COLUMNS,
+            postgresql_include=["super_agent_id", *_SEARCHED_COLUMNS],
         ),
         Index(
             "ix_transactions_group_search",
@@ -107,11 +92,12 @@ class Transaction(Base):
             postgresql_where=text("super_agent_id IS NOT NULL"),
         ),
         Index(
-            "ix_transactions_sale_trigrams",
+            "ix_transactions_trigrams",
+            "user_id",
+            "super_agent_id",
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
-            postgresql_where=text("type = 'card_sale'"),
             # In kB. Every search reads the whole list of pending entries.
             postgresql_with={"gin_pending_list_limit": 256},
         ),
@@ -164,7 +150,8 @@ class Transaction(Base):
     # The first of the card_count cards, if the transaction has any.
     card_id: Mapped[UUID | None] = mapped_column(ForeignKey("scratch_cards.id"))
     card_count: Mapped[int] = mapped_column(server_default="1")
-    card_used_at: Mapped[datetime | None] = column_property(_CARD_USED_AT)
+    # On a card sale, the card's redeemed_at. A trigger on scratch_cards copies it.
+    card_used_at: Mapped[datetime | None]
     # agent_id and super_agent_id are set on card sales only.
     agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     super_agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
@@ -188,11 +175,14 @@ class Transaction(Base):
             persisted=True,
         )
     )
-    # The names, numbers and amounts that a row or receipt shows, folded by `fold_text`.
+    # The names, numbers and amounts that a row or receipt shows, folded by `fold_text`, then the
+    # tags of kaadi.transactions.search_tags.
     search_text: Mapped[str] = mapped_column(
         Computed(
             "build_search_text("
-            "counterparty, amount_kobo, fee_kobo, token, units, session_id, narration)",
+            "counterparty, amount_kobo, fee_kobo, token, units, session_id, narration)"
+            " || build_search_tags(type, status, direction, linked_transaction_id, card_count,"
+            " card_used_at, fee_kobo, balance_after_kobo, created_at, sequence_number)",
             persisted=True,
         )
     )
