@@ -17,7 +17,12 @@ const WALLET_TRANSACTIONS: Partial<Transaction>[] = [
     narration: "Order 90817",
     counterparty: { ...BANK_COUNTERPARTY, bankName: "Zenith Bank", accountNumber: "2088413952" },
   },
-  { id: "wallet", type: "transfer_wallet", receiptNumber: "KD-AB3C-N9ZZ" },
+  {
+    id: "wallet",
+    type: "transfer_wallet",
+    receiptNumber: "KD-AB3C-N9ZZ",
+    balanceAfterKobo: 4_821_550,
+  },
   {
     id: "airtime",
     type: "airtime",
@@ -34,7 +39,9 @@ function findIds(parameters: Partial<TransactionListParameters>) {
   }
   storeList({ scope: "wallet" }, WALLET_TRANSACTIONS);
   storeList({ scope: "sales", agentId: "agent-1" }, [{ id: "sale-1", type: "card_sale" }]);
-  storeList({ scope: "sales", agentId: "agent-2" }, [{ id: "sale-2", type: "card_sale" }]);
+  storeList({ scope: "sales", agentId: "agent-2" }, [
+    { id: "sale-2", type: "card_sale", cardUsedAt: createdAt },
+  ]);
   const matches = searchCachedTransactions(queryClient, { scope: "wallet", ...parameters });
   return matches.map(({ id }) => id);
 }
@@ -50,6 +57,14 @@ test.each([
   ["electricity", ["bill"]],
   ["failed", ["bank"]],
   ["kd-ab3c-n9zz", ["wallet"]],
+  ["n9zz", ["wallet"]],
+  ["₦48,215.50", ["wallet"]],
+  ["Bill payment", ["bill"]],
+  ["airtime 8 Jan", ["airtime"]],
+  ["7 January 2027", ["bill"]],
+  ["23:30", ["bill"]],
+  ["january transfer", ["bank", "wallet"]],
+  ["5 Jan", []],
   ["Ifeanyi", []],
 ])("the search %j finds %j", (search, expectedIds) => {
   expect(findIds({ search })).toEqual(expectedIds);
@@ -61,6 +76,8 @@ test.each<[Partial<TransactionListParameters>, string[]]>([
   [{ dateRange: { startDate: "2027-01-01", endDate: "2027-01-07" } }, ["bill"]],
   [{ scope: "sales" }, ["sale-1", "sale-2"]],
   [{ scope: "sales", agentId: "agent-2" }, ["sale-2"]],
+  [{ scope: "sales", search: "Used" }, ["sale-2"]],
+  [{ scope: "sales", search: "Not used yet" }, ["sale-1"]],
 ])("the filter %j finds %j", (parameters, expectedIds) => {
   expect(findIds(parameters)).toEqual(expectedIds);
 });

@@ -1,16 +1,12 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 import type { Transaction } from "@/lib/api/types";
-import { formatNaira } from "@/lib/formats/money";
-import { searchItems } from "@/lib/formats/search";
 import { getCachedAgentSales, getCachedTransactions } from "@/lib/queries/cache-updates";
-import { getSharedRows } from "@/lib/receipts/rows";
-import { i18n } from "@/lib/text/i18n";
 import { toLagosDate } from "@/lib/time/dates";
 
-import { getMatchingStatuses, STATUSES } from "./filters";
+import { getMatchingStatuses } from "./filters";
 import type { TransactionListParameters } from "./history";
-import { getStatusLabel, getTransactionSubtitle, getTransactionTitle } from "./presentation";
+import { matchesSearch } from "./search-match";
 
 function matchesFilters(transaction: Transaction, parameters: TransactionListParameters): boolean {
   const { scope, type, direction, status, dateRange } = parameters;
@@ -24,24 +20,6 @@ function matchesFilters(transaction: Transaction, parameters: TransactionListPar
   );
 }
 
-/** Returns what the row and the receipt show, and the names of the filters that list them. */
-function getSearchTexts(transaction: Transaction): (string | null)[] {
-  const { type, status, amountKobo, counterparty } = transaction;
-  return [
-    getTransactionTitle(transaction),
-    getTransactionSubtitle(transaction),
-    formatNaira(amountKobo),
-    i18n.t(`transactions.types.${type}`),
-    counterparty.kind === "biller"
-      ? i18n.t(`purchases.bills.categories.${counterparty.category}`)
-      : null,
-    ...STATUSES.filter((filter) => getMatchingStatuses(filter).includes(status)).map(
-      getStatusLabel,
-    ),
-    ...getSharedRows(transaction, null).map(({ value }) => value),
-  ];
-}
-
 /** Applies a list's filters and search to the transactions that are saved on the phone. */
 export function searchCachedTransactions(
   queryClient: QueryClient,
@@ -51,6 +29,7 @@ export function searchCachedTransactions(
   const transactions = agentId
     ? getCachedAgentSales(queryClient, agentId)
     : getCachedTransactions(queryClient);
-  const candidates = transactions.filter((transaction) => matchesFilters(transaction, parameters));
-  return searchItems(candidates, search, getSearchTexts);
+  return transactions.filter(
+    (transaction) => matchesFilters(transaction, parameters) && matchesSearch(transaction, search),
+  );
 }
