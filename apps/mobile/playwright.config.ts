@@ -1,13 +1,17 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./e2e/helpers/chromium";
 import { API_PORT, API_URL, PREVIEW_URL, SERVER_DIRECTORY } from "./e2e/helpers/environment";
 
+// Every worker shares one server process.
+const MAX_WORKER_COUNT = 3;
+
 const launchOptions = { executablePath: findChromium() };
 
 export default defineConfig({
-  // The fake provider's mode applies to the whole server, so tests cannot overlap.
-  workers: 1,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -33,12 +37,14 @@ export default defineConfig({
     launchOptions,
   },
   projects: [
-    { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+    { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts", fullyParallel: true },
     {
       name: "screenshots",
       testDir: "e2e/screenshots",
       testMatch: "*.ts",
       timeout: 300_000,
+      // Signing in as a seeded user ends that user's session in any other worker.
+      workers: 1,
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
     },
     {

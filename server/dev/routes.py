@@ -1,6 +1,5 @@
 """Routes that let end-to-end tests create data and control the fake gateways."""
 
-from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
@@ -19,16 +18,19 @@ from dev.schemas import (
     NewUserRequest,
     NewUserResponse,
     ProviderModesRequest,
+    RequeryQuery,
     SmsQuery,
     SmsResponse,
+    UserProviderModeRequest,
 )
 from kaadi.auth.access import allow_anonymous
 from kaadi.cards.sheets import render_card_sheets
 from kaadi.db.models.cards import CardStatus
+from kaadi.db.models.transactions import Transaction
 from kaadi.db.models.users import Role, User
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.gateways.payment_provider import PaymentKind
-from kaadi.payments.requery import list_unresolved_ids, requery_transaction
+from kaadi.payments.requery import requery_transaction
 from kaadi.runtime import open_connection
 
 dev_blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", doc_ui=False)
@@ -101,10 +103,22 @@ def set_provider_modes(body: ProviderModesRequest) -> Response:
     return Response(status=HTTPStatus.NO_CONTENT)
 
 
+@dev_blueprint.put("/provider/user")
+@allow_anonymous
+def set_user_provider_mode(body: UserProviderModeRequest) -> Response:
+    get_fake_payment_provider().set_user_mode(body.user_id, body.mode)
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
 @dev_blueprint.post("/requery")
 @allow_anonymous
-def requery_all_transactions() -> Response:
-    for transaction_id in list_unresolved_ids(min_age=timedelta(0)):
+def requery_transactions(query: RequeryQuery) -> Response:
+    statement = select(Transaction.id).where(Transaction.is_unresolved)
+    if query.user_id:
+        statement = statement.where(Transaction.user_id == query.user_id)
+    with open_connection() as connection:
+        transaction_ids = connection.scalars(statement).all()
+    for transaction_id in transaction_ids:
         requery_transaction(transaction_id)
     return Response(status=HTTPStatus.NO_CONTENT)
 

@@ -66,3 +66,12 @@ class ProviderModesRequest(ApiModel):
     payout: FakeMode | None = None
     top_up: FakeMode | None = None
     pay_bill: FakeMode | None = None
+
+
+class UserProviderModeRequest(ApiModel):
+    user_id: UUID
+    mode: FakeMode
+
+
+class RequeryQuery(QueryModel):
+    user_id: UUID | None = None

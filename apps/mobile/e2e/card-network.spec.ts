@@ -104,6 +104,29 @@ test("the sale that passes ₦20,000 takes the PIN and continues", async ({ page
   await expect(page.getByText("₦5,000 card sold")).toBeVisible();
 });
 
+test("a card that is scanned after its sale shows when it was sold", async ({ page }) => {
+  const { agent, addCards } = await createGroup();
+  const [{ serial }] = await addCards("allocated", 2);
+  await sellCard(agent, serial);
+  await openApp(page, agent, "/record-sale");
+
+  await scanBarcode(page, serial);
+
+  await expect(page.getByText(/^You sold this card at \d\d:\d\d/)).toBeVisible();
+});
+
+test("the void of a sold card reaches the super agent's open Home", async ({ page }) => {
+  const { superAgent, agent, addCards } = await createGroup();
+  const [{ serial }] = await addCards("allocated", 1);
+  await sellCard(agent, serial);
+  await openApp(page, superAgent);
+  await expect(page.getByTestId("sales-today")).toHaveText("₦500.00");
+
+  await runOperatorCommand("cards", "void", serial, "--allow-sold", "--reason", "Stolen");
+
+  await expect(page.getByTestId("sales-today")).toHaveText("₦0.00");
+});
+
 test("a pause stops an open scanner", async ({ page, secondPage }) => {
   const { superAgent, agent } = await createGroup();
   await openApp(secondPage, agent, "/record-sale");

@@ -6,7 +6,7 @@ import {
   expect,
   openApp,
   pressButton,
-  setProviderModes,
+  setProviderMode,
   test,
 } from "./helpers";
 import { getBalanceButton } from "./helpers/cards";
@@ -88,11 +88,12 @@ test("a wallet transfer appears on the recipient's open Home", async ({ page, se
 });
 
 test("a pending transfer resolves by itself", async ({ page }) => {
-  await setProviderModes({ payout: "pending" });
-  await confirmPayment(page, await openBankTransfer(page, "500"));
+  const user = await openBankTransfer(page, "500");
+  await setProviderMode(user, "pending");
+  await confirmPayment(page, user);
   await expect(page.getByText("Transfer to Babatunde Bello is on its way")).toBeVisible();
 
-  await setProviderModes({ payout: "successful" });
+  await setProviderMode(user, "successful");
 
   // The worker's first re-queries run 5 and 15 seconds after the payment.
   await expect(page.getByText("Sent to Babatunde Bello")).toBeVisible({ timeout: 30_000 });

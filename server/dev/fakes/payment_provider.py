@@ -10,8 +10,14 @@ from sqlalchemy import Connection, Engine, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from dev.fakes import catalogue
-from dev.fakes.tables import provider_modes, provider_payments, provider_payouts
+from dev.fakes.tables import (
+    provider_modes,
+    provider_payments,
+    provider_payouts,
+    provider_user_modes,
+)
 from kaadi.clock import get_current_time
+from kaadi.db.models.transactions import Transaction
 from kaadi.gateways.banks import BANKS_BY_CODE
 from kaadi.gateways.payment_provider import (
     BillCategory,
@@ -71,6 +77,7 @@ class FakePaymentProvider:
         self.balance_kobo = DEFAULT_BALANCE_KOBO
         with self._engine.begin() as connection:
             connection.execute(delete(provider_modes))
+            connection.execute(delete(provider_user_modes))
             connection.execute(delete(provider_payments))
             connection.execute(delete(provider_payouts))
 
@@ -80,6 +87,15 @@ class FakePaymentProvider:
                 insert(provider_modes)
                 .values(kind=kind, mode=mode)
                 .on_conflict_do_update(index_elements=["kind"], set_={"mode": mode})
+            )
+
+    def set_user_mode(self, user_id: UUID, mode: FakeMode) -> None:
+        """Override `set_mode` for every payment of one user."""
+        with self._engine.begin() as connection:
+            connection.execute(
+                insert(provider_user_modes)
+                .values(user_id=user_id, mode=mode)
+                .on_conflict_do_update(index_elements=["user_id"], set_={"mode": mode})
             )
 
     def list_payments(self) -> list[FakePayment]:
@@ -131,7 +147,7 @@ class FakePaymentProvider:
 
     def get_payment_status(self, query: StatusQuery) -> ProviderResult:
         with self._engine.begin() as connection:
-            mode = _read_mode(connection, query.kind)
+            mode = _read_payment_mode(connection, query.kind, query.transaction_id)
             _check_not_timeout(mode)
             payment = connection.execute(
                 select(provider_payments.c.token).where(
@@ -185,7 +201,7 @@ class FakePaymentProvider:
         token: str | None = None,
     ) -> ProviderResult:
         with self._engine.begin() as connection:
-            mode = _read_mode(connection, kind)
+            mode = _read_payment_mode(connection, kind, order.transaction_id)
             connection.execute(
                 insert(provider_payments)
                 .values(
@@ -228,6 +244,15 @@ class FakePaymentProvider:
 def _read_mode(connection: Connection, kind: PaymentKind) -> FakeMode:
     mode = connection.scalar(select(provider_modes.c.mode).where(provider_modes.c.kind == kind))
     return FakeMode(mode or FakeMode.SUCCESSFUL)
+
+
+def _read_payment_mode(connection: Connection, kind: PaymentKind, transaction_id: UUID) -> FakeMode:
+    user_mode = connection.scalar(
+        select(provider_user_modes.c.mode)
+        .join(Transaction, Transaction.user_id == provider_user_modes.c.user_id)
+        .where(Transaction.id == transaction_id)
+    )
+    return FakeMode(user_mode) if user_mode else _read_mode(connection, kind)
 
 
 def _check_not_timeout(mode: FakeMode) -> None:

@@ -27,6 +27,13 @@ provider_modes = Table(
     Column("mode", Text, nullable=False),
 )
 
+provider_user_modes = Table(
+    "provider_user_modes",
+    metadata,
+    Column("user_id", Uuid, primary_key=True),
+    Column("mode", Text, nullable=False),
+)
+
 provider_payments = Table(
     "provider_payments",
     metadata,

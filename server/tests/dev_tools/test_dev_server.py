@@ -152,6 +152,15 @@ def test_provider_mode_applies_to_new_payments(client, field, post_payment):
     assert response.json()["status"] == "reversed"
 
 
+def test_user_provider_mode_applies_to_that_user_only(client):
+    users = [post_user(client, balanceKobo=100_000) for _ in range(2)]
+    client.put("/dev/provider/user", json={"userId": users[0].id, "mode": "failed"})
+
+    statuses = [post_airtime(client, user, 50_000).json()["status"] for user in users]
+
+    assert statuses == ["reversed", "successful"]
+
+
 def test_requery_settles_a_new_pending_payment(client):
     customer = post_user(client, balanceKobo=100_000)
     client.put("/dev/provider", json={"topUp": "timeout"})

@@ -32,7 +32,6 @@ interface CardOptions {
 }
 
 type ProviderMode = "successful" | "failed" | "pending" | "timeout";
-type ProviderModes = Partial<Record<"payout" | "topUp" | "payBill", ProviderMode>>;
 
 /** An agent without `superAgentId` gets a new super agent, so the seeded group stays unchanged. */
 export async function createUser(options: UserOptions = {}): Promise<TestUser> {
@@ -73,13 +72,14 @@ export async function signInSeededUser(role: User["role"]): Promise<TestUser> {
   return { id: user.id, phone, transactionPin, accessToken };
 }
 
-/** Every mode returns to "successful" when the test ends. */
-export async function setProviderModes(modes: ProviderModes): Promise<void> {
-  await callDevRoute("PUT", "/provider", modes);
+/** Sets the provider's answer to the payments of `user`, and to their status queries. */
+export async function setProviderMode(user: TestUser, mode: ProviderMode): Promise<void> {
+  await callDevRoute("PUT", "/provider/user", { userId: user.id, mode });
 }
 
-export async function requeryPendingTransactions(): Promise<void> {
-  await callDevRoute("POST", "/requery");
+export async function settlePendingPayments(user: TestUser, mode: ProviderMode): Promise<void> {
+  await setProviderMode(user, mode);
+  await callDevRoute("POST", `/requery?userId=${user.id}`);
 }
 
 function callDevRoute(method: string, path: string, body?: object): Promise<Response> {

@@ -17,12 +17,11 @@ async function readDebtKobo(agent: TestUser): Promise<number> {
 
 async function createSaleForm(): Promise<WriteForm> {
   const { agent, addCards } = await createGroup();
-  const cards = await addCards("allocated", 2, AMOUNT_KOBO);
-  let cardIndex = 0;
+  const [{ serial }] = await addCards("allocated", 1, AMOUNT_KOBO);
   return {
     user: agent,
     screenPath: "/record-sale",
-    fillForm: (page) => scanBarcode(page, cards[cardIndex++].serial),
+    fillForm: (page) => scanBarcode(page, serial),
     confirm: (page) => pressButton(page, "Record sale"),
     countWrites: async () => (await readDebtKobo(agent)) / AMOUNT_KOBO,
   };

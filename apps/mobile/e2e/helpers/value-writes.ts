@@ -6,11 +6,11 @@ import { createApiClient, readBody } from "./api";
 import { enterPin, pressButton } from "./app";
 import { enterPartialCardPin, submitSerial } from "./card-recovery";
 import { addNewCard, selectDepositAccount } from "./cards";
-import { createCard, createUser, setProviderModes, type TestUser } from "./dev-routes";
+import { createCard, createUser, setProviderMode, type TestUser } from "./dev-routes";
 import { fillField, openConfirmation, selectBankRecipient, selectOption } from "./payments";
 import { createDeposit } from "./transactions";
 
-/** One user's way through a form. `fillForm` and `confirm` can be repeated. */
+/** One user's way through a form. */
 export interface WriteForm {
   user: TestUser;
   screenPath: string;
@@ -51,18 +51,13 @@ async function createPaymentForm(
   };
 }
 
-/** The wallet holds only the two refunds, so a fee would make the second resend fail. */
+/** The wallet holds only the refund, so a fee would make the resend fail. */
 async function createResendForm(): Promise<WriteForm> {
-  const depositIds: string[] = [];
-  const openNextResend = async (page: Page) => {
-    await page.goto(`/send?repeatId=${depositIds.shift()}`);
-  };
-  const form = await createPaymentForm("transfer_bank", "/", openNextResend, true);
-  await setProviderModes({ payout: "failed" });
-  depositIds.push((await createDeposit(form.user, 50_000)).id);
-  depositIds.push((await createDeposit(form.user, 50_000)).id);
-  await setProviderModes({ payout: "successful" });
-  return form;
+  const form = await createPaymentForm("transfer_bank", "/send", async () => {}, true);
+  await setProviderMode(form.user, "failed");
+  const deposit = await createDeposit(form.user, 50_000);
+  await setProviderMode(form.user, "successful");
+  return { ...form, screenPath: `/send?repeatId=${deposit.id}` };
 }
 
 async function fillNewCardPin(page: Page): Promise<void> {

@@ -6,7 +6,7 @@ import {
   createUser,
   openApp,
   pressButton,
-  setProviderModes,
+  setProviderMode,
   test,
 } from "../helpers";
 import { addNewCard, confirmDeposit, fillBankAccount, fillCardPin } from "../helpers/cards";
@@ -113,8 +113,9 @@ test("Deposit with card entry locked", async ({ page }) => {
 });
 
 test("Deposit that fails and is resent", async ({ page }) => {
-  await setProviderModes({ payout: "failed" });
-  await openApp(page, await createUser(), CARDS_STEP_PATH);
+  const user = await createUser();
+  await setProviderMode(user, "failed");
+  await openApp(page, user, CARDS_STEP_PATH);
   await addNewCard(page, 200_000);
   await confirmDeposit(page);
   await pressButton(page, "Send from wallet instead");

@@ -6,7 +6,7 @@ import {
   createUser,
   openApp,
   pressButton,
-  setProviderModes,
+  setProviderMode,
   test,
 } from "../helpers";
 import { captureRequestStates } from "../helpers/request-states";
@@ -35,7 +35,7 @@ const OUTCOMES = [
 for (const [name, createPayment, mode] of OUTCOMES) {
   test(`Receipt: ${name}`, async ({ page }) => {
     const user = await createUser({ balanceKobo: 2_435_000 });
-    await setProviderModes({ payout: mode, topUp: mode });
+    await setProviderMode(user, mode);
     await openReceipt(page, user, await createPayment(user, 200_000));
     await captureScreen(page, `receipt-${name}`);
   });
@@ -89,7 +89,7 @@ test("Receipt: the document printed as a PDF", async ({ page }) => {
 
 test("Receipt: the image drawn by the server", async ({ page }) => {
   const user = await createUser({ fullName: LONG_NAME, balanceKobo: 999_999_999 });
-  await setProviderModes({ payout: "pending" });
+  await setProviderMode(user, "pending");
   await openReceipt(page, user, await createBankTransfer(user, 20_000_000));
   const image = await readSharedFile(page, "Share as image");
   const source = `data:image/png;base64,${image.toString("base64")}`;
@@ -102,8 +102,9 @@ test("Receipt: the image drawn by the server", async ({ page }) => {
 
 for (const mode of ["successful", "pending", "failed"] as const) {
   test(`Receipt: verification page, ${mode}`, async ({ page }) => {
-    await setProviderModes({ payout: mode });
-    const deposit = await createDeposit(await createUser({ fullName: "Amaka Obi" }), 1_000_000);
+    const user = await createUser({ fullName: "Amaka Obi" });
+    await setProviderMode(user, mode);
+    const deposit = await createDeposit(user, 1_000_000);
     await page.goto(API_URL + deposit.verificationPath);
     await captureScreen(page, `receipt-verification-${mode}`);
   });

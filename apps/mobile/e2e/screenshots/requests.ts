@@ -9,7 +9,7 @@ import {
   isLookupByReference,
   openApp,
   pressButton,
-  setProviderModes,
+  setProviderMode,
   test,
 } from "../helpers";
 import { confirmPayment, fillField, openConfirmation } from "../helpers/payments";
@@ -71,7 +71,7 @@ test("a payment whose response is lost", async ({ page }) => {
 
 test("a payment that failed unseen", async ({ page }) => {
   const user = await createUser();
-  await setProviderModes({ payout: "failed" });
+  await setProviderMode(user, "failed");
   await createDeposit(user, 500_000);
   await openApp(page, user);
   await page.getByText("The money is in your wallet").waitFor();

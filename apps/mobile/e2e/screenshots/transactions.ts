@@ -3,7 +3,7 @@ import {
   createUser,
   openApp,
   pressButton,
-  setProviderModes,
+  setProviderMode,
   signInSeededUser,
   test,
 } from "../helpers";
@@ -59,10 +59,10 @@ test("Transactions: search, then offline", async ({ page, context }) => {
 test("Transactions: every status, a long name and a large amount", async ({ page }) => {
   const user = await createUser({ balanceKobo: 999_999_999 });
   await createWalletTransfer(user, await createUser({ fullName: LONG_NAME }), 20_000_000);
-  await setProviderModes({ payout: "failed", topUp: "failed" });
+  await setProviderMode(user, "failed");
   await createDeposit(user, 200_000);
   await createAirtimePurchase(user, 50_000);
-  await setProviderModes({ payout: "pending" });
+  await setProviderMode(user, "pending");
   await createBankTransfer(user, 250_000);
   await openApp(page, user, "/transactions");
   await getTransactionRows(page).first().waitFor();
