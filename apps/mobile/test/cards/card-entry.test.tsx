@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import {
   buildCardPin,
@@ -21,47 +22,45 @@ import {
 } from "@test/helpers/render-app";
 import { FIRST_SERIAL, scanBarcode } from "@test/helpers/sale-steps";
 
+const URLS = ["/fund", "/deposit?bankCode=058&accountNumber=0123456785"];
 const CARD_PIN = buildCardPin(2000, "9032");
 
-describe.each(["/fund", "/deposit?bankCode=058&accountNumber=0123456785"])(
-  "scanning in %s",
-  (url) => {
-    async function openScanner() {
-      const { api } = await renderApp({ api: createDepositApi(), url });
-      await pressButton("Scan the QR code");
-      return api;
-    }
+describe.each(URLS)("scanning in %s", (url) => {
+  async function openScanner() {
+    const { api } = await renderApp({ api: createDepositApi(), url });
+    await pressButton("Scan the QR code");
+    return api;
+  }
 
-    test("the QR code adds the card", async () => {
-      await openScanner();
+  test("the QR code adds the card", async () => {
+    await openScanner();
 
-      await scanBarcode(CARD_PIN);
+    await scanBarcode(CARD_PIN);
 
-      expect(await screen.findByText("PIN ending 9032")).toBeVisible();
-    });
+    expect(await screen.findByText("PIN ending 9032")).toBeVisible();
+  });
 
-    test("a serial barcode asks to scratch the panel, and sends nothing", async () => {
-      const api = await openScanner();
+  test("a serial barcode asks to scratch the panel, and sends nothing", async () => {
+    const api = await openScanner();
 
-      await scanBarcode(FIRST_SERIAL);
+    await scanBarcode(FIRST_SERIAL);
 
-      expect(screen.getByText("Scratch the panel first")).toBeVisible();
-      expect(api.getRequests("POST /cards/lookup")).toEqual([]);
-    });
+    expect(screen.getByText("Scratch the panel first")).toBeVisible();
+    expect(api.getRequests("POST /cards/lookup")).toEqual([]);
+  });
 
-    test("a wrong QR code that stays in the frame uses one attempt", async () => {
-      const api = await openScanner();
-      api.on("POST /cards/lookup", () => refuse("CARD_INVALID"));
+  test("a wrong QR code that stays in the frame uses one attempt", async () => {
+    const api = await openScanner();
+    api.on("POST /cards/lookup", () => refuse("CARD_INVALID"));
 
-      await scanBarcode(CARD_PIN);
-      await advanceTime(2000);
-      await scanBarcode(CARD_PIN);
-      await advanceTime(0);
+    await scanBarcode(CARD_PIN);
+    await advanceTime(2000);
+    await scanBarcode(CARD_PIN);
+    await advanceTime(0);
 
-      expect(api.getRequests("POST /cards/lookup")).toHaveLength(1);
-    });
-  },
-);
+    expect(api.getRequests("POST /cards/lookup")).toHaveLength(1);
+  });
+});
 
 test("the scanner stays open for the next card of a deposit", async () => {
   await renderCardsStep();
@@ -143,4 +142,36 @@ test("a PIN typed offline can be checked after reconnecting", async () => {
   await pressButton("Check this card");
 
   expect(await screen.findByText("PIN ending 9032")).toBeVisible();
+});
+
+describe.each(URLS)("Back from %s", (url) => {
+  async function goBackWithCardPin(text: string) {
+    const app = await renderApp({ url });
+    await fillField("Card PIN", text);
+    await act(() => router.back());
+    return app;
+  }
+
+  test("asks nothing while the card PIN is empty", async () => {
+    const app = await goBackWithCardPin("");
+
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("keeps the typed card PIN after Cancel", async () => {
+    const app = await goBackWithCardPin("123456");
+
+    await pressButton("Cancel");
+
+    expect(app.getPathname()).toBe(url.split("?")[0]);
+    expect(screen.getByLabelText("Card PIN")).toHaveDisplayValue("1234 56");
+  });
+
+  test("leaves after Discard", async () => {
+    const app = await goBackWithCardPin("123456");
+
+    await pressButton("Discard");
+
+    expect(app.getPathname()).toBe("/");
+  });
 });

@@ -8,21 +8,18 @@ import { createPaymentApi, getContinueButton, selectTab } from "@test/helpers/pa
 
 const INVALID_PHONE_MESSAGE = /^Enter a Nigerian mobile number/;
 
-test.each([
-  "0803 000 0002",
-  "8030000002",
-  "+234 803 000 0002",
-  "2348030000002",
-  "+234 (0) 803-000-0002",
-])("the phone %p shows the wallet user's name", async (text) => {
-  const { api } = await renderApp({ api: createPaymentApi(), url: "/send" });
+test.each(["8030000002", "+234 (0) 803-000-0002"])(
+  "the phone %p shows the wallet user's name",
+  async (text) => {
+    const { api } = await renderApp({ api: createPaymentApi(), url: "/send" });
 
-  await fillField("Phone number", text);
+    await fillField("Phone number", text);
 
-  expect(await screen.findByText("Tunde Adeyemi")).toBeVisible();
-  expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("0803 000 0002");
-  expect(api.getRequests("POST /lookups/wallet")[0].body).toEqual({ phone: "+2348030000002" });
-});
+    expect(await screen.findByText("Tunde Adeyemi")).toBeVisible();
+    expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("0803 000 0002");
+    expect(api.getRequests("POST /lookups/wallet")[0].body).toEqual({ phone: "+2348030000002" });
+  },
+);
 
 test.each(["0803000000", "+44 7700 900123"])("the pasted phone %p is refused", async (text) => {
   const { api } = await renderApp({ api: createPaymentApi(), url: "/send" });

@@ -130,6 +130,16 @@ test("the keypad is disabled offline", async () => {
   expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
 });
 
+test("Message support opens Support with the reset request written", async () => {
+  await openScreen("/forgot-pin");
+
+  await pressButton("Message support");
+
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(
+    "I forgot my transaction PIN. Please help me reset it.",
+  );
+});
+
 test("a pasted reset code is sent with the new PIN", async () => {
   const { api } = await openScreen("/forgot-pin");
   api.on("POST /me/pin-reset", () => buildUser());

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import { createFakeApi } from "@test/helpers/fake-api";
 import { createFakeDevice } from "@test/helpers/fake-device";
@@ -57,10 +56,7 @@ test.each([true, false])(
 
     await fireEvent(await screen.findByLabelText(BIOMETRIC_LABEL), "valueChange", true);
 
-    expect(screen.getByLabelText(BIOMETRIC_LABEL)).toHaveProp(
-      Platform.OS === "android" ? "on" : "value",
-      isAuthenticated,
-    );
+    expect(screen.getByLabelText(BIOMETRIC_LABEL)).toHaveProp("on", isAuthenticated);
   },
 );
 

@@ -135,23 +135,14 @@ describe("failures", () => {
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
 
-  test("a failed check can be repeated without another scan", async () => {
+  test.each([
+    ["failed", failWithNetworkError, /We couldn’t reach Kaadi/],
+    ["rate-limited", () => refuse("RATE_LIMITED", {}, 429), /^Too many tries/],
+  ])("a %s check can be repeated without another scan", async (_name, respond, expectedMessage) => {
     const { api } = await renderSaleScreen();
-    api.on("GET /agent/cards/{serial}", failWithNetworkError);
+    api.on("GET /agent/cards/{serial}", respond);
     await scanBarcode(FIRST_SERIAL);
-    await screen.findByText(/We couldn’t reach Kaadi/);
-    api.on("GET /agent/cards/{serial}", respondWithCard);
-
-    await pressButton("Try again");
-
-    expect(await screen.findByText("₦500.00")).toBeVisible();
-  });
-
-  test("a rate-limited check can be repeated without another scan", async () => {
-    const { api } = await renderSaleScreen();
-    api.on("GET /agent/cards/{serial}", () => refuse("RATE_LIMITED", {}, 429));
-    await scanBarcode(FIRST_SERIAL);
-    await screen.findByRole("button", { name: "Try again" });
+    await screen.findByText(expectedMessage);
     api.on("GET /agent/cards/{serial}", respondWithCard);
 
     await pressButton("Try again");

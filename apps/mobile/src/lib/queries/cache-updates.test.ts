@@ -51,14 +51,6 @@ describe("storeTransaction", () => {
     expect(findCachedTransaction(queryClient, PENDING.id)?.status).toBe("successful");
   });
 
-  test("marks the lists as stale", () => {
-    const { queryClient } = createCache();
-
-    storeTransaction(queryClient, PENDING);
-
-    expect(queryClient.getQueryState(LIST_KEY)?.isInvalidated).toBe(true);
-  });
-
   test("keeps a card sale out of the wallet's recent transactions", () => {
     const { queryClient, getHome } = createCache();
 

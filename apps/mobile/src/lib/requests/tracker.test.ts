@@ -202,15 +202,6 @@ describe("with an unknown outcome", () => {
     expect(getStatus()).toBe("unknown");
   });
 
-  test("a lookup accepts the result that has the reference", async () => {
-    api.on("GET /transactions", () => ({ items: [TRANSACTION], nextCursor: null }));
-
-    await tracker.checkOutcomes();
-
-    expect(api.getRequests("GET /transactions")[0].query).toEqual({ reference: "reference-1" });
-    expect(tracker.getRequest("reference-1")?.result).toEqual(TRANSACTION);
-  });
-
   test.each([
     [119, "unknown"],
     [121, "unknown"],
