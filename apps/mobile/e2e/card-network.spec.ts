@@ -1,4 +1,13 @@
-import { createCards, createUser, enterPin, expect, openApp, pressButton, test } from "./helpers";
+import {
+  createCards,
+  createUser,
+  enterPin,
+  expect,
+  openApp,
+  pressButton,
+  runOperatorCommand,
+  test,
+} from "./helpers";
 import { createGroup, inviteCustomer, recordSale, scanBarcode } from "./helpers/agents";
 import { fillField } from "./helpers/payments";
 import { sellCard } from "./helpers/transactions";

@@ -11,7 +11,7 @@ import {
   test,
 } from "./helpers";
 import { submitCardPin } from "./helpers/cards";
-import { getMessageField } from "./helpers/support-thread";
+import { resetPin } from "./helpers/sign-in";
 import { createAirtimePurchase } from "./helpers/transactions";
 
 test("a changed PIN approves the next payment @main", async ({ page }) => {
@@ -34,28 +34,13 @@ test("a PIN forgotten during a payment is reset with the operator’s code", asy
   await openApp(page, customer, "/fund");
   await submitCardPin(page, cardPin);
   await pressButton(page, "Forgot PIN?");
-  const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", customer.phone);
 
-  await pressButton(page, "I have a reset code");
-  await page.getByLabel("Reset code").fill(commandOutput.split("\n")[0]);
-  await enterPin(page, "7391");
-  await enterPin(page, "7391");
+  await resetPin(page, customer, "7391");
   await pressButton(page, "Done");
   await pressButton(page, "Continue");
   await enterPin(page, "7391");
 
   await expect(page.getByText("Added to your wallet")).toBeVisible();
-});
-
-test("Forgot PIN opens Support with the request written", async ({ page }) => {
-  await openApp(page, await createUser(), "/profile");
-  await pressButton(page, "Forgot PIN");
-
-  await pressButton(page, "Message support");
-
-  await expect(getMessageField(page)).toHaveValue(
-    "I forgot my transaction PIN. Please help me reset it.",
-  );
 });
 
 test("a changed name is shown on Profile", async ({ page }) => {

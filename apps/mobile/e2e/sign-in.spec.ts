@@ -8,7 +8,6 @@ import {
   openApp,
   pressButton,
   readOtpCode,
-  runOperatorCommand,
   test,
 } from "./helpers";
 import {
@@ -17,6 +16,7 @@ import {
   generatePhone,
   openPinStep,
   requestOtpCode,
+  resetPin,
   signInWithPin,
 } from "./helpers/sign-in";
 
@@ -109,11 +109,8 @@ test("after five wrong PINs, a reset code signs in with a capped limit", async (
   await openPinStep(page, user);
   await enterWrongPins(page, LOCKOUT_MESSAGES);
   await pressButton(page, "Reset my PIN");
-  const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", user.phone);
 
-  await pressButton(page, "I have a reset code");
-  await page.getByLabel("Reset code").fill(commandOutput.split("\n")[0]);
-  await enterPin(page, "73917391");
+  await resetPin(page, user, "7391");
   await page.getByRole("tab", { name: "Profile" }).click();
   await pressButton(page, /^Limits and fees/);
 

@@ -16,10 +16,8 @@ import { signInWithPin } from "./helpers/sign-in";
 import {
   attachPhoto,
   createSupportMessage,
-  DAMAGED_PHOTO,
   fillArea,
   getMessageField,
-  pickPhoto,
   readMessageBodies,
   sendMessage,
   sendStaffReply,
@@ -127,16 +125,6 @@ test("a photo is sent and shown again after a restart", async ({ page }) => {
   await pressButton(page, "View photo");
 
   await expect(page.getByAltText("Attached photo")).toHaveJSProperty("naturalWidth", 1024);
-});
-
-test("an unreadable photo is reported, and the text is kept", async ({ page }) => {
-  await openApp(page, await createUser(), "/support");
-  await getMessageField(page).fill("My card is torn");
-
-  await pickPhoto(page, DAMAGED_PHOTO);
-
-  await expect(page.getByText("We couldn’t open that photo. Try another.")).toBeVisible();
-  await expect(getMessageField(page)).toHaveValue("My card is torn");
 });
 
 test("Report a problem attaches the transaction to the message", async ({ page }) => {

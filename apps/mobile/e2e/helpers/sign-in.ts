@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 
 import { enterPin, pressButton } from "./app";
 import { readOtpCode, type TestUser } from "./dev-routes";
+import { runOperatorCommand } from "./operator";
 
 export function generatePhone(): string {
   return `+234806${randomInt(1_000_000, 10_000_000)}`;
@@ -25,6 +26,15 @@ export async function openPinStep(page: Page, user: TestUser): Promise<void> {
 export async function signInWithPin(page: Page, user: TestUser): Promise<void> {
   await openPinStep(page, user);
   await enterPin(page, user.transactionPin);
+}
+
+/** Starts on Forgot PIN, and uses a reset code that the operator issues. */
+export async function resetPin(page: Page, user: TestUser, newPin: string): Promise<void> {
+  const commandOutput = await runOperatorCommand("accounts", "issue-reset-code", user.phone);
+  await pressButton(page, "I have a reset code");
+  await page.getByLabel("Reset code").fill(commandOutput.split("\n")[0]);
+  await enterPin(page, newPin);
+  await enterPin(page, newPin);
 }
 
 /** Enters a wrong PIN for each of `expectedMessages` and waits for that message. */
