@@ -65,29 +65,17 @@ def withdraw_invitation(
     super_agent_id: UUID, invitation_id: UUID, request: InvitationWithdrawalRequest
 ) -> None:
     verify_transaction_pin(super_agent_id, request.transaction_pin, request.reference)
-    with begin_transaction() as connection:
-        is_sender = Invitation.super_agent_id == super_agent_id
-        super_agent, invitee = _lock_parties(connection, invitation_id, is_sender)
-        if not claim_reference(connection, super_agent_id, request, invitation_id):
-            return
-        _close_invitation(
-            connection, invitation_id, super_agent, invitee, InvitationStatus.WITHDRAWN
-        )
-    emit_network_update([super_agent_id, invitee.user_id])
+    is_sender = Invitation.super_agent_id == super_agent_id
+    _cancel_invitation(
+        super_agent_id, invitation_id, request, is_sender, InvitationStatus.WITHDRAWN
+    )
 
 
 def decline_invitation(
     user_id: UUID, invitation_id: UUID, request: InvitationDeclineRequest
 ) -> None:
-    with begin_transaction() as connection:
-        is_invitee = Invitation.invitee_id == user_id
-        super_agent, invitee = _lock_parties(connection, invitation_id, is_invitee)
-        if not claim_reference(connection, user_id, request, invitation_id):
-            return
-        _close_invitation(
-            connection, invitation_id, super_agent, invitee, InvitationStatus.DECLINED
-        )
-    emit_network_update([super_agent.user_id, user_id])
+    is_invitee = Invitation.invitee_id == user_id
+    _cancel_invitation(user_id, invitation_id, request, is_invitee, InvitationStatus.DECLINED)
 
 
 def accept_invitation(
@@ -124,6 +112,21 @@ def _require_invitee(
     if find_pending_invitation_id(connection, super_agent_id, invitee.user_id) is not None:
         raise ApiError(ErrorCode.ALREADY_INVITED, "phone has a pending invitation from the caller")
     return invitee
+
+
+def _cancel_invitation(
+    user_id: UUID,
+    invitation_id: UUID,
+    request: InvitationWithdrawalRequest | InvitationDeclineRequest,
+    is_party: ColumnElement[bool],
+    status: InvitationStatus,
+) -> None:
+    with begin_transaction() as connection:
+        super_agent, invitee = _lock_parties(connection, invitation_id, is_party)
+        if not claim_reference(connection, user_id, request, invitation_id):
+            return
+        _close_invitation(connection, invitation_id, super_agent, invitee, status)
+    emit_network_update([super_agent.user_id, invitee.user_id])
 
 
 def _lock_parties(
