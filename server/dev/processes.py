@@ -20,7 +20,7 @@ Value = TypeVar("Value")
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 WAIT_TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.1
+POLL_INTERVAL_SECONDS = 0.02
 
 
 @dataclass(frozen=True)
@@ -118,7 +118,7 @@ def run_gunicorn(
 def serve_in_thread(app: Flask) -> Iterator[str]:
     """Serve `app` from this process, and yield its URL."""
     server = make_server(LOOPBACK_ADDRESS, 0, app, threaded=True)
-    Thread(target=server.serve_forever).start()
+    Thread(target=server.serve_forever, args=[POLL_INTERVAL_SECONDS]).start()
     try:
         yield f"http://{LOOPBACK_ADDRESS}:{server.port}"
     finally:

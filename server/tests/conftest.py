@@ -1,6 +1,7 @@
 """Every test runs in an application context, on an empty database, with fake gateways."""
 
 from collections import namedtuple
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -19,7 +20,7 @@ from kaadi.app import create_app
 from kaadi.db.database import parse_database_url
 from kaadi.gateways import Gateways
 from kaadi.payments import catalogue
-from kaadi.runtime import get_runtime
+from kaadi.runtime import EXTENSION_NAME, get_runtime
 from tests.helpers.agents import create_group
 from tests.helpers.state import delete_all_rows
 
@@ -72,6 +73,25 @@ def runtime(app):
 def allow_clock_skew(monkeypatch):
     """`time_machine` moves this process's clock, but not PostgreSQL's."""
     monkeypatch.setattr(clock_check, "MAX_CLOCK_SKEW", timedelta.max)
+
+
+@pytest.fixture
+def override_settings(app, monkeypatch):
+    def replace_settings(**values):
+        settings = get_runtime().settings.model_copy(update=values)
+        runtime = replace(get_runtime(), settings=settings)
+        monkeypatch.setitem(app.extensions, EXTENSION_NAME, runtime)
+
+    return replace_settings
+
+
+@pytest.fixture
+def override_gateways(app, monkeypatch):
+    def replace_gateways(**gateways):
+        runtime = replace(get_runtime(), gateways=replace(get_runtime().gateways, **gateways))
+        monkeypatch.setitem(app.extensions, EXTENSION_NAME, runtime)
+
+    return replace_gateways
 
 
 @pytest.fixture

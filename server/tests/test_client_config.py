@@ -28,34 +28,30 @@ def test_config_lists_the_rules_of_each_payment_type(config):
     ]
 
 
-@pytest.mark.parametrize(
-    ("name", "expected_value"),
-    [
-        ("maxNameLength", 80),
-        ("maxNarrationLength", 100),
-        ("maxLabelLength", 40),
-        ("maxCustomerRefLength", 50),
-        ("maxMessageLength", 1000),
-        ("minOutletTextLength", 2),
-        ("maxOutletNameLength", 60),
-        ("maxOutletTownLength", 40),
-        ("maxOutletAddressLength", 120),
-        ("maxDebtAmountKobo", 100_000_000_000),
-    ],
-)
-def test_config_lists_input_limit(config, name, expected_value):
-    assert config["inputLimits"][name] == expected_value
+def test_config_lists_the_input_limits(config):
+    expected_limits = {
+        "maxNameLength": 80,
+        "maxNarrationLength": 100,
+        "maxLabelLength": 40,
+        "maxCustomerRefLength": 50,
+        "maxMessageLength": 1000,
+        "minOutletTextLength": 2,
+        "maxOutletNameLength": 60,
+        "maxOutletTownLength": 40,
+        "maxOutletAddressLength": 120,
+        "maxDebtAmountKobo": 100_000_000_000,
+    }
+
+    assert config["inputLimits"].items() >= expected_limits.items()
 
 
-@pytest.mark.parametrize(
-    ("name", "expected_value"),
-    [
-        ("bankTransferFeeTiers", BANK_TRANSFER_FEE_TIERS),
-        ("minAirtimeKobo", 5_000),
-        ("minTransferKobo", 10_000),
-        ("maxPaymentKobo", 20_000_000),
-        ("dailyLimitKobo", 50_000_000),
-    ],
-)
-def test_config_keeps_field_of_release_1_0_0(config, name, expected_value):
-    assert config[name] == expected_value
+def test_config_keeps_the_fields_of_release_1_0_0(config):
+    expected_fields = {
+        "bankTransferFeeTiers": BANK_TRANSFER_FEE_TIERS,
+        "minAirtimeKobo": 5_000,
+        "minTransferKobo": 10_000,
+        "maxPaymentKobo": 20_000_000,
+        "dailyLimitKobo": 50_000_000,
+    }
+
+    assert config.items() >= expected_fields.items()

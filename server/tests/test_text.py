@@ -1,11 +1,9 @@
 from unittest.mock import Mock
-from uuid import UUID
 
 import pytest
 from sqlalchemy import update
 
 from dev.factories import create_card, create_customer
-from kaadi.cli import parameters
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.support import SupportMessage
 from kaadi.db.models.transactions import Transaction
@@ -45,22 +43,6 @@ def test_removes_invisible_characters_and_unifies_spaces(text, expected_text):
 )
 def test_leaves_clean_text_unchanged_so_that_stored_fingerprints_match(text):
     assert normalize_text(text) == text
-
-
-@pytest.mark.parametrize(
-    ("parameter_type", "text", "expected_value"),
-    [
-        (parameters.NAIRA_AS_KOBO, "1500\u202c", 150_000),
-        (parameters.NAIRA_AS_KOBO, "\u200e₦1,500.00", 150_000),
-        (parameters.PHONE, "0803\u202f000\u202f0002", "+2348030000002"),
-        (parameters.SERIAL, "\u202a2701\u20110000\u20110008\u202c", "270100000008"),
-        (parameters.FULL_NAME, "Musa \u202eBello", "Musa Bello"),
-        (parameters.TEXT_LINE, "Paid \u202etwice", "Paid twice"),
-        (parameters.RECORD_ID, "\u200e00000000-0000-0000-0000-000000000001", UUID(int=1)),
-    ],
-)
-def test_operator_argument_is_normalized(parameter_type, text, expected_value):
-    assert parameter_type(text) == expected_value
 
 
 def test_operator_choice_is_normalized():

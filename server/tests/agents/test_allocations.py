@@ -23,8 +23,7 @@ def post_preview(client, group, quantity, **overrides):
 preview_and_allocation = pytest.mark.parametrize("send_request", [post_preview, post_allocation])
 
 
-def test_allocation_moves_lowest_serials_of_denomination(client):
-    group = create_group()
+def test_allocation_moves_lowest_serials_of_denomination(client, group):
     add_cards(group, 1, CardStatus.ISSUED, value_kobo=100_000)
     add_cards(group, 5, CardStatus.ISSUED)
 
@@ -37,8 +36,7 @@ def test_allocation_moves_lowest_serials_of_denomination(client):
 
 
 @preview_and_allocation
-def test_void_card_splits_range(client, send_request):
-    group = create_group()
+def test_void_card_splits_range(client, group, send_request):
     add_cards(group, 5, CardStatus.ISSUED)
     void_card("270100000016")
 
@@ -50,8 +48,7 @@ def test_void_card_splits_range(client, send_request):
     ]
 
 
-def test_preview_moves_no_card(client):
-    group = create_group()
+def test_preview_moves_no_card(client, group):
     add_cards(group, 3, CardStatus.ISSUED)
 
     post_preview(client, group, 3)
@@ -59,8 +56,7 @@ def test_preview_moves_no_card(client):
     assert count_cards_by_status() == {"issued": 3}
 
 
-def test_allocation_starts_from_first_serial(client):
-    group = create_group()
+def test_allocation_starts_from_first_serial(client, group):
     add_cards(group, 5, CardStatus.ISSUED)
 
     post_allocation(client, group, 2, firstSerial="2701 0000 0024")
@@ -73,8 +69,9 @@ def test_allocation_starts_from_first_serial(client):
     ("first_serial", "expected_code"),
     [("270100000008", "CARD_NOT_IN_STOCK"), ("270100000018", "SERIAL_INVALID")],
 )
-def test_first_serial_must_be_available_card(client, send_request, first_serial, expected_code):
-    group = create_group()
+def test_first_serial_must_be_available_card(
+    client, group, send_request, first_serial, expected_code
+):
     add_cards(group, 1, CardStatus.ISSUED, value_kobo=100_000)
     add_cards(group, 3, CardStatus.ISSUED)
 
@@ -85,8 +82,7 @@ def test_first_serial_must_be_available_card(client, send_request, first_serial,
 
 
 @preview_and_allocation
-def test_too_few_cards_reports_available_count_and_moves_none(client, send_request):
-    group = create_group()
+def test_too_few_cards_reports_available_count_and_moves_none(client, group, send_request):
     add_cards(group, 3, CardStatus.ISSUED)
 
     response = send_request(client, group, 4)
@@ -103,8 +99,7 @@ def test_batches_of_another_super_agent_are_unavailable(client):
     assert (response.json["code"], response.json["availableCount"]) == ("INSUFFICIENT_STOCK", 0)
 
 
-def test_previewed_ranges_are_allocated(client):
-    group = create_group()
+def test_previewed_ranges_are_allocated(client, group):
     add_cards(group, 5, CardStatus.ISSUED)
     previewed_ranges = post_preview(client, group, 2).json["serialRanges"]
 
@@ -113,8 +108,7 @@ def test_previewed_ranges_are_allocated(client):
     assert response.json["serialRanges"] == previewed_ranges
 
 
-def test_stock_change_after_preview_allocates_nothing(client):
-    group = create_group()
+def test_stock_change_after_preview_allocates_nothing(client, group):
     add_cards(group, 5, CardStatus.ISSUED)
     previewed_ranges = post_preview(client, group, 2).json["serialRanges"]
     post_allocation(client, add_agent(group, "Bisi Afolabi"), 1)
@@ -126,8 +120,7 @@ def test_stock_change_after_preview_allocates_nothing(client):
 
 
 @preview_and_allocation
-def test_agent_of_another_group_is_not_found(client, send_request):
-    group = create_group()
+def test_agent_of_another_group_is_not_found(client, group, send_request):
     add_cards(group, 1, CardStatus.ISSUED)
 
     response = send_request(client, group, 1, agentId=str(create_group().agent.id))
@@ -136,8 +129,7 @@ def test_agent_of_another_group_is_not_found(client, send_request):
     assert count_cards_by_status() == {"issued": 1}
 
 
-def test_customer_cannot_receive_cards(client):
-    group = create_group()
+def test_customer_cannot_receive_cards(client, group):
     add_cards(group, 1, CardStatus.ISSUED)
 
     response = post_allocation(client, group, 1, agentId=str(create_customer().id))
@@ -149,8 +141,7 @@ def test_customer_cannot_receive_cards(client):
 @pytest.mark.parametrize(
     ("party", "expected_code"), [("super_agent", "WALLET_FROZEN"), ("agent", "RECIPIENT_FROZEN")]
 )
-def test_frozen_party_blocks_allocation(client, send_request, party, expected_code):
-    group = create_group()
+def test_frozen_party_blocks_allocation(client, group, send_request, party, expected_code):
     add_cards(group, 1, CardStatus.ISSUED)
     freeze_wallet(getattr(group, party))
 
@@ -167,8 +158,7 @@ def test_invalid_quantity_is_refused(client, quantity):
     assert list(response.json["fields"]) == ["quantity"]
 
 
-def test_repeated_reference_returns_same_allocation(client):
-    group = create_group()
+def test_repeated_reference_returns_same_allocation(client, group):
     add_cards(group, 5, CardStatus.ISSUED)
     allocation = post_allocation(client, group, 2).json
 
@@ -178,8 +168,7 @@ def test_repeated_reference_returns_same_allocation(client):
     assert count_cards_by_status() == {"allocated": 2, "issued": 3}
 
 
-def test_repeated_reference_with_another_quantity_is_conflict(client):
-    group = create_group()
+def test_repeated_reference_with_another_quantity_is_conflict(client, group):
     add_cards(group, 5, CardStatus.ISSUED)
     reference = post_allocation(client, group, 2).json["reference"]
 
@@ -188,8 +177,7 @@ def test_repeated_reference_with_another_quantity_is_conflict(client):
     assert response.json["code"] == "REFERENCE_CONFLICT"
 
 
-def test_refused_allocation_does_not_consume_reference(client):
-    group = create_group()
+def test_refused_allocation_does_not_consume_reference(client, group):
     add_cards(group, 2, CardStatus.ISSUED)
     reference = generate_reference()
     post_allocation(client, group, 3, reference=reference)
@@ -199,8 +187,7 @@ def test_refused_allocation_does_not_consume_reference(client):
     assert response.json["quantity"] == 2
 
 
-def test_allocation_is_emitted_to_both_parties(client, emitted_events):
-    group = create_group()
+def test_allocation_is_emitted_to_both_parties(client, group, emitted_events):
     add_cards(group, 1, CardStatus.ISSUED)
 
     post_allocation(client, group, 1)

@@ -13,8 +13,7 @@ from tests.helpers.agents import (
 from tests.helpers.state import freeze_wallet
 
 
-def test_recall_skips_sold_cards(client):
-    group = create_group()
+def test_recall_skips_sold_cards(client, group):
     add_cards(group, 4, CardStatus.ALLOCATED)
     post_sale(client, group.agent, "270100000008")
 
@@ -26,8 +25,7 @@ def test_recall_skips_sold_cards(client):
     assert count_cards_by_status() == {"sold": 1, "issued": 2, "allocated": 1}
 
 
-def test_recalled_card_cannot_be_sold(client):
-    group = create_group()
+def test_recalled_card_cannot_be_sold(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
     post_recall(client, group, 1)
 
@@ -36,8 +34,7 @@ def test_recalled_card_cannot_be_sold(client):
     assert response.json["code"] == "CARD_NOT_IN_STOCK"
 
 
-def test_recalled_card_can_be_allocated_to_another_agent(client):
-    group = create_group()
+def test_recalled_card_can_be_allocated_to_another_agent(client, group):
     other_group = add_agent(group, "Bisi Afolabi")
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
     post_recall(client, group, 1)
@@ -47,8 +44,7 @@ def test_recalled_card_can_be_allocated_to_another_agent(client):
     assert list_agent_serials(other_group.agent) == [serial]
 
 
-def test_sale_after_preview_recalls_nothing(client):
-    group = create_group()
+def test_sale_after_preview_recalls_nothing(client, group):
     add_cards(group, 3, CardStatus.ALLOCATED)
     preview = post_selection(client, group, "/superagent/recalls/preview", 2).json
     post_sale(client, group.agent, "270100000016")
@@ -59,8 +55,7 @@ def test_sale_after_preview_recalls_nothing(client):
     assert count_cards_by_status() == {"sold": 1, "allocated": 2}
 
 
-def test_recall_takes_cards_from_named_agent_only(client):
-    group = create_group()
+def test_recall_takes_cards_from_named_agent_only(client, group):
     add_cards(group, 1, CardStatus.ALLOCATED)
     add_cards(add_agent(group, "Bisi Afolabi"), 5, CardStatus.ALLOCATED)
 
@@ -70,8 +65,7 @@ def test_recall_takes_cards_from_named_agent_only(client):
     assert count_cards_by_status() == {"allocated": 6}
 
 
-def test_cards_can_be_recalled_from_frozen_agent(client):
-    group = create_group()
+def test_cards_can_be_recalled_from_frozen_agent(client, group):
     add_cards(group, 2, CardStatus.ALLOCATED)
     freeze_wallet(group.agent)
 
@@ -80,8 +74,7 @@ def test_cards_can_be_recalled_from_frozen_agent(client):
     assert count_cards_by_status() == {"issued": 2}
 
 
-def test_another_super_agent_cannot_recall(client):
-    group = create_group()
+def test_another_super_agent_cannot_recall(client, group):
     add_cards(group, 1, CardStatus.ALLOCATED)
 
     response = post_recall(client, create_group(), 1, agentId=str(group.agent.id))
@@ -90,8 +83,7 @@ def test_another_super_agent_cannot_recall(client):
     assert count_cards_by_status() == {"allocated": 1}
 
 
-def test_repeated_reference_returns_same_recall(client):
-    group = create_group()
+def test_repeated_reference_returns_same_recall(client, group):
     add_cards(group, 4, CardStatus.ALLOCATED)
     recall = post_recall(client, group, 1).json
 
@@ -101,8 +93,7 @@ def test_repeated_reference_returns_same_recall(client):
     assert count_cards_by_status() == {"issued": 1, "allocated": 3}
 
 
-def test_reference_of_allocation_conflicts_with_identical_recall(client):
-    group = create_group()
+def test_reference_of_allocation_conflicts_with_identical_recall(client, group):
     add_cards(group, 1, CardStatus.ISSUED)
     reference = post_allocation(client, group, 1).json["reference"]
 

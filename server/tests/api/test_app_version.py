@@ -1,15 +1,11 @@
-from dataclasses import replace
-
 import pytest
 
 from dev.factories import create_customer
-from kaadi.runtime import EXTENSION_NAME
 
 
 @pytest.fixture(autouse=True)
-def set_minimum_version(app, runtime, monkeypatch):
-    settings = runtime.settings.model_copy(update={"min_app_version": "1.9.0"})
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, settings=settings))
+def set_minimum_version(override_settings):
+    override_settings(min_app_version="1.9.0")
 
 
 @pytest.mark.parametrize(

@@ -12,6 +12,7 @@ from kaadi.auth.transaction_pin import store_transaction_pin, verify_transaction
 from kaadi.db.models.users import User
 from kaadi.errors import ApiError
 from kaadi.runtime import begin_transaction
+from tests.helpers.accounts import sign_in
 from tests.helpers.concurrency import run_concurrently, send_during_write
 from tests.helpers.requests import (
     WRONG_PIN,
@@ -153,15 +154,10 @@ def test_correct_pin_is_refused_when_account_is_locked_concurrently(client, cust
     assert response.json.get("code") == "PIN_LOCKED"
 
 
-def test_signing_in_again_keeps_lock(client, customer, sms_sender):
+def test_signing_in_again_keeps_lock(client, customer):
     enter_wrong_pins(client, customer, 3)
-    client.post("/auth/otp", json={"phone": customer.phone})
-    otp_code = sms_sender.get_latest_otp_code(customer.phone)
 
-    session = client.post(
-        "/auth/verify",
-        json={"phone": customer.phone, "otpCode": otp_code, "transactionPin": "2580"},
-    ).json
+    session = sign_in(client, customer.phone, transactionPin="2580").json
 
     assert session["user"]["pinLockedUntil"] == "2027-01-08T09:30:00Z"
 

@@ -12,7 +12,7 @@ from kaadi.db.models.users import Role
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
 from kaadi.ledger.reconciliation import reconcile_ledger
 from kaadi.payments.settlement import apply_provider_result
-from tests.helpers.agents import add_cards, create_group
+from tests.helpers.agents import add_cards
 from tests.helpers.commands import list_audit_records, parse_fields, run_command, run_with_reason
 from tests.helpers.requests import WRONG_PIN, post_airtime, post_bank_transfer, post_write
 from tests.helpers.state import (
@@ -46,8 +46,7 @@ def test_show_prints_name_and_balance():
     assert (fields["Name"], fields["Balance"]) == ("Ọláolúwa Adébáyọ̀", "₦1,024.35")
 
 
-def test_show_prints_super_agent_and_stock_of_an_agent():
-    group = create_group()
+def test_show_prints_super_agent_and_stock_of_an_agent(group):
     add_cards(group, 4, CardStatus.ALLOCATED)
 
     fields = show_account(group.agent.phone)
@@ -142,9 +141,7 @@ def test_closing_keeps_the_ledger(closed_payer):
     assert reconcile_ledger() == []
 
 
-def test_closed_agent_leaves_the_group():
-    group = create_group()
-
+def test_closed_agent_leaves_the_group(group):
     run_with_reason("accounts", "close", group.agent.phone)
 
     assert show_account(group.super_agent.phone)["Agents"] == "0"
@@ -156,8 +153,7 @@ def test_account_with_a_balance_stays_open():
     assert "has a balance of ₦0.01" in result.stderr
 
 
-def test_agent_with_stock_stays_open():
-    group = create_group()
+def test_agent_with_stock_stays_open(group):
     add_cards(group, 1, CardStatus.ALLOCATED)
 
     assert "1 unsold card(s)" in run_with_reason("accounts", "close", group.agent.phone).stderr

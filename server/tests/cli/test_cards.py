@@ -65,8 +65,7 @@ def test_unknown_serial_is_reported():
     assert result.stderr == "Error: No card has the serial 270100000008\n"
 
 
-def test_voided_card_cannot_be_sold(client):
-    group = create_group()
+def test_voided_card_cannot_be_sold(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
 
     run_with_reason("cards", "void", serial)
@@ -107,8 +106,7 @@ def test_range_includes_both_ends_and_nothing_else():
     assert count_cards_by_status() == {"issued": 2, "void": 3}
 
 
-def test_range_skips_and_lists_sold_cards(client):
-    group = create_group()
+def test_range_skips_and_lists_sold_cards(client, group):
     serials = add_cards(group, 4, CardStatus.ALLOCATED)
     post_sale(client, group.agent, serials[1])
     post_sale(client, group.agent, serials[2])
@@ -142,8 +140,7 @@ def test_range_across_super_agents_is_refused():
     assert count_cards_by_status() == {"issued": 2}
 
 
-def test_voiding_a_batch_skips_sold_cards_and_other_batches(client):
-    group = create_group()
+def test_voiding_a_batch_skips_sold_cards_and_other_batches(client, group):
     serials = add_cards(group, 3, CardStatus.ALLOCATED)
     [batch] = fetch_rows(select(CardBatch))
     add_cards(group, 4, CardStatus.ISSUED)

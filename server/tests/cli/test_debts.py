@@ -119,18 +119,19 @@ def test_change_is_audited(group, arguments):
     assert (record.command, record.user_id) == (f"debts {arguments[0]}", group.super_agent.id)
 
 
-def test_agent_with_a_debt_cannot_change_role_move_or_close(client, group):
+@pytest.mark.parametrize(
+    "command",
+    [
+        "set-role {agent} customer",
+        "move-agent {agent} --super-agent {super_agent}",
+        "close {agent} --reason test",
+    ],
+)
+def test_agent_with_a_debt_stays_in_the_group(client, group, command):
     sell_new_cards(client, group, 1)
-    phone = group.agent.phone
+    arguments = command.format(agent=group.agent.phone, super_agent=create_super_agent().phone)
 
-    results = [
-        run_command("accounts", "set-role", phone, "customer"),
-        run_command("accounts", "move-agent", phone, "--super-agent", create_super_agent().phone),
-        run_with_reason("accounts", "close", phone),
-    ]
-
-    for result in results:
-        assert "a debt of ₦500.00" in result.stderr
+    assert "a debt of ₦500.00" in run_command("accounts", *arguments.split()).stderr
 
 
 def test_super_agent_with_an_overpayment_keeps_the_role():

@@ -15,6 +15,7 @@ from dev.fakes.payment_provider import FakeMode
 from kaadi.db.database import parse_database_url
 from kaadi.db.models.cards import CardStatus
 from kaadi.gateways.payment_provider import PaymentKind
+from tests.helpers.accounts import sign_in
 from tests.helpers.commands import list_audit_records, run_command, run_with_reason
 from tests.helpers.requests import generate_reference, post_airtime, post_deposit
 from tests.helpers.state import list_transactions
@@ -73,20 +74,14 @@ def test_sign_in_code_that_the_restore_revived_is_revoked(client, sms_sender, lo
     assert client.post("/auth/verify", json=code).json["code"] == "OTP_INVALID"
 
 
-def test_known_phone_needs_the_pin_to_sign_in_again(client, sms_sender, time_machine):
-    phone, device = create_customer().phone, {"deviceKey": generate_reference()}
-
-    def sign_in(**fields):
-        client.post("/auth/otp", json={"phone": phone})
-        code = {"phone": phone, "otpCode": sms_sender.get_latest_otp_code(phone)}
-        return client.post("/auth/verify", json=code | device | fields)
-
-    assert sign_in(transactionPin="2580").status_code == 200
-
+def test_known_phone_needs_the_pin_to_sign_in_again(client, time_machine):
+    phone, device_key = create_customer().phone, generate_reference()
+    assert sign_in(client, phone, deviceKey=device_key, transactionPin="2580").status_code == 200
     time_machine.shift(timedelta(minutes=5))
+
     finish_restore()
 
-    assert sign_in().json["code"] == "PIN_REQUIRED"
+    assert sign_in(client, phone, deviceKey=device_key).json["code"] == "PIN_REQUIRED"
 
 
 def test_serials_of_a_lost_batch_are_not_issued_again(lose_changes):

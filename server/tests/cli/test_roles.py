@@ -66,8 +66,7 @@ def test_account_without_profile_gets_no_role():
     assert "must finish signing up" in result.stderr
 
 
-def test_agent_with_stock_keeps_the_role():
-    group = create_group()
+def test_agent_with_stock_keeps_the_role(group):
     add_cards(group, 2, CardStatus.ALLOCATED)
 
     assert "holds 2 unsold card(s)" in run_set_role(group.agent, "customer").stderr
@@ -75,8 +74,7 @@ def test_agent_with_stock_keeps_the_role():
 
 
 @pytest.mark.parametrize("status", [CardStatus.SOLD, CardStatus.VOID])
-def test_agent_without_unsold_cards_becomes_customer(status):
-    group = create_group()
+def test_agent_without_unsold_cards_becomes_customer(group, status):
     add_cards(group, 2, status)
 
     run_set_role(group.agent, "customer")
@@ -104,8 +102,7 @@ def test_agent_moves_to_another_super_agent():
     assert get_user_row(agent).super_agent_id == super_agent.id
 
 
-def test_agent_with_stock_does_not_move():
-    group = create_group()
+def test_agent_with_stock_does_not_move(group):
     add_cards(group, 1, CardStatus.ALLOCATED)
 
     assert "holds 1 unsold card(s)" in run_move_agent(group.agent, create_super_agent()).stderr

@@ -55,7 +55,7 @@ def test_void_of_a_sale_reaches_both_parties_live(client, group, emitted_events)
     assert list_event_names(emitted_events, group.super_agent) == ["network.updated"]
 
 
-def test_void_sales_starts_at_the_lagos_time_and_spares_other_agents(client, time_machine):
+def test_void_sales_starts_at_the_lagos_time_and_excludes_other_agents(client, time_machine):
     time_machine.move_to("2027-01-08T12:59:59Z", tick=False)
     group = create_group()
     sell_new_cards(client, group, 1)

@@ -76,10 +76,9 @@ def freeze_wallet(user):
 
 
 def delete_all_rows():
-    with begin_transaction() as connection:
-        for table_name in APPEND_ONLY_TABLE_NAMES:
-            connection.execute(text(f"ALTER TABLE {table_name} DISABLE TRIGGER USER"))
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(table.delete())
-        for table_name in APPEND_ONLY_TABLE_NAMES:
-            connection.execute(text(f"ALTER TABLE {table_name} ENABLE TRIGGER USER"))
+    statements = [
+        *(f"ALTER TABLE {name} DISABLE TRIGGER USER" for name in APPEND_ONLY_TABLE_NAMES),
+        *(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)),
+        *(f"ALTER TABLE {name} ENABLE TRIGGER USER" for name in APPEND_ONLY_TABLE_NAMES),
+    ]
+    execute_statement(text("; ".join(statements)))

@@ -139,7 +139,7 @@ def test_invitation_expires_after_seven_days(
     assert_closed(client, super_agent, customer, invitation)
 
 
-def test_acceptance_closes_other_invitations_for_good(client, super_agent, customer, invitation):
+def test_acceptance_closes_other_invitations_permanently(client, super_agent, customer, invitation):
     other_group = Group(create_super_agent(), customer)
     other_invitation = post_invitation(client, other_group.super_agent, customer.phone).json
     post_acceptance(client, customer, other_invitation["id"])

@@ -1,4 +1,4 @@
-"""This process plays a host whose clock differs from PostgreSQL's."""
+"""This process simulates a host whose clock differs from PostgreSQL's."""
 
 from datetime import timedelta
 from unittest.mock import Mock
@@ -12,7 +12,7 @@ from kaadi.db.models.cards import CardStatus
 from kaadi.errors import ApiError
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
 from kaadi.payments.requery import requery_transaction
-from tests.helpers.agents import add_cards, create_group, post_allocation, post_loss, post_sale
+from tests.helpers.agents import add_cards, post_allocation, post_loss, post_sale
 from tests.helpers.network import post_remittance
 from tests.helpers.requests import (
     generate_reference,
@@ -74,36 +74,19 @@ def test_host_is_ready_within_30_seconds_of_the_database(client, skew_seconds, e
         assert client.get("/ready").status_code == expected_status
 
 
-def test_slow_host_refuses_a_sale(client):
-    group = create_group()
+def test_slow_host_refuses_a_sale(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
 
     with skew_clock(-660):
         assert post_sale(client, group.agent, serial).status_code == 503
 
 
-def test_slow_host_refuses_an_allocation(client):
-    group = create_group()
+@pytest.mark.parametrize("send_request", [post_allocation, post_loss, post_remittance])
+def test_slow_host_refuses_a_super_agents_write(client, group, send_request):
     add_cards(group, 1, CardStatus.ISSUED)
 
     with skew_clock(-660):
-        assert post_allocation(client, group, 1).status_code == 503
-
-
-def test_slow_host_refuses_a_loss(client):
-    group = create_group()
-
-    with skew_clock(-660):
-        response = post_loss(client, group, 1)
-
-    assert response.status_code == 503
-
-
-def test_slow_host_refuses_a_remittance(client):
-    group = create_group()
-
-    with skew_clock(-660):
-        assert post_remittance(client, group, 50_000).status_code == 503
+        assert send_request(client, group, 1).status_code == 503
 
 
 def test_skew_alerts_the_operator(client):

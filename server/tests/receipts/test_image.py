@@ -6,7 +6,7 @@ from PIL import Image
 from dev.factories import create_customer
 from kaadi.receipts.content import Receipt
 from kaadi.receipts.image import render_receipt_png
-from tests.helpers.agents import create_group, sell_new_cards
+from tests.helpers.agents import sell_new_cards
 from tests.helpers.history import add_transaction, list_history_ids
 from tests.helpers.receipts import get_receipt_image
 
@@ -26,8 +26,7 @@ def test_another_customer_gets_no_image(client):
     assert get_receipt_image(client, create_customer(), transaction_id).status_code == 404
 
 
-def test_image_of_a_sale_is_for_the_agent_only(client):
-    group = create_group()
+def test_image_of_a_sale_is_for_the_agent_only(client, group):
     sell_new_cards(client, group, 1)
     (sale_id,) = list_history_ids(client, group.agent)
 

@@ -1,5 +1,4 @@
 import re
-from dataclasses import replace
 from datetime import UTC, datetime
 from io import BytesIO
 from uuid import UUID
@@ -12,7 +11,6 @@ from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import PaymentKind
 from kaadi.payments.requery import requery_transaction
-from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.commands import run_with_reason
 from tests.helpers.history import add_transaction
 from tests.helpers.receipts import get_receipt_image, get_verification_url
@@ -21,6 +19,12 @@ from tests.helpers.requests import post_bank_transfer, post_bill, post_deposit
 
 def open_page(client, user, transaction_id):
     return client.get(get_verification_url(client, user, transaction_id))
+
+
+@pytest.fixture
+def transfer_page(client):
+    customer = create_customer()
+    return open_page(client, customer, add_transaction(customer))
 
 
 def parse_rows(page):
@@ -131,14 +135,13 @@ def test_unpaid_payment_never_reads_as_successful(client, status, expected_headl
     assert "successful" not in page.text
 
 
-def test_page_is_small_uncached_and_not_indexed(client):
-    customer = create_customer()
+def test_page_is_under_15_kilobytes(transfer_page):
+    assert len(transfer_page.data) < 15_000
 
-    page = open_page(client, customer, add_transaction(customer))
 
-    assert len(page.data) < 15_000
-    assert page.headers["Cache-Control"] == "no-store"
-    assert page.headers["X-Robots-Tag"] == "noindex, nofollow"
+def test_page_forbids_caching_and_indexing(transfer_page):
+    assert transfer_page.headers["Cache-Control"] == "no-store"
+    assert transfer_page.headers["X-Robots-Tag"] == "noindex, nofollow"
 
 
 def test_markup_in_a_name_stays_text(client):
@@ -150,15 +153,12 @@ def test_markup_in_a_name_stays_text(client):
     assert parse_rows(page)["From"] == "A&lt;script&gt;alert(1)&lt;/script&gt;"
 
 
-def test_page_has_the_support_phone(client):
-    customer = create_customer()
-
-    assert "tel:+2348000000000" in open_page(client, customer, add_transaction(customer)).text
+def test_page_has_the_support_phone(transfer_page):
+    assert "tel:+2348000000000" in transfer_page.text
 
 
-def test_page_without_a_support_phone_shows_no_mailbox(client, app, runtime, monkeypatch):
-    settings = runtime.settings.model_copy(update={"support_phone": None})
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, settings=settings))
+def test_page_without_a_support_phone_shows_no_mailbox(client, override_settings):
+    override_settings(support_phone=None)
     customer = create_customer()
 
     page = open_page(client, customer, add_transaction(customer))

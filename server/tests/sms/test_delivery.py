@@ -1,22 +1,18 @@
 """Sign-in codes through the real adapter, to a stand-in or to Kannel on loopback."""
 
-from contextlib import contextmanager
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from socket import SHUT_RDWR
-from threading import Event, Thread
+from threading import Event
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 from werkzeug import Request, Response
-from werkzeug.serving import make_server
 
-from dev.processes import LOOPBACK_ADDRESS, wait_until
+from dev.processes import serve_in_thread, wait_until
 from kaadi.db.models.sms import SmsAttempt
 from kaadi.gateways import kannel
 from kaadi.gateways.kannel import KannelSettings, KannelSmsSender
-from kaadi.runtime import EXTENSION_NAME
 from kaadi.sms.delivery import check_sms_delivery
 from tests.helpers.kannel import KANNEL_PASSWORD, KANNEL_USERNAME, run_kannel
 from tests.helpers.smpp_server import run_rejecting_smpp_server
@@ -44,18 +40,8 @@ class KannelStandIn:
         return Response(status=403 if self.mode == "refuse" else 202)
 
 
-@contextmanager
-def serve_on_loopback(wsgi_app):
-    server = make_server(LOOPBACK_ADDRESS, 0, wsgi_app, threaded=True)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-    try:
-        yield f"http://{LOOPBACK_ADDRESS}:{server.port}"
-    finally:
-        server.shutdown()
-
-
 @pytest.fixture
-def connect_gateway(app, runtime, monkeypatch):
+def connect_gateway(override_gateways):
     def replace_sms_sender(kannel_url, report_origin):
         settings = KannelSettings(
             kannel_url=kannel_url,
@@ -63,8 +49,7 @@ def connect_gateway(app, runtime, monkeypatch):
             kannel_password=KANNEL_PASSWORD,
             kannel_report_origin=report_origin,
         )
-        gateways = replace(runtime.gateways, sms_sender=KannelSmsSender(settings))
-        monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, gateways=gateways))
+        override_gateways(sms_sender=KannelSmsSender(settings))
 
     return replace_sms_sender
 
@@ -73,7 +58,7 @@ def connect_gateway(app, runtime, monkeypatch):
 def stand_in(connect_gateway, time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 9, 0, tzinfo=UTC), tick=False)
     stand_in = KannelStandIn()
-    with serve_on_loopback(stand_in) as url:
+    with serve_in_thread(stand_in) as url:
         connect_gateway(url, ORIGIN)
         yield stand_in
         stand_in.test_ended.set()
@@ -188,7 +173,7 @@ def test_report_with_an_unknown_id_changes_nothing(client, stand_in):
 
 @pytest.mark.kannel
 def test_kannel_reports_an_accepted_message(app, client, connect_gateway, tmp_path):
-    with run_kannel(tmp_path) as gateway, serve_on_loopback(app) as origin:
+    with run_kannel(tmp_path) as gateway, serve_in_thread(app) as origin:
         connect_gateway(gateway.sendsms_url, origin)
 
         request_codes(client, 1)
@@ -202,7 +187,7 @@ def test_network_that_rejects_every_message_alerts(app, client, connect_gateway,
     with (
         run_rejecting_smpp_server() as smpp_port,
         run_kannel(tmp_path, smpp_port=smpp_port) as gateway,
-        serve_on_loopback(app) as origin,
+        serve_in_thread(app) as origin,
     ):
         connect_gateway(gateway.sendsms_url, origin)
         request_codes(client, 5)

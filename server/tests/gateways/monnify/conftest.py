@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
@@ -12,7 +11,6 @@ from dev.fakes.monnify_responses import (
     build_product,
     build_validation,
 )
-from kaadi.runtime import EXTENSION_NAME
 from tests.helpers import monnify_account as account
 
 
@@ -29,11 +27,10 @@ def provider(monnify_api):
 
 
 @pytest.fixture
-def use_monnify(app, runtime, provider, monnify_api, monkeypatch, time_machine):
+def use_monnify(override_gateways, provider, monnify_api, time_machine):
     """Replaces the fake provider with the Monnify adapter."""
     time_machine.move_to(datetime(2027, 1, 8, 9, tzinfo=UTC))
-    gateways = replace(runtime.gateways, payment_provider=provider)
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, gateways=gateways))
+    override_gateways(payment_provider=provider)
     product = build_product("ikedc-prepaid", "ELECTRICITY")
     monnify_api.get(account.ACCOUNT_URL, json=build_account("ADAEZE OKAFOR"))
     monnify_api.get(account.BILLERS_URL, json=build_page([build_biller("ikedc", "ELECTRICITY")]))

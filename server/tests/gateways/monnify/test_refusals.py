@@ -1,7 +1,6 @@
 """Refusals by Monnify and by its catalogue, through the API."""
 
 import json
-import socket
 from uuid import UUID
 
 import pytest
@@ -17,6 +16,7 @@ from dev.fakes.monnify_responses import (
     build_validation,
     build_vend,
 )
+from dev.processes import reserve_port
 from kaadi.gateways.payment_provider import BillOrder, PayoutOrder
 from kaadi.payments.monitoring import check_provider_balance
 from kaadi.payments.requery import requery_transaction
@@ -71,10 +71,8 @@ def test_refusal_that_mentions_a_timeout_stays_pending(client, customer, monnify
 
 @pytest.fixture
 def refusing_url():
-    """The address of a loopback port that refuses connections."""
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        yield f"http://127.0.0.1:{closed_socket.getsockname()[1]}"
+    with reserve_port() as port:
+        yield f"http://127.0.0.1:{port}"
 
 
 def respond_and_stop_intercepting(monnify_api, url, body):
