@@ -39,7 +39,7 @@ from kaadi.agents.schemas import (
     SalesTotal,
     StockCount,
 )
-from kaadi.agents.stock import list_stock_items, match_agent_stock
+from kaadi.agents.stock import list_stock_items, select_stock_count
 from kaadi.api.fields import MAX_JSON_INTEGER
 from kaadi.api.pagination import decode_cursor, encode_cursor
 from kaadi.clock import get_day_start, get_lagos_today
@@ -160,7 +160,7 @@ def read_agent(super_agent_id: UUID, agent_id: UUID) -> AgentDetailResponse:
             credit_limit_kobo=row["credit_limit_kobo"],
             last_remittance_at=row["last_remittance_at"],
             outlet=connection.execute(outlet).mappings().first(),
-            stock_items=list_stock_items(connection, match_agent_stock(agent_id)),
+            stock_items=list_stock_items(connection, agent_id),
         )
 
 
@@ -184,7 +184,7 @@ def _build_page_statement(
 
 def _select_summaries(agents: FromClause) -> Select[*tuple[Any, ...]]:  # Any: the columns vary.
     """Add the columns that are worth reading only for the agents that are returned."""
-    stock_count = select(func.count()).where(match_agent_stock(agents.c.id))
+    stock_count = select_stock_count(agents.c.id)
     wallet_status = select(Wallet.status).where(Wallet.user_id == agents.c.id)
     return select(agents, stock_count.label("stock_count"), wallet_status.label("wallet_status"))
 

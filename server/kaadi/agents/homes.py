@@ -15,7 +15,7 @@ from kaadi.agents.credit import (
 from kaadi.agents.daily_sales import sum_sales_today
 from kaadi.agents.group import count_agents
 from kaadi.agents.schemas import AgentHomeResponse, Contact, StockLevel, SuperAgentHomeResponse
-from kaadi.agents.stock import list_stock_levels, match_agent_stock, match_unallocated_stock
+from kaadi.agents.stock import list_stock_levels
 from kaadi.clock import get_lagos_today
 from kaadi.db.models.agents import DailySale
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
@@ -63,7 +63,7 @@ def read_super_agent_home(super_agent_id: UUID) -> SuperAgentHomeResponse:
     with open_connection() as connection:
         return SuperAgentHomeResponse(
             sales_today=sum_sales_today(connection, DailySale.super_agent_id == super_agent_id),
-            stock_levels=list_stock_levels(connection, match_unallocated_stock(super_agent_id)),
+            stock_levels=list_stock_levels(connection, super_agent_id),
             agent_count=count_agents(connection, super_agent_id),
             debt=read_super_agent_debt(connection, super_agent_id),
             agents_debt_kobo=connection.scalar(select(sum_agent_debts(super_agent_id))),
@@ -79,7 +79,7 @@ def _list_agent_stock_levels(connection: Connection, agent_id: UUID) -> list[Sto
     )
     card_counts = dict.fromkeys(recent_denominations, 0) | {
         level.denomination_kobo: level.card_count
-        for level in list_stock_levels(connection, match_agent_stock(agent_id))
+        for level in list_stock_levels(connection, agent_id)
     }
     return [
         StockLevel(denomination_kobo=denomination_kobo, card_count=card_count)

@@ -14,13 +14,7 @@ from kaadi.agents.schemas import (
     MovementRequest,
     MovementResponse,
 )
-from kaadi.agents.serial_ranges import (
-    SequenceRanges,
-    SerialRange,
-    aggregate_serials,
-    build_serial_ranges,
-    list_bounds,
-)
+from kaadi.agents.serial_ranges import SerialRange, build_serial_ranges, list_bounds
 from kaadi.agents.stock import match_agent_stock, match_unallocated_stock
 from kaadi.auth.transaction_pin import verify_transaction_pin
 from kaadi.cards.serials import check_serial
@@ -29,6 +23,7 @@ from kaadi.db.models.agents import MovementKind, StockMovement
 from kaadi.db.models.cards import CardStatus, ScratchCard
 from kaadi.db.models.users import Role
 from kaadi.db.models.wallets import WalletStatus
+from kaadi.db.multiranges import SequenceRanges, aggregate_serials
 from kaadi.errors import ApiError, ErrorCode
 from kaadi.idempotency import claim_reference
 from kaadi.realtime.events import LiveEvent, emit_event

@@ -112,7 +112,7 @@ def report_loss(body: LossRequest) -> MovementResponse:
 @allow_roles(Role.AGENT, Role.SUPER_AGENT)
 def get_stock() -> StockResponse:
     """Get the serial ranges of an agent's unsold cards or a super agent's unallocated cards."""
-    return stock.read_own_stock(get_current_user())
+    return stock.read_own_stock(get_current_user().id)
 
 
 @agents_blueprint.get("/stock/movements", responses={200: MovementPage})

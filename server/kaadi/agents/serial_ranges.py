@@ -1,16 +1,14 @@
-"""Runs of consecutive serials, which PostgreSQL aggregates and stores as multiranges."""
+"""Runs of consecutive serials, as the API describes them."""
 
 from collections.abc import Sequence
 
 from pydantic import computed_field
-from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, cast, func
-from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
+from sqlalchemy.dialects.postgresql import Range
 
 from kaadi.api.models import ApiModel
 from kaadi.cards.schemas import Serial
-from kaadi.cards.serials import SEQUENCE_DIGIT_COUNT, build_serial, get_sequence_number
-
-SequenceRanges = Sequence[Range[int]]
+from kaadi.cards.serials import build_serial, get_sequence_number
+from kaadi.db.multiranges import SequenceRanges
 
 
 class SerialBounds(ApiModel):
@@ -25,14 +23,6 @@ class SerialRange(SerialBounds):
     @property
     def card_count(self) -> int:
         return get_sequence_number(self.last_serial) - get_sequence_number(self.first_serial) + 1
-
-
-def aggregate_serials(serial: SQLColumnExpression[str]) -> ColumnElement[SequenceRanges]:
-    """Build the aggregate of the sequence numbers in `serial`. It is NULL for no rows."""
-    sequence_number = cast(func.left(serial, SEQUENCE_DIGIT_COUNT), BigInteger)
-    return func.range_agg(
-        func.int8range(sequence_number, sequence_number + 1), type_=INT8MULTIRANGE
-    )
 
 
 def build_serial_ranges(sequence_ranges: SequenceRanges) -> list[SerialRange]:

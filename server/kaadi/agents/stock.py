@@ -1,24 +1,37 @@
-"""The unsold cards that an agent or a super agent holds."""
+"""The unsold cards that an agent holds, or the unallocated cards of a super agent."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Connection, SQLColumnExpression, func, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import INT8MULTIRANGE
 
 from kaadi.accounts.locking import Account
 from kaadi.agents.schemas import StockItem, StockLevel, StockResponse
-from kaadi.agents.serial_ranges import aggregate_serials, build_serial_ranges
-from kaadi.auth.sessions import SessionUser
-from kaadi.db.models.cards import CardStatus, ScratchCard
-from kaadi.db.models.users import Role
+from kaadi.agents.serial_ranges import build_serial_ranges
+from kaadi.db.models.cards import CardStatus, ScratchCard, StockHolding
 from kaadi.runtime import open_connection
 
+_range = func.unnest(StockHolding.sequence_numbers).column_valued(joins_implicitly=True)
+_card_count = func.coalesce(func.sum(func.upper(_range) - func.lower(_range)), 0).cast(Integer)
+_SELECT_COUNT = select(_card_count.label("card_count")).select_from(StockHolding)
 _SELECT_LEVELS = (
-    select(ScratchCard.value_kobo.label("denomination_kobo"), func.count().label("card_count"))
-    .group_by(ScratchCard.value_kobo)
-    .order_by(ScratchCard.value_kobo)
+    _SELECT_COUNT.add_columns(StockHolding.denomination_kobo)
+    .where(StockHolding.holder_id == bindparam("holder_id"))
+    .group_by(StockHolding.denomination_kobo)
+    .order_by(StockHolding.denomination_kobo)
 )
 _SELECT_ITEMS = _SELECT_LEVELS.add_columns(
-    aggregate_serials(ScratchCard.serial).label("sequence_numbers")
+    func.range_agg(_range, type_=INT8MULTIRANGE).label("sequence_numbers")
 )
 
 
@@ -30,35 +43,30 @@ def match_unallocated_stock(super_agent_id: UUID) -> ColumnElement[bool]:
     return (ScratchCard.super_agent_id == super_agent_id) & _match_status(CardStatus.ISSUED)
 
 
-def match_own_stock(role: Role, user_id: UUID) -> ColumnElement[bool]:
-    """Match a super agent's unallocated cards, or an agent's unsold cards."""
-    if role is Role.SUPER_AGENT:
-        return match_unallocated_stock(user_id)
-    return match_agent_stock(user_id)
+def select_stock_count(holder_id: UUID | SQLColumnExpression[UUID]) -> Select[int]:
+    return _SELECT_COUNT.where(StockHolding.holder_id == holder_id)
 
 
 def count_stock(connection: Connection, account: Account) -> int:
-    statement = select(func.count()).where(match_own_stock(account.role, account.user_id))
-    return connection.execute(statement).scalar_one()
+    return connection.execute(select_stock_count(account.user_id)).scalar_one()
 
 
-def list_stock_levels(connection: Connection, condition: ColumnElement[bool]) -> list[StockLevel]:
-    rows = connection.execute(_SELECT_LEVELS.where(condition)).mappings()
+def list_stock_levels(connection: Connection, holder_id: UUID) -> list[StockLevel]:
+    rows = connection.execute(_SELECT_LEVELS, {"holder_id": holder_id}).mappings()
     return [StockLevel.model_validate(row) for row in rows]
 
 
-def list_stock_items(connection: Connection, condition: ColumnElement[bool]) -> list[StockItem]:
-    rows = connection.execute(_SELECT_ITEMS.where(condition))
+def list_stock_items(connection: Connection, holder_id: UUID) -> list[StockItem]:
+    rows = connection.execute(_SELECT_ITEMS, {"holder_id": holder_id})
     return [
         StockItem(**row._asdict(), serial_ranges=build_serial_ranges(row.sequence_numbers))
         for row in rows
     ]
 
 
-def read_own_stock(user: SessionUser) -> StockResponse:
-    condition = match_own_stock(user.role, user.id)
+def read_own_stock(user_id: UUID) -> StockResponse:
     with open_connection() as connection:
-        return StockResponse(items=list_stock_items(connection, condition))
+        return StockResponse(items=list_stock_items(connection, user_id))
 
 
 def _match_status(status: CardStatus) -> ColumnElement[bool]:

@@ -11,7 +11,6 @@ from kaadi.accounts.locking import Account, lock_accounts
 from kaadi.agents.live_updates import LiveUpdate
 from kaadi.agents.movement_history import read_movement_by_reference
 from kaadi.agents.sale_reversal import reverse_sale
-from kaadi.agents.serial_ranges import aggregate_serials
 from kaadi.api.models import ApiModel
 from kaadi.backoffice.account_lookup import check_profile_complete
 from kaadi.backoffice.errors import CommandError
@@ -19,14 +18,13 @@ from kaadi.cards.redemption import Card, find_card_by_serial
 from kaadi.clock import get_current_time
 from kaadi.db.database import disable_timeouts
 from kaadi.db.models.agents import MovementKind, StockMovement
-from kaadi.db.models.cards import CardStatus, ScratchCard
+from kaadi.db.models.cards import UNSOLD_STATUSES, CardStatus, ScratchCard
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import WalletStatus
+from kaadi.db.multiranges import aggregate_serials
 from kaadi.payments.funding import redeem_into_wallet
 from kaadi.realtime.events import LiveEvent
 from kaadi.transactions.posting import AccountUpdate
-
-UNSOLD_STATUSES = [CardStatus.ISSUED, CardStatus.ALLOCATED]
 
 
 @dataclass

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Connection, RowMapping, desc, func, select
+from sqlalchemy import Connection, RowMapping, desc, select
 from sqlalchemy.orm import aliased
 
 from kaadi.accounts.locking import Account, lock_accounts
@@ -14,7 +14,7 @@ from kaadi.agents.debt_history import (
     select_last_remittance_time,
 )
 from kaadi.agents.remittances import apply_remittance_reversal
-from kaadi.agents.stock import match_agent_stock
+from kaadi.agents.stock import select_stock_count
 from kaadi.backoffice.errors import CommandError
 from kaadi.db.models.agents import DebtEvent, DebtEventKind, Outlet
 from kaadi.db.models.ledger import Debt
@@ -70,7 +70,7 @@ def list_agents(connection: Connection, state: str | None) -> Sequence[RowMappin
             User.phone,
             Wallet.status.label("wallet_status"),
             Outlet,
-            select(func.count()).where(match_agent_stock(User.id)).label("stock_count"),
+            select_stock_count(User.id).label("stock_count"),
         )
         .join_from(SELLERS, User, User.id == SELLERS.c.agent_id)
         .join(Wallet, Wallet.user_id == User.id)

@@ -1,12 +1,13 @@
-"""Checks that no money was created or lost."""
+"""Checks that no money was created or lost, and that each stored stock matches its cards."""
 
-from sqlalchemy import Connection, Select, SQLColumnExpression, case, select
+from sqlalchemy import Connection, Select, SQLColumnExpression, case, func, select, union
 
 from kaadi.db.database import disable_timeouts
-from kaadi.db.models.cards import CardStatus, ScratchCard
+from kaadi.db.models.cards import UNSOLD_STATUSES, CardStatus, ScratchCard, StockHolding
 from kaadi.db.models.ledger import AccountKind, Debt, LedgerEntry
 from kaadi.db.models.transactions import Transaction, TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction, Wallet
+from kaadi.db.multiranges import aggregate_serials
 from kaadi.ledger.accounts import NET_DEBIT_KOBO, select_account_balance, sum_kobo
 from kaadi.payment_types import CARD_FUNDED_TYPES
 from kaadi.runtime import begin_transaction
@@ -50,6 +51,7 @@ def reconcile_ledger() -> list[str]:
         discrepancies += _check_stored_balances(connection, Debt, NET_DEBIT_KOBO)
         for account, source_name, source_total in account_totals:
             discrepancies += _check_account_total(connection, account, source_name, source_total)
+        discrepancies += _check_stock_holdings(connection)
     return discrepancies
 
 
@@ -95,3 +97,22 @@ def _check_account_total(
     if balance_kobo == total_kobo:
         return []
     return [f"Account {account} holds {balance_kobo} kobo, but {source_name} total {total_kobo}"]
+
+
+def _check_stock_holdings(connection: Connection) -> list[str]:
+    holder_id = func.coalesce(ScratchCard.agent_id, ScratchCard.super_agent_id)
+    keys = [holder_id, ScratchCard.batch_id, ScratchCard.value_kobo]
+    expected = (
+        select(*keys, aggregate_serials(ScratchCard.serial))
+        .where(ScratchCard.status.in_(UNSOLD_STATUSES))
+        .group_by(*keys)
+    )
+    stored = select(StockHolding)
+    differences = union(stored.except_(expected), expected.except_(stored)).subquery()
+    mismatches = connection.execute(
+        select(differences.c.holder_id, differences.c.batch_id).distinct().limit(MAX_REPORTED_ROWS)
+    )
+    return [
+        f"The stock of user {user_id} differs from their unsold cards of batch {batch_id}"
+        for user_id, batch_id in mismatches
+    ]

@@ -1,6 +1,7 @@
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import update
@@ -8,6 +9,7 @@ from sqlalchemy import update
 from dev.factories import create_cards, create_customer, create_super_agent
 from kaadi.accounts.locking import lock_account
 from kaadi.backoffice import card_changes
+from kaadi.cards.issuing import BatchOrder, issue_batch
 from kaadi.db.models.cards import CardStatus
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
@@ -125,6 +127,26 @@ def test_allocation_skips_card_voided_concurrently(client):
     )
 
     assert list_agent_serials(group.agent) == ["270100000008", "270100000024"]
+
+
+def test_stock_omits_both_a_sold_card_and_a_card_voided_concurrently(client, group):
+    void_serial, sold_serial = add_cards(group, 2, CardStatus.ALLOCATED)
+
+    send_during_write(
+        build_void_statement(void_serial), partial(post_sale, client, group.agent, sold_serial)
+    )
+
+    assert client.get("/stock", headers=group.agent.headers).json["items"] == []
+
+
+def test_uncommitted_batch_does_not_block_an_allocation(client, group):
+    add_cards(group, 1, CardStatus.ISSUED)
+
+    with begin_transaction() as connection:
+        list(issue_batch(connection, BatchOrder(uuid4(), group.super_agent.id, 50_000, 1)))
+        response = post_allocation(client, group, 1)
+
+    assert response.json["quantity"] == 1
 
 
 def test_card_voided_concurrently_is_not_sold(client):

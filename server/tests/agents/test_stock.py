@@ -41,6 +41,17 @@ def test_super_agent_stock_is_unallocated_cards(client):
     ]
 
 
+def test_consecutive_batches_form_one_range(client, group):
+    add_cards(group, 1, CardStatus.ISSUED)
+    add_cards(group, 2, CardStatus.ISSUED)
+
+    [item] = client.get("/stock", headers=group.super_agent.headers).json["items"]
+
+    assert item["serialRanges"] == [
+        {"firstSerial": "270100000008", "lastSerial": "270100000024", "cardCount": 3}
+    ]
+
+
 def test_both_parties_see_movements_newest_first(client):
     group = create_group()
     add_cards(group, 4, CardStatus.ISSUED)

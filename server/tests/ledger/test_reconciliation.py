@@ -1,9 +1,10 @@
-from sqlalchemy import text, update
+import pytest
+from sqlalchemy import delete, text, update
 
 from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from kaadi.clock import get_current_time
-from kaadi.db.models.cards import CardStatus, ScratchCard
+from kaadi.db.models.cards import CardStatus, ScratchCard, StockHolding
 from kaadi.db.models.ledger import Debt
 from kaadi.db.models.transactions import Transaction, TransactionStatus
 from kaadi.db.models.wallets import Wallet
@@ -67,6 +68,18 @@ def test_reports_card_activated_without_a_sale():
     assert reconcile_ledger() == [
         "Account card_liability holds 0 kobo, but sold cards total 100000"
     ]
+
+
+@pytest.mark.parametrize(
+    "statement", [delete(StockHolding), update(StockHolding).values(denomination_kobo=50_000)]
+)
+def test_reports_stock_that_differs_from_cards(statement):
+    create_card(100_000, CardStatus.ISSUED)
+    execute_statement(statement)
+
+    [discrepancy] = reconcile_ledger()
+
+    assert "differs from their unsold cards" in discrepancy
 
 
 def test_reports_success_without_entries(client, payment_provider):

@@ -85,6 +85,13 @@ def test_sale_of_the_void_card_leaves_the_total(client):
     assert home["salesToday"]["cardCount"] == 6
 
 
+@pytest.mark.parametrize(("name", "expected_count"), [("agent", 2), ("super_agent", 1)])
+def test_stock_holds_the_unsold_cards(client, name, expected_count):
+    [item] = client.get("/stock", headers=LOGINS[name].headers).json["items"]
+
+    assert item["cardCount"] == expected_count
+
+
 @pytest.mark.parametrize(
     ("user", "search", "expected_types"),
     [

@@ -1,10 +1,11 @@
-"""Scratch cards and their batches."""
+"""Scratch cards, their batches, and the stock that they make."""
 
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaadi.db.models.base import Base, Kobo, PrimaryKey
@@ -16,6 +17,9 @@ class CardStatus(StrEnum):
     SOLD = "sold"
     REDEEMED = "redeemed"
     VOID = "void"
+
+
+UNSOLD_STATUSES = [CardStatus.ISSUED, CardStatus.ALLOCATED]
 
 
 class CardBatch(Base):
@@ -68,3 +72,19 @@ class ScratchCard(Base):
     redeemed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # No foreign key: transactions.card_id references this table, and a second key forms a cycle.
     redeem_transaction_id: Mapped[UUID | None]
+
+
+class StockHolding(Base):
+    """The unsold cards of one batch that one agent or super agent holds; never zero cards.
+
+    Only `update_stock_holdings`, a trigger on scratch_cards, writes it. Each batch has its own
+    rows, so that the long transaction that issues a batch blocks no allocation.
+    """
+
+    __tablename__ = "stock_holdings"
+
+    holder_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    batch_id: Mapped[UUID] = mapped_column(ForeignKey("card_batches.id"), primary_key=True)
+    denomination_kobo: Mapped[Kobo]
+    # The serials of the cards, without their check digits.
+    sequence_numbers: Mapped[list[Range[int]]] = mapped_column(INT8MULTIRANGE)
