@@ -18,8 +18,9 @@ from sqlalchemy import (
     Executable,
     FromClause,
     RowMapping,
-    Select,
+    and_,
     bindparam,
+    case,
     func,
     literal,
     select,
@@ -75,21 +76,27 @@ _LATEST_ENTRY_NUMBER = (
     .scalar_subquery()
 )
 
+_IS_SALE_OF_DAY = and_(
+    DailySale.super_agent_id == bindparam("super_agent_id"),
+    DailySale.sale_date == bindparam("sale_date"),
+)
+_is_agent_sale = _IS_SALE_OF_DAY & (DailySale.agent_id == User.id)
+_SELECT_SUMMARIES = SELECT_DEBTORS.add_columns(
+    select(SOLD_CARD_COUNT).where(_is_agent_sale).label("sold_count"),
+    select(SOLD_AMOUNT_KOBO).where(_is_agent_sale).label("sold_kobo"),
+    select_stock_count(User.id).label("stock_count"),
+    select(Wallet.status).where(Wallet.user_id == User.id).label("wallet_status"),
+)
+
 _sales = (
-    select(DailySale.agent_id, SOLD_CARD_COUNT, SOLD_AMOUNT_KOBO)
-    .where(
-        DailySale.super_agent_id == bindparam("super_agent_id"),
-        DailySale.sale_date == bindparam("sale_date"),
-    )
+    select(DailySale.agent_id, SOLD_AMOUNT_KOBO)
+    .where(_IS_SALE_OF_DAY)
     .group_by(DailySale.agent_id)
     .subquery("sales")
 )
-_SELECT_AGENTS = (
-    SELECT_DEBTORS.add_columns(
-        User.search_text,
-        func.coalesce(_sales.c.card_count, 0).label("sold_count"),
-        func.coalesce(_sales.c.amount_kobo, 0).label("sold_kobo"),
-    )
+# Reads every agent, so it has only the sort keys. PostgreSQL skips a join that no key uses.
+_SELECT_MEMBERS = (
+    SELECT_DEBTORS.with_only_columns(User.id, User.search_text)
     .outerjoin(_sales, _sales.c.agent_id == User.id)
     .where(_IS_GROUP_MEMBER)
 )
@@ -107,8 +114,8 @@ _later_sales_change = (
     )
 )
 _CURRENT_KOBO = {
-    AgentSort.SALES: _SELECT_AGENTS.selected_columns.sold_kobo,
-    AgentSort.DEBT: _SELECT_AGENTS.selected_columns.debt_kobo,
+    AgentSort.SALES: func.coalesce(_sales.c.amount_kobo, 0),
+    AgentSort.DEBT: SELECT_DEBTORS.selected_columns.debt_kobo,
 }
 _LATER_CHANGE_KOBO = {
     AgentSort.SALES: _later_sales_change.scalar_subquery(),
@@ -146,8 +153,8 @@ def list_agents(super_agent_id: UUID, query: AgentQuery) -> AgentPage:
 
 
 def read_agent(super_agent_id: UUID, agent_id: UUID) -> AgentDetailResponse:
-    agent = _SELECT_AGENTS.where(User.id == agent_id).subquery("agent")
-    statement = _select_summaries(agent).add_columns(select_last_remittance_time(agent.c.debt_id))
+    summary = _SELECT_SUMMARIES.where(_IS_GROUP_MEMBER, User.id == agent_id)
+    statement = summary.add_columns(select_last_remittance_time(Debt.id))
     outlet = select(Outlet.name, Outlet.town).where(Outlet.agent_id == agent_id)
     today = get_lagos_today()
     with open_connection() as connection:
@@ -169,24 +176,25 @@ def _build_page_statement(
     sort: AgentSort, search: str, cursor: _Cursor | None, limit: int
 ) -> Executable:
     """Cached, because building the statement takes as long as running it."""
-    sort_kobo = _CURRENT_KOBO[sort] - _LATER_CHANGE_KOBO[sort] if cursor else _CURRENT_KOBO[sort]
+    sort_kobo = _build_earlier_sort_value(sort) if cursor else _CURRENT_KOBO[sort]
     entry_number = literal(cursor.entry_number, BigInteger) if cursor else _LATEST_ENTRY_NUMBER
-    agents = _SELECT_AGENTS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
+    agents = _SELECT_MEMBERS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
     matches = select(agents).order_by(*_list_sort_keys(agents)).limit(limit)
     if search:
         matches = matches.where(match_search(agents.c.search_text, search))
     if cursor is not None:
         matches = matches.where(_match_after_cursor(agents, cursor))
     page = matches.subquery("page")
-    summaries = _select_summaries(page).add_columns(entry_number.label("entry_number"))
+    summaries = _SELECT_SUMMARIES.join(page, page.c.id == User.id).add_columns(
+        page.c.sort_kobo, entry_number.label("entry_number")
+    )
     return summaries.order_by(*_list_sort_keys(page))
 
 
-def _select_summaries(agents: FromClause) -> Select[*tuple[Any, ...]]:  # Any: the columns vary.
-    """Add the columns that are worth reading only for the agents that are returned."""
-    stock_count = select_stock_count(agents.c.id)
-    wallet_status = select(Wallet.status).where(Wallet.user_id == agents.c.id)
-    return select(agents, stock_count.label("stock_count"), wallet_status.label("wallet_status"))
+def _build_earlier_sort_value(sort: AgentSort) -> ColumnElement[int]:
+    """Return the value by which an agent was sorted at the entry `entry_number`."""
+    has_changed = Debt.last_entry_number > bindparam("entry_number")
+    return _CURRENT_KOBO[sort] - case((has_changed, _LATER_CHANGE_KOBO[sort]), else_=0)
 
 
 def _build_summary(row: RowMapping, sale_date: date) -> AgentSummary:
