@@ -11,7 +11,6 @@ from sqlalchemy import (
     Date,
     Executable,
     RowMapping,
-    Uuid,
     and_,
     bindparam,
     case,
@@ -40,19 +39,22 @@ from kaadi.transactions.schemas import (
 )
 from kaadi.transactions.scopes import WALLET_TYPES, authorize_scope
 
-_DIMENSIONS = ("type", "date", "denomination_kobo", "agent_id")
+_DIMENSIONS = ("type", "date", "denomination_kobo")
 _COUNTED_WALLET_TYPES = sorted(set(WALLET_TYPES) - {TransactionType.ADJUSTMENT})
 
-_lagos_date = cast(func.timezone(LAGOS.key, Transaction.created_at), Date).label("date")
+# Faster than converting each time to a date, and equivalent because every Lagos day has 24 hours.
+_day_start = func.date_bin(timedelta(days=1), Transaction.created_at, bindparam("start_time"))
+_sold_kobo = cast(func.sum(DailySale.denomination_kobo * DailySale.card_count), BigInteger)
+_sold_count = func.sum(DailySale.card_count)
+_IS_SALE_IN_RANGE = DailySale.sale_date.between(bindparam("start_date"), bindparam("end_date"))
 
 # The two sources have the same columns, so that one statement totals either or both.
 _WALLET_SUBTOTALS = (
     select(
-        _lagos_date,
+        cast(func.timezone(LAGOS.key, _day_start), Date).label("date"),
         Transaction.type,
         Transaction.direction,
         cast(null(), BigInteger).label("denomination_kobo"),
-        cast(null(), Uuid).label("agent_id"),
         func.sum(Transaction.amount_kobo).label("amount_kobo"),
         func.sum(Transaction.fee_kobo).label("fee_kobo"),
         func.count().label("transaction_count"),
@@ -64,23 +66,39 @@ _WALLET_SUBTOTALS = (
         Transaction.created_at >= bindparam("start_time"),
         Transaction.created_at < bindparam("end_time"),
     )
-    .group_by(_lagos_date, Transaction.type, Transaction.direction)
+    .group_by(Transaction.type, _day_start, Transaction.direction)
 )
-_SALE_SUBTOTALS = select(
-    DailySale.sale_date.label("date"),
-    cast(TransactionType.CARD_SALE, Transaction.type.type).label("type"),
-    cast(Direction.CREDIT, Transaction.direction.type).label("direction"),
-    DailySale.denomination_kobo,
-    DailySale.agent_id,
-    (DailySale.denomination_kobo * DailySale.card_count).label("amount_kobo"),
-    literal(0).label("fee_kobo"),
-    DailySale.card_count.label("transaction_count"),
-).where(DailySale.sale_date.between(bindparam("start_date"), bindparam("end_date")))
+_SALE_SUBTOTALS = (
+    select(
+        DailySale.sale_date.label("date"),
+        cast(TransactionType.CARD_SALE, Transaction.type.type).label("type"),
+        cast(Direction.CREDIT, Transaction.direction.type).label("direction"),
+        DailySale.denomination_kobo,
+        _sold_kobo.label("amount_kobo"),
+        literal(0).label("fee_kobo"),
+        _sold_count.label("transaction_count"),
+    )
+    .where(_IS_SALE_IN_RANGE)
+    .group_by(DailySale.sale_date, DailySale.denomination_kobo)
+)
 _SALE_OWNER_COLUMNS = {"user_id": DailySale.agent_id, "super_agent_id": DailySale.super_agent_id}
+_SELECT_AGENT_TOTALS = (
+    select(
+        DailySale.agent_id,
+        select(User.full_name).where(User.id == DailySale.agent_id).label("full_name"),
+        _sold_kobo.label("amount_kobo"),
+        _sold_count.label("count"),
+    )
+    .where(DailySale.super_agent_id == bindparam("super_agent_id"), _IS_SALE_IN_RANGE)
+    .group_by(DailySale.agent_id)
+    .order_by(desc("amount_kobo"), DailySale.agent_id)
+)
 
 
 def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResponse:
     with open_connection() as connection:
+        # One snapshot, so that the totals by agent add up to the grand total.
+        connection.execution_options(isolation_level="REPEATABLE READ")
         scope = authorize_scope(connection, user, query)
         statement = _build_statement(scope.name, tuple(scope.owner_ids))
         parameters = {
@@ -91,6 +109,8 @@ def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResp
             "end_time": get_day_start(query.end_date + timedelta(days=1)),
         }
         rows = connection.execute(statement, parameters).mappings().all()
+        is_group = "user_id" not in scope.owner_ids
+        agent_rows = connection.execute(_SELECT_AGENT_TOTALS, parameters).all() if is_group else []
 
     total = next(row for row in rows if row["is_grand_total"])
     # In each row, only the dimension that it is grouped by has a value.
@@ -101,7 +121,7 @@ def read_statistics(user: SessionUser, query: StatisticsQuery) -> StatisticsResp
         by_type=rows_by_dimension["type"],
         by_day=sorted(rows_by_dimension["date"], key=itemgetter("date")),
         by_denomination=rows_by_dimension["denomination_kobo"],
-        by_agent=[] if "user_id" in scope.owner_ids else rows_by_dimension["agent_id"],
+        by_agent=[row._asdict() for row in agent_rows],
         inflow=_build_flow_total(rows, "inflow_kobo", "inflow_count"),
         outflow=_build_flow_total(rows, "money_out_kobo", "outflow_count"),
     )
@@ -126,7 +146,7 @@ def _build_flow_total(rows: Sequence[RowMapping], amount_key: str, count_key: st
 def _build_statement(
     scope_name: TransactionScope | None, owner_column_names: tuple[str, ...]
 ) -> Executable:
-    """Build one statement for every total, so that all of them come from the same snapshot."""
+    """Build one statement for the grand total and the totals by each of _DIMENSIONS."""
     sales = _SALE_SUBTOTALS.where(
         *(_SALE_OWNER_COLUMNS[name] == bindparam(name) for name in owner_column_names)
     )
@@ -143,7 +163,6 @@ def _build_statement(
         select(
             *dimensions,
             and_(*(func.grouping(column) == 1 for column in dimensions)).label("is_grand_total"),
-            select(User.full_name).where(User.id == subtotals.agent_id).label("full_name"),
             _sum_column(subtotals.transaction_count).label("count"),
             _sum_column(subtotals.amount_kobo).label("amount_kobo"),
             _sum_column(case((is_credit, subtotals.amount_kobo))).label("money_in_kobo"),
