@@ -4,25 +4,26 @@ from collections.abc import Iterator
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Connection, func, select
+from sqlalchemy import Connection, func, select
 
 from kaadi.accounts.cooldowns import get_cooldown_end
 from kaadi.accounts.locking import Account
 from kaadi.agents.obligations import find_obligation
 from kaadi.clock import get_current_time, to_lagos_date
-from kaadi.db.models.transactions import Transaction, TransactionStatus
-from kaadi.db.models.wallets import WalletStatus
+from kaadi.db.models.transactions import (
+    IS_PROVIDER_SUCCESS,
+    Transaction,
+    TransactionStatus,
+    TransactionType,
+)
+from kaadi.db.models.wallets import Direction, WalletStatus
 from kaadi.errors import ClosureBlocker
 from kaadi.money import KOBO_PER_NAIRA, format_naira
-from kaadi.payment_types import EXTERNAL_TYPES
 from kaadi.payments.late_reversals import REVERSAL_WINDOW
-from kaadi.wallets.pin_reset_cap import IS_OUTFLOW
 
 MAX_FORFEIT_KOBO = 100 * KOBO_PER_NAIRA - 1
 # Gives a robbed owner time to report before the thief can erase the account.
 OWNER_COOLDOWN = timedelta(days=3)
-# Bounds the search for a recently completed payment, because history is indexed by creation time.
-MAX_PAYMENT_AGE = timedelta(days=30)
 _INDEFINITE = datetime.max.replace(tzinfo=UTC)
 
 
@@ -67,7 +68,7 @@ def _generate_common_refusals(
     if unresolved_count := count_unresolved(connection, account):
         message = f"Account {account.phone} has {unresolved_count} unresolved payment(s)"
         yield ClosureRefusal(ClosureBlocker.UNRESOLVED_PAYMENT, message)
-    paid_at = _find_last_payment_time(connection, account, Transaction.type.in_(EXTERNAL_TYPES))
+    paid_at = _find_last_provider_success_time(connection, account)
     if available_at := get_cooldown_end(paid_at, REVERSAL_WINDOW):
         message = (
             f"Account {account.phone} has a recent payment that the provider can still reverse; "
@@ -83,7 +84,11 @@ def _generate_owner_refusals(connection: Connection, account: Account) -> Iterat
     for locked_until in (account.pin_locked_until, account.card_entry_locked_until):
         if locked_until is not None and locked_until > get_current_time():
             yield ClosureRefusal(ClosureBlocker.LOCKED, "The account is locked", locked_until)
-    paid_at = _find_last_payment_time(connection, account, IS_OUTFLOW)
+    payment_times = [
+        _find_last_provider_success_time(connection, account),
+        _find_recent_wallet_transfer_time(connection, account),
+    ]
+    paid_at = max(filter(None, payment_times), default=None)
     if available_at := get_cooldown_end(paid_at, OWNER_COOLDOWN):
         message = f"The account made a payment in the last {OWNER_COOLDOWN.days} days"
         yield ClosureRefusal(ClosureBlocker.RECENT_OUTFLOW, message, available_at)
@@ -92,14 +97,22 @@ def _generate_owner_refusals(connection: Connection, account: Account) -> Iterat
         yield ClosureRefusal(ClosureBlocker.RECENT_PIN_RESET, message, available_at)
 
 
-def _find_last_payment_time(
-    connection: Connection, account: Account, condition: ColumnElement[bool]
-) -> datetime | None:
+def _find_last_provider_success_time(connection: Connection, account: Account) -> datetime | None:
     return connection.scalar(
         select(func.max(Transaction.completed_at)).where(
+            Transaction.user_id == account.user_id, IS_PROVIDER_SUCCESS
+        )
+    )
+
+
+def _find_recent_wallet_transfer_time(connection: Connection, account: Account) -> datetime | None:
+    """A wallet transfer is complete at its creation, by which the history is indexed."""
+    return connection.scalar(
+        select(func.max(Transaction.created_at)).where(
             Transaction.user_id == account.user_id,
-            condition,
+            Transaction.type == TransactionType.TRANSFER_WALLET,
             Transaction.status == TransactionStatus.SUCCESSFUL,
-            Transaction.created_at > get_current_time() - MAX_PAYMENT_AGE,
+            Transaction.direction == Direction.DEBIT,
+            Transaction.created_at > get_current_time() - OWNER_COOLDOWN,
         )
     )

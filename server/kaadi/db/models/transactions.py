@@ -45,6 +45,11 @@ IS_FREE_RESEND = text(
     "type = 'transfer_bank' AND status <> 'reversed' AND linked_transaction_id IS NOT NULL"
 )
 IS_FAILED_PAYMENT = text("status IN ('failed', 'reversed') AND direction = 'debit'")
+# Lists the other types, so that a new type of provider payment needs no new index.
+IS_PROVIDER_SUCCESS = text(
+    "status = 'successful' "
+    "AND type NOT IN ('transfer_wallet', 'card_fund', 'card_sale', 'adjustment')"
+)
 # A search filters on these columns without visiting the table.
 _SEARCHED_COLUMNS = ["type", "status", "direction", "search_text"]
 
@@ -113,6 +118,12 @@ class Transaction(Base):
             "linked_transaction_id",
             unique=True,
             postgresql_where=IS_FREE_RESEND,
+        ),
+        Index(
+            "ix_transactions_provider_successes",
+            "user_id",
+            "completed_at",
+            postgresql_where=IS_PROVIDER_SUCCESS,
         ),
         Index(
             "ix_transactions_payouts",
