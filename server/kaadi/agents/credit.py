@@ -51,6 +51,7 @@ _unused_credit_kobo = func.least(
 SELLERS = (
     select(
         _agent.c.id.label("agent_id"),
+        _agent.c.debt_id,
         _agent.c.debt_kobo,
         _agent.c.credit_limit_kobo,
         _agent.c.is_suspended,
@@ -59,6 +60,7 @@ SELLERS = (
         _agent.c.super_agent_id,
         _super_agent.c.full_name.label("super_agent_name"),
         _super_agent.c.phone.label("super_agent_phone"),
+        _super_agent.c.debt_id.label("group_debt_id"),
         _super_agent.c.debt_kobo.label("group_debt_kobo"),
         _super_agent.c.credit_limit_kobo.label("group_credit_limit_kobo"),
         (Wallet.status == WalletStatus.FROZEN).label("is_group_frozen"),
@@ -77,6 +79,7 @@ class Seller:
     """A row of SELLERS: the credit of an agent and of the group."""
 
     agent_id: UUID
+    debt_id: UUID | None
     debt_kobo: int
     credit_limit_kobo: int
     is_suspended: bool
@@ -85,6 +88,7 @@ class Seller:
     super_agent_id: UUID
     super_agent_name: str
     super_agent_phone: str
+    group_debt_id: UUID | None
     group_debt_kobo: int
     group_credit_limit_kobo: int
     is_group_frozen: bool

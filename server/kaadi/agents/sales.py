@@ -78,7 +78,7 @@ def record_sale(agent_id: UUID, request: SaleRequest) -> TransactionResponse:
         seller = _authorize_sale(connection, agent, card)
         _count_sale_without_pin(connection, seller, card, request)
         sale = _insert_sale(connection, agent, request, card, get_current_time())
-        _apply_sale(connection, agent_id, card, sale)
+        _apply_sale(connection, seller, card, sale)
         alert_if_near_limit(connection, seller, card.value_kobo)
     emit_event(agent.auth_id, LiveEvent.TRANSACTION_UPDATED, sale)
     for account in accounts.values():
@@ -158,18 +158,19 @@ def _insert_sale(
 
 
 def _apply_sale(
-    connection: Connection, agent_id: UUID, card: _UnsoldCard, sale: TransactionResponse
+    connection: Connection, seller: Seller, card: _UnsoldCard, sale: TransactionResponse
 ) -> None:
     """Activate the card, and add its value to both debts and to the day's total."""
-    sold_at = sale.created_at
+    agent_id, super_agent_id, sold_at = seller.agent_id, seller.super_agent_id, sale.created_at
     connection.execute(
         _UPDATE_CARD, {"card_id": card.id, "status": CardStatus.SOLD, "sold_at": sold_at}
     )
-    agent_debt = lock_debt(connection, agent_id, card.super_agent_id)
-    super_agent_debt = lock_debt(connection, card.super_agent_id, card.super_agent_id)
-    post_sale(connection, agent_debt, super_agent_debt, card.value_kobo, sale.id)
-    for debt in (agent_debt, super_agent_debt):
-        record_sale_event(connection, debt.id, card.value_kobo, sold_at)
+    # The first sale opens a debt. The super agent's account lock already covers an open one.
+    agent_debt_id = seller.debt_id or lock_debt(connection, agent_id, super_agent_id).id
+    group_debt_id = seller.group_debt_id or lock_debt(connection, super_agent_id, super_agent_id).id
+    post_sale(connection, agent_debt_id, group_debt_id, card.value_kobo, sale.id)
+    for debt_id in (agent_debt_id, group_debt_id):
+        record_sale_event(connection, debt_id, card.value_kobo, sold_at)
     increment_daily_sales(
         connection, agent_id, card.super_agent_id, card.value_kobo, to_lagos_date(sold_at)
     )

@@ -48,15 +48,15 @@ def lock_debt(connection: Connection, debtor_id: UUID, super_agent_id: UUID) -> 
 
 def post_sale(
     connection: Connection,
-    agent_debt: LockedDebt,
-    super_agent_debt: LockedDebt,
+    agent_debt_id: UUID,
+    super_agent_debt_id: UUID,
     value_kobo: int,
     sale_id: UUID,
 ) -> None:
     entries = [
-        build_debit(AccountKind.AGENT_DEBT, value_kobo, debt_id=agent_debt.id),
+        build_debit(AccountKind.AGENT_DEBT, value_kobo, debt_id=agent_debt_id),
         build_credit(AccountKind.AGENT_DEBT_CONTRA, value_kobo),
-        build_debit(AccountKind.SUPER_AGENT_DEBT, value_kobo, debt_id=super_agent_debt.id),
+        build_debit(AccountKind.SUPER_AGENT_DEBT, value_kobo, debt_id=super_agent_debt_id),
         build_credit(AccountKind.CARD_LIABILITY, value_kobo),
     ]
     post_entries(connection, LedgerEvent.CARD_SALE, entries, sale_id)
