@@ -35,7 +35,7 @@ _SELECT_ITEMS = _SELECT_LEVELS.add_columns(
 )
 
 
-def match_agent_stock(agent_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def match_agent_stock(agent_id: UUID) -> ColumnElement[bool]:
     return (ScratchCard.agent_id == agent_id) & _match_status(CardStatus.ALLOCATED)
 
 

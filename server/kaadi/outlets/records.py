@@ -11,11 +11,10 @@ from kaadi.accounts.cooldowns import PIN_RESET_COOLDOWN
 from kaadi.accounts.locking import lock_account
 from kaadi.agents.credit import SELLERS
 from kaadi.agents.membership import check_active_role
-from kaadi.agents.stock import match_agent_stock
 from kaadi.api.pagination import decode_cursor, encode_cursor
 from kaadi.clock import get_current_time
 from kaadi.db.models.agents import Outlet
-from kaadi.db.models.cards import CardBatch, ScratchCard
+from kaadi.db.models.cards import StockHolding
 from kaadi.db.models.users import Role, User
 from kaadi.db.models.wallets import Wallet, WalletStatus
 from kaadi.db.text_search import match_search
@@ -47,26 +46,15 @@ _seller = (
     .limit(1)
     .lateral("seller")
 )
-# One index seek per denomination, so that the cost does not depend on an agent's card count.
-_denominations = (
-    select(CardBatch.denomination_kobo.label("value_kobo"))
-    .distinct()
-    .cte("denominations")
-    .prefix_with("MATERIALIZED")
-)
-_first_serial = (
-    select(func.min(ScratchCard.serial))
-    .where(
-        match_agent_stock(Outlet.agent_id), ScratchCard.value_kobo == _denominations.c.value_kobo
-    )
-    .correlate_except(ScratchCard)
-    .scalar_subquery()
-)
 _sellable_denominations = (
-    select(_denominations.c.value_kobo)
-    .where(_denominations.c.value_kobo <= _seller.c.sellable_kobo, _first_serial.is_not(None))
-    .order_by(_denominations.c.value_kobo)
-    .correlate_except(_denominations)
+    select(StockHolding.denomination_kobo)
+    .distinct()
+    .where(
+        StockHolding.holder_id == Outlet.agent_id,
+        StockHolding.denomination_kobo <= _seller.c.sellable_kobo,
+    )
+    .order_by(StockHolding.denomination_kobo)
+    .correlate_except(StockHolding)
 )
 _SELECT_LISTED_OUTLETS = (
     select(
