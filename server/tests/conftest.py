@@ -8,7 +8,7 @@ import pytest
 from flask.testing import FlaskClient
 from sqlalchemy import create_engine
 
-from dev.databases import create_temporary_database
+from dev.databases import connect_to_server, create_temporary_database
 from dev.fakes.mail_sender import FakeMailSender
 from dev.fakes.payment_provider import FakePaymentProvider
 from dev.fakes.sms_sender import FakeSmsSender
@@ -39,6 +39,10 @@ class IsolatedClient(FlaskClient):
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
+        with connect_to_server(url) as connection:
+            # No test crashes PostgreSQL, so a commit need not wait for the disk.
+            name = parse_database_url(url).database
+            connection.exec_driver_sql(f"ALTER DATABASE {name} SET synchronous_commit = off")
         yield url
 
 

@@ -65,8 +65,7 @@ def test_concurrent_allocations_never_share_card(client):
     assert Counter(len(list_agent_serials(group.agent)) for group in groups) == {3: 6, 0: 4}
 
 
-def test_concurrent_replays_return_one_allocation(client):
-    group = create_group()
+def test_concurrent_replays_return_one_allocation(client, group):
     add_cards(group, 20, CardStatus.ISSUED)
     send_request = partial(post_allocation, client, group, 3, reference=generate_reference())
 
@@ -76,8 +75,7 @@ def test_concurrent_replays_return_one_allocation(client):
     assert count_cards_by_status() == {"allocated": 3, "issued": 17}
 
 
-def test_concurrent_sales_sell_card_once(client):
-    group = create_group()
+def test_concurrent_sales_sell_card_once(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
 
     responses = run_concurrently([partial(post_sale, client, group.agent, serial)] * 8)
@@ -86,8 +84,7 @@ def test_concurrent_sales_sell_card_once(client):
     assert len(list_transactions(group.agent)) == 1
 
 
-def test_concurrent_replays_return_one_sale(client):
-    group = create_group()
+def test_concurrent_replays_return_one_sale(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
     send_request = partial(post_sale, client, group.agent, serial, reference=generate_reference())
 
@@ -97,8 +94,7 @@ def test_concurrent_replays_return_one_sale(client):
     assert len(list_transactions(group.agent)) == 1
 
 
-def test_concurrent_sales_of_different_cards_are_all_counted(client):
-    group = create_group()
+def test_concurrent_sales_of_different_cards_are_all_counted(client, group):
     serials = add_cards(group, 8, CardStatus.ALLOCATED)
 
     run_concurrently([partial(post_sale, client, group.agent, serial) for serial in serials])
@@ -107,8 +103,7 @@ def test_concurrent_sales_of_different_cards_are_all_counted(client):
     assert home["salesToday"]["amountKobo"] == 400_000
 
 
-def test_card_is_either_sold_or_recalled(client):
-    group = create_group()
+def test_card_is_either_sold_or_recalled(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
 
     responses = run_concurrently(
@@ -118,8 +113,7 @@ def test_card_is_either_sold_or_recalled(client):
     assert count_outcomes(responses)["accepted"] == 1
 
 
-def test_allocation_skips_card_voided_concurrently(client):
-    group = create_group()
+def test_allocation_skips_card_voided_concurrently(client, group):
     add_cards(group, 3, CardStatus.ISSUED)
 
     send_during_write(
@@ -149,8 +143,7 @@ def test_uncommitted_batch_does_not_block_an_allocation(client, group):
     assert response.json["quantity"] == 1
 
 
-def test_card_voided_concurrently_is_not_sold(client):
-    group = create_group()
+def test_card_voided_concurrently_is_not_sold(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
 
     response = send_during_write(
@@ -160,8 +153,7 @@ def test_card_voided_concurrently_is_not_sold(client):
     assert response.json["code"] == "CARD_VOID"
 
 
-def test_agent_moved_concurrently_receives_no_cards(client):
-    group = create_group()
+def test_agent_moved_concurrently_receives_no_cards(client, group):
     add_cards(group, 1, CardStatus.ISSUED)
     move = (
         update(User).where(User.id == group.agent.id).values(super_agent_id=create_super_agent().id)
@@ -172,8 +164,7 @@ def test_agent_moved_concurrently_receives_no_cards(client):
     assert response.json["code"] == "NOT_FOUND"
 
 
-def test_agent_frozen_concurrently_cannot_sell(client):
-    group = create_group()
+def test_agent_frozen_concurrently_cannot_sell(client, group):
     [serial] = add_cards(group, 1, CardStatus.ALLOCATED)
     freeze = (
         update(Wallet).where(Wallet.user_id == group.agent.id).values(status=WalletStatus.FROZEN)
@@ -184,8 +175,7 @@ def test_agent_frozen_concurrently_cannot_sell(client):
     assert response.json["code"] == "WALLET_FROZEN"
 
 
-def test_super_agent_demoted_concurrently_cannot_allocate(client):
-    group = create_group()
+def test_super_agent_demoted_concurrently_cannot_allocate(client, group):
     add_cards(group, 1, CardStatus.ISSUED)
     demotion = update(User).where(User.id == group.super_agent.id).values(role=Role.CUSTOMER)
 
@@ -194,8 +184,7 @@ def test_super_agent_demoted_concurrently_cannot_allocate(client):
     assert response.json["code"] == "FORBIDDEN"
 
 
-def test_concurrent_sales_stop_at_the_agent_limit(client):
-    group = create_group()
+def test_concurrent_sales_stop_at_the_agent_limit(client, group):
     patch_agent(client, group, creditLimitKobo=150_000)
     serials = add_cards(group, 8, CardStatus.ALLOCATED)
 
@@ -207,8 +196,7 @@ def test_concurrent_sales_stop_at_the_agent_limit(client):
     assert get_debt_kobo(client, group.agent) == 150_000
 
 
-def test_concurrent_sales_by_different_agents_stop_at_the_group_limit(client):
-    group = create_group()
+def test_concurrent_sales_by_different_agents_stop_at_the_group_limit(client, group):
     set_user_columns(group.super_agent, credit_limit_kobo=150_000)
     members = [add_agent(group, f"Agent {index}") for index in range(8)]
     sales = [

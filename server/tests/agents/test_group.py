@@ -25,8 +25,7 @@ def list_names(page):
     return [agent["name"] for agent in page["items"]]
 
 
-def test_agent_row_has_stock_and_sales_today(client):
-    group = create_group()
+def test_agent_row_has_stock_and_sales_today(client, group):
     add_cards(group, 4, CardStatus.ALLOCATED)
     add_cards(group, 2, CardStatus.ALLOCATED, value_kobo=100_000)
     sell_new_cards(client, group, 3)
@@ -37,8 +36,7 @@ def test_agent_row_has_stock_and_sales_today(client):
     assert (agent["salesToday"]["cardCount"], agent["salesToday"]["amountKobo"]) == (3, 150_000)
 
 
-def test_agents_are_ordered_by_sales_today_then_name(client):
-    group = create_group()
+def test_agents_are_ordered_by_sales_today_then_name(client, group):
     add_agent(group, "Yemi Alabi")
     add_agent(group, "Ọlá Bello")
     sell_new_cards(client, add_agent(group, "Sani Danjuma"), 1)
@@ -48,8 +46,7 @@ def test_agents_are_ordered_by_sales_today_then_name(client):
     assert list_names(page) == ["Sani Danjuma", "Ifeanyi Eze", "Ọlá Bello", "Yemi Alabi"]
 
 
-def test_next_page_repeats_no_agent_after_last_listed_agent_sells(client):
-    group = create_group()
+def test_next_page_repeats_no_agent_after_last_listed_agent_sells(client, group):
     add_agent(group, "Bisi Afolabi")
     add_agent(group, "Yemi Alabi")
     cursor = get_agents(client, group.super_agent, limit=2)["nextCursor"]
@@ -96,15 +93,13 @@ def test_agent_list_omits_other_groups(client):
     assert get_agents(client, create_super_agent()) == {"items": [], "nextCursor": None}
 
 
-def test_frozen_agent_is_marked(client):
-    group = create_group()
+def test_frozen_agent_is_marked(client, group):
     freeze_wallet(group.agent)
 
     assert get_agents(client, group.super_agent)["items"][0]["isFrozen"] is True
 
 
-def test_moved_agent_shows_no_sales_of_former_group(client):
-    group = create_group()
+def test_moved_agent_shows_no_sales_of_former_group(client, group):
     new_super_agent = create_super_agent()
     sell_new_cards(client, group, 1)
 
@@ -113,8 +108,7 @@ def test_moved_agent_shows_no_sales_of_former_group(client):
     assert get_agents(client, new_super_agent)["items"][0]["salesToday"]["cardCount"] == 0
 
 
-def test_agent_list_takes_one_statement_after_authentication(client):
-    group = create_group()
+def test_agent_list_takes_one_statement_after_authentication(client, group):
     for index in range(5):
         sell_new_cards(client, add_agent(group, f"Agent {index}"), 1)
 
@@ -124,8 +118,7 @@ def test_agent_list_takes_one_statement_after_authentication(client):
     assert len(statements) == 2
 
 
-def test_agent_detail_has_serial_ranges(client):
-    group = create_group()
+def test_agent_detail_has_serial_ranges(client, group):
     add_cards(group, 2, CardStatus.ALLOCATED)
 
     response = client.get(f"/superagent/agents/{group.agent.id}", headers=group.super_agent.headers)

@@ -20,8 +20,7 @@ def get_super_agent_home(client, super_agent):
     return client.get("/superagent/home", headers=super_agent.headers).json
 
 
-def test_sale_moves_card_from_stock_to_sales_today(client):
-    group = create_group()
+def test_sale_moves_card_from_stock_to_sales_today(client, group):
     serials = add_cards(group, 10, CardStatus.ALLOCATED)
 
     post_sale(client, group.agent, serials[0])
@@ -31,8 +30,7 @@ def test_sale_moves_card_from_stock_to_sales_today(client):
     assert (home["salesToday"]["cardCount"], home["salesToday"]["amountKobo"]) == (1, 50_000)
 
 
-def test_fewer_than_ten_cards_is_low_stock(client):
-    group = create_group()
+def test_fewer_than_ten_cards_is_low_stock(client, group):
     add_cards(group, 9, CardStatus.ALLOCATED, value_kobo=100_000)
     add_cards(group, 10, CardStatus.ALLOCATED, value_kobo=50_000)
 
@@ -42,8 +40,7 @@ def test_fewer_than_ten_cards_is_low_stock(client):
     ]
 
 
-def test_sold_out_denomination_stays_listed(client):
-    group = create_group()
+def test_sold_out_denomination_stays_listed(client, group):
     sell_new_cards(client, group, 1)
 
     assert get_agent_home(client, group)["stockLevels"] == [
@@ -75,8 +72,7 @@ def test_sales_today_restart_at_midnight_in_lagos(client, time_machine):
     }
 
 
-def test_recent_sales_are_latest_five_without_wallet_activity(client):
-    group = create_group()
+def test_recent_sales_are_latest_five_without_wallet_activity(client, group):
     sell_new_cards(client, group, 6)
     add_funds(group.agent.id, 100_000)
 
@@ -91,8 +87,7 @@ def test_recent_sales_are_latest_five_without_wallet_activity(client):
     ]
 
 
-def test_super_agent_home_totals_sales_of_own_group(client):
-    group = create_group()
+def test_super_agent_home_totals_sales_of_own_group(client, group):
     sell_new_cards(client, group, 2)
     sell_new_cards(client, add_agent(group, "Bisi Afolabi"), 1, value_kobo=200_000)
     sell_new_cards(client, create_group(), 1)
@@ -102,16 +97,14 @@ def test_super_agent_home_totals_sales_of_own_group(client):
     assert (home["salesToday"]["cardCount"], home["salesToday"]["amountKobo"]) == (3, 300_000)
 
 
-def test_super_agent_home_counts_own_agents(client):
-    group = create_group()
+def test_super_agent_home_counts_own_agents(client, group):
     add_agent(group, "Bisi Afolabi")
     create_group()
 
     assert get_super_agent_home(client, group.super_agent)["agentCount"] == 2
 
 
-def test_super_agent_home_counts_own_unallocated_cards(client):
-    group = create_group()
+def test_super_agent_home_counts_own_unallocated_cards(client, group):
     add_cards(group, 12, CardStatus.ISSUED)
     add_cards(group, 2, CardStatus.ALLOCATED)
     add_cards(create_group(), 3, CardStatus.ISSUED)
@@ -121,8 +114,7 @@ def test_super_agent_home_counts_own_unallocated_cards(client):
     ]
 
 
-def test_sale_stays_with_super_agent_of_batch_after_agent_moves(client):
-    group = create_group()
+def test_sale_stays_with_super_agent_of_batch_after_agent_moves(client, group):
     new_super_agent = create_super_agent()
     sell_new_cards(client, group, 1)
 

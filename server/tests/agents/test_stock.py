@@ -15,8 +15,7 @@ def get_movements(client, user, **query):
     return client.get("/stock/movements", query_string=query, headers=user.headers).json
 
 
-def test_agent_stock_omits_sold_card_from_ranges(client):
-    group = create_group()
+def test_agent_stock_omits_sold_card_from_ranges(client, group):
     add_cards(group, 4, CardStatus.ALLOCATED)
     post_sale(client, group.agent, "270100000024")
 
@@ -29,8 +28,7 @@ def test_agent_stock_omits_sold_card_from_ranges(client):
     ]
 
 
-def test_super_agent_stock_is_unallocated_cards(client):
-    group = create_group()
+def test_super_agent_stock_is_unallocated_cards(client, group):
     add_cards(group, 4, CardStatus.ISSUED)
     post_allocation(client, group, 1)
 
@@ -52,8 +50,7 @@ def test_consecutive_batches_form_one_range(client, group):
     ]
 
 
-def test_both_parties_see_movements_newest_first(client):
-    group = create_group()
+def test_both_parties_see_movements_newest_first(client, group):
     add_cards(group, 4, CardStatus.ISSUED)
     allocation = post_allocation(client, group, 3).json
     recall = post_recall(client, group, 1).json
@@ -62,8 +59,7 @@ def test_both_parties_see_movements_newest_first(client):
     assert get_movements(client, group.super_agent)["items"] == [recall, allocation]
 
 
-def test_movement_names_both_parties(client):
-    group = create_group()
+def test_movement_names_both_parties(client, group):
     add_cards(group, 1, CardStatus.ISSUED)
 
     movement = post_allocation(client, group, 1).json
@@ -71,8 +67,7 @@ def test_movement_names_both_parties(client):
     assert (movement["superAgentName"], movement["agentName"]) == ("Hauwa Yusuf", "Ifeanyi Eze")
 
 
-def test_movements_are_hidden_from_other_agents_and_super_agents(client):
-    group = create_group()
+def test_movements_are_hidden_from_other_agents_and_super_agents(client, group):
     add_cards(group, 1, CardStatus.ISSUED)
     post_allocation(client, group, 1)
     other_agent = add_agent(group, "Bisi Afolabi").agent
@@ -82,8 +77,7 @@ def test_movements_are_hidden_from_other_agents_and_super_agents(client):
     assert get_movements(client, other_super_agent, agentId=group.agent.id)["items"] == []
 
 
-def test_movements_filter_by_agent(client):
-    group = create_group()
+def test_movements_filter_by_agent(client, group):
     add_cards(group, 2, CardStatus.ISSUED)
     allocation = post_allocation(client, group, 1).json
     post_allocation(client, add_agent(group, "Bisi Afolabi"), 1)
@@ -91,8 +85,7 @@ def test_movements_filter_by_agent(client):
     assert get_movements(client, group.super_agent, agentId=group.agent.id)["items"] == [allocation]
 
 
-def test_movements_continue_from_cursor(client):
-    group = create_group()
+def test_movements_continue_from_cursor(client, group):
     add_cards(group, 2, CardStatus.ISSUED)
     oldest_movement = post_allocation(client, group, 1).json
     post_allocation(client, group, 1)
@@ -103,8 +96,7 @@ def test_movements_continue_from_cursor(client):
     assert page == {"items": [oldest_movement], "nextCursor": None}
 
 
-def test_card_movements_are_those_that_included_card(client):
-    group = create_group()
+def test_card_movements_are_those_that_included_card(client, group):
     add_cards(group, 3, CardStatus.ISSUED)
     post_allocation(client, group, 3)
     post_recall(client, group, 1)

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from functools import partial
 
@@ -9,7 +8,6 @@ from dev.factories import create_customer
 from kaadi.api.rate_limits import limiter
 from kaadi.auth.otp import delete_stale_challenges
 from kaadi.db.models.users import OtpChallenge
-from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.state import fetch_rows, list_alert_causes
 
@@ -19,10 +17,9 @@ NEW_PHONE = "+2348060000001"
 
 
 @pytest.fixture(autouse=True)
-def set_budget_of_sixty_codes(app, runtime, monkeypatch, time_machine):
+def set_budget_of_sixty_codes(override_settings, time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 9, 0, tzinfo=UTC), tick=False)
-    settings = runtime.settings.model_copy(update={"sign_up_codes_per_hour": 60})
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, settings=settings))
+    override_settings(sign_up_codes_per_hour=60)
 
 
 def request_code(client, phone, address=OTHER_ADDRESS, *, is_closed=True):

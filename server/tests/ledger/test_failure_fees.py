@@ -9,7 +9,6 @@ from dev.factories import create_card, create_customer
 from dev.fakes.payment_provider import FakeMode
 from kaadi.gateways.payment_provider import PaymentKind, ProviderOutcome, ProviderResult
 from kaadi.payments.settlement import apply_provider_result
-from kaadi.runtime import EXTENSION_NAME
 from tests.helpers.commands import run_command
 from tests.helpers.requests import post_deposit
 from tests.helpers.state import get_account_balances
@@ -23,9 +22,8 @@ FEE_AND_LOSS = {"provider_float": -100_750, "provider_fees": 750, "adjustments":
 
 
 @pytest.fixture
-def deposit_id(app, runtime, client, payment_provider, monkeypatch):
-    settings = runtime.settings.model_copy(update={"provider_keeps_fee_on_failure": True})
-    monkeypatch.setitem(app.extensions, EXTENSION_NAME, replace(runtime, settings=settings))
+def deposit_id(override_settings, client, payment_provider):
+    override_settings(provider_keeps_fee_on_failure=True)
     payment_provider.set_mode(PaymentKind.PAYOUT, FakeMode.PENDING)
     return post_deposit(client, create_customer(), create_card(100_000).card_pin).json["id"]
 
