@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { AgentDetail } from "@/lib/agents/types";
 import { buildAgent, createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { failWithNetworkError, refuse } from "@test/helpers/fake-api";
+import { getTimestampAfter } from "@test/helpers/fixtures";
 import { enterPin, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
 
 const UPDATE_ROUTE = "PATCH /superagent/agents/{id}";
@@ -54,7 +55,7 @@ test("a lost response is retried with the same reference", async () => {
 
 test("a PIN lock replaces the keypad with a countdown", async () => {
   const { api } = await renderAgent();
-  const lockedUntil = new Date(Date.now() + 1_790_000).toISOString();
+  const lockedUntil = getTimestampAfter(1_790_000);
   api.on(UPDATE_ROUTE, () => refuse("PIN_LOCKED", { lockedUntil }));
   await pressButton("Pause selling");
 

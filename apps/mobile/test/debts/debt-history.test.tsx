@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { DebtEvent } from "@/lib/debts/presentation";
 import { createAgentApi, createSuperAgentApi } from "@test/helpers/agent-fixtures";
 import { failWithServerError, type FakeApi } from "@test/helpers/fake-api";
+import { getTimestampAfter } from "@test/helpers/fixtures";
 import { layOutList, pressListRow } from "@test/helpers/lists";
 import {
   advanceTime,
@@ -30,7 +31,7 @@ function buildEvent(overrides: Partial<DebtEvent> = {}): DebtEvent {
 }
 
 function buildRemittance(reversibleForMs: number): DebtEvent {
-  const reversibleUntil = new Date(Date.now() + reversibleForMs).toISOString();
+  const reversibleUntil = getTimestampAfter(reversibleForMs);
   return buildEvent({
     kind: "remittance",
     amountKobo: -8_800_000,

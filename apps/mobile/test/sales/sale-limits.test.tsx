@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { Schemas } from "@/lib/api/types";
 import { buildAgentHome, createAgentApi } from "@test/helpers/agent-fixtures";
 import { failWithNetworkError, type RecordedRequest, refuse } from "@test/helpers/fake-api";
+import { getTimestampAfter } from "@test/helpers/fixtures";
 import { emitLiveEvent, enterPin, pressButton, renderApp } from "@test/helpers/render-app";
 import {
   FIRST_SERIAL,
@@ -148,7 +149,7 @@ describe("the transaction PIN", () => {
 
   test("replaces the scanner with a countdown once it is locked", async () => {
     const { api } = await startSaleThatNeedsPin();
-    const lockedUntil = new Date(Date.now() + 1_790_000).toISOString();
+    const lockedUntil = getTimestampAfter(1_790_000);
     api.on("POST /agent/sales", () => refuse("PIN_LOCKED", { lockedUntil }));
 
     await enterPin("9071");
