@@ -19,6 +19,15 @@ class ApiModel(BaseModel):
         json_schema_serialization_defaults_required=True,
     )
 
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
+        """Cache the schema, which flask-openapi rebuilds for every route and every query string.
+
+        Any and the suppression are needed because `cache` does not preserve the signature.
+        """
+        return super().model_json_schema(*args, **kwargs)
+
 
 class WriteRequest(ApiModel):
     """A request that takes effect at most once per `reference`."""
@@ -40,15 +49,6 @@ class ExpiringWriteRequest(WriteRequest):
 
 class QueryModel(ApiModel):
     """Query string parameters."""
-
-    @classmethod
-    @cache
-    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
-        """Cache the schema, which flask-openapi otherwise rebuilds for every request.
-
-        Any and the suppression are needed because `cache` does not preserve the signature.
-        """
-        return super().model_json_schema(*args, **kwargs)
 
 
 class IdPath(ApiModel):
