@@ -34,8 +34,9 @@ def normalize_phone(text: str) -> str:
 
 
 def format_national_phone(e164_phone: str) -> str:
-    """Return the number as people write it, such as 0803 000 0001."""
-    number = phonenumbers.parse(e164_phone)
+    """Return a result of `normalize_phone` as people write it, such as 0803 000 0001."""
+    national_number = int(e164_phone.removeprefix(f"+{NIGERIA_CALLING_CODE}"))
+    number = phonenumbers.PhoneNumber(NIGERIA_CALLING_CODE, national_number)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
 
 

@@ -5,7 +5,16 @@ from datetime import datetime
 from decimal import Decimal
 from functools import lru_cache
 
-from sqlalchemy import ColumnElement, Connection, RowMapping, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    RowMapping,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    select,
+)
 
 from kaadi.api.fields import format_national_phone
 from kaadi.clock import LAGOS, DateRange
@@ -14,7 +23,6 @@ from kaadi.db.models.users import User
 from kaadi.money import to_decimal_naira
 from kaadi.transactions.deliveries import HAS_FAILURE_FEE, IS_LOSS
 from kaadi.transactions.receipt_numbers import format_receipt_number
-from kaadi.transactions.records import SELECT_TRANSACTIONS
 
 FETCH_ROW_COUNT = 1_000
 COLUMN_NAMES = [
@@ -51,13 +59,28 @@ def count_transactions(connection: Connection, date_range: DateRange) -> int:
 def stream_export_rows(connection: Connection, date_range: DateRange) -> Iterator[list[object]]:
     """Yield the values of COLUMN_NAMES, oldest transaction first."""
     statement = (
-        SELECT_TRANSACTIONS.add_columns(
-            Transaction.user_id,
-            Transaction.provider_ref,
+        select(
+            Transaction.sequence_number,
+            _select_lagos_time(Transaction.created_at).label("created_at"),
+            _select_lagos_time(Transaction.completed_at).label("completed_at"),
+            Transaction.type,
+            Transaction.status,
+            Transaction.direction,
+            Transaction.amount_kobo,
+            Transaction.fee_kobo,
+            Transaction.provider_fee_kobo,
+            Transaction.provider_commission_kobo,
             _IS_DELIVERED.label("is_delivered"),
             (_IS_DELIVERED | HAS_FAILURE_FEE).label("is_fee_posted"),
             User.full_name,
             User.phone,
+            Transaction.counterparty,
+            Transaction.narration,
+            Transaction.provider_ref,
+            Transaction.session_id,
+            cast(Transaction.user_id, Text),
+            cast(Transaction.id, Text),
+            cast(Transaction.linked_transaction_id, Text),
         )
         .join(User, User.id == Transaction.user_id)
         .where(_match_range(date_range))
@@ -78,8 +101,8 @@ def _match_range(date_range: DateRange) -> ColumnElement[bool]:
 def _build_row(transaction: RowMapping) -> list[object]:
     return [
         format_receipt_number(transaction["sequence_number"]),
-        _to_lagos_time(transaction["created_at"]),
-        transaction["completed_at"] and _to_lagos_time(transaction["completed_at"]),
+        transaction["created_at"],
+        transaction["completed_at"],
         transaction["type"],
         transaction["status"],
         transaction["direction"],
@@ -93,9 +116,9 @@ def _build_row(transaction: RowMapping) -> list[object]:
         transaction["narration"],
         transaction["provider_ref"],
         transaction["session_id"],
-        str(transaction["user_id"]),
-        str(transaction["id"]),
-        str(transaction["linked_transaction_id"] or ""),
+        transaction["user_id"],
+        transaction["id"],
+        transaction["linked_transaction_id"],
     ]
 
 
@@ -104,6 +127,6 @@ def _get_posted_charge(reported_kobo: int | None, is_posted: bool) -> Decimal:
     return to_decimal_naira((reported_kobo or 0) if is_posted else 0)
 
 
-def _to_lagos_time(instant: datetime) -> datetime:
+def _select_lagos_time(instant: SQLColumnExpression[datetime | None]) -> ColumnElement[datetime]:
     """A spreadsheet recognizes a time only without an offset."""
-    return instant.astimezone(LAGOS).replace(tzinfo=None, microsecond=0)
+    return func.date_trunc("second", func.timezone(LAGOS.key, instant))
