@@ -8,17 +8,29 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Connection, insert, select
+from sqlalchemy import Connection, bindparam, insert, select
 
 from kaadi.clock import get_current_time
 from kaadi.db.models.ledger import AccountKind, LedgerEntry, LedgerEvent, LedgerPosting
 from kaadi.db.models.wallets import Direction
 from kaadi.ledger.accounts import NET_DEBIT_KOBO
 
-_INSERT_POSTING = insert(LedgerPosting).returning(LedgerPosting.id)
+_new_posting = (
+    insert(LedgerPosting)
+    .values(
+        event=bindparam("event"),
+        source_id=bindparam("source_id"),
+        memo=bindparam("memo"),
+        created_at=bindparam("posted_at"),
+    )
+    .returning(LedgerPosting.id)
+    .cte()
+)
 # With RETURNING, SQLAlchemy sends all rows in one statement, which the balance check requires.
-_INSERT_ENTRIES = insert(LedgerEntry).returning(
-    LedgerEntry.wallet_id, LedgerEntry.balance_after_kobo
+_INSERT_POSTING = (
+    insert(LedgerEntry)
+    .values(posting_id=select(_new_posting.c.id).scalar_subquery())
+    .returning(LedgerEntry.wallet_id, LedgerEntry.balance_after_kobo)
 )
 
 
@@ -52,11 +64,10 @@ def post_entries(
     `event` was already posted for `source_id`.
     """
     now = get_current_time()
-    posting = {"event": event, "source_id": source_id, "memo": memo, "created_at": now}
-    posting_id = connection.execute(_INSERT_POSTING, posting).scalar_one()
+    posting = {"event": event, "source_id": source_id, "memo": memo, "posted_at": now}
     rows = [
         {
-            "posting_id": posting_id,
+            **posting,
             "account": entry.account,
             "wallet_id": entry.wallet_id,
             "transaction_id": entry.transaction_id,
@@ -68,7 +79,7 @@ def post_entries(
         for entry in entries
         if entry.net_debit_kobo != 0
     ]
-    stored_rows = connection.execute(_INSERT_ENTRIES, rows)
+    stored_rows = connection.execute(_INSERT_POSTING, rows)
     return {row.wallet_id: row.balance_after_kobo for row in stored_rows if row.wallet_id}
 
 
