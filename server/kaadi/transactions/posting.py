@@ -76,7 +76,7 @@ def post_transaction(
 def post_transactions(
     connection: Connection, sides: Sequence[tuple[Account, NewTransaction]]
 ) -> list[AccountUpdate]:
-    """Store one transaction, or both sides of a wallet transfer, with one ledger posting."""
+    """Store one transaction, or the debit and then the credit of a transfer, with one posting."""
     _, first_transaction = sides[0]
     entries = [entry for side in sides for entry in _build_entries(*side)]
     balances = post_entries(connection, LedgerEvent.TRANSACTION, entries, first_transaction.id)
@@ -128,20 +128,23 @@ def insert_transactions(
     sides: Sequence[tuple[Account, NewTransaction]],
     balances: Mapping[UUID, int],
 ) -> list[AccountUpdate]:
-    """Store transactions whose entries are posted. `balances` is the result of `post_entries`."""
+    """Store transactions whose entries are posted. The payer's side comes first.
+
+    `balances` is the result of `post_entries`.
+    """
     rows = [_build_row(account, new, balances.get(account.wallet_id)) for account, new in sides]
     stored_rows = connection.execute(_INSERT_TRANSACTIONS, rows).mappings()
     transactions_by_id = {row["id"]: build_transaction_response(row) for row in stored_rows}
-    account_updates = []
-    for account, new_transaction in sides:
-        if new_transaction.is_outflow:
-            wallet = add_outflow(connection, account.user_id, new_transaction.amount_kobo)
-        else:
-            wallet = read_wallet(connection, account.user_id)
-        account_updates.append(
-            AccountUpdate(account.auth_id, transactions_by_id[new_transaction.id], wallet)
-        )
-    return account_updates
+    _, first_transaction = sides[0]
+    user_ids = [account.user_id for account, _ in sides]
+    if first_transaction.is_outflow:
+        wallets = add_outflow(connection, first_transaction.amount_kobo, *user_ids)
+    else:
+        wallets = {user_id: read_wallet(connection, user_id) for user_id in user_ids}
+    return [
+        AccountUpdate(account.auth_id, transactions_by_id[new.id], wallets[account.user_id])
+        for account, new in sides
+    ]
 
 
 def build_wallet_entry(

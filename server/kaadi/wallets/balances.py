@@ -23,12 +23,12 @@ WALLET_COLUMNS = (
 )
 
 _SELECT_WALLET = (
-    select(*WALLET_COLUMNS).join_from(Wallet, User).where(Wallet.user_id == bindparam("user_id"))
+    select(*WALLET_COLUMNS).join_from(Wallet, User).where(Wallet.user_id == bindparam("owner_id"))
 )
 _OUTFLOW_TODAY_KOBO = case(
     (Wallet.outflow_date >= bindparam("today"), Wallet.outflow_kobo), else_=0
 )
-_ADD_OUTFLOW = (
+_payer_wallet = (
     update(Wallet)
     .where(Wallet.user_id == bindparam("payer_id"), User.id == Wallet.user_id)
     .values(
@@ -39,22 +39,30 @@ _ADD_OUTFLOW = (
         updated_at=bindparam("now"),
     )
     .returning(*WALLET_COLUMNS)
+    .cte()
 )
+_ADD_OUTFLOW = select(_payer_wallet).union_all(_SELECT_WALLET)
 
 
 def read_wallet(connection: Connection, user_id: UUID) -> WalletResponse:
-    row = connection.execute(_SELECT_WALLET, {"user_id": user_id}).mappings().one()
+    row = connection.execute(_SELECT_WALLET, {"owner_id": user_id}).mappings().one()
     return _build_wallet_response(connection, row)
 
 
-def add_outflow(connection: Connection, payer_id: UUID, amount_kobo: int) -> WalletResponse:
-    """Count a payment toward today's limit."""
+def add_outflow(
+    connection: Connection, amount_kobo: int, payer_id: UUID, payee_id: UUID | None = None
+) -> dict[UUID, WalletResponse]:
+    """Count a payment toward the payer's limit for today. Return each party's wallet by user ID."""
     now = get_current_time()
-    today = to_lagos_date(now)
-    parameters = {"payer_id": payer_id, "amount_kobo": amount_kobo, "now": now, "today": today}
-    return _build_wallet_response(
-        connection, connection.execute(_ADD_OUTFLOW, parameters).mappings().one()
-    )
+    parameters = {
+        "payer_id": payer_id,
+        "owner_id": payee_id,
+        "amount_kobo": amount_kobo,
+        "now": now,
+        "today": to_lagos_date(now),
+    }
+    rows = connection.execute(_ADD_OUTFLOW, parameters).mappings().all()
+    return {row["user_id"]: _build_wallet_response(connection, row) for row in rows}
 
 
 def remove_outflow(
