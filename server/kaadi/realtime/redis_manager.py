@@ -3,8 +3,8 @@
 from collections.abc import Iterator
 from threading import Lock, Timer
 
-from pydantic_core import from_json
-from socketio import RedisManager
+from pydantic_core import from_json, to_json
+from socketio import Manager, RedisManager
 
 BATCH_WINDOW_SECONDS = 0.025
 
@@ -12,7 +12,16 @@ Message = dict[str, object]
 
 
 # python-socketio ships no type information.
-class BatchingRedisManager(RedisManager):  # type: ignore[misc]
+class LocalManager(Manager):  # type: ignore[misc]
+    """Delivers to this process's sockets. RedisManager passes each event on through `super()`."""
+
+    def emit(self, event: str, data: str, namespace: str, room: str, **options: object) -> None:
+        """`data` is JSON text."""
+        if room in self.rooms.get(namespace, ()):
+            super().emit(event, from_json(data), namespace, room, **options)
+
+
+class BatchingRedisManager(RedisManager, LocalManager):  # type: ignore[misc]
     """Publishes the messages of each BATCH_WINDOW_SECONDS as one, in the background.
 
     No request waits for Redis, and each of the other workers wakes once per batch.
@@ -22,6 +31,10 @@ class BatchingRedisManager(RedisManager):  # type: ignore[misc]
         super().__init__(redis_url, channel, redis_options=redis_options)
         self._batch: list[Message] = []
         self._batch_lock = Lock()
+
+    def emit(self, event: str, data: object, namespace: str, room: str, **options: object) -> None:
+        """Pass `data` on as JSON text, which only a process with a socket in `room` decodes."""
+        super().emit(event, to_json(data).decode(), namespace, room, **options)
 
     def _publish(self, data: Message) -> None:
         with self._batch_lock:
@@ -40,10 +53,4 @@ class BatchingRedisManager(RedisManager):  # type: ignore[misc]
 
     def _listen(self) -> Iterator[Message]:
         for batch in super()._listen():
-            for message in from_json(batch):
-                # The base class would encode a packet before finding the room empty here.
-                if message["method"] != "emit" or self._has_room(message):
-                    yield message
-
-    def _has_room(self, message: Message) -> bool:
-        return message["room"] in self.rooms.get(message["namespace"], ())
+            yield from from_json(batch)
