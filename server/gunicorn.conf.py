@@ -4,7 +4,12 @@ Only a worker may import application code: psycopg blocks the whole worker if it
 gevent patches the standard library. For the same reason, `--preload` must not be used.
 """
 
+import gc
+
 import gevent
+
+# Workers inherit this. With the default, they spend about 2% more CPU on garbage collection.
+gc.set_threshold(10_000)
 
 worker_class = "gevent"
 preload_app = False
