@@ -7,13 +7,13 @@ from pydantic import Field
 
 from dev.fakes.payment_provider import FakeMode
 from kaadi.api.fields import MAX_JSON_INTEGER, AmountKobo, Phone
-from kaadi.api.models import ApiModel, QueryModel
+from kaadi.api.models import ApiModel
 from kaadi.db.models.users import Role
 
 MAX_CARD_QUANTITY = 100_000
 
 
-class LoginQuery(QueryModel):
+class LoginQuery(ApiModel):
     role: Role
 
 
@@ -22,7 +22,7 @@ class LoginResponse(ApiModel):
     transaction_pin: str
 
 
-class SmsQuery(QueryModel):
+class SmsQuery(ApiModel):
     phone: Phone
 
 
@@ -73,5 +73,5 @@ class UserProviderModeRequest(ApiModel):
     mode: FakeMode
 
 
-class RequeryQuery(QueryModel):
+class RequeryQuery(ApiModel):
     user_id: UUID | None = None

@@ -5,7 +5,7 @@ from uuid import UUID
 from flask import Response
 
 from kaadi.api.application import create_blueprint
-from kaadi.api.models import QueryModel
+from kaadi.api.models import ApiModel
 from kaadi.auth.access import allow_anonymous
 from kaadi.db.models.sms import SmsStatus
 from kaadi.gateways.kannel import REPORT_PATH, KannelReportStatus
@@ -14,7 +14,7 @@ from kaadi.sms.delivery import store_sms_status
 sms_webhook_blueprint = create_blueprint("sms_webhook", requires_token=False)
 
 
-class DeliveryReportQuery(QueryModel):
+class DeliveryReportQuery(ApiModel):
     id: UUID
     status: KannelReportStatus
 

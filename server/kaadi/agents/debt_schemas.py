@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from kaadi.api.fields import NormalizedText, TransactionPin
-from kaadi.api.models import ApiModel, ExpiringWriteRequest, QueryModel, WriteRequest
+from kaadi.api.models import ApiModel, ExpiringWriteRequest, WriteRequest
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.agents import DebtEventKind
 from kaadi.money import KOBO_PER_NAIRA
@@ -73,7 +73,7 @@ class RemittanceReversalRequest(WriteRequest):
     transaction_pin: TransactionPin
 
 
-class RemittanceQuery(QueryModel):
+class RemittanceQuery(ApiModel):
     reference: UUID
 
 

@@ -47,9 +47,5 @@ class ExpiringWriteRequest(WriteRequest):
     )
 
 
-class QueryModel(ApiModel):
-    """Query string parameters."""
-
-
 class IdPath(ApiModel):
     id: UUID

@@ -11,7 +11,7 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Connection, RowMapping, Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from kaadi.api.models import QueryModel
+from kaadi.api.models import ApiModel
 from kaadi.errors import ApiError, ErrorCode
 
 SortKey = TypeVar("SortKey")
@@ -19,7 +19,7 @@ SortKey = TypeVar("SortKey")
 TIME_CURSOR: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
-class PageQuery(QueryModel):
+class PageQuery(ApiModel):
     cursor: str | None = Field(default=None, min_length=1, max_length=200)
     limit: int = Field(default=30, ge=1, le=100)
 

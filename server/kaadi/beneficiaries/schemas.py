@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from kaadi.api.fields import SINGLE_LINE_TEXT, NormalizedText
-from kaadi.api.models import ApiModel, QueryModel, WriteRequest
+from kaadi.api.models import ApiModel, WriteRequest
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import BeneficiaryKind
 from kaadi.transactions.counterparties import Recipient
@@ -29,7 +29,7 @@ class BeneficiaryRenameRequest(WriteRequest):
     ]
 
 
-class BeneficiaryRemovalQuery(WriteRequest, QueryModel):
+class BeneficiaryRemovalQuery(WriteRequest):
     operation = "BeneficiaryRemovalQuery"
 
 

@@ -4,10 +4,10 @@ from datetime import datetime
 from uuid import UUID
 
 from kaadi.api.fields import NormalizedText, Phone, TransactionPin
-from kaadi.api.models import ApiModel, QueryModel, WriteRequest
+from kaadi.api.models import ApiModel, WriteRequest
 
 
-class InviteeQuery(QueryModel):
+class InviteeQuery(ApiModel):
     phone: Phone
 
 

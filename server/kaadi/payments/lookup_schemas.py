@@ -3,7 +3,7 @@
 from pydantic import ConfigDict, Field
 
 from kaadi.api.fields import NormalizedText, Phone
-from kaadi.api.models import ApiModel, QueryModel
+from kaadi.api.models import ApiModel
 from kaadi.gateways.payment_provider import BillCategory, MeterType, Network
 from kaadi.payments.schemas import CatalogueCode
 
@@ -19,11 +19,11 @@ class BillCustomerResponse(ApiModel):
     maximum_kobo: int | None
 
 
-class DataPlanQuery(QueryModel):
+class DataPlanQuery(ApiModel):
     network: Network
 
 
-class BillerQuery(QueryModel):
+class BillerQuery(ApiModel):
     category: BillCategory
 
 

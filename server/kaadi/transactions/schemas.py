@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, computed_field, model_validator
 
 from kaadi.api.fields import SINGLE_LINE_TEXT, NormalizedText
-from kaadi.api.models import ApiModel, QueryModel
+from kaadi.api.models import ApiModel
 from kaadi.api.pagination import PageQuery
 from kaadi.db.models.transactions import TransactionStatus, TransactionType
 from kaadi.db.models.wallets import Direction
@@ -79,7 +79,7 @@ class TransactionScope(StrEnum):
     SALES = "sales"
 
 
-class ScopeQuery(QueryModel):
+class ScopeQuery(ApiModel):
     scope: TransactionScope | None = Field(
         default=None,
         description="`wallet` omits card sales. `sales` is the card sales of an agent, or of a "
@@ -112,7 +112,7 @@ class TransactionQuery(ScopeQuery, PageQuery):
         return self
 
 
-class DateRangeQuery(QueryModel):
+class DateRangeQuery(ApiModel):
     start_date: LagosDate
     end_date: LagosDate
 
