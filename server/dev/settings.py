@@ -32,5 +32,5 @@ def build_dev_settings(database_url: str) -> Settings:
         hmac_key=SecretStr("insecure-development-hmac-secret-key"),
         operator_email="operator@kaadi.example",
         support_email="support@kaadi.example",
-        support_phone="+2348000000000",
+        support_phone="+234 800 000 0000",
     )
