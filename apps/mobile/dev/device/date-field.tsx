@@ -2,10 +2,17 @@ import { Field } from "@/components/ui/field";
 import type { DateFieldProps } from "@/device/device-services";
 import { fonts, radii, sizes, typography, useTheme } from "@/lib/ui/theme";
 
-export function DateField({ label, value, minimumDate, maximumDate, onChange }: DateFieldProps) {
+export function DateField({
+  label,
+  value,
+  error,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateFieldProps) {
   const { colors, isDark } = useTheme();
   return (
-    <Field label={label}>
+    <Field label={label} error={error}>
       <input
         type="date"
         aria-label={label}
@@ -16,7 +23,8 @@ export function DateField({ label, value, minimumDate, maximumDate, onChange }: 
         style={{
           height: sizes.control,
           padding: "0 20px",
-          border: "none",
+          boxSizing: "border-box",
+          border: `1.5px solid ${error ? colors.danger : colors.surface}`,
           borderRadius: radii.capsule,
           background: colors.surface,
           color: colors.text,

@@ -43,6 +43,7 @@ export interface BarcodeScannerProps {
 export interface DateFieldProps {
   label: string;
   value: string;
+  error?: string;
   minimumDate?: string;
   maximumDate?: string;
   onChange(date: string): void;

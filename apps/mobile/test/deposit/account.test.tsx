@@ -54,6 +54,32 @@ test("a saved account opens the card PIN field with the keyboard", async () => {
   expect(screen.getByLabelText("Card PIN")).toHaveProp("autoFocus", true);
 });
 
+test("saved accounts that failed to load can be requested again", async () => {
+  const api = createDepositApi();
+  api.on("GET /beneficiaries", () => refuse("FORBIDDEN"));
+  await renderApp({ api, url: "/deposit" });
+  await screen.findByText("We couldn’t load your saved recipients.");
+  api.on("GET /beneficiaries", () => ({ items: [], nextCursor: null }));
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("People you pay will show here.")).toBeVisible();
+});
+
+test("the bank picker separates the suggested banks from the others", async () => {
+  await renderAccountStep();
+  await fillField("Account number", "0123456785");
+
+  await pressButton("Bank, Choose a bank");
+
+  const texts = screen.getAllByText(/^(Suggested for this number|Other banks|OPay)$/);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    "Suggested for this number",
+    "Other banks",
+    "OPay",
+  ]);
+});
+
 test("Change keeps the cards and pays the new account", async () => {
   const { api } = await renderCardsStep();
   await enterCard(2000);

@@ -41,7 +41,7 @@ test("a frozen wallet replaces the form", async () => {
 test("an exhausted daily limit replaces the form with its cap and its reset", async () => {
   await renderDeposit({ wallet: { remainingDailyLimitKobo: 0 } });
 
-  const message = "You have ₦0.00 left of your ₦500,000.00 daily limit. It resets at midnight.";
+  const message = "You’ve used your ₦500,000.00 daily limit. It resets at midnight.";
   expect(await screen.findByText(message)).toBeVisible();
   expect(screen.queryByLabelText("Account number")).toBeNull();
 });

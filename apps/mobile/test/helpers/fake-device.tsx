@@ -1,6 +1,7 @@
 import { Tabs as JsTabs } from "expo-router/js-tabs";
 import { TextInput } from "react-native";
 
+import { Field } from "@/components/ui/field";
 import type {
   BarcodeScannerProps,
   CameraPermission,
@@ -24,8 +25,12 @@ function BarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps) {
   );
 }
 
-function DateField({ label, value, onChange }: DateFieldProps) {
-  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+function DateField({ label, value, error, onChange }: DateFieldProps) {
+  return (
+    <Field label={label} error={error}>
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    </Field>
+  );
 }
 
 function Tabs({ tabs }: TabsProps) {

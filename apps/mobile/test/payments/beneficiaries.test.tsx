@@ -101,7 +101,7 @@ test("a recipient on a later page can be found and selected", async () => {
   });
   await renderApp({ api, url: "/send" });
   await pressButton("See all");
-  await fillField("Search by name or number", "tail");
+  await fillField("Search recipients", "tail");
 
   await fireEvent.press(
     await within(screen.getByLabelText("Saved recipients")).findByText("Tailor"),

@@ -91,6 +91,14 @@ test("a filter from a link can be removed", async () => {
   expect(await getLastQuery(api)).toEqual({ scope: "wallet" });
 });
 
+test("an applied filter comes before the others", async () => {
+  await renderHistory("/history?startDate=2024-03-01&endDate=2024-03-08");
+
+  const [firstChip] = screen.getAllByRole("button", { name: /^(Type|Status|Dates)/ });
+
+  expect(firstChip).toHaveAccessibleName("Dates, 1–8 Mar 2024");
+});
+
 test("removing a transfer filter also removes its direction", async () => {
   const { api } = await renderHistory("/history?type=transfer_wallet&direction=debit");
 

@@ -28,17 +28,14 @@ interface EditorProps {
 /** The content of a sheet that renames or removes a saved recipient. */
 export function BeneficiaryEditor(props: EditorProps) {
   const [isRemoving, setIsRemoving] = useState(false);
+  if (isRemoving) return <RemovalForm {...props} onCancel={() => setIsRemoving(false)} />;
   return (
     <>
       <RecipientCard
         {...describeRecipient(props.beneficiary.recipient)}
         avatar={<RecipientAvatar recipient={props.beneficiary.recipient} tone="raised" />}
       />
-      {isRemoving ? (
-        <RemovalForm {...props} onCancel={() => setIsRemoving(false)} />
-      ) : (
-        <RenameForm {...props} onRemove={() => setIsRemoving(true)} />
-      )}
+      <RenameForm {...props} onRemove={() => setIsRemoving(true)} />
     </>
   );
 }

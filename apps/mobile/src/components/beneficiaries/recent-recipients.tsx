@@ -1,8 +1,9 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { QueryFallback } from "@/components/queries/query-state";
+import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SectionHeader } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
@@ -59,23 +60,23 @@ export function MatchingRecipients<Kind extends BeneficiaryKind>({
   searchText,
   ...pickerProps
 }: RecipientPickerProps<Kind> & { searchText: string }) {
-  const { t } = useTranslation();
   const { query, beneficiaries } = useBeneficiaries(pickerProps.kind);
   const matches = searchBeneficiaries(beneficiaries, searchText);
-  const placeholder = query.data ? (
-    <EmptyState icon="people" message={t("beneficiaries.empty")} />
-  ) : (
-    <QueryFallback
-      query={query}
-      errorTitle={t("beneficiaries.loadFailed")}
-      skeleton={<SkeletonRows count={3} />}
-    />
-  );
 
   return (
     <>
       <RecentRecipients {...pickerProps} beneficiaries={matches.slice(0, MAX_RECENT_COUNT)} />
-      {beneficiaries.length === 0 && searchText === "" && placeholder}
+      {beneficiaries.length === 0 && searchText === "" && <RecipientsPlaceholder query={query} />}
     </>
   );
+}
+
+/** The form works without the list, so a failure is a neutral banner and not an error state. */
+function RecipientsPlaceholder({ query }: { query: UseQueryResult<unknown> }) {
+  const { t } = useTranslation();
+  if (query.data || query.isPaused)
+    return <EmptyState icon="people" message={t("beneficiaries.empty")} />;
+  if (!query.error) return <SkeletonRows count={3} />;
+  const retryAction = { label: t("common.tryAgain"), onPress: query.refetch };
+  return <Banner icon="people" message={t("beneficiaries.loadFailed")} action={retryAction} />;
 }

@@ -81,6 +81,7 @@ export function FundForm({ entry, onDeposit }: { entry: CardEntry; onDeposit(): 
 
 function FundPinFields({ entry }: { entry: CardEntry }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Heading title={t("cards.fund.heading")} description={t("cards.fund.description")} />
@@ -88,7 +89,7 @@ function FundPinFields({ entry }: { entry: CardEntry }) {
         <Button
           variant="link"
           label={t("cards.fund.recover")}
-          style={styles.recoveryLink}
+          style={!isLargeText && styles.recoveryLink}
           onPress={() => openCardRecovery(entry)}
         />
       </CardEntryFields>

@@ -69,7 +69,7 @@ function FoilControl({ entry, onScanPress }: Omit<ScratchCardInputProps, "label"
   }
   if (entry.errorMessage && entry.digits !== "") {
     const clearPin = () => entry.setText("");
-    return <IconButton icon="close" variant="plain" label={t("cards.clear")} onPress={clearPin} />;
+    return <IconButton icon="clear" variant="plain" label={t("cards.clear")} onPress={clearPin} />;
   }
   return <IconButton icon="scanQr" variant="plain" label={t("cards.scan")} onPress={onScanPress} />;
 }

@@ -8,7 +8,6 @@ import { OfflineBanner } from "@/components/queries/offline-banner";
 import { RequestBanner } from "@/components/requests/request-banner";
 import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
-import { FooterDivider } from "@/components/ui/divider";
 import { ErrorText } from "@/components/ui/error-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
@@ -145,16 +144,13 @@ function DepositFooter({ entry, limits, onSubmit }: FooterProps) {
   const textProps = { align: "center", maxFontSizeMultiplier: MAX_FOOTER_FONT_SCALE } as const;
   return (
     <>
-      <View>
-        <FooterDivider />
-        {errorMessage ? (
-          <ErrorText message={errorMessage} {...textProps} />
-        ) : (
-          <Text variant="caption" color="textSecondary" {...textProps}>
-            {t("deposit.note")}
-          </Text>
-        )}
-      </View>
+      {errorMessage ? (
+        <ErrorText message={errorMessage} {...textProps} />
+      ) : (
+        <Text variant="caption" color="textSecondary" {...textProps}>
+          {t("deposit.note")}
+        </Text>
+      )}
       <CardEntryButton
         entry={entry}
         label={

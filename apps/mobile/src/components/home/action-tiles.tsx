@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
-import { radii, spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 const ACTIONS = [
   { name: "deposit", icon: "bank", href: "/deposit" },
@@ -34,7 +34,7 @@ export function ActionTiles({ disabled }: { disabled: boolean }) {
           style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}
         >
           <Icon name={icon} size={26} />
-          <Text variant="label" align="center">
+          <Text variant="label" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {t(`home.actions.${name}`)}
           </Text>
         </Touchable>

@@ -38,12 +38,12 @@ export function CustomerHome() {
       <StaleDataBanner query={query} />
       {isFrozen && <FrozenBanner message={t("home.frozen")} />}
       <RequestBanner />
-      <FailureNotices />
       <BalanceCard
         balanceKobo={query.data?.wallet.balanceKobo}
         isLoading={isLoading}
         isFundingDisabled={areActionsDisabled}
       />
+      <FailureNotices />
       <InvitationCards />
       {/* Without the tiles, an error and its retry button fit on a small screen. */}
       {!query.isLoadingError && <ActionTiles disabled={areActionsDisabled} />}

@@ -7,7 +7,6 @@ import { RequestFooter } from "@/components/requests/request-footer";
 import { AmountText } from "@/components/ui/amount-text";
 import { Banner } from "@/components/ui/banner";
 import { type DetailRow, DetailRows } from "@/components/ui/detail-rows";
-import { Heading } from "@/components/ui/heading";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
@@ -71,10 +70,15 @@ function getBalanceRows(
 function PaymentSummary({ order, balanceKobo }: { order: PaymentOrder; balanceKobo?: number }) {
   const { t } = useTranslation();
   const { title, subtitle, amountKobo, feeKobo } = order;
+  const heading = (
+    <Text role="heading" variant="headline" {...SUMMARY_TEXT_PROPS} style={styles.title}>
+      {title}
+    </Text>
+  );
   if (amountKobo === undefined) {
     return (
       <>
-        <Heading title={title} align="center" />
+        {heading}
         <DetailRows rows={order.rows} />
       </>
     );
@@ -89,9 +93,7 @@ function PaymentSummary({ order, balanceKobo }: { order: PaymentOrder; balanceKo
   return (
     <>
       <View>
-        <Text role="heading" variant="headline" {...SUMMARY_TEXT_PROPS} style={styles.title}>
-          {title}
-        </Text>
+        {heading}
         {subtitle && (
           <Text variant="detail" color="textSecondary" {...SUMMARY_TEXT_PROPS}>
             {subtitle}
@@ -127,6 +129,6 @@ function DuplicateWarning({ order }: { order: PaymentOrder }) {
 
 const styles = StyleSheet.create({
   // Keeps a long title clear of the close button.
-  title: { paddingHorizontal: 32 },
+  title: { paddingHorizontal: spacing.xxl },
   amount: { marginTop: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { getErrorMessage } from "@/lib/text/error-messages";
-import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 /** Refusals that only different input can change. */
 const INPUT_ERROR_CODES = [
@@ -39,7 +39,13 @@ export function LookupStatus({ query, name, placeholder }: LookupStatusProps) {
     return (
       <View style={[styles.status, { backgroundColor: colors.accentSurface }]}>
         <Icon name="checkCircle" size={20} color="accent" />
-        <Text variant="row" weight="semibold" color="accent" style={styles.text}>
+        <Text
+          variant="row"
+          weight="semibold"
+          color="accent"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.text}
+        >
           {name}
         </Text>
       </View>

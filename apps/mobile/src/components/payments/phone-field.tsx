@@ -32,7 +32,7 @@ export function PhoneField({ form, hint }: { form: PhoneForm; hint?: string }) {
       trailing={
         form.text !== "" && (
           <IconButton
-            icon="close"
+            icon="clear"
             variant="plain"
             label={t("payments.phone.clear")}
             onPress={clearText}

@@ -29,6 +29,7 @@ export function PlansFallback({ query, sellerName }: PlansFallbackProps) {
   }
   const skeleton = (
     <SkeletonGroup style={styles.skeleton}>
+      <Skeleton width="60%" height={14} />
       {Array.from({ length: 4 }, (_, index) => (
         <View key={index} style={styles.tile}>
           <Skeleton height={TILE_HEIGHT} />

@@ -2,7 +2,6 @@ import { View } from "react-native";
 
 import { BalanceCaption } from "@/components/payments/balance-caption";
 import { PaymentAction, type PaymentActionProps } from "@/components/payments/payment-action";
-import { FooterDivider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
@@ -16,7 +15,6 @@ export function PurchaseFooter({ check, plan, ...actionProps }: PurchaseFooterPr
   return (
     <>
       <View>
-        <FooterDivider />
         {plan?.priceKobo ? (
           <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
             {`${describePlan(plan)} · ${formatNaira(plan.priceKobo)}`}

@@ -11,12 +11,12 @@ import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { NETWORK_NAMES, NETWORKS } from "@/lib/formats/networks";
 import type { TopUpForm } from "@/lib/purchases/use-top-up-form";
 import { useCurrentUser } from "@/lib/session/session";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 export function TopUpFields({ form }: { form: TopUpForm }) {
   const { t } = useTranslation();
   const ownPhone = useCurrentUser().phone;
-  const columnCount = useIsLargeText() ? 2 : 4;
+  const isLargeText = useIsLargeText();
   const { phone } = form.phoneForm;
   const needsNetwork = phone !== undefined && form.network === undefined;
 
@@ -44,11 +44,17 @@ export function TopUpFields({ form }: { form: TopUpForm }) {
             key={network}
             label={NETWORK_NAMES[network]}
             isSelected={network === form.network}
-            columnCount={columnCount}
+            columnCount={isLargeText ? 2 : 4}
+            style={isLargeText && styles.wideTile}
             onSelect={() => form.selectNetwork(network)}
           >
             <NetworkAvatar network={network} size={32} />
-            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              adjustsFontSizeToFit
+            >
               {NETWORK_NAMES[network]}
             </Text>
           </OptionTile>
@@ -60,4 +66,10 @@ export function TopUpFields({ form }: { form: TopUpForm }) {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
+  wideTile: {
+    flexDirection: "row",
+    justifyContent: "flex-start",
+    gap: spacing.sm,
+    paddingLeft: 10,
+  },
 });

@@ -6,6 +6,7 @@ import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { useIsOnline } from "@/lib/queries/connectivity";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { formatLastUpdate } from "@/lib/time/dates";
@@ -24,11 +25,21 @@ interface QueryFallbackProps {
 /** Replaces the content of a query that has no data: offline, failed or loading. */
 export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProps) {
   const { t } = useTranslation();
-  if (query.isPaused) return <EmptyState icon="offline" message={t("queries.offline")} />;
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="offline"
+        tone="warning"
+        title={t("queries.offlineTitle")}
+        message={t("queries.offline")}
+      />
+    );
+  }
   if (!query.error) return skeleton;
-  return (
-    <ErrorState title={errorTitle} message={getErrorMessage(query.error)} onRetry={query.refetch} />
-  );
+  const message = hasErrorCode(query.error, "NETWORK_FAILED")
+    ? t("queries.checkNetwork")
+    : getErrorMessage(query.error);
+  return <ErrorState title={errorTitle} message={message} onRetry={query.refetch} />;
 }
 
 interface StaleDataBannerProps {

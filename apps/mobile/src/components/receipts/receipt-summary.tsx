@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { AmountText } from "@/components/ui/amount-text";
 import { Avatar } from "@/components/ui/avatar";
 import { SuccessMark } from "@/components/ui/success-mark";
-import { Text } from "@/components/ui/text";
+import { Text, type TextProps } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import type { Transaction } from "@/lib/api/types";
 import { formatNaira } from "@/lib/formats/money";
 import { getReceiptHeadline } from "@/lib/receipts/summary";
 import type { IconName } from "@/lib/ui/icons";
-import { spacing, type Tone } from "@/lib/ui/theme";
+import { spacing, type Tone, tones } from "@/lib/ui/theme";
 
 const STATUS_MARKS: Record<Transaction["status"], { icon: IconName; tone: Tone }> = {
   successful: { icon: "check", tone: "accent" },
@@ -29,6 +29,10 @@ export function ReceiptSummary({ transaction, isNew }: ReceiptSummaryProps) {
   const [initialStatus] = useState(status);
   const isNewStatus = isNew || status !== initialStatus;
   const headline = getReceiptHeadline(transaction);
+  const headlineProps: TextProps =
+    status === "successful"
+      ? { color: "textSecondary" }
+      : { color: tones[STATUS_MARKS[status].tone].foreground, weight: "semibold" };
   useAnnouncement(`${formatNaira(amountKobo)}, ${headline}`);
 
   return (
@@ -41,7 +45,7 @@ export function ReceiptSummary({ transaction, isNew }: ReceiptSummaryProps) {
         )}
       </View>
       <AmountText amountKobo={amountKobo} align="center" testID="receipt-amount" />
-      <Text variant="detail" color="textSecondary" align="center">
+      <Text variant="detail" align="center" {...headlineProps}>
         {headline}
       </Text>
     </View>

@@ -42,7 +42,7 @@ export function Receipt({ transaction, isNew, query }: ReceiptProps) {
     <Screen footer={footer} onRefresh={async () => isOnline && query.refetch()}>
       <StaleDataBanner query={query} refreshDelayMs={REFRESH_DELAY_MS} />
       <ReceiptSummary transaction={transaction} isNew={isNew} />
-      {notice && <Banner {...notice} />}
+      {notice && <Banner icon={notice.tone === "accent" ? "wallet" : undefined} {...notice} />}
       {isSuccessful && isUnresolved && <PendingTokenCard />}
       {isSuccessful && token !== null && <TokenCard token={token} />}
       <ReceiptActions transaction={transaction} query={query} />

@@ -37,7 +37,7 @@ export function ShareSheet({ sharing }: { sharing: ReceiptSharing }) {
             <ListRow
               key={method}
               title={t(`receipts.share.${method}`)}
-              subtitle={needsConnection ? t("receipts.share.needsConnection") : undefined}
+              disabledReason={needsConnection ? t("receipts.share.needsConnection") : undefined}
               leading={<Avatar icon={METHOD_ICONS[method]} />}
               trailing={method === pendingMethod && <Spinner />}
               disabled={needsConnection || pendingMethod !== null}

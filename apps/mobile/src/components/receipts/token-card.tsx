@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useDevice } from "@/device/device-services";
 import { groupDigits } from "@/lib/formats/digits";
-import { spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, spacing, useTheme } from "@/lib/ui/theme";
 
 export function TokenCard({ token }: { token: string }) {
   const { t } = useTranslation();
@@ -37,7 +37,12 @@ export function TokenCard({ token }: { token: string }) {
         onPress={copyToken}
       >
         <FoilStrip style={styles.strip}>
-          <Text variant="headline" color="onFoil" style={styles.fill}>
+          <Text
+            variant="headline"
+            color="onFoil"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.fill}
+          >
             {groupDigits(token)}
           </Text>
           <Icon name={isCopied ? "check" : "copy"} size={20} color="onFoil" />
@@ -56,7 +61,7 @@ export function PendingTokenCard() {
         {t("receipts.token.title")}
       </Text>
       <FoilStrip style={styles.strip}>
-        <Text variant="row" color="onFoil" style={styles.fill}>
+        <Text variant="row" color="onFoil" maxFontSizeMultiplier={1.4} style={styles.fill}>
           {t("receipts.token.waiting")}
         </Text>
         <ActivityIndicator aria-hidden color={colors.onFoil} />

@@ -73,7 +73,7 @@ export function AmountStep({ address, draft }: AmountStepProps) {
 
   return (
     <Screen
-      contentStyle={styles.content}
+      contentStyle={[styles.content, !isCompact && styles.spacious]}
       footer={
         <>
           <Keypad
@@ -93,7 +93,7 @@ export function AmountStep({ address, draft }: AmountStepProps) {
         addressText={formatTransferAddress(address)}
         onChange={changeRecipient}
       />
-      <View style={[styles.amount, !isCompact && styles.spaciousAmount]}>
+      <View style={[styles.amount, !isCompact && styles.spacious]}>
         {failedDepositId && <FreeResendStatus query={freeResend} />}
         <AmountDisplay form={amountForm} />
         {(!isCompact || amountText !== "") && (
@@ -131,5 +131,5 @@ function FreeResendStatus({ query }: { query: UseQueryResult<number> }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, paddingBottom: 0 },
   amount: { flexGrow: 1, justifyContent: "center", gap: spacing.xs },
-  spaciousAmount: { gap: spacing.md },
+  spacious: { gap: spacing.md },
 });

@@ -50,7 +50,7 @@ export function StatementResult({ request, file, onReset }: StatementResultProps
         </Text>
       </View>
       <BrandCard accessible style={styles.card}>
-        <Text variant="detail" color="onBrandSecondary">
+        <Text variant="detail" color="onBrandSecondary" maxFontSizeMultiplier={1.4}>
           {t("statements.heading")} · {t(`statements.formats.${request.format}`)}
         </Text>
         <Text variant="title" color="onBrand">

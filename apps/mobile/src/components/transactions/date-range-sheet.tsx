@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { ErrorText } from "@/components/ui/error-text";
 import { Sheet } from "@/components/ui/sheet";
 import { useDevice } from "@/device/device-services";
 import {
@@ -81,6 +80,7 @@ export function DateRangeFields({ range, validationError, onChange }: DateRangeF
             key={preset}
             label={t(`transactions.dateRange.presets.${preset}`)}
             isSelected={isSameRange(range, getPresetRange(preset, today))}
+            style={styles.preset}
             onPress={() => onChange(getPresetRange(preset, today))}
           />
         ))}
@@ -94,16 +94,17 @@ export function DateRangeFields({ range, validationError, onChange }: DateRangeF
       <DateField
         label={t("transactions.dateRange.to")}
         value={range.endDate}
+        error={
+          validationError ? t(`transactions.dateRange.validation.${validationError}`) : undefined
+        }
         maximumDate={today}
         onChange={(endDate) => onChange({ ...range, endDate })}
       />
-      {validationError && (
-        <ErrorText message={t(`transactions.dateRange.validation.${validationError}`)} />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   presets: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: "48%" },
 });

@@ -16,6 +16,12 @@ import { DateRangeSheet } from "./date-range-sheet";
 
 // Every sale has the same type and status.
 const FILTER_NAMES = { wallet: ["type", "status", "dateRange"], sales: ["dateRange"] } as const;
+const STATUS_ICONS = {
+  successful: "checkCircle",
+  pending: "clock",
+  failed: "error",
+  reversed: "undo",
+} as const;
 
 interface FilterBarProps extends Pick<TransactionSource, "scope"> {
   filters: TransactionFilters;
@@ -34,6 +40,11 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
     status: status && getStatusLabel(status),
     dateRange: dateRange && formatDateRange(dateRange),
   };
+  // Applied filters come first, because the end of the row can be off screen.
+  const filterNames = [
+    ...FILTER_NAMES[scope].filter((name) => values[name]),
+    ...FILTER_NAMES[scope].filter((name) => !values[name]),
+  ];
 
   function changeFilters(changes: TransactionFilters) {
     onChange({ ...filters, ...changes, direction: "type" in changes ? undefined : direction });
@@ -42,7 +53,7 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
   return (
     <>
       <ChipRow>
-        {FILTER_NAMES[scope].map((name) => (
+        {filterNames.map((name) => (
           <FilterChip
             key={name}
             label={t(`transactions.filters.${name}`)}
@@ -67,7 +78,11 @@ export function FilterBar({ scope, filters, onChange }: FilterBarProps) {
       <OptionSheet
         isOpen={openFilter === "status"}
         title={t("transactions.filters.status")}
-        options={STATUSES.map((value) => ({ value, label: getStatusLabel(value) }))}
+        options={STATUSES.map((value) => ({
+          value,
+          label: getStatusLabel(value),
+          icon: STATUS_ICONS[value],
+        }))}
         value={status}
         onSelect={(value) => changeFilters({ status: value })}
         onClose={closeSheet}

@@ -10,7 +10,7 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { useIsLargeText } from "./use-is-large-text";
 
-/** Up to three tiles, which stack at large font scales. */
+/** Two or three tiles, which stack at large font scales. */
 export function ActionTileRow({ children }: PropsWithChildren) {
   const isLargeText = useIsLargeText();
   return <View style={[styles.actions, !isLargeText && styles.row]}>{children}</View>;
@@ -59,7 +59,15 @@ const styles = StyleSheet.create({
     borderCurve: "continuous",
   },
   // Each tile is as wide as its label needs, so that three fit a 360-point screen on one line.
-  rowTile: { flexGrow: 1, flexShrink: 1, minWidth: "28%", gap: spacing.xs, paddingHorizontal: 6 },
+  // The maximum makes a row of two equal.
+  rowTile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "28%",
+    maxWidth: "49.1%",
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+  },
   stackedTile: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/lib/ui/icons";
-import { radii, sizes, spacing, type Tone, tones, useTheme } from "@/lib/ui/theme";
+import {
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+  tones,
+  useTheme,
+} from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { Icon } from "./icon";
@@ -30,17 +38,23 @@ interface BannerProps {
 export function Banner({ message, tone = "neutral", icon, action, onDismiss }: BannerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isStacked = useIsLargeText() || onDismiss !== undefined;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || onDismiss !== undefined;
   const color = tone === "neutral" ? "textSecondary" : tones[tone].foreground;
   useAnnouncement(tone === "danger" || tone === "accent" ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[tones[tone].background] }]}>
-      <Icon name={icon ?? defaultIcons[tone]} size={20} color={color} />
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <Icon name={icon ?? defaultIcons[tone]} size={20} color={color} />
+        </View>
+      )}
       <View style={[styles.fill, !isStacked && styles.columns]}>
         <Text
           role={tone === "danger" ? "alert" : undefined}
           variant="label"
           color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={[styles.message, !isStacked && styles.fill]}
         >
           {message}
@@ -51,7 +65,13 @@ export function Banner({ message, tone = "neutral", icon, action, onDismiss }: B
             onPress={action.onPress}
             style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
           >
-            <Text variant="label" weight="semibold" color={color} style={styles.actionLabel}>
+            <Text
+              variant="label"
+              weight="semibold"
+              color={color}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Touchable>
@@ -73,18 +93,18 @@ export function Banner({ message, tone = "neutral", icon, action, onDismiss }: B
 const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: 10,
-    minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     borderRadius: radii.banner,
   },
+  icon: { height: sizes.touchTarget, justifyContent: "center" },
   fill: { flex: 1 },
   columns: { flexDirection: "row", alignItems: "center", gap: 10 },
   message: { paddingVertical: spacing.md },
   action: { minHeight: sizes.touchTarget, justifyContent: "center" },
   inlineAction: { maxWidth: "40%" },
-  stackedAction: { marginTop: -spacing.md },
+  stackedAction: { marginTop: -spacing.lg, paddingVertical: spacing.md },
   dismissButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     borderRadius: radii.capsule,
   },
-  capsule: { minHeight: sizes.control, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  capsule: { minHeight: sizes.control, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   pill: { gap: 6, paddingHorizontal: 14 },
   link: { gap: spacing.xs },
   loading: { opacity: 1 },

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 
 import type { IconName } from "@/lib/ui/icons";
 import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
@@ -17,6 +17,7 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
+  style?: ViewProps["style"];
 }
 
 export function Chip({
@@ -25,6 +26,7 @@ export function Chip({
   icon,
   trailingIcon,
   accessibilityLabel = label,
+  style,
   ...pressProps
 }: ChipProps) {
   const { colors } = useTheme();
@@ -34,7 +36,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
       {...pressProps}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, style]}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
         {icon && <Icon name={icon} size={16} color={color} />}

@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   row: { paddingVertical: spacing.sm },
   columns: { flexDirection: "row", columnGap: spacing.lg },
-  compactRow: { flexWrap: "wrap", alignItems: "baseline" },
-  compactValue: { flexGrow: 1, textAlign: "right" },
+  compactRow: { flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
+  // A 30-digit session ID fits beside its label on a 360-point screen.
+  compactValue: { flexGrow: 1, fontSize: 12, letterSpacing: -0.3, textAlign: "right" },
   value: { flex: 1, textAlign: "right" },
 });

@@ -1,11 +1,6 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { spacing, useTheme } from "@/lib/ui/theme";
-
-/** Separates a screen footer's text from the form that scrolls under it. */
-export function FooterDivider() {
-  return <Divider style={styles.divider} />;
-}
+import { useTheme } from "@/lib/ui/theme";
 
 export function Divider({ style }: Pick<ViewProps, "style">) {
   const { colors } = useTheme();
@@ -13,8 +8,3 @@ export function Divider({ style }: Pick<ViewProps, "style">) {
     <View style={[{ height: StyleSheet.hairlineWidth, backgroundColor: colors.border }, style]} />
   );
 }
-
-const styles = StyleSheet.create({
-  // Extends through the footer's padding to its top edge.
-  divider: { marginHorizontal: -spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.sm },
-});

@@ -7,6 +7,7 @@ import { spacing, type Tone } from "@/lib/ui/theme";
 import { Avatar } from "./avatar";
 import { Button, type ButtonAction } from "./button";
 import { Text } from "./text";
+import { useIsLargeText } from "./use-is-large-text";
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -17,10 +18,11 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ icon, tone, title, message, action, children }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      <Avatar icon={icon} tone={tone} size={64} />
-      <View style={styles.text}>
+    <View style={[styles.container, { paddingVertical: isLargeText ? spacing.sm : spacing.xl }]}>
+      <Avatar icon={icon} tone={tone} size={isLargeText ? 44 : 64} />
+      <View style={[styles.text, !isLargeText && styles.narrowText]}>
         {title ? (
           <Text role="heading" variant="headline" align="center">
             {title}
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
-    paddingVertical: spacing.xl,
   },
-  text: { maxWidth: 288, gap: spacing.xs },
+  text: { maxWidth: "100%", gap: spacing.xs },
+  narrowText: { maxWidth: 288 },
 });

@@ -17,6 +17,8 @@ export interface ListRowProps extends Pick<
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** The subtitle of a disabled row, which is then not dimmed, to keep it readable. */
+  disabledReason?: string;
   icon?: IconName;
   leading?: ReactNode;
   /** Text at the end of the row. It moves under the title at large font scales. */
@@ -32,8 +34,9 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
-  titleColor,
-  subtitle,
+  disabledReason,
+  titleColor = disabledReason ? "textSecondary" : undefined,
+  subtitle = disabledReason,
   icon,
   leading,
   value,
@@ -44,10 +47,11 @@ export function ListRow({
   accessibilityLabel,
   ...pressProps
 }: ListRowProps) {
+  const isMultiline = useIsLargeText() && Boolean(subtitle);
   const content = (
     <>
       {icon && <Icon name={icon} color={titleColor} />}
-      {leading}
+      {leading ? <View style={isMultiline && styles.topAligned}>{leading}</View> : null}
       <View style={styles.body}>
         <RowText
           title={title}
@@ -70,7 +74,11 @@ export function ListRow({
     );
   }
   return (
-    <Touchable aria-label={accessibilityLabel} {...pressProps} style={styles.row}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      {...pressProps}
+      style={[styles.row, disabledReason !== undefined && styles.opaque]}
+    >
       {content}
     </Touchable>
   );
@@ -116,6 +124,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.sm,
   },
+  opaque: { opacity: 1 },
+  topAligned: { alignSelf: "flex-start", marginTop: spacing.sm },
   text: { flex: 1 },
   columns: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   // Extends through the padding of the enclosing screen or card.

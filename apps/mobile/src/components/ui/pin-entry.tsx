@@ -13,6 +13,7 @@ import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 const PIN_LENGTH = 4;
+const PROMPT_TEXT_PROPS = { align: "center", maxFontSizeMultiplier: 1.4 } as const;
 
 interface PinEntryProps {
   title?: string;
@@ -56,7 +57,7 @@ export function PinEntry({
     <View style={style}>
       <View style={styles.prompt}>
         {title ? (
-          <Text weight="medium" align="center" maxFontSizeMultiplier={1.4}>
+          <Text weight="medium" {...PROMPT_TEXT_PROPS}>
             {title}
           </Text>
         ) : null}
@@ -68,7 +69,7 @@ export function PinEntry({
           )}
         </View>
         <View style={styles.error}>
-          <ErrorText message={visibleError} align="center" />
+          <ErrorText message={visibleError} {...PROMPT_TEXT_PROPS} />
         </View>
       </View>
       <Keypad

@@ -4,12 +4,15 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing, useTheme } from "@/lib/ui/theme";
 
+import { Divider } from "./divider";
 import { useRefreshControl } from "./use-refresh-control";
+import { useScrollOverflow } from "./use-scroll-overflow";
 
 /** From the caret to the bottom of a field's error message. */
 const FIELD_CLEARANCE = 52;
@@ -62,6 +65,8 @@ function ScrollingBody({
   const backgroundColor = useTheme().colors.background;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hasOverflow, measurementProps } = useScrollOverflow(styles.content.padding);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   return (
     <>
       <KeyboardAwareScrollView
@@ -69,6 +74,7 @@ function ScrollingBody({
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, contentStyle]}
+        {...measurementProps}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -78,6 +84,7 @@ function ScrollingBody({
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor }]}
           >
+            {(hasOverflow || isKeyboardVisible) && <Divider style={styles.footerEdge} />}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -100,4 +107,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.sm },
   footer: { gap: 10, padding: spacing.screen, paddingTop: spacing.sm },
+  footerEdge: { position: "absolute", top: 0, right: 0, left: 0 },
 });

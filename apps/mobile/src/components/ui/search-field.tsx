@@ -28,11 +28,11 @@ export function SearchField(props: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         {...props}
-        style={styles.input}
+        style={[styles.input, props.value === "" && styles.emptyInput]}
       />
       {props.value !== "" && (
         <IconButton
-          icon="close"
+          icon="clear"
           variant="plain"
           label={t("common.clearSearch")}
           onPress={() => props.onChangeText("")}
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
   },
   input: { fontSize: 16 },
+  emptyInput: { marginRight: spacing.lg },
 });

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  headerTitle: { flex: 1 },
+  headerTitle: { flex: 1, paddingVertical: spacing.sm },
   group: { gap: spacing.sm },
   groupTitle: { paddingHorizontal: spacing.xs },
   groupCard: { paddingVertical: 0 },

@@ -14,12 +14,13 @@ import Animated from "react-native-reanimated";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { gradients, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
+import { gradients, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 import { IconButton } from "./icon-button";
 import { CanAutoFocusContext } from "./input";
 import { Text } from "./text";
 import { useAnnouncement } from "./use-announcement";
+import { useScrollOverflow } from "./use-scroll-overflow";
 import { useSheetMotion } from "./use-sheet-motion";
 
 // An Android Modal's window gets the input focus shortly after onShow, with no event of its own.
@@ -41,7 +42,7 @@ export interface SheetProps extends PropsWithChildren {
   isDismissable?: boolean;
   /** Blocks screen capture and adds a close button. Required for a sheet that takes a PIN. */
   isSecure?: boolean;
-  /** Fills the screen without scrolling or padding, for a child that is a list. */
+  /** Fills the screen without scrolling or padding, for a list, and adds a close button. */
   isFullHeight?: boolean;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
@@ -126,11 +127,12 @@ function SheetContent({
   const { colors } = useTheme();
   const panelColors = { backgroundColor: colors.background, outlineColor: colors.border };
   const closeProps = { disabled: !isDismissable, onPress: dismiss };
+  const hasCloseButton = isSecure || isFullHeight;
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <Animated.View aria-hidden={isSecure} style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Animated.View aria-hidden={hasCloseButton} style={[StyleSheet.absoluteFill, scrimStyle]}>
           <Pressable
             role="button"
             aria-label={t("common.close")}
@@ -146,14 +148,14 @@ function SheetContent({
             >
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
-                  <SheetHeader title={title} subtitle={subtitle} isSecure={isSecure} />
+                  <SheetHeader title={title} subtitle={subtitle} hasCloseButton={hasCloseButton} />
                 </View>
               </GestureDetector>
               <SheetBody isFullHeight={isFullHeight}>{children}</SheetBody>
               <SafeAreaView edges={["bottom"]} style={styles.bottomEdge}>
                 {footer ? <View style={styles.footer}>{footer}</View> : null}
               </SafeAreaView>
-              {isSecure && (
+              {hasCloseButton && (
                 <View style={styles.closeButton}>
                   <IconButton
                     variant="plain"
@@ -174,8 +176,8 @@ function SheetContent({
 function SheetHeader({
   title,
   subtitle,
-  isSecure,
-}: Pick<SheetProps, "title" | "subtitle" | "isSecure">) {
+  hasCloseButton,
+}: Pick<SheetProps, "title" | "subtitle"> & { hasCloseButton?: boolean }) {
   const { colors } = useTheme();
   return (
     <View style={styles.header}>
@@ -185,7 +187,8 @@ function SheetHeader({
           role="heading"
           variant="headline"
           align="center"
-          style={isSecure && styles.closableTitle}
+          maxFontSizeMultiplier={1.4}
+          style={hasCloseButton && styles.closableTitle}
         >
           {title}
         </Text>
@@ -207,10 +210,8 @@ function SheetHeader({
 
 function SheetBody({ isFullHeight, children }: Pick<SheetProps, "isFullHeight" | "children">) {
   const { colors } = useTheme();
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const { hasOverflow, measurementProps } = useScrollOverflow(styles.content.paddingBottom);
   if (isFullHeight) return <View style={styles.fill}>{children}</View>;
-  const isClipped = contentHeight - styles.content.paddingBottom > viewportHeight;
   return (
     <>
       <ScrollView
@@ -218,12 +219,11 @@ function SheetBody({ isFullHeight, children }: Pick<SheetProps, "isFullHeight" |
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
+        {...measurementProps}
       >
         {children}
       </ScrollView>
-      {isClipped && <View style={[styles.scrollEdge, { borderColor: colors.border }]} />}
+      {hasOverflow && <View style={[styles.scrollEdge, { borderColor: colors.border }]} />}
     </>
   );
 }
@@ -240,9 +240,10 @@ const styles = StyleSheet.create({
     outlineWidth: StyleSheet.hairlineWidth,
   },
   fullHeight: { flexGrow: 1, flexBasis: 0, marginTop: 48 },
-  closableTitle: { paddingHorizontal: sizes.touchTarget },
+  closableTitle: { paddingHorizontal: spacing.xxl },
   subtitle: { marginTop: -14 },
-  closeButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
+  // Centred on the first line of the title.
+  closeButton: { position: "absolute", top: 18, right: spacing.sm },
   header: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.capsule },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },

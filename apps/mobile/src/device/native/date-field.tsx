@@ -34,6 +34,7 @@ function AndroidDateField(props: DateFieldProps) {
     <SelectField
       label={props.label}
       value={formatDate(props.value)}
+      error={props.error}
       icon="calendar"
       onPress={() => DateTimePickerAndroid.open({ ...getPickerOptions(props), mode: "date" })}
     />
@@ -43,7 +44,7 @@ function AndroidDateField(props: DateFieldProps) {
 function IosDateField(props: DateFieldProps) {
   const { colors } = useTheme();
   return (
-    <Field label={props.label}>
+    <Field label={props.label} error={props.error}>
       <DateTimePicker
         {...getPickerOptions(props)}
         mode="date"

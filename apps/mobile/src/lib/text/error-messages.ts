@@ -14,14 +14,17 @@ export function getErrorMessage(error: unknown): string {
   if (code === "RATE_LIMITED" && details.retryAfterSeconds) {
     return i18n.t("errors.retryAfterMinutes", { count: Math.ceil(details.retryAfterSeconds / 60) });
   }
+  const remaining = formatNaira(details.remainingKobo ?? 0);
+  const limit = formatNaira(details.limitKobo ?? 0);
   if (code === "DAILY_LIMIT_EXCEEDED" && details.cappedUntil) {
-    const remaining = formatNaira(details.remainingKobo ?? 0);
-    const limit = formatNaira(details.limitKobo ?? 0);
     return i18n.t("errors.pinResetCap", {
       limit,
       remaining,
       time: formatDateTime(details.cappedUntil),
     });
+  }
+  if (code === "DAILY_LIMIT_EXCEEDED" && details.remainingKobo === 0) {
+    return i18n.t("errors.dailyLimitReached", { limit });
   }
   // The attempts run out at a freeze instead of a lock.
   if (details.attemptsUntilFreeze && details.attemptsUntilFreeze === details.attemptsRemaining) {
@@ -31,8 +34,8 @@ export function getErrorMessage(error: unknown): string {
   if (!i18n.exists(`errors.codes.${code}`)) return i18n.t("errors.unexpected");
 
   const message = i18n.t(`errors.codes.${code}`, {
-    limit: formatNaira(details.limitKobo ?? 0),
-    remaining: formatNaira(details.remainingKobo ?? 0),
+    limit,
+    remaining,
     price: formatNaira(details.priceKobo ?? 0),
     availableCount: details.availableCount ?? 0,
   });

@@ -22,6 +22,7 @@ export const icons = {
   chevronDown: { ios: "chevron.down", android: "keyboard_arrow_down" },
   chevronLeft: { ios: "chevron.left", android: "chevron_left" },
   chevronRight: { ios: "chevron.right", android: "chevron_right" },
+  clear: { ios: "xmark.circle.fill", android: "cancel" },
   clock: { ios: "clock", android: "schedule" },
   close: { ios: "xmark", android: "close" },
   copy: { ios: "doc.on.doc", android: "content_copy" },

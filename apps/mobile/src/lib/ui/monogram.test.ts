@@ -24,6 +24,7 @@ test.each([
   ["PalmPay", "PP", "purple"],
   ["Moniepoint", "M", "blue"],
   ["First Bank", "FB", "navy"],
+  ["Fidelity Bank", "FD", "navy"],
   ["DSTV Subscription", "DS", "blue"],
   ["Accion Microfinance Bank", "AB", "slate"],
 ] as const)("the monogram of %s is %s on %s", (name, initials, colorName) => {

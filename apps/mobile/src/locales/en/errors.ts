@@ -81,6 +81,7 @@ export const errors = {
     IMAGE_INVALID: "We couldn’t read that photo. Choose another.",
     IMAGE_TOO_LARGE: "That photo is too large. Choose a smaller one.",
   },
+  dailyLimitReached: "You’ve used your {{limit}} daily limit. It resets at midnight.",
   pinResetCap:
     "Your PIN was reset, so your limit is {{limit}} until {{time}}. You have {{remaining}} left.",
   freezeWarning_one: "Wrong PIN. One more will freeze your wallet.",
@@ -105,7 +106,7 @@ export const errors = {
     customerRefLength: "That’s too short or too long. Check the number.",
     labelTooLong: "Keep the nickname to {{maxLength}} characters.",
     narrationTooLong: "Keep the narration to {{maxLength}} characters.",
-    phoneInvalid: "Enter a Nigerian mobile number, like 0803 000 0000.",
+    phoneInvalid: "Enter a Nigerian mobile number, like 0803\u00A0000\u00A00000.",
     serialCheckDigit: "That serial number isn’t right. Check each digit.",
     serialLength: "A serial number has 12 digits.",
   },

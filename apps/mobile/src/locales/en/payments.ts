@@ -34,7 +34,8 @@ export const payments = {
     bank: "Bank",
     chooseBank: "Choose a bank",
     searchBanks: "Search banks",
-    suggestedBank: "Suggested for this number",
+    suggestedBanks: "Suggested for this number",
+    otherBanks: "Other banks",
     noBankFound: "No bank matches that name.",
   },
   lookup: {

@@ -1,7 +1,7 @@
 export const receipts = {
   title: "Receipt",
   loadFailed: "We couldn’t load this receipt",
-  notFound: "We can’t find this transaction on your account.",
+  notFound: "We can’t find this transaction.",
   headlines: {
     card_fund: "Added to your wallet",
     card_deposit: "Deposited to {{name}}",
@@ -36,8 +36,7 @@ export const receipts = {
     adjustment: "Adjustment",
   },
   notices: {
-    pending:
-      "Please don’t pay again. If this doesn’t go through, we’ll put {{amount}} in your wallet.",
+    pending: "Please don’t pay again. If this fails, we’ll put {{amount}} in your wallet.",
     failed_one:
       "Your money is safe. We added {{amount}} to your wallet, with one free bank transfer.",
     failed_other: "Your money is safe. We added the cards’ {{amount}} to your wallet.",
@@ -121,8 +120,7 @@ export const receipts = {
     clipboard: "Copy as text",
     copied: "Receipt copied. You can paste it in any chat or message.",
     needsConnection: "Needs an internet connection",
-    privacy:
-      "It has a link that anyone can open to check the payment. It never shows your balance.",
+    privacy: "Its link lets anyone check the payment. Your balance is never shown.",
     failed: "We couldn’t share the receipt. Try again, or choose another way.",
   },
   shared: {

@@ -44,7 +44,7 @@ export const transactions = {
       tooLong: "Choose dates up to one year apart.",
     },
   },
-  noSales: "No sales yet. Each card sold will show here.",
+  noSales: "No sales yet. Sold cards will show here.",
   recordSale: "Record sale",
   allocateCards: "Allocate cards",
   noMatches: "Nothing matches your search or filters.",

@@ -3,6 +3,7 @@ import { Redirect, router, Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ActionTile, ActionTileRow } from "@/components/ui/action-tile";
 import { AmountText } from "@/components/ui/amount-text";
 import { Button } from "@/components/ui/button";
 import { DetailRows } from "@/components/ui/detail-rows";
@@ -28,16 +29,7 @@ export default function FundSuccessScreen() {
     <Screen
       edges={["top", "bottom"]}
       contentStyle={styles.content}
-      footer={
-        <>
-          <Button
-            variant="secondary"
-            label={t("cards.fund.addAnother")}
-            onPress={() => router.replace("/fund")}
-          />
-          <Button label={t("common.done")} onPress={() => router.dismissAll()} />
-        </>
-      }
+      footer={<Button label={t("common.done")} onPress={() => router.dismissAll()} />}
     >
       <Stack.Screen options={{ title: t("cards.fund.title"), headerShown: false }} />
       <View style={styles.summary}>
@@ -56,11 +48,18 @@ export default function FundSuccessScreen() {
           ]}
         />
       )}
-      <Button
-        variant="link"
-        label={t("cards.fund.viewReceipt")}
-        onPress={() => router.navigate(receiptHref)}
-      />
+      <ActionTileRow>
+        <ActionTile
+          icon="card"
+          label={t("cards.fund.addAnother")}
+          onPress={() => router.replace("/fund")}
+        />
+        <ActionTile
+          icon="bill"
+          label={t("cards.fund.viewReceipt")}
+          onPress={() => router.navigate(receiptHref)}
+        />
+      </ActionTileRow>
     </Screen>
   );
 }
