@@ -43,11 +43,15 @@ test("wrong digits", async ({ page }) => {
   await expect(page.getByText(/4 attempts left/)).toBeVisible();
   await captureScreen(page, "recovery-refused");
 
-  for (let attemptsRemaining = 4; attemptsRemaining > 0; attemptsRemaining--) {
-    await pressButton(page, "Go back");
+  await pressButton(page, "Go back");
+  await captureScreen(page, "recovery-mismatch");
+
+  for (const lastDigit of "5678") {
+    await pressButton(page, "Delete");
+    await enterPartialCardPin(page, lastDigit);
     await pressButton(page, "Continue");
     await enterPin(page, customer.transactionPin);
+    await pressButton(page, "Go back");
   }
-  await pressButton(page, "Go back");
   await captureScreen(page, "recovery-locked");
 });

@@ -23,6 +23,10 @@ test("Deposit of several cards", async ({ page, context }) => {
   await pressButton(page, "Bank, GTBank");
   await captureScreen(page, "deposit-bank-picker");
 
+  await page.getByRole("searchbox").fill("Barclays");
+  await captureScreen(page, "deposit-bank-no-match");
+
+  await pressButton(page, "Clear search");
   await page.getByRole("dialog").getByRole("button", { name: "GTBank" }).click();
   await pressButton(page, "Continue");
   await captureScreen(page, "deposit-empty");
@@ -41,7 +45,7 @@ test("Deposit of several cards", async ({ page, context }) => {
   await page.route(`${API_URL}/deposits`, (route) => route.abort());
   await pressButton(page, "Confirm deposit");
   await page.getByText("Checking your payment").waitFor();
-  await captureScreen(page, "confirmation-unknown");
+  await captureScreen(page, "deposit-unknown");
 });
 
 test("Deposit with refused cards", async ({ page }) => {
@@ -99,6 +103,13 @@ for (const [name, remainingDailyLimitKobo] of Object.entries({ low: 300_000, rea
     await captureScreen(page, `deposit-limit-${name}`);
   });
 }
+
+test("Deposit with a frozen wallet", async ({ page }) => {
+  await overrideWallet(page, { status: "frozen" });
+  await openApp(page, await createUser(), "/deposit");
+  await page.getByText("Your cards keep their value").waitFor();
+  await captureScreen(page, "deposit-frozen");
+});
 
 test("Deposit with card entry locked", async ({ page }) => {
   await openApp(page, await createUser(), CARDS_STEP_PATH);

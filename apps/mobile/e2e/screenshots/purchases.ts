@@ -68,6 +68,10 @@ test("an electricity bill", async ({ page }) => {
   await page.getByRole("heading", { name: "Recent" }).waitFor();
   await captureScreen(page, "bills");
 
+  await page.getByRole("searchbox").fill("Water");
+  await captureScreen(page, "bills-no-match");
+
+  await pressButton(page, "Clear search");
   await pressButton(page, "Eko Electricity");
   await fillField(page, "Meter number", "45012340000");
   await page.getByRole("alert").waitFor();

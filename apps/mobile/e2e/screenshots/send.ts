@@ -84,6 +84,15 @@ test("a long name and the largest amount", async ({ page }) => {
   await captureScreen(page, "confirmation-long-name");
 });
 
+test("an amount above the daily limit", async ({ page }) => {
+  await overrideWallet(page, { balanceKobo: 2_435_000, remainingDailyLimitKobo: 300_000 });
+  await openApp(page, await createUser(), "/send");
+  await selectBankRecipient(page);
+  await fillField(page, "Amount", "5,000");
+  await page.getByText("It resets at midnight").waitFor();
+  await captureScreen(page, "send-amount-above-daily-limit");
+});
+
 test("paying again while the bank is unavailable", async ({ page }) => {
   const user = await createUser({ balanceKobo: 2_435_000 });
   await createBankTransfer(user, 150_000);
