@@ -13,6 +13,8 @@ VISIBLE_DIGIT_COUNT = 4
 _DIGIT_RUN = re.compile(r"\d+(?:[\W_]+\d+)*")
 # Groups of digits joined only by spaces or hyphens, which is how most people type one number.
 _SPACED_NUMBER = re.compile(r"\d+(?:[ -]+\d+)*")
+# A PIN in groups of four, with more digits joined to its first or last group.
+_JOINED_PIN = re.compile(r"\b(?:(?:\d{4}[ -]){3}\d{5,}|\d{5,}(?:[ -]\d{4}){3})\b")
 
 
 def mask_card_pins(text: str, exempt_numbers: Container[str] = ()) -> str:
@@ -65,6 +67,8 @@ def _find_pin_spans(number: str) -> list[tuple[int, int]]:
     consecutive_indexes = set(range(0, boundaries[-1], CARD_PIN_LENGTH))
     if consecutive_indexes <= start_indexes:
         start_indexes = consecutive_indexes
+    if not start_indexes and _JOINED_PIN.search(number):
+        return [(0, boundaries[-1])]
     return [
         *((start, start + CARD_PIN_LENGTH) for start in start_indexes),
         *((start, end) for start, end in pairwise(boundaries) if end - start > CARD_PIN_LENGTH),
