@@ -6,7 +6,7 @@ from uuid import UUID
 
 import pytest
 
-from dev.factories import create_card
+from dev.factories import create_card, create_customer
 from dev.fakes.monnify_responses import build_event
 from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from kaadi.auth.random_digits import generate_digits
@@ -83,6 +83,17 @@ def test_code_sent_through_kannel_signs_the_user_in(deployment, customer):
     response = deployment.second_instance.send_request("GET", "/me", headers=customer.headers)
 
     assert response.json()["fullName"] == "Amaka Obi"
+
+
+def test_registered_number_gets_its_code_while_sign_ups_are_paused(deployment):
+    instance = deployment.start_web_instance(SIGN_UP_LIMIT_PER_NETWORK="1/day")
+    instance.send_request("POST", "/auth/otp", json={"phone": "+2348060000001"})
+    phone = create_customer().phone
+
+    response = instance.send_request("POST", "/auth/otp", json={"phone": phone})
+
+    assert response.json()["signUpPauseSeconds"] is not None
+    assert "is your Kaadi code" in deployment.kannel.wait_for_sms(phone).text
 
 
 def test_deposit_is_paid_out_through_the_provider(deployment, monnify, customer, card_pin):
