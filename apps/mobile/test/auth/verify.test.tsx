@@ -128,7 +128,7 @@ async function openCodeScreenDuringSignUpPause() {
 test("while sign-ups are paused, a new user learns when to ask again", async () => {
   await openCodeScreenDuringSignUpPause();
 
-  expect(await screen.findByText(/Sign-ups are busy. Tap Resend code in 2 minutes/)).toBeVisible();
+  expect(await screen.findByText(/Sign-ups are busy. Please come back in 2 minutes/)).toBeVisible();
 });
 
 test("a code that is sent after the pause replaces its notice", async () => {
