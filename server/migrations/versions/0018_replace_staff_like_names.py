@@ -1,64 +1,45 @@
-"""Replace the names from release 1.0.0 that pass for Kaadi's staff, and the copies that others see.
+"""Replace the names from release 1.0.0 that pass for staff, as `accounts change-name` would.
 
-The owner can choose another name at once. An audit record keeps the replaced one.
+Past transactions keep the name of their time, and the owner can choose another at once.
 """
+
+import re
+import unicodedata
 
 import sqlalchemy as sa
 from alembic import op
 
-from kaadi.accounts.names import check_name_allowed
-from kaadi.errors import ApiError
-
 revision = "0018"
 down_revision = "0017"
 
-REPLACEMENT_NAME = "Unnamed user"
+# Copies of the rules of release 2.0.0, so that a later rule does not change this migration.
+RESERVED_WORDS = re.compile(r"\b(k ?a ?a ?d ?[il1]|support|admin|customer ?(care|service))\b")
+RESERVED_COMPOUNDS = re.compile(r"kaad[il1](support|admin|customer|care|help|team|official|wallet)")
+
 STATEMENTS = [
     """
-    INSERT INTO audit_records (operator_name, command, parameters, user_id, created_at)
-    SELECT '(upgrade)', 'alembic upgrade', jsonb_build_object('replaced_name', full_name), id, now()
-    FROM users WHERE id = ANY(:user_ids)
-    """,
-    "UPDATE users SET full_name = :new_name WHERE id = ANY(:user_ids)",
-    """
-    UPDATE transactions
-    SET counterparty = jsonb_set(counterparty, '{fullName}', to_jsonb(CAST(:new_name AS text)))
-    WHERE id IN (
-        SELECT linked_transaction_id FROM transactions
-        WHERE user_id = ANY(:user_ids) AND type = 'transfer_wallet'
+    INSERT INTO audit_records (operator_name, command, user_id, created_at, parameters)
+    SELECT '(upgrade)', 'accounts change-name', id, now(), jsonb_build_object(
+        'full_name', 'Unnamed user',
+        'previous_name', full_name,
+        'reason', 'The name passes for staff'
     )
+    FROM users WHERE id = :user_id
     """,
-    """
-    UPDATE transactions
-    SET counterparty = jsonb_set(counterparty, '{agentName}', to_jsonb(CAST(:new_name AS text)))
-    WHERE user_id = ANY(:user_ids) AND type = 'card_sale'
-    """,
-    """
-    UPDATE beneficiaries
-    SET recipient = jsonb_set(recipient, '{fullName}', to_jsonb(CAST(:new_name AS text)))
-    WHERE kind = 'wallet' AND recipient ->> 'fullName' = ANY(:old_names)
-    """,
+    "UPDATE users SET full_name = 'Unnamed user' WHERE id = :user_id",
 ]
 
 
 def upgrade() -> None:
     connection = op.get_bind()
     users = connection.execute(sa.text("SELECT id, full_name FROM users WHERE full_name <> ''"))
-    names_by_id = {user_id: name for user_id, name in users if not _is_name_allowed(name)}
-    if not names_by_id:
-        return
-    parameters = {
-        "user_ids": list(names_by_id),
-        "old_names": list(names_by_id.values()),
-        "new_name": REPLACEMENT_NAME,
-    }
-    for statement in STATEMENTS:
-        connection.execute(sa.text(statement), parameters)
+    for user_id, full_name in users.all():
+        if _passes_for_staff(full_name):
+            for statement in STATEMENTS:
+                connection.execute(sa.text(statement), {"user_id": user_id})
 
 
-def _is_name_allowed(full_name: str) -> bool:
-    try:
-        check_name_allowed(full_name)
-    except ApiError:
-        return False
-    return True
+def _passes_for_staff(full_name: str) -> bool:
+    ascii_name = unicodedata.normalize("NFKD", full_name).encode("ascii", "ignore").decode()
+    words = re.findall(r"[a-z0-9]+", ascii_name.lower())
+    return bool(RESERVED_WORDS.search(" ".join(words)) or RESERVED_COMPOUNDS.search("".join(words)))
