@@ -15,6 +15,7 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     Connection,
+    Date,
     Executable,
     FromClause,
     RowMapping,
@@ -23,6 +24,7 @@ from sqlalchemy import (
     case,
     func,
     literal,
+    literal_column,
     select,
     tuple_,
 )
@@ -78,7 +80,8 @@ _LATEST_ENTRY_NUMBER = (
 
 _IS_SALE_OF_DAY = and_(
     DailySale.super_agent_id == bindparam("super_agent_id"),
-    DailySale.sale_date == bindparam("sale_date"),
+    # The subquery hides the date from the planner, whose statistics underestimate today's sales.
+    DailySale.sale_date == select(bindparam("sale_date", type_=Date)).scalar_subquery(),
 )
 _is_agent_sale = _IS_SALE_OF_DAY & (DailySale.agent_id == User.id)
 _SELECT_SUMMARIES = SELECT_DEBTORS.add_columns(
@@ -179,7 +182,8 @@ def _build_page_statement(
     sort_kobo = _build_earlier_sort_value(sort) if cursor else _CURRENT_KOBO[sort]
     entry_number = literal(cursor.entry_number, BigInteger) if cursor else _LATEST_ENTRY_NUMBER
     agents = _SELECT_MEMBERS.add_columns(sort_kobo.label("sort_kobo")).cte("agents")
-    matches = select(agents).order_by(*_list_sort_keys(agents)).limit(limit)
+    # With limit as a parameter, PostgreSQL overestimates the generic plan and plans every time.
+    matches = select(agents).order_by(*_list_sort_keys(agents)).limit(literal_column(str(limit)))
     if search:
         matches = matches.where(match_search(agents.c.search_text, search))
     if cursor is not None:
