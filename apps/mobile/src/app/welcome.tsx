@@ -29,7 +29,8 @@ function SignOutBanner() {
   const retryAction = { label: t("common.tryAgain"), onPress: restore };
   return (
     <Banner
-      tone={reason === "closing" || reason === "closed" ? "accent" : "warning"}
+      tone={reason === "closed" ? "accent" : "warning"}
+      icon={reason === "closing" ? "clock" : undefined}
       message={t(`auth.welcome.signedOut.${reason}`)}
       action={reason === "unreadable" ? retryAction : undefined}
     />

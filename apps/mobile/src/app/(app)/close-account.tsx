@@ -11,6 +11,7 @@ import { Heading } from "@/components/ui/heading";
 import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { isRefusal } from "@/lib/api/api-error";
 import { formatNaira } from "@/lib/formats/money";
 import { type PinConfirmation, useAccountClosure } from "@/lib/profile/account-changes";
@@ -24,7 +25,7 @@ import { spacing } from "@/lib/ui/theme";
 const CONSEQUENCES = [
   { name: "erased", icon: "delete" },
   { name: "kept", icon: "bill" },
-  { name: "number", icon: "signOut" },
+  { name: "number", icon: "airtime" },
 ] as const;
 
 export default function CloseAccountScreen() {
@@ -81,6 +82,8 @@ function ClosureForm({
   const isOnline = useIsOnline();
   const { isHidden, toggleVisibility } = useBalanceVisibility();
   const { failure } = confirmation;
+  const unknownMessage = failure && !isRefusal(failure) ? t("profile.closure.unknown") : undefined;
+  useAnnouncement(unknownMessage);
   const amount = formatNaira(forfeitedKobo);
   const forfeitVariant = isHidden ? "withHiddenForfeit" : "withForfeit";
   const variant = forfeitedKobo > 0 ? forfeitVariant : "withoutForfeit";
@@ -99,12 +102,8 @@ function ClosureForm({
       }
     >
       <OfflineBanner />
-      {failure && (
-        <Banner
-          tone="danger"
-          message={isRefusal(failure) ? getErrorMessage(failure) : t("profile.closure.unknown")}
-        />
-      )}
+      {isRefusal(failure) && <Banner tone="danger" message={getErrorMessage(failure)} />}
+      {unknownMessage && <Banner tone="warning" icon="clock" message={unknownMessage} />}
       <Heading
         title={t("profile.closure.heading")}
         description={t("profile.closure.description")}

@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { sizes, spacing } from "@/lib/ui/theme";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from "@/lib/ui/theme";
 
 import { CardIllustration } from "./card-illustration";
 
@@ -18,6 +19,7 @@ interface BrandIntroProps extends PropsWithChildren {
 /** A screen with the logo and the card illustration. `children` goes between them. */
 export function BrandIntro({ title, description, footer, children }: BrandIntroProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Screen edges={["top", "bottom"]} contentStyle={styles.content} footer={footer}>
       <View style={styles.wordmark}>
@@ -25,11 +27,15 @@ export function BrandIntro({ title, description, footer, children }: BrandIntroP
         <Text variant="title">{t("common.appName")}</Text>
       </View>
       {children}
-      <CardIllustration />
+      {!isLargeText && <CardIllustration />}
       <Text role="heading" variant="largeTitle" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" style={styles.description}>
+      <Text
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.description}
+      >
         {description}
       </Text>
     </Screen>

@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     minHeight: 88,
-    maxHeight: 330,
     alignItems: "center",
     justifyContent: "center",
   },

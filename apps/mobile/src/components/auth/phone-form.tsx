@@ -69,6 +69,8 @@ export function PhoneForm() {
         inputMode="tel"
         autoComplete="tel"
         mask={getPhoneMask}
+        // Eleven digits have to fit beside the country code.
+        maxFontSizeMultiplier={1.45}
         value={text}
         error={getFieldError()}
         onChangeText={changeText}

@@ -1,6 +1,6 @@
 import { PinAuthorization } from "@/components/requests/pin-authorization";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
+import { SheetMessage } from "@/components/ui/sheet-message";
 import type { PinConfirmation } from "@/lib/profile/account-changes";
 
 interface PinSheetProps {
@@ -28,9 +28,7 @@ export function PinSheet({ title, description, confirmation }: PinSheetProps) {
         />
       }
     >
-      <Text variant="detail" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-        {description}
-      </Text>
+      <SheetMessage>{description}</SheetMessage>
     </Sheet>
   );
 }

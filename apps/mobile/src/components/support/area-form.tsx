@@ -7,7 +7,7 @@ import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { SelectField } from "@/components/ui/select-field";
-import { Text } from "@/components/ui/text";
+import { SheetMessage } from "@/components/ui/sheet-message";
 import { TextField } from "@/components/ui/text-field";
 import { parseLocality } from "@/lib/support/draft";
 import { searchStates, STATES } from "@/lib/support/states";
@@ -39,9 +39,7 @@ export function AreaForm({ composer }: { composer: Composer }) {
   }
   return (
     <>
-      <Text variant="detail" color="textSecondary" align="center">
-        {t("support.area.description")}
-      </Text>
+      <SheetMessage>{t("support.area.description")}</SheetMessage>
       <SelectField
         label={t("support.area.state")}
         placeholder={t("support.area.statePlaceholder")}

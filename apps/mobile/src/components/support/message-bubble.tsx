@@ -54,7 +54,13 @@ function SubjectLabel({ subject, color }: { subject: MessageSubject; color: Colo
   const label = (
     <View style={styles.subject}>
       <Icon name={description.icon} size={18} color={color} />
-      <Text variant="caption" weight="medium" color={color} style={styles.subjectText}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        style={styles.subjectText}
+      >
         {description.label}
         {description.detail ? `\n${description.detail}` : null}
       </Text>

@@ -73,15 +73,15 @@ function MessageActions({
   return (
     <View style={styles.actions}>
       <Button
-        variant="link"
+        variant="pill"
         label={t("support.delivery.delete")}
         onPress={() => outbox.removeMessage(message.reference)}
       />
       {(status === "refused" || message.isCertainlyUnsent) && (
-        <Button variant="link" label={t("support.delivery.edit")} onPress={() => onEdit(message)} />
+        <Button variant="pill" label={t("support.delivery.edit")} onPress={() => onEdit(message)} />
       )}
       {status === "retrying" && (
-        <Button variant="link" label={t("common.tryAgain")} onPress={outbox.sendMessages} />
+        <Button variant="pill" label={t("common.tryAgain")} onPress={outbox.sendMessages} />
       )}
     </View>
   );
@@ -91,7 +91,12 @@ function CaptionLine({ text, hasClock }: { text: string; hasClock?: boolean }) {
   return (
     <View style={styles.line}>
       {hasClock && <Icon name="clock" size={14} color="textSecondary" />}
-      <Text variant="caption" color="textSecondary" style={styles.lineText}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.4}
+        style={styles.lineText}
+      >
         {text}
       </Text>
     </View>
@@ -109,5 +114,11 @@ const styles = StyleSheet.create({
   },
   lineText: { flexShrink: 1 },
   error: { paddingTop: 6, paddingHorizontal: spacing.sm, textAlign: "right" },
-  actions: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.sm },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
 });

@@ -6,13 +6,15 @@ import { ErrorText } from "@/components/ui/error-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
-import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { useInputLimits } from "@/lib/queries/config";
 import { canSendDraft, countCharacters, isDraftEmpty } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
 import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { DraftAttachments } from "./draft-attachments";
+
+// The composer does not scroll, and shares a small screen with the keyboard.
+const CAPTION_PROPS = { maxFontSizeMultiplier: 1.3 };
 
 export function MessageComposer({ composer }: { composer: Composer }) {
   const { t } = useTranslation();
@@ -30,12 +32,12 @@ export function MessageComposer({ composer }: { composer: Composer }) {
         />
       )}
       {draft.topic === "transaction" && draft.body === "" && (
-        <Text variant="label" color="textSecondary" style={styles.prompt}>
+        <Text variant="label" color="textSecondary" {...CAPTION_PROPS} style={styles.prompt}>
           {t("support.composer.transactionPrompt")}
         </Text>
       )}
       <DraftAttachments composer={composer} />
-      <ErrorText message={composer.photoError} />
+      <ErrorText message={composer.photoError} {...CAPTION_PROPS} />
       <View style={styles.controls}>
         <IconButton
           icon="add"
@@ -69,17 +71,17 @@ export function MessageComposer({ composer }: { composer: Composer }) {
 
 function CharacterCounter({ characterCount, limit }: { characterCount: number; limit: number }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const isTooLong = characterCount > limit;
   const values = { characterCount, limit };
   return (
-    <View style={[styles.counter, !isLargeText && styles.counterInset]}>
-      {isTooLong && <ErrorText message={t("support.composer.tooLong")} />}
+    <View style={styles.counter}>
+      {isTooLong && <ErrorText message={t("support.composer.tooLong")} {...CAPTION_PROPS} />}
       <Text
         isTabular
         variant="caption"
         color={isTooLong ? "danger" : "textSecondary"}
         aria-label={t("support.composer.counterLabel", values)}
+        {...CAPTION_PROPS}
       >
         {t("support.composer.counter", values)}
       </Text>
@@ -107,6 +109,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
+    paddingRight: sizes.touchTarget + spacing.lg,
   },
-  counterInset: { paddingHorizontal: sizes.touchTarget + spacing.lg },
 });

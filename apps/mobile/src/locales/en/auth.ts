@@ -55,7 +55,7 @@ export const auth = {
     title: "What’s your name?",
     description: "People see it when they send you money, so use the name on your ID.",
     label: "Full name",
-    placeholder: "First name and surname",
+    placeholder: "First and last name",
     nameMissing: "Enter your full name.",
     nameTooLong: "Keep your name to {{maxLength}} characters.",
     useAnotherNumber: "Use another number",
@@ -73,7 +73,7 @@ export const auth = {
   },
   resetCode: {
     heading: "Get a reset code",
-    description: "An SMS can’t prove it’s you if your phone is stolen, so support checks first.",
+    description: "To keep your money safe, support first checks that it’s you.",
     steps: {
       contact: "Call or message support",
       verify: "Answer a few questions to get a code",

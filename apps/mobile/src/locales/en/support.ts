@@ -51,7 +51,7 @@ export const support = {
     noStateFound: "No state matches that name.",
     stateRequired: "Choose your state.",
     locality: "Town or area",
-    localityPlaceholder: "Like Nsukka or Sabon Gari",
+    localityPlaceholder: "Like Nsukka or Yaba",
     localityRequired: "Enter your town or area.",
     localityTooLong: "Keep it to 60 characters.",
     attach: "Add to message",
