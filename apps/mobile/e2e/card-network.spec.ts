@@ -65,7 +65,7 @@ test("an invited agent sells up to the limit, pays and sells again @main", async
   await test.step("two sales reach the limit", async () => {
     await recordSale(agentPage, cards[0].serial);
     await recordSale(agentPage, cards[1].serial);
-    await expect(agentPage.getByText("You’ve reached your credit limit")).toBeVisible();
+    await expect(agentPage.getByText("Credit limit reached")).toBeVisible();
     await expect(groupPage.getByTestId("agent-debt")).toHaveText("₦1,000.00");
   });
 

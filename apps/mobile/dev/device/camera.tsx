@@ -28,6 +28,7 @@ export function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerPro
       aria-label="Simulated barcode"
       placeholder="Type a barcode, press Enter"
       placeholderTextColor="#C4CAC8"
+      allowFontScaling={false}
       value={barcode}
       onChangeText={setBarcode}
       onSubmitEditing={() => {

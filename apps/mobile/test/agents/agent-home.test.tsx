@@ -24,7 +24,7 @@ test("Home shows today's sales and the latest sales", async () => {
 
   await renderApp({ api });
 
-  expect(await screen.findByText("Today’s sales · 14 cards")).toBeVisible();
+  expect(await screen.findByText("Today’s sales 14 cards")).toBeVisible();
   expect(screen.getByTestId("sales-today")).toHaveTextContent("₦21,500.00");
   expect(screen.getByText("2701 0004 4191")).toBeVisible();
 });
@@ -116,7 +116,7 @@ test("sales of an earlier day are labelled with their date", async () => {
 
   await renderApp({ api });
 
-  expect(await screen.findByText("Sales on 4 Mar · 14 cards")).toBeVisible();
+  expect(await screen.findByText("Sales on 4 Mar 14 cards")).toBeVisible();
 });
 
 test("Record sale is disabled offline", async () => {

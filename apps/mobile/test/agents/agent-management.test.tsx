@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { AgentDetail } from "@/lib/agents/types";
 import { buildAgent, createSuperAgentApi } from "@test/helpers/agent-fixtures";
@@ -89,6 +89,19 @@ test.each([
   await pressButton("Remove agent");
 
   expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Recall cards", {}, "/recall"],
+  ["Record payment", NO_STOCK, "/record-payment"],
+])("a blocked removal offers %s as its first step", async (label, overrides, expectedPathname) => {
+  const { getPathname } = await renderAgent(overrides);
+  await pressButton("Remove agent");
+  const [, sheetButton] = screen.getAllByRole("button", { name: label });
+
+  await fireEvent.press(sheetButton);
+
+  expect(getPathname()).toBe(expectedPathname);
 });
 
 test("a removal is confirmed and ends on Home", async () => {

@@ -57,7 +57,7 @@ test.each([
       amountKobo: -100_000,
       balanceAfterKobo: -50_000,
     }),
-    ["Card cancelled", "4 Mar 2025 · 2701 0004 4191", "−₦1,000.00", "Ahead ₦500.00"],
+    ["Card cancelled", "4 Mar 2025 2701 0004 4191", "−₦1,000.00", "Ahead ₦500.00"],
   ],
 ])("an agent's row %# shows its event and the running debt", async (event, expectedTexts) => {
   await renderHistory(createAgentApi(), [event]);

@@ -46,7 +46,7 @@ describe("permission", () => {
     await pressButton("Open Settings");
 
     expect(device.openSettings).toHaveBeenCalledTimes(1);
-    expect(screen.getByRole("button", { name: "Type the serial number" })).toBeEnabled();
+    expect(screen.getByRole("button", { name: "Type the serial" })).toBeEnabled();
   });
 
   test("a permission granted in Settings applies on return to the app", async () => {

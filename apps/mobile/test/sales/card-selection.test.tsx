@@ -78,14 +78,14 @@ test("an unknown barcode clears the selected card", async () => {
 test("changing to the keyboard clears the scanned card", async () => {
   await selectFirstCard();
 
-  await pressButton("Type the serial number");
+  await pressButton("Type the serial");
 
   expect(getSaleButton()).toBeDisabled();
 });
 
 test("changing to the camera clears the typed card", async () => {
   await renderSaleScreen();
-  await pressButton("Type the serial number");
+  await pressButton("Type the serial");
   await fillField("Serial number", FIRST_SERIAL);
   await screen.findByText(FIRST_CARD_STATUS);
 
@@ -121,7 +121,7 @@ test("a refused card that stays in the frame is checked again after an allocatio
 
 test("the field is empty after a typed sale", async () => {
   await renderSaleScreen();
-  await pressButton("Type the serial number");
+  await pressButton("Type the serial");
   await fillField("Serial number", FIRST_SERIAL);
 
   await pressButton("Record sale");
@@ -132,7 +132,7 @@ test("the field is empty after a typed sale", async () => {
 
 test("a short serial gets an error when editing ends", async () => {
   await renderSaleScreen();
-  await pressButton("Type the serial number");
+  await pressButton("Type the serial");
   await fillField("Serial number", "27010000000");
 
   await fireEvent(screen.getByLabelText("Serial number"), "blur");

@@ -78,7 +78,7 @@ describe("scanning", () => {
 describe("typing", () => {
   test("a typed serial is sold", async () => {
     const { api } = await renderSaleScreen();
-    await pressButton("Type the serial number");
+    await pressButton("Type the serial");
     await fillField("Serial number", "2701-0000-0008 ");
 
     await pressButton("Record sale");
@@ -89,7 +89,7 @@ describe("typing", () => {
 
   test("a prefix from the stock leaves four digits to type", async () => {
     await renderSaleScreen();
-    await pressButton("Type the serial number");
+    await pressButton("Type the serial");
 
     await pressButton("2701 0004 …");
 
@@ -98,7 +98,7 @@ describe("typing", () => {
 
   test("a mistyped serial gets its message without a request", async () => {
     const { api } = await renderSaleScreen();
-    await pressButton("Type the serial number");
+    await pressButton("Type the serial");
 
     await fillField("Serial number", "270100000018");
 

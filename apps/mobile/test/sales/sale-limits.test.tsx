@@ -24,8 +24,8 @@ describe("a limit or suspension", () => {
   test.each([
     ["suspended", "Your selling is paused"],
     ["group_frozen", "Your group can’t sell for now"],
-    ["credit_limit", "You’ve reached your credit limit"],
-    ["group_credit_limit", "Your group has reached its limit"],
+    ["credit_limit", "Credit limit reached"],
+    ["group_credit_limit", "Group limit reached"],
     ["pin_reset_cap", "You’ve reached your limit for now"],
   ] as const)("%s is shown on Home with whom to call", async (salesBlock, expectedTitle) => {
     await renderApp({ api: createBlockedApi(salesBlock) });
@@ -46,7 +46,7 @@ describe("a limit or suspension", () => {
 
   test("ends with a live update", async () => {
     const { api } = await renderSaleScreen(createBlockedApi("credit_limit"));
-    await screen.findByText("You’ve reached your credit limit");
+    await screen.findByText("Credit limit reached");
     api.on("GET /agent/home", () => buildAgentHome());
 
     await emitLiveEvent("network.updated", {});
@@ -61,7 +61,7 @@ describe("a limit or suspension", () => {
 
     await sellCard(FIRST_SERIAL);
 
-    await screen.findByText("You’ve reached your credit limit");
+    await screen.findByText("Credit limit reached");
     expect(screen.getByText("₦500 card sold")).toBeVisible();
   });
 

@@ -141,7 +141,7 @@ test("the Money in tile replaces the charts of money out", async () => {
 
   await selectMoneyIn();
 
-  expect(screen.getByText("Tue, 5 Jan · ₦12,300.00")).toBeOnTheScreen();
+  expect(screen.getByText("Tue, 5 Jan ₦12,300.00")).toBeOnTheScreen();
   expect(screen.queryByText("Bills")).toBeNull();
 });
 
@@ -174,7 +174,7 @@ test("touching a bar shows its value", async () => {
 
   await touchBar(/^Mon, 4 Jan/);
 
-  expect(screen.getByText("Mon, 4 Jan · ₦2,700.00")).toBeOnTheScreen();
+  expect(screen.getByText("Mon, 4 Jan ₦2,700.00")).toBeOnTheScreen();
 });
 
 test("changing the period selects its highest bar", async () => {
@@ -184,7 +184,7 @@ test("changing the period selects its highest bar", async () => {
 
   await selectPeriod("This week");
 
-  expect(screen.getByText("Tue, 5 Jan · ₦5,000.00")).toBeOnTheScreen();
+  expect(screen.getByText("Tue, 5 Jan ₦5,000.00")).toBeOnTheScreen();
 });
 
 test("a type opens its successful transactions for the same dates", async () => {
@@ -230,7 +230,7 @@ test("a range longer than a year cannot be applied", async () => {
 test("a period without transactions shows an empty state instead of charts", async () => {
   await renderStatistics({ ...WALLET_STATISTICS, count: 0, byType: [], byDay: [] });
 
-  expect(screen.getByText("No successful transactions in this period.")).toBeOnTheScreen();
+  expect(screen.getByText("No money moved in this period.")).toBeOnTheScreen();
   expect(screen.queryByText(/ by day$/)).toBeNull();
 });
 

@@ -93,7 +93,7 @@ describe("allocation", () => {
 
     await fireEvent.press(await screen.findByRole("radio", { name: /^₦5,000/ }));
 
-    expect(screen.getByText("0803 000 0005 · 2 × ₦5,000 in stock")).toBeVisible();
+    expect(screen.getByText("0803 000 0005 2 × ₦5,000 in stock")).toBeVisible();
   });
 
   test("a scanned first card selects its value", async () => {
@@ -266,5 +266,14 @@ describe("history", () => {
     await renderApp({ api, url: "/stock-movements" });
 
     expect(await screen.findByText(expectedMessage)).toBeVisible();
+  });
+
+  test("an agent who has received no cards can call the super agent", async () => {
+    const api = createAgentApi();
+    api.on("GET /stock/movements", () => ({ items: [], nextCursor: null }));
+
+    await renderApp({ api, url: "/stock-movements" });
+
+    expect(await screen.findByRole("button", { name: "Call Hauwa Yusuf" })).toBeVisible();
   });
 });

@@ -57,7 +57,7 @@ function GroupMemberDebt({ agentId }: { agentId: string }) {
         <DebtHistory
           filters={{ agentId }}
           summary={{
-            label: `${name} · ${getDebtLabel("groupMember", debtKobo)}`,
+            label: getDebtLabel("namedGroupMember", debtKobo, name),
             balanceKobo: debtKobo,
             creditLimitKobo,
           }}

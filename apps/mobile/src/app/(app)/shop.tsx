@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ShopForm } from "@/components/outlets/shop-form";
 import { QueryFallback } from "@/components/queries/query-state";
@@ -8,15 +9,19 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useOwnOutlet } from "@/lib/outlets/requests";
 import { sizes, spacing } from "@/lib/ui/theme";
 
-const CONTROL_COUNT = 5;
+const FIELD_COUNT = 4;
 
 export default function ShopScreen() {
   const { t } = useTranslation();
   const query = useOwnOutlet();
   const skeleton = (
-    <SkeletonGroup style={{ gap: spacing.xxl }}>
-      {Array.from({ length: CONTROL_COUNT }, (_, index) => (
-        <Skeleton key={index} height={sizes.row} />
+    <SkeletonGroup style={{ gap: spacing.lg }}>
+      <Skeleton height={74} />
+      {Array.from({ length: FIELD_COUNT }, (_, index) => (
+        <View key={index} style={{ gap: spacing.sm }}>
+          <Skeleton width="25%" height={18} />
+          <Skeleton height={sizes.control} />
+        </View>
       ))}
     </SkeletonGroup>
   );

@@ -1,10 +1,15 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
-import { listRemovalSteps, removeAgent, updateAgent } from "@/lib/agents/management";
+import {
+  listRemovalSteps,
+  type RemovalStep,
+  removeAgent,
+  updateAgent,
+} from "@/lib/agents/management";
 import { formatContact } from "@/lib/agents/presentation";
 import type { AgentDetail } from "@/lib/agents/types";
 
@@ -44,21 +49,7 @@ function RemovalSheet({ agent, onClose }: AgentSheetProps) {
     router.dismissTo("/");
   }
 
-  if (steps.length > 0) {
-    return (
-      <Sheet
-        isOpen
-        title={t("agents.removalSteps.title")}
-        subtitle={formatContact(agent)}
-        onClose={onClose}
-        footer={<Button variant="secondary" label={t("requests.goBack")} onPress={onClose} />}
-      >
-        {steps.map((step) => (
-          <Banner key={step} message={step} />
-        ))}
-      </Sheet>
-    );
-  }
+  if (steps.length > 0) return <RemovalStepsSheet agent={agent} steps={steps} onClose={onClose} />;
   return (
     <PinActionSheet
       texts={t("agents.actions.remove", { returnObjects: true })}
@@ -67,5 +58,34 @@ function RemovalSheet({ agent, onClose }: AgentSheetProps) {
       onClose={onClose}
       onDone={returnHome}
     />
+  );
+}
+
+function RemovalStepsSheet({ agent, steps, onClose }: AgentSheetProps & { steps: RemovalStep[] }) {
+  const { t } = useTranslation();
+  const [{ link }] = steps;
+
+  function openScreen(href: Href) {
+    onClose();
+    router.navigate(href);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t("agents.removalSteps.title")}
+      subtitle={formatContact(agent)}
+      onClose={onClose}
+      footer={
+        <>
+          {link && <Button label={link.label} onPress={() => openScreen(link.href)} />}
+          <Button variant="secondary" label={t("requests.goBack")} onPress={onClose} />
+        </>
+      }
+    >
+      {steps.map(({ message }) => (
+        <Banner key={message} message={message} />
+      ))}
+    </Sheet>
   );
 }

@@ -12,6 +12,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
+import { useTextSeparator } from "@/components/ui/use-text-separator";
 import { formatUnbrokenPhone } from "@/lib/agents/presentation";
 import { useCanSubmit } from "@/lib/agents/queries";
 import type { AgentDetail } from "@/lib/agents/types";
@@ -34,14 +36,15 @@ interface AgentDetailsProps extends AgentProps {
 
 export function AgentDetails({ agent, onAction }: AgentDetailsProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { name, outlet } = agent;
   const phone = formatUnbrokenPhone(agent.phone);
   return (
     <View style={styles.sections}>
       <ListRow
         title={name}
-        subtitle={outlet ? `${outlet.name}, ${outlet.town} · ${phone}` : phone}
-        leading={<Avatar name={name} />}
+        subtitle={outlet ? `${outlet.name}, ${outlet.town}\n${phone}` : phone}
+        leading={!isLargeText && <Avatar name={name} />}
         trailing={<CallButton contact={agent} />}
       />
       {agent.isFrozen && <Banner tone="danger" icon="lock" message={t("agents.detail.frozen")} />}
@@ -75,13 +78,14 @@ export function AgentDetailsSkeleton() {
 function DebtCard({ agent: { id, debtKobo, lastRemittanceAt } }: AgentProps) {
   const { t } = useTranslation();
   const canSubmit = useCanSubmit();
+  const separator = useTextSeparator();
   const label = getDebtLabel("groupMember", debtKobo);
   const date = lastRemittanceAt && formatDayAndMonth(toLagosDate(lastRemittanceAt));
   return (
     <BrandCard style={styles.debtCard}>
       <View accessible>
         <Text variant="detail" color="onBrandSecondary">
-          {date ? t("debts.lastPaid", { label, date }) : label}
+          {date ? t("debts.lastPaid", { label, separator, date }) : label}
         </Text>
         <AmountText amountKobo={Math.abs(debtKobo)} color="onBrand" testID="agent-debt" />
       </View>

@@ -1,13 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { OfflineBanner } from "@/components/queries/offline-banner";
 import { RequestBanner } from "@/components/requests/request-banner";
+import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
-import { Text } from "@/components/ui/text";
 import { useAgentSearch } from "@/lib/agents/queries";
 import type { AgentSummary } from "@/lib/agents/types";
 import { formatPhone } from "@/lib/formats/phone";
+import { spacing } from "@/lib/ui/theme";
 
 import { AgentList, AgentRow } from "./agent-list";
 
@@ -24,14 +26,14 @@ export function AgentPicker({ suppliedAgentIds, onSelect }: AgentPickerProps) {
     <>
       <OfflineBanner />
       <RequestBanner />
-      <SearchField
-        value={search.text}
-        placeholder={t("agents.group.search")}
-        onChangeText={search.setText}
-      />
-      <Text role="heading" variant="headline">
-        {t("stock.form.chooseAgent")}
-      </Text>
+      <Heading title={t("stock.form.chooseAgent")} />
+      <View style={{ marginBottom: spacing.sm }}>
+        <SearchField
+          value={search.text}
+          placeholder={t("agents.group.search")}
+          onChangeText={search.setText}
+        />
+      </View>
     </>
   );
   return (

@@ -8,6 +8,7 @@ import { Heading } from "@/components/ui/heading";
 import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { useDevice } from "@/device/device-services";
+import { useAgentHome } from "@/lib/agents/queries";
 import type { Contact } from "@/lib/agents/types";
 import { formatPhone } from "@/lib/formats/phone";
 
@@ -21,7 +22,7 @@ export function ContactCard({ contact: { name, phone }, detail, onChange }: Cont
   return (
     <RecipientCard
       name={name}
-      details={detail ? `${formatPhone(phone)} · ${detail}` : formatPhone(phone)}
+      details={detail ? `${formatPhone(phone)}\n${detail}` : formatPhone(phone)}
       avatar={<Avatar name={name} tone="raised" />}
       onChange={onChange}
     />
@@ -30,7 +31,7 @@ export function ContactCard({ contact: { name, phone }, detail, onChange }: Cont
 
 interface CallButtonProps {
   contact: Contact;
-  variant?: "surface" | "raised" | "capsule";
+  variant?: "surface" | "raised" | "primary" | "pill";
 }
 
 /** Opens the dialler. On a device without one, it shows the number instead. */
@@ -41,8 +42,8 @@ export function CallButton({ contact: { name, phone }, variant }: CallButtonProp
   const action = { label: t("agents.call.action", { name }), onPress: () => call.mutate() };
   return (
     <>
-      {variant === "capsule" ? (
-        <Button icon="call" {...action} />
+      {variant === "primary" || variant === "pill" ? (
+        <Button icon="call" variant={variant} {...action} />
       ) : (
         <IconButton icon="call" variant={variant} {...action} />
       )}
@@ -56,4 +57,9 @@ export function CallButton({ contact: { name, phone }, variant }: CallButtonProp
       </Sheet>
     </>
   );
+}
+
+export function SuperAgentCallButton() {
+  const superAgent = useAgentHome().data?.superAgent;
+  return superAgent && <CallButton contact={superAgent} variant="pill" />;
 }

@@ -7,8 +7,8 @@ import { PinAuthorization } from "@/components/requests/pin-authorization";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetMessage } from "@/components/ui/sheet-message";
 import { SuccessMark } from "@/components/ui/success-mark";
-import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import type { PinFields } from "@/lib/agents/management";
 import { formatContact } from "@/lib/agents/presentation";
@@ -41,6 +41,7 @@ export function PinActionSheet(props: PinActionSheetProps) {
   });
   const hasFailed = error !== null && !hasErrorCode(error, "PIN_INVALID", "PIN_LOCKED");
   useAnnouncement(isSuccess ? texts.successTitle : undefined);
+  useAnnouncement(hasFailed && !isRefusal(error) ? t("agents.unconfirmed") : undefined);
 
   const keypad = (
     <PinAuthorization error={error} isSubmitting={isPending} onSubmit={mutate} onLeave={onClose} />
@@ -59,13 +60,11 @@ export function PinActionSheet(props: PinActionSheetProps) {
       {children}
       {hasFailed ? (
         <Banner
-          tone="danger"
+          tone={isRefusal(error) ? "danger" : "warning"}
           message={isRefusal(error) ? getErrorMessage(error) : t("agents.unconfirmed")}
         />
       ) : (
-        <Text variant="detail" color="textSecondary" align="center">
-          {isSuccess ? texts.successMessage : texts.message}
-        </Text>
+        <SheetMessage>{isSuccess ? texts.successMessage : texts.message}</SheetMessage>
       )}
     </Sheet>
   );

@@ -42,17 +42,17 @@ export function AgentDebtCard({ debt, creditorName }: { debt: Debt; creditorName
           <Text variant="detail" weight="medium" style={!isLargeText && styles.fill}>
             {getDebtLabel("self", debt.balanceKobo, creditorName)}
           </Text>
-          <Text variant="row" weight="semibold" isTabular>
-            {formatNaira(Math.abs(debt.balanceKobo))}
-          </Text>
+          <View style={styles.columns}>
+            <Text variant="row" weight="semibold" isTabular>
+              {formatNaira(Math.abs(debt.balanceKobo))}
+            </Text>
+            <Icon name="chevronRight" size={16} color="textSecondary" />
+          </View>
         </View>
         <LimitMeter {...debt} />
-        <View style={styles.columns}>
-          <Text variant="caption" color="textSecondary" style={styles.fill}>
-            {describeAvailableCredit(debt, hasPinResetCap)}
-          </Text>
-          <Icon name="chevronRight" size={16} color="textSecondary" />
-        </View>
+        <Text variant="caption" color="textSecondary">
+          {describeAvailableCredit(debt, hasPinResetCap)}
+        </Text>
       </Card>
     </Touchable>
   );

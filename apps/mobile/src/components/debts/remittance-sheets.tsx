@@ -6,8 +6,8 @@ import { RequestFooter } from "@/components/requests/request-footer";
 import { AmountText } from "@/components/ui/amount-text";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetMessage } from "@/components/ui/sheet-message";
 import { SuccessMark } from "@/components/ui/success-mark";
-import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { formatContact } from "@/lib/agents/presentation";
 import { useAgent } from "@/lib/agents/queries";
@@ -54,9 +54,9 @@ export function RemittanceSheet({ agent, amountKobo, onClose, onDone }: AmountCo
     >
       {result && <SuccessMark />}
       <AmountText amountKobo={amountKobo} align="center" />
-      <Text variant="detail" color="textSecondary" align="center">
+      <SheetMessage>
         {describeDebtAfterRemittance(result?.balanceAfterKobo ?? initialDebtKobo - amountKobo)}
-      </Text>
+      </SheetMessage>
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/lib/session/session";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 interface HomeHeaderProps {
   /** The line above the user's name. */
@@ -18,10 +18,19 @@ export function HomeHeader({ caption, accessory }: HomeHeaderProps) {
     <View style={styles.header}>
       <Avatar name={fullName} />
       <View style={styles.text}>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {caption}
         </Text>
-        <Text role="heading" variant="headline" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {fullName}
         </Text>
       </View>

@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import type { PinFields } from "@/lib/agents/management";
 import { acceptInvitation, declineInvitation, type Invitation } from "@/lib/invitations/requests";
 import { useIsOnline } from "@/lib/queries/connectivity";
@@ -51,13 +52,14 @@ export function InvitationCards() {
 function InvitationCard({ invitation, onPress }: { invitation: Invitation; onPress(): void }) {
   const { t } = useTranslation();
   const backgroundColor = useTheme().colors.accentSurface;
+  const isLargeText = useIsLargeText();
   const date = formatDayAndMonth(toLagosDate(invitation.expiresAt));
   return (
     <Card style={[styles.card, { backgroundColor }]}>
       <ListRow
         title={t("invitations.received.cardTitle", { name: invitation.superAgentName })}
         subtitle={t("invitations.received.cardDetail", { date })}
-        leading={<Avatar icon="shop" tone="raised" />}
+        leading={!isLargeText && <Avatar icon="shop" tone="raised" />}
         hasChevron
         onPress={onPress}
       />

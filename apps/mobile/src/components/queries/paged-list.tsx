@@ -47,7 +47,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       recycleItems
       onEndReached={requestNextPage}
       ListHeaderComponent={<View style={[styles.padded, styles.header]}>{header}</View>}
-      ListEmptyComponent={<View style={styles.padded}>{query.data ? emptyState : fallback}</View>}
+      ListEmptyComponent={
+        <View style={[styles.padded, !query.isLoading && styles.notice]}>
+          {query.data ? emptyState : fallback}
+        </View>
+      }
       ListFooterComponent={<NextPageStatus query={query} />}
       ListFooterComponentStyle={styles.footer}
       refreshControl={refreshControl}
@@ -58,5 +62,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.screen },
   header: { gap: spacing.lg, paddingTop: spacing.sm },
+  notice: { paddingTop: spacing.lg },
   footer: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import { usePreventRemove } from "expo-router";
-import { useState } from "react";
+import { type ComponentRef, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 
 import { OfflineBanner } from "@/components/queries/offline-banner";
 import { PinAuthorization } from "@/components/requests/pin-authorization";
@@ -86,9 +86,17 @@ function SaleSerialField({ sale, onScanPress }: { sale: CardSale; onScanPress():
   const prefixes = listSerialPrefixes(useOwnStock().data?.items ?? []);
   // A valid serial hides the chips, so that the card's value fits above the keyboard.
   const arePrefixesVisible = prefixes.length > 0 && !parseSerial(sale.serialText).value;
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  function selectPrefix(prefix: string) {
+    sale.typeSerial(prefix);
+    inputRef.current?.focus();
+  }
+
   return (
     <View style={styles.field}>
       <SerialField
+        ref={inputRef}
         autoFocus
         label={t("sales.serialLabel")}
         value={sale.serialText}
@@ -102,7 +110,7 @@ function SaleSerialField({ sale, onScanPress }: { sale: CardSale; onScanPress():
               key={prefix}
               label={t("sales.serialPrefix", { prefix: groupDigits(prefix) })}
               isSelected={removeNonDigits(sale.serialText).startsWith(prefix)}
-              onPress={() => sale.typeSerial(prefix)}
+              onPress={() => selectPrefix(prefix)}
             />
           ))}
         </ChipRow>

@@ -14,6 +14,14 @@ import type { CardSale, SaleStep } from "@/lib/sales/use-card-sale";
 import { formatCardCount } from "@/lib/stock/presentation";
 import { sizes, spacing, typography, useTheme, type ColorName } from "@/lib/ui/theme";
 
+// The status has to fit between the camera and the buttons of a 640 pt screen.
+const MAX_FONT_SCALE = 1.3;
+const GUIDANCE_PROPS = {
+  variant: "detail",
+  align: "center",
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+} as const;
+
 /** The selected card, and whether it can be sold. */
 export function SaleStatus({ step }: { step: SaleStep }) {
   const { t } = useTranslation();
@@ -78,13 +86,13 @@ export function SaleGuidance({ step, sales, isBlocked }: SaleGuidanceProps) {
   return (
     <View style={styles.guidance}>
       {!isBlocked && (
-        <Text variant="detail" color="textSecondary" align="center">
+        <Text color="textSecondary" {...GUIDANCE_PROPS}>
           {(step.name === "ready" || step.name === "submitting") && t("sales.collectCash")}
           {step.name === "sold" && t("sales.nextCard")}
         </Text>
       )}
       {hasEarlierSales && (
-        <Text variant="detail" weight="medium" align="center">
+        <Text weight="medium" {...GUIDANCE_PROPS}>
           {t("sales.total", {
             cardCount: formatCardCount(sales.length),
             amount: formatNaira(totalKobo),
@@ -131,10 +139,10 @@ function StatusCard({
     <Card accessible style={styles.card}>
       {leading}
       <View style={styles.text}>
-        <Text variant={titleVariant} color={titleColor}>
+        <Text variant={titleVariant} color={titleColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {detail}
         </Text>
       </View>

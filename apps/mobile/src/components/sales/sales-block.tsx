@@ -81,7 +81,7 @@ export function SalesBlockNotice({ block: { icon, title, message } }: { block: S
 
 export function SalesBlockAction({ block: { contact } }: { block: SalesBlock }) {
   const { t } = useTranslation();
-  if (contact) return <CallButton contact={contact} variant="capsule" />;
+  if (contact) return <CallButton contact={contact} variant="primary" />;
   return (
     <Button
       variant="secondary"

@@ -6,6 +6,7 @@ import { MissingAmount } from "@/components/home/missing-amount";
 import { AmountText } from "@/components/ui/amount-text";
 import { BrandCard } from "@/components/ui/brand-card";
 import { Text } from "@/components/ui/text";
+import { useTextSeparator } from "@/components/ui/use-text-separator";
 import type { SalesTotal } from "@/lib/agents/types";
 import { formatCardCount } from "@/lib/stock/presentation";
 import { formatDayAndMonth, getToday } from "@/lib/time/dates";
@@ -21,6 +22,7 @@ interface SalesCardProps extends PropsWithChildren {
 
 export function SalesCard({ seller, sales, isLoading = false, children }: SalesCardProps) {
   const { t } = useTranslation();
+  const separator = useTextSeparator();
   const today = useClockValue(getToday);
   // The persisted cache can hold the sales of an earlier day.
   const label =
@@ -32,7 +34,7 @@ export function SalesCard({ seller, sales, isLoading = false, children }: SalesC
     <BrandCard style={styles.card}>
       <View accessible style={styles.total}>
         <Text variant="detail" color="onBrandSecondary">
-          {sales ? `${label} · ${formatCardCount(sales.cardCount)}` : label}
+          {sales ? [label, formatCardCount(sales.cardCount)].join(separator) : label}
         </Text>
         {sales ? (
           <AmountText amountKobo={sales.amountKobo} color="onBrand" testID="sales-today" />

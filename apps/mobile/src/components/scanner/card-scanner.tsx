@@ -134,7 +134,7 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
         <Frame size={frame} borderColor={warning ? colors.warning : colors.accent} />
         {warning && (
           <View style={[styles.warning, { backgroundColor: colors.warningSurface }]}>
-            <Text variant="label" color="warning" align="center">
+            <Text variant="label" color="warning" align="center" maxFontSizeMultiplier={1.3}>
               {warning}
             </Text>
           </View>

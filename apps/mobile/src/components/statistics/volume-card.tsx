@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useTextSeparator } from "@/components/ui/use-text-separator";
 import { formatNaira } from "@/lib/formats/money";
 import type { Statistics } from "@/lib/statistics/queries";
 import { buildVolumeBars, getInterval } from "@/lib/statistics/volume";
@@ -22,6 +23,7 @@ interface VolumeCardProps {
 
 export function VolumeCard({ subject, color, range, dayTotals }: VolumeCardProps) {
   const { t } = useTranslation();
+  const separator = useTextSeparator();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const bars = buildVolumeBars(range, dayTotals);
   const amounts = bars.map(({ amountKobo }) => amountKobo);
@@ -35,7 +37,7 @@ export function VolumeCard({ subject, color, range, dayTotals }: VolumeCardProps
           {t(`statistics.volume.${getInterval(range)}`, { subject })}
         </Text>
         <Text variant="detail" color="textSecondary">
-          {`${label} · ${formatNaira(amountKobo)}`}
+          {[label, formatNaira(amountKobo)].join(separator)}
         </Text>
       </View>
       <BarChart

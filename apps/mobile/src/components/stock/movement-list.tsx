@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SuperAgentCallButton } from "@/components/agents/contact";
 import { PagedList } from "@/components/queries/paged-list";
 import { StaleDataBanner } from "@/components/queries/query-state";
 import { RequestBanner } from "@/components/requests/request-banner";
@@ -64,7 +65,11 @@ export function MovementList({ agentId }: { agentId: string | undefined }) {
 function EmptyMovements({ agentId }: { agentId: string | undefined }) {
   const { t } = useTranslation();
   if (useCurrentUser().role === "agent") {
-    return <EmptyState icon="history" message={t("stock.movements.emptyForAgent")} />;
+    return (
+      <EmptyState icon="history" message={t("stock.movements.emptyForAgent")}>
+        <SuperAgentCallButton />
+      </EmptyState>
+    );
   }
   const action = {
     label: t("stock.allocation.title"),

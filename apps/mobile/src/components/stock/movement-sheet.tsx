@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { SuccessMark } from "@/components/ui/success-mark";
 import { useAnnouncement } from "@/components/ui/use-announcement";
+import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { formatContact } from "@/lib/agents/presentation";
 import type { Contact, MovementKind, StockSelection } from "@/lib/agents/types";
 import { isFinalRefusal } from "@/lib/api/api-error";
@@ -21,7 +22,7 @@ import {
   type MovementAttempt,
   useMovement,
 } from "@/lib/stock/use-movement";
-import { spacing } from "@/lib/ui/theme";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 import { MovementRanges, MovementTotal } from "./movement-summary";
 
@@ -40,6 +41,7 @@ export function MovementSheet(props: MovementSheetProps) {
   const { t } = useTranslation();
   const attempt = useMovement(kind, selection, onMoved);
   const { preview, request } = attempt;
+  const isLargeText = useIsLargeText();
   const isAccepted = request.step === "accepted";
   const title = t(`stock.${kind}.${isAccepted ? "completed" : "reviewTitle"}`, {
     name: agent?.name ?? "",
@@ -72,7 +74,7 @@ export function MovementSheet(props: MovementSheetProps) {
         )
       }
     >
-      {isAccepted && <SuccessMark />}
+      {isAccepted && <SuccessMark size={isLargeText ? sizes.touchTarget : undefined} />}
       {attempt.hasStockChanged && (
         <Banner tone="danger" message={t("stock.movement.stockChanged")} />
       )}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { ListRow } from "@/components/ui/list-row";
 import { GroupedSection } from "@/components/ui/section";
+import { SheetMessage } from "@/components/ui/sheet-message";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { SerialRange, StockSelection } from "@/lib/agents/types";
@@ -18,9 +19,9 @@ export function MovementTotal({ quantity, denominationKobo }: MovementTotalProps
       <Text variant="largeTitle" align="center">
         {formatCardsOfValue(quantity, denominationKobo)}
       </Text>
-      <Text variant="detail" color="textSecondary" align="center">
+      <SheetMessage>
         {t("stock.movement.faceValue", { amount: formatNaira(quantity * denominationKobo) })}
-      </Text>
+      </SheetMessage>
     </View>
   );
 }

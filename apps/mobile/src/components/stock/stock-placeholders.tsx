@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { SuperAgentCallButton } from "@/components/agents/contact";
 import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -21,7 +22,9 @@ export function EmptyStock({ holder }: { holder: StockHolder }) {
       icon="stock"
       message={t(`stock.empty.${holder}`)}
       action={holder === "superAgent" ? supportAction : undefined}
-    />
+    >
+      {holder === "agent" && <SuperAgentCallButton />}
+    </EmptyState>
   );
 }
 

@@ -9,7 +9,13 @@ export function AgentHeading({ name }: { name: string }) {
   return (
     <View style={styles.heading}>
       <Avatar name={name} size={36} />
-      <Text role="heading" variant="headline" numberOfLines={2} style={styles.name}>
+      <Text
+        role="heading"
+        variant="headline"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {name}
       </Text>
     </View>

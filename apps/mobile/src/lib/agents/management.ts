@@ -1,3 +1,5 @@
+import type { Href } from "expo-router";
+
 import { apiClient, callApi } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { formatNaira } from "@/lib/formats/money";
@@ -20,13 +22,29 @@ export function removeAgent(id: string, body: PinFields): Promise<unknown> {
   return callApi(apiClient.POST("/superagent/agents/{id}/removal", { params, body }));
 }
 
+export interface RemovalStep {
+  message: string;
+  /** The screen on which the step is done. */
+  link?: { label: string; href: Href };
+}
+
 /** Lists what the super agent must do before `agent` can be removed. */
-export function listRemovalSteps({ stock, debtKobo }: AgentDetail): string[] {
+export function listRemovalSteps({ id, stock, debtKobo }: AgentDetail): RemovalStep[] {
   const cardCount = formatCardCount(stock.cardCount);
   const amount = formatNaira(Math.abs(debtKobo));
-  return [
-    stock.cardCount > 0 && i18n.t("agents.removalSteps.stock", { cardCount }),
-    debtKobo > 0 && i18n.t("agents.removalSteps.debt", { amount }),
-    debtKobo < 0 && i18n.t("agents.removalSteps.prepayment", { amount }),
-  ].filter((step) => step !== false);
+  const steps: RemovalStep[] = [];
+  if (stock.cardCount > 0) {
+    steps.push({
+      message: i18n.t("agents.removalSteps.stock", { cardCount }),
+      link: { label: i18n.t("stock.recall.title"), href: `/recall?agentId=${id}` },
+    });
+  }
+  if (debtKobo > 0) {
+    steps.push({
+      message: i18n.t("agents.removalSteps.debt", { amount }),
+      link: { label: i18n.t("debts.remittance.title"), href: `/record-payment?agentId=${id}` },
+    });
+  }
+  if (debtKobo < 0) steps.push({ message: i18n.t("agents.removalSteps.prepayment", { amount }) });
+  return steps;
 }

@@ -12,13 +12,11 @@ export type DebtEvent = Schemas["DebtEventResponse"];
 export type LimitedDebt = Pick<Debt, "balanceKobo" | "creditLimitKobo">;
 
 /** Who owes: the user, or one of the user's agents. */
-type Debtor = "self" | "groupMember";
+type Debtor = "self" | "groupMember" | "namedGroupMember";
 
-/** Labels the absolute value of `balanceKobo`. A negative debt was paid in advance. */
-export function getDebtLabel(debtor: Debtor, balanceKobo: number, creditorName = ""): string {
-  return i18n.t(`debts.labels.${debtor}.${balanceKobo < 0 ? "prepaid" : "owed"}`, {
-    name: creditorName,
-  });
+/** Labels the absolute value of `balanceKobo`, negative if prepaid. `name` is the other party. */
+export function getDebtLabel(debtor: Debtor, balanceKobo: number, name = ""): string {
+  return i18n.t(`debts.labels.${debtor}.${balanceKobo < 0 ? "prepaid" : "owed"}`, { name });
 }
 
 function getBalanceKind(balanceKobo: number): "owed" | "prepaid" | "zero" {
@@ -67,7 +65,7 @@ export function getEventTitle({ kind, cardCount }: DebtEvent, creditorName?: str
 export function getEventDetail({ kind, createdAt, serial, reversedAt }: DebtEvent): string {
   const date = formatRelativeDate(toLagosDate(createdAt));
   if (kind === "sales") return date;
-  if (serial) return `${date} · ${groupDigits(serial).replaceAll(" ", "\u00A0")}`;
+  if (serial) return `${date}\n${groupDigits(serial)}`;
   const time = formatRelativeDateTime(createdAt);
   return reversedAt ? i18n.t("debts.events.reversedAt", { time }) : time;
 }

@@ -36,7 +36,7 @@ export const agents = {
     title: "Agent",
     allocate: "Allocate",
     salesToday: "{{amount}} sold today",
-    suspended: "You paused this agent’s selling.",
+    suspended: "You paused their selling.",
     resume: "Resume",
     frozen: "This agent’s account is frozen. You can recall cards, but not allocate them.",
     loadFailed: "We couldn’t load this agent",
@@ -64,7 +64,7 @@ export const agents = {
   },
   removalSteps: {
     title: "Before you remove this agent",
-    stock: "Recall their {{cardCount}}, or report what is lost.",
+    stock: "Recall their {{cardCount}}, or report them lost.",
     debt: "Collect the {{amount}} they owe, and record the payment.",
     prepayment: "They paid {{amount}} in advance. Return it, then ask Kaadi support to clear it.",
   },

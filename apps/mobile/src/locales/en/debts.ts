@@ -2,10 +2,11 @@ export const debts = {
   labels: {
     self: { owed: "You owe {{name}}", prepaid: "Paid ahead to {{name}}" },
     groupMember: { owed: "Owes you", prepaid: "Paid ahead" },
+    namedGroupMember: { owed: "{{name}} owes you", prepaid: "{{name}} paid ahead" },
   },
   groupTotal: "Agents owe you",
   agentDebt: { owed: "Owes {{amount}}", prepaid: "Paid {{amount}} ahead", zero: "Owes nothing" },
-  lastPaid: "{{label}} · last paid {{date}}",
+  lastPaid: "{{label}}{{separator}}last paid {{date}}",
   available: {
     own: "You can sell {{amount}} more before you pay.",
     group: "You can sell {{amount}} more within your group’s limit.",
@@ -19,7 +20,7 @@ export const debts = {
     owed: "Owed {{amount}}",
     prepaid: "Ahead {{amount}}",
     empty: "No sales or payments yet. Each one will show here.",
-    loadFailed: "We couldn’t load the sales and payments",
+    loadFailed: "We couldn’t load this history",
   },
   events: {
     sales: "{{cardCount}} sold",
@@ -33,7 +34,7 @@ export const debts = {
   remittance: {
     title: "Record payment",
     label: "Amount received",
-    hint: "Record only cash or a transfer that you have already received.",
+    hint: "Record only money you’ve already received.",
     fullAmount: "Everything owed · {{amount}}",
     confirmTitle: "Confirm you were paid",
     successTitle: "Payment recorded",
@@ -60,7 +61,7 @@ export const debts = {
     hint: "At the limit, they can’t sell until they pay you. With ₦0, they pay before they sell.",
     sheet: {
       title: "Set credit limit",
-      message: "The agent can sell until they owe you this much.",
+      message: "They can sell until they owe you this much.",
       successTitle: "Credit limit set",
       successMessage: "It applies from their next sale.",
     },

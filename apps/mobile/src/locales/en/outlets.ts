@@ -32,13 +32,13 @@ export const outlets = {
   fields: {
     name: {
       label: "Shop name",
-      placeholder: "The name on your sign",
+      placeholder: "As on your sign",
       required: "Enter your shop’s name.",
     },
     town: { label: "Town", placeholder: "Your town or area", required: "Enter your town." },
     address: {
       label: "Address",
-      placeholder: "A street, market or landmark",
+      placeholder: "A street or landmark",
       required: "Enter an address or a landmark.",
     },
     tooLong: "Keep it to {{maxLength}} characters.",

@@ -38,12 +38,12 @@ export const sales = {
       message: "Call {{name}} on {{phone}} to find out more. Your wallet still works.",
     },
     credit_limit: {
-      title: "You’ve reached your credit limit",
-      message: "Pay {{name}} to sell again. Call\u00A0{{phone}}.",
+      title: "Credit limit reached",
+      message: "Pay {{name}} ({{phone}}) to sell again.",
     },
     group_credit_limit: {
-      title: "Your group has reached its limit",
-      message: "You can sell again when {{name}} pays Kaadi. Call\u00A0{{phone}}.",
+      title: "Group limit reached",
+      message: "You can sell again when {{name}} ({{phone}}) pays Kaadi.",
     },
     pin_reset_cap: {
       title: "You’ve reached your limit for now",

@@ -11,5 +11,5 @@ export const scanner = {
   startFailed: "The camera didn’t start. Restart it, or type the {{field}}.",
   restart: "Restart the camera",
   scan: "Scan the barcode",
-  type: "Type the serial number",
+  type: "Type the serial",
 } as const;

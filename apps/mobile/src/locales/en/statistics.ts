@@ -22,7 +22,7 @@ export const statistics = {
   depositsCountTwice: "A deposited card counts as money in and money out.",
   fees: "You also paid {{amount}} in fees.",
   empty: {
-    wallet: "No successful transactions in this period.",
+    wallet: "No money moved in this period.",
     sales: "No cards were sold in this period.",
   },
   chooseDates: "Choose other dates",
