@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import { AxeBuilder } from "@axe-core/playwright";
-import { expect, type Page, type ViewportSize } from "@playwright/test";
+import { expect, type Locator, type Page, type ViewportSize } from "@playwright/test";
 
 import { REPOSITORY_DIRECTORY } from "./environment";
 
@@ -13,27 +13,45 @@ const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const COLOR_SCHEMES = ["dark", "light"] as const;
 const VIEWPORTS = [SMALL_VIEWPORT, DEFAULT_VIEWPORT];
 
-/** Saves `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Saves `screenshots/<variant>/<name>.png` for each variant, and checks accessibility.
+ * `scrollTarget` is scrolled into view in each variant.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   // react-native-web's useColorScheme misses a change that arrives during a render.
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      await saveScreenshot(page, `${colorScheme}-${viewport.width}x${viewport.height}`, name);
+      await saveScreenshot(
+        page,
+        `${colorScheme}-${viewport.width}x${viewport.height}`,
+        name,
+        scrollTarget,
+      );
     }
     const violations = await listSeriousViolations(page);
     expect.soft(violations, `accessibility violations in ${name} (${colorScheme})`).toEqual([]);
   }
   await setFontScale(page, 2, SMALL_VIEWPORT);
-  await saveScreenshot(page, "large-text", name);
+  await saveScreenshot(page, "large-text", name, scrollTarget);
   await setFontScale(page, 1, DEFAULT_VIEWPORT);
 }
 
-async function saveScreenshot(page: Page, variant: string, name: string): Promise<void> {
+async function saveScreenshot(
+  page: Page,
+  variant: string,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   // Charts and lists redraw over several frames after onLayout, and signal no completion.
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await scrollTarget?.scrollIntoViewIfNeeded();
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
 }
 

@@ -28,11 +28,14 @@ test("pausing and removing an agent", async ({ page }) => {
 
   await enterPin(page, superAgent.transactionPin);
   await pressButton(page, "Done");
-  await page.getByRole("button", { name: /^Call/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "group-agent-paused");
+  await captureScreen(page, "group-agent-paused", page.getByText(LONG_NAME).last());
 
   await pressButton(page, "Remove agent");
   await captureScreen(page, "removal-blocked");
+
+  await openApp(page, agent);
+  await expect(page.getByText("Your selling is paused")).toBeVisible();
+  await captureScreen(page, "agent-home-paused");
 });
 
 test("reporting lost cards", async ({ page }) => {
@@ -67,6 +70,10 @@ test("sending an invitation", async ({ page }) => {
   await enterPin(page, superAgent.transactionPin);
   await expect(page.getByText("Invitation sent")).toBeVisible();
   await captureScreen(page, "invite-success");
+
+  await page.reload();
+  await pressButton(page, /^Chioma Obi.*Withdraw/);
+  await captureScreen(page, "invite-withdrawal");
 });
 
 test("sent invitations without data", async ({ page }) => {

@@ -8,6 +8,7 @@ import {
   test,
 } from "../helpers";
 import { createGroup, scanBarcode } from "../helpers/agents";
+import { captureRequestStates } from "../helpers/request-states";
 
 test("agent Home and stock", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("agent"));
@@ -53,6 +54,14 @@ test("agent Home while loading and after a failure", async ({ page }) => {
   await captureScreen(page, "agent-home-error");
 });
 
+test("stock without data", ({ page }) =>
+  captureRequestStates(page, {
+    name: "stock",
+    screenPath: "/stock",
+    apiPath: "/stock",
+    role: "agent",
+  }));
+
 test("recording sales", async ({ page }) => {
   const { agent, addCards } = await createGroup();
   const [firstCard, secondCard] = await addCards("allocated", 2, 100_000);
@@ -95,7 +104,7 @@ test("sales that cannot be recorded", async ({ page, context }) => {
   await expect(page.getByText("You sold this card at")).toBeVisible();
   await captureScreen(page, "sale-refused");
 
-  await pressButton(page, "Type the serial number");
+  await pressButton(page, "Type the serial");
   await page.getByLabel("Serial number").fill("270100000018");
   await captureScreen(page, "sale-mistyped");
 
@@ -106,9 +115,12 @@ test("sales that cannot be recorded", async ({ page, context }) => {
 });
 
 test("typing a serial", async ({ page }) => {
-  await openApp(page, await signInSeededUser("agent"), "/record-sale");
-  await pressButton(page, "Type the serial number");
-  await page.getByRole("button", { name: "…" }).first().click();
+  const { agent, addCards } = await createGroup();
+  await addCards("allocated", 1);
+  await openApp(page, agent, "/record-sale");
+  await pressButton(page, "Type the serial");
+  await pressButton(page, /^\d{4} \d{4} …$/);
+  await expect(page.getByLabel("Serial number")).toBeFocused();
   await captureScreen(page, "sale-typing");
 });
 

@@ -52,7 +52,7 @@ test("selling up to the credit limit", async ({ page }) => {
   await captureScreen(page, "sale-pin");
 
   await enterPin(page, agent.transactionPin);
-  await expect(page.getByRole("heading", { name: "reached your credit limit" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Credit limit reached" })).toBeVisible();
   await captureScreen(page, "sale-at-limit");
 
   await pressButton(page, "Close");

@@ -15,6 +15,12 @@ test("finding cards", async ({ page }) => {
   await page.getByRole("searchbox").fill("Awgu");
   await expect(page.getByText("No agent with cards matches")).toBeVisible();
   await captureScreen(page, "find-cards-empty");
+
+  await pressButton(page, "Show all of Enugu");
+  await pressButton(page, /Enugu$/);
+  await pressButton(page, "Yobe");
+  await expect(page.getByText("No listed agent in Yobe")).toBeVisible();
+  await captureScreen(page, "find-cards-no-agents");
 });
 
 test("finding cards without data", async ({ page }) => {

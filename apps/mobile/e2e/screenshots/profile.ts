@@ -1,5 +1,6 @@
 import {
   API_URL,
+  blockLiveUpdates,
   captureScreen,
   createUser,
   enterPin,
@@ -10,6 +11,7 @@ import {
   runOperatorCommand,
   test,
 } from "../helpers";
+import { getBalanceButton } from "../helpers/cards";
 import { captureRequestStates } from "../helpers/request-states";
 import { sendMessage, sendStaffReply } from "../helpers/support-thread";
 import { createWalletTransfer, LONG_NAME } from "../helpers/transactions";
@@ -22,8 +24,7 @@ test("profile and limits", async ({ page }) => {
   await expect(page.getByText(/left today/)).toBeVisible();
   await captureScreen(page, "profile");
 
-  await page.getByText(/^Kaadi \d/).scrollIntoViewIfNeeded();
-  await captureScreen(page, "profile-account-actions");
+  await captureScreen(page, "profile-account-actions", page.getByText(/^Kaadi \d/));
 
   await pressButton(page, /^Limits and fees/);
   await expect(page.getByText("Bank transfer fees")).toBeVisible();
@@ -179,6 +180,43 @@ test("close account", async ({ page }) => {
   await enterPin(page, customer.transactionPin);
   await expect(page.getByText(/^Your account is closed/)).toBeVisible();
   await captureScreen(page, "account-closure-success");
+});
+
+test("close account with a hidden balance and no response", async ({ page }) => {
+  const customer = await createUser({ balanceKobo: 4000 });
+  await openApp(page, customer);
+  await getBalanceButton(page).filter({ hasText: "₦40" }).click();
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await pressButton(page, "Close account");
+  await expect(page.getByText("Closing gives up what’s left")).toBeVisible();
+  await captureScreen(page, "account-closure-hidden-balance");
+
+  await pressButton(page, /^Give up/);
+  await page.route(`${API_URL}/me/closure`, (route) => route.abort(), { times: 1 });
+  await enterPin(page, customer.transactionPin);
+  await expect(page.getByText(/^We couldn’t confirm that your account/)).toBeVisible();
+  await captureScreen(page, "account-closure-unknown");
+});
+
+test("a session that ends before the closure's response", async ({ page, context }) => {
+  const customer = await createUser();
+  await blockLiveUpdates(page);
+  await openApp(page, customer, "/close-account");
+  await pressButton(page, "Close my account");
+  await page.route(
+    `${API_URL}/me/closure`,
+    async (route) => {
+      await route.fetch();
+      // Reconnecting makes the app send its revoked token.
+      await context.setOffline(true);
+      await page.getByText("You’re offline").first().waitFor();
+      await context.setOffline(false);
+    },
+    { times: 1 },
+  );
+  await enterPin(page, customer.transactionPin);
+  await expect(page.getByText(/^Checking that your account/)).toBeVisible();
+  await captureScreen(page, "account-closure-checking");
 });
 
 test("close account without data", ({ page }) =>

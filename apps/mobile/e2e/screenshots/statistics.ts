@@ -43,7 +43,7 @@ test("Statistics: wallet", async ({ page, context }) => {
 
 test("Statistics: no transactions, then one", async ({ page }) => {
   await openApp(page, await createUser(), "/statistics");
-  await page.getByText("No successful transactions").waitFor();
+  await page.getByText("No money moved").waitFor();
   await captureScreen(page, "statistics-empty");
 
   await openApp(page, await createUser({ balanceKobo: 999_999_999 }), "/statistics");

@@ -10,7 +10,7 @@ import {
   test,
 } from "../helpers";
 import { createGroup } from "../helpers/agents";
-import { LONG_NAME, sellCard } from "../helpers/transactions";
+import { createSale, LONG_NAME, sellCard } from "../helpers/transactions";
 
 test("super agent Home and agent detail", async ({ page, context }) => {
   await openApp(page, await signInSeededUser("super_agent"));
@@ -21,6 +21,7 @@ test("super agent Home and agent detail", async ({ page, context }) => {
   await captureScreen(page, "group-sort");
   await page.getByRole("radio", { name: "Owes most" }).click();
   await page.getByRole("searchbox").fill("a");
+  await expect(page.getByText("Ifeanyi Eze")).toBeHidden();
   await captureScreen(page, "group-search");
 
   await page.getByRole("searchbox").fill("Zzz");
@@ -70,6 +71,13 @@ test("frozen agent", async ({ page }) => {
   await openApp(page, superAgent, `/agents/${agent.id}`);
   await expect(page.getByText("This agent’s account is frozen")).toBeVisible();
   await captureScreen(page, "group-agent-frozen");
+});
+
+test("a group near its credit limit, whose agent has no cards", async ({ page }) => {
+  const superAgent = await createUser({ role: "super_agent", creditLimitKobo: 600_000 });
+  await createSale(await createUser({ role: "agent", superAgentId: superAgent.id }), 500_000);
+  await openApp(page, superAgent);
+  await captureScreen(page, "group-home-near-limit", page.getByText("No stock"));
 });
 
 test("allocation form", async ({ page }) => {
