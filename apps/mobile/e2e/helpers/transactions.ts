@@ -60,8 +60,12 @@ export async function createSale(agent: TestUser, valueKobo: number): Promise<Tr
   return sellCard(agent, serial);
 }
 
-export function sellCard(agent: TestUser, serial: string): Promise<Transaction> {
-  const body = { reference: crypto.randomUUID(), serial };
+export function sellCard(
+  agent: TestUser,
+  serial: string,
+  transactionPin?: string,
+): Promise<Transaction> {
+  const body = { reference: crypto.randomUUID(), serial, transactionPin };
   return readBody(createApiClient(agent).POST("/agent/sales", { body }));
 }
 
