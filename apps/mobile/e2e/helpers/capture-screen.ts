@@ -22,7 +22,6 @@ export async function captureScreen(
   name: string,
   scrollTarget?: Locator,
 ): Promise<void> {
-  // react-native-web's useColorScheme misses a change that arrives during a render.
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
