@@ -8,7 +8,7 @@ import gc
 
 import gevent
 
-# Workers inherit this. With the default, they spend about 2% more CPU on garbage collection.
+# Workers inherit this. At the default threshold, they collect garbage every few requests.
 gc.set_threshold(10_000)
 
 worker_class = "gevent"

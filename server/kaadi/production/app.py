@@ -1,5 +1,6 @@
 """Builds the app with the real gateways."""
 
+import gc
 import sys
 from typing import NoReturn
 
@@ -47,6 +48,8 @@ def create_deployed_app(settings: Settings, gateways: Gateways) -> Flask:
     app = create_app(settings, gateways)
     register_request_logging(app)
     _trust_proxies(app, settings.trusted_proxy_count)
+    # What is loaded by now lives as long as the process, and collecting it would delay the exit.
+    gc.freeze()
     return app
 
 
