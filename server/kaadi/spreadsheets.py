@@ -2,17 +2,19 @@
 
 import csv
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from pathlib import Path
 
 from kaadi.text import normalize_text
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+# Names, IDs and dates repeat on many rows.
+CACHED_CELL_COUNT = 10_000
 
 
-def escape_cell(value: object) -> object:
+@lru_cache(maxsize=CACHED_CELL_COUNT)
+def escape_cell(value: str) -> str:
     """Prefix text that a spreadsheet would read as a formula, or as a number that loses digits."""
-    if not isinstance(value, str):
-        return value
     text = normalize_text(value)
     return f"'{text}" if text.startswith(FORMULA_PREFIXES) or text.isdecimal() else text
 
@@ -29,7 +31,9 @@ def write_csv_file(
             writer = csv.writer(output_file, quoting=csv.QUOTE_NONNUMERIC)
             writer.writerow(column_names)
             for row in rows:
-                writer.writerow(map(escape_cell, row))
+                writer.writerow(
+                    [escape_cell(value) if isinstance(value, str) else value for value in row]
+                )
                 row_count += 1
     except BaseException:
         output_path.unlink()
