@@ -42,6 +42,8 @@ const PLATFORM_TESTS = [
 module.exports = {
   // The first screen test of a run also transforms every route.
   testTimeout: 120_000,
+  // Each screen test file retains at least 25 MB, which slows garbage collection in later files.
+  workerIdleMemoryLimit: "600MB",
   projects: [
     createProject("android", ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"]),
     createProject("ios", PLATFORM_TESTS),
