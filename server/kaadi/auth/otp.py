@@ -1,6 +1,7 @@
 """Sends and checks the one-time code that proves possession of a phone number."""
 
 import math
+import secrets
 from datetime import datetime, timedelta
 from functools import partial
 
@@ -45,24 +46,19 @@ _network_limit = limiter.shared_limit(SIGN_IN_LIMIT_PER_NETWORK, scope="otp")
 def send_otp(phone: str) -> OtpResponse:
     """Send a new code to `phone`. A refusal by the gateway leaves the previous code valid.
 
-    While sign-ups are paused, the code of an unregistered number is stored but not sent. Nothing
-    before the response depends on the account, so neither its content nor its time reveals one.
+    While sign-ups are paused, the previous code is always cancelled, and only a registered number
+    gets a new one, after the response. Neither the response nor its time then reveals an account.
     """
     send_time = _reserve_send(phone)
-    otp_code = generate_digits(OTP_LENGTH)
     sign_up_pause_seconds = consume_sign_up_quota()
     if sign_up_pause_seconds is None:
+        otp_code = generate_digits(OTP_LENGTH)
         _send_code_or_release(phone, otp_code, send_time)
+        _store_code(phone, otp_code, send_time)
     else:
-        run_after_response(partial(_send_code_if_registered, phone, otp_code))
-    with begin_transaction() as connection:
-        _update_challenge(
-            connection,
-            phone,
-            code_hash=hash_secret(HashPurpose.OTP, otp_code, phone),
-            expires_at=send_time + OTP_LIFETIME,
-            is_used=False,
-        )
+        # No guess matches this value, but each is counted as it is against a code.
+        _store_code(phone, secrets.token_hex(), send_time)
+        run_after_response(partial(_send_code_if_registered, phone, send_time))
     return OtpResponse(
         expires_in_seconds=int(OTP_LIFETIME.total_seconds()),
         sign_up_pause_seconds=sign_up_pause_seconds,
@@ -118,6 +114,17 @@ def delete_stale_challenges() -> None:
         )
 
 
+def _store_code(phone: str, otp_code: str, send_time: datetime) -> None:
+    with begin_transaction() as connection:
+        _update_challenge(
+            connection,
+            phone,
+            code_hash=hash_secret(HashPurpose.OTP, otp_code, phone),
+            expires_at=send_time + OTP_LIFETIME,
+            is_used=False,
+        )
+
+
 def _send_code(phone: str, otp_code: str) -> None:
     # Counted last, so that requests refused by another limit cannot exhaust it.
     with _network_limit:
@@ -136,10 +143,12 @@ def _send_code_or_release(phone: str, otp_code: str, send_time: datetime) -> Non
         raise ApiError(ErrorCode.SMS_NOT_SENT, "The code was not sent; try again") from None
 
 
-def _send_code_if_registered(phone: str, otp_code: str) -> None:
-    """A failed send stays counted, as the unsent code of an unregistered number does."""
+def _send_code_if_registered(phone: str, send_time: datetime) -> None:
+    """A failed send stays counted, as the request of an unregistered number does."""
     if not is_phone_registered(phone):
         return
+    otp_code = generate_digits(OTP_LENGTH)
+    _store_code(phone, otp_code, send_time)
     try:
         _send_code(phone, otp_code)
     except (RateLimitExceeded, SmsNotSentError) as error:

@@ -113,6 +113,16 @@ def test_wrong_code_during_a_pause_is_counted_for_any_number(client, monkeypatch
 
 
 @pytest.mark.usefixtures("exhaust_budget")
+def test_no_code_signs_up_a_number_that_got_no_sms(client, monkeypatch):
+    monkeypatch.setattr("kaadi.auth.otp.generate_digits", lambda length: "482913")
+    request_code(client, NEW_PHONE)
+
+    response = client.post("/auth/verify", json={"phone": NEW_PHONE, "otpCode": "482913"})
+
+    assert response.json.get("code") == "OTP_INVALID"
+
+
+@pytest.mark.usefixtures("exhaust_budget")
 def test_sixth_request_during_a_pause_is_refused_for_any_number(client, any_phone):
     statuses = [request_code(client, any_phone).status_code for _ in range(6)]
 
