@@ -34,10 +34,11 @@ _TERM = regex.compile(
 )
 _SHORT_WORD = regex.compile(r"\p{Letter}{1,2}")
 # The start of a word is a trigram too. Whether other scripts have any depends on LC_CTYPE.
-_TRIGRAM = regex.compile(r"[ .:&/][a-zA-Z0-9]|(?:[a-zA-Z0-9][\u0300-\u036f]*){3}")
+_TRIGRAM = regex.compile(r"[ (.:&/][a-zA-Z0-9]|(?:[a-zA-Z0-9][\u0300-\u036f]*){3}")
 _LIKE_METACHARACTER = regex.compile(r"[\\%_]")
 _REGEX_METACHARACTER = regex.compile(r"[\\^$.|?*+()[\]{}]")
 _ESCAPED_MATCH = r"\\\g<0>"
+_NATIONAL_NUMBER_LENGTH = 10
 
 SearchTerm = regex.Match[str]
 SearchColumn = SQLColumnExpression[str | None]
@@ -72,15 +73,12 @@ def build_clauses(term: SearchTerm, tags: Sequence[str] = ()) -> list[Clause]:
     if _SHORT_WORD.fullmatch(term.string):
         return [Clause([f" {term[0]}"], tags)]
     if term["number"]:
-        groups = regex.findall(r"\d+", term["number"])
-        if term["phone"] or len(groups) == 1:
-            return [Clause(["".join(groups)], tags)]
-        # The groups are one number, or each starts its own. The last rules out the most rows.
-        return [Clause(["".join(groups), f" {group}"], tags) for group in reversed(groups)]
+        return _build_number_clauses(term, tags)
     if term["currency"] or term["kobo"]:
         # The space and the point keep ₦500 from matching 1500.00 and 5000.00. A narration may
-        # contain the amount as it was typed, such as N500.
-        return [Clause([f" {term['naira']}.{term['kobo'] or ''}", f" {term[0]}"], tags)]
+        # contain the amount as it was typed, such as Rent:N500 or (2.5 litres).
+        typed_amount = term[0] if term["currency"] else f"({term[0]}"
+        return [Clause([f" {term['naira']}.{term['kobo'] or ''}", typed_amount], tags)]
     return [Clause([term["naira"] or term[0]], tags)]
 
 
@@ -98,6 +96,20 @@ def match_trigrams(column: SearchColumn, clause: Clause) -> ColumnElement[bool]:
     alternatives = (_escape_regex(substring) for substring in clause.substrings)
     tag_alternatives = "".join(f"|{_escape_regex(tag)}" for tag in clause.tags)
     return column.regexp_match(_fold_text("|".join(alternatives)) + tag_alternatives)
+
+
+def _build_number_clauses(term: SearchTerm, tags: Sequence[str]) -> list[Clause]:
+    groups = regex.findall(r"\d+", term["number"])
+    digits = "".join(groups)
+    # A narration may have a phone number with another prefix, such as 0 or +234 (0).
+    substrings = [digits[-_NATIONAL_NUMBER_LENGTH:] if term["phone"] else digits]
+    if regex.search(r"[.()]", term["number"]):
+        # The column keeps these separators in a narration, such as 12.03.2026.
+        substrings.append(regex.sub(r"(?<=\d) (?=\d)", "", term["number"]))
+    if term["phone"] or len(groups) == 1:
+        return [Clause(substrings, tags)]
+    # The groups are one number, or each starts its own. The last rules out the most rows.
+    return [Clause([*substrings, f" {group}"], tags) for group in reversed(groups)]
 
 
 def _match_clause(column: SearchColumn, clause: Clause) -> ColumnElement[bool]:

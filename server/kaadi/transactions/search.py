@@ -10,7 +10,7 @@ from kaadi.db.models.transactions import Transaction
 from kaadi.db.text_search import Clause, build_clauses, split_terms
 from kaadi.transactions.receipt_numbers import parse_receipt_number
 from kaadi.transactions.search_dates import extract_date
-from kaadi.transactions.search_tags import list_tags
+from kaadi.transactions.search_tags import UNUSED_CARD_TAG, list_tags
 
 # The label of a line that was copied from a receipt, unless it identifies a type.
 _FIELD_LABEL = regex.compile(
@@ -34,13 +34,12 @@ class Interpretation:
 
 
 def interpret_search(search: str) -> list[Interpretation]:
-    """A date is also interpreted as text, because May is a name and "June rent" a narration."""
+    """A date or receipt number is also interpreted as text: May and KD Pharmacy are names."""
+    search = _STATUS_NOTE.sub("", _FIELD_LABEL.sub("", search))
+    interpretations = [Interpretation(true(), _parse_clauses(search))]
     receipt_match = _RECEIPT_NUMBER.search(search)
     if receipt_match and (sequence_number := parse_receipt_number(receipt_match[0])):
-        return [Interpretation(Transaction.sequence_number == sequence_number, [])]
-    search = _STATUS_NOTE.sub("", _FIELD_LABEL.sub("", search))
-    search = _NOT_USED.sub("unused", search)
-    interpretations = [Interpretation(true(), _parse_clauses(search))]
+        interpretations.append(Interpretation(Transaction.sequence_number == sequence_number, []))
     if date_match := extract_date(search):
         is_in_range = (Transaction.created_at >= get_day_start(date_match.start_date)) & (
             Transaction.created_at < get_day_start(date_match.end_date)
@@ -51,9 +50,11 @@ def interpret_search(search: str) -> list[Interpretation]:
 
 
 def _parse_clauses(search: str) -> list[Clause]:
-    return [
+    phrase_clauses = [Clause([phrase], [UNUSED_CARD_TAG]) for phrase in _NOT_USED.findall(search)]
+    parts = _RECEIPT_PREFIX.split(_NOT_USED.sub("", search), maxsplit=1)
+    return phrase_clauses + [
         clause
-        for part_index, part in enumerate(_RECEIPT_PREFIX.split(search, maxsplit=1))
+        for part_index, part in enumerate(parts)
         for term in split_terms(part)
         for clause in build_clauses(term, list_tags(term, follows_receipt_prefix=part_index > 0))
     ]

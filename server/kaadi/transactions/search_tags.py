@@ -14,6 +14,8 @@ from kaadi.db.text_search import SearchTerm
 from kaadi.payment_types import PAYMENT_TYPES
 from kaadi.transactions.receipt_numbers import format_receipt_fragment
 
+UNUSED_CARD_TAG = "#ZCN"
+
 _WALLET_TRANSFER_WORDS = PAYMENT_TYPES[TransactionType.TRANSFER_WALLET].search_words
 # The fixed words of rows and receipts. A term matches the start of one.
 _TYPE_WORDS_BY_TAG = {
@@ -37,7 +39,7 @@ _STATE_TAGS_BY_WORD = {
     "reversed": ["#ZSR"],
     "cancelled": ["#ZSR"],
     "used": ["#ZCU"],
-    "unused": ["#ZCN"],
+    "unused": [UNUSED_CARD_TAG],
     "free": ["#ZFF"],
 }
 # A balance or a time is stored in letters, so that 500 does not find a balance of ₦12,500.

@@ -138,12 +138,33 @@ def test_amount_does_not_match_part_of_a_larger_amount(client, customer, search)
 
 @pytest.mark.parametrize(
     "narration",
-    ["Invoice 12-345", "For 0806 555 1234", "Owing N7,300", "1.5GB", "Birthday 🎂🙏🏾", "شكرا"],
+    [
+        "Invoice 12-345",
+        "Dues 12.03.2026",
+        "For 0806 555 1234",
+        "For (0806) 555 1234",
+        "For +234 (0) 806 555 1234",
+        "Owing N7,300",
+        "Rent (N7,300)",
+        "Owing:₦7,300",
+        "Fuel (2.5 litres)",
+        "1.5GB",
+        "KD Pharmacy",
+        "Rent not yet paid",
+        "Birthday 🎂🙏🏾",
+        "شكرا",
+    ],
 )
 def test_finds_a_narration_by_its_own_text(client, customer, narration):
     transfer = add_transaction(customer, narration=narration)
 
     assert list_history_ids(client, customer, search=narration) == [transfer]
+
+
+def test_finds_a_phone_number_that_a_narration_has_with_another_prefix(client, customer):
+    transfer = add_transaction(customer, narration="For 0806 555 1234")
+
+    assert list_history_ids(client, customer, search="+234 806 555 1234") == [transfer]
 
 
 def test_narration_that_expands_when_folded_fits_the_index(client, customer):
