@@ -20,8 +20,9 @@ _ZERO_AFTER_CALLING_CODE = regex.compile(r"(?<=\b234) ?\(0\)|(?<=\+234\W*)0")
 _SEPARATOR = r"[ ().\p{Dash}]"
 _END_OF_NUMBER = r"(?![.,]?\d|\w)"
 _PHONE = rf"(?:\+?234|0){_SEPARATOR}*[789][01](?:{_SEPARATOR}*\d){{8}}{_END_OF_NUMBER}"
+# On a keyboard without ₦, people type N or #.
 _AMOUNT = (
-    r"\+?(?:(?P<currency>₦|NGN|N) ?|(?=[\d,]+\.\d|\d+,\d))"
+    r"\+?(?:(?P<currency>₦|NGN|N|#) ?|(?=[\d,]+\.\d|\d+,\d))"
     rf"(?P<naira>\d+(?:,\d+)*)(?:\.(?P<kobo>\d\d?))?{_END_OF_NUMBER}"
 )
 _TIME = r"(?P<hour>\d\d?):(?P<minute>\d\d)\b"
