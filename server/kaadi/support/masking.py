@@ -12,7 +12,8 @@ VISIBLE_DIGIT_COUNT = 4
 # Groups of digits joined by anything but letters, such as commas, dots or line breaks.
 _DIGIT_RUN = re.compile(r"\d+(?:[\W_]+\d+)*")
 # Groups of digits joined only by spaces or hyphens, which is how most people type one number.
-_SPACED_NUMBER = re.compile(r"\d+(?:[ -]+\d+)*")
+# It does not end inside four groups of four with any one separator, such as a PIN with dots.
+_SPACED_NUMBER = re.compile(r"(?:\d{4}([\W_]+)(?:\d{4}\1){2,}(?=\d{4}(?!\d))|\d+[ -]+)*\d+")
 # A PIN in groups of four, with more digits joined to its first or last group.
 _JOINED_PIN = re.compile(r"\b(?:(?:\d{4}[ -]){3}\d{5,}|\d{5,}(?:[ -]\d{4}){3})\b")
 
@@ -27,7 +28,7 @@ def mask_card_pins(text: str, exempt_numbers: Container[str] = ()) -> str:
 
 def list_long_numbers(text: str) -> list[str]:
     """Return the digits of each number in `text` that is at least as long as a PIN."""
-    numbers = map(_extract_digits, _SPACED_NUMBER.findall(text))
+    numbers = (_extract_digits(number[0]) for number in _SPACED_NUMBER.finditer(text))
     return [number for number in numbers if len(number) >= CARD_PIN_LENGTH]
 
 
