@@ -5,13 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { RecipientCard } from "@/components/payments/recipient-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Heading } from "@/components/ui/heading";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import {
-  describeBeneficiary,
-  describeRecipient,
-  parseLabel,
-} from "@/lib/beneficiaries/presentation";
+import { describeRecipient, parseLabel } from "@/lib/beneficiaries/presentation";
 import { useRemoveBeneficiary, useRenameBeneficiary } from "@/lib/beneficiaries/queries";
 import type { Beneficiary } from "@/lib/beneficiaries/types";
 import { useInputLimits } from "@/lib/queries/config";
@@ -25,17 +21,28 @@ interface EditorProps {
   onDone: () => void;
 }
 
+interface BeneficiaryEditorProps extends EditorProps {
+  isRemoving: boolean;
+  onRemovingChange: (isRemoving: boolean) => void;
+}
+
 /** The content of a sheet that renames or removes a saved recipient. */
-export function BeneficiaryEditor(props: EditorProps) {
-  const [isRemoving, setIsRemoving] = useState(false);
-  if (isRemoving) return <RemovalForm {...props} onCancel={() => setIsRemoving(false)} />;
+export function BeneficiaryEditor({
+  isRemoving,
+  onRemovingChange,
+  ...props
+}: BeneficiaryEditorProps) {
   return (
     <>
       <RecipientCard
         {...describeRecipient(props.beneficiary.recipient)}
         avatar={<RecipientAvatar recipient={props.beneficiary.recipient} tone="raised" />}
       />
-      <RenameForm {...props} onRemove={() => setIsRemoving(true)} />
+      {isRemoving ? (
+        <RemovalForm {...props} onCancel={() => onRemovingChange(false)} />
+      ) : (
+        <RenameForm {...props} onRemove={() => onRemovingChange(true)} />
+      )}
     </>
   );
 }
@@ -88,11 +95,9 @@ function RemovalForm({ beneficiary, onDone, onCancel }: EditorProps & { onCancel
   const { mutate, isPending, error } = useRemoveBeneficiary(beneficiary.id);
   return (
     <>
-      <Heading
-        title={t("beneficiaries.removalTitle", { name: describeBeneficiary(beneficiary).name })}
-        description={t("beneficiaries.removalMessage")}
-        align="center"
-      />
+      <Text variant="detail" color="textSecondary" align="center">
+        {t("beneficiaries.removalMessage")}
+      </Text>
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       <View style={styles.actions}>
         <Button

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "@/components/ui/sheet";
+import { describeBeneficiary } from "@/lib/beneficiaries/presentation";
 import type { Beneficiary, BeneficiaryKind, RecipientPickerProps } from "@/lib/beneficiaries/types";
 import { queryKeys } from "@/lib/queries/keys";
 
@@ -24,20 +25,34 @@ export function BeneficiarySheet<Kind extends BeneficiaryKind>({
 }: BeneficiarySheetProps<Kind>) {
   const { t } = useTranslation();
   const [editedBeneficiary, setEditedBeneficiary] = useState(initialBeneficiary);
+  const [isRemoving, setIsRemoving] = useState(false);
   const isSaving = useIsMutating({ mutationKey: queryKeys.beneficiaries }) > 0;
+
+  function getTitle() {
+    if (!editedBeneficiary) return t("beneficiaries.title");
+    if (!isRemoving) return t("beneficiaries.editTitle");
+    return t("beneficiaries.removalTitle", { name: describeBeneficiary(editedBeneficiary).name });
+  }
+
+  function showList() {
+    setEditedBeneficiary(undefined);
+    setIsRemoving(false);
+  }
 
   return (
     <Sheet
       isOpen
       isDismissable={!isSaving}
       isFullHeight={!editedBeneficiary}
-      title={t(editedBeneficiary ? "beneficiaries.editTitle" : "beneficiaries.title")}
+      title={getTitle()}
       onClose={onClose}
     >
       {editedBeneficiary ? (
         <BeneficiaryEditor
           beneficiary={editedBeneficiary}
-          onDone={initialBeneficiary ? onClose : () => setEditedBeneficiary(undefined)}
+          isRemoving={isRemoving}
+          onRemovingChange={setIsRemoving}
+          onDone={initialBeneficiary ? onClose : showList}
         />
       ) : (
         <BeneficiaryList

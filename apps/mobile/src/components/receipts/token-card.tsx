@@ -38,7 +38,9 @@ export function TokenCard({ token }: { token: string }) {
       >
         <FoilStrip style={styles.strip}>
           <Text
-            variant="headline"
+            variant="row"
+            weight="semibold"
+            isTabular
             color="onFoil"
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.fill}

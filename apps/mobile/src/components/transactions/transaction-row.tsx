@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { RecipientAvatar } from "@/components/beneficiaries/recipient-avatar";
 import { Avatar } from "@/components/ui/avatar";
@@ -44,15 +44,19 @@ export function TransactionRow(props: TransactionRowProps) {
   const { id } = transaction;
   const title = getTransactionTitle(transaction);
   const subtitle = useSubtitle(props);
+  const { fontScale } = useWindowDimensions();
+  const isSale = transaction.type === "card_sale";
+  // Every sale has the same icon, and an enlarged serial needs its width to stay on one line.
+  const hasAvatar = !isSale || fontScale <= 1;
 
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<TransactionAvatar transaction={transaction} />}
+      leading={hasAvatar && <TransactionAvatar transaction={transaction} />}
       value={<TransactionAmount transaction={transaction} />}
       // Serials differ only in their last digits.
-      wrapsText={transaction.type === "card_sale"}
+      wrapsText={isSale}
       hasDivider={hasDivider}
       onPress={() => router.navigate({ pathname: "/transaction/[id]", params: { id } })}
     />

@@ -45,7 +45,7 @@ export function Banner({ message, tone = "neutral", icon, action, onDismiss }: B
   return (
     <View style={[styles.banner, { backgroundColor: colors[tones[tone].background] }]}>
       {!isLargeText && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, action && !isStacked && styles.centeredIcon]}>
           <Icon name={icon ?? defaultIcons[tone]} size={20} color={color} />
         </View>
       )}
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.banner,
   },
   icon: { height: sizes.touchTarget, justifyContent: "center" },
+  centeredIcon: { alignSelf: "center" },
   fill: { flex: 1 },
   columns: { flexDirection: "row", alignItems: "center", gap: 10 },
   message: { paddingVertical: spacing.md },

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   columns: { flexDirection: "row", columnGap: spacing.lg },
   compactRow: { flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
-  // A 30-digit session ID fits beside its label on a 360-point screen.
+  // Narrow enough for a 30-digit session ID beside its label.
   compactValue: { flexGrow: 1, fontSize: 12, letterSpacing: -0.3, textAlign: "right" },
   value: { flex: 1, textAlign: "right" },
 });
