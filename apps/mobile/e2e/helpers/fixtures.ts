@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
 import { collectConsoleErrors } from "./console-errors";
+import { isolateMediaQueryReads } from "./media-queries";
 
 interface Fixtures {
   consoleErrors: Set<string>;
@@ -9,6 +10,10 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  context: async ({ context }, provide) => {
+    await context.addInitScript(isolateMediaQueryReads);
+    await provide(context);
+  },
   consoleErrors: [
     async ({ context }, provide) => {
       const errors = new Set<string>();

@@ -32,14 +32,10 @@ test("airtime", async ({ page, context }) => {
 
 test("a data plan whose price has changed", async ({ page }) => {
   const user = await createUser({ balanceKobo: 500_000 });
-  await page.route(
-    `${API_URL}/data/plans*`,
-    async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, body: (await response.text()).replace("350000", "300000") });
-    },
-    { times: 1 },
-  );
+  await page.route(`${API_URL}/data/plans*`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace("350000", "300000") });
+  });
   await openApp(page, user, "/data");
   await page.getByRole("radio", { name: "110MB" }).waitFor();
   await captureScreen(page, "data");
@@ -52,6 +48,7 @@ test("a data plan whose price has changed", async ({ page }) => {
   await openConfirmation(page);
   await captureScreen(page, "data-confirmation");
 
+  await page.unrouteAll();
   await enterPin(page, user.transactionPin);
   await page.getByText("The price is now").waitFor();
   await captureScreen(page, "confirmation-price-changed");
