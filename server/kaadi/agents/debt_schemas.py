@@ -46,6 +46,8 @@ class DebtChange(ApiModel):
 
 
 class DebtEventResponse(DebtChange):
+    """One change to a debt. Consecutive sales of one Lagos day are a single event."""
+
     kind: DebtEventKind
     amount_kobo: int = Field(description="Positive if it increased the debt.")
     card_count: int

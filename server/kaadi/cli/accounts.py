@@ -230,7 +230,7 @@ def run_close_command(phone: str, keep_balance: bool, reason: str) -> None:
 @click.argument("phone", type=PHONE)
 @require_reason
 def run_reopen_command(user_id: UUID, phone: str, reason: str) -> None:
-    """Reopen a closed account that has a balance. It stays frozen until 'unfreeze'.
+    """Reopen a closed account. It stays frozen until 'unfreeze'.
 
     PHONE is any unused number. 'audit list' and the alert about a late refund state USER_ID.
     """

@@ -55,7 +55,7 @@ card_commands = CommandGroup("cards", help="Issue, inspect, void and redeem scra
     "denomination_kobo",
     type=NAIRA_AS_KOBO,
     required=True,
-    help="The value of each card, in naira.",
+    help="The value of each card, in whole naira from 100 to 200,000.",
 )
 @click.option("--quantity", type=BATCH_SIZE, required=True, help="The card count.")
 @click.option(
@@ -108,7 +108,8 @@ def run_issue_command(
 def run_recover_file_command(output_path: Path) -> None:
     """Complete or clean up after an `issue` that was killed.
 
-    Renames OUTPUT_PATH.partial to OUTPUT_PATH if its batch exists, and deletes it otherwise.
+    Renames OUTPUT_PATH.partial to OUTPUT_PATH if its batch exists, and deletes it otherwise, so
+    run it on the same database.
     """
     if recover_print_file(output_path):
         click.echo(f"The batch was issued, and its print file is {output_path}.")

@@ -60,7 +60,10 @@ def run_list_unresolved_command() -> None:
 @transaction_commands.command("show")
 @click.argument("transaction_key", metavar="RECEIPT_OR_ID", type=TRANSACTION_KEY)
 def run_show_command(transaction_key: TransactionKey) -> None:
-    """Show a transaction and the provider's stored response."""
+    """Show a transaction, by receipt number or ID, and the provider's stored response.
+
+    If an electricity payment has no token, look for it in that response.
+    """
     with open_connection() as connection:
         transaction = require_transaction(connection, transaction_key)
     print_fields(

@@ -27,7 +27,7 @@ lookups_blueprint = create_blueprint("lookups")
 @allow_any_role
 @limit_name_lookups
 def look_up_bank_account(body: BankAccount) -> BankCounterparty:
-    """Get the name on a bank account."""
+    """Get the name on a bank account, in the bank's own capitalization."""
     return resolve_bank_recipient(body)
 
 

@@ -1,4 +1,7 @@
-"""JSON log lines on standard error, each with the ID of its request or task."""
+"""JSON log lines on standard error, each with the ID of its request or task.
+
+The start-up and shutdown lines of gunicorn and Celery stay plain text.
+"""
 
 import logging
 import re

@@ -7,7 +7,8 @@ not show how common a term is for one owner, so the choice is made here: scan th
 use the trigram index if they do not fill the page.
 
 The whole B-tree range is scanned only if no term has a trigram, such as an emoji, or if thousands
-of older rows match and the recent ones do not.
+of older rows match and the recent ones do not. A row written since the last vacuum also costs a
+table read.
 """
 
 from collections.abc import Sequence

@@ -25,7 +25,10 @@ import { movementRequestKind } from "@/lib/stock/use-movement";
 import { storeSupportMessage } from "@/lib/support/queries";
 import type { SupportMessage } from "@/lib/support/types";
 
-/** Every kind of write that moves value. */
+/**
+ * Every kind of write that moves value. A new kind also needs its text in locales/en/requests.ts,
+ * and a sheet that passes the result of `useTrackedRequest` to `RequestFooter`.
+ */
 export const REQUEST_KINDS: readonly RequestKind[] = [
   paymentRequestKind,
   saleRequestKind,
