@@ -15,7 +15,7 @@ _DIGIT_RUN = re.compile(r"\d+(?:[\W_]+\d+)*")
 # It does not end inside four groups of four with any one separator, such as a PIN with dots.
 _SPACED_NUMBER = re.compile(r"(?:\d{4}([\W_]+)(?:\d{4}\1){2,}(?=\d{4}(?!\d))|\d+[ -]+)*\d+")
 # A PIN in groups of four, with more digits joined to its first or last group.
-_JOINED_PIN = re.compile(r"\b(?:(?:\d{4}[ -]){3}\d{5,}|\d{5,}(?:[ -]\d{4}){3})\b")
+_JOINED_PIN = re.compile(r"\b(?:(?:\d{4}[ ./-]){3}\d{5,}|\d{5,}(?:[ ./-]\d{4}){3})\b")
 
 
 def mask_card_pins(text: str, exempt_numbers: Container[str] = ()) -> str:
