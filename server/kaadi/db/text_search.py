@@ -17,6 +17,7 @@ import regex
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, or_, select, true
 
 _ZERO_AFTER_CALLING_CODE = regex.compile(r"(?<=\b234) ?\(0\)|(?<=\+234\W*)0")
+_NAIRA_AFTER_AMOUNT = regex.compile(r"(?<=\d) ?naira\b", regex.IGNORECASE)
 _SEPARATOR = r"[ ().\p{Dash}]"
 _END_OF_NUMBER = r"(?![.,]?\d|\w)"
 _PHONE = rf"(?:\+?234|0){_SEPARATOR}*[789][01](?:{_SEPARATOR}*\d){{8}}{_END_OF_NUMBER}"
@@ -65,7 +66,7 @@ def match_search(column: SearchColumn, search: str) -> ColumnElement[bool]:
 
 def split_terms(search: str) -> list[SearchTerm]:
     """Split `search` into times, amounts, numbers and words. A number may contain spaces."""
-    compatible_search = unicodedata.normalize("NFKC", search)
+    compatible_search = _NAIRA_AFTER_AMOUNT.sub("", unicodedata.normalize("NFKC", search))
     return list(_TERM.finditer(_ZERO_AFTER_CALLING_CODE.sub("", compatible_search)))
 
 

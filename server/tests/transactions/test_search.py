@@ -98,6 +98,7 @@ def test_groups_of_a_phone_number_do_not_match_a_similar_number(client, customer
         "−₦12,750.00",
         "N12750",
         "#12,750",
+        "12750 naira",
         "NGN 12,750",
         "₦25.00",
         "₦12,775.00",

@@ -16,6 +16,7 @@ test.each([
   ["₦12,750.00", "₦12,750.00"],
   ["NGN 500", "Owed N500"],
   ["N12,750", "₦12,750.00"],
+  ["12,750 naira", "₦12,750.00"],
   [" \u200E", "Musa Bello"],
 ])("%j finds %j", (searchText, text) => {
   expect(searchItems([text], searchText, (item) => [item])).toEqual([text]);

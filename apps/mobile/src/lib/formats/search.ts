@@ -6,6 +6,7 @@ const BASE_LETTERS: Partial<Record<string, string>> = { ɓ: "b", ɗ: "d", ƙ: "k
 const SIGNIFICANT_CHARACTER = /[₦\p{Ll}\p{Lo}\p{N}\p{Extended_Pictographic}]|\.(?=\d\d?(?!\d))/gu;
 const DIGIT_SEPARATORS = /(\d)[ ,()\p{Pd}]+(?=\d)/gu;
 const NAIRA_MARKER = /(?:₦|\bNGN|\bN) ?(?=[\d.]+(?: |$))/gi;
+const NAIRA_AFTER_AMOUNT = /(\d) ?naira\b/gi;
 // Without its prefix, a phone number also matches the banks that use it as an account number.
 const PHONE_PREFIX = /^(?:234)?0?(?=[789][01]\d)/;
 
@@ -19,6 +20,7 @@ function foldText(text: string): string {
 function splitTerms(searchText: string): string[] {
   return normalizeLine(searchText)
     .replace(DIGIT_SEPARATORS, "$1")
+    .replace(NAIRA_AFTER_AMOUNT, "$1")
     .replace(NAIRA_MARKER, " ₦")
     .replace(/\+234/g, " ")
     .split(/[ ,]/)
