@@ -5,8 +5,9 @@ import { SuperAgentCallButton } from "@/components/agents/contact";
 import { QueryFallback } from "@/components/queries/query-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { openSupport } from "@/lib/support/support-link";
+import { sizes, spacing } from "@/lib/ui/theme";
 
 /** `groupMember` is an agent as seen by their super agent. */
 export type StockHolder = "agent" | "superAgent" | "groupMember";
@@ -32,7 +33,23 @@ export function StockFallback({ query }: { query: UseQueryResult<unknown> }) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <QueryFallback query={query} errorTitle={t("stock.loadFailed")} skeleton={<SkeletonRows />} />
+      <QueryFallback
+        query={query}
+        errorTitle={t("stock.loadFailed")}
+        skeleton={<StockSkeleton />}
+      />
     </Screen>
+  );
+}
+
+function StockSkeleton() {
+  return (
+    <SkeletonGroup style={{ gap: spacing.lg }}>
+      <Skeleton height={sizes.row} />
+      <Skeleton width="25%" height={28} />
+      <Skeleton height={2 * sizes.row} />
+      <Skeleton width="25%" height={28} />
+      <Skeleton height={sizes.row} />
+    </SkeletonGroup>
   );
 }

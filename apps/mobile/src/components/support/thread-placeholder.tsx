@@ -54,6 +54,7 @@ function PlaceholderContent({ query, showsTopics, onSelectTopic }: ThreadPlaceho
     return (
       <EmptyState
         icon="offline"
+        tone="warning"
         title={t("support.offlineTitle")}
         message={t("support.offlineWithoutCache")}
       >
