@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useDevice } from "@/device/device-services";
 import { appConfig } from "@/lib/api/app-config";
-import { sizes, spacing } from "@/lib/ui/theme";
+import { MAX_FIXED_AREA_FONT_SCALE, sizes, spacing } from "@/lib/ui/theme";
 
 const DOCUMENTS = [
   { name: "terms", icon: "document", url: appConfig.termsUrl },
@@ -21,7 +21,12 @@ export function LegalLinks() {
     <View style={styles.links}>
       {DOCUMENTS.map(({ name, url }) => (
         <Touchable key={name} role="link" onPress={() => openUrl(url)} style={styles.link}>
-          <Text variant="caption" weight="medium" color="accent" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            weight="medium"
+            color="accent"
+            maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+          >
             {t(`auth.legal.${name}`)}
           </Text>
         </Touchable>

@@ -11,7 +11,7 @@ import { parsePhone, type PhoneValidationError } from "@/lib/formats/phone";
 import { COUNTRY_CODE, getPhoneMask, removeCountryCode } from "@/lib/formats/phone-input";
 import { getErrorMessage, getValidationMessage } from "@/lib/text/error-messages";
 import { formatCountdown, useCountdown } from "@/lib/time/countdown";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_FIXED_AREA_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 import { LegalLinks } from "./legal-links";
 
@@ -83,7 +83,12 @@ export function PhoneForm() {
         onPress={submitPhone}
       />
       <View>
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+        >
           {t("auth.welcome.footnote")}
         </Text>
         <LegalLinks />

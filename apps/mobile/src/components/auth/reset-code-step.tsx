@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
 import type { PinUpdate } from "@/lib/auth/pin-update";
 import { extractDigits } from "@/lib/formats/digits";
-import { radii, spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 import { CodeField } from "./code-field";
 
@@ -51,7 +51,12 @@ function ResetInstructions({
         {STEPS.map((step, index) => (
           <View key={step} accessible style={styles.step}>
             <View style={[styles.stepNumber, { backgroundColor: colors.accentSurface }]}>
-              <Text variant="label" weight="semibold" color="accent" maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="label"
+                weight="semibold"
+                color="accent"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {index + 1}
               </Text>
             </View>

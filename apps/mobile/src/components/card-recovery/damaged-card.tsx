@@ -9,10 +9,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { type CardRecovery, UNREADABLE_DIGIT } from "@/lib/card-recovery/use-card-recovery";
 import { CARD_PIN_LENGTH } from "@/lib/formats/card-numbers";
 import { groupDigits } from "@/lib/formats/digits";
-import { gradients, sizes, spacing, useTheme } from "@/lib/ui/theme";
-
-// Keeps the serial on one line, and the card above the keypad, on a 360×640 screen.
-const MAX_FONT_SCALE = 1.4;
+import { gradients, MAX_FIXED_AREA_FONT_SCALE, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 const GROUP_LENGTH = 4;
 
@@ -37,7 +34,7 @@ export function DamagedCard({ recovery }: { recovery: CardRecovery }) {
           weight="medium"
           color="onBrand"
           isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
           style={styles.serialText}
         >
           {serialLabel}
@@ -59,7 +56,7 @@ export function DamagedCard({ recovery }: { recovery: CardRecovery }) {
           variant="caption"
           color="onBrandSecondary"
           isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
         >
           {t("cards.digitCount", {
             enteredCount: partialCardPin.length,
@@ -72,7 +69,7 @@ export function DamagedCard({ recovery }: { recovery: CardRecovery }) {
             weight="medium"
             color="onBrand"
             isTabular
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
           >
             {t("cardRecovery.unreadableCount", { unreadableCount })}
           </Text>

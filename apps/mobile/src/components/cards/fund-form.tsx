@@ -20,7 +20,7 @@ import type { CardEntry } from "@/lib/cards/use-card-entry";
 import { buildFundingOrder } from "@/lib/payments/orders";
 import { usePayment } from "@/lib/payments/use-payment";
 import { useIsOnline } from "@/lib/queries/connectivity";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, MAX_FIXED_AREA_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 import { CardEntryButton, CardEntryFields } from "./card-entry-fields";
 import { CardLockBanner } from "./card-lock-banner";
@@ -103,7 +103,11 @@ function CardValue({ card }: { card: EnteredCard }) {
     <BrandCard accessible style={styles.card}>
       <View style={styles.cardLabel}>
         <Icon name="checkCircle" size={18} color="onBrandSecondary" />
-        <Text variant="detail" color="onBrandSecondary" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="detail"
+          color="onBrandSecondary"
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+        >
           {t("cards.pinEnding", { digits: getPinEnding(card.pin) })}
         </Text>
       </View>
@@ -135,7 +139,11 @@ function DestinationOptions({ destination, onChange }: DestinationOptionsProps) 
           >
             {columnCount > 1 && <Icon name={option} size={26} />}
             <Text variant="row">{t(`cards.fund.destinations.${option}.title`)}</Text>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {t(`cards.fund.destinations.${option}.description`)}
             </Text>
           </OptionTile>

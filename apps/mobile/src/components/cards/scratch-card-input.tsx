@@ -8,7 +8,14 @@ import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
 import type { CardEntry } from "@/lib/cards/use-card-entry";
 import { applyMask, createDigitMask } from "@/lib/formats/mask";
-import { ColorSchemeContext, fonts, sizes, spacing, useTheme } from "@/lib/ui/theme";
+import {
+  ColorSchemeContext,
+  fonts,
+  MAX_FIXED_AREA_FONT_SCALE,
+  sizes,
+  spacing,
+  useTheme,
+} from "@/lib/ui/theme";
 
 const CARD_PIN_PATTERN = "#### #### #### ####";
 const CARD_PIN_MASK = createDigitMask(CARD_PIN_PATTERN);
@@ -35,7 +42,11 @@ export function ScratchCardInput({ entry, label, onScanPress }: ScratchCardInput
 
   return (
     <BrandCard style={styles.card}>
-      <Text variant="detail" color="onBrandSecondary" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="detail"
+        color="onBrandSecondary"
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+      >
         {label}
       </Text>
       <FoilStrip style={styles.foil}>

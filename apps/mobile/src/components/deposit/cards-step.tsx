@@ -19,11 +19,9 @@ import type { CardEntry } from "@/lib/cards/use-card-entry";
 import type { DepositLimits } from "@/lib/deposit/use-deposit-limits";
 import { formatNaira } from "@/lib/formats/money";
 import { useIsOnline } from "@/lib/queries/connectivity";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 import { DepositBlockNotice } from "./deposit-block-notice";
-
-const MAX_FOOTER_FONT_SCALE = 1.3;
 
 interface FooterProps {
   entry: CardEntry;
@@ -141,7 +139,7 @@ function DepositFooter({ entry, limits, onSubmit }: FooterProps) {
   const isOnline = useIsOnline();
   const { block, errorMessage } = limits;
   const totalKobo = sumCardValues(entry.usableCards);
-  const textProps = { align: "center", maxFontSizeMultiplier: MAX_FOOTER_FONT_SCALE } as const;
+  const textProps = { align: "center", maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE } as const;
   return (
     <>
       {errorMessage ? (

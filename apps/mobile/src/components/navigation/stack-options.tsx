@@ -2,7 +2,7 @@ import { type ColorValue, Platform, useWindowDimensions } from "react-native";
 import { type NativeStackNavigationOptions, router } from "expo-router";
 
 import { Text } from "@/components/ui/text";
-import { sizes, spacing, typography } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from "@/lib/ui/theme";
 
 import { HeaderButton } from "./header-button";
 
@@ -22,7 +22,7 @@ function HeaderTitle({ children, tintColor }: HeaderTitleProps) {
       role="heading"
       variant="headline"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={{ color: tintColor, maxWidth: width - 2 * BUTTON_INSET }}
     >
       {children}

@@ -5,6 +5,7 @@ import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { formatNairaShort } from "@/lib/formats/money";
 import { type AmountForm, formatAmountText } from "@/lib/payments/use-amount-form";
+import { MAX_FIXED_AREA_FONT_SCALE } from "@/lib/ui/theme";
 
 interface AmountPresetsProps {
   form: AmountForm;
@@ -25,7 +26,12 @@ export function AmountPresets({ form, presetsKobo, columnCount }: AmountPresetsP
           columnCount={isLargeText ? 2 : columnCount}
           onSelect={() => form.setText(formatAmountText(presetKobo))}
         >
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} adjustsFontSizeToFit>
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+            adjustsFontSizeToFit
+          >
             {formatNairaShort(presetKobo)}
           </Text>
         </OptionTile>

@@ -5,6 +5,7 @@ import { ErrorText } from "@/components/ui/error-text";
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
 import type { AmountCheck } from "@/lib/payments/use-amount-check";
+import { MAX_FIXED_AREA_FONT_SCALE } from "@/lib/ui/theme";
 
 /** The wallet's balance, under the reason why the amount cannot be paid. */
 export function BalanceCaption({
@@ -14,9 +15,18 @@ export function BalanceCaption({
   const { t } = useTranslation();
   return (
     <View>
-      <ErrorText message={errorMessage} align="center" maxFontSizeMultiplier={1.4} />
+      <ErrorText
+        message={errorMessage}
+        align="center"
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+      />
       {balanceKobo !== undefined && (
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+        >
           {t("payments.balance", { balance: formatNaira(balanceKobo) })}
         </Text>
       )}

@@ -11,12 +11,9 @@ import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { describeRecipient } from "@/lib/beneficiaries/presentation";
 import type { Recipient } from "@/lib/beneficiaries/types";
-import { sizes, spacing } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/lib/ui/theme";
 
 import { LookupStatus } from "./lookup-status";
-
-// At a larger scale, a long name pushes the amount's keypad off a 640 pt screen.
-const MAX_FONT_SCALE = 1.3;
 
 interface RecipientCardProps {
   name: string;
@@ -32,10 +29,14 @@ export function RecipientCard({ name, details, avatar, onChange }: RecipientCard
     <Card style={styles.card}>
       {!isLargeText && avatar}
       <View accessible style={styles.text}>
-        <Text variant="row" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="row" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {name}
         </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {details}
         </Text>
       </View>

@@ -27,7 +27,7 @@ import {
   useBillers,
 } from "@/lib/purchases/catalogue";
 import { getCachedTransactions } from "@/lib/queries/cache-updates";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 const MAX_RECENT_COUNT = 3;
 const MIN_SEARCHABLE_COUNT = 6;
@@ -62,7 +62,7 @@ export function BillerStep() {
             <Text
               variant="label"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               adjustsFontSizeToFit
             >
               {t(`purchases.bills.categories.${option}`)}

@@ -5,6 +5,7 @@ import { PaymentAction, type PaymentActionProps } from "@/components/payments/pa
 import { Text } from "@/components/ui/text";
 import { formatNaira } from "@/lib/formats/money";
 import { describePlan, type Plan } from "@/lib/purchases/plans";
+import { MAX_FIXED_AREA_FONT_SCALE } from "@/lib/ui/theme";
 
 interface PurchaseFooterProps extends PaymentActionProps {
   plan?: Plan;
@@ -16,7 +17,7 @@ export function PurchaseFooter({ check, plan, ...actionProps }: PurchaseFooterPr
     <>
       <View>
         {plan?.priceKobo ? (
-          <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" align="center" maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}>
             {`${describePlan(plan)} · ${formatNaira(plan.priceKobo)}`}
           </Text>
         ) : null}

@@ -10,7 +10,12 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useDevice } from "@/device/device-services";
 import { groupDigits } from "@/lib/formats/digits";
-import { MAX_CONTROL_FONT_SCALE, spacing, useTheme } from "@/lib/ui/theme";
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MAX_FIXED_AREA_FONT_SCALE,
+  spacing,
+  useTheme,
+} from "@/lib/ui/theme";
 
 export function TokenCard({ token }: { token: string }) {
   const { t } = useTranslation();
@@ -63,7 +68,12 @@ export function PendingTokenCard() {
         {t("receipts.token.title")}
       </Text>
       <FoilStrip style={styles.strip}>
-        <Text variant="row" color="onFoil" maxFontSizeMultiplier={1.4} style={styles.fill}>
+        <Text
+          variant="row"
+          color="onFoil"
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+          style={styles.fill}
+        >
           {t("receipts.token.waiting")}
         </Text>
         <ActivityIndicator aria-hidden color={colors.onFoil} />

@@ -11,6 +11,7 @@ import { getResolutionDeadline } from "@/lib/requests/tracker";
 import type { RequestController } from "@/lib/requests/use-tracked-request";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { formatCountdown, useCountdown } from "@/lib/time/countdown";
+import { MAX_FIXED_AREA_FONT_SCALE } from "@/lib/ui/theme";
 
 import { PinAuthorization } from "./pin-authorization";
 
@@ -147,7 +148,11 @@ function UnknownOutcome({
         message={message}
       >
         {hasSpecificReason(error) && (
-          <ErrorText message={describeError(error)} align="center" maxFontSizeMultiplier={1.4} />
+          <ErrorText
+            message={describeError(error)}
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+          />
         )}
       </SheetNotice>
       {step === "unknown" && isOnline ? (

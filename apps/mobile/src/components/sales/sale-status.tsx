@@ -12,14 +12,19 @@ import { groupDigits } from "@/lib/formats/digits";
 import { formatNaira, formatNairaShort } from "@/lib/formats/money";
 import type { CardSale, SaleStep } from "@/lib/sales/use-card-sale";
 import { formatCardCount } from "@/lib/stock/presentation";
-import { sizes, spacing, typography, useTheme, type ColorName } from "@/lib/ui/theme";
+import {
+  type ColorName,
+  MAX_COMPACT_FONT_SCALE,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from "@/lib/ui/theme";
 
-// The status has to fit between the camera and the buttons of a 640 pt screen.
-const MAX_FONT_SCALE = 1.3;
 const GUIDANCE_PROPS = {
   variant: "detail",
   align: "center",
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
 } as const;
 
 /** The selected card, and whether it can be sold. */
@@ -139,10 +144,18 @@ function StatusCard({
     <Card accessible style={styles.card}>
       {leading}
       <View style={styles.text}>
-        <Text variant={titleVariant} color={titleColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant={titleVariant}
+          color={titleColor}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {detail}
         </Text>
       </View>

@@ -12,7 +12,13 @@ import { type Barcode, useDevice } from "@/device/device-services";
 import { parseCardPin, parseSerial } from "@/lib/formats/card-numbers";
 import { queryKeys } from "@/lib/queries/keys";
 import { createFrameReader, createPanelDetector, type FrameSize } from "@/lib/scanner/frame-reader";
-import { ColorSchemeContext, radii, spacing, useTheme } from "@/lib/ui/theme";
+import {
+  ColorSchemeContext,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+} from "@/lib/ui/theme";
 
 const CARD_CODES = {
   serial: { barcodeTypes: ["code128"], frame: { width: 0.8, height: 0.4 }, parseText: parseSerial },
@@ -134,7 +140,12 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
         <Frame size={frame} borderColor={warning ? colors.warning : colors.accent} />
         {warning && (
           <View style={[styles.warning, { backgroundColor: colors.warningSurface }]}>
-            <Text variant="label" color="warning" align="center" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="label"
+              color="warning"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {warning}
             </Text>
           </View>

@@ -8,7 +8,7 @@ import { formatNaira, formatNairaShort } from "@/lib/formats/money";
 import type { AmountForm } from "@/lib/payments/use-amount-form";
 import { applyTextEdit, getDisplayText } from "@/lib/send/amount-entry";
 import { i18n } from "@/lib/text/i18n";
-import { fonts, spacing, typography } from "@/lib/ui/theme";
+import { fonts, MAX_FIXED_AREA_FONT_SCALE, spacing, typography } from "@/lib/ui/theme";
 
 const MAX_FONT_SIZE = 52;
 const MIN_FONT_SIZE = 24;
@@ -37,7 +37,12 @@ export function AmountDisplay({ form }: { form: AmountForm }) {
           onChangeText={(editedText) => form.setText(applyTextEdit(form.text, editedText))}
         />
       </View>
-      <Text variant="detail" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="detail"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+      >
         {getSummary(form)}
       </Text>
       <BalanceCaption balanceKobo={form.balanceKobo} errorMessage={form.errorMessage} />

@@ -29,7 +29,7 @@ import {
   useFreeResend,
 } from "@/lib/send/recipients";
 import { getErrorMessage } from "@/lib/text/error-messages";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 import { AmountDisplay } from "./amount-display";
 
@@ -121,7 +121,7 @@ function FreeResendStatus({ query }: { query: UseQueryResult<number> }) {
       weight="medium"
       color={freeUpToKobo ? "accent" : "textSecondary"}
       align="center"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {freeUpToKobo ? t("send.resend.free", { amount: formatNaira(freeUpToKobo) }) : fallbackText}
     </Text>

@@ -14,7 +14,7 @@ import { useBalanceVisibility } from "@/lib/session/balance-privacy";
 import { useCurrentUser } from "@/lib/session/session";
 import type { StatementRequest } from "@/lib/statements/use-statement-download";
 import { formatDateRange } from "@/lib/time/date-range";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_FIXED_AREA_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 interface StatementResultProps {
   request: StatementRequest;
@@ -50,7 +50,11 @@ export function StatementResult({ request, file, onReset }: StatementResultProps
         </Text>
       </View>
       <BrandCard accessible style={styles.card}>
-        <Text variant="detail" color="onBrandSecondary" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="detail"
+          color="onBrandSecondary"
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+        >
           {t("statements.heading")} · {t(`statements.formats.${request.format}`)}
         </Text>
         <Text variant="title" color="onBrand">

@@ -4,6 +4,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/use-is-large-text";
 import { type ContactKind, SUPPORT_CONTACTS, useSupportContacts } from "@/lib/support/contacts";
+import { MAX_FIXED_AREA_FONT_SCALE } from "@/lib/ui/theme";
 
 export function ContactRow({ kind, hasDivider }: { kind: ContactKind; hasDivider?: boolean }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function ContactDetails({ prompt }: { prompt?: string }) {
       variant="caption"
       color="textSecondary"
       align="center"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
     >
       {prompt && `${prompt}\n`}
       {`${SUPPORT_CONTACTS.phone.address} · ${SUPPORT_CONTACTS.email.address}`}

@@ -8,7 +8,14 @@ import { Touchable } from "@/components/ui/touchable";
 import { describeSubject } from "@/lib/support/draft";
 import type { ThreadItem } from "@/lib/support/thread-items";
 import type { MessageSubject } from "@/lib/support/types";
-import { type ColorName, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
+import {
+  type ColorName,
+  MAX_FIXED_AREA_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from "@/lib/ui/theme";
 
 import { MessagePhoto } from "./message-photo";
 
@@ -58,7 +65,7 @@ function SubjectLabel({ subject, color }: { subject: MessageSubject; color: Colo
         variant="caption"
         weight="medium"
         color={color}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
         style={styles.subjectText}
       >
         {description.label}

@@ -13,7 +13,7 @@ import type { OutboxStatus, ThreadItem } from "@/lib/support/thread-items";
 import type { OutboxMessage } from "@/lib/support/types";
 import { getErrorMessage } from "@/lib/text/error-messages";
 import { formatTime } from "@/lib/time/dates";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_FIXED_AREA_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 export interface MessageCaptionProps {
   item: ThreadItem;
@@ -94,7 +94,7 @@ function CaptionLine({ text, hasClock }: { text: string; hasClock?: boolean }) {
       <Text
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
         style={styles.lineText}
       >
         {text}

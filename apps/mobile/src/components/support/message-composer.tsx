@@ -9,12 +9,12 @@ import { Text } from "@/components/ui/text";
 import { useInputLimits } from "@/lib/queries/config";
 import { canSendDraft, countCharacters, isDraftEmpty } from "@/lib/support/draft";
 import type { Composer } from "@/lib/support/use-composer";
-import { radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing, useTheme } from "@/lib/ui/theme";
 
 import { DraftAttachments } from "./draft-attachments";
 
 // The composer does not scroll, and shares a small screen with the keyboard.
-const CAPTION_PROPS = { maxFontSizeMultiplier: 1.3 };
+const CAPTION_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 export function MessageComposer({ composer }: { composer: Composer }) {
   const { t } = useTranslation();

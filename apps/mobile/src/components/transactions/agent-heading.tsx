@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
-import { spacing } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "@/lib/ui/theme";
 
 /** Distinguishes one agent's sales from those of the whole group. */
 export function AgentHeading({ name }: { name: string }) {
@@ -13,7 +13,7 @@ export function AgentHeading({ name }: { name: string }) {
         role="heading"
         variant="headline"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.name}
       >
         {name}

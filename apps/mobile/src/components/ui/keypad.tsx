@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useDevice } from "@/device/device-services";
-import { opacities, radii, useTheme } from "@/lib/ui/theme";
+import { MAX_COMPACT_FONT_SCALE, opacities, radii, useTheme } from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { Icon } from "./icon";
@@ -28,7 +28,11 @@ export function Keypad({ onKeyPress, onDelete, hasDecimalPoint, action, disabled
   function renderCharacterKey(character: string, label = character) {
     return (
       <Key key={character} label={label} disabled={disabled} onPress={() => onKeyPress(character)}>
-        <Text weight="medium" maxFontSizeMultiplier={1.3} style={styles.character}>
+        <Text
+          weight="medium"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.character}
+        >
           {character}
         </Text>
       </Key>
@@ -40,7 +44,12 @@ export function Keypad({ onKeyPress, onDelete, hasDecimalPoint, action, disabled
     if (!action) return <View style={styles.key} />;
     return (
       <Key {...action} disabled={disabled}>
-        <Text variant="label" color="accent" align="center" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="label"
+          color="accent"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {action.label}
         </Text>
       </Key>

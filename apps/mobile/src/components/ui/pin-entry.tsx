@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { useDevice } from "@/device/device-services";
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { radii, spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_FIXED_AREA_FONT_SCALE, radii, spacing, useTheme } from "@/lib/ui/theme";
 
 import type { ButtonAction } from "./button";
 import { ErrorText } from "./error-text";
@@ -13,7 +13,10 @@ import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 const PIN_LENGTH = 4;
-const PROMPT_TEXT_PROPS = { align: "center", maxFontSizeMultiplier: 1.4 } as const;
+const PROMPT_TEXT_PROPS = {
+  align: "center",
+  maxFontSizeMultiplier: MAX_FIXED_AREA_FONT_SCALE,
+} as const;
 
 interface PinEntryProps {
   title?: string;

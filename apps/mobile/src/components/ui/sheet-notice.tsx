@@ -2,15 +2,12 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/lib/ui/icons";
-import { spacing, type Tone } from "@/lib/ui/theme";
+import { MAX_FIXED_AREA_FONT_SCALE, spacing, type Tone } from "@/lib/ui/theme";
 
 import { Avatar } from "./avatar";
 import { Text } from "./text";
 import { useAnnouncement } from "./use-announcement";
 import { useIsLargeText } from "./use-is-large-text";
-
-// A sheet's footer does not scroll, so its text has to fit a 640 pt screen.
-const MAX_FONT_SCALE = 1.4;
 
 interface SheetNoticeProps extends PropsWithChildren {
   icon: IconName;
@@ -41,7 +38,7 @@ export function SheetNotice({
           role="heading"
           variant="headline"
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
         >
           {title}
         </Text>
@@ -49,7 +46,7 @@ export function SheetNotice({
           variant="detail"
           color="textSecondary"
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
         >
           {message}
         </Text>

@@ -14,7 +14,14 @@ import Animated from "react-native-reanimated";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { useScreenCaptureBlock } from "@/device/use-screen-capture-block";
-import { gradients, radii, spacing, useTheme } from "@/lib/ui/theme";
+import {
+  gradients,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FIXED_AREA_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+} from "@/lib/ui/theme";
 
 import { IconButton } from "./icon-button";
 import { CanAutoFocusContext } from "./input";
@@ -187,7 +194,7 @@ function SheetHeader({
           role="heading"
           variant="headline"
           align="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
           style={hasCloseButton && styles.closableTitle}
         >
           {title}
@@ -198,7 +205,7 @@ function SheetHeader({
           variant="detail"
           color="textSecondary"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.subtitle}
         >
           {subtitle}

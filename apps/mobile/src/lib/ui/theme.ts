@@ -105,6 +105,10 @@ export const typography = {
 
 /** Keeps a field and the button under it visible above the keyboard on a small phone. */
 export const MAX_CONTROL_FONT_SCALE = 1.6;
+/** For text in an area that cannot scroll or grow, such as a footer or a drawn card. */
+export const MAX_FIXED_AREA_FONT_SCALE = 1.4;
+/** For text with the least room, such as in a header or beside a keypad or the scanner. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 16 };
 export const radii = { foil: 14, banner: 16, card: 22, sheet: 32, capsule: 999 };
