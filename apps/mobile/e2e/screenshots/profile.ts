@@ -168,6 +168,17 @@ test("change name", async ({ page }) => {
   await captureScreen(page, "account-name-too-soon");
 });
 
+test("change name without a response", async ({ page }) => {
+  const customer = await createUser();
+  await openApp(page, customer, "/change-name");
+  await page.getByLabel("Full name").fill("Amaka Eze");
+  await page.route(`${API_URL}/me`, (route) => route.abort());
+  await pressButton(page, "Continue");
+  await enterPin(page, customer.transactionPin);
+  await expect(page.getByText("We couldn’t confirm the change")).toBeVisible();
+  await captureScreen(page, "account-name-unknown");
+});
+
 test("close account", async ({ page }) => {
   const customer = await createUser({ balanceKobo: 4000 });
   await openApp(page, customer, "/close-account");

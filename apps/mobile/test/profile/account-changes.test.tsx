@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { WARNING_COLOR } from "@test/helpers/colors";
 import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { buildUser } from "@test/helpers/fixtures";
 import {
@@ -39,6 +40,17 @@ describe("changing the name", () => {
 
     expect(await screen.findByText(/^You can’t use that name/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Kaadi Support");
+  });
+
+  test("an unknown outcome is a warning, not a field error", async () => {
+    const { api } = await renderApp({ url: "/change-name" });
+    api.on("PATCH /me", failWithNetworkError);
+
+    await submitName("Amaka Eze");
+
+    const message = await screen.findByText(/^We couldn’t confirm the change/);
+    expect(message).toHaveStyle({ color: WARNING_COLOR });
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   test("a wrong PIN keeps the keypad", async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { WARNING_COLOR } from "@test/helpers/colors";
 import { createFakeApi, failWithNetworkError, neverRespond, refuse } from "@test/helpers/fake-api";
 import { buildUser, buildWallet, getTimestampAfter } from "@test/helpers/fixtures";
 import {
@@ -95,6 +96,17 @@ test.each([
   await enterPin(newPin);
 
   expect(screen.getByRole("alert")).toHaveTextContent(expectedText);
+});
+
+test("an unknown outcome has the warning colour", async () => {
+  const { api } = await openScreen("/change-pin");
+  api.on("PUT /me/pin", failWithNetworkError);
+
+  await submitPinChange();
+
+  await screen.findByText("We couldn’t confirm your new PIN");
+  const warningIcons = screen.container.queryAll(({ props }) => props.tintColor === WARNING_COLOR);
+  expect(warningIcons).toHaveLength(1);
 });
 
 test("after a lost response, Try again repeats the identical request", async () => {

@@ -6,10 +6,12 @@ import { NameField } from "@/components/auth/name-field";
 import { PinSheet } from "@/components/profile/pin-sheet";
 import { UpdateSuccessScreen } from "@/components/profile/update-screens";
 import { OfflineBanner } from "@/components/queries/offline-banner";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Heading } from "@/components/ui/heading";
 import { Screen } from "@/components/ui/screen";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { isRefusal } from "@/lib/api/api-error";
 import { useFullName } from "@/lib/auth/full-name";
 import { useNameChange } from "@/lib/profile/account-changes";
@@ -41,6 +43,9 @@ function NameChangeSteps() {
   const { fullName, errorMessage } = useFullName(text);
   const confirmation = useNameChange(fullName ?? "");
   const canSubmit = isOnline && fullName !== currentName;
+  const { failure } = confirmation;
+  const unknownMessage = failure && !isRefusal(failure) ? t("profile.name.unknown") : undefined;
+  useAnnouncement(unknownMessage);
 
   // After a lost response, the new name arrives with a live update or a refresh instead.
   if (currentName !== initialName) {
@@ -51,8 +56,7 @@ function NameChangeSteps() {
     return <TooSoonScreen availableAt={nameChangeAvailableAt} />;
 
   function getFieldError(): string | undefined {
-    const { failure } = confirmation;
-    if (failure) return isRefusal(failure) ? getErrorMessage(failure) : t("profile.name.unknown");
+    if (isRefusal(failure)) return getErrorMessage(failure);
     return hasSubmitted ? errorMessage : undefined;
   }
 
@@ -71,6 +75,7 @@ function NameChangeSteps() {
       footer={<Button label={t("common.continue")} disabled={!canSubmit} onPress={submitName} />}
     >
       <OfflineBanner />
+      {unknownMessage && <Banner tone="warning" icon="clock" message={unknownMessage} />}
       <Heading title={t("auth.name.title")} description={t("auth.name.description")} />
       <NameField
         value={text}

@@ -15,6 +15,8 @@ export function PinUpdateSteps({ update, children }: PropsWithChildren<{ update:
     return (
       <Screen>
         <ErrorState
+          icon="clock"
+          tone="warning"
           title={t("auth.newPin.unknownTitle")}
           message={t("auth.newPin.unknownMessage")}
           isRetrying={update.isSaving}

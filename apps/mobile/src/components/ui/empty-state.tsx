@@ -9,7 +9,7 @@ import { Button, type ButtonAction } from "./button";
 import { Text } from "./text";
 import { useIsLargeText } from "./use-is-large-text";
 
-interface EmptyStateProps extends PropsWithChildren {
+export interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   tone?: Tone;
   title?: string;

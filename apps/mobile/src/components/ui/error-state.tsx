@@ -1,21 +1,28 @@
 import { useTranslation } from "react-i18next";
 
 import { Button } from "./button";
-import { EmptyState } from "./empty-state";
+import { EmptyState, type EmptyStateProps } from "./empty-state";
 import { useAnnouncement } from "./use-announcement";
 
-interface ErrorStateProps {
+interface ErrorStateProps extends Partial<Pick<EmptyStateProps, "icon" | "tone">> {
   title?: string;
   message: string;
   isRetrying?: boolean;
   onRetry(): void;
 }
 
-export function ErrorState({ title, message, isRetrying, onRetry }: ErrorStateProps) {
+export function ErrorState({
+  icon = "error",
+  tone = "danger",
+  title,
+  message,
+  isRetrying,
+  onRetry,
+}: ErrorStateProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
   return (
-    <EmptyState icon="error" tone="danger" title={title} message={message}>
+    <EmptyState icon={icon} tone={tone} title={title} message={message}>
       <Button
         variant="pill"
         icon="refresh"
