@@ -105,6 +105,14 @@ test("Transactions: sales", async ({ page }) => {
   await captureScreen(page, "transactions-agent-sales");
 });
 
+test("Transactions: one agent of a group", async ({ page }) => {
+  await openApp(page, await signInSeededUser("super_agent"));
+  await page.getByText("Ifeanyi Eze").click();
+  await pressButton(page, "Transactions");
+  await getTransactionRows(page).first().waitFor();
+  await captureScreen(page, "transactions-group-agent-sales");
+});
+
 test("Transactions: without data", async ({ page }) => {
   const path = "/transactions";
   await captureRequestStates(page, { name: "transactions", screenPath: path, apiPath: path });

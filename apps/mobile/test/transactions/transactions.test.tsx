@@ -274,6 +274,21 @@ test("the Sales tab lists sales and has no type filter", async () => {
   expect(screen.queryByRole("button", { name: "Type" })).toBeNull();
 });
 
+test.each([
+  ["/sales", /· Bisi Afolabi$/],
+  ["/history?agentId=agent-1", /· Not used yet$/],
+])("a super agent's sale row at %s matches %s", async (url, expectedText) => {
+  const api = createFakeApi();
+  const sale = buildTransaction({ type: "card_sale" });
+  const counterparty = { ...sale.counterparty, agentName: "Bisi Afolabi" };
+  api.on("GET /transactions", () => buildPage([{ ...sale, counterparty }]));
+
+  await renderApp({ api, url, role: "super_agent" });
+  await layOutList("transaction-list");
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test("an agent's sales open that agent's statistics", async () => {
   const app = await renderHistory("/history?agentId=agent-1", "super_agent");
 

@@ -104,6 +104,7 @@ export function HistoryScreen({
       <TransactionList
         key={JSON.stringify(parameters)}
         parameters={parameters}
+        showsAgent={isGroupSales}
         emptyState={emptyState}
       />
     </Frame>

@@ -30,10 +30,11 @@ const PREFETCH_SCREEN_COUNT = 2;
 
 interface TransactionListProps {
   parameters: TransactionListParameters;
+  showsAgent: boolean;
   emptyState: ReactElement;
 }
 
-export function TransactionList({ parameters, emptyState }: TransactionListProps) {
+export function TransactionList({ parameters, showsAgent, emptyState }: TransactionListProps) {
   const [hasScrolled, setHasScrolled] = useState(false);
   const { query, reload } = useTransactionList(parameters);
   // On a tall screen the first page ends within the prefetch distance, and most visits need no more.
@@ -64,7 +65,7 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
         <VirtualList
           testID="transaction-list"
           data={items}
-          renderItem={renderItem}
+          renderItem={({ item }) => <HistoryRow item={item} showsAgent={showsAgent} />}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.kind}
           estimatedItemSize={sizes.row}
@@ -82,13 +83,17 @@ export function TransactionList({ parameters, emptyState }: TransactionListProps
   );
 }
 
-function renderItem({ item }: { item: HistoryItem }) {
+function HistoryRow({ item, showsAgent }: { item: HistoryItem; showsAgent: boolean }) {
   return (
     <View style={styles.padded}>
       {item.kind === "day" ? (
         <DayHeading date={item.date} />
       ) : (
-        <TransactionRow transaction={item.transaction} hasDivider={!item.isLastOfDay} />
+        <TransactionRow
+          transaction={item.transaction}
+          showsAgent={showsAgent}
+          hasDivider={!item.isLastOfDay}
+        />
       )}
     </View>
   );

@@ -6,7 +6,6 @@ import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import type { Transaction } from "@/lib/api/types";
-import { useCurrentUser } from "@/lib/session/session";
 import { formatRelativeDateTime, formatTime } from "@/lib/time/dates";
 import { useClockValue } from "@/lib/time/use-clock-value";
 import {
@@ -24,16 +23,17 @@ interface TransactionRowProps {
   transaction: Transaction;
   /** Adds the day to the time, for a list without day headings. */
   showsDate?: boolean;
+  /** Names the agent of a sale, for a list with the sales of several agents. */
+  showsAgent?: boolean;
   hasDivider?: boolean;
 }
 
-function useSubtitle({ transaction, showsDate }: TransactionRowProps): string {
+function useSubtitle({ transaction, showsDate, showsAgent }: TransactionRowProps): string {
   const { counterparty, createdAt } = transaction;
-  const { role } = useCurrentUser();
   const time = useClockValue(() =>
     showsDate ? formatRelativeDateTime(createdAt) : formatTime(createdAt),
   );
-  const isGroupSale = role === "super_agent" && counterparty.kind === "card";
+  const isGroupSale = showsAgent && counterparty.kind === "card";
   const detail = isGroupSale ? counterparty.agentName : getTransactionSubtitle(transaction);
   // The time comes first, because a narrow screen truncates the end of the line.
   return detail ? `${time} · ${detail}` : time;
