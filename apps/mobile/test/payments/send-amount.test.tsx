@@ -128,7 +128,7 @@ test("the confirmation shows the account, the fee and the total", async () => {
   const confirmation = await findConfirmation();
   expect(confirmation.getByText("Send to Musa Bello")).toBeOnTheScreen();
   expect(confirmation.getByText("GTBank · 0123456785")).toBeOnTheScreen();
-  expect(confirmation.getByText("+ ₦25.00 fee = ₦12,025.00")).toBeOnTheScreen();
+  expect(confirmation.getByText("Fee ₦25.00 · Total ₦12,025.00")).toBeOnTheScreen();
 });
 
 test("a payment's own live debit is not reported as an insufficient balance", async () => {

@@ -54,7 +54,7 @@ function getSummary({ feeKobo, totalKobo, limitsHint }: AmountForm): string | un
   if (totalKobo === undefined) return limitsHint;
   const total = formatNaira(totalKobo);
   return feeKobo
-    ? i18n.t("send.feeAndTotal", { fee: formatNaira(feeKobo), total })
+    ? i18n.t("payments.feeAndTotal", { fee: formatNaira(feeKobo), total })
     : i18n.t("send.noFeeAndTotal", { total });
 }
 

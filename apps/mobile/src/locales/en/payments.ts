@@ -14,7 +14,7 @@ export const payments = {
     clear: "Clear the number",
   },
   repeatLoadFailed: "We couldn’t load that payment",
-  feeAndTotal: "+ {{fee}} fee = {{total}}",
+  feeAndTotal: "Fee {{fee}} · Total {{total}}",
   noFee: "No fee",
   free: "Free",
   balanceAfter: "Balance after",

@@ -6,7 +6,6 @@ export const send = {
   },
   walletHint: "Sending to a Kaadi wallet is free.",
   nameNotConfirmed: "Name not confirmed",
-  feeAndTotal: "Fee {{fee}} · Total {{total}}",
   noFeeAndTotal: "No fee · Total {{total}}",
   resend: {
     checking: "Checking your refund…",
