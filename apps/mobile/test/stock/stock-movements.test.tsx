@@ -9,7 +9,15 @@ import {
 import { refuse } from "@test/helpers/fake-api";
 import { layOutList, pressListRow } from "@test/helpers/lists";
 import { renderAllocation, reviewCards } from "@test/helpers/movement-steps";
-import { enterPin, fillField, pressButton, renderApp, setOnline } from "@test/helpers/render-app";
+import {
+  advanceTime,
+  emitLiveEvent,
+  enterPin,
+  fillField,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "@test/helpers/render-app";
 
 const NEXT_TEN_CARDS = { firstSerial: "270100000016", lastSerial: "270100000107", cardCount: 10 };
 
@@ -47,6 +55,26 @@ describe("allocation", () => {
     expect(second).toMatchObject({ agentId: "agent-2", denominationKobo: 50_000, quantity: 10 });
     expect(second.reference).not.toBe(first.reference);
   });
+
+  test.each([
+    ["the same movement", {}, 0],
+    ["another movement", { reference: "another-reference" }, 1],
+  ])(
+    "stock is refetched once per movement after a live event for %s",
+    async (_, changes, expectedCount) => {
+      const { api } = await renderAllocation();
+      await reviewCards();
+      await pressButton("Allocate 10 cards");
+      await screen.findByText("Allocated to Bisi Afolabi");
+      await advanceTime(500);
+      expect(api.getRequests("GET /stock")).toHaveLength(2);
+
+      await emitLiveEvent("stock.moved", buildMovement(changes));
+      await advanceTime(500);
+
+      expect(api.getRequests("GET /stock")).toHaveLength(2 + expectedCount);
+    },
+  );
 
   test("the picker shows each agent's phone number", async () => {
     await renderAllocation("/allocate");

@@ -4,6 +4,7 @@ export const queryKeys = {
   supportMessages: ["supportMessages"],
   accountClosure: ["accountClosure"],
   biometricsAvailability: ["biometricsAvailability"],
+  lastMovementReference: ["lastMovementReference"],
   cameraPermission: ["cameraPermission"],
   transactionDetails: ["transaction"],
   transaction: (transactionId: string) => ["transaction", transactionId] as const,

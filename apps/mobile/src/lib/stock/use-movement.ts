@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { type QueryClient, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { invalidateAgentQueries, useRefreshAgentQueries } from "@/lib/agents/queries";
@@ -20,12 +20,19 @@ const PATHS = {
   loss: "/superagent/losses",
 } as const;
 
+/** A movement never changes, so its response and its live event need one refresh. */
+function refreshAfterMovement(queryClient: QueryClient, { reference }: Movement): void {
+  if (queryClient.getQueryData(queryKeys.lastMovementReference) === reference) return;
+  queryClient.setQueryData(queryKeys.lastMovementReference, reference);
+  void invalidateAgentQueries(queryClient);
+}
+
 export const movementRequestKind: RequestKind<Movement> = {
   name: "movement",
   liveEvent: "stock.moved",
   lookUp: (reference) =>
     callApi(apiClient.GET("/stock/movements", { params: { query: { reference } } })),
-  storeResult: (queryClient) => void invalidateAgentQueries(queryClient),
+  storeResult: refreshAfterMovement,
   describeResult: (movement) => ({
     message: i18n.t("stock.movement.outcome", {
       title: describeMovement(movement, false).title,
