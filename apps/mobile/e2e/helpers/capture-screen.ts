@@ -7,7 +7,7 @@ import { REPOSITORY_DIRECTORY } from "./environment";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "screenshots");
 const LAYOUT_DELAY_MS = 250;
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 // Each list ends with the default, in which the test continues.
 const COLOR_SCHEMES = ["dark", "light"] as const;
@@ -55,7 +55,11 @@ async function saveScreenshot(
 }
 
 /** The preview reads the root font size on a resize, so `viewport` must differ from the last. */
-async function setFontScale(page: Page, fontScale: number, viewport: ViewportSize): Promise<void> {
+export async function setFontScale(
+  page: Page,
+  fontScale: number,
+  viewport: ViewportSize,
+): Promise<void> {
   await page.addStyleTag({ content: `html { font-size: ${fontScale * 100}% }` });
   await page.setViewportSize(viewport);
 }

@@ -93,7 +93,7 @@ test("allocation form", async ({ page }) => {
 
   await page.getByLabel("Number of cards").fill("9999");
   await pressButton(page, "Review serials");
-  await captureScreen(page, "allocate-too-few-cards");
+  await captureScreen(page, "allocate-too-few-cards", page.getByText("Not enough cards"));
 
   await pressButton(page, "Scan the barcode");
   await captureScreen(page, "allocate-scanner");

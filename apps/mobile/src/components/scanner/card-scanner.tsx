@@ -20,12 +20,19 @@ import {
   useTheme,
 } from "@/lib/ui/theme";
 
+// At `minHeight`, a warning at its largest font scale fits above `frame`.
 const CARD_CODES = {
-  serial: { barcodeTypes: ["code128"], frame: { width: 0.8, height: 0.4 }, parseText: parseSerial },
+  serial: {
+    barcodeTypes: ["code128"],
+    frame: { width: 0.8, height: 0.4 },
+    minHeight: 200,
+    parseText: parseSerial,
+  },
   // The serial's barcode is read too, to recognize a card whose panel is not scratched.
   pin: {
     barcodeTypes: ["qr", "code128"],
-    frame: { width: 0.5, height: 0.8 },
+    frame: { width: 0.5, height: 0.6 },
+    minHeight: 240,
     parseText: parseCardPin,
   },
 } as const;
@@ -65,7 +72,7 @@ export function CardScanner({ style, ...props }: ViewfinderProps & Pick<ViewProp
   const { permission, requestPermission } = useCameraPermission();
   return (
     <ColorSchemeContext value="dark">
-      <Card style={[styles.scanner, style]}>
+      <Card style={[styles.scanner, { minHeight: CARD_CODES[props.code].minHeight }, style]}>
         {permission === "granted" && <Viewfinder {...props} />}
         {permission === "requestable" && (
           <EmptyState
@@ -139,7 +146,10 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <Frame size={frame} borderColor={warning ? colors.warning : colors.accent} />
         {warning && (
-          <View style={[styles.warning, { backgroundColor: colors.warningSurface }]}>
+          <View
+            testID="scanner-warning"
+            style={[styles.warning, { backgroundColor: colors.warningSurface }]}
+          >
             <Text
               variant="label"
               color="warning"
@@ -166,11 +176,11 @@ function Viewfinder({ code, isPaused = false, onScan, onReject }: ViewfinderProp
 /** Its outline dims the rest of the preview, where barcodes are ignored. */
 function Frame({ size, borderColor }: { size: FrameSize; borderColor: string }) {
   const dimensions = { width: `${size.width * 100}%`, height: `${size.height * 100}%` } as const;
-  return <View style={[styles.frame, dimensions, { borderColor }]} />;
+  return <View testID="scanner-frame" style={[styles.frame, dimensions, { borderColor }]} />;
 }
 
 const styles = StyleSheet.create({
-  scanner: { minHeight: 200, paddingVertical: 0, overflow: "hidden" },
+  scanner: { paddingVertical: 0, overflow: "hidden" },
   overlay: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   frame: {
     borderWidth: 3,
@@ -181,7 +191,7 @@ const styles = StyleSheet.create({
   },
   warning: {
     position: "absolute",
-    top: spacing.md,
+    top: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.banner,

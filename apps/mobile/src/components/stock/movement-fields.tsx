@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { CardScanner } from "@/components/scanner/card-scanner";
 import { SerialField } from "@/components/scanner/serial-field";
@@ -13,15 +13,26 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import type { StockLevel } from "@/lib/agents/types";
 import { formatNairaShort } from "@/lib/formats/money";
-import type { MovementForm } from "@/lib/stock/movement-form";
+import type { MovementFieldName, MovementForm } from "@/lib/stock/movement-form";
 import { spacing } from "@/lib/ui/theme";
 
-export function MovementFields({ form }: { form: MovementForm }) {
+interface MovementFieldsProps {
+  form: MovementForm;
+  onFieldLayout(fieldName: MovementFieldName, event: LayoutChangeEvent): void;
+}
+
+export function MovementFields({ form, onFieldLayout }: MovementFieldsProps) {
   return (
     <>
-      <DenominationField form={form} />
-      <QuantityField form={form} />
-      <FirstSerialField form={form} />
+      <View onLayout={(event) => onFieldLayout("denomination", event)}>
+        <DenominationField form={form} />
+      </View>
+      <View onLayout={(event) => onFieldLayout("quantity", event)}>
+        <QuantityField form={form} />
+      </View>
+      <View onLayout={(event) => onFieldLayout("serial", event)}>
+        <FirstSerialField form={form} />
+      </View>
     </>
   );
 }

@@ -7,10 +7,11 @@ import { RequestBanner } from "@/components/requests/request-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
+import { useFieldScroll } from "@/components/ui/use-field-scroll";
 import { useRefreshAgentQueries } from "@/lib/agents/queries";
 import type { AgentDetail, AgentSummary, StockSelection } from "@/lib/agents/types";
 import { useIsOnline } from "@/lib/queries/connectivity";
-import type { MovementForm } from "@/lib/stock/movement-form";
+import type { MovementFieldName, MovementForm } from "@/lib/stock/movement-form";
 import { formatAgentStock } from "@/lib/stock/presentation";
 
 import { MovementFields } from "./movement-fields";
@@ -31,15 +32,18 @@ export function MovementScreen({ agent, form, onMoved, onChangeAgent }: Movement
   const isOnline = useIsOnline();
   const refreshAgentQueries = useRefreshAgentQueries();
   const [reviewedSelection, setReviewedSelection] = useState<StockSelection>();
+  const { scrollViewRef, storeFieldOffset, scrollToField } = useFieldScroll<MovementFieldName>();
   const hasStock = form.sourceItems.length > 0;
 
   function reviewSelection() {
     if (form.selection) setReviewedSelection({ ...form.selection, agentId: agent?.id });
     else form.showErrors();
+    if (form.firstInvalidField) scrollToField(form.firstInvalidField);
   }
 
   return (
     <Screen
+      scrollViewRef={scrollViewRef}
       onRefresh={refreshAgentQueries}
       footer={
         hasStock && (
@@ -60,7 +64,7 @@ export function MovementScreen({ agent, form, onMoved, onChangeAgent }: Movement
         <Banner tone="warning" message={t("stock.loss.warning")} />
       )}
       {hasStock ? (
-        <MovementFields form={form} />
+        <MovementFields form={form} onFieldLayout={storeFieldOffset} />
       ) : (
         <EmptyStock holder={agent && form.kind !== "allocation" ? "groupMember" : "superAgent"} />
       )}

@@ -1,8 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { type PropsWithChildren, type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
   useKeyboardState,
 } from "react-native-keyboard-controller";
@@ -28,6 +29,7 @@ export interface ScreenProps extends PropsWithChildren {
   /** The safe-area edges that no native header or tab bar covers. */
   edges?: ("top" | "bottom")[];
   contentStyle?: ViewProps["style"];
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function Screen({
@@ -52,13 +54,17 @@ export function Screen({
   );
 }
 
-type BodyProps = Pick<ScreenProps, "footer" | "onRefresh" | "contentStyle" | "children">;
+type BodyProps = Pick<
+  ScreenProps,
+  "footer" | "onRefresh" | "contentStyle" | "scrollViewRef" | "children"
+>;
 
 /** Lifts the footer with the keyboard and scrolls the focused field above it. */
 function ScrollingBody({
   footer,
   onRefresh,
   contentStyle,
+  scrollViewRef,
   bottomInset,
   children,
 }: BodyProps & { bottomInset: number }) {
@@ -70,6 +76,7 @@ function ScrollingBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

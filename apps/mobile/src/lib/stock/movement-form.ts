@@ -12,6 +12,10 @@ import { findItemBySerial } from "./presentation";
 
 const QUANTITY_PRESETS = [10, 20, 50, 100];
 const WHOLE_NUMBER = /^(?:\d+|\d{1,3}(?:[, ]\d{3})+)$/;
+/** In display order. */
+const FIELD_NAMES = ["denomination", "quantity", "serial"] as const;
+
+export type MovementFieldName = (typeof FIELD_NAMES)[number];
 
 export interface MovementFormValues {
   denominationKobo: number | undefined;
@@ -22,7 +26,7 @@ export interface MovementFormValues {
 export interface MovementFormResult {
   /** The stock of the chosen denomination, or of the only one. */
   item: StockItem | undefined;
-  errors: { denomination?: string; quantity?: string; serial?: string };
+  errors: Partial<Record<MovementFieldName, string>>;
   /** Undefined while there is an error. */
   selection: Omit<StockSelection, "agentId"> | undefined;
 }
@@ -115,6 +119,7 @@ export function useMovementForm(kind: MovementKind, sourceItems: readonly StockI
     serialText,
     selection,
     errors: areErrorsVisible ? errors : {},
+    firstInvalidField: FIELD_NAMES.find((fieldName) => errors[fieldName]),
     selectDenomination,
     setQuantityText,
     enterSerial,
