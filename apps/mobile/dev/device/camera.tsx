@@ -4,12 +4,20 @@ import { StyleSheet, TextInput } from "react-native";
 import type { BarcodeScannerProps, Camera, CameraPermission } from "@/device/device-services";
 import { typography } from "@/lib/ui/theme";
 
-/** Set the localStorage item `preview.cameraPermission` to `blocked` to preview that state. */
+/** Set this localStorage item to `blocked` or `requestable` to preview that state. */
+const PERMISSION_KEY = "preview.cameraPermission";
+
 async function getPermission(): Promise<CameraPermission> {
-  return localStorage.getItem("preview.cameraPermission") === "blocked" ? "blocked" : "granted";
+  const permission = localStorage.getItem(PERMISSION_KEY);
+  return permission === "blocked" || permission === "requestable" ? permission : "granted";
 }
 
-export const camera: Camera = { getPermission, requestPermission: getPermission };
+async function requestPermission(): Promise<CameraPermission> {
+  if ((await getPermission()) === "requestable") localStorage.removeItem(PERMISSION_KEY);
+  return getPermission();
+}
+
+export const camera: Camera = { getPermission, requestPermission };
 
 /**
  * Enter reports the typed text as a barcode in the frame. "A,B" reports two barcodes, and "error" a

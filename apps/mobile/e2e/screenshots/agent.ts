@@ -8,6 +8,7 @@ import {
   test,
 } from "../helpers";
 import { createGroup, scanBarcode } from "../helpers/agents";
+import { overrideWallet } from "../helpers/payments";
 import { captureRequestStates } from "../helpers/request-states";
 
 test("agent Home and stock", async ({ page, context }) => {
@@ -41,6 +42,14 @@ test("agent without cards", async ({ page }) => {
   await pressButton(page, /^Stock movements/);
   await expect(page.getByText("You haven’t received any cards")).toBeVisible();
   await captureScreen(page, "agent-stock-movements-empty");
+});
+
+test("Home of a frozen agent", async ({ page }) => {
+  await overrideWallet(page, { status: "frozen" });
+  await openApp(page, await signInSeededUser("agent"));
+  await expect(page.getByText("Your account is frozen")).toBeVisible();
+  await expect(page.getByTestId("sales-today")).toBeVisible();
+  await captureScreen(page, "agent-home-frozen");
 });
 
 test("agent Home while loading and after a failure", async ({ page }) => {
@@ -122,6 +131,13 @@ test("typing a serial", async ({ page }) => {
   await pressButton(page, /^\d{4} \d{4} …$/);
   await expect(page.getByLabel("Serial number")).toBeFocused();
   await captureScreen(page, "sale-typing");
+});
+
+test("camera permission not yet requested", async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem("preview.cameraPermission", "requestable"));
+  await openApp(page, (await createGroup()).agent, "/record-sale");
+  await expect(page.getByRole("button", { name: "Turn on the camera" })).toBeVisible();
+  await captureScreen(page, "sale-permission-prompt");
 });
 
 test("camera permission denied", async ({ page }) => {

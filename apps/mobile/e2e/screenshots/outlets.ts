@@ -54,6 +54,15 @@ test("an agent's shop", async ({ page }) => {
   await captureScreen(page, "shop-saved");
 });
 
+test("leaving a shop with unsaved changes", async ({ page }) => {
+  await openApp(page, (await createGroup()).agent);
+  await pressButton(page, /^My shop/);
+  await page.getByLabel("Shop name").fill("Eze Stores");
+  await pressButton(page, "Back");
+  await expect(page.getByText("Leave without saving?")).toBeVisible();
+  await captureScreen(page, "shop-discard");
+});
+
 test("an agent's shop without data", async ({ page }) => {
   await captureRequestStates(page, {
     name: "shop",
