@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -9,13 +9,13 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing, useTheme } from "@/lib/ui/theme";
+import { MAX_FONT_SCALE, spacing, useTheme } from "@/lib/ui/theme";
 
 import { Divider } from "./divider";
 import { useRefreshControl } from "./use-refresh-control";
 import { useScrollOverflow } from "./use-scroll-overflow";
 
-/** From the caret to the bottom of a field's error message. */
+/** From the caret to the bottom of a field's error message, at a font scale of 1. */
 const FIELD_CLEARANCE = 52;
 
 export interface ScreenProps extends PropsWithChildren {
@@ -72,12 +72,13 @@ function ScrollingBody({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const { hasOverflow, measurementProps } = useScrollOverflow(styles.content.padding);
+  const { fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   return (
     <>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FIELD_CLEARANCE * Math.min(fontScale, MAX_FONT_SCALE)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, contentStyle]}

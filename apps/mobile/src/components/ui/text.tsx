@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { type ColorName, fonts, typography, useTheme } from "@/lib/ui/theme";
+import { type ColorName, fonts, MAX_FONT_SCALE, typography, useTheme } from "@/lib/ui/theme";
 
 export type TextVariant = keyof typeof typography;
 
@@ -31,7 +31,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

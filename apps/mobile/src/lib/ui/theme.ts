@@ -103,6 +103,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
 } satisfies Record<string, TextStyle>;
 
+export const MAX_FONT_SCALE = 2;
 /** Keeps a field and the button under it visible above the keyboard on a small phone. */
 export const MAX_CONTROL_FONT_SCALE = 1.6;
 /** For text in an area that cannot scroll or grow, such as a footer or a drawn card. */
