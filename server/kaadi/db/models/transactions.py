@@ -68,8 +68,8 @@ class Transaction(Base):
             "status",
             "created_at",
             "id",
-            # Statistics read these columns without visiting the table.
-            postgresql_include=["direction", "amount_kobo", "fee_kobo"],
+            # Statistics, and a group's list of one agent, read these without visiting the table.
+            postgresql_include=["direction", "amount_kobo", "fee_kobo", "super_agent_id"],
         ),
         Index(
             "ix_transactions_group_sales",
