@@ -37,6 +37,8 @@ _TERM = regex.compile(
 _SHORT_WORD = regex.compile(r"\p{Letter}{1,2}")
 # The start of a word is a trigram too. Whether other scripts have any depends on LC_CTYPE.
 _TRIGRAM = regex.compile(r"[ (.:&/][a-zA-Z0-9]|(?:[a-zA-Z0-9][\u0300-\u036f]*){3}")
+# Most rows have the trigrams of a round number, such as 500 and 000 for 5000.
+_ROUND_NUMBER = regex.compile(r" ?\d[0,.]{3,}")
 _LIKE_METACHARACTER = regex.compile(r"[\\%_]")
 _REGEX_METACHARACTER = regex.compile(r"[\\^$.|?*+()[\]{}]")
 _ESCAPED_MATCH = r"\\\g<0>"
@@ -55,8 +57,12 @@ class Clause:
 
     @property
     def is_indexable(self) -> bool:
-        """A substring without a trigram would make PostgreSQL read a whole trigram index."""
-        return all(_TRIGRAM.search(unicodedata.normalize("NFD", text)) for text in self.substrings)
+        """Without a selective trigram in each substring, a trigram index returns most rows."""
+        return all(
+            _TRIGRAM.search(unicodedata.normalize("NFD", text))
+            and not _ROUND_NUMBER.fullmatch(text)
+            for text in self.substrings
+        )
 
 
 def match_search(column: SearchColumn, search: str) -> ColumnElement[bool]:

@@ -6,9 +6,9 @@ owner, returns every match in no order, so it is fast for a rare term. PostgreSQ
 not show how common a term is for one owner, so the choice is made here: scan the recent rows, and
 use the trigram index if they do not fill the page.
 
-The whole B-tree range is scanned only if no term has a trigram, such as an emoji, or if thousands
-of older rows match and the recent ones do not. A row written since the last vacuum also costs a
-table read.
+The whole B-tree range is scanned only if no term has a selective trigram, such as an emoji or a
+round amount, or if thousands of older rows match and the recent ones do not. A row written since
+the last vacuum also costs a table read.
 """
 
 from collections.abc import Sequence
