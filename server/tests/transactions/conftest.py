@@ -1,6 +1,16 @@
 import pytest
 
+from dev.factories import create_customer
 from kaadi.transactions import search_query
+from tests.helpers.history import add_transaction
+
+
+@pytest.fixture
+def customer():
+    """A customer with one transfer and one card funding that no search should match."""
+    customer = create_customer(balance_kobo=1_000_000)
+    add_transaction(customer)
+    return customer
 
 
 @pytest.fixture(params=["b-tree", "trigrams"])

@@ -2,20 +2,11 @@ import textwrap
 
 import pytest
 
-from dev.factories import create_customer
 from kaadi.transactions.counterparties import BankCounterparty, CardCounterparty, WalletCounterparty
 from tests.helpers.history import add_transaction, list_history_ids, list_history_values
 from tests.helpers.requests import post_bank_transfer, post_bill
 
 pytestmark = pytest.mark.usefixtures("search_index")
-
-
-@pytest.fixture
-def customer():
-    """A customer with one transfer and one card funding that no search should match."""
-    customer = create_customer(balance_kobo=1_000_000)
-    add_transaction(customer)
-    return customer
 
 
 def add_transfer(customer, full_name="Tunde Adeyemi"):

@@ -20,14 +20,6 @@ from tests.helpers.requests import (
 pytestmark = pytest.mark.usefixtures("search_index")
 
 
-@pytest.fixture
-def customer():
-    """A customer with one transfer and one card funding that no search should match."""
-    customer = create_customer(balance_kobo=1_000_000)
-    add_transaction(customer)
-    return customer
-
-
 @pytest.mark.parametrize(
     ("search", "expected_types"),
     [

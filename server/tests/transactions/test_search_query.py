@@ -7,14 +7,6 @@ from tests.helpers.history import add_transaction, get_history, list_history_ids
 pytestmark = pytest.mark.usefixtures("search_index")
 
 
-@pytest.fixture
-def customer():
-    """A customer with one transfer and one card funding that no search should match."""
-    customer = create_customer(balance_kobo=1_000_000)
-    add_transaction(customer)
-    return customer
-
-
 def test_search_continues_after_the_cursor(client, customer):
     ids = [add_transaction(customer, f"2027-01-0{day}T09:00Z", narration="Rent") for day in "321"]
     cursor = get_history(client, customer, search="rent", limit=2).json["nextCursor"]

@@ -8,14 +8,6 @@ from tests.helpers.requests import post_airtime
 pytestmark = pytest.mark.usefixtures("search_index")
 
 
-@pytest.fixture
-def customer():
-    """A customer with one transfer and one card funding that no search should match."""
-    customer = create_customer(balance_kobo=1_000_000)
-    add_transaction(customer)
-    return customer
-
-
 def test_finds_a_receipt_number_in_lower_case_with_spaces(client, customer):
     payment = post_airtime(client, customer, 10_000).json
     search = payment["receiptNumber"].lower().replace("-", " ")
